@@ -1,0 +1,4 @@
+import { buildWeb, installPackages } from './lib/setup.mjs';
+
+await installPackages();
+await buildWeb();

@@ -1,0 +1,11 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['{packages/*,apps/server,apps/console}/src/**/*.test.ts', 'scripts/**/*.test.ts'],
+    globalSetup: 'apps/server/src/testing/globalSetup.ts',
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    expect: { poll: { timeout: 20_000, interval: 20 } },
+  },
+});
