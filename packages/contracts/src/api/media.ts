@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import { id } from '../fields';
+import { route } from '../route';
+
+export const MEDIA_PURPOSES = [
+  'video',
+  'listing',
+  'chat',
+  'licence',
+  'document',
+  'selfie',
+] as const;
+export const mediaPurpose = z.enum(MEDIA_PURPOSES);
+export type MediaPurpose = z.infer<typeof mediaPurpose>;
+
+const MEGABYTE = 1024 * 1024;
+export const MAX_VIDEO_BYTES = 200 * MEGABYTE;
+export const MAX_PHOTO_BYTES = 15 * MEGABYTE;
+export const MAX_PHOTO_EDGE = 1600;
+
+export const uploadedMedia = z.object({ id, url: z.string() });
+export type UploadedMedia = z.infer<typeof uploadedMedia>;
+
+export const mediaRoutes = {
+  upload: route({
+    method: 'POST',
+    path: '/media',
+    summary: 'Upload a file as multipart: `purpose`, then `file`',
+    reply: uploadedMedia,
+  }),
+  file: route({
+    method: 'GET',
+    path: '/media/:id/:name',
+    summary: "A file's bytes, with range requests. Private and hidden files need a signed URL",
+    isPublic: true,
+    params: z.object({ id, name: z.string().regex(/^\w[\w.-]{0,40}$/) }),
+    query: z.object({ expires: z.coerce.number().optional(), signature: z.string().optional() }),
+    reply: z.unknown(),
+  }),
+};

@@ -1,0 +1,3 @@
+import type { Messages } from './phrase';
+
+export const moderationMessages = { refusals: {}, causes: {}, notices: {} } satisfies Messages;

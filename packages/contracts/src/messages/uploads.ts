@@ -1,0 +1,3 @@
+import type { Messages } from './phrase';
+
+export const uploadsMessages = { refusals: {}, causes: {}, notices: {} } satisfies Messages;
