@@ -1,0 +1,3 @@
+import type { Context } from '../../context';
+
+export function cashouts(_context: Context): void {}

@@ -1,0 +1,21 @@
+import type { MediaPurpose } from '@lcs/contracts/api/media';
+import type { Generated } from 'kysely';
+
+declare module '../../platform/database/tables' {
+  interface Tables {
+    media: {
+      id: string;
+      ownerId: string;
+      purpose: MediaPurpose;
+      /** The main file in the media's folder. */
+      name: string;
+      /** The size and checksum of what was uploaded. */
+      bytes: number;
+      sha256: string;
+      isAttached: Generated<boolean>;
+      isPublic: Generated<boolean>;
+      deletedAt: Date | null;
+      createdAt: Date;
+    };
+  }
+}

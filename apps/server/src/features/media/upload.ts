@@ -1,0 +1,100 @@
+import { createHash } from 'node:crypto';
+import { createReadStream, createWriteStream } from 'node:fs';
+import { mkdir, rename, rm, stat } from 'node:fs/promises';
+import { join } from 'node:path';
+import { text } from 'node:stream/consumers';
+import { pipeline } from 'node:stream/promises';
+import {
+  MAX_PHOTO_BYTES,
+  MAX_VIDEO_BYTES,
+  mediaPurpose,
+  mediaRoutes,
+  type MediaPurpose,
+  type UploadedMedia,
+} from '@lcs/contracts/api/media';
+import { invalid, Refusal } from '@lcs/contracts/refusal';
+import type { Context } from '../../context';
+import { newId } from '../../platform/ids';
+import { mediaFolder, PDF_FILE, PHOTO_FILE, signedUrl, SOURCE_FILE } from './files';
+import { preparePhoto } from './photos';
+
+const PDF_MARK = '%PDF-';
+
+async function prepare(folder: string, purpose: MediaPurpose): Promise<string> {
+  if (purpose === 'video') return SOURCE_FILE;
+  const source = join(folder, SOURCE_FILE);
+  if (
+    purpose === 'licence' &&
+    (await text(createReadStream(source, { end: PDF_MARK.length - 1 }))) === PDF_MARK
+  ) {
+    await rename(source, join(folder, PDF_FILE));
+    return PDF_FILE;
+  }
+  await preparePhoto(folder);
+  await rm(source);
+  return PHOTO_FILE;
+}
+
+/** Records an upload once `write` has put it at the path it is given. A failure leaves nothing. */
+export async function storeUpload(
+  context: Context,
+  upload: { id: string; ownerId: string; purpose: MediaPurpose },
+  write: (path: string) => Promise<void>,
+): Promise<UploadedMedia> {
+  const folder = mediaFolder(context.config, upload.id);
+  const source = join(folder, SOURCE_FILE);
+  await mkdir(folder, { recursive: true });
+  try {
+    await write(source);
+    const checksum = createHash('sha256');
+    await pipeline(createReadStream(source), checksum);
+    const { size: bytes } = await stat(source);
+    const name = await prepare(folder, upload.purpose);
+    await context.db
+      .insertInto('media')
+      .values({
+        ...upload,
+        name,
+        bytes,
+        sha256: checksum.digest('hex'),
+        createdAt: context.clock.now(),
+      })
+      .execute();
+    return { id: upload.id, url: signedUrl(context, upload.id, name) };
+  } catch (error) {
+    await rm(folder, { recursive: true, force: true });
+    throw error;
+  }
+}
+
+export function addUpload(context: Context): void {
+  context.http.handle(
+    mediaRoutes.upload,
+    async ({ viewer, request }) => {
+      const part = await request.file({
+        limits: { fileSize: MAX_VIDEO_BYTES, files: 1, fields: 4, fieldSize: 100 },
+      });
+      if (!part) throw invalid('file', 'required');
+      const field = part.fields.purpose;
+      const purpose = mediaPurpose.safeParse(field && 'value' in field && field.value).data;
+      if (!purpose) throw invalid('purpose', 'bad_value');
+      const maxBytes = purpose === 'video' ? MAX_VIDEO_BYTES : MAX_PHOTO_BYTES;
+
+      return storeUpload(context, { id: newId(), ownerId: viewer.id, purpose }, (path) =>
+        pipeline(
+          part.file,
+          async function* (chunks: AsyncIterable<Buffer>) {
+            let bytes = 0;
+            for await (const chunk of chunks) {
+              if ((bytes += chunk.length) > maxBytes) throw new Refusal('too_large');
+              yield chunk;
+            }
+            if (part.file.truncated) throw new Refusal('too_large');
+          },
+          createWriteStream(path),
+        ),
+      );
+    },
+    { limit: { max: 60, perSec: 60 } },
+  );
+}

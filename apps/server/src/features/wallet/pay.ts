@@ -1,0 +1,63 @@
+import { hash } from 'node:crypto';
+import type { PinFields } from '@lcs/contracts/fields';
+import { isRefusal } from '@lcs/contracts/refusal';
+import { dailyLimitFor } from '@lcs/contracts/rules/money';
+import type { FastifyRequest } from 'fastify';
+import type { Context } from '../../context';
+import { findReplay } from '../../ledger/keys';
+import type { Posting } from '../../ledger/posting';
+import type { TransactionRow } from '../../ledger/tables';
+import type { Viewer } from '../../platform/http/handler';
+import { findUser, type UserRow } from '../accounts/users';
+import { checkPin } from '../security/pin';
+
+export interface PaymentCall {
+  viewer: Viewer;
+  key: string;
+  params: unknown;
+  body: PinFields;
+  request: FastifyRequest;
+}
+
+export type Payer = Pick<UserRow, 'id' | 'name' | 'kycStatus'>;
+
+function fingerprintOf({ request, params, body }: PaymentCall): string {
+  const details = { ...body, pin: undefined, pinProof: undefined };
+  return hash(
+    'sha256',
+    JSON.stringify([request.routeOptions.url, params, details]),
+    'base64url',
+  ).slice(0, 22);
+}
+
+/**
+ * Every payment by a user goes through here. Checks run in this order: replayed key, freeze, PIN,
+ * `prepare` (the recipient), balance, daily limit. A replay returns the first transaction, so a
+ * payment's own record takes the transaction's id and the reply is read back by it.
+ */
+export async function pay(
+  context: Context,
+  call: PaymentCall,
+  prepare: (payer: Payer) => Promise<Omit<Posting, 'payer' | 'fromId'>>,
+): Promise<TransactionRow> {
+  const { db, ledger } = context;
+  const key = { userId: call.viewer.id, key: call.key, fingerprint: fingerprintOf(call) };
+  const first = await findReplay(db, key);
+  if (first) return first;
+
+  await checkPin(context, call.viewer, call.body);
+  const payer = await findUser(db, call.viewer.id);
+  try {
+    const posting = await prepare(payer);
+    return await ledger.post({
+      ...posting,
+      fromId: payer.id,
+      payer: { ...key, dailyLimit: dailyLimitFor(payer.kycStatus) },
+    });
+  } catch (error) {
+    // A twin of this request may have landed meanwhile, and be the very cause of the refusal.
+    const twin = isRefusal(error) && (await findReplay(db, key));
+    if (twin) return twin;
+    throw error;
+  }
+}

@@ -1,0 +1,106 @@
+import { walletUpdated } from '@lcs/contracts/api/wallet';
+import { libyanDay } from '@lcs/contracts/rules/calendar';
+import { sql } from 'kysely';
+import type { Db, Tables } from '../platform/database/tables';
+import { applyEffects, type Effect } from '../platform/effects';
+import { randomReference } from '../platform/ids';
+import type { Bus } from '../platform/realtime/bus';
+import { toUser } from '../platform/realtime/frames';
+import { walletPartOf } from './accounts';
+import { Book } from './book';
+import { findUsedKeys, keyName, replay } from './keys';
+import type { Posting } from './posting';
+import type { TransactionRow } from './tables';
+
+const REFERENCE_LENGTH = 12;
+
+export type IdentifiedPosting = Posting & { id: string };
+export type Outcome = { transaction: TransactionRow } | { error: unknown };
+
+function toTransaction(posting: IdentifiedPosting, createdAt: Date): TransactionRow {
+  const {
+    id,
+    type,
+    amount,
+    fromId = null,
+    toId = null,
+    note = null,
+    link = null,
+    reversesId = null,
+  } = posting;
+  return {
+    id,
+    type,
+    fromId,
+    toId,
+    amount,
+    ref: randomReference(REFERENCE_LENGTH),
+    note,
+    link,
+    reversesId,
+    createdAt,
+  };
+}
+
+function walletUpdates(entries: Tables['entries'][]): Effect[] {
+  return entries.flatMap(({ accountId, transactionId, balanceAfter }) => {
+    const part = walletPartOf(accountId);
+    return part
+      ? [toUser(part.userId, walletUpdated, { transactionId, [part.field]: balanceAfter })]
+      : [];
+  });
+}
+
+async function inSavepoint(trx: Db, work: () => Promise<void>): Promise<void> {
+  await sql`savepoint posting`.execute(trx);
+  try {
+    await work();
+  } catch (error) {
+    await sql`rollback to savepoint posting`.execute(trx);
+    throw error;
+  } finally {
+    await sql`release savepoint posting`.execute(trx);
+  }
+}
+
+/** Decides and writes a batch inside one database transaction. A refused posting fails alone. */
+export async function postBatch(
+  trx: Db,
+  bus: Bus,
+  postings: IdentifiedPosting[],
+  now: Date,
+): Promise<Outcome[]> {
+  const book = await Book.lock(trx, postings, libyanDay(now));
+  // A statement of its own: it must see whatever committed while the locks were awaited.
+  const usedKeys = await findUsedKeys(
+    trx,
+    postings.flatMap(({ payer }) => payer ?? []),
+  );
+  const effects: Effect[] = [];
+
+  async function post(posting: IdentifiedPosting): Promise<TransactionRow> {
+    const { payer, alongside } = posting;
+    const used = payer && usedKeys.get(keyName(payer));
+    if (used) return replay(used, payer.fingerprint);
+
+    book.check(posting);
+    const transaction = toTransaction(posting, now);
+    const ownEffects = posting.effects?.(transaction) ?? [];
+    if (alongside) await inSavepoint(trx, () => alongside(trx, transaction));
+    effects.push(...walletUpdates(book.record(posting, transaction)), ...ownEffects);
+    if (payer) usedKeys.set(keyName(payer), { fingerprint: payer.fingerprint, transaction });
+    return transaction;
+  }
+
+  const outcomes: Outcome[] = [];
+  for (const posting of postings) {
+    try {
+      outcomes.push({ transaction: await post(posting) });
+    } catch (error) {
+      outcomes.push({ error });
+    }
+  }
+  await book.write(trx);
+  await applyEffects(bus, trx, effects);
+  return outcomes;
+}

@@ -1,0 +1,48 @@
+import accounts from './001_accounts';
+import ledger from './002_ledger';
+import security from './003_security';
+import media from './004_media';
+import wallet from './005_wallet';
+import verification from './006_verification';
+import funding from './007_funding';
+import gifts from './008_gifts';
+import videos from './009_videos';
+import transcoding from './010_transcoding';
+import moderation from './011_moderation';
+import chats from './012_chats';
+import activities from './013_activities';
+import polls from './014_polls';
+import jobs from './015_jobs';
+import market from './016_market';
+import projects from './017_projects';
+import transport from './018_transport';
+import ambulance from './019_ambulance';
+import worship from './020_worship';
+import privacy from './021_privacy';
+import operations from './022_operations';
+
+/** Run in the order of their names. Once released, a migration never changes: add another. */
+export const MIGRATIONS: Record<string, string> = {
+  '001_accounts': accounts,
+  '002_ledger': ledger,
+  '003_security': security,
+  '004_media': media,
+  '005_wallet': wallet,
+  '006_verification': verification,
+  '007_funding': funding,
+  '008_gifts': gifts,
+  '009_videos': videos,
+  '010_transcoding': transcoding,
+  '011_moderation': moderation,
+  '012_chats': chats,
+  '013_activities': activities,
+  '014_polls': polls,
+  '015_jobs': jobs,
+  '016_market': market,
+  '017_projects': projects,
+  '018_transport': transport,
+  '019_ambulance': ambulance,
+  '020_worship': worship,
+  '021_privacy': privacy,
+  '022_operations': operations,
+};

@@ -1,0 +1,25 @@
+import type { PostgresPool } from 'kysely';
+import type PgBoss from 'pg-boss';
+
+export const SIGNAL_CHANNEL = 'lcs';
+
+export interface Listener {
+  onPayload(payload: string): void;
+  /** The listening connection was lost and is back, so some payloads were missed. */
+  onGap(): void;
+}
+
+/** What differs between a PostgreSQL server and the embedded database. */
+export interface Engine {
+  pool: PostgresPool;
+  jobStore: PgBoss.ConstructorOptions;
+  listen(listener: Listener): Promise<void>;
+  close(): Promise<void>;
+}
+
+/** Sums and counts stay far below 2^53, and a date has no time zone to be shifted by. */
+export const COLUMN_PARSERS: Record<number, (text: string) => unknown> = {
+  20: Number, // bigint
+  1700: Number, // numeric
+  1082: String, // date
+};

@@ -1,0 +1,45 @@
+import { join } from 'node:path';
+import { CamelCasePlugin, Kysely, Migrator, PostgresDialect, sql } from 'kysely';
+import type { Logger } from 'pino';
+import { MIGRATIONS } from '../../migrations/index';
+import type { Config } from '../config';
+import type { Engine } from './engine';
+import { openPostgres } from './postgres';
+import type { Db, Tables } from './tables';
+
+export interface Database {
+  db: Db;
+  engine: Engine;
+}
+
+export async function openDatabase(config: Config, log: Logger): Promise<Database> {
+  const engine = config.databaseUrl
+    ? openPostgres(config.databaseUrl, log)
+    : await (
+        await import('./embedded')
+      ).openEmbedded(config.inMemory ? undefined : join(config.dataDir, 'database'));
+  const db = new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool: engine.pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+  return { db, engine };
+}
+
+export async function migrate(db: Db): Promise<void> {
+  const migrations = Object.fromEntries(
+    Object.entries(MIGRATIONS).map(([name, statements]) => [
+      name,
+      { up: async (trx: Db) => void (await sql.raw(statements).execute(trx)) },
+    ]),
+  );
+  const provider = { getMigrations: () => Promise.resolve(migrations) };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (error) throw error;
+
+  const { rows } = await sql<{
+    count: number;
+  }>`select cardinality(show_trgm('ليبيا')) as count`.execute(db);
+  if (!rows[0]?.count) {
+    throw new Error('This database cannot search Arabic. Create it with the C.UTF-8 locale.');
+  }
+}

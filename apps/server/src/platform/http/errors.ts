@@ -1,0 +1,30 @@
+import { describeIssue, isRefusal, Refusal } from '@lcs/contracts/refusal';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { ZodError } from 'zod';
+
+function toRefusal(error: FastifyError): Refusal {
+  if (isRefusal(error)) return error;
+  if (error instanceof ZodError && error.issues[0])
+    return new Refusal('invalid', describeIssue(error.issues[0]));
+  if (error.statusCode === 413) return new Refusal('too_large');
+  if (error.statusCode === 404) return new Refusal('not_found');
+  if (error.statusCode && error.statusCode < 500)
+    return new Refusal('invalid', { field: '', cause: 'bad_value' });
+  return new Refusal('server_error');
+}
+
+export function sendRefusal(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): FastifyReply {
+  const refusal = toRefusal(error);
+  if (refusal.code === 'server_error')
+    request.log.error({ err: error, req: request }, 'A request failed');
+  const { retryAfterSec } = refusal.details;
+  if (retryAfterSec) reply.header('retry-after', retryAfterSec);
+  return reply
+    .code(refusal.status)
+    .type('application/json')
+    .send(JSON.stringify({ code: refusal.code, message: refusal.message, ...refusal.details }));
+}

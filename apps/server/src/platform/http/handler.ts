@@ -1,0 +1,38 @@
+import type { BodyOf, ParamsOf, QueryOf, ReplyOf, Route } from '@lcs/contracts/route';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+
+/** Who is calling. */
+export interface Viewer {
+  id: string;
+  sessionId: string;
+  isOperator: boolean;
+  isClosing: boolean;
+}
+
+export type Authenticate = (token: string) => Promise<Viewer | undefined>;
+
+type MomentField = `${string}At` | `${string}Until`;
+
+/** A reply as a handler builds it: a field named `…At` or `…Until` may still be a `Date`. */
+export type WithDates<Wire> = Wire extends object
+  ? { [Key in keyof Wire]: Key extends MomentField ? Wire[Key] | Date : WithDates<Wire[Key]> }
+  : Wire;
+
+export interface Call<R extends Route> {
+  params: ParamsOf<R>;
+  query: QueryOf<R>;
+  body: BodyOf<R>;
+  viewer: R extends { isPublic: true } ? undefined : Viewer;
+  /** The idempotency key of a payment. */
+  key: R extends { isPayment: true } ? string : undefined;
+  request: FastifyRequest;
+  reply: FastifyReply;
+}
+
+/** Fields that the route's reply schema does not name are left out of the response. */
+export type Handler<R extends Route> = (call: Call<R>) => Promise<WithDates<ReplyOf<R>>>;
+
+export interface RouteOptions {
+  /** Calls allowed to one user, or to one address on a public route. */
+  limit?: { max: number; perSec: number };
+}

@@ -1,0 +1,101 @@
+import { id } from '@lcs/contracts/fields';
+import { Refusal, refusalBody } from '@lcs/contracts/refusal';
+import { SOCKET_PROTOCOL, type Route } from '@lcs/contracts/route';
+import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
+import { z } from 'zod';
+import type { Hub } from '../realtime/hub';
+import type { Authenticate, Call, Handler, RouteOptions, Viewer } from './handler';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    viewer: Viewer | undefined;
+  }
+}
+
+const KEY_HEADER = 'idempotency-key';
+const paymentHeaders = z.looseObject({ [KEY_HEADER]: id });
+
+function tokenOf({ headers }: FastifyRequest): string {
+  const [offer, offered] = headers['sec-websocket-protocol']?.split(/,\s*/) ?? [];
+  return (
+    /^Bearer (.+)$/i.exec(headers.authorization ?? '')?.[1] ??
+    (offer === SOCKET_PROTOCOL ? (offered ?? '') : '')
+  );
+}
+
+function schemaOf(route: Route): FastifySchema {
+  const names = route.path.match(/(?<=:)\w+/g);
+  const params =
+    route.params ?? (names && z.object(Object.fromEntries(names.map((name) => [name, id]))));
+  return {
+    summary: route.summary,
+    tags: [route.path.split('/')[1] ?? ''],
+    security: route.isPublic ? [] : [{ session: [] }],
+    response: { 200: route.reply, '4xx': refusalBody },
+    ...(params && { params }),
+    ...(route.query && { querystring: route.query }),
+    ...(route.body && { body: route.body }),
+    ...(route.isPayment && { headers: paymentHeaders }),
+  };
+}
+
+/** Mounts the contracts' routes, deciding in one place who may call each. */
+export class Router {
+  constructor(
+    readonly app: FastifyInstance,
+    private readonly authenticate: Authenticate,
+  ) {
+    app.decorateRequest('viewer');
+  }
+
+  handle<R extends Route>(route: R, handler: Handler<R>, { limit }: RouteOptions = {}): void {
+    this.app.route({
+      method: route.method,
+      url: route.path,
+      schema: schemaOf(route),
+      config: limit && { rateLimit: { max: limit.max, timeWindow: limit.perSec * 1000 } },
+      onRequest: route.isPublic
+        ? undefined
+        : async (request) => void (request.viewer = await this.admit(request, route)),
+      handler: (request, reply) => {
+        const { params, query, body, viewer } = request;
+        return handler({
+          params,
+          query,
+          body,
+          viewer,
+          key: request.headers[KEY_HEADER],
+          request,
+          reply,
+        } as Call<R>);
+      },
+    });
+  }
+
+  /** The caller, if they may use this path. Also guards routes that a library mounts. */
+  async admit(
+    request: FastifyRequest,
+    route: Pick<Route, 'path' | 'allowClosing'>,
+  ): Promise<Viewer> {
+    const viewer = await this.authenticate(tokenOf(request));
+    if (!viewer) throw new Refusal('signed_out');
+    if (route.path.startsWith('/staff/') && !viewer.isOperator) throw new Refusal('forbidden');
+    if (viewer.isClosing && !route.allowClosing) throw new Refusal('account_closing');
+    return viewer;
+  }
+
+  serveSocket(hub: Hub): void {
+    const path = '/ws';
+    const onRequest = async (request: FastifyRequest): Promise<void> => {
+      request.viewer = await this.admit(request, { path, allowClosing: true });
+    };
+    this.app.get(
+      path,
+      { websocket: true, schema: { hide: true }, onRequest },
+      (socket, request) => {
+        const token = tokenOf(request);
+        if (request.viewer) hub.accept(socket, request.viewer, () => this.authenticate(token));
+      },
+    );
+  }
+}

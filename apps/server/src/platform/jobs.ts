@@ -1,0 +1,119 @@
+import { CompiledQuery } from 'kysely';
+import PgBoss from 'pg-boss';
+import type { Logger } from 'pino';
+import type { Db } from './database/tables';
+import type { Bus } from './realtime/bus';
+
+const STOP_WAIT_MS = 5000;
+
+/** A kind of background work. A job may run twice after a crash, so handlers must allow that. */
+export interface Queue<Data extends object> {
+  name: string;
+  /** After this long a running job counts as lost, and is tried again. */
+  timeLimitSec: number;
+  /** How many run at once in each server process. */
+  workers?: number;
+  /** Never set: it only carries the type of the job's data. */
+  data?: Data;
+}
+
+interface Sweep {
+  name: string;
+  everySec: number;
+  run: () => Promise<void>;
+  running?: Promise<void>;
+}
+
+/** Durable queued jobs, and sweeps for whatever falls due by the clock. */
+export class Jobs {
+  private readonly boss: PgBoss;
+  private readonly starters: (() => Promise<void>)[] = [];
+  private readonly workerIds = new Map<string, string[]>();
+  private readonly sweeps: Sweep[] = [];
+  private readonly timers: NodeJS.Timeout[] = [];
+
+  constructor(
+    store: PgBoss.ConstructorOptions,
+    private readonly bus: Bus,
+    private readonly log: Logger,
+  ) {
+    this.boss = new PgBoss({ ...store, schedule: false, maintenanceIntervalSeconds: 30 });
+    this.boss.on('error', (err) => log.warn({ err }, 'The job queue faltered'));
+    bus.on('job', ({ queue }) => this.wake(queue));
+  }
+
+  /** Queues a job. In a transaction, the job exists only if that commits. */
+  async add<Data extends object>(db: Db, queue: Queue<Data>, data: Data): Promise<void> {
+    await this.boss.send(queue.name, data, {
+      expireInSeconds: queue.timeLimitSec,
+      retryLimit: 5,
+      retryDelay: 5,
+      retryBackoff: true,
+      db: { executeSql: (text, values) => db.executeQuery(CompiledQuery.raw(text, values)) },
+    });
+    await this.bus.send(db, [{ kind: 'job', queue: queue.name }]);
+  }
+
+  work<Data extends object>(queue: Queue<Data>, handle: (data: Data) => Promise<void>): void {
+    const runJobs = async (jobs: PgBoss.Job<Data>[]): Promise<void> => {
+      try {
+        for (const job of jobs) await handle(job.data);
+      } catch (err) {
+        this.log.error({ err, queue: queue.name }, 'A job failed');
+        throw err;
+      } finally {
+        // pg-boss would sleep until its next poll, even with more jobs waiting.
+        this.wake(queue.name);
+      }
+    };
+    this.starters.push(async () => {
+      await this.boss.createQueue(queue.name);
+      const workers = Array.from({ length: queue.workers ?? 1 }, () =>
+        this.boss.work(queue.name, runJobs),
+      );
+      this.workerIds.set(queue.name, await Promise.all(workers));
+    });
+  }
+
+  /**
+   * Runs at start and then every few seconds, in every process. A sweep finds its work in the
+   * database by the injected clock, so deadlines survive restarts and tests can move time.
+   */
+  sweep(name: string, everySec: number, run: () => Promise<void>): void {
+    this.sweeps.push({ name, everySec, run });
+  }
+
+  async sweepNow(): Promise<void> {
+    for (const sweep of this.sweeps) {
+      await sweep.running;
+      await this.runSweep(sweep);
+    }
+  }
+
+  async start(): Promise<void> {
+    await this.boss.start();
+    for (const start of this.starters) await start();
+    for (const sweep of this.sweeps) {
+      void this.runSweep(sweep);
+      this.timers.push(setInterval(() => void this.runSweep(sweep), sweep.everySec * 1000).unref());
+    }
+  }
+
+  async stop(): Promise<void> {
+    this.timers.forEach(clearInterval);
+    await Promise.all(this.sweeps.map((sweep) => sweep.running));
+    await this.boss.stop({ timeout: STOP_WAIT_MS });
+  }
+
+  private wake(queue: string): void {
+    this.workerIds.get(queue)?.forEach((id) => this.boss.notifyWorker(id));
+  }
+
+  private runSweep(sweep: Sweep): Promise<void> {
+    sweep.running ??= sweep
+      .run()
+      .catch((err: unknown) => this.log.error({ err, sweep: sweep.name }, 'A sweep failed'))
+      .finally(() => (sweep.running = undefined));
+    return sweep.running;
+  }
+}

@@ -1,0 +1,34 @@
+import { staffQueueChanged } from '@lcs/contracts/api/staff';
+import type { ServerEvent } from '@lcs/contracts/route';
+import type { z } from 'zod';
+import type { WithDates } from '../http/handler';
+import type { Signal } from './bus';
+
+export const STAFF_CHANNEL = 'staff';
+
+export function userChannel(userId: string): string {
+  return `user:${userId}`;
+}
+
+/** An event for a channel's sockets, for `bus.send`. It must stay under 7 KB as JSON. */
+export function toChannel<Data extends z.ZodType>(
+  channel: string,
+  event: ServerEvent<Data>,
+  data: WithDates<z.output<Data>>,
+  except?: string[],
+): Signal {
+  return { kind: 'frame', channel, frame: { event: event.name, data }, except };
+}
+
+export function toUser<Data extends z.ZodType>(
+  userId: string,
+  event: ServerEvent<Data>,
+  data: WithDates<z.output<Data>>,
+): Signal {
+  return toChannel(userChannel(userId), event, data);
+}
+
+/** Makes every open console refetch what it shows from under this path. */
+export function staffRefresh(path: string): Signal {
+  return toChannel(STAFF_CHANNEL, staffQueueChanged, { path });
+}

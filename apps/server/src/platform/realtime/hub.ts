@@ -1,0 +1,145 @@
+import { clientFrame, SOCKET_SIGNED_OUT, type ServerEvent } from '@lcs/contracts/route';
+import type { Logger } from 'pino';
+import type { RawData, WebSocket } from 'ws';
+import type { Viewer } from '../http/handler';
+import type { Bus } from './bus';
+import { STAFF_CHANNEL, userChannel } from './frames';
+
+const MAX_CHANNELS_PER_SOCKET = 24;
+const MAX_FRAMES_PER_SWEEP = 120;
+const MAX_BUFFERED_BYTES = 512 * 1024;
+const SWEEP_MS = 60_000;
+const SERVICE_RESTART = 1012;
+
+/** Says whether a viewer may hear `kind` or `kind:id`. The id is whatever the client sent. */
+type TopicGuard = (viewer: Viewer, id: string) => Promise<boolean> | boolean;
+
+interface Client {
+  socket: WebSocket;
+  viewer: Viewer;
+  /** Looks the session up again. */
+  recheck: () => Promise<Viewer | undefined>;
+  channels: Set<string>;
+  framesSinceSweep: number;
+  isAlive: boolean;
+}
+
+/** This process's sockets, grouped by the channels they hear. */
+export class Hub {
+  /** Every event that the server sends, for the API reference. */
+  readonly events: ServerEvent[] = [];
+  private readonly clients = new Set<Client>();
+  private readonly channels = new Map<string, Set<Client>>();
+  private readonly guards = new Map<string, TopicGuard>();
+  private readonly sweeper = setInterval(() => this.sweep(), SWEEP_MS).unref();
+
+  constructor(
+    bus: Bus,
+    private readonly log: Logger,
+  ) {
+    bus.on('frame', ({ channel, frame, except }) => this.deliver(channel, frame, except));
+    bus.on('account', ({ userId }) => this.recheck(userId));
+    // Clients refetch on reconnect, which covers whatever this process did not hear.
+    bus.afterGap(() => this.clients.forEach(({ socket }) => socket.close(SERVICE_RESTART)));
+  }
+
+  describe(...events: ServerEvent[]): void {
+    this.events.push(...events);
+  }
+
+  allowTopic(kind: string, guard: TopicGuard): void {
+    this.guards.set(kind, guard);
+  }
+
+  accept(socket: WebSocket, viewer: Viewer, recheck: Client['recheck']): void {
+    const client: Client = {
+      socket,
+      viewer,
+      recheck,
+      channels: new Set(),
+      framesSinceSweep: 0,
+      isAlive: true,
+    };
+    this.clients.add(client);
+    this.join(client, userChannel(viewer.id));
+    if (viewer.isOperator) this.join(client, STAFF_CHANNEL);
+
+    // One frame at a time, so that an unsubscribe cannot overtake its subscribe.
+    let turn = Promise.resolve();
+    socket.on('message', (data) => {
+      if (++client.framesSinceSweep > MAX_FRAMES_PER_SWEEP) return socket.terminate();
+      turn = turn
+        .then(() => this.read(client, data))
+        .catch((err: unknown) => this.log.debug({ err }, 'A socket frame was ignored'));
+    });
+    socket.on('pong', () => (client.isAlive = true));
+    socket.on('close', () => {
+      client.channels.forEach((channel) => this.leave(client, channel));
+      this.clients.delete(client);
+    });
+    socket.send(JSON.stringify({ event: 'ready', data: {} }));
+  }
+
+  stop(): void {
+    clearInterval(this.sweeper);
+  }
+
+  private async read(client: Client, data: RawData): Promise<void> {
+    const frame = clientFrame.parse(JSON.parse(data.toString()));
+    if (frame.event === 'ping')
+      return client.socket.send(JSON.stringify({ event: 'pong', data: {} }));
+    const { topic } = frame.data;
+    const [kind = '', id = ''] = topic.split(':');
+    const guard = this.guards.get(kind);
+    if (!guard) return;
+    if (frame.event === 'unsubscribe') return this.leave(client, topic);
+    if (client.channels.size >= MAX_CHANNELS_PER_SOCKET || !(await guard(client.viewer, id)))
+      return;
+    if (!this.clients.has(client)) return;
+    this.join(client, topic);
+    client.socket.send(JSON.stringify({ event: 'subscribed', data: { topic } }));
+  }
+
+  private deliver(channel: string, frame: object, except: string[] = []): void {
+    const listeners = this.channels.get(channel);
+    if (!listeners) return;
+    const bytes = Buffer.from(JSON.stringify(frame));
+    for (const { socket, viewer } of listeners) {
+      if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
+      else if (!except.includes(viewer.id)) socket.send(bytes, { binary: false });
+    }
+  }
+
+  private recheck(userId: string): void {
+    this.channels.get(userChannel(userId))?.forEach(({ socket, viewer, recheck }) => {
+      recheck().then(
+        (current) => {
+          if (!current) socket.close(SOCKET_SIGNED_OUT);
+          else if (current.isOperator !== viewer.isOperator) socket.close(SERVICE_RESTART);
+        },
+        () => socket.close(SERVICE_RESTART),
+      );
+    });
+  }
+
+  private sweep(): void {
+    for (const client of this.clients) {
+      if (client.isAlive) client.socket.ping();
+      else client.socket.terminate();
+      client.isAlive = false;
+      client.framesSinceSweep = 0;
+    }
+  }
+
+  private join(client: Client, channel: string): void {
+    client.channels.add(channel);
+    this.channels.set(channel, (this.channels.get(channel) ?? new Set<Client>()).add(client));
+  }
+
+  private leave(client: Client, channel: string): void {
+    client.channels.delete(channel);
+    const listeners = this.channels.get(channel);
+    listeners?.delete(client);
+    if (listeners?.size === 0) this.channels.delete(channel);
+  }
+}
