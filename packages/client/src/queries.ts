@@ -1,0 +1,114 @@
+import type { Page } from '@lcs/contracts/fields';
+import { isRefusal } from '@lcs/contracts/refusal';
+import type { InputOf, ReplyOf, Route } from '@lcs/contracts/route';
+import { DAY_MS } from '@lcs/contracts/rules/calendar';
+import {
+  onlineManager,
+  QueryClient,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+import { call, type InputArgs } from './call';
+
+export const CACHE_LIFE_MS = 7 * DAY_MS;
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    // "always" fails a call at once while offline, where the default would hold it to send later.
+    queries: {
+      networkMode: 'always',
+      refetchOnReconnect: true,
+      staleTime: 2000,
+      gcTime: CACHE_LIFE_MS,
+      retry: (failures, error) =>
+        failures < 1 && onlineManager.isOnline() && isRefusal(error, 'unreachable'),
+    },
+    mutations: { networkMode: 'always' },
+  },
+});
+
+export interface ReadOptions {
+  enabled?: boolean;
+  refetchInterval?: number;
+  /** False keeps the reply off the phone's disk. Searches are never kept. */
+  persist?: boolean;
+}
+
+export type ItemOf<R extends Route> = ReplyOf<R> extends Page<infer Item> ? Item : never;
+export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
+
+/** The cache key of a read, for `queryClient.setQueryData`. A list's value is its pages. */
+export function keyOf<R extends Route>(route: R, input?: Partial<InputOf<R>>): unknown[] {
+  return [route.path, input ?? {}];
+}
+
+function send<R extends Route>(
+  route: R,
+  input: unknown,
+  signal?: AbortSignal,
+): Promise<ReplyOf<R>> {
+  return call(route, ...([input, { signal }] as InputArgs<R, object>));
+}
+
+/** A cached read of one record. */
+export function useRecord<R extends Route>(
+  route: R,
+  ...[input, options]: InputArgs<R, ReadOptions>
+): UseQueryResult<ReplyOf<R>> {
+  const { persist = true, ...rest } = options ?? {};
+  return useQuery({
+    queryKey: keyOf(route, input),
+    queryFn: ({ signal }) => send(route, input, signal),
+    meta: { persist },
+    ...rest,
+  });
+}
+
+function allItems<Item>({ pages }: { pages: Page<Item>[] }): Item[] {
+  return pages.flatMap((page) => page.items);
+}
+
+/** A cached list that pages by cursor. Its `data` is every item loaded so far. */
+export function usePages<R extends Route>(
+  route: R,
+  ...[input, options]: InputArgs<R, ReadOptions>
+): PagedQuery<ItemOf<R>> {
+  const query: { q?: string } = input?.query ?? {};
+  const { persist = !query.q, ...rest } = options ?? {};
+  return useInfiniteQuery({
+    queryKey: keyOf(route, input),
+    queryFn: ({ pageParam: cursor, signal }) =>
+      send(route, { ...input, query: { ...query, cursor } }, signal) as Promise<Page<ItemOf<R>>>,
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    select: allItems,
+    meta: { persist },
+    ...rest,
+  });
+}
+
+/** Refetches every read whose route's path starts with one of these. */
+export function refresh(...pathStarts: string[]): Promise<void> {
+  return queryClient.invalidateQueries({
+    predicate: ({ queryKey: [path] }) => pathStarts.some((start) => String(path).startsWith(start)),
+  });
+}
+
+export type Action<R extends Route> = UseMutationResult<ReplyOf<R>, Error, InputOf<R>>;
+
+/** A write, and the paths whose reads it outdates. A refusal may mean they were stale, too. */
+export function useAction<R extends Route>(route: R, outdates: string[] = []): Action<R> {
+  return useMutation({
+    mutationFn: (input: InputOf<R>) => send(route, input),
+    onSettled: () => void refresh(...outdates),
+  });
+}
+
+export function useIsOnline(): boolean {
+  return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+}
