@@ -1,0 +1,33 @@
+import { call } from '@lcs/client/call';
+import { useRecord } from '@lcs/client/queries';
+import { accountRoutes } from '@lcs/contracts/api/accounts';
+import { systemRoutes } from '@lcs/contracts/api/system';
+import type { InputOf } from '@lcs/contracts/route';
+import { Platform } from 'react-native';
+import { usePreferences } from '../../context/preferences';
+import { signIn } from '../../context/session';
+
+export type Destination = { phone: string } | { email: string };
+
+export async function requestCode(destination: Destination): Promise<string> {
+  const { deviceId } = usePreferences.getState();
+  return (await call(accountRoutes.requestCode, { body: { ...destination, deviceId } })).id;
+}
+
+/** Signs in, or returns the id that links a new e-mail address to a phone. */
+export async function verifyCode(
+  body: InputOf<typeof accountRoutes.verify>['body'],
+): Promise<string | undefined> {
+  const deviceName =
+    Platform.OS === 'android'
+      ? Platform.constants.Model
+      : Platform.select({ ios: 'iPhone', default: 'Web' });
+  const verified = await call(accountRoutes.verify, { body: { ...body, deviceName } });
+  if ('linkId' in verified) return verified.linkId;
+  await signIn(verified.token, verified.user);
+  return undefined;
+}
+
+export function useIsStandIn(): boolean {
+  return useRecord(systemRoutes.health).data?.standIn ?? false;
+}

@@ -1,0 +1,61 @@
+import { formatWhen } from '@lcs/client/format';
+import { useIsOnline } from '@lcs/client/queries';
+import { isRefusal } from '@lcs/contracts/refusal';
+import type { UseQueryResult } from '@tanstack/react-query';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from './Banner';
+import { FailedPlacard } from './Placard';
+import { RowsSkeleton } from './Skeleton';
+
+export type Read<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'dataUpdatedAt'> & {
+  refetch: () => unknown;
+};
+
+/** The cached reply, unless the server has since said that it is gone or not ours to see. */
+export function usableData<Data>({ data, error }: Read<Data>): Data | undefined {
+  return isRefusal(error, 'not_found') || isRefusal(error, 'forbidden') ? undefined : data;
+}
+
+/** Says how old the cached rows are when they could not be refreshed. */
+export function OfflineStrip({ query }: { query: Read<unknown> }): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  if (usableData(query) === undefined || (isOnline && !query.error)) return null;
+  return (
+    <Banner
+      tone="amber"
+      icon={WifiOff}
+      text={t('common.offline', { time: formatWhen(query.dataUpdatedAt) })}
+      action={{ label: t('common.retry'), onPress: () => query.refetch() }}
+    />
+  );
+}
+
+interface Props<Data> {
+  query: Read<Data>;
+  skeleton?: ReactNode;
+  children: (data: Data) => ReactNode;
+}
+
+/** A read's loading, failed and offline states, around what it shows once loaded. */
+export function Loaded<Data>({
+  query,
+  skeleton = <RowsSkeleton count={3} />,
+  children,
+}: Props<Data>): ReactNode {
+  const data = usableData(query);
+  if (data === undefined)
+    return query.error ? (
+      <FailedPlacard error={query.error} retry={() => query.refetch()} />
+    ) : (
+      skeleton
+    );
+  return (
+    <>
+      <OfflineStrip query={query} />
+      {children(data)}
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import type { Tone } from '@lcs/client/tokens';
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps } from 'react-native';
+import { useTheme, type TextVariant, type Theme } from '../../theme/theme';
+
+export type Ink = Tone | 'strong' | 'body' | 'muted' | 'onAccent' | 'onDanger';
+
+export function inkColor({ colors }: Theme, ink: Ink): string {
+  return { ...colors, ...colors.tones }[ink];
+}
+
+const DEFAULT_INK: Partial<Record<TextVariant, Ink>> = { body: 'body', caption: 'muted' };
+
+interface Props extends TextProps {
+  variant?: TextVariant;
+  ink?: Ink;
+  centered?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  ink = DEFAULT_INK[variant] ?? 'strong',
+  centered,
+  style,
+  ...rest
+}: Props): ReactNode {
+  const theme = useTheme();
+  const own = {
+    color: inkColor(theme, ink),
+    textAlign: centered ? ('center' as const) : theme.textStart,
+  };
+  const isHeading = variant === 'title' || variant === 'heading';
+  return (
+    <NativeText
+      role={isHeading ? 'heading' : undefined}
+      maxFontSizeMultiplier={2}
+      style={[theme.type[variant], own, style]}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import { RADIUS } from '@lcs/client/tokens';
+import { errorText } from '@lcs/client/translations';
+import type { ReactNode } from 'react';
+import { toast, Toaster } from 'sonner-native';
+import { useTheme } from '../../theme/theme';
+
+/** For a failure that has no form to show it in. */
+export function toastError(error: unknown): void {
+  toast.error(errorText(error));
+}
+
+export function Toasts(): ReactNode {
+  const { scheme, colors, type, textStart } = useTheme();
+  return (
+    <Toaster
+      theme={scheme}
+      visibleToasts={2}
+      toastOptions={{
+        style: {
+          backgroundColor: colors.card,
+          borderColor: colors.outline,
+          borderWidth: 1,
+          borderRadius: RADIUS.card,
+        },
+        titleStyle: {
+          ...type.label,
+          fontWeight: 'normal',
+          color: colors.strong,
+          textAlign: textStart,
+        },
+      }}
+    />
+  );
+}

@@ -1,0 +1,120 @@
+import { RADIUS, SPACE, type Tone } from '@lcs/client/tokens';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { Switch, View } from 'react-native';
+import { makeStyles, useTheme } from '../../theme/theme';
+import { Icon, IconSquare, type Glyph } from '../common/Icon';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+import { Row, Stack } from '../layout/Stack';
+
+export interface RowProps {
+  title: string;
+  /** 0 shows all of it. */
+  titleLines?: number;
+  meta?: string;
+  icon?: Glyph;
+  tone?: Tone;
+  /** An avatar or a picture, in place of the icon. */
+  leading?: ReactNode;
+  /** Stacked at the end, such as an amount over a pill. Without it, a row that opens has a chevron. */
+  trailing?: ReactNode;
+  onPress?: () => unknown;
+  /** Goes beneath the row, at full width. */
+  children?: ReactNode;
+}
+
+/** A row with no card of its own, for a `RowGroup`. */
+export function ListRow({
+  title,
+  titleLines = 2,
+  meta,
+  icon,
+  tone,
+  leading,
+  trailing,
+  onPress,
+  children,
+}: RowProps): ReactNode {
+  const styles = useStyles();
+  const content = (
+    <>
+      <Row gap="md">
+        {leading ?? (icon && <IconSquare glyph={icon} tone={tone} />)}
+        <Stack gap="none" fill>
+          <Text variant="rowTitle" numberOfLines={titleLines || undefined}>
+            {title}
+          </Text>
+          {meta ? (
+            <Text variant="caption" numberOfLines={3}>
+              {meta}
+            </Text>
+          ) : null}
+        </Stack>
+        {trailing === undefined ? (
+          onPress && <Icon glyph={ChevronRight} directional size={18} />
+        ) : (
+          <View style={styles.trailing}>{trailing}</View>
+        )}
+      </Row>
+      {children}
+    </>
+  );
+  return onPress ? (
+    <Touchable onPress={() => onPress()} style={styles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
+}
+
+/** A row that is its own card, for lists. */
+export function RowCard(props: RowProps): ReactNode {
+  return (
+    <View style={useStyles().card}>
+      <ListRow {...props} />
+    </View>
+  );
+}
+
+export function SwitchRow({
+  value,
+  onChange,
+  ...row
+}: Omit<RowProps, 'trailing' | 'onPress'> & {
+  value: boolean;
+  onChange: (value: boolean) => void;
+}): ReactNode {
+  const { colors } = useTheme();
+  // The web's switch takes its "on" thumb from a prop that phones do not have.
+  const thumb = { thumbColor: '#ffffff', activeThumbColor: '#ffffff' };
+  const toggle = (
+    <Switch
+      aria-label={row.title}
+      value={value}
+      onValueChange={onChange}
+      hitSlop={12}
+      trackColor={{ true: colors.accentFill, false: colors.muted }}
+      {...thumb}
+    />
+  );
+  return <ListRow {...row} trailing={<View {...{ dir: 'ltr' }}>{toggle}</View>} />;
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  row: {
+    minHeight: 56,
+    justifyContent: 'center',
+    paddingHorizontal: 14,
+    paddingVertical: SPACE.md,
+    gap: SPACE.sm,
+  },
+  trailing: { alignItems: 'flex-end', gap: SPACE.xs, maxWidth: '45%' },
+  card: {
+    backgroundColor: colors.card,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.outline,
+  },
+}));

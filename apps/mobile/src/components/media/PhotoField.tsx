@@ -1,0 +1,89 @@
+import type { Binding } from '@lcs/client/form';
+import { RADIUS } from '@lcs/client/tokens';
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import { pickPhotos, type PhotoSource } from '../../services/photos';
+import { makeStyles } from '../../theme/theme';
+import { IconButton } from '../common/Button';
+import { Icon, type Glyph } from '../common/Icon';
+import { Text } from '../common/Text';
+import { toastError } from '../common/toasts';
+import { Touchable } from '../common/Touchable';
+import { Field, type FieldProps } from '../forms/Field';
+import { Row } from '../layout/Stack';
+import { Photo } from './Photo';
+
+const TILE = 96;
+
+/** Holds local photos, already shrunk. Send them with `uploadFiles` when the form is submitted. */
+export function PhotoField({
+  value,
+  onChange,
+  limit = 1,
+  selfie,
+  ...field
+}: FieldProps & Binding<string[]> & { limit?: number; selfie?: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [isPicking, setPicking] = useState(false);
+
+  function add(source: PhotoSource): void {
+    setPicking(true);
+    pickPhotos(source, limit - value.length)
+      .then((photos) => onChange([...value, ...photos]), toastError)
+      .finally(() => setPicking(false));
+  }
+
+  const adder = (source: PhotoSource, glyph: Glyph, label: string): ReactNode => (
+    <Touchable
+      aria-label={`${field.label}: ${label}`}
+      onPress={() => add(source)}
+      style={[styles.tile, styles.adder]}
+    >
+      <Icon glyph={glyph} ink="accent" size={24} />
+      <Text variant="small" ink="body" centered>
+        {label}
+      </Text>
+    </Touchable>
+  );
+
+  return (
+    <Field {...field}>
+      <Row wrap>
+        {value.map((uri) => (
+          <View key={uri}>
+            <Photo url={uri} style={styles.tile} />
+            <View style={styles.remove}>
+              <IconButton
+                glyph={X}
+                label={t('common.removePhoto')}
+                onPress={() => onChange(value.filter((each) => each !== uri))}
+              />
+            </View>
+          </View>
+        ))}
+        {value.length < limit && adder('library', Images, t('common.choosePhoto'))}
+        {value.length < limit && adder(selfie ? 'selfie' : 'camera', Camera, t('common.takePhoto'))}
+        {isPicking && <ActivityIndicator aria-label={t('common.loading')} />}
+      </Row>
+    </Field>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  tile: { width: TILE, minHeight: TILE },
+  adder: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 4,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.muted,
+  },
+  remove: { position: 'absolute', top: 0, end: 0 },
+}));

@@ -1,0 +1,89 @@
+import { call } from '@lcs/client/call';
+import { connection } from '@lcs/client/connection';
+import { accountRoutes, type User } from '@lcs/contracts/api/accounts';
+import type { CityId } from '@lcs/contracts/rules/cities';
+import { randomUUID } from 'expo-crypto';
+import { create } from 'zustand';
+import { clearQueryCache } from '../storage/queryCache';
+import { clearUserStores, savedStore } from '../storage/savedStore';
+import { secrets } from '../storage/secrets';
+import { usePreferences } from './preferences';
+
+const TOKEN_KEY = 'token';
+
+export const useToken = create<string | undefined>(() => undefined);
+export const useAccount = savedStore<{ user?: User; browsedCity?: CityId }>('user', 'account', {});
+
+const signOutListeners: (() => unknown)[] = [];
+
+/** For what `savedStore` does not clear by itself, such as files and keychain entries. */
+export function onSignOut(listener: () => unknown): void {
+  signOutListeners.push(listener);
+}
+
+function setToken(token: string | undefined): void {
+  connection.token = token;
+  useToken.setState(token, true);
+}
+
+export function rememberUser(user: User): void {
+  useAccount.setState({ user });
+}
+
+export async function signIn(token: string, user: User): Promise<void> {
+  await secrets.set(TOKEN_KEY, token);
+  rememberUser(user);
+  setToken(token);
+}
+
+/** Forgets the session, and all that this phone holds of its user. */
+export async function forgetSession(): Promise<void> {
+  setToken(undefined);
+  clearUserStores();
+  await Promise.allSettled([
+    secrets.remove(TOKEN_KEY),
+    clearQueryCache(),
+    ...signOutListeners.map((listener) => listener()),
+  ]);
+}
+
+export async function signOut(): Promise<void> {
+  // Offline, the phone still forgets; the session can then be ended from another device.
+  void call(accountRoutes.signOut).catch(() => undefined);
+  await forgetSession();
+}
+
+export async function restoreSession(): Promise<void> {
+  connection.onSignedOut = () => void forgetSession();
+  if (!usePreferences.getState().deviceId) usePreferences.setState({ deviceId: randomUUID() });
+  const token = await secrets.get(TOKEN_KEY);
+  // iOS keeps the keychain through a reinstall, so a token with no account beside it is stale.
+  if (token && useAccount.getState().user) setToken(token);
+  else await forgetSession();
+}
+
+export type SessionStage = 'signedOut' | 'needsProfile' | 'closing' | 'signedIn';
+
+export function useSessionStage(): SessionStage {
+  const token = useToken();
+  const user = useAccount((account) => account.user);
+  if (!token || !user) return 'signedOut';
+  if (user.status === 'closing') return 'closing';
+  return user.name ? 'signedIn' : 'needsProfile';
+}
+
+let lastUser: User | undefined;
+useAccount.subscribe(({ user }) => (lastUser = user ?? lastUser));
+
+/** The signed-in user, for screens that exist only while there is one. */
+export function useMe(): User {
+  // Such a screen draws once more as it leaves on sign-out.
+  const user = useAccount((account) => account.user) ?? lastUser;
+  if (!user) throw new Error('useMe needs a signed-in user');
+  return user;
+}
+
+/** The city being browsed: the profile's, until the switcher picks another. */
+export function useBrowsedCity(): CityId {
+  return useAccount(({ browsedCity, user }) => browsedCity ?? user?.city ?? 'tripoli');
+}

@@ -1,0 +1,43 @@
+import { useSchemaForm, type Form, type FormSettings } from '@lcs/client/form';
+import { useEffect, useRef, useState } from 'react';
+import type { z } from 'zod';
+import { savedStore } from '../storage/savedStore';
+
+const useDrafts = savedStore<Record<string, object | undefined>>('user', 'drafts', {});
+
+/**
+ * A form that comes back as it was left, after going back or a restart, until it is sent.
+ * `unsaved` names the fields to leave out: secrets, and photos, whose local copies do not last.
+ */
+export function useDraftForm<Values extends object, Schema extends z.ZodType>(
+  name: string,
+  {
+    unsaved = [],
+    initial,
+    schema,
+    onSubmit,
+  }: FormSettings<Values, Schema> & { unsaved?: (keyof Values)[] },
+): Form<Values> {
+  const isSent = useRef(false);
+  const [restored] = useState(() => ({ ...initial, ...useDrafts.getState()[name] }));
+  const form = useSchemaForm({
+    schema,
+    initial: restored,
+    async onSubmit(body) {
+      await onSubmit(body);
+      isSent.current = true;
+      useDrafts.setState({ [name]: undefined });
+    },
+  });
+
+  // Only what was changed, so that a later default, such as another city, still applies.
+  const changed = Object.entries(form.values).filter(
+    ([field, value]) =>
+      !unsaved.includes(field as keyof Values) && value !== initial[field as keyof Values],
+  );
+  const draft = JSON.stringify(Object.fromEntries(changed));
+  useEffect(() => {
+    if (!isSent.current) useDrafts.setState({ [name]: JSON.parse(draft) as object });
+  }, [name, draft]);
+  return form;
+}

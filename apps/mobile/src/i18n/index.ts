@@ -1,0 +1,59 @@
+// The phones' JavaScript engine has no plural rules, and Arabic has six forms.
+import '@formatjs/intl-pluralrules/polyfill-force.js';
+import '@formatjs/intl-pluralrules/locale-data/ar.js';
+import '@formatjs/intl-pluralrules/locale-data/en.js';
+import type { Keys } from '@lcs/client/translations';
+import { activities } from './activities';
+import { adhkar } from './adhkar';
+import { ambulance } from './ambulance';
+import { auth } from './auth';
+import { chats } from './chats';
+import { common } from './common';
+import { funding } from './funding';
+import { gifts } from './gifts';
+import { home } from './home';
+import { jobs } from './jobs';
+import { market } from './market';
+import { moderation } from './moderation';
+import { people } from './people';
+import { polls } from './polls';
+import { projects } from './projects';
+import { quran } from './quran';
+import { security } from './security';
+import { settings } from './settings';
+import { transport } from './transport';
+import { upload } from './upload';
+import { videos } from './videos';
+import { wallet } from './wallet';
+
+/** The Arabic and the English are both model-written. */
+export const STRINGS = {
+  activities,
+  adhkar,
+  ambulance,
+  auth,
+  chats,
+  common,
+  funding,
+  gifts,
+  home,
+  jobs,
+  market,
+  moderation,
+  people,
+  polls,
+  projects,
+  quran,
+  security,
+  settings,
+  transport,
+  upload,
+  videos,
+  wallet,
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: Keys<typeof STRINGS> };
+  }
+}

@@ -1,0 +1,47 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import type { ReactNode } from 'react';
+import { ConfirmHost } from '../components/common/confirm';
+import { Toasts } from '../components/common/toasts';
+import { useSessionStage } from '../context/session';
+import { AccountLive } from './live/AccountLive';
+import { CommunityLive } from './live/CommunityLive';
+import { FundingLive } from './live/FundingLive';
+import { MobilityLive } from './live/MobilityLive';
+import { ModerationLive } from './live/ModerationLive';
+import { SecurityLive } from './live/SecurityLive';
+import { UploadLive } from './live/UploadLive';
+import { VideosLive } from './live/VideosLive';
+import { WalletLive } from './live/WalletLive';
+import { WorshipLive } from './live/WorshipLive';
+
+/** What surrounds every screen: sheets, toasts, and each feature's work that outlasts its screens. */
+export function AppShell({ children }: { children: ReactNode }): ReactNode {
+  const stage = useSessionStage();
+  return (
+    <>
+      <BottomSheetModalProvider>
+        {children}
+        <WorshipLive />
+        {stage !== 'signedOut' && <AccountLive />}
+        {(stage === 'signedIn' || stage === 'closing') && (
+          <>
+            <WalletLive />
+            <SecurityLive />
+            <FundingLive />
+          </>
+        )}
+        {stage === 'signedIn' && (
+          <>
+            <VideosLive />
+            <UploadLive />
+            <ModerationLive />
+            <CommunityLive />
+            <MobilityLive />
+          </>
+        )}
+        <ConfirmHost />
+      </BottomSheetModalProvider>
+      <Toasts />
+    </>
+  );
+}

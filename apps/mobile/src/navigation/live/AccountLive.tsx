@@ -1,0 +1,30 @@
+import { refresh, useRecord } from '@lcs/client/queries';
+import { keepSocketOpen } from '@lcs/client/socket';
+import { noticeText } from '@lcs/client/translations';
+import { accountRoutes } from '@lcs/contracts/api/accounts';
+import type { Notice } from '@lcs/contracts/api/notices';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { toast } from 'sonner-native';
+import { usePreferences } from '../../context/preferences';
+import { rememberUser, useToken } from '../../context/session';
+import { useOpenLink } from '../../hooks/useOpenLink';
+import { push } from '../../services/push';
+
+/** Keeps the socket open, the account fresh and notices coming. */
+export function AccountLive(): ReactNode {
+  const token = useToken();
+  const openLink = useOpenLink();
+  const { data: user } = useRecord(accountRoutes.me, {}, { persist: false });
+
+  const announce = useEffectEvent((notice: Notice) => {
+    const { link } = notice;
+    void refresh('/notices', '/me');
+    if (usePreferences.getState().showsToasts)
+      toast(noticeText(notice), { onPress: () => link && openLink(link) });
+  });
+
+  useEffect(() => (token ? keepSocketOpen(token) : undefined), [token]);
+  useEffect(() => push.onMessage((notice) => announce(notice)), []);
+  useEffect(() => user && rememberUser(user), [user]);
+  return null;
+}

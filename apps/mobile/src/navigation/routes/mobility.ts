@@ -1,0 +1,2 @@
+export const mobilityScreens = {};
+export const mobilityOpenScreens = {};

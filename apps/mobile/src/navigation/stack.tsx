@@ -1,0 +1,87 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { StaticParamList } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useSessionStage, type SessionStage } from '../context/session';
+import { CodeScreen } from '../screens/auth/CodeScreen';
+import { ProfileSetupScreen } from '../screens/auth/ProfileSetupScreen';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { JobsScreen } from '../screens/jobs/JobsScreen';
+import { MarketScreen } from '../screens/market/MarketScreen';
+import { NoticesScreen } from '../screens/notices/NoticesScreen';
+import { WalletScreen } from '../screens/wallet/WalletScreen';
+import { AppShell } from './AppShell';
+import { commerceScreens } from './routes/commerce';
+import { communityScreens } from './routes/community';
+import { fundingScreens } from './routes/funding';
+import { mobilityOpenScreens, mobilityScreens } from './routes/mobility';
+import { moderationScreens } from './routes/moderation';
+import { securityScreens } from './routes/security';
+import { closingScreens, settingsScreens } from './routes/settings';
+import { uploadScreens } from './routes/upload';
+import { videosScreens } from './routes/videos';
+import { walletScreens } from './routes/wallet';
+import { worshipOpenScreens } from './routes/worship';
+import { TabBar } from './TabBar';
+
+function during(...stages: SessionStage[]): () => boolean {
+  return function useIsDuring() {
+    return stages.includes(useSessionStage());
+  };
+}
+
+const Tabs = createBottomTabNavigator({
+  tabBar: (props) => <TabBar {...props} />,
+  screenOptions: { headerShown: false },
+  screens: {
+    Home: { screen: HomeScreen, linking: '' },
+    Jobs: { screen: JobsScreen, linking: 'jobs' },
+    Market: { screen: MarketScreen, linking: 'market' },
+    Wallet: { screen: WalletScreen, linking: 'wallet' },
+  },
+});
+
+// The first screen of the first group that applies is where the app opens.
+export const RootStack = createNativeStackNavigator({
+  layout: ({ children }) => <AppShell>{children}</AppShell>,
+  screenOptions: { headerShown: false },
+  groups: {
+    SignedOut: {
+      if: during('signedOut'),
+      screens: { SignIn: { screen: SignInScreen, linking: 'sign-in' }, Code: CodeScreen },
+    },
+    NeedsProfile: { if: during('needsProfile'), screens: { ProfileSetup: ProfileSetupScreen } },
+    Closing: { if: during('closing'), screens: closingScreens },
+    SignedIn: {
+      if: during('signedIn'),
+      screens: {
+        Tabs,
+        ...videosScreens,
+        ...uploadScreens,
+        ...moderationScreens,
+        ...communityScreens,
+        ...commerceScreens,
+        ...mobilityScreens,
+        ...settingsScreens,
+      },
+    },
+    // An account that is closing can still take its money out.
+    Money: {
+      if: during('signedIn', 'closing'),
+      screens: {
+        ...walletScreens,
+        ...securityScreens,
+        ...fundingScreens,
+        Notices: { screen: NoticesScreen, linking: 'notices' },
+      },
+    },
+    Open: { screens: { ...worshipOpenScreens, ...mobilityOpenScreens } },
+  },
+});
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation takes its types
+  namespace ReactNavigation {
+    interface RootParamList extends StaticParamList<typeof RootStack> {}
+  }
+}

@@ -1,0 +1,62 @@
+import { formatDate } from '@lcs/client/format';
+import { queryClient } from '@lcs/client/queries';
+import { useNow } from '@lcs/client/useNow';
+import { MINUTE_MS } from '@lcs/contracts/rules/calendar';
+import { useNavigation } from '@react-navigation/native';
+import Bell from 'lucide-react-native/icons/bell';
+import SettingsIcon from 'lucide-react-native/icons/settings';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useUnreadNotices } from '../../api/notices/notices';
+import { IconButton } from '../../components/common/Button';
+import { CitySwitch } from '../../components/forms/cityPickers';
+import { PageTitle, SectionTitle } from '../../components/layout/headers';
+import { Screen } from '../../components/layout/Screen';
+import { Row } from '../../components/layout/Stack';
+import { useMe } from '../../context/session';
+import { useOpenLink } from '../../hooks/useOpenLink';
+import { SosButton } from '../ambulance/SosButton';
+import { LatestVideos } from '../videos/LatestVideos';
+import { BalanceCard } from '../wallet/BalanceCard';
+import { RecentTransactions } from '../wallet/RecentTransactions';
+import { givenName } from './home.model';
+import { SectionGrid } from './SectionGrid';
+
+export function HomeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openLink = useOpenLink();
+  const { name } = useMe();
+  const unread = useUnreadNotices();
+  const now = useNow(MINUTE_MS);
+  return (
+    <Screen glow onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+      <Row spread>
+        <CitySwitch />
+        <Row>
+          <IconButton
+            glyph={Bell}
+            label={t('home.notices')}
+            badge={unread}
+            onPress={() => navigation.navigate('Notices')}
+          />
+          <IconButton
+            glyph={SettingsIcon}
+            label={t('home.sections.Settings')}
+            onPress={() => openLink('/settings')}
+          />
+        </Row>
+      </Row>
+      <PageTitle
+        title={t('home.greeting', { name: givenName(name) })}
+        caption={formatDate(now, 'dddd D MMMM')}
+      />
+      <BalanceCard />
+      <SosButton />
+      <SectionTitle title={t('home.services')} />
+      <SectionGrid />
+      <LatestVideos />
+      <RecentTransactions />
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import { RADIUS, SPACE, type Tone } from '@lcs/client/tokens';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Bus from 'lucide-react-native/icons/bus';
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import Sprout from 'lucide-react-native/icons/sprout';
+import Sunrise from 'lucide-react-native/icons/sunrise';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import Vote from 'lucide-react-native/icons/vote';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { IconSquare, type Glyph } from '../../components/common/Icon';
+import { Text } from '../../components/common/Text';
+import { Touchable } from '../../components/common/Touchable';
+import { useOpenLink } from '../../hooks/useOpenLink';
+import { makeStyles } from '../../theme/theme';
+
+const SECTIONS = [
+  { name: 'Videos', path: '/videos', icon: Clapperboard, tone: 'pink' },
+  { name: 'Chats', path: '/chats', icon: MessagesSquare, tone: 'blue' },
+  { name: 'Transport', path: '/transport', icon: Bus, tone: 'amber' },
+  { name: 'Projects', path: '/projects', icon: Sprout, tone: 'green' },
+  { name: 'Activities', path: '/activities', icon: UsersRound, tone: 'purple' },
+  { name: 'Polls', path: '/polls', icon: Vote, tone: 'red' },
+  { name: 'Quran', path: '/quran', icon: BookOpen, tone: 'teal' },
+  { name: 'Adhkar', path: '/adhkar', icon: Sunrise, tone: 'accent' },
+] as const satisfies { name: string; path: string; icon: Glyph; tone: Tone }[];
+
+/** Four labels no longer fit across once text is enlarged this much. */
+const LARGE_TEXT = 1.3;
+
+export function SectionGrid(): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const openLink = useOpenLink();
+  const flexBasis = useWindowDimensions().fontScale >= LARGE_TEXT ? '40%' : '21%';
+  return (
+    <View style={styles.grid}>
+      {SECTIONS.map(({ name, path, icon, tone }) => (
+        <Touchable key={name} onPress={() => openLink(path)} style={[styles.tile, { flexBasis }]}>
+          <IconSquare glyph={icon} tone={tone} />
+          <Text variant="small" ink="body" centered>
+            {t(`home.sections.${name}`)}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: 6,
+    paddingVertical: SPACE.md,
+    paddingHorizontal: 2,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+}));

@@ -1,0 +1,44 @@
+import { MAX_PHOTO_EDGE } from '@lcs/contracts/api/media';
+import { invalid, Refusal } from '@lcs/contracts/refusal';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import { requireCamera } from './camera';
+
+export type PhotoSource = 'library' | 'camera' | 'selfie';
+
+/** As a small JPEG: cheap to send, and the server cannot read HEIC. */
+async function shrink(uri: string): Promise<string> {
+  const original = await ImageManipulator.manipulate(uri).renderAsync();
+  const { width, height } = original;
+  const size =
+    width >= height
+      ? { width: Math.min(width, MAX_PHOTO_EDGE) }
+      : { height: Math.min(height, MAX_PHOTO_EDGE) };
+  const resized = await ImageManipulator.manipulate(uri).resize(size).renderAsync();
+  original.release();
+  const saved = await resized.saveAsync({ format: SaveFormat.JPEG, compress: 0.75 });
+  resized.release();
+  return saved.uri;
+}
+
+/** The local addresses of the chosen photos; none if the user backed out. */
+export async function pickPhotos(source: PhotoSource, limit = 1): Promise<string[]> {
+  if (source !== 'library') await requireCamera();
+  const { assets = [], errorCode } = await (source === 'library'
+    ? launchImageLibrary({ mediaType: 'photo', selectionLimit: limit })
+    : launchCamera({ mediaType: 'photo', cameraType: source === 'selfie' ? 'front' : 'back' }));
+  if (errorCode)
+    throw errorCode === 'others'
+      ? invalid('file', 'file_unreadable')
+      : new Refusal('camera_denied');
+
+  const photos: string[] = [];
+  // One at a time: a cheap phone cannot hold six full photos in memory.
+  for (const { uri } of assets.slice(0, limit)) {
+    if (uri)
+      photos.push(
+        await shrink(uri).catch(() => Promise.reject(invalid('file', 'file_unreadable'))),
+      );
+  }
+  return photos;
+}
