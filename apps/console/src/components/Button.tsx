@@ -1,0 +1,28 @@
+import { LoaderCircle, type LucideIcon } from 'lucide-react';
+import type { ComponentProps, ReactNode } from 'react';
+
+export interface ButtonProps extends ComponentProps<'button'> {
+  kind?: 'primary' | 'secondary' | 'caution';
+  icon?: LucideIcon;
+  busy?: boolean;
+}
+
+export function Button({
+  kind = 'primary',
+  icon: Icon,
+  busy,
+  disabled,
+  children,
+  ...rest
+}: ButtonProps): ReactNode {
+  return (
+    <button type="button" className={`button ${kind}`} disabled={disabled || busy} {...rest}>
+      {busy ? (
+        <LoaderCircle size={18} className="spin" aria-hidden />
+      ) : (
+        Icon && <Icon size={18} aria-hidden />
+      )}
+      {children}
+    </button>
+  );
+}

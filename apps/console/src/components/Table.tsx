@@ -1,0 +1,69 @@
+import type { PagedQuery } from '@lcs/client/queries';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from './Button';
+import { Empty, Loaded } from './states';
+
+interface Props<Item> {
+  query: PagedQuery<Item>;
+  /** Each heading, and what a row shows under it. */
+  columns: [heading: string, cell: (item: Item) => ReactNode][];
+  actions?: (item: Item) => ReactNode;
+  empty?: string;
+}
+
+/** A paged list, with its loading, empty and failed states. */
+export function Table<Item extends { id: string }>({
+  query,
+  columns,
+  actions,
+  empty,
+}: Props<Item>): ReactNode {
+  const { t } = useTranslation();
+  const table = (items: Item[]): ReactNode => (
+    <div className="card table" tabIndex={0}>
+      <table>
+        <thead>
+          <tr>
+            {columns.map(([heading]) => (
+              <th key={heading}>{heading}</th>
+            ))}
+            {actions && <th>{t('common.actions')}</th>}
+          </tr>
+        </thead>
+        <tbody>
+          {items.map((item) => (
+            <tr key={item.id}>
+              {columns.map(([heading, cell]) => (
+                <td key={heading}>{cell(item)}</td>
+              ))}
+              {actions && (
+                <td>
+                  <div className="row">{actions(item)}</div>
+                </td>
+              )}
+            </tr>
+          ))}
+        </tbody>
+      </table>
+    </div>
+  );
+  return (
+    <>
+      <Loaded query={query}>
+        {(items) =>
+          items.length > 0 ? table(items) : <Empty>{empty ?? t('common.nothingWaiting')}</Empty>
+        }
+      </Loaded>
+      {query.hasNextPage && (
+        <Button
+          kind="secondary"
+          busy={query.isFetchingNextPage}
+          onClick={() => void query.fetchNextPage()}
+        >
+          {t('common.loadMore')}
+        </Button>
+      )}
+    </>
+  );
+}

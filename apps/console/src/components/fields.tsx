@@ -1,0 +1,161 @@
+import type { Binding, Form } from '@lcs/client/form';
+import { useId, type ComponentProps, type ReactNode } from 'react';
+import { Button, type ButtonProps } from './Button';
+import { Banner } from './states';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+}
+
+interface Labelled {
+  label: string;
+  hint?: string;
+  error?: string;
+}
+
+type Wiring = Pick<ComponentProps<'input'>, 'id' | 'aria-invalid' | 'aria-describedby'>;
+
+function Field({
+  label,
+  hint,
+  error,
+  children,
+}: Labelled & { children: (wiring: Wiring) => ReactNode }): ReactNode {
+  const id = useId();
+  return (
+    <div className="field">
+      <label htmlFor={id}>{label}</label>
+      {children({ id, 'aria-invalid': Boolean(error), 'aria-describedby': `${id}-note` })}
+      <small id={`${id}-note`} role={error && 'alert'}>
+        {error ?? hint}
+      </small>
+    </div>
+  );
+}
+
+type TextFieldProps = Labelled &
+  Binding<string> &
+  Omit<ComponentProps<'input'>, 'value' | 'onChange'> & { multiline?: boolean };
+
+export function TextField({
+  label,
+  hint,
+  error,
+  value,
+  onChange,
+  multiline,
+  ...input
+}: TextFieldProps): ReactNode {
+  const shared = {
+    value,
+    dir: value ? 'auto' : undefined,
+    onChange: (event: { target: { value: string } }) => onChange(event.target.value),
+  };
+  return (
+    <Field label={label} hint={hint} error={error}>
+      {(wiring) =>
+        multiline ? (
+          <textarea rows={3} autoFocus={input.autoFocus} {...wiring} {...shared} />
+        ) : (
+          <input {...wiring} {...shared} {...input} />
+        )
+      }
+    </Field>
+  );
+}
+
+export function SelectField<Value>({
+  options,
+  value,
+  onChange,
+  ...field
+}: Labelled & Binding<Value> & { options: Option<Value>[] }): ReactNode {
+  const chosen = options.findIndex((option) => option.value === value);
+  return (
+    <Field {...field}>
+      {(wiring) => (
+        <select
+          {...wiring}
+          value={chosen}
+          onChange={({ target }) =>
+            onChange((options[Number(target.value)] as Option<Value>).value)
+          }
+        >
+          {chosen < 0 && <option value={-1} disabled />}
+          {options.map(({ label }, index) => (
+            <option key={label} value={index}>
+              {label}
+            </option>
+          ))}
+        </select>
+      )}
+    </Field>
+  );
+}
+
+export function CheckField({
+  label,
+  value,
+  onChange,
+}: Binding<boolean> & { label: string }): ReactNode {
+  return (
+    <label className="row check">
+      <input type="checkbox" checked={value} onChange={({ target }) => onChange(target.checked)} />
+      {label}
+    </label>
+  );
+}
+
+export function FilterChips<Value>({
+  options,
+  value,
+  onChange,
+}: Binding<Value> & { options: Option<Value>[] }): ReactNode {
+  return (
+    <div className="row">
+      {options.map((option) => (
+        <button
+          key={option.label}
+          type="button"
+          className="chip"
+          aria-pressed={option.value === value}
+          onClick={() => onChange(option.value)}
+        >
+          {option.label}
+        </button>
+      ))}
+    </div>
+  );
+}
+
+interface FormBodyProps {
+  form: Pick<Form<object>, 'submit' | 'isSubmitting' | 'error'>;
+  submit: string;
+  kind?: ButtonProps['kind'];
+  /** More buttons, beside the one that submits. */
+  extra?: ReactNode;
+  children?: ReactNode;
+}
+
+export function FormBody({ form, submit, kind, extra, children }: FormBodyProps): ReactNode {
+  return (
+    <form
+      className="stack"
+      noValidate
+      onSubmit={(event) => {
+        event.preventDefault();
+        form.submit();
+      }}
+    >
+      {children}
+      {form.error && <Banner tone="red">{form.error}</Banner>}
+      <div className="row">
+        <Button type="submit" kind={kind} busy={form.isSubmitting}>
+          {submit}
+        </Button>
+        {extra}
+      </div>
+    </form>
+  );
+}

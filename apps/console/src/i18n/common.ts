@@ -1,0 +1,33 @@
+import type { Strings } from '@lcs/client/translations';
+
+export const common = {
+  actions: { en: 'Actions', ar: 'الإجراءات' },
+  add: { en: 'Add', ar: 'إضافة' },
+  all: { en: 'All', ar: 'الكل' },
+  amount: { en: 'Amount', ar: 'المبلغ' },
+  approve: { en: 'Approve', ar: 'موافقة' },
+  back: { en: 'Back', ar: 'رجوع' },
+  city: { en: 'City', ar: 'المدينة' },
+  close: { en: 'Close', ar: 'إغلاق' },
+  confirm: { en: 'Confirm', ar: 'تأكيد' },
+  delete: { en: 'Delete', ar: 'حذف' },
+  details: { en: 'Details', ar: 'التفاصيل' },
+  done: { en: 'Done', ar: 'تم' },
+  edit: { en: 'Edit', ar: 'تعديل' },
+  loading: { en: 'Loading', ar: 'جارٍ التحميل' },
+  loadMore: { en: 'Show more', ar: 'عرض المزيد' },
+  name: { en: 'Name', ar: 'الاسم' },
+  nothingWaiting: {
+    en: 'Nothing here. New cases appear as they arrive.',
+    ar: 'لا شيء هنا. تظهر الحالات الجديدة فور وصولها.',
+  },
+  phone: { en: 'Mobile number', ar: 'رقم الهاتف' },
+  reason: { en: 'Reason', ar: 'السبب' },
+  reject: { en: 'Reject', ar: 'رفض' },
+  retry: { en: 'Retry', ar: 'أعد المحاولة' },
+  search: { en: 'Search', ar: 'بحث' },
+  status: { en: 'Status', ar: 'الحالة' },
+  user: { en: 'User', ar: 'المستخدم' },
+  waiting: { en: 'Waiting', ar: 'بالانتظار' },
+  when: { en: 'Time', ar: 'الوقت' },
+} satisfies Strings;

@@ -1,0 +1,27 @@
+import type { Keys } from '@lcs/client/translations';
+import { commerce } from './commerce';
+import { common } from './common';
+import { funding } from './funding';
+import { mobility } from './mobility';
+import { moderation } from './moderation';
+import { oversight } from './oversight';
+import { shell } from './shell';
+import { wallet } from './wallet';
+
+/** The Arabic and the English are both model-written. */
+export const STRINGS = {
+  commerce,
+  common,
+  funding,
+  mobility,
+  moderation,
+  oversight,
+  shell,
+  wallet,
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: Keys<typeof STRINGS> };
+  }
+}

@@ -1,0 +1,3 @@
+import type { Strings } from '@lcs/client/translations';
+
+export const moderation = {} satisfies Strings;
