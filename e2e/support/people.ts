@@ -1,0 +1,40 @@
+import { randomInt } from 'node:crypto';
+import { accountRoutes } from '@lcs/contracts/api/accounts';
+import { securityRoutes } from '@lcs/contracts/api/security';
+import { httpClient } from './standIn';
+
+export const PIN = '482913';
+
+export function newPhone() {
+  return `+21892${randomInt(1_000_000, 10_000_000)}`;
+}
+
+export async function signInAs(origin, phone) {
+  const guest = httpClient(origin);
+  const { id } = await guest.call(accountRoutes.requestCode, { body: { phone } });
+  const { token, user } = await guest.call(accountRoutes.verify, { body: { id, code: '000000' } });
+  return { ...httpClient(origin, token), user };
+}
+
+export async function newCitizen(
+  origin,
+  operator,
+  { name = 'سالم علي', city = 'tripoli', balance = 0, hasPin = true } = {},
+) {
+  const citizen = await signInAs(origin, newPhone());
+  citizen.user = await citizen.call(accountRoutes.updateMe, {
+    body: { name, city, birthDate: '1994-03-12', interests: ['sports'] },
+  });
+  if (hasPin) await citizen.call(securityRoutes.setPin, { body: { pin: PIN } });
+  if (balance > 0) {
+    const { id } = await citizen.call(
+      { method: 'POST', path: '/wallet/topups' },
+      { body: { amount: balance } },
+    );
+    await operator.call(
+      { method: 'POST', path: `/staff/topups/${id}/credit` },
+      { body: { amount: balance, bankRef: id } },
+    );
+  }
+  return citizen;
+}
