@@ -9,6 +9,9 @@ export const SOURCE_FILE = 'source';
 export const PHOTO_FILE = 'photo.jpg';
 export const THUMBNAIL_FILE = 'thumb.jpg';
 export const PDF_FILE = 'document.pdf';
+export const POSTER_FILE = 'poster.jpg';
+/** Frames from across a video, side by side, for operators. */
+export const FRAMES_FILE = 'frames.jpg';
 
 const SIGNATURE_STEP_MS = 10 * MINUTE_MS;
 

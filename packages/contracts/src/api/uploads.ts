@@ -1,0 +1,45 @@
+import type { Phrase } from '../messages/phrase';
+
+/** Where resumable uploads go, by the tus protocol. The last part of an upload's URL is its media id. */
+export const UPLOADS_PATH = '/media/uploads';
+
+/** Three minutes, and the second that a camera overshoots by. */
+export const MAX_VIDEO_SEC = 181;
+
+export const VIDEO_FAILURES = [
+  'too_long',
+  'unreadable',
+  'damaged',
+  'no_picture',
+  'too_detailed',
+  'not_processed',
+] as const;
+export type VideoFailure = (typeof VIDEO_FAILURES)[number];
+
+/** Why a video failed, and what its author can do about it. */
+export const VIDEO_FAILURE_TEXTS: Record<VideoFailure, Phrase> = {
+  too_long: {
+    en: 'This video is longer than 3 minutes. Trim it and post it again.',
+    ar: 'مدة هذا الفيديو أطول من 3 دقائق. قصّره ثم انشره من جديد.',
+  },
+  unreadable: {
+    en: 'This file is not a video we can open. Record one, or choose another from your gallery.',
+    ar: 'هذا الملف ليس فيديو يمكننا فتحه. سجّل فيديو أو اختر غيره من المعرض.',
+  },
+  damaged: {
+    en: 'Part of this video is missing or damaged. Check that it plays to the end, then post it again.',
+    ar: 'جزء من هذا الفيديو ناقص أو تالف. تأكد أنه يعمل حتى نهايته ثم انشره من جديد.',
+  },
+  no_picture: {
+    en: 'This file has no moving picture. Choose a video, not a photo or a sound recording.',
+    ar: 'لا يحتوي هذا الملف على صورة متحركة. اختر فيديو، لا صورة أو تسجيلًا صوتيًا.',
+  },
+  too_detailed: {
+    en: 'The resolution of this video is too high. Record it in 4K or less.',
+    ar: 'دقة هذا الفيديو عالية جدًا. سجّله بدقة 4K أو أقل.',
+  },
+  not_processed: {
+    en: 'We could not finish preparing this video. Post it again, or try a shorter one.',
+    ar: 'لم نتمكن من إكمال تجهيز هذا الفيديو. انشره من جديد أو جرّب فيديو أقصر.',
+  },
+};
