@@ -1,0 +1,85 @@
+import { notFound, Refusal } from '@lcs/contracts/refusal';
+import { sql, type RawBuilder, type Selectable, type SqlBool } from 'kysely';
+import type { Context } from '../../context';
+import type { Db, Tables } from '../../platform/database/tables';
+import { newId } from '../../platform/ids';
+import { assertNotBlocked, findUser } from '../accounts/users';
+
+export type RoomRow = Selectable<Tables['rooms']>;
+
+export function isMember(userId: string, roomColumn: string): RawBuilder<SqlBool> {
+  return sql<SqlBool>`exists (select from room_members membership
+    where membership.room_id = ${sql.ref(roomColumn)} and membership.user_id = ${userId})`;
+}
+
+/** Undefined for a room that this user may not read, exactly as for one that does not exist. */
+export function readableRoom(db: Db, roomId: string, userId: string): Promise<RoomRow | undefined> {
+  return db
+    .selectFrom('rooms')
+    .selectAll()
+    .where((eb) => eb.and({ id: roomId, isOpen: true }))
+    .where((eb) => eb.or([eb('type', '=', 'public'), isMember(userId, 'rooms.id')]))
+    .executeTakeFirst();
+}
+
+export async function requireRoom(db: Db, roomId: string, userId: string): Promise<RoomRow> {
+  const room = await readableRoom(db, roomId, userId);
+  if (!room) throw notFound();
+  return room;
+}
+
+/** A private chat's two members, and nobody for any other room. */
+export function pairOf(room: Pick<RoomRow, 'pair'>): string[] {
+  return room.pair?.split(' ') ?? [];
+}
+
+/** False if they were a member already. What was said before they came does not count as unread. */
+export async function joinRoom(trx: Db, roomId: string, userId: string): Promise<boolean> {
+  const added = await trx
+    .insertInto('roomMembers')
+    .values({ roomId, userId, lastReadId: newId() })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('userId')
+    .execute();
+  return added.length > 0;
+}
+
+/** False if they were not a member. */
+export async function leaveRoom(trx: Db, roomId: string, userId: string): Promise<boolean> {
+  const removed = await trx
+    .deleteFrom('roomMembers')
+    .where((eb) => eb.and({ roomId, userId }))
+    .returning('userId')
+    .execute();
+  return removed.length > 0;
+}
+
+export async function createGroupRoom(trx: Db, id: string, name: string): Promise<void> {
+  await trx.insertInto('rooms').values({ id, type: 'group', name, activityId: id }).execute();
+}
+
+export async function assertReachable(db: Db, senderId: string, otherId: string): Promise<void> {
+  if ((await findUser(db, otherId)).status !== 'active') throw new Refusal('blocked');
+  await assertNotBlocked(db, senderId, otherId);
+}
+
+/** The id of two people's private chat, the same one every time. */
+export async function openPrivateRoom(
+  _context: Context,
+  trx: Db,
+  oneId: string,
+  otherId: string,
+): Promise<string> {
+  if (oneId === otherId) throw new Refusal('chat_with_self');
+  await assertReachable(trx, oneId, otherId);
+  const pair = [oneId, otherId].sort().join(' ');
+  const { id } = await trx
+    .insertInto('rooms')
+    .values({ id: newId(), type: 'private', pair })
+    // An update that changes nothing, so that the existing row is returned.
+    .onConflict((conflict) => conflict.column('pair').doUpdateSet({ pair }))
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  for (const userId of pairOf({ pair })) await joinRoom(trx, id, userId);
+  return id;
+}
