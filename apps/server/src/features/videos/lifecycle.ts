@@ -1,0 +1,137 @@
+import type { Visibility } from '@lcs/contracts/api/content';
+import { FEED_TOPIC, videosGone, videoUpdated, type VideoStatus } from '@lcs/contracts/api/videos';
+import type { Context } from '../../context';
+import { asJson } from '../../platform/database/queries';
+import type { Db } from '../../platform/database/tables';
+import { newId } from '../../platform/ids';
+import { toChannel, toUser } from '../../platform/realtime/frames';
+import { deleteMedia, setMediaPublic } from '../media/attachments';
+import { notify } from '../notices/notify';
+import { lockVideo, type VideoRow } from './reading';
+import type { RenditionFile } from './tables';
+
+/** As many ids as fit one socket event. */
+const IDS_PER_EVENT = 100;
+const MY_VIDEOS_LINK = '/videos/mine';
+
+export interface PlayableVideo {
+  durationSec: number;
+  placeholder: string | null;
+  /** Smallest first. */
+  renditions: RenditionFile[];
+}
+
+export async function dropFromFeeds({ bus }: Context, trx: Db, videoIds: string[]): Promise<void> {
+  for (let start = 0; start < videoIds.length; start += IDS_PER_EVENT) {
+    const ids = videoIds.slice(start, start + IDS_PER_EVENT);
+    await bus.send(trx, [toChannel(FEED_TOPIC, videosGone, { ids })]);
+  }
+}
+
+/** The one place where a status changes, so that files, feeds and the author always follow it. */
+async function setStatus(
+  context: Context,
+  trx: Db,
+  video: VideoRow,
+  status: VideoStatus,
+): Promise<void> {
+  const { id, authorId, mediaId, liveId } = video;
+  const isFirstShowing = status === 'live' && !liveId;
+  const { isListed } = await trx
+    .updateTable('videos')
+    .set({ status, ...(isFirstShowing && { liveId: newId(), liveAt: context.clock.now() }) })
+    .where('id', '=', id)
+    .returning('isListed')
+    .executeTakeFirstOrThrow();
+  await setMediaPublic(trx, [mediaId], isListed);
+  await context.bus.send(trx, [toUser(authorId, videoUpdated, { id, status })]);
+  if (video.isListed && !isListed) await dropFromFeeds(context, trx, [id]);
+}
+
+/** Runs once a video's first outcome is known; a repeated job or a deleted video changes nothing. */
+function settle(
+  { db }: Context,
+  videoId: string,
+  apply: (trx: Db, video: VideoRow) => Promise<void>,
+): Promise<void> {
+  return db.transaction().execute(async (trx) => {
+    const video = await lockVideo(trx, videoId);
+    if (video && !video.deletedAt && !video.failure && video.renditions.length === 0)
+      await apply(trx, video);
+  });
+}
+
+/** A video that moderation took down while it was processing keeps its files, and stays down. */
+export function publishVideo(
+  context: Context,
+  videoId: string,
+  { durationSec, placeholder, renditions }: PlayableVideo,
+): Promise<void> {
+  return settle(context, videoId, async (trx, video) => {
+    await trx
+      .updateTable('videos')
+      .set({
+        durationSec: Math.max(1, Math.round(durationSec)),
+        placeholder,
+        renditions: asJson(renditions),
+      })
+      .where('id', '=', videoId)
+      .execute();
+    if (video.status !== 'processing') return;
+    await setStatus(context, trx, video, 'live');
+    await notify(context, trx, {
+      userId: video.authorId,
+      kind: 'video_live',
+      link: `/videos/${videoId}`,
+    });
+  });
+}
+
+/** Replaces the list, smallest first, once a further size is ready. */
+export async function setRenditions(
+  { db }: Context,
+  videoId: string,
+  renditions: RenditionFile[],
+): Promise<void> {
+  await db
+    .updateTable('videos')
+    .set({ renditions: asJson(renditions) })
+    .where('id', '=', videoId)
+    .execute();
+}
+
+/** Does nothing to a video that can already be played. The upload itself is deleted. */
+export function failVideo(context: Context, videoId: string, failure: string): Promise<void> {
+  return settle(context, videoId, async (trx, video) => {
+    await trx.updateTable('videos').set({ failure }).where('id', '=', videoId).execute();
+    await deleteMedia(context.clock, trx, [video.mediaId]);
+    if (video.status !== 'processing') return;
+    await setStatus(context, trx, video, 'failed');
+    await notify(context, trx, {
+      userId: video.authorId,
+      kind: 'video_failed',
+      link: MY_VIDEOS_LINK,
+    });
+  });
+}
+
+function restoredStatus({ failure, renditions }: VideoRow): VideoStatus {
+  if (failure) return 'failed';
+  return renditions.length > 0 ? 'live' : 'processing';
+}
+
+export async function setVideoVisibility(
+  context: Context,
+  trx: Db,
+  videoId: string,
+  visibility: Visibility,
+): Promise<void> {
+  const video = await lockVideo(trx, videoId);
+  if (video)
+    await setStatus(
+      context,
+      trx,
+      video,
+      visibility === 'live' ? restoredStatus(video) : visibility,
+    );
+}

@@ -1,0 +1,79 @@
+import { videoRoutes } from '@lcs/contracts/api/videos';
+import { notFound, Refusal } from '@lcs/contracts/refusal';
+import type { Context } from '../../context';
+import { searchText } from '../../platform/database/queries';
+import type { Db } from '../../platform/database/tables';
+import { newId } from '../../platform/ids';
+import { assertMayPost, findUser } from '../accounts/users';
+import { attachMedia, deleteMedia } from '../media/attachments';
+import { dropFromFeeds } from './lifecycle';
+import { findVideo, lockVideo, toVideo, type VideoRow } from './reading';
+
+const POSTS = { max: 30, perSec: 600 };
+
+async function lockOwnVideo(trx: Db, userId: string, videoId: string): Promise<VideoRow> {
+  const video = await lockVideo(trx, videoId);
+  if (!video || video.deletedAt) throw notFound();
+  if (video.authorId !== userId) throw video.isListed ? new Refusal('forbidden') : notFound();
+  return video;
+}
+
+/** What an author does with their own videos. */
+export function addPosting(context: Context): void {
+  const { http, db, clock } = context;
+
+  http.handle(
+    videoRoutes.create,
+    ({ viewer, body: { mediaId, caption, topic = 'other', allowsComments } }) =>
+      db.transaction().execute(async (trx) => {
+        const authorId = viewer.id;
+        await assertMayPost(clock, trx, authorId);
+        await attachMedia(trx, {
+          ownerId: authorId,
+          purpose: 'video',
+          ids: [mediaId],
+          field: 'mediaId',
+        });
+        const id = newId();
+        const { city } = await findUser(trx, authorId);
+        await trx
+          .insertInto('videos')
+          .values({
+            id,
+            authorId,
+            mediaId,
+            caption,
+            search: searchText(caption),
+            topic,
+            city,
+            allowsComments,
+            createdAt: clock.now(),
+          })
+          .execute();
+        return toVideo(context, await findVideo(trx, viewer, id));
+      }),
+    { limit: POSTS },
+  );
+
+  http.handle(videoRoutes.update, ({ viewer, params: { id }, body }) =>
+    db.transaction().execute(async (trx) => {
+      await lockOwnVideo(trx, viewer.id, id);
+      await trx.updateTable('videos').set(body).where('id', '=', id).execute();
+      return toVideo(context, await findVideo(trx, viewer, id));
+    }),
+  );
+
+  http.handle(videoRoutes.remove, ({ viewer, params: { id } }) =>
+    db.transaction().execute(async (trx) => {
+      const { mediaId, isListed } = await lockOwnVideo(trx, viewer.id, id);
+      await trx
+        .updateTable('videos')
+        .set({ deletedAt: clock.now() })
+        .where('id', '=', id)
+        .execute();
+      await deleteMedia(clock, trx, [mediaId]);
+      if (isListed) await dropFromFeeds(context, trx, [id]);
+      return {};
+    }),
+  );
+}
