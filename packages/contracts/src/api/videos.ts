@@ -13,6 +13,7 @@ import {
 } from '../fields';
 import type { Phrase } from '../messages/phrase';
 import { route, serverEvent } from '../route';
+import { VIDEO_FAILURES } from './uploads';
 
 export const MAX_CAPTION_LENGTH = 500;
 
@@ -45,7 +46,10 @@ export const video = z.object({
   topic: videoTopic,
   city: cityId.nullable().describe("The author's city when they posted it."),
   status: videoStatus,
-  failure: z.string().nullable().describe('Why it failed, as a key that clients translate.'),
+  failure: z
+    .enum(VIDEO_FAILURES)
+    .nullable()
+    .describe('Why it failed, as a key that clients translate.'),
   url: z.string().nullable().describe('The largest rendition. Signed unless the video is live.'),
   posterUrl: z.string().nullable(),
   placeholder: z.string().nullable().describe('A tiny picture to show until the poster loads.'),

@@ -1,4 +1,5 @@
 import type { Visibility } from '@lcs/contracts/api/content';
+import type { VideoFailure } from '@lcs/contracts/api/uploads';
 import { FEED_TOPIC, videosGone, videoUpdated, type VideoStatus } from '@lcs/contracts/api/videos';
 import type { Context } from '../../context';
 import { asJson } from '../../platform/database/queries';
@@ -101,7 +102,7 @@ export async function setRenditions(
 }
 
 /** Does nothing to a video that can already be played. The upload itself is deleted. */
-export function failVideo(context: Context, videoId: string, failure: string): Promise<void> {
+export function failVideo(context: Context, videoId: string, failure: VideoFailure): Promise<void> {
   return settle(context, videoId, async (trx, video) => {
     await trx.updateTable('videos').set({ failure }).where('id', '=', videoId).execute();
     await deleteMedia(context.clock, trx, [video.mediaId]);

@@ -6,6 +6,7 @@ import type { Db } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { assertMayPost, findUser } from '../accounts/users';
 import { attachMedia, deleteMedia } from '../media/attachments';
+import { startTranscoding } from '../transcoding/queue';
 import { dropFromFeeds } from './lifecycle';
 import { findVideo, lockVideo, toVideo, type VideoRow } from './reading';
 
@@ -50,6 +51,7 @@ export function addPosting(context: Context): void {
             createdAt: clock.now(),
           })
           .execute();
+        await startTranscoding(context, trx, { videoId: id, mediaId });
         return toVideo(context, await findVideo(trx, viewer, id));
       }),
     { limit: POSTS },

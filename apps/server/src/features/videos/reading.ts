@@ -6,9 +6,7 @@ import type { Context } from '../../context';
 import type { Db, Tables } from '../../platform/database/tables';
 import type { Viewer, WithDates } from '../../platform/http/handler';
 import { notBlocked, personIn } from '../accounts/users';
-import { publicUrl, signedUrl } from '../media/files';
-
-const POSTER_FILE = 'poster.jpg';
+import { POSTER_FILE, publicUrl, signedUrl } from '../media/files';
 
 export type VideoRow = Selectable<Tables['videos']>;
 export type SeenVideo = VideoRow & { author: Person; isLiked: boolean; isFollowing: boolean };

@@ -20,7 +20,7 @@ declare module '../../platform/database/tables' {
       topic: Video['topic'];
       city: Video['city'];
       status: Generated<Video['status']>;
-      failure: string | null;
+      failure: Video['failure'];
       durationSec: Generated<number>;
       placeholder: string | null;
       /** Smallest first. Empty until the video can be played. */
