@@ -1,3 +1,103 @@
 import type { Messages } from './phrase';
 
-export const fundingMessages = { refusals: {}, causes: {}, notices: {} } satisfies Messages;
+export const fundingMessages = {
+  refusals: {
+    below_minimum: {
+      status: 409,
+      en: 'The least you can cash out is {{minimum, money}}.',
+      ar: 'أقل مبلغ يمكن سحبه {{minimum, money}}.',
+    },
+    balance_needs_verification: {
+      status: 403,
+      en: 'Verify your identity to cash out your main balance.',
+      ar: 'وثّق هويتك لتسحب من رصيدك الأساسي.',
+    },
+    bank_ref_used: {
+      status: 409,
+      en: 'This bank reference has already been used.',
+      ar: 'استُخدم هذا المرجع المصرفي من قبل.',
+    },
+    wrong_pickup_code: {
+      status: 400,
+      en: 'This is not the pickup code. Tries left: {{triesLeft}}.',
+      ar: 'رمز الاستلام غير صحيح. المحاولات المتبقية: {{triesLeft}}.',
+    },
+    pickup_locked: {
+      status: 409,
+      en: 'Too many wrong codes. Reject this cash-out, so that its owner can ask again.',
+      ar: 'تكرر إدخال رمز خاطئ. ارفض هذا السحب ليطلبه صاحبه من جديد.',
+    },
+    owner_frozen: {
+      status: 409,
+      en: 'This wallet is frozen. Nothing is paid out of it until that is lifted.',
+      ar: 'هذه المحفظة مجمّدة. لا يُصرف منها شيء حتى يُرفع التجميد.',
+    },
+    gift_changed: {
+      status: 409,
+      en: 'This gift has just changed. Check its price and send it again.',
+      ar: 'تغيّرت هذه الهدية للتو. راجع سعرها ثم أرسلها من جديد.',
+    },
+  },
+  causes: {
+    iban_foreign: {
+      en: 'Enter a Libyan IBAN. It starts with LY.',
+      ar: 'أدخل رقم آيبان ليبيًا، ويبدأ بالحرفين LY.',
+    },
+    iban_length: {
+      en: 'A Libyan IBAN is LY followed by 23 digits.',
+      ar: 'الآيبان الليبي حرفا LY يليهما 23 رقمًا.',
+    },
+    iban_mistyped: {
+      en: 'This IBAN has a mistyped digit. Check it against your bank papers.',
+      ar: 'في رقم الآيبان خطأ. طابقه مع أوراق مصرفك.',
+    },
+    pickup_code_malformed: { en: 'Enter the 8-digit code.', ar: 'أدخل الرمز المكوّن من 8 أرقام.' },
+    rate_malformed: {
+      en: 'Enter a rate from 0 to 1, with up to four decimals.',
+      ar: 'أدخل نسبة من 0 إلى 1، بأربع خانات عشرية على الأكثر.',
+    },
+    rate_missing: {
+      en: 'A cashable gift needs a rate above zero.',
+      ar: 'الهدية القابلة للسحب تحتاج إلى نسبة أكبر من صفر.',
+    },
+    gift_to_self: { en: 'You cannot send yourself a gift.', ar: 'لا يمكنك إهداء نفسك.' },
+  },
+  notices: {
+    topup_credited: {
+      en: 'Your top-up arrived: {{amount, money}} was added to your balance.',
+      ar: 'وصل إيداعك، وأُضيف {{amount, money}} إلى رصيدك.',
+    },
+    gift_received: {
+      en: '{{name}} sent you a gift: {{giftEn}}.',
+      ar: 'وصلتك هدية من {{name}}: {{giftAr}}.',
+    },
+    gift_earned: {
+      en: '{{name}} sent you a gift: {{giftEn}}. Your gift balance grew by {{amount, money}}.',
+      ar: 'وصلتك هدية من {{name}}: {{giftAr}}. زاد رصيد هداياك {{amount, money}}.',
+    },
+    cashout_approved: {
+      en: 'Your cash-out of {{amount, money}} is approved and on its way to your bank.',
+      ar: 'تمت الموافقة على سحب {{amount, money}}، وهو في طريقه إلى مصرفك.',
+    },
+    cashout_ready: {
+      en: 'Your {{amount, money}} is ready to collect. Open this to see the pickup code.',
+      ar: 'مبلغ {{amount, money}} جاهز للاستلام. افتح الإشعار لترى رمز الاستلام.',
+    },
+    cashout_paid: {
+      en: 'Your cash-out of {{amount, money}} has been paid.',
+      ar: 'تم صرف سحبك بمبلغ {{amount, money}}.',
+    },
+    cashout_rejected: {
+      en: 'Your cash-out was rejected, and {{amount, money}} is back in your wallet. Reason: {{reason}}',
+      ar: 'رُفض طلب السحب وعاد {{amount, money}} إلى محفظتك. السبب: {{reason}}',
+    },
+    cashout_bounced: {
+      en: 'The bank returned your cash-out, and {{amount, money}} is back in your wallet. Reason: {{reason}}',
+      ar: 'أعاد المصرف الحوالة وعاد {{amount, money}} إلى محفظتك. السبب: {{reason}}',
+    },
+    cashout_expired: {
+      en: 'Your pickup code ran out, and {{amount, money}} is back in your wallet.',
+      ar: 'انتهت مدة رمز الاستلام وعاد {{amount, money}} إلى محفظتك.',
+    },
+  },
+} satisfies Messages;

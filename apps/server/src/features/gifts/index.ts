@@ -1,3 +1,19 @@
 import type { Context } from '../../context';
+import { addCatalogue } from './catalogue';
+import { addGiftSends } from './sends';
 
-export function gifts(_context: Context): void {}
+export function gifts(context: Context): void {
+  addCatalogue(context);
+  addGiftSends(context);
+  context.personalData.push({
+    section: 'gifts',
+    tables: { giftSends: 'kept' },
+    export: (db, userId) =>
+      db
+        .selectFrom('giftSends')
+        .selectAll()
+        .where((eb) => eb('fromId', '=', userId).or('toId', '=', userId))
+        .orderBy('id')
+        .execute(),
+  });
+}

@@ -1,0 +1,76 @@
+import { giftRoutes, type GiftSend } from '@lcs/contracts/api/gifts';
+import { invalid, notFound, Refusal } from '@lcs/contracts/refusal';
+import { RATE_SCALE } from '@lcs/contracts/rules/gifts';
+import { sql } from 'kysely';
+import type { Context } from '../../context';
+import { paginate } from '../../platform/database/queries';
+import type { Db } from '../../platform/database/tables';
+import { newId } from '../../platform/ids';
+import type { WithDates } from '../../platform/http/handler';
+import { assertNotBlocked, personIn } from '../accounts/users';
+import { pay } from '../wallet/pay';
+import { findGift } from './catalogue';
+import { findGiftPlace } from './contexts';
+import { giftPosting } from './posting';
+
+async function assertMayReceive(db: Db, fromId: string, toId: string): Promise<void> {
+  if (fromId === toId) throw invalid('toId', 'gift_to_self');
+  await db
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', toId)
+    .where('status', '=', 'active')
+    .executeTakeFirstOrThrow(notFound);
+  await assertNotBlocked(db, fromId, toId);
+}
+
+export function addGiftSends(context: Context): void {
+  const { http, db, log } = context;
+  const sends = db
+    .selectFrom('giftSends')
+    .innerJoin('gifts', 'gifts.id', 'giftId')
+    .selectAll('giftSends')
+    .select([
+      'gifts.name',
+      sql<number>`gift_sends.rate::float8 / ${sql.lit(RATE_SCALE)}`.as('cashRate'),
+      personIn('fromId').as('from'),
+      personIn('toId').as('to'),
+    ]);
+  const findOwn = (
+    userId: string,
+    id: string,
+  ): Promise<WithDates<GiftSend> & { createdAt: Date }> =>
+    sends
+      .where('giftSends.id', '=', id)
+      .where((eb) => eb('fromId', '=', userId).or('toId', '=', userId))
+      .executeTakeFirstOrThrow(notFound);
+
+  http.handle(giftRoutes.send, async (call) => {
+    const { giftId, toId, price } = call.body;
+    const place = findGiftPlace(context, call.body.context);
+    let ownId: string | undefined;
+    const { id } = await pay(context, call, async (sender) => {
+      await assertMayReceive(db, sender.id, toId);
+      await place.hooks?.check(db, place.id, { fromId: sender.id, toId });
+      const gift = await findGift(db, giftId);
+      if (!gift.isOffered) throw notFound();
+      if (price !== undefined && price !== gift.price) throw new Refusal('gift_changed');
+      ownId = newId();
+      return giftPosting({ id: ownId, gift, sender, toId, place });
+    });
+    const sent = await findOwn(call.viewer.id, id);
+    // The money has moved, so a failure here must not look like a refused gift.
+    if (id === ownId)
+      await place.hooks
+        ?.afterSent?.(sent, place.id)
+        .catch((err: unknown) => log.error({ err }, 'The follow-up of a gift failed'));
+    return sent;
+  });
+
+  http.handle(giftRoutes.mine, ({ viewer, query }) => {
+    const side = query.side === 'sent' ? 'fromId' : 'toId';
+    return paginate(sends.where(side, '=', viewer.id), query, 'giftSends.id');
+  });
+
+  http.handle(giftRoutes.sent, ({ viewer, params }) => findOwn(viewer.id, params.id));
+}
