@@ -1,17 +1,34 @@
 import { z } from 'zod';
-import { empty, moment, money, newPin, pin } from '../fields';
+import { code, digits, empty, id, moment, money, newPin, pin, pinFields } from '../fields';
 import { route } from '../route';
+
+export const NATIONAL_NUMBER_LENGTH = 12;
+export const nationalNumber = digits(NATIONAL_NUMBER_LENGTH, 'national_number_malformed');
+
+/** While one of these lasts, no PIN is checked at all. */
+export const PIN_LOCKS = ['reset_hold', 'needs_reset', 'wrong_pins'] as const;
+export type PinLock = (typeof PIN_LOCKS)[number];
+/** The staff's freeze and the owner's stop payments only. */
+export const freezeReason = z.enum(['staff', 'owner', ...PIN_LOCKS]);
+export type FreezeReason = z.infer<typeof freezeReason>;
 
 export const wallet = z.object({
   balance: money,
   giftBalance: money,
-  frozen: z.boolean(),
-  frozenUntil: moment.nullable(),
+  frozen: z.boolean().describe('No money can leave. Money still comes in.'),
+  frozenUntil: moment.nullable().describe('Null for a freeze that does not end by itself.'),
+  freezes: z.array(freezeReason).describe('Every reason why it is frozen.'),
+  pinLockSec: z.int().nullable().describe('Seconds until the PIN is checked again.'),
+  triesLeft: z.int(),
   dailyLimit: money,
   spentToday: money,
   hasPin: z.boolean(),
 });
 export type Wallet = z.infer<typeof wallet>;
+
+/** The id of a code that was sent, and the code as it was typed. */
+export const codeFields = { id, code };
+export const sentCode = z.object({ id });
 
 export const securityRoutes = {
   setPin: route({
@@ -20,6 +37,62 @@ export const securityRoutes = {
     summary: 'Set the PIN, or change it with the current one',
     allowClosing: true,
     body: z.object({ pin: newPin, currentPin: pin.optional() }),
+    reply: empty,
+  }),
+  pinProof: route({
+    method: 'POST',
+    path: '/wallet/pin/proof',
+    summary: 'Trade the PIN for a keyed hash that works in this session until the PIN changes',
+    allowClosing: true,
+    body: z.object({ pin }),
+    reply: z.object({ pinProof: z.string() }),
+  }),
+  requestResetCode: route({
+    method: 'POST',
+    path: '/wallet/pin/reset/code',
+    summary: 'Send my phone the code that resets a forgotten PIN',
+    allowClosing: true,
+    reply: sentCode,
+  }),
+  resetPin: route({
+    method: 'POST',
+    path: '/wallet/pin/reset',
+    summary: 'Replace a forgotten PIN. The new one works only after a hold',
+    allowClosing: true,
+    body: z.object({
+      ...codeFields,
+      pin: newPin,
+      nationalNumber: nationalNumber.optional().describe('Needed from a verified user.'),
+    }),
+    reply: empty,
+  }),
+  cancelReset: route({
+    method: 'POST',
+    path: '/wallet/pin/reset/cancel',
+    summary: 'Cancel a PIN reset during its hold, and keep the old PIN',
+    allowClosing: true,
+    reply: empty,
+  }),
+  freeze: route({
+    method: 'POST',
+    path: '/wallet/freeze',
+    summary: 'Freeze my own wallet',
+    allowClosing: true,
+    reply: empty,
+  }),
+  requestUnfreezeCode: route({
+    method: 'POST',
+    path: '/wallet/unfreeze/code',
+    summary: 'Send my phone the code that lifts my own freeze',
+    allowClosing: true,
+    reply: sentCode,
+  }),
+  unfreeze: route({
+    method: 'POST',
+    path: '/wallet/unfreeze',
+    summary: 'Lift my own freeze, with the PIN and a code',
+    allowClosing: true,
+    body: z.object({ ...codeFields, ...pinFields }),
     reply: empty,
   }),
 };

@@ -18,17 +18,98 @@ export const accountsMessages = {
       ar: 'أنشئ الرمز السري لمحفظتك أولًا.',
     },
     pin_required: { status: 403, en: 'Enter your wallet PIN.', ar: 'أدخل الرمز السري لمحفظتك.' },
+    pin_proof_void: {
+      status: 403,
+      en: 'Fingerprint or face no longer works here. Type your PIN.',
+      ar: 'لم تعد البصمة صالحة هنا. اكتب رمزك السري.',
+    },
+    phone_taken: {
+      status: 409,
+      en: 'This number belongs to another account.',
+      ar: 'هذا الرقم مرتبط بحساب آخر.',
+    },
+    email_taken: {
+      status: 409,
+      en: 'This e-mail belongs to another account.',
+      ar: 'هذا البريد مرتبط بحساب آخر.',
+    },
+    national_number_taken: {
+      status: 409,
+      en: 'Another account is already verified with this national number.',
+      ar: 'يوجد حساب آخر موثّق بهذا الرقم الوطني.',
+    },
     wrong_code: {
       status: 400,
       en: 'This code is wrong or has expired.',
       ar: 'الرمز غير صحيح أو انتهت صلاحيته.',
     },
   },
-  causes: {},
+  causes: {
+    pins_differ: { en: 'The two PINs are not the same.', ar: 'الرمزان غير متطابقين.' },
+    phone_unchanged: {
+      en: 'The account already has this number.',
+      ar: 'هذا هو رقم الحساب الحالي.',
+    },
+    national_number_malformed: {
+      en: 'A national number has 12 digits.',
+      ar: 'يتكوّن الرقم الوطني من 12 رقمًا.',
+    },
+    national_number_wrong: {
+      en: 'This is not the national number that the account was verified with.',
+      ar: 'ليس هذا الرقم الوطني الذي وُثّق به الحساب.',
+    },
+  },
   notices: {
     wallet_frozen: {
       en: 'Your wallet was frozen after too many wrong PINs.',
       ar: 'جُمّدت محفظتك بعد تكرار إدخال رمز سري خاطئ.',
+    },
+    pin_needs_reset: {
+      en: 'Your PIN was locked after repeated wrong tries. Reset it to pay again.',
+      ar: 'أُقفل رمزك السري بعد محاولات خاطئة متكررة. أعد تعيينه لتتمكن من الدفع.',
+    },
+    pin_changed: { en: 'Your wallet PIN was changed.', ar: 'تم تغيير الرمز السري لمحفظتك.' },
+    pin_reset_started: {
+      en: 'A reset of your PIN was requested. If it was not you, cancel it now.',
+      ar: 'طُلبت إعادة تعيين رمزك السري. إن لم تكن أنت فألغِ الطلب الآن.',
+    },
+    pin_reset_cancelled: {
+      en: 'The PIN reset was cancelled. Your old PIN stays.',
+      ar: 'أُلغيت إعادة التعيين، وبقي رمزك السري القديم.',
+    },
+    pin_reset_finished: { en: 'Your new PIN now works.', ar: 'أصبح رمزك السري الجديد فعّالًا.' },
+    wallet_frozen_by_owner: {
+      en: 'Your wallet was frozen at your request.',
+      ar: 'جُمّدت محفظتك بناءً على طلبك.',
+    },
+    wallet_unfrozen: { en: 'You lifted your freeze.', ar: 'رفعتَ التجميد عن محفظتك.' },
+    wallet_frozen_by_staff: {
+      en: 'Our staff froze your wallet: {{reason}}',
+      ar: 'جمّد فريقنا محفظتك: {{reason}}',
+    },
+    wallet_unfrozen_by_staff: {
+      en: 'Our staff lifted their freeze on your wallet.',
+      ar: 'رفع فريقنا التجميد الذي وضعه على محفظتك.',
+    },
+    phone_changed: {
+      en: 'The mobile number of your account was changed.',
+      ar: 'تم تغيير رقم الهاتف المرتبط بحسابك.',
+    },
+    email_linked: {
+      en: 'An e-mail address was linked to your account.',
+      ar: 'رُبط بريد إلكتروني بحسابك.',
+    },
+    email_removed: {
+      en: 'The e-mail address was removed from your account.',
+      ar: 'أُزيل البريد الإلكتروني من حسابك.',
+    },
+    verification_approved: {
+      en: 'Your account is verified. Your daily limit is now {{limit, money}}.',
+      ar: 'تم توثيق حسابك، وأصبح حدّك اليومي {{limit, money}}.',
+    },
+    verification_rejected: {
+      en: 'We could not verify your account: {{reason}}',
+      ar: 'تعذّر توثيق حسابك: {{reason}}',
     },
     new_sign_in: {
       en: 'Your account was opened on another device. If it was not you, end that session.',

@@ -2,6 +2,9 @@ export const PIN_LENGTH = 6;
 export const CODE_LENGTH = 6;
 export const PIN_MAX_TRIES = 5;
 export const PIN_FREEZE_MINUTES = 30;
+/** This many freezes, with no correct PIN in between, require a reset. */
+export const PIN_MAX_FREEZES = 3;
+export const PIN_RESET_HOLD_HOURS = 24;
 
 /** One repeated digit, or a straight run up or down. */
 export function isWeakPin(pin: string): boolean {

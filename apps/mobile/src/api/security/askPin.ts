@@ -1,0 +1,41 @@
+import type { PinFields } from '@lcs/contracts/fields';
+import { isRefusal } from '@lcs/contracts/refusal';
+import { create } from 'zustand';
+import { toastError } from '../../components/common/toasts';
+import { cachedWallet, refreshWallet } from './pin';
+
+export interface PinRequest {
+  title: string;
+  message?: string;
+  run: (fields: PinFields) => Promise<unknown>;
+}
+
+export const usePinRequest = create<{ request?: PinRequest; resolve?: (isDone: boolean) => void }>(
+  () => ({}),
+);
+
+export function closePinRequest(isDone: boolean): void {
+  usePinRequest.getState().resolve?.(isDone);
+  usePinRequest.setState({ resolve: undefined });
+}
+
+/**
+ * Runs an action that is not a payment behind the PIN, or at once when no PIN is set. It shows any
+ * failure itself, and resolves to whether the action was done.
+ */
+export async function askPin(request: PinRequest): Promise<boolean> {
+  if (!cachedWallet()?.hasPin) {
+    try {
+      await request.run({});
+      return true;
+    } catch (error) {
+      if (!isRefusal(error, 'pin_required') && !isRefusal(error, 'frozen')) {
+        toastError(error);
+        return false;
+      }
+      await refreshWallet();
+    }
+  }
+  closePinRequest(false);
+  return new Promise((resolve) => usePinRequest.setState({ request, resolve }));
+}
