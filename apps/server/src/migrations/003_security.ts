@@ -13,7 +13,4 @@ create table wallets (
   check ((reset_pin_hash is null) = (reset_held_until is null))
 );
 create index on wallets (reset_held_until) where reset_held_until is not null;
-
--- For the finance page. Transactions arrive in time order, so this index costs a payment nothing.
-create index on transactions using brin (created_at) with (autosummarize = on);
 `;
