@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { accountRoutes } from '@lcs/contracts/api/accounts';
 import { securityRoutes } from '@lcs/contracts/api/security';
+import { topUpRoutes } from '@lcs/contracts/api/topups';
 import { httpClient } from './standIn';
 
 export const PIN = '482913';
@@ -17,8 +18,7 @@ export async function signInAs(origin, phone) {
 }
 
 export async function newCitizen(
-  origin,
-  operator,
+  { origin, operator, secondOperator },
   { name = 'سالم علي', city = 'tripoli', balance = 0, hasPin = true } = {},
 ) {
   const citizen = await signInAs(origin, newPhone());
@@ -27,14 +27,11 @@ export async function newCitizen(
   });
   if (hasPin) await citizen.call(securityRoutes.setPin, { body: { pin: PIN } });
   if (balance > 0) {
-    const { id } = await citizen.call(
-      { method: 'POST', path: '/wallet/topups' },
-      { body: { amount: balance } },
-    );
-    await operator.call(
-      { method: 'POST', path: `/staff/topups/${id}/credit` },
-      { body: { amount: balance, bankRef: id } },
-    );
+    const { id } = await citizen.call(topUpRoutes.request, { body: { amount: balance } });
+    const credit = { params: { id }, body: { amount: balance, bankRef: id } };
+    const { status } = await operator.call(topUpRoutes.credit, credit);
+    if (status === 'awaiting_approval')
+      await secondOperator.call(topUpRoutes.approve, { params: { id } });
   }
   return citizen;
 }

@@ -35,7 +35,8 @@ export const test = base.extend({
   ],
 
   /** `await citizen({ name, city, balance, hasPin })` makes an account through the API. */
-  citizen: ({ origin, operator }, use) => use((options) => newCitizen(origin, operator, options)),
+  citizen: ({ origin, operator, secondOperator }, use) =>
+    use((options) => newCitizen({ origin, operator, secondOperator }, options)),
 
   /** A separate browser window. An uncaught error in it fails the test. */
   openWindow: async ({ browser, origin }, use) => {

@@ -27,4 +27,6 @@ export interface Context {
   codeSender: CodeSender;
   reportables: Map<TargetType, Reportable>;
   personalData: PersonalData[];
+  /** Run in the transaction that opens a session. */
+  signInHooks: ((trx: Db, user: { id: string; phone: string | null }) => Promise<void>)[];
 }

@@ -54,6 +54,7 @@ export async function createServer(config: Config, parts: ServerParts = {}): Pro
     ledger: new Ledger(db, bus, clock),
     reportables: new Map(),
     personalData: [],
+    signInHooks: [],
   };
   context.http.serveSocket(hub);
   for (const addFeature of FEATURES) addFeature(context);

@@ -2,7 +2,7 @@ import { walletUpdated } from '@lcs/contracts/api/wallet';
 import { libyanDay } from '@lcs/contracts/rules/calendar';
 import { sql } from 'kysely';
 import type { Db, Tables } from '../platform/database/tables';
-import { applyEffects, type Effect } from '../platform/effects';
+import { insertRows, type Effect } from '../platform/effects';
 import { randomReference } from '../platform/ids';
 import type { Bus } from '../platform/realtime/bus';
 import { toUser } from '../platform/realtime/frames';
@@ -100,7 +100,7 @@ export async function postBatch(
       outcomes.push({ error });
     }
   }
-  await book.write(trx);
-  await applyEffects(bus, trx, effects);
+  const signals = await insertRows(trx, effects);
+  await book.write(trx, bus.statement(signals));
   return outcomes;
 }

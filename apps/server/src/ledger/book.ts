@@ -1,9 +1,9 @@
 import { Refusal } from '@lcs/contracts/refusal';
-import { sql, type Selectable } from 'kysely';
+import { sql, type RawBuilder, type Selectable } from 'kysely';
 import type { Db, Tables } from '../platform/database/tables';
-import { unnest } from '../platform/database/queries';
+import { PLAN_ONCE, unnest } from '../platform/database/queries';
 import { account } from './accounts';
-import type { Posting } from './posting';
+import { accountsToLock, type Posting } from './posting';
 import type { TransactionRow } from './tables';
 
 type Account = Selectable<Tables['accounts']>;
@@ -29,14 +29,10 @@ export class Book {
   ) {}
 
   static async lock(trx: Db, postings: Posting[], day: string): Promise<Book> {
-    // A payer's main account also guards their keys, even when the money leaves another.
-    const ids = postings.flatMap(({ legs, payer }) => [
-      ...Object.keys(legs),
-      ...(payer ? [account.balance(payer.userId)] : []),
-    ]);
+    const ids = [...new Set(postings.flatMap(accountsToLock))];
     // Always in id order, so that batches in two processes cannot deadlock.
     const { rows } = await sql<Account>`
-      select * from accounts where id = any(${ids}::text[]) order by id for no key update`.execute(
+      select * from accounts where id = any(${ids}::text[]) order by id for no key update ${PLAN_ONCE}`.execute(
       trx,
     );
     return new Book(new Map(rows.map((row) => [row.id, row])), day);
@@ -47,7 +43,7 @@ export class Book {
       if (this.account(id).balance + amount < 0 && id !== account.bank)
         throw new Refusal('insufficient_balance');
     }
-    if (!payer) return;
+    if (!payer || payer.dailyLimit === null) return;
     const id = account.balance(payer.userId);
     const remaining = Math.max(0, payer.dailyLimit - spentOn(this.day, this.account(id)));
     if (-(legs[id] ?? 0) > remaining) throw new Refusal('limit_exceeded', { remaining });
@@ -59,7 +55,7 @@ export class Book {
       if (amount === 0) continue;
       const row = this.account(accountId);
       row.balance += amount;
-      if (payer && accountId === account.balance(payer.userId)) {
+      if (payer && payer.dailyLimit !== null && accountId === account.balance(payer.userId)) {
         row.spent = spentOn(this.day, row) - amount;
         row.spentDay = this.day;
       }
@@ -78,7 +74,8 @@ export class Book {
     return entries;
   }
 
-  async write(trx: Db): Promise<void> {
+  /** Writes everything in one statement, which ends with `finalSelect`. */
+  async write(trx: Db, finalSelect: RawBuilder<unknown>): Promise<void> {
     if (this.transactions.length === 0) return;
     const changed = [...this.changed];
     await sql`
@@ -91,11 +88,13 @@ export class Book {
       ), new_keys as (
         insert into payment_keys (user_id, key, fingerprint, transaction_id)
         select * from ${unnest(this.keys, { userId: 'uuid', key: 'uuid', fingerprint: 'text', transactionId: 'uuid' })}
+      ), new_balances as (
+        update accounts set balance = next.balance, spent_day = next.spent_day, spent = next.spent
+        from ${unnest(changed, { id: 'text', balance: 'bigint', spentDay: 'date', spent: 'bigint' })}
+          as next (id, balance, spent_day, spent)
+        where accounts.id = next.id
       )
-      update accounts set balance = next.balance, spent_day = next.spent_day, spent = next.spent
-      from ${unnest(changed, { id: 'text', balance: 'bigint', spentDay: 'date', spent: 'bigint' })}
-        as next (id, balance, spent_day, spent)
-      where accounts.id = next.id`.execute(trx);
+      ${finalSelect} ${PLAN_ONCE}`.execute(trx);
   }
 
   private account(id: string): Account {

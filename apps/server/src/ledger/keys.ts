@@ -1,5 +1,6 @@
 import { Refusal } from '@lcs/contracts/refusal';
 import { sql } from 'kysely';
+import { PLAN_ONCE } from '../platform/database/queries';
 import type { Db } from '../platform/database/tables';
 import { account } from './accounts';
 import type { PaymentKey } from './posting';
@@ -20,11 +21,15 @@ export function keyName({ userId, key }: KeyName): string {
 export async function findUsedKeys(db: Db, keys: KeyName[]): Promise<Map<string, UsedKey>> {
   if (keys.length === 0) return new Map();
   type Row = KeyName & { fingerprint: string } & (TransactionRow | { id: null });
+  // `limit 1` keeps each look-up a probe of the index, whatever the planner guesses of the sizes.
   const { rows } = await sql<Row>`
     select k.user_id, k.key, k.fingerprint, t.*
     from unnest(${keys.map((k) => k.userId)}::uuid[], ${keys.map((k) => k.key)}::uuid[]) as asked (user_id, key)
-    join payment_keys k using (user_id, key)
-    left join transactions t on t.id = k.transaction_id`.execute(db);
+    cross join lateral (
+      select * from payment_keys where user_id = asked.user_id and key = asked.key limit 1) k
+    left join lateral (select * from transactions where id = k.transaction_id limit 1) t on true ${PLAN_ONCE}`.execute(
+    db,
+  );
   return new Map(
     rows.map(({ userId, key, fingerprint, ...found }) => [
       keyName({ userId, key }),

@@ -3,15 +3,19 @@ import type { Clock } from '../platform/clock';
 import type { Db } from '../platform/database/tables';
 import { newId } from '../platform/ids';
 import type { Bus } from '../platform/realtime/bus';
+import { Backlog } from './backlog';
 import { postBatch, type IdentifiedPosting, type Outcome } from './batch';
-import type { Posting } from './posting';
+import { accountsToLock, type Posting } from './posting';
 import type { TransactionRow } from './tables';
 
-const MAX_BATCH = 256;
+/** Under load, batches on different accounts overlap, so the database and this process both stay busy. */
+const MAX_BATCHES_OUT = 3;
+const WORTH_A_BATCH = 16;
 const MAX_WAITING = 5000;
 
 interface Waiting {
   posting: IdentifiedPosting;
+  accountIds: string[];
   settle: (outcome: Outcome) => void;
 }
 
@@ -28,8 +32,9 @@ function assertBalanced({ legs }: Posting): void {
  * queued while the last one was being written.
  */
 export class Ledger {
-  private readonly waiting: Waiting[] = [];
-  private isWriting = false;
+  private readonly backlog = new Backlog<Waiting>();
+  private batchesOut = 0;
+  private isDispatchDue = false;
 
   constructor(
     private readonly db: Db,
@@ -40,50 +45,61 @@ export class Ledger {
   /** Resolves once the posting is on disk. Never call it inside a transaction: use `alongside`. */
   async post(posting: Posting): Promise<TransactionRow> {
     assertBalanced(posting);
-    if (this.waiting.length >= MAX_WAITING) throw new Refusal('unavailable', { retryAfterSec: 1 });
+    if (this.backlog.size >= MAX_WAITING) throw new Refusal('unavailable', { retryAfterSec: 1 });
     const outcome = await new Promise<Outcome>((settle) => {
       // The id is fixed here, so a retry after a commit of unknown fate cannot post twice.
-      this.waiting.push({ posting: { ...posting, id: posting.id ?? newId() }, settle });
-      if (!this.isWriting) void this.drain();
+      const identified = { ...posting, id: posting.id ?? newId() };
+      this.backlog.add({ posting: identified, accountIds: accountsToLock(posting), settle });
+      this.dispatchSoon();
     });
     if ('error' in outcome) throw outcome.error;
     return outcome.transaction;
   }
 
-  private async drain(): Promise<void> {
-    this.isWriting = true;
-    while (this.waiting.length > 0) await this.writeNext();
-    this.isWriting = false;
+  /** After this turn of the event loop, so that everything which arrives in it goes together. */
+  private dispatchSoon(): void {
+    if (this.isDispatchDue || this.batchesOut === MAX_BATCHES_OUT) return;
+    this.isDispatchDue = true;
+    setImmediate(() => {
+      this.isDispatchDue = false;
+      this.dispatch();
+    });
   }
 
-  private async writeNext(): Promise<void> {
-    let batch: Waiting[] | undefined;
-    try {
-      // Taken only once the transaction has begun, so callers that were just answered can join it.
-      await this.commit(() => (batch = this.waiting.splice(0, MAX_BATCH)));
-    } catch (error) {
-      if (batch && batch.length > 1) return this.writeSingly(batch);
-      (batch ?? this.waiting.splice(0)).forEach(({ settle }) => settle({ error }));
+  private dispatch(): void {
+    while (this.batchesOut < MAX_BATCHES_OUT) {
+      if (this.batchesOut > 0 && this.backlog.size < WORTH_A_BATCH) return;
+      const share = this.backlog.size / (MAX_BATCHES_OUT - this.batchesOut);
+      const batch = this.backlog.take(Math.max(WORTH_A_BATCH, share));
+      if (batch.length === 0) return;
+      this.batchesOut++;
+      void this.write(batch).finally(() => {
+        this.backlog.release(batch);
+        this.batchesOut--;
+        this.dispatchSoon();
+      });
     }
   }
 
-  /** Finds the posting that the database refused, so that the others still go through. */
-  private async writeSingly(batch: Waiting[]): Promise<void> {
-    for (const one of batch)
-      await this.commit(() => [one]).catch((error: unknown) => one.settle({ error }));
-  }
-
-  private async commit(take: () => Waiting[]): Promise<void> {
-    let batch: Waiting[] = [];
-    const outcomes = await this.db.transaction().execute((trx) => {
-      batch = take();
-      return postBatch(
-        trx,
-        this.bus,
-        batch.map(({ posting }) => posting),
-        this.clock.now(),
-      );
-    });
-    outcomes.forEach((outcome, index) => batch[index]?.settle(outcome));
+  private async write(batch: Waiting[]): Promise<void> {
+    let hasBegun = false;
+    try {
+      const outcomes = await this.db.transaction().execute((trx) => {
+        hasBegun = true;
+        return postBatch(
+          trx,
+          this.bus,
+          batch.map(({ posting }) => posting),
+          this.clock.now(),
+        );
+      });
+      outcomes.forEach((outcome, index) => batch[index]?.settle(outcome));
+    } catch (error) {
+      if (!hasBegun || batch.length === 1) return batch.forEach(({ settle }) => settle({ error }));
+      // Halving finds the posting that the database refused, so that the others still go through.
+      const half = Math.ceil(batch.length / 2);
+      await this.write(batch.slice(0, half));
+      await this.write(batch.slice(half));
+    }
   }
 }

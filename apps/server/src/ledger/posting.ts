@@ -1,5 +1,6 @@
 import type { Db } from '../platform/database/tables';
 import type { Effect } from '../platform/effects';
+import { account } from './accounts';
 import type { TransactionRow } from './tables';
 
 export interface PaymentKey {
@@ -18,8 +19,8 @@ export interface Posting
   legs: Record<string, number>;
   /** Set on what a user pays. */
   payer?: PaymentKey & {
-    /** What leaves the payer's `balance` in one day may not pass this. */
-    dailyLimit: number;
+    /** What leaves the payer's `balance` in one day may not pass this. Null is not counted. */
+    dailyLimit: number | null;
   };
   /** Rows and events that follow from the posting. A whole batch's share a few statements. */
   effects?: (transaction: TransactionRow) => Effect[];
@@ -29,6 +30,11 @@ export interface Posting
    * written later, so foreign keys to it must be deferred.
    */
   alongside?: (trx: Db, transaction: TransactionRow) => Promise<void>;
+}
+
+/** A payer's main account also guards their keys, even when the money leaves another. */
+export function accountsToLock({ legs, payer }: Posting): string[] {
+  return payer ? [...Object.keys(legs), account.balance(payer.userId)] : Object.keys(legs);
 }
 
 /** Legs that move an amount from one account to another. */

@@ -16,7 +16,8 @@ export function newRow<Table extends keyof Tables>(
   return { kind: 'row', table, values } as NewRow;
 }
 
-export async function applyEffects(bus: Bus, db: Db, effects: Effect[]): Promise<void> {
+/** Inserts the rows among these effects, a statement for each table, and returns the signals. */
+export async function insertRows(db: Db, effects: Effect[]): Promise<Signal[]> {
   const rowsByTable = new Map<keyof Tables, NewRow['values'][]>();
   const signals: Signal[] = [];
   for (const effect of effects) {
@@ -25,5 +26,9 @@ export async function applyEffects(bus: Bus, db: Db, effects: Effect[]): Promise
       rowsByTable.set(effect.table, [effect.values]);
   }
   for (const [table, rows] of rowsByTable) await db.insertInto(table).values(rows).execute();
-  await bus.send(db, signals);
+  return signals;
+}
+
+export async function applyEffects(bus: Bus, db: Db, effects: Effect[]): Promise<void> {
+  await bus.send(db, await insertRows(db, effects));
 }

@@ -3,6 +3,9 @@ import type PgBoss from 'pg-boss';
 
 export const SIGNAL_CHANNEL = 'lcs';
 
+/** A statement that ends with this is prepared once for each connection. */
+export const PLAN_ONCE_MARK = '/* plan once */';
+
 export interface Listener {
   onPayload(payload: string): void;
   /** The listening connection was lost and is back, so some payloads were missed. */

@@ -1,7 +1,14 @@
 import type { Page, PageQuery } from '@lcs/contracts/fields';
 import { foldForSearch } from '@lcs/contracts/rules/typedInput';
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { PLAN_ONCE_MARK } from './engine';
 import type { Db } from './tables';
+
+/**
+ * Ends a hot statement, by `modifyEnd(PLAN_ONCE)` or at the end of raw SQL, to skip parsing and
+ * planning it again. Only for fixed text that looks rows up by key.
+ */
+export const PLAN_ONCE = sql.raw(PLAN_ONCE_MARK);
 
 /** One page of a query in the order of an id column, newest first unless told otherwise. */
 export async function paginate<Schema, From extends keyof Schema, Row extends { id: string }>(

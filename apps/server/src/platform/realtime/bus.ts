@@ -1,5 +1,6 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { SIGNAL_CHANNEL, type Listener } from '../database/engine';
+import { PLAN_ONCE } from '../database/queries';
 import type { Db } from '../database/tables';
 
 /** PostgreSQL refuses a NOTIFY payload of 8,000 bytes or more. */
@@ -34,9 +35,13 @@ export class Bus implements Listener {
   private readonly gapHandlers: (() => void)[] = [];
 
   async send(db: Db, signals: Signal[]): Promise<void> {
-    if (signals.length === 0) return;
-    await sql`select pg_notify(${SIGNAL_CHANNEL}, payload)
-      from unnest(${packPayloads(signals)}::text[]) as payload`.execute(db);
+    if (signals.length > 0) await sql`${this.statement(signals)} ${PLAN_ONCE}`.execute(db);
+  }
+
+  /** The SQL that sends them, to end another statement with and save a round trip. */
+  statement(signals: Signal[]): RawBuilder<unknown> {
+    return sql`select pg_notify(${SIGNAL_CHANNEL}, payload)
+      from unnest(${packPayloads(signals)}::text[]) as payload`;
   }
 
   on<Kind extends Signal['kind']>(kind: Kind, handler: Handler<Kind>): void {
