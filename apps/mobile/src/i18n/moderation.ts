@@ -1,3 +1,67 @@
 import type { Strings } from '@lcs/client/translations';
+import { GROUND_NAMES, TARGET_NAMES } from '@lcs/contracts/messages/moderation';
 
-export const moderation = {} satisfies Strings;
+export const moderation = {
+  targets: TARGET_NAMES,
+  reasons: GROUND_NAMES,
+  whatIsWrong: { en: 'What is wrong?', ar: 'ما المشكلة؟' },
+  anonymous: {
+    en: 'We never say who reported.',
+    ar: 'لا نكشف هوية المبلِّغ أبدًا.',
+  },
+  note: { en: 'Details (optional)', ar: 'تفاصيل (اختياري)' },
+  sendReport: { en: 'Send report', ar: 'إرسال البلاغ' },
+  reported: {
+    en: 'Report sent. We will tell you the outcome.',
+    ar: 'وصلنا بلاغك، وسنخبرك بالنتيجة.',
+  },
+  alreadyReported: { en: 'You have already reported this.', ar: 'سبق أن أبلغت عن هذا.' },
+
+  decisions: { en: 'Decisions on my content', ar: 'قرارات بشأن محتواي' },
+  noDecisions: { en: 'No decisions', ar: 'لا توجد قرارات' },
+  noDecisionsHelp: {
+    en: 'If something of yours is ever removed, you will find the reason here and can appeal.',
+    ar: 'إن أُزيل شيء من محتواك فستجد السبب هنا، ويمكنك الاعتراض.',
+  },
+  standing: {
+    clear: { en: 'Your account is in good standing', ar: 'سجلّ حسابك سليم' },
+    warned: { en: 'Your account has strikes', ar: 'على حسابك مخالفات' },
+    suspended: { en: 'Your posting is paused', ar: 'النشر موقوف مؤقتًا' },
+    banned: { en: 'Your account is banned from posting', ar: 'حسابك محظور من النشر' },
+  },
+  strikes: { en: 'Strikes: {{strikes}} of {{most}}', ar: 'المخالفات: {{strikes}} من {{most}}' },
+  strikeRule: {
+    en: '{{strikes}} removals within {{window}} days pause your posting for {{days}} days. A reversed removal does not count.',
+    ar: '{{strikes}} مخالفات خلال {{window}} يومًا توقف النشر {{days}} أيام. لا تُحتسب المخالفة إذا أُلغي قرارها.',
+  },
+  stillOpen: {
+    en: "Your wallet, the ambulance and the Qur'an stay open to you.",
+    ar: 'تبقى المحفظة والإسعاف والمصحف متاحة لك.',
+  },
+  waitsForReview: {
+    en: 'Hidden until our team reviews it',
+    ar: 'مخفي إلى أن يراجعه فريقنا',
+  },
+  restricted: { en: 'Restricted', ar: 'مقيَّد' },
+  lifted: { en: 'Restriction lifted', ar: 'رُفع القيد' },
+  reversed: { en: 'Decision reversed', ar: 'أُلغي القرار' },
+  reason: { en: 'Reason', ar: 'السبب' },
+  countsAsStrike: { en: 'Counts as a strike', ar: 'تُحتسب مخالفة' },
+  view: { en: 'View', ar: 'عرض' },
+  appeal: { en: 'Appeal', ar: 'اعتراض' },
+  yourAppeal: { en: 'Your appeal', ar: 'اعتراضك' },
+  appealWhy: { en: 'Why is the decision wrong?', ar: 'لماذا ترى أن القرار خاطئ؟' },
+  appealHint: {
+    en: 'You can appeal once. Only a different member of our team can turn it down.',
+    ar: 'يمكنك الاعتراض مرة واحدة، ولا يُرفض اعتراضك إلا بمراجعة موظف آخر.',
+  },
+  sendAppeal: { en: 'Send appeal', ar: 'إرسال الاعتراض' },
+  appealSent: {
+    en: 'Appeal sent. We will tell you the outcome.',
+    ar: 'وصلنا اعتراضك، وسنخبرك بالنتيجة.',
+  },
+  appealAnswer: {
+    granted: { en: 'Appeal granted', ar: 'قُبل الاعتراض' },
+    rejected: { en: 'Appeal turned down', ar: 'رُفض الاعتراض' },
+  },
+} satisfies Strings;

@@ -1,5 +1,17 @@
-import type { ReactNode } from 'react';
+import { refresh } from '@lcs/client/queries';
+import { useServerEvent } from '@lcs/client/socket';
+import { noticeArrived } from '@lcs/contracts/api/notices';
+import { reportRoutes } from '@lcs/contracts/api/reports';
+import { moderationMessages } from '@lcs/contracts/messages/moderation';
+import { useEffect, type ReactNode } from 'react';
+import { closeReport } from '../../api/moderation/reportSheet';
+import { ReportSheet } from '../../screens/moderation/ReportSheet';
 
 export function ModerationLive(): ReactNode {
-  return null;
+  useServerEvent(noticeArrived, ({ kind }) => {
+    if (kind in moderationMessages.notices) void refresh(reportRoutes.decisions.path);
+  });
+  // Otherwise the sheet would open again for whoever signs in next.
+  useEffect(() => closeReport, []);
+  return <ReportSheet />;
 }

@@ -1,3 +1,34 @@
+import { peopleRoutes } from '@lcs/contracts/api/people';
+import { notFound } from '@lcs/contracts/refusal';
 import type { Context } from '../../context';
+import { findUser } from '../accounts/users';
+import { addBlocks } from './blocks';
 
-export function people(_context: Context): void {}
+export function people(context: Context): void {
+  const { http, db } = context;
+  addBlocks(context);
+
+  http.handle(peopleRoutes.profile, async ({ viewer, params }) => {
+    const { id, name, city, status, kycStatus, createdAt } = await findUser(db, params.id);
+    if (status !== 'active') throw notFound();
+    const blocks = await db
+      .selectFrom('blocks')
+      .select('blockerId')
+      .where(({ or, and }) =>
+        or([
+          and({ blockerId: viewer.id, blockedId: id }),
+          and({ blockerId: id, blockedId: viewer.id }),
+        ]),
+      )
+      .execute();
+    return {
+      id,
+      name,
+      city,
+      isVerified: kycStatus === 'verified',
+      joinedAt: createdAt,
+      isBlocked: blocks.some(({ blockerId }) => blockerId === viewer.id),
+      isReachable: blocks.length === 0,
+    };
+  });
+}

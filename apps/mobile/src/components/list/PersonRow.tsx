@@ -1,0 +1,25 @@
+import { personName } from '@lcs/client/format';
+import type { Person } from '@lcs/contracts/fields';
+import type { ReactNode } from 'react';
+import { useOpenLink } from '../../hooks/useOpenLink';
+import { Avatar } from '../common/Avatar';
+import { RowCard, type RowProps } from './ListRow';
+
+/** A person's card, which opens their profile. */
+export function PersonRow({
+  person,
+  meta,
+  trailing,
+}: { person: Person } & Pick<RowProps, 'meta' | 'trailing'>): ReactNode {
+  const openLink = useOpenLink();
+  const name = personName(person);
+  return (
+    <RowCard
+      leading={<Avatar name={name} />}
+      title={name}
+      meta={meta}
+      trailing={trailing}
+      onPress={() => openLink(`/people/${person.id}`)}
+    />
+  );
+}

@@ -1,0 +1,156 @@
+import { z } from 'zod';
+import { empty, id, moment, pageOf, pageQuery, person, searchQuery, text } from '../fields';
+import { route } from '../route';
+import { SCREENING_GROUNDS } from '../rules/moderation';
+import { targetType, visibility } from './content';
+import {
+  decision,
+  MAX_NOTE_LENGTH,
+  report,
+  REPORT_REASONS,
+  standing,
+  target,
+  verdict,
+} from './reports';
+
+export const MODERATION_PATH = '/staff/moderation';
+/** An open case stays marked as being read for this long after its last claim. */
+export const CLAIM_SEC = 90;
+
+const reason = text(MAX_NOTE_LENGTH);
+
+/** Everything reported or found about one item. */
+export const moderationCase = target.extend({
+  id,
+  author: person,
+  text: z.string().describe("The item's words when the case opened."),
+  visibility,
+  grounds: z.array(z.enum([...REPORT_REASONS, ...SCREENING_GROUNDS])),
+  matchedWords: z.array(z.string()),
+  openReports: z.int(),
+  revision: z.int().describe('Rises with each decision.'),
+  openedAt: moment.nullable().describe('Null while nothing waits for a decision.'),
+  reviewer: person.nullable().describe('Another operator who is reading it now.'),
+});
+export type ModerationCase = z.infer<typeof moderationCase>;
+
+export const loggedDecision = decision.extend({
+  author: person,
+  operator: person.nullable(),
+  revision: z.int().describe("The case's revision after this decision."),
+  isLatest: z.boolean(),
+});
+export type LoggedDecision = z.infer<typeof loggedDecision>;
+
+export const evidence = z.object({
+  id,
+  kind: z.enum(['video', 'photo', 'document']),
+  url: z.string().nullable().describe('Null while a video is still being processed.'),
+  posterUrl: z.string().nullable(),
+  framesUrl: z.string().nullable(),
+});
+export type Evidence = z.infer<typeof evidence>;
+
+export const caseFile = moderationCase.extend({
+  currentText: z.string().nullable().describe('Null once the item is deleted.'),
+  evidence: z.array(evidence),
+  reports: z.array(
+    report.omit({ targetType: true, targetId: true }).extend({
+      reporter: person,
+      isCounted: z.boolean().describe('Whether it counts toward hiding.'),
+      upheld: z.int().describe("Among the reporter's latest reports."),
+      dismissed: z.int(),
+    }),
+  ),
+  decisions: z.array(loggedDecision),
+  authorStanding: standing.extend({ joinedAt: moment, isVerified: z.boolean() }),
+  authorDecisions: z.array(loggedDecision).describe("The latest on the author's other items."),
+});
+export type CaseFile = z.infer<typeof caseFile>;
+
+export const listedWord = z.object({ id, word: z.string(), createdAt: moment });
+
+export const moderationRoutes = {
+  decide: route({
+    method: 'POST',
+    path: '/staff/moderation/:targetType/:targetId',
+    summary: 'Restore or remove an item, reported or not. The opposite decision reverses the last',
+    params: target,
+    body: z.object({
+      decision: verdict,
+      reason,
+      revision: z
+        .int()
+        .min(0)
+        .optional()
+        .describe('The revision that was read. If the case has been decided since: `conflict`.'),
+    }),
+    reply: loggedDecision,
+  }),
+  queue: route({
+    method: 'GET',
+    path: '/staff/moderation/cases',
+    summary: 'Open cases, gravest first, then the hidden, then the oldest',
+    query: pageQuery.extend({
+      cursor: z
+        .string()
+        .regex(/^[\da-f-]{38}$/)
+        .optional(),
+      targetType: targetType.optional(),
+    }),
+    reply: pageOf(moderationCase),
+  }),
+  case: route({
+    method: 'GET',
+    path: '/staff/moderation/cases/:id',
+    summary: "A case with its media, its reports, and its author's and reporters' history",
+    reply: caseFile,
+  }),
+  claim: route({
+    method: 'POST',
+    path: '/staff/moderation/cases/:id/claim',
+    summary: 'Show other operators that I am reading this case, unless one of them already is',
+    reply: empty,
+  }),
+  appeals: route({
+    method: 'GET',
+    path: '/staff/moderation/appeals',
+    summary: 'Removals under appeal, oldest first. Restoring the item grants the appeal',
+    query: pageQuery,
+    reply: pageOf(loggedDecision),
+  }),
+  rejectAppeal: route({
+    method: 'POST',
+    path: '/staff/moderation/appeals/:id/reject',
+    summary: 'Let a removal stand. Not open to the operator who decided it',
+    body: z.object({ reason }),
+    reply: empty,
+  }),
+  log: route({
+    method: 'GET',
+    path: '/staff/moderation/decisions',
+    summary: 'Every decision, newest first',
+    query: pageQuery,
+    reply: pageOf(loggedDecision),
+  }),
+  words: route({
+    method: 'GET',
+    path: '/staff/moderation/words',
+    summary: 'The words and phrases that send new text to the queue',
+    query: searchQuery,
+    reply: pageOf(listedWord),
+  }),
+  addWord: route({
+    method: 'POST',
+    path: '/staff/moderation/words',
+    summary: 'Add a word or a phrase to the list',
+    body: z.object({ word: text(60, 2) }),
+    reply: listedWord,
+  }),
+  removeWord: route({
+    method: 'DELETE',
+    path: '/staff/moderation/words/:id',
+    summary: 'Take a word off the list',
+    reply: empty,
+  }),
+};

@@ -1,0 +1,45 @@
+import type { ReportReason } from '../api/reports';
+import { DAY_MS } from './calendar';
+
+export const REPORTS_TO_HIDE = 3;
+/** From this many dismissed reports in the window, a person's reports only queue. */
+export const DISMISSALS_TO_DISTRUST = 5;
+export const DISMISSAL_WINDOW_DAYS = 30;
+/** Reports on one author past this many in a day only queue. */
+export const DAILY_REPORTS_PER_AUTHOR = 3;
+
+export const STRIKES_TO_SUSPEND = 3;
+export const STRIKE_LIFE_DAYS = 90;
+export const SUSPENSION_DAYS = 7;
+
+/** Grounds for a case that the server finds by itself. */
+export const SCREENING_GROUNDS = ['same_file', 'word_list'] as const;
+export type Ground = ReportReason | (typeof SCREENING_GROUNDS)[number];
+
+/** The queue puts the highest first. */
+export const GRAVITY: Record<Ground, number> = {
+  child_safety: 5,
+  violence: 4,
+  sexual: 4,
+  same_file: 3,
+  fraud: 3,
+  hate: 3,
+  privacy: 2,
+  abuse: 2,
+  misleading: 1,
+  spam: 1,
+  other: 1,
+  word_list: 1,
+};
+
+/** When the last suspension that these strikes earned ends, or null if they earned none. */
+export function suspensionEnd(strikes: Date[]): Date | null {
+  const times = strikes.map((strike) => strike.getTime()).sort((a, b) => a - b);
+  const last = times
+    .filter((time, index) => {
+      const first = times[index - STRIKES_TO_SUSPEND + 1];
+      return first !== undefined && time - first < STRIKE_LIFE_DAYS * DAY_MS;
+    })
+    .pop();
+  return last === undefined ? null : new Date(last + SUSPENSION_DAYS * DAY_MS);
+}
