@@ -23,6 +23,22 @@ export const walletMessages = {
       en: 'No wallet has this number.',
       ar: 'لا توجد محفظة بهذا الرقم.',
     },
+    // Raised by the app, never by the server.
+    payment_offline: {
+      status: 409,
+      en: 'You are offline. Payments need a connection.',
+      ar: 'أنت غير متصل. تحتاج العمليات المالية إلى اتصال بالإنترنت.',
+    },
+    payment_not_saved: {
+      status: 409,
+      en: 'Nothing was sent, because this phone could not save the payment. Free some space and try again.',
+      ar: 'لم نرسل شيئًا لأن الهاتف لم يتمكن من حفظ العملية. أفرغ بعض المساحة وحاول مرة أخرى.',
+    },
+    download_failed: {
+      status: 504,
+      en: 'The file did not download. Check your connection and try again in a moment.',
+      ar: 'تعذّر تنزيل الملف. تحقّق من اتصالك وحاول بعد قليل.',
+    },
   },
   causes: {
     recipient_is_self: { en: 'This is your own wallet.', ar: 'هذه محفظتك أنت.' },

@@ -1,0 +1,150 @@
+import { call, type InputArgs } from '@lcs/client/call';
+import { refresh } from '@lcs/client/queries';
+import { walletRoutes, type Transaction } from '@lcs/contracts/api/wallet';
+import type { PinFields } from '@lcs/contracts/fields';
+import { isRefusal, Refusal } from '@lcs/contracts/refusal';
+import type { InputOf, Route } from '@lcs/contracts/route';
+import { onlineManager } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { create } from 'zustand';
+import { useAccount } from '../../context/session';
+import {
+  forgetPayment,
+  pendingPaymentOf,
+  rememberPayment,
+  type PendingPayment,
+} from './pendingPayment';
+
+export interface PaymentSummary {
+  title: string;
+  /** In dirhams. */
+  amount: number;
+  facts?: { label: string; value: string }[];
+  /** What the PIN will do, such as "Send". */
+  action?: string;
+}
+
+export type PaymentStage =
+  | { name: 'confirm'; wasVoided: boolean }
+  | { name: 'checking' }
+  /** The fate of a payment whose screen no longer waits for it. */
+  | { name: 'settled'; transaction: Transaction | null };
+
+interface PaymentSheet {
+  isOpen: boolean;
+  /** While a request is in flight its key must not be settled, which would void it. */
+  isSending: boolean;
+  stage: PaymentStage;
+  summary?: PaymentSummary;
+}
+
+interface Caller {
+  userId: string;
+  send: (key: string, pin: PinFields) => Promise<unknown>;
+  resolve: (transactionId: string | undefined) => void;
+  reject: (refusal: Refusal) => void;
+}
+
+export const usePaymentSheet = create<PaymentSheet>(() => ({
+  isOpen: false,
+  isSending: false,
+  stage: { name: 'checking' },
+}));
+
+let caller: Caller | undefined;
+
+function show(stage: PaymentStage, summary = usePaymentSheet.getState().summary): void {
+  usePaymentSheet.setState({ isOpen: true, stage, summary });
+}
+
+function release(): Caller | undefined {
+  const waiting = caller;
+  caller = undefined;
+  usePaymentSheet.setState({ isOpen: false });
+  return waiting;
+}
+
+function signedInId(): string | undefined {
+  return useAccount.getState().user?.id;
+}
+
+/**
+ * Asks the user to confirm a payment with their PIN, and sends it once. Resolves to the
+ * transaction's id, or to undefined if they backed out. Rejects only with an `invalid` refusal.
+ */
+export function requestPayment<R extends Route & { isPayment: true }>(
+  route: R,
+  input: Omit<InputOf<R>, 'key'>,
+  summary: PaymentSummary,
+): Promise<string | undefined> {
+  const userId = signedInId();
+  if (caller || !userId) return Promise.resolve(undefined);
+  const earlier = pendingPaymentOf(userId);
+  if (earlier) {
+    showChecking(earlier);
+    return Promise.resolve(undefined);
+  }
+  const send: Caller['send'] = (key, pin) => {
+    const body = { ...(input as { body?: object }).body, ...pin };
+    return call(route, ...([{ ...input, body, key }] as unknown as InputArgs<R, object>));
+  };
+  return new Promise((resolve, reject) => {
+    caller = { userId, send, resolve, reject };
+    show({ name: 'confirm', wasVoided: false }, summary);
+  });
+}
+
+export function showChecking({ title, amount }: PendingPayment): void {
+  show({ name: 'checking' }, { title, amount });
+}
+
+/** A payment already sent stays pending, and its fate is shown once known. */
+export function closePayment(): void {
+  release()?.resolve(undefined);
+}
+
+/** Only the server's own "no" proves that nothing moved. */
+function isFinal(error: unknown): error is Refusal {
+  return isRefusal(error) && error.status < 500;
+}
+
+/** Sends the open payment. Rejects with what the PIN prompt should show. */
+export async function submitPayment(pin: PinFields): Promise<void> {
+  const { summary, isSending } = usePaymentSheet.getState();
+  if (!caller || !summary || isSending || pendingPaymentOf(caller.userId)) return;
+  if (!onlineManager.isOnline()) throw new Refusal('payment_offline');
+  const { userId, send } = caller;
+  const payment = { userId, key: randomUUID(), title: summary.title, amount: summary.amount };
+
+  usePaymentSheet.setState({ isSending: true, stage: { name: 'confirm', wasVoided: false } });
+  try {
+    await rememberPayment(payment).catch(() => Promise.reject(new Refusal('payment_not_saved')));
+    const { id } = (await send(payment.key, pin)) as { id: string };
+    // With nobody waiting, the key stays: settling it fetches the receipt to show.
+    if (!caller) return;
+    forgetPayment(payment);
+    void refresh('/wallet');
+    release()?.resolve(id);
+  } catch (error) {
+    if (!caller) return;
+    if (!isFinal(error)) return show({ name: 'checking' });
+    forgetPayment(payment);
+    if (error.code !== 'invalid' || error.details.field === 'pin') throw error;
+    release()?.reject(error);
+  } finally {
+    usePaymentSheet.setState({ isSending: false });
+  }
+}
+
+/** Learns a pending payment's fate, never by sending it again. Unanswered, it stays pending. */
+export async function settlePayment(payment: PendingPayment): Promise<void> {
+  const { userId, key, title, amount } = payment;
+  const reply = await call(walletRoutes.settle, { params: { key } }).catch(() => undefined);
+  if (!reply || userId !== signedInId() || pendingPaymentOf(userId)?.key !== key) return;
+  const { transaction } = reply;
+  forgetPayment(payment);
+  void refresh('/wallet');
+  if (!caller) show({ name: 'settled', transaction }, { title, amount });
+  else if (transaction) release()?.resolve(transaction.id);
+  else show({ name: 'confirm', wasVoided: true });
+}

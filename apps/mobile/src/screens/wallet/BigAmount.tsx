@@ -1,0 +1,47 @@
+import { formatMoney } from '@lcs/client/format';
+import { dinars, formatAmount, splitAmount } from '@lcs/contracts/rules/money';
+import { isolateLtr } from '@lcs/contracts/rules/typedInput';
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text, type Ink } from '../../components/common/Text';
+import { Stack } from '../../components/layout/Stack';
+
+/** `1 500 dinars and 250 dirhams`, which nobody can misread as another amount. */
+export function spellAmount(t: TFunction, amount: number): string {
+  const parts = splitAmount(amount);
+  const digits = isolateLtr(formatAmount(dinars(parts.dinars)));
+  const whole = t('wallet.dinars', { count: parts.dinars, digits });
+  const fraction = t('wallet.dirhams', { count: parts.dirhams });
+  if (parts.dirhams === 0) return whole;
+  return parts.dinars === 0 ? fraction : t('wallet.both', { whole, fraction });
+}
+
+/** Longer figures take a smaller size, so that they stay on one line of a small phone. */
+export function amountVariant(text: string): 'display' | 'title' {
+  return text.length > 15 ? 'title' : 'display';
+}
+
+/** An amount in large figures, spelled out beneath. */
+export function BigAmount({
+  amount,
+  signed,
+  ink,
+}: {
+  amount: number;
+  signed?: boolean;
+  ink?: Ink;
+}): ReactNode {
+  const { t } = useTranslation();
+  const figures = formatMoney(amount, { signed });
+  return (
+    <Stack gap="none">
+      <Text variant={amountVariant(figures)} role="none" ink={ink} centered>
+        {figures}
+      </Text>
+      <Text variant="caption" centered>
+        {spellAmount(t, amount)}
+      </Text>
+    </Stack>
+  );
+}

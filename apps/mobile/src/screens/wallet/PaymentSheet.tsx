@@ -1,0 +1,105 @@
+import { useIsOnline } from '@lcs/client/queries';
+import type { Transaction } from '@lcs/contracts/api/wallet';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  closePayment,
+  submitPayment,
+  usePaymentSheet,
+  type PaymentSummary,
+} from '../../api/wallet/payment';
+import { Banner } from '../../components/common/Banner';
+import { Card, Fact } from '../../components/common/Card';
+import { Placard } from '../../components/common/Placard';
+import { Sheet } from '../../components/common/Sheet';
+import { useOpenLink } from '../../hooks/useOpenLink';
+import { PinPrompt } from '../security/PinPrompt';
+import { BigAmount } from './BigAmount';
+
+function Confirm({
+  summary: { facts = [], action },
+  wasVoided,
+}: {
+  summary: PaymentSummary;
+  wasVoided: boolean;
+}): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const isSending = usePaymentSheet((sheet) => sheet.isSending);
+  return (
+    <>
+      {facts.length > 0 && (
+        <Card>
+          {facts.map((fact) => (
+            <Fact key={fact.label} {...fact} />
+          ))}
+        </Card>
+      )}
+      <Banner tone="amber" text={wasVoided && t('wallet.payment.voidedRetry')} />
+      {isOnline || isSending ? (
+        <PinPrompt action={action} onSubmit={submitPayment} onLeave={closePayment} />
+      ) : (
+        <Banner tone="amber" icon={WifiOff} text={t('wallet.payment.offline')} />
+      )}
+    </>
+  );
+}
+
+function Checking(): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  return (
+    <Placard
+      icon={isOnline ? Hourglass : WifiOff}
+      tone="amber"
+      title={t('wallet.payment.checking')}
+      help={t('wallet.payment.checkingHelp')}
+    />
+  );
+}
+
+function Settled({ transaction }: { transaction: Transaction | null }): ReactNode {
+  const { t } = useTranslation();
+  const openLink = useOpenLink();
+  if (!transaction)
+    return (
+      <Placard
+        icon={CircleX}
+        tone="grey"
+        title={t('wallet.payment.voided')}
+        help={t('wallet.payment.voidedHelp')}
+        action={{ label: t('common.done'), onPress: closePayment }}
+      />
+    );
+  const openReceipt = (): void => {
+    closePayment();
+    openLink(`/wallet/receipt/${transaction.id}`);
+  };
+  return (
+    <Placard
+      icon={CircleCheck}
+      tone="green"
+      title={t('wallet.payment.landed')}
+      help={t('wallet.payment.landedHelp', { ref: transaction.ref })}
+      action={{ label: t('wallet.viewReceipt'), onPress: openReceipt }}
+    />
+  );
+}
+
+/** The one sheet in which every payment is confirmed, sent and, if in doubt, checked. */
+export function PaymentSheet(): ReactNode {
+  const { isOpen, stage, summary } = usePaymentSheet();
+  if (!summary) return null;
+  return (
+    <Sheet visible={isOpen} title={summary.title} onClose={closePayment}>
+      <BigAmount amount={summary.amount} />
+      {stage.name === 'confirm' && <Confirm summary={summary} wasVoided={stage.wasVoided} />}
+      {stage.name === 'checking' && <Checking />}
+      {stage.name === 'settled' && <Settled transaction={stage.transaction} />}
+    </Sheet>
+  );
+}
