@@ -25,6 +25,7 @@ create table moderation_cases (
 create index on moderation_cases (queue_key) where opened_at is not null;
 create index on moderation_cases (target_type, queue_key) where opened_at is not null;
 create index on moderation_cases (author_id, id);
+create index on moderation_cases (reviewer_id) where reviewer_id is not null;
 create index on moderation_cases using gin (checksums);
 
 create table moderation_decisions (

@@ -17,7 +17,7 @@ export const MODERATION_PATH = '/staff/moderation';
 /** An open case stays marked as being read for this long after its last claim. */
 export const CLAIM_SEC = 90;
 
-const reason = text(MAX_NOTE_LENGTH);
+export const ruling = z.object({ decision: verdict, reason: text(MAX_NOTE_LENGTH) });
 
 /** Everything reported or found about one item. */
 export const moderationCase = target.extend({
@@ -76,9 +76,7 @@ export const moderationRoutes = {
     path: '/staff/moderation/:targetType/:targetId',
     summary: 'Restore or remove an item, reported or not. The opposite decision reverses the last',
     params: target,
-    body: z.object({
-      decision: verdict,
-      reason,
+    body: ruling.extend({
       revision: z
         .int()
         .min(0)
@@ -115,15 +113,15 @@ export const moderationRoutes = {
   appeals: route({
     method: 'GET',
     path: '/staff/moderation/appeals',
-    summary: 'Removals under appeal, oldest first. Restoring the item grants the appeal',
+    summary: 'Removals under appeal, oldest first',
     query: pageQuery,
     reply: pageOf(loggedDecision),
   }),
-  rejectAppeal: route({
+  answerAppeal: route({
     method: 'POST',
-    path: '/staff/moderation/appeals/:id/reject',
-    summary: 'Let a removal stand. Not open to the operator who decided it',
-    body: z.object({ reason }),
+    path: '/staff/moderation/appeals/:id/answer',
+    summary: '`restore` grants an appeal. `remove` turns it down, and needs a different operator',
+    body: ruling,
     reply: empty,
   }),
   log: route({

@@ -11,6 +11,8 @@ export const DAILY_REPORTS_PER_AUTHOR = 3;
 export const STRIKES_TO_SUSPEND = 3;
 export const STRIKE_LIFE_DAYS = 90;
 export const SUSPENSION_DAYS = 7;
+/** A ban is a suspension that never runs out. */
+export const BANNED_UNTIL = new Date('9999-01-01T00:00:00Z');
 
 /** Grounds for a case that the server finds by itself. */
 export const SCREENING_GROUNDS = ['same_file', 'word_list'] as const;

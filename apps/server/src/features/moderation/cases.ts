@@ -8,6 +8,7 @@ import type { Db, Tables } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { staffRefresh } from '../../platform/realtime/frames';
 import type { ContentSummary } from '../../platform/registries';
+import { notify } from '../notices/notify';
 
 /** Where the app shows an author what was decided. */
 export const DECISIONS_LINK = '/settings/decisions';
@@ -87,4 +88,8 @@ export function enqueue(
     gravity: Math.max(item.gravity, GRAVITY[ground]),
     ...change,
   });
+}
+
+export function tellHidden(context: Context, trx: Db, { authorId }: CaseRow): Promise<void> {
+  return notify(context, trx, { userId: authorId, kind: 'content_hidden', link: DECISIONS_LINK });
 }

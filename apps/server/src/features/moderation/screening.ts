@@ -2,8 +2,7 @@ import type { Target } from '@lcs/contracts/api/reports';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Db } from '../../platform/database/tables';
-import { notify } from '../notices/notify';
-import { caseFor, DECISIONS_LINK, describeTarget, enqueue, type CaseRow } from './cases';
+import { caseFor, describeTarget, enqueue, tellHidden, type CaseRow } from './cases';
 import { holdsPhrase, stemsOf, wordsOf } from './wordMatching';
 
 type Post = Target & { authorId: string; text?: string };
@@ -53,10 +52,6 @@ export async function holdIfRemovedBefore(
   const item = await caseForPost(context, trx, post);
   if (item.visibility !== 'live') return true;
   await enqueue(context, trx, item, 'same_file', { visibility: 'hidden' });
-  await notify(context, trx, {
-    userId: post.authorId,
-    kind: 'content_hidden',
-    link: DECISIONS_LINK,
-  });
+  await tellHidden(context, trx, item);
   return true;
 }

@@ -1,5 +1,6 @@
 import { peopleRoutes } from '@lcs/contracts/api/people';
 import { notFound } from '@lcs/contracts/refusal';
+import { BANNED_UNTIL } from '@lcs/contracts/rules/moderation';
 import type { Context } from '../../context';
 import { findUser } from '../accounts/users';
 import { addBlocks } from './blocks';
@@ -9,8 +10,12 @@ export function people(context: Context): void {
   addBlocks(context);
 
   http.handle(peopleRoutes.profile, async ({ viewer, params }) => {
-    const { id, name, city, status, kycStatus, createdAt } = await findUser(db, params.id);
-    if (status !== 'active') throw notFound();
+    const { id, name, city, status, kycStatus, createdAt, suspendedUntil } = await findUser(
+      db,
+      params.id,
+    );
+    const isBanned = suspendedUntil !== null && suspendedUntil >= BANNED_UNTIL;
+    if (status !== 'active' || (isBanned && id !== viewer.id)) throw notFound();
     const blocks = await db
       .selectFrom('blocks')
       .select('blockerId')

@@ -1,0 +1,50 @@
+import type { Context } from '../../context';
+import type { PersonalData } from '../../platform/registries';
+import { banNumberOf } from './bans';
+import { isBanned } from './standing';
+
+/** Cases and decisions stay as the record of what staff did, without the person's own words. */
+export function moderationData(context: Context): PersonalData {
+  return {
+    section: 'moderation',
+    tables: {
+      reports: 'kept',
+      moderationCases: 'kept',
+      moderationDecisions: 'kept',
+      bannedNumbers: 'kept',
+    },
+    export: async (db, userId) => ({
+      reports: await db
+        .selectFrom('reports as r')
+        .innerJoin('moderationCases as c', 'c.id', 'r.caseId')
+        .select(['targetType', 'targetId', 'reason', 'note', 'outcome', 'createdAt'])
+        .where('reporterId', '=', userId)
+        .execute(),
+      decisions: await db
+        .selectFrom('moderationDecisions as d')
+        .innerJoin('moderationCases as c', 'c.id', 'd.caseId')
+        .select(['targetType', 'targetId', 'text', 'decision', 'reason', 'createdAt', 'reversedAt'])
+        .select(['appealStatus', 'appealText', 'appealAnswer'])
+        .where('d.authorId', '=', userId)
+        .where('isTold', '=', true)
+        .execute(),
+    }),
+    // The account may have moved to another number since it was banned.
+    async hide(trx, userId) {
+      if (await isBanned(trx, userId)) await banNumberOf(context, trx, userId);
+    },
+    async erase(trx, userId) {
+      await trx.updateTable('reports').set({ note: '' }).where('reporterId', '=', userId).execute();
+      await trx
+        .updateTable('moderationCases')
+        .set({ text: '', link: null })
+        .where('authorId', '=', userId)
+        .execute();
+      await trx
+        .updateTable('moderationDecisions')
+        .set({ appealText: null })
+        .where('authorId', '=', userId)
+        .execute();
+    },
+  };
+}
