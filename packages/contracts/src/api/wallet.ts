@@ -1,16 +1,18 @@
 import { z } from 'zod';
 import {
   amount,
+  day,
   id,
   moment,
   money,
   pageOf,
-  pageQuery,
   person,
   pinFields,
+  searchQuery,
   text,
   typed,
 } from '../fields';
+import { LANGUAGES } from '../messages/phrase';
 import { route, serverEvent } from '../route';
 import { parsePhone } from '../rules/phone';
 import { cleanTyped } from '../rules/typedInput';
@@ -55,6 +57,43 @@ export const recipientAddress = typed((input) => {
     : { ok: false, cause: 'wallet_number_mistyped' };
 });
 
+export const MAX_NOTE_LENGTH = 140;
+
+/** Whom, how much and why: what a transfer and a payment request both take. */
+export const transferDetails = z.object({
+  to: recipientAddress,
+  amount,
+  note: text(MAX_NOTE_LENGTH, 0).optional(),
+});
+
+export const historyQuery = searchQuery.extend({
+  type: z.enum(TRANSACTION_TYPES).optional(),
+  direction: z.enum(['in', 'out']).optional(),
+});
+export type HistoryQuery = z.infer<typeof historyQuery>;
+
+export const CHART_MONTHS = 6;
+
+export const monthTotals = z.object({
+  month: z.string().describe('YYYY-MM'),
+  moneyIn: money,
+  moneyOut: money,
+});
+export type MonthTotals = z.infer<typeof monthTotals>;
+
+export const statementQuery = z
+  .object({
+    from: day,
+    to: day,
+    language: z.enum(LANGUAGES).default('ar'),
+    separator: z.enum(['comma', 'semicolon']).default('comma'),
+  })
+  .refine(({ from, to }) => from <= to, { path: ['to'], error: 'range_reversed' });
+export type StatementQuery = z.infer<typeof statementQuery>;
+
+export const recentRecipient = person.extend({ walletNumber: z.string() });
+export type RecentRecipient = z.infer<typeof recentRecipient>;
+
 export const walletRoutes = {
   wallet: route({
     method: 'GET',
@@ -66,9 +105,9 @@ export const walletRoutes = {
   history: route({
     method: 'GET',
     path: '/wallet/transactions',
-    summary: 'My transactions, newest first',
+    summary: 'My transactions, newest first. A filtered page can be short and still have a cursor',
     allowClosing: true,
-    query: pageQuery,
+    query: historyQuery,
     reply: pageOf(transaction),
   }),
   receipt: route({
@@ -78,12 +117,50 @@ export const walletRoutes = {
     allowClosing: true,
     reply: transaction,
   }),
+  months: route({
+    method: 'GET',
+    path: '/wallet/months',
+    summary: `My money in and out in each of the last ${CHART_MONTHS} months, oldest first`,
+    allowClosing: true,
+    reply: pageOf(monthTotals),
+  }),
+  statement: route({
+    method: 'GET',
+    path: '/wallet/statement',
+    summary: 'My transactions between two days, both included, as CSV',
+    allowClosing: true,
+    query: statementQuery,
+    reply: z.unknown(),
+  }),
+  waiting: route({
+    method: 'GET',
+    path: '/wallet/waiting',
+    summary: 'What waits for my answer',
+    allowClosing: true,
+    reply: z.object({
+      hasRequests: z.boolean(),
+      reportedTransactionId: id.nullable().describe('A transfer to me, reported as a mistake.'),
+    }),
+  }),
+  recentRecipients: route({
+    method: 'GET',
+    path: '/wallet/recipients',
+    summary: 'The people I last sent money to',
+    reply: pageOf(recentRecipient),
+  }),
+  lookUp: route({
+    method: 'POST',
+    path: '/wallet/recipients/look-up',
+    summary: 'The partly masked name behind a phone or wallet number',
+    body: transferDetails.pick({ to: true }),
+    reply: z.object({ maskedName: z.string(), isVerified: z.boolean() }),
+  }),
   transfer: route({
     method: 'POST',
     path: '/wallet/transfer',
     summary: 'Send money to a phone or wallet number',
     isPayment: true,
-    body: z.object({ to: recipientAddress, amount, note: text(140, 0).optional(), ...pinFields }),
+    body: transferDetails.extend(pinFields),
     reply: transaction,
   }),
   settle: route({

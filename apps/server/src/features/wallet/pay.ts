@@ -8,7 +8,7 @@ import { findReplay } from '../../ledger/keys';
 import type { Posting } from '../../ledger/posting';
 import type { TransactionRow } from '../../ledger/tables';
 import type { Viewer } from '../../platform/http/handler';
-import { findUser, type UserRow } from '../accounts/users';
+import type { UserRow } from '../accounts/users';
 import { checkPin } from '../security/pin';
 
 export interface PaymentCall {
@@ -39,23 +39,24 @@ export async function pay(
   context: Context,
   call: PaymentCall,
   prepare: (payer: Payer) => Promise<Omit<Posting, 'payer' | 'fromId'>>,
+  { isOutsideLimit = false } = {},
 ): Promise<TransactionRow> {
   const { db, ledger } = context;
   const key = { userId: call.viewer.id, key: call.key, fingerprint: fingerprintOf(call) };
-  const first = await findReplay(db, key);
+  // A replay must not spend one of a typed PIN's tries. A proof has none, so the ledger can look.
+  const first = call.body.pin && (await findReplay(db, key));
   if (first) return first;
 
-  await checkPin(context, call.viewer, call.body);
-  const payer = await findUser(db, call.viewer.id);
   try {
+    const payer = await checkPin(context, call.viewer, call.body);
     const posting = await prepare(payer);
     return await ledger.post({
       ...posting,
       fromId: payer.id,
-      payer: { ...key, dailyLimit: dailyLimitFor(payer.kycStatus) },
+      payer: { ...key, dailyLimit: isOutsideLimit ? null : dailyLimitFor(payer.kycStatus) },
     });
   } catch (error) {
-    // A twin of this request may have landed meanwhile, and be the very cause of the refusal.
+    // A twin of this request may have landed, and be the very cause of the refusal.
     const twin = isRefusal(error) && (await findReplay(db, key));
     if (twin) return twin;
     throw error;

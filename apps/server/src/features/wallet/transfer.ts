@@ -1,25 +1,34 @@
 import { walletRoutes } from '@lcs/contracts/api/wallet';
 import type { Person } from '@lcs/contracts/fields';
-import { invalid, Refusal } from '@lcs/contracts/refusal';
 import type { Context } from '../../context';
 import { account } from '../../ledger/accounts';
 import { settleKey } from '../../ledger/keys';
-import { move } from '../../ledger/posting';
-import type { Db } from '../../platform/database/tables';
+import { move, type Posting } from '../../ledger/posting';
 import { areBlocked } from '../accounts/users';
 import { noticeEffects } from '../notices/notify';
-import { findReceipt } from './history';
 import { pay } from './pay';
+import { findReceipt, receiptLink } from './receipts';
+import { findRecipient } from './recipients';
 
-async function findRecipient(db: Db, senderId: string, address: string): Promise<Person> {
-  const recipient = await db
-    .selectFrom('users')
-    .select(['id', 'name'])
-    .where(address.startsWith('+') ? 'phone' : 'walletNumber', '=', address)
-    .where('status', '=', 'active')
-    .executeTakeFirstOrThrow(() => new Refusal('unknown_recipient'));
-  if (recipient.id === senderId) throw invalid('to', 'recipient_is_self');
-  return recipient;
+export function transferPosting(
+  sender: Person,
+  toId: string,
+  amount: number,
+  note: string | null,
+): Posting {
+  const params = { amount, name: sender.name, personId: sender.id };
+  return {
+    type: 'transfer',
+    toId,
+    amount,
+    note,
+    legs: move(amount, account.balance(sender.id), account.balance(toId)),
+    effects: ({ id, createdAt }) =>
+      noticeEffects(
+        { userId: toId, kind: 'money_received', params, link: receiptLink(id) },
+        createdAt,
+      ),
+  };
 }
 
 export function addTransfers(context: Context): void {
@@ -27,34 +36,26 @@ export function addTransfers(context: Context): void {
 
   http.handle(walletRoutes.transfer, async (call) => {
     const { to, amount, note } = call.body;
-    const { id } = await pay(context, call, async (sender) => {
+    let counterparty: Person | undefined;
+    const transaction = await pay(context, call, async (sender) => {
       const recipient = await findRecipient(db, sender.id, to);
+      counterparty = recipient;
       // Money passes between people who have blocked each other; words do not.
       const carriesNote = note && !(await areBlocked(db, sender.id, recipient.id));
-      const params = { amount, name: sender.name, personId: sender.id };
-      return {
-        type: 'transfer',
-        toId: recipient.id,
-        amount,
-        note: carriesNote ? note : null,
-        legs: move(amount, account.balance(sender.id), account.balance(recipient.id)),
-        effects: (transaction) =>
-          noticeEffects(
-            {
-              userId: recipient.id,
-              kind: 'money_received',
-              params,
-              link: `/wallet/receipt/${transaction.id}`,
-            },
-            transaction.createdAt,
-          ),
-      };
+      return transferPosting(sender, recipient.id, amount, carriesNote ? note : null);
     });
-    return findReceipt(db, call.viewer.id, id);
+    // Only a replay has to read its receipt back.
+    return counterparty?.id === transaction.toId
+      ? { ...transaction, change: -amount, status: 'done' as const, counterparty }
+      : findReceipt(db, call.viewer.id, transaction.id);
   });
 
-  http.handle(walletRoutes.settle, async ({ viewer, params }) => {
-    const landed = await settleKey(db, { userId: viewer.id, key: params.key });
-    return { transaction: landed && (await findReceipt(db, viewer.id, landed.id)) };
-  });
+  http.handle(
+    walletRoutes.settle,
+    async ({ viewer, params }) => {
+      const landed = await settleKey(db, { userId: viewer.id, key: params.key });
+      return { transaction: landed && (await findReceipt(db, viewer.id, landed.id)) };
+    },
+    { limit: { max: 120, perSec: 60 } },
+  );
 }

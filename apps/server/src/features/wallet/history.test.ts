@@ -1,0 +1,107 @@
+import { walletRoutes } from '@lcs/contracts/api/wallet';
+import { DAY_MS, HOUR_MS } from '@lcs/contracts/rules/calendar';
+import { dinars } from '@lcs/contracts/rules/money';
+import { expect, it } from 'vitest';
+import { account } from '../../ledger/accounts';
+import { move } from '../../ledger/posting';
+import { send } from '../../testing/payments';
+import { outcome, sharedWorld } from '../../testing/world';
+import { MAX_SCANNED } from './history';
+import { walletData } from './personalData';
+
+const world = sharedWorld();
+
+const credit = ({ user }, amount, type = 'gift', to = account.gifts(user.id)) =>
+  world.context.ledger.post({ type, toId: user.id, amount, legs: move(amount, account.bank, to) });
+const changesOf = async (actor, query) =>
+  (await actor.call(walletRoutes.history, { query })).items.map(({ change }) => change);
+
+async function statementOf(actor, query) {
+  const response = await fetch(`${world.origin}/wallet/statement?${new URLSearchParams(query)}`, {
+    headers: { authorization: `Bearer ${actor.token}` },
+  });
+  expect(response.headers.get('content-type')).toBe('text/csv; charset=utf-8');
+  return Buffer.from(await response.arrayBuffer()).toString();
+}
+
+it('pages through both balances in one order, with no gap or repeat', async () => {
+  const a = await world.citizen();
+  for (const amount of [1, 2, 3, 4, 5])
+    await credit(a, amount, 'gift', account[amount % 2 ? 'gifts' : 'balance'](a.user.id));
+  const pages = [];
+  let cursor;
+  do {
+    const page = await a.call(walletRoutes.history, { query: { cursor, limit: 2 } });
+    pages.push(page.items.map(({ change }) => change));
+    cursor = page.nextCursor;
+  } while (cursor);
+  expect(pages).toEqual([[5, 4], [3, 2], [1]]);
+});
+
+it('filters by kind and direction, and searches names, notes, amounts and references', async () => {
+  const a = await world.citizen({ balance: dinars(100) });
+  const b = await world.citizen({ name: 'أُسامة الهادي' });
+  const { ref } = await send(a, b, 12_500, { note: 'إيجار 50% من الشقة' });
+  await send(b, a, dinars(2));
+  await credit(a, dinars(7));
+  expect(await changesOf(a, { direction: 'out' })).toEqual([-12_500]);
+  expect(await changesOf(a, { type: 'transfer', direction: 'in' })).toEqual([dinars(2)]);
+  expect(await changesOf(a, { q: 'اسامه' })).toEqual([dinars(2), -12_500]);
+  expect(await changesOf(a, { q: 'هديه' })).toEqual([dinars(7)]);
+  for (const q of ['الشقه ايجار', '١٢٫٥', '12,500', ref.toLowerCase(), '%'])
+    expect(await changesOf(a, { q })).toEqual([-12_500]);
+});
+
+it('looks only so far back in one call, and goes on from its cursor', async () => {
+  const a = await world.citizen({ balance: dinars(1) });
+  await Promise.all(Array.from({ length: MAX_SCANNED + 10 }, () => credit(a, 1)));
+  const first = await a.call(walletRoutes.history, { query: { type: 'topup' } });
+  expect(first).toEqual({ items: [], nextCursor: expect.any(String) });
+  expect(await changesOf(a, { type: 'topup', cursor: first.nextCursor })).toEqual([dinars(1)]);
+  const csv = await statementOf(a, { from: '2027-01-01', to: '2027-12-31' });
+  expect(new Set(csv.trim().split('\r\n')).size).toBe(1 + 1 + MAX_SCANNED + 10);
+});
+
+it('writes a statement that a spreadsheet reads as Arabic and never as a formula', async () => {
+  const a = await world.citizen({ balance: dinars(2_000) });
+  const b = await world.citizen({ name: '=1+1' });
+  const { ref } = await send(a, b, 1_250_500, { note: '@شاي, "قهوة";-2\nسطر' });
+  const day = { from: '2027-03-01', to: '2027-03-01' };
+  const [heading, , transfer] = (await statementOf(a, day)).split('\r\n');
+  expect(heading).toMatch(/^\uFEFFالتاريخ,الوقت,/);
+  expect(transfer).toBe(
+    `2027-03-01,12:00:00,${ref},تحويل,'=1+1,"'@شاي, ""قهوة"";'-2\nسطر",,1250.5,الرصيد الأساسي,749.5,تمّت`,
+  );
+  const empty = { from: '2027-02-01', to: '2027-02-28', language: 'en', separator: 'semicolon' };
+  expect(await statementOf(a, empty)).toMatch(/^\uFEFFDate;Time;[^\n]+\r\n$/);
+  const query = { from: '2027-03-02', to: '2027-03-01' };
+  expect((await outcome(a.call(walletRoutes.statement, { query }))).cause).toBe('range_reversed');
+});
+
+it('cuts months and statements at midnight in Tripoli', async () => {
+  const [a, b] = [await world.citizen({ balance: dinars(100) }), await world.citizen()];
+  await world.advance(30 * DAY_MS + 12 * HOUR_MS - 1);
+  await send(a, b, dinars(30));
+  await world.advance(1);
+  await send(a, b, dinars(5));
+  await credit(a, dinars(7));
+  const { items } = await a.call(walletRoutes.months);
+  expect(items[0]).toEqual({ month: '2026-11', moneyIn: 0, moneyOut: 0 });
+  expect(items.slice(4)).toEqual([
+    { month: '2027-03', moneyIn: dinars(100), moneyOut: dinars(30) },
+    { month: '2027-04', moneyIn: dinars(7), moneyOut: dinars(5) },
+  ]);
+  const lastDay = await statementOf(b, { from: '2027-03-31', to: '2027-03-31' });
+  expect(lastDay.trim().split('\r\n').slice(1)).toEqual([
+    expect.stringMatching(/^2027-03-31,23:59:59,.*,30,,/),
+  ]);
+});
+
+it('exports the history, and holds an account open while either balance has money', async () => {
+  const { db } = world.context;
+  const a = await world.citizen();
+  expect(await walletData.holdsMoney(db, a.user.id)).toBe(false);
+  const { id } = await credit(a, 1);
+  expect(await walletData.holdsMoney(db, a.user.id)).toBe(true);
+  expect(await walletData.export(db, a.user.id)).toMatchObject({ transactions: [{ id }] });
+});

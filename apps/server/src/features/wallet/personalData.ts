@@ -1,0 +1,71 @@
+import { UNDECIDED_STATUSES } from '@lcs/contracts/api/mistakes';
+import { sql } from 'kysely';
+import type { Db } from '../../platform/database/tables';
+import type { PersonalData } from '../../platform/registries';
+import { walkReceipts, walletAccounts, type Receipt } from './receipts';
+
+async function exportWallet(db: Db, userId: string): Promise<unknown> {
+  const transactions: Receipt[] = [];
+  for await (const receipt of walkReceipts(db, userId, {}, 'asc')) transactions.push(receipt);
+  const requests = db
+    .selectFrom('paymentRequests')
+    .select(['id', 'amount', 'note', 'status', 'transactionId', 'createdAt']);
+  // Each side gets its own words, and not what the other told staff.
+  const mistakes = db
+    .selectFrom('mistakes')
+    .select(['transactionId', 'kind', 'status', 'dismissalReason', 'createdAt']);
+  return {
+    transactions,
+    requestsSent: await requests.where('askerId', '=', userId).execute(),
+    requestsReceived: await requests.where('payerId', '=', userId).execute(),
+    mistakesReported: await mistakes.select('explanation').where('senderId', '=', userId).execute(),
+    mistakesAnswered: await mistakes
+      .select('objection')
+      .where('recipientId', '=', userId)
+      .execute(),
+  };
+}
+
+/** An undecided report counts too: its money may yet come back to this wallet. */
+async function holdsMoney(db: Db, userId: string): Promise<boolean> {
+  const { rows } = await sql`
+    select from accounts where id = any(${walletAccounts(userId)}::text[]) and balance > 0
+    union all
+    select from mistakes where sender_id = ${userId} and status = any(${UNDECIDED_STATUSES}::text[])`.execute(
+    db,
+  );
+  return rows.length > 0;
+}
+
+export const walletData: PersonalData = {
+  section: 'wallet',
+  tables: {
+    accounts: 'kept',
+    transactions: 'kept',
+    entries: 'kept',
+    paymentKeys: 'kept',
+    mistakes: 'kept',
+    paymentRequests: 'erased',
+  },
+  export: exportWallet,
+  holdsMoney,
+  async hide(trx, userId) {
+    await trx
+      .updateTable('paymentRequests')
+      .set({ status: 'cancelled' })
+      .where('status', '=', 'pending')
+      .where((eb) => eb('askerId', '=', userId).or('payerId', '=', userId))
+      .execute();
+    await trx
+      .updateTable('paymentRequests')
+      .set({ note: null })
+      .where('askerId', '=', userId)
+      .execute();
+  },
+  async erase(trx, userId) {
+    await trx
+      .deleteFrom('paymentRequests')
+      .where((eb) => eb('askerId', '=', userId).or('payerId', '=', userId))
+      .execute();
+  },
+};

@@ -1,0 +1,69 @@
+import { walletRoutes, type RecentRecipient } from '@lcs/contracts/api/wallet';
+import { invalid, Refusal } from '@lcs/contracts/refusal';
+import { sql } from 'kysely';
+import type { Context } from '../../context';
+import { account } from '../../ledger/accounts';
+import { PLAN_ONCE } from '../../platform/database/queries';
+import type { Db } from '../../platform/database/tables';
+import { notBlocked, type UserRow } from '../accounts/users';
+
+export const LOOK_UP_LIMIT = { max: 20, perSec: 600 };
+const MAX_RECENT = 8;
+const RECENT_ENTRIES = 200;
+const MASK = '•••';
+
+export type Recipient = Pick<UserRow, 'id' | 'name' | 'kycStatus'>;
+
+/** Enough to know a friend by, and too little to learn who owns a number. */
+export function maskName(name: string): string {
+  const words = name.split(/\s+/).filter(Boolean);
+  // Most family names begin with the article, which alone would tell nothing.
+  const initial = (word: string): string => `${/^(?:ال(?=..))?./u.exec(word)?.[0]}${MASK}`;
+  return words
+    .map((word, index) => (index > 0 || words.length === 1 ? initial(word) : word))
+    .join(' ');
+}
+
+/** The wallet behind a phone or wallet number. */
+export async function findRecipient(db: Db, senderId: string, address: string): Promise<Recipient> {
+  const recipient = await db
+    .selectFrom('users')
+    .select(['id', 'name', 'kycStatus'])
+    .where(address.startsWith('+') ? 'phone' : 'walletNumber', '=', address)
+    .where('status', '=', 'active')
+    .modifyEnd(PLAN_ONCE)
+    .executeTakeFirstOrThrow(() => new Refusal('unknown_recipient'));
+  if (recipient.id === senderId) throw invalid('to', 'recipient_is_self');
+  return recipient;
+}
+
+/** Leaves out whoever got money by mistake, so that the mistake is not one tap away again. */
+async function recentRecipients(db: Db, userId: string): Promise<RecentRecipient[]> {
+  const { rows } = await sql<RecentRecipient>`
+    select u.id, u.name, u.wallet_number
+    from (select transaction_id from entries where account_id = ${account.balance(userId)}
+      order by transaction_id desc limit ${RECENT_ENTRIES}) e
+    join transactions t on t.id = e.transaction_id and t.type = 'transfer' and t.from_id = ${userId}
+    join users u on u.id = t.to_id and u.status = 'active' and ${notBlocked(userId, 'u.id')}
+    where not exists (select from mistakes m where m.transaction_id = t.id and m.kind = 'wrong_person')
+    group by u.id
+    order by max(t.id::text collate "C") desc
+    limit ${MAX_RECENT}`.execute(db);
+  return rows;
+}
+
+export function addRecipients({ http, db }: Context): void {
+  http.handle(
+    walletRoutes.lookUp,
+    async ({ viewer, body }) => {
+      const { name, kycStatus } = await findRecipient(db, viewer.id, body.to);
+      return { maskedName: maskName(name), isVerified: kycStatus === 'verified' };
+    },
+    { limit: LOOK_UP_LIMIT },
+  );
+
+  http.handle(walletRoutes.recentRecipients, async ({ viewer }) => ({
+    items: await recentRecipients(db, viewer.id),
+    nextCursor: null,
+  }));
+}

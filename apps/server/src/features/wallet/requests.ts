@@ -1,0 +1,173 @@
+import {
+  paymentRequestRoutes,
+  REQUEST_LIFE_DAYS,
+  type PaymentRequest,
+} from '@lcs/contracts/api/paymentRequests';
+import { notFound, Refusal } from '@lcs/contracts/refusal';
+import { DAY_MS } from '@lcs/contracts/rules/calendar';
+import type { Context } from '../../context';
+import { fromNow } from '../../platform/clock';
+import { mapPage, paginate } from '../../platform/database/queries';
+import type { Db } from '../../platform/database/tables';
+import type { WithDates } from '../../platform/http/handler';
+import { newId } from '../../platform/ids';
+import { assertNotBlocked, findUser, notBlocked } from '../accounts/users';
+import { notify } from '../notices/notify';
+import { pay } from './pay';
+import { findReceipt } from './receipts';
+import { findRecipient, maskName } from './recipients';
+import { walletsChanged } from './signals';
+import type { PaymentRequestRow } from './tables';
+import { transferPosting } from './transfer';
+
+const REQUESTS_LINK = '/wallet/requests';
+const SENT_REQUESTS_LINK = `${REQUESTS_LINK}?box=sent`;
+
+function toRequest(
+  row: PaymentRequestRow & { name: string },
+  viewerId: string,
+): WithDates<PaymentRequest> {
+  const isMine = row.askerId === viewerId;
+  // Otherwise asking for a dirham would reveal who owns any number.
+  const name = isMine && row.status !== 'paid' ? maskName(row.name) : row.name;
+  return { ...row, isMine, name };
+}
+
+function findRequest(
+  db: Db,
+  id: string,
+  side: 'askerId' | 'payerId',
+  userId: string,
+): Promise<PaymentRequestRow> {
+  return db
+    .selectFrom('paymentRequests')
+    .selectAll()
+    .where('id', '=', id)
+    .where(side, '=', userId)
+    .executeTakeFirstOrThrow(notFound);
+}
+
+/** Of a payment, a decline and a cancellation that race, one wins. */
+async function closeRequest(
+  { clock, bus }: Context,
+  trx: Db,
+  request: PaymentRequestRow,
+  outcome: Pick<PaymentRequestRow, 'status'> & { transactionId?: string },
+): Promise<void> {
+  await trx
+    .updateTable('paymentRequests')
+    .set(outcome)
+    .where('id', '=', request.id)
+    .where('status', '=', 'pending')
+    .where('expiresAt', '>', clock.now())
+    .returning('id')
+    .executeTakeFirstOrThrow(() => new Refusal('request_closed'));
+  await bus.send(trx, walletsChanged(request.askerId, request.payerId));
+}
+
+function addAsking(context: Context): void {
+  const { http, db, clock, bus } = context;
+
+  http.handle(
+    paymentRequestRoutes.create,
+    async ({ viewer, body: { to, amount, note } }) => {
+      const payer = await findRecipient(db, viewer.id, to);
+      await assertNotBlocked(db, viewer.id, payer.id);
+      const asker = await findUser(db, viewer.id);
+      return db.transaction().execute(async (trx) => {
+        const request = await trx
+          .insertInto('paymentRequests')
+          .values({
+            id: newId(),
+            askerId: asker.id,
+            payerId: payer.id,
+            amount,
+            note: note || null,
+            status: 'pending',
+            createdAt: clock.now(),
+            expiresAt: fromNow(clock, REQUEST_LIFE_DAYS * DAY_MS),
+          })
+          .onConflict((conflict) => conflict.doNothing())
+          .returningAll()
+          .executeTakeFirstOrThrow(() => new Refusal('request_waiting'));
+        await notify(context, trx, {
+          userId: payer.id,
+          kind: 'payment_requested',
+          params: { amount, name: asker.name, personId: asker.id },
+          link: REQUESTS_LINK,
+        });
+        await bus.send(trx, walletsChanged(asker.id, payer.id));
+        return toRequest({ ...request, name: payer.name }, viewer.id);
+      });
+    },
+    { limit: { max: 20, perSec: 3600 } },
+  );
+
+  http.handle(paymentRequestRoutes.cancel, async ({ viewer, params }) => {
+    const request = await findRequest(db, params.id, 'askerId', viewer.id);
+    await db
+      .transaction()
+      .execute((trx) => closeRequest(context, trx, request, { status: 'cancelled' }));
+    return {};
+  });
+}
+
+function addAnswering(context: Context): void {
+  const { http, db } = context;
+
+  http.handle(paymentRequestRoutes.pay, async (call) => {
+    const { id } = await pay(context, call, async (payer) => {
+      const request = await findRequest(db, call.params.id, 'payerId', payer.id);
+      if (request.status !== 'pending') throw new Refusal('request_closed');
+      await assertNotBlocked(db, payer.id, request.askerId);
+      return {
+        ...transferPosting(payer, request.askerId, request.amount, request.note),
+        alongside: (trx, transaction) =>
+          closeRequest(context, trx, request, { status: 'paid', transactionId: transaction.id }),
+      };
+    });
+    return findReceipt(db, call.viewer.id, id);
+  });
+
+  http.handle(paymentRequestRoutes.decline, async ({ viewer, params }) => {
+    const request = await findRequest(db, params.id, 'payerId', viewer.id);
+    await db.transaction().execute(async (trx) => {
+      await closeRequest(context, trx, request, { status: 'declined' });
+      await notify(context, trx, {
+        userId: request.askerId,
+        kind: 'payment_request_declined',
+        params: { amount: request.amount },
+        link: SENT_REQUESTS_LINK,
+      });
+    });
+    return {};
+  });
+}
+
+export function addPaymentRequests(context: Context): void {
+  const { http, db, clock, jobs } = context;
+  addAsking(context);
+  addAnswering(context);
+
+  http.handle(paymentRequestRoutes.list, async ({ viewer, query }) => {
+    const isSent = query.box === 'sent';
+    const requests = db
+      .selectFrom('paymentRequests')
+      .innerJoin('users', 'users.id', isSent ? 'payerId' : 'askerId')
+      .selectAll('paymentRequests')
+      .select('users.name')
+      .where(isSent ? 'askerId' : 'payerId', '=', viewer.id)
+      .where(notBlocked(viewer.id, 'users.id'));
+    const page = await paginate(requests, query, 'paymentRequests.id');
+    return mapPage(page, (row) => toRequest(row, viewer.id));
+  });
+
+  jobs.sweep('expire payment requests', 60, async () => {
+    await db
+      .updateTable('paymentRequests')
+      .set({ status: 'expired' })
+      .where('status', '=', 'pending')
+      .where('expiresAt', '<=', clock.now())
+      .execute();
+  });
+}

@@ -1,0 +1,31 @@
+import type { Mistake } from '@lcs/contracts/api/mistakes';
+import type { PaymentRequest } from '@lcs/contracts/api/paymentRequests';
+
+export interface PaymentRequestRow extends Pick<
+  PaymentRequest,
+  'id' | 'amount' | 'note' | 'status' | 'transactionId'
+> {
+  askerId: string;
+  payerId: string;
+  createdAt: Date;
+  expiresAt: Date;
+}
+
+export interface MistakeRow extends Omit<Mistake, 'objectUntil' | 'createdAt'> {
+  senderId: string;
+  recipientId: string;
+  amount: number;
+  explanation: string | null;
+  objection: string | null;
+  /** Who gave the first of a contested reversal's two approvals. */
+  firstOperatorId: string | null;
+  objectUntil: Date;
+  createdAt: Date;
+}
+
+declare module '../../platform/database/tables' {
+  interface Tables {
+    paymentRequests: PaymentRequestRow;
+    mistakes: MistakeRow;
+  }
+}

@@ -1,0 +1,115 @@
+import { z } from 'zod';
+import { empty, id, moment, money, pageOf, pageQuery, person, pinFields, text } from '../fields';
+import type { Phrase } from '../messages/phrase';
+import { route } from '../route';
+import { transaction } from './wallet';
+
+export const OBJECTION_HOURS = 72;
+export const MAX_EXPLANATION_LENGTH = 500;
+
+/** The recipient sees only this choice. What either side writes goes to staff alone. */
+export const MISTAKE_KINDS = {
+  wrong_person: { en: 'Sent to the wrong person', ar: 'أُرسل إلى شخص آخر بالخطأ' },
+  wrong_amount: { en: 'Wrong amount', ar: 'المبلغ غير صحيح' },
+  sent_twice: { en: 'Sent twice', ar: 'أُرسل مرتين' },
+} satisfies Record<string, Phrase>;
+export type MistakeKind = keyof typeof MISTAKE_KINDS;
+
+export const UNDECIDED_STATUSES = ['open', 'contested', 'awaiting_approval'] as const;
+
+export const mistake = z.object({
+  id,
+  transactionId: id,
+  kind: z.enum(Object.keys(MISTAKE_KINDS) as [MistakeKind]),
+  status: z.enum([...UNDECIDED_STATUSES, 'returned', 'reversed', 'dismissed', 'cancelled']),
+  objectUntil: moment,
+  reversalId: id.nullable().describe('The opposite transaction, once the money went back.'),
+  dismissalReason: z.string().nullable(),
+  createdAt: moment,
+});
+export type Mistake = z.infer<typeof mistake>;
+
+export function isUndecided({ status }: Pick<Mistake, 'status'>): boolean {
+  return UNDECIDED_STATUSES.some((undecided) => undecided === status);
+}
+
+const party = person.extend({ phone: z.string().nullable() });
+
+export const mistakeCase = mistake.extend({
+  amount: money,
+  ref: z.string(),
+  sentAt: moment,
+  sender: party,
+  recipient: party,
+  recipientBalance: money,
+  explanation: z.string().nullable(),
+  objection: z.string().nullable(),
+  firstOperator: person.nullable(),
+  isAwaitingRecipient: z.boolean(),
+});
+export type MistakeCase = z.infer<typeof mistakeCase>;
+
+const reason = z.object({ reason: text(MAX_EXPLANATION_LENGTH) });
+
+export const mistakeRoutes = {
+  find: route({
+    method: 'GET',
+    path: '/wallet/transactions/:id/mistake',
+    summary: 'The report on a transfer that I sent or received, if there is one',
+    allowClosing: true,
+    reply: z.object({ mistake: mistake.nullable(), mayObject: z.boolean() }),
+  }),
+  report: route({
+    method: 'POST',
+    path: '/wallet/transactions/:id/mistake',
+    summary: 'Report a transfer of mine as a mistake, once',
+    body: mistake
+      .pick({ kind: true })
+      .extend({ explanation: text(MAX_EXPLANATION_LENGTH, 0).optional() }),
+    reply: mistake,
+  }),
+  withdraw: route({
+    method: 'POST',
+    path: '/wallet/transactions/:id/mistake/withdraw',
+    summary: 'Withdraw my report',
+    allowClosing: true,
+    reply: mistake,
+  }),
+  giveBack: route({
+    method: 'POST',
+    path: '/wallet/transactions/:id/mistake/return',
+    summary: 'Return a reported transfer to its sender, outside my daily limit',
+    isPayment: true,
+    body: z.object(pinFields),
+    reply: transaction,
+  }),
+  object: route({
+    method: 'POST',
+    path: '/wallet/transactions/:id/mistake/object',
+    summary: `Object to a report, within ${OBJECTION_HOURS} hours`,
+    allowClosing: true,
+    body: reason,
+    reply: mistake,
+  }),
+  queue: route({
+    method: 'GET',
+    path: '/staff/mistaken-transfers',
+    summary: 'Undecided reports, oldest first, or decided ones, newest first',
+    query: pageQuery.extend({ view: z.enum(['undecided', 'decided']).default('undecided') }),
+    reply: pageOf(mistakeCase),
+  }),
+  reverse: route({
+    method: 'POST',
+    path: '/staff/mistaken-transfers/:id/reverse',
+    summary: 'Reverse the transfer. A contested one takes this call from two operators',
+    body: empty,
+    reply: mistake,
+  }),
+  dismiss: route({
+    method: 'POST',
+    path: '/staff/mistaken-transfers/:id/dismiss',
+    summary: 'Close the report and leave the money where it is',
+    body: reason,
+    reply: mistake,
+  }),
+};
