@@ -1,3 +1,48 @@
+import { cashOutUpdated } from '@lcs/contracts/api/cashouts';
 import type { Context } from '../../context';
+import type { PersonalData } from '../../platform/registries';
+import { expirePickups } from './pickup';
+import { addCashOutQueue } from './queue';
+import { addCashOutRequests } from './requests';
+import { addSavedIbans } from './savedIbans';
 
-export function cashouts(_context: Context): void {}
+const EXPIRY_SWEEP_SEC = 60;
+
+const personalData: PersonalData = {
+  section: 'cashouts',
+  tables: { cashouts: 'kept', savedIbans: 'erased' },
+  export: async (db, userId) => ({
+    cashOuts: await db
+      .selectFrom('cashouts')
+      .selectAll()
+      .where('userId', '=', userId)
+      .orderBy('id')
+      .execute(),
+    savedIbans: await db
+      .selectFrom('savedIbans')
+      .selectAll()
+      .where('userId', '=', userId)
+      .execute(),
+  }),
+  async holdsMoney(db, userId) {
+    const open = await db
+      .selectFrom('cashouts')
+      .select('id')
+      .where('userId', '=', userId)
+      .where('status', 'in', ['requested', 'approved'])
+      .executeTakeFirst();
+    return open !== undefined;
+  },
+  async erase(trx, userId) {
+    await trx.deleteFrom('savedIbans').where('userId', '=', userId).execute();
+  },
+};
+
+export function cashouts(context: Context): void {
+  context.hub.describe(cashOutUpdated);
+  context.personalData.push(personalData);
+  context.jobs.sweep('pickup expiry', EXPIRY_SWEEP_SEC, () => expirePickups(context));
+  addCashOutRequests(context);
+  addSavedIbans(context);
+  addCashOutQueue(context);
+}

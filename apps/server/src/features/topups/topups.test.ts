@@ -45,3 +45,99 @@ it('takes a bank reference once, however it is typed', async () => {
   expect(await tally(both)).toEqual({ ok: 1, bank_ref_used: 1 });
   expect(await balanceOf(user)).toBe(dinars(100));
 });
+
+it('needs a second operator past 20,000 a day to one user, even under a race', async () => {
+  const user = await world.citizen();
+  await credit(await ask(user, dinars(10_000)));
+  const two = [await ask(user, dinars(10_000)), await ask(user, dinars(10_000))];
+  const entered = await Promise.all(two.map((topUp) => credit(topUp)));
+  expect(entered.map(({ status }) => status).sort()).toEqual(['awaiting_approval', 'credited']);
+  expect(await balanceOf(user)).toBe(dinars(20_000));
+
+  const waiting = entered.find(({ status }) => status === 'awaiting_approval');
+  expect(await outcome(credit(await ask(user), { bankRef: waiting.bankRef }))).toEqual({
+    code: 'bank_ref_used',
+  });
+  expect(await outcome(user.call(topUpRoutes.cancel, { params: waiting }))).toEqual({
+    code: 'conflict',
+  });
+  expect(await outcome(approve(waiting, world.operator))).toEqual({ code: 'own_case' });
+  expect(await outcome(approve(waiting, world.secondOperator, { amount: 1 }))).toEqual({
+    code: 'conflict',
+  });
+  expect(await tally([1, 2].map(() => approve(waiting, world.secondOperator)))).toEqual({
+    ok: 1,
+    conflict: 1,
+  });
+  expect(await balanceOf(user)).toBe(dinars(30_000));
+
+  await world.advance(DAY_MS);
+  expect(await credit(await ask(user))).toMatchObject({ status: 'credited' });
+});
+
+it('needs a second operator past 100,000 a day from one operator', async () => {
+  for (let count = 0; count < 5; count++)
+    expect(await credit(await ask(await world.citizen(), dinars(20_000)))).toMatchObject({
+      status: 'credited',
+    });
+  const user = await world.citizen();
+  const topUp = await ask(user, 1);
+  const { status, bankRef } = await credit(topUp);
+  expect(status).toBe('awaiting_approval');
+
+  const body = { reason: 'المبلغ لا يطابق الكشف' };
+  expect(
+    await world.secondOperator.call(topUpRoutes.sendBack, { params: topUp, body }),
+  ).toMatchObject({ status: 'pending', bankRef: null });
+  expect(await credit(topUp, { bankRef }, world.secondOperator)).toMatchObject({
+    status: 'credited',
+  });
+});
+
+it('finds a cancelled reference however it is typed, and still credits its money', async () => {
+  const user = await world.citizen();
+  const topUp = await ask(user);
+  expect(await user.call(topUpRoutes.cancel, { params: topUp })).toMatchObject({
+    status: 'cancelled',
+  });
+  const typedRef = `${topUp.ref.slice(0, 4)} ${topUp.ref.slice(4)}`.toLowerCase();
+  for (const q of [typedRef, user.user.phone.replace('+218', '0'), user.user.walletNumber])
+    expect((await world.operator.call(topUpRoutes.queue, { query: { q } })).items).toMatchObject([
+      { id: topUp.id, customer: { phone: user.user.phone } },
+    ]);
+  await credit(topUp);
+  expect(await balanceOf(user)).toBe(dinars(100));
+});
+
+it('keeps strangers out, and operators away from their own top-ups', async () => {
+  const [user, other] = [await world.citizen(), await world.citizen()];
+  const params = await ask(user);
+  const pried = [
+    other.call(topUpRoutes.one, { params }),
+    other.call(topUpRoutes.cancel, { params }),
+  ];
+  expect(await tally(pried)).toEqual({ not_found: 2 });
+  expect(await outcome(credit(params, {}, user))).toEqual({ code: 'forbidden' });
+  const own = [await ask(world.operator), await ask(world.operator, dinars(30_000))];
+  expect(await tally(own.map((topUp) => credit(topUp)))).toEqual({ own_case: 2 });
+});
+
+it('starts with no partners, and lists those that staff add by city', async () => {
+  const user = await world.citizen();
+  const listed = async (query = {}) => (await user.call(partnerRoutes.list, { query })).items;
+  expect(await listed()).toEqual([]);
+  const words = {
+    name: { ar: 'وكيل', en: 'Agent' },
+    directions: { ar: 'السوق', en: 'The market' },
+  };
+  const body = { kind: 'agent', city: 'benghazi', ...words };
+  expect(await outcome(user.call(partnerRoutes.add, { body }))).toEqual({ code: 'forbidden' });
+  const params = await world.operator.call(partnerRoutes.add, { body });
+  expect(await listed({ city: 'benghazi' })).toMatchObject([body]);
+  expect(await listed({ city: 'tripoli' })).toEqual([]);
+
+  await world.operator.call(partnerRoutes.change, { params, body: { kind: 'bank', ...words } });
+  expect(await listed({ city: 'tripoli' })).toMatchObject([{ kind: 'bank', city: null }]);
+  await world.operator.call(partnerRoutes.remove, { params });
+  expect(await listed()).toEqual([]);
+});

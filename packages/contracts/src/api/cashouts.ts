@@ -1,0 +1,167 @@
+import { z } from 'zod';
+import {
+  amount,
+  digits,
+  empty,
+  id,
+  moment,
+  money,
+  pageOf,
+  pageQuery,
+  pinFields,
+  searchQuery,
+  text,
+} from '../fields';
+import { route, serverEvent } from '../route';
+import { PICKUP_CODE_LENGTH } from '../rules/funding';
+import { bankRef, customer, iban, staffReason } from './fundingFields';
+
+export const CASHOUT_METHODS = ['bank', 'cash'] as const;
+export const CASHOUT_SOURCES = ['giftBalance', 'balance'] as const;
+/** The ways in which a cash-out ends with its money going back. */
+export const REFUNDED_STATUSES = ['rejected', 'cancelled', 'bounced', 'expired'] as const;
+export const CASHOUT_STATUSES = ['requested', 'approved', 'paid', ...REFUNDED_STATUSES] as const;
+export type RefundedStatus = (typeof REFUNDED_STATUSES)[number];
+
+const cashOutRecord = z.object({
+  id: id.describe("Also its transaction's id."),
+  userId: id,
+  ref: z.string(),
+  amount: money,
+  method: z.enum(CASHOUT_METHODS),
+  source: z.enum(CASHOUT_SOURCES),
+  iban: z.string().nullable(),
+  accountName: z.string().nullable(),
+  status: z.enum(CASHOUT_STATUSES),
+  reason: z.string().nullable(),
+  bankRef: z.string().nullable(),
+  createdAt: moment,
+  approvedAt: moment.nullable(),
+  expiresAt: moment.nullable(),
+  paidAt: moment.nullable(),
+  refundedAt: moment.nullable(),
+});
+
+export const cashOut = cashOutRecord.extend({
+  pickupCode: z.string().nullable().describe('Present from approval until it is used or expires.'),
+});
+export type CashOut = z.infer<typeof cashOut>;
+
+/** Staff enter a pickup code and never read it. */
+export const staffCashOut = cashOutRecord.extend({ customer });
+export type StaffCashOut = z.infer<typeof staffCashOut>;
+
+export const savedIban = z.object({ id, iban: z.string(), accountName: z.string() });
+export type SavedIban = z.infer<typeof savedIban>;
+
+export const accountName = text(80, 2);
+export const pickupCode = digits(PICKUP_CODE_LENGTH, 'pickup_code_malformed');
+
+export const cashOutRoutes = {
+  request: route({
+    method: 'POST',
+    path: '/wallet/cashout',
+    summary: 'Ask for a bank deposit or a cash pickup. The money is held until it is paid',
+    isPayment: true,
+    allowClosing: true,
+    body: z
+      .object({
+        amount,
+        method: z.enum(CASHOUT_METHODS),
+        source: z.enum(CASHOUT_SOURCES).default('giftBalance'),
+        iban: iban.optional(),
+        accountName: accountName.optional().describe("The profile's name, unless given."),
+        saveIban: z.boolean().optional(),
+        ...pinFields,
+      })
+      .refine((body) => body.method === 'cash' || body.iban !== undefined, {
+        path: ['iban'],
+        message: 'required',
+      }),
+    reply: cashOut,
+  }),
+  list: route({
+    method: 'GET',
+    path: '/wallet/cashouts',
+    summary: 'My cash-outs, newest first',
+    allowClosing: true,
+    query: pageQuery,
+    reply: pageOf(cashOut),
+  }),
+  one: route({
+    method: 'GET',
+    path: '/wallet/cashouts/:id',
+    summary: 'One of my cash-outs',
+    allowClosing: true,
+    reply: cashOut,
+  }),
+  cancel: route({
+    method: 'POST',
+    path: '/wallet/cashouts/:id/cancel',
+    summary: 'Take back a cash-out that has not been approved',
+    allowClosing: true,
+    reply: cashOut,
+  }),
+  ibans: route({
+    method: 'GET',
+    path: '/wallet/ibans',
+    summary: 'My saved bank accounts, the last used first',
+    allowClosing: true,
+    query: pageQuery,
+    reply: pageOf(savedIban),
+  }),
+  forgetIban: route({
+    method: 'DELETE',
+    path: '/wallet/ibans/:id',
+    summary: 'Forget a saved bank account',
+    allowClosing: true,
+    reply: empty,
+  }),
+  queue: route({
+    method: 'GET',
+    path: '/staff/cashouts',
+    summary: 'Cash-outs by status, or by a reference, phone or wallet number in `q`',
+    query: searchQuery.extend({ status: z.enum(CASHOUT_STATUSES).optional() }),
+    reply: pageOf(staffCashOut),
+  }),
+  approve: route({
+    method: 'POST',
+    path: '/staff/cashouts/:id/approve',
+    summary: 'Approve a cash-out. For a pickup, its owner now sees the code',
+    reply: staffCashOut,
+  }),
+  reject: route({
+    method: 'POST',
+    path: '/staff/cashouts/:id/reject',
+    summary: 'Reject a cash-out that has not been paid, and refund it',
+    body: staffReason,
+    reply: staffCashOut,
+  }),
+  deposit: route({
+    method: 'POST',
+    path: '/staff/cashouts/:id/deposit',
+    summary: "Record an approved bank deposit as paid, with the bank's reference",
+    body: z.object({ bankRef }),
+    reply: staffCashOut,
+  }),
+  handOver: route({
+    method: 'POST',
+    path: '/staff/cashouts/:id/hand-over',
+    summary: 'Pay an approved cash pickup, with the code that its owner shows',
+    body: z.object({ pickupCode }),
+    reply: staffCashOut,
+  }),
+  bounce: route({
+    method: 'POST',
+    path: '/staff/cashouts/:id/bounce',
+    summary: 'Refund a deposit that the bank sent back',
+    body: staffReason,
+    reply: staffCashOut,
+  }),
+};
+
+export const cashOutUpdated = serverEvent({
+  name: 'cashout.update',
+  summary: 'One of my cash-outs changed status',
+  data: z.object({ id }),
+});
