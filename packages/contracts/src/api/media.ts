@@ -13,10 +13,12 @@ export const MEDIA_PURPOSES = [
 export const mediaPurpose = z.enum(MEDIA_PURPOSES);
 export type MediaPurpose = z.infer<typeof mediaPurpose>;
 
-const MEGABYTE = 1024 * 1024;
+export const MEGABYTE = 1024 * 1024;
 export const MAX_VIDEO_BYTES = 200 * MEGABYTE;
 export const MAX_PHOTO_BYTES = 15 * MEGABYTE;
 export const MAX_PHOTO_EDGE = 1600;
+/** What one person may upload in a day. Videos have their own share, so they never block a document. */
+export const DAILY_UPLOAD_BYTES = { video: 5 * MAX_VIDEO_BYTES, other: 20 * MAX_PHOTO_BYTES };
 
 export const uploadedMedia = z.object({ id, url: z.string() });
 export type UploadedMedia = z.infer<typeof uploadedMedia>;

@@ -6,6 +6,9 @@ export const UPLOADS_PATH = '/media/uploads';
 /** Three minutes, and the second that a camera overshoots by. */
 export const MAX_VIDEO_SEC = 181;
 
+/** A 720p H.264 picture at this rate or less is published as it is, with no wait for encoding. */
+export const MAX_COPIED_BITS_PER_SEC = 2_100_000;
+
 export const VIDEO_FAILURES = [
   'too_long',
   'unreadable',
@@ -35,8 +38,8 @@ export const VIDEO_FAILURE_TEXTS: Record<VideoFailure, Phrase> = {
     ar: 'لا يحتوي هذا الملف على صورة متحركة. اختر فيديو، لا صورة أو تسجيلًا صوتيًا.',
   },
   too_detailed: {
-    en: 'The resolution of this video is too high. Record it in 4K or less.',
-    ar: 'دقة هذا الفيديو عالية جدًا. سجّله بدقة 4K أو أقل.',
+    en: 'The resolution of this video is too high. Record it in 8K or less.',
+    ar: 'دقة هذا الفيديو عالية جدًا. سجّله بدقة 8K أو أقل.',
   },
   not_processed: {
     en: 'We could not finish preparing this video. Post it again, or try a shorter one.',

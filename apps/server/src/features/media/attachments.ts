@@ -8,7 +8,7 @@ import { fromNow, type Clock } from '../../platform/clock';
 import type { Db, Tables } from '../../platform/database/tables';
 import { mediaFolder } from './files';
 
-const UNATTACHED_LIFE_MS = 2 * DAY_MS;
+export const UNATTACHED_LIFE_MS = 2 * DAY_MS;
 
 export type MediaRow = Selectable<Tables['media']>;
 

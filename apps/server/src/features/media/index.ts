@@ -3,11 +3,16 @@ import { notFound } from '@lcs/contracts/refusal';
 import type { Context } from '../../context';
 import { sweepMedia } from './attachments';
 import { isSigned, mediaFolder, publicUrl, SOURCE_FILE } from './files';
+import { addResumableUploads } from './resumable';
+import { ResumableStore } from './resumableStore';
 import { addUpload } from './upload';
 
 export function media(context: Context): void {
   const { http, db, config, jobs, clock, personalData } = context;
+  const store = new ResumableStore(context);
   addUpload(context);
+  addResumableUploads(context, store);
+  jobs.sweep('abandoned uploads', 60, () => store.sweep());
   jobs.sweep('unused media', 60, () => sweepMedia(context));
 
   http.handle(mediaRoutes.file, async ({ params: { id, name }, query, reply }) => {
@@ -31,7 +36,7 @@ export function media(context: Context): void {
 
   personalData.push({
     section: 'media',
-    tables: { media: 'erased' },
+    tables: { media: 'erased', uploads: 'erased' },
     export: (reader, userId) =>
       reader
         .selectFrom('media')
@@ -47,6 +52,7 @@ export function media(context: Context): void {
         .execute();
     },
     async erase(trx, userId) {
+      await store.forget(trx, (eb) => eb('ownerId', '=', userId));
       await trx
         .updateTable('media')
         .set({ deletedAt: clock.now() })

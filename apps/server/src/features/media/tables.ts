@@ -1,4 +1,4 @@
-import type { MediaPurpose } from '@lcs/contracts/api/media';
+import type { DAILY_UPLOAD_BYTES, MediaPurpose } from '@lcs/contracts/api/media';
 import type { Generated } from 'kysely';
 
 declare module '../../platform/database/tables' {
@@ -15,6 +15,16 @@ declare module '../../platform/database/tables' {
       isAttached: Generated<boolean>;
       isPublic: Generated<boolean>;
       deletedAt: Date | null;
+      createdAt: Date;
+    };
+    /** Every recent upload, finished or not. It outlives its file, so that the quota holds. */
+    uploads: {
+      /** The media id. */
+      id: string;
+      ownerId: string;
+      share: keyof typeof DAILY_UPLOAD_BYTES;
+      bytes: number;
+      day: string;
       createdAt: Date;
     };
   }

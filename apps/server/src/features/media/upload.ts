@@ -17,6 +17,7 @@ import type { Context } from '../../context';
 import { newId } from '../../platform/ids';
 import { mediaFolder, PDF_FILE, PHOTO_FILE, signedUrl, SOURCE_FILE } from './files';
 import { preparePhoto } from './photos';
+import { chargeQuota, roomToday, UPLOADS_PER_MINUTE, type NewUpload } from './quota';
 
 const PDF_MARK = '%PDF-';
 
@@ -38,7 +39,7 @@ async function prepare(folder: string, purpose: MediaPurpose): Promise<string> {
 /** Records an upload once `write` has put it at the path it is given. A failure leaves nothing. */
 export async function storeUpload(
   context: Context,
-  upload: { id: string; ownerId: string; purpose: MediaPurpose },
+  upload: NewUpload,
   write: (path: string) => Promise<void>,
 ): Promise<UploadedMedia> {
   const folder = mediaFolder(context.config, upload.id);
@@ -80,21 +81,26 @@ export function addUpload(context: Context): void {
       if (!purpose) throw invalid('purpose', 'bad_value');
       const maxBytes = purpose === 'video' ? MAX_VIDEO_BYTES : MAX_PHOTO_BYTES;
 
-      return storeUpload(context, { id: newId(), ownerId: viewer.id, purpose }, (path) =>
-        pipeline(
+      const upload = { id: newId(), ownerId: viewer.id, purpose };
+      const room = await roomToday(context.clock, context.db, upload);
+
+      return storeUpload(context, upload, async (path) => {
+        let bytes = 0;
+        await pipeline(
           part.file,
           async function* (chunks: AsyncIterable<Buffer>) {
-            let bytes = 0;
             for await (const chunk of chunks) {
               if ((bytes += chunk.length) > maxBytes) throw new Refusal('too_large');
+              if (bytes > room) throw new Refusal('upload_quota');
               yield chunk;
             }
             if (part.file.truncated) throw new Refusal('too_large');
           },
           createWriteStream(path),
-        ),
-      );
+        );
+        await chargeQuota(context, upload, bytes);
+      });
     },
-    { limit: { max: 60, perSec: 60 } },
+    { limit: { max: UPLOADS_PER_MINUTE, perSec: 60 } },
   );
 }
