@@ -38,3 +38,8 @@ it('refuses what is not a photo, and what is too large', async () => {
     { code: 'too_large' },
   );
 });
+
+it('never serves a video as it arrived, since it may hold a location', async () => {
+  const { url } = await (await world.citizen()).upload('video', Buffer.alloc(9));
+  expect((await fetch(world.origin + url)).status).toBe(404);
+});

@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 import { BadClip, flags, run, untrustedInput, type RunOptions } from './ffmpeg';
 import { toPlainPicture } from './filters';
 import { fit } from './plan';
@@ -30,7 +30,7 @@ async function writeJpeg(
   return existsSync(path);
 }
 
-function tiny(poster: string): sharp.Sharp {
+function tiny(poster: string): Sharp {
   return sharp(poster).resize(PLACEHOLDER_EDGE, PLACEHOLDER_EDGE, { fit: 'inside' });
 }
 

@@ -1,0 +1,214 @@
+import { execFile } from 'node:child_process';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { basename, join } from 'node:path';
+import { promisify } from 'node:util';
+import { videoRoutes } from '@lcs/contracts/api/videos';
+import sharp from 'sharp';
+import { describe, expect, it, vi } from 'vitest';
+import { makeClip, renderClip } from '../../demo/clips';
+import { samplePhoto } from '../../testing/photo';
+import { sharedWorld } from '../../testing/world';
+import { FRAMES_FILE, mediaFolder, POSTER_FILE, SOURCE_FILE } from '../media/files';
+
+const world = sharedWorld();
+
+const H264 = '-c:v libx264 -preset ultrafast -pix_fmt yuv420p';
+const TONE = '-f lavfi -i sine=d=1';
+const picture = (size = '64x64', more = 'r=5:d=1') => `-f lavfi -i testsrc2=s=${size}:${more}`;
+/** Red on the left and blue on the right. */
+const halves = (width, height) =>
+  `-f lavfi -i color=0xc03030:s=${width}x${height}:r=4:d=1,drawbox=x=iw/2:c=0x3050b0:t=fill`;
+const RED = [0xc0, 0x30, 0x30];
+const BLUE = [0x30, 0x50, 0xb0];
+
+async function output(program, args) {
+  const options = { encoding: 'buffer', maxBuffer: 1e8 } as const;
+  return (await promisify(execFile)(program, `-v error ${args}`.split(' '), options)).stdout;
+}
+
+/** Posts the file, and waits until nothing is left to do for it. */
+async function post(bytes) {
+  const { db, config } = world.context;
+  const author = await world.citizen();
+  const { id: mediaId } = await author.upload('video', await bytes);
+  const { id } = await author.call(videoRoutes.create, { body: { mediaId, caption: '' } });
+  const folder = mediaFolder(config, mediaId);
+  const pending = db.selectFrom('transcodings').selectAll().where('videoId', '=', id);
+  await vi.waitFor(async () => {
+    expect(await pending.execute()).toEqual([]);
+    expect(existsSync(join(folder, SOURCE_FILE))).toBe(false);
+  }, 50_000);
+  const video = await author.call(videoRoutes.one, { params: { id } });
+  const files = video.renditions.map(({ url }) => join(folder, basename(url)));
+  const sizes = video.renditions.map(({ width, height }) => `${width}x${height}`);
+  return { ...video, folder, files, sizes };
+}
+
+/** A second pass, since ffmpeg writes some tags only when it copies. */
+async function retag(bytes, args) {
+  const author = await world.citizen();
+  const { id } = await author.upload('video', await bytes);
+  return renderClip(
+    `-i ${join(mediaFolder(world.context.config, id), SOURCE_FILE)} -c copy ${args}`,
+  );
+}
+
+async function streamsOf(file) {
+  return JSON.parse(String(await output('ffprobe', `-of json -show_streams ${file}`))).streams;
+}
+
+/** Expects these colours at the top left and bottom right of a file's first frame. */
+async function expectCorners(file, expected, tolerance = 8) {
+  const args = `-i ${file} -vf format=rgb24,scale=4:4:flags=neighbor -frames:v 1 -f rawvideo -`;
+  const pixels = await output('ffmpeg', args);
+  const seen = [...pixels.subarray(0, 3), ...pixels.subarray(-3)];
+  const errors = expected.flat().map((value, i) => Math.abs(value - (seen[i] ?? NaN)));
+  expect(Math.max(...errors), `${basename(file)} shows ${seen}`).toBeLessThanOrEqual(tolerance);
+}
+
+describe.concurrent('a clip goes live', () => {
+  it('as it is when it conforms, with 360p, stills and nothing else kept', async () => {
+    const clip = await makeClip({ seconds: 1, width: 720, height: 1280 });
+    const { status, sizes, files, folder, placeholder, durationSec } = await post(clip);
+    expect([status, sizes, durationSec]).toEqual(['live', ['360x640', '720x1280'], 1]);
+    const [low, high] = files.map((file) => readFileSync(file));
+    const someOfItsFrames = clip.subarray(clip.length / 4, clip.length / 4 + 16);
+    expect(high?.includes(someOfItsFrames)).toBe(true);
+    for (const file of [low, high])
+      expect(file?.indexOf('moov')).toBeLessThan(file?.indexOf('mdat') ?? 0);
+    expect(placeholder).toMatch(/^data:image\/webp;base64,.{20,400}$/);
+    expect(await sharp(join(folder, FRAMES_FILE)).metadata()).toMatchObject({ width: 8 * 180 });
+    expect(readdirSync(folder)).toEqual([FRAMES_FILE, 'high.mp4', 'low.mp4', POSTER_FILE]);
+  });
+
+  it('upright, poster too, from 1920×1080 with a 90° flag', async () => {
+    const clip = retag(renderClip(`${halves(1920, 1080)} ${H264}`), '-metadata:s:v rotate=90');
+    const { sizes, files, folder } = await post(clip);
+    expect(sizes).toEqual(['360x640', '720x1280']);
+    expect(await sharp(join(folder, POSTER_FILE)).metadata()).toMatchObject({ height: 960 });
+    // The flag turns it anticlockwise, so the blue right half ends on top.
+    for (const file of [...files, join(folder, POSTER_FILE)])
+      await expectCorners(file, [BLUE, RED], 20);
+    const [stream] = await streamsOf(files[0]);
+    expect([stream.height, stream.side_data_list]).toEqual([640, undefined]);
+  });
+
+  it.each(['arib-std-b67', 'smpte2084'])(
+    'in true BT.709 colours from HEVC in %s',
+    async (curve) => {
+      const toHdr = `format=gbrpf32le,zscale=tin=bt709:pin=bt709:min=gbr:t=${curve}:p=bt2020:m=bt2020nc:r=tv:npl=203`;
+      const { files, folder } = await post(
+        renderClip(`${halves(128, 128)} -vf ${toHdr},format=yuv420p10le -c:v libx265
+        -x265-params log-level=none -color_trc ${curve} -color_primaries bt2020 -colorspace bt2020nc`),
+      );
+      expect(await streamsOf(files[0])).toMatchObject([
+        { codec_name: 'h264', pix_fmt: 'yuv420p', color_transfer: 'bt709', color_space: 'bt709' },
+      ]);
+      for (const file of [files[0], join(folder, POSTER_FILE)])
+        await expectCorners(file, [RED, BLUE]);
+    },
+  );
+
+  it('in the same colours from full-range BT.601', async () => {
+    const { files } = await post(renderClip(`${halves(64, 64)} -c:v mjpeg -q:v 2`, 'clip.avi'));
+    await expectCorners(files[0], [RED, BLUE]);
+  });
+
+  it('in the same shape from 321×241, and from stretched pixels', async () => {
+    const odd = renderClip(`${picture()} -vf scale=321:241,setsar=1 -pix_fmt yuv444p`);
+    const stretched = renderClip(`${picture()} -vf setsar=2 ${H264}`);
+    expect((await post(odd)).sizes).toEqual(['320x240']);
+    expect((await post(stretched)).sizes).toEqual(['128x64']);
+  });
+
+  it('with no sound track', async () => {
+    const { status, files } = await post(renderClip(`${picture()} ${H264}`));
+    expect([status, (await streamsOf(files[0])).length]).toEqual(['live', 1]);
+  });
+
+  it('at 30 frames a second with plain sound, from slow motion with 5.1', async () => {
+    const clip = renderClip(`${picture('64x64', 'r=240:d=1')} ${TONE} ${H264} -ac 6`, 'clip.mov');
+    expect(await streamsOf((await post(clip)).files[0])).toMatchObject([
+      { avg_frame_rate: '30/1' },
+      { codec_name: 'aac', channels: 1 },
+    ]);
+  });
+
+  it('with its sound from a 5 s WebM that stores no duration', async () => {
+    const clip = renderClip(
+      `${picture('64x64', 'r=5:d=5')} -f lavfi -i sine=d=5 -c:v vp8 -live 1`,
+      'clip.webm',
+    );
+    const { status, durationSec, files } = await post(clip);
+    expect([status, durationSec]).toEqual(['live', 5]);
+    const samples = await output('ffmpeg', `-i ${files[0]} -vn -f s8 -ar 2000 -`);
+    expect(Math.max(...new Int8Array(samples))).toBeGreaterThan(10);
+  });
+
+  it('at exactly 181 seconds', async () => {
+    const clip = renderClip(`${picture('32x32', 'r=1:d=181')} ${H264} -g 5`);
+    expect(await post(clip)).toMatchObject({ status: 'live', durationSec: 181 });
+  });
+
+  it('without the part that an editor trimmed off', async () => {
+    const redThenBlue = `-f lavfi -i color=0xc03030:s=64x64:r=5:d=2,drawbox=c=0x3050b0:t=fill:enable=gte(t\\,1)`;
+    const trimmed = retag(renderClip(`${redThenBlue} ${H264}`), '-output_ts_offset -1');
+    const { files } = await post(trimmed);
+    await expectCorners(files[0], [BLUE, BLUE]);
+    expect(await streamsOf(files[0])).toMatchObject([{ nb_frames: '5' }]);
+  });
+
+  it('with a poster from after a black lead-in', async () => {
+    const { folder } = await post(
+      renderClip(`${halves(64, 64)} -vf drawbox=c=black:t=fill:enable=eq(n\\,0) ${H264}`),
+    );
+    await expectCorners(join(folder, POSTER_FILE), [RED, BLUE]);
+  });
+
+  it.each(['yuv420p', 'yuv444p'])('with no location in any file, from %s', async (format) => {
+    const tags = `-metadata location=+32.8872+013.1913/ -metadata:s:v handler_name=32.8872
+      -movflags use_metadata_tags -bsf:v h264_metadata=sei_user_data=${'0'.repeat(32)}+32.8872`;
+    const clip = await renderClip(`${picture()} ${TONE} ${H264} -pix_fmt ${format} ${tags}`);
+    expect(clip.includes('32.8872')).toBe(true);
+    const { folder } = await post(clip);
+    expect(readdirSync(folder)).toHaveLength(3);
+    for (const name of readdirSync(folder))
+      expect(readFileSync(join(folder, name), 'latin1')).not.toMatch(/32\.8872|location|loci|©xyz/);
+  });
+});
+
+describe.concurrent('a file fails with a reason', () => {
+  const firstHalf = async (args, name?) => {
+    const whole = await renderClip(`${picture('160x120', 'r=10:d=3')} ${args}`, name);
+    return whole.subarray(0, whole.length / 2);
+  };
+  const playlistOfAnotherUpload = async () => {
+    const { files } = await post(renderClip(`${picture()} ${H264}`));
+    return Buffer.from(
+      `#EXTM3U\n#EXT-X-TARGETDURATION:1\n#EXTINF:1,\n${files[0]}\n#EXT-X-ENDLIST\n`,
+    );
+  };
+
+  it.each([
+    [
+      'a 185 s WebM that stores no duration',
+      'too_long',
+      () => renderClip(`${picture('32x32', 'r=1:d=185')} -c:v vp8 -live 1`, 'clip.webm'),
+    ],
+    ['half of a fast-start MP4', 'damaged', () => firstHalf(`${H264} -movflags +faststart`)],
+    ['half of an MP4 whose index was at its end', 'damaged', () => firstHalf(H264)],
+    ['half of a Matroska file', 'damaged', () => firstHalf(H264, 'clip.mkv')],
+    ['text', 'unreadable', () => Buffer.from('This is not a video.\n'.repeat(99))],
+    ['nothing', 'unreadable', () => Buffer.alloc(0)],
+    ['a photo', 'unreadable', samplePhoto],
+    ['a playlist', 'unreadable', playlistOfAnotherUpload],
+    ['sound alone', 'no_picture', () => renderClip(TONE)],
+    [
+      'a picture larger than 8K',
+      'too_detailed',
+      () => renderClip(`-f lavfi -i color=s=6000x6000:r=1:d=1 -c:v mjpeg`, 'clip.mov'),
+    ],
+  ])('%s: %s', async (_name, failure, make) => {
+    expect(await post(make())).toMatchObject({ status: 'failed', failure, url: null });
+  });
+});
