@@ -64,10 +64,10 @@ it('resumes an upload cut at 60%, across a restart, as one video with the same c
   expect((await again.patch(path, clip.length, Buffer.alloc(0))).status).toBe(204);
 
   const author = world.resume(citizen);
-  await author.call(videoRoutes.create, { body });
+  const { id } = await author.call(videoRoutes.create, { body });
   await expect
-    .poll(async () => (await author.call(videoRoutes.mine)).items)
-    .toMatchObject([{ status: 'live' }]);
+    .poll(async () => (await author.call(videoRoutes.feed)).items)
+    .toMatchObject([{ id, status: 'live' }]);
   expect((await again.send('DELETE', path)).status).toBe(400);
 });
 

@@ -21,7 +21,7 @@ async function writeJpeg(
   // JPEG is always full-range BT.601.
   const vf = [
     ...filters,
-    'scale=out_color_matrix=bt601:out_range=pc',
+    'scale=in_color_matrix=bt709:in_range=tv:out_color_matrix=bt601:out_range=pc',
     'format=yuvj420p',
     'sidedata=delete',
   ];

@@ -58,12 +58,12 @@ async function streamsOf(file) {
 }
 
 /** Expects these colours at the top left and bottom right of a file's first frame. */
-async function expectCorners(file, expected, tolerance = 8) {
+async function expectCorners(file, expected) {
   const args = `-i ${file} -vf format=rgb24,scale=4:4:flags=neighbor -frames:v 1 -f rawvideo -`;
   const pixels = await output('ffmpeg', args);
   const seen = [...pixels.subarray(0, 3), ...pixels.subarray(-3)];
   const errors = expected.flat().map((value, i) => Math.abs(value - (seen[i] ?? NaN)));
-  expect(Math.max(...errors), `${basename(file)} shows ${seen}`).toBeLessThanOrEqual(tolerance);
+  expect(Math.max(...errors), `${basename(file)} shows ${seen}`).toBeLessThanOrEqual(8);
 }
 
 describe.concurrent('a clip goes live', () => {
@@ -82,13 +82,16 @@ describe.concurrent('a clip goes live', () => {
   });
 
   it('upright, poster too, from 1920×1080 with a 90° flag', async () => {
-    const clip = retag(renderClip(`${halves(1920, 1080)} ${H264}`), '-metadata:s:v rotate=90');
+    const clip = retag(
+      renderClip(`${halves(1920, 1080)} ${H264} -colorspace smpte170m`),
+      '-metadata:s:v rotate=90',
+    );
     const { sizes, files, folder } = await post(clip);
     expect(sizes).toEqual(['360x640', '720x1280']);
     expect(await sharp(join(folder, POSTER_FILE)).metadata()).toMatchObject({ height: 960 });
     // The flag turns it anticlockwise, so the blue right half ends on top.
     for (const file of [...files, join(folder, POSTER_FILE)])
-      await expectCorners(file, [BLUE, RED], 20);
+      await expectCorners(file, [BLUE, RED]);
     const [stream] = await streamsOf(files[0]);
     expect([stream.height, stream.side_data_list]).toEqual([640, undefined]);
   });
