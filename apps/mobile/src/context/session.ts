@@ -58,8 +58,9 @@ export async function restoreSession(): Promise<void> {
   if (!usePreferences.getState().deviceId) usePreferences.setState({ deviceId: randomUUID() });
   const token = await secrets.get(TOKEN_KEY);
   // iOS keeps the keychain through a reinstall, so a token with no account beside it is stale.
-  if (token && useAccount.getState().user) setToken(token);
-  else await forgetSession();
+  const { user } = useAccount.getState();
+  if (token && user) setToken(token);
+  else if (token || user) await forgetSession();
 }
 
 export type SessionStage = 'signedOut' | 'needsProfile' | 'closing' | 'signedIn';

@@ -32,4 +32,6 @@ export interface PersonalData {
   /** True while money of theirs is tied up here, which keeps the account `closing`. */
   holdsMoney?(db: Db, userId: string): Promise<boolean>;
   erase?(trx: Db, userId: string): Promise<void>;
+  /** Holds `erase` back for as long as the account is `closing`. */
+  isNeededToCashOut?: true;
 }
