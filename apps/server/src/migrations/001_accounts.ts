@@ -11,6 +11,7 @@ create table users (
   phone text unique,
   email text unique,
   name text not null default '',
+  search_name text not null default '',
   city text,
   birth_date date,
   interests text[] not null default '{}',
@@ -22,6 +23,7 @@ create table users (
   created_at timestamptz not null,
   deleted_at timestamptz
 );
+create index on users using gin (search_name gin_trgm_ops);
 
 create table sessions (
   id uuid primary key,
@@ -31,7 +33,7 @@ create table sessions (
   created_at timestamptz not null,
   last_seen_at timestamptz not null
 );
-create index on sessions (user_id);
+create index on sessions (user_id, id);
 
 create table known_devices (
   user_id uuid not null references users,
@@ -87,6 +89,8 @@ create table audit_log (
   created_at timestamptz not null
 );
 create index on audit_log (target_id, id);
+create index on audit_log (operator_id, id);
+create index on audit_log (action, id);
 create trigger append_only before update or delete or truncate on audit_log
   for each statement execute function refuse_change();
 `;

@@ -69,39 +69,52 @@ export async function sendCode(context: Context, request: CodeRequest): Promise<
   return id;
 }
 
+export interface CodeAnswer {
+  id: string;
+  code: string;
+  purpose: string;
+  /** Where the code must have gone. One sent to an account's earlier number is worthless. */
+  destination?: string;
+  /** What else the caller got wrong. It counts as a wrong try, and only the right code hears it. */
+  fault?: Refusal;
+}
+
 /**
  * Uses a code up and runs `use` in the same transaction, so a code works once, and is not spent
- * when `use` throws. The caller checks that the row's destination is the one it expects.
+ * when `use` throws.
  */
 export async function redeemCode<Result>(
   context: Context,
-  { id, code, purpose }: { id: string; code: string; purpose: string },
+  { id, code, purpose, destination, fault }: CodeAnswer,
   use: (trx: Db, row: CodeRow) => Promise<Result>,
 ): Promise<Result> {
   const { db, clock, config } = context;
+  const wrongCode = new Refusal('wrong_code');
   const redeemed = await db.transaction().execute(async (trx) => {
     const row = await trx
       .selectFrom('codes')
       .selectAll()
       .where('id', '=', id)
-      .where('purpose', '=', purpose)
+      .where((eb) => eb.and({ purpose, destination }))
       .forUpdate()
       .executeTakeFirst();
-    if (!row || row.usedAt || row.createdAt <= fromNow(clock, -CODE_LIFE_MS)) return undefined;
+    if (!row || row.usedAt || row.createdAt <= fromNow(clock, -CODE_LIFE_MS)) return wrongCode;
     await lockName(trx, row.budget);
     await assertWithinBudget(context, trx, 'wrongCodes', row.budget);
-    if (!sameHash(row.codeHash, keyedHash(config, 'code', `${id}${code}`))) {
+    const isRight = sameHash(row.codeHash, keyedHash(config, 'code', `${id}${code}`));
+    const refusal = isRight ? fault : wrongCode;
+    if (refusal) {
       // Returned, not thrown, so that the wrong try commits.
       await trx
         .insertInto('wrongCodes')
         .values({ budget: row.budget, createdAt: clock.now() })
         .execute();
-      return undefined;
+      return refusal;
     }
     await trx.updateTable('codes').set({ usedAt: clock.now() }).where('id', '=', id).execute();
     return { result: await use(trx, row) };
   });
-  if (!redeemed) throw new Refusal('wrong_code');
+  if (redeemed instanceof Refusal) throw redeemed;
   return redeemed.result;
 }
 

@@ -1,10 +1,16 @@
 import type { Context } from '../../context';
 import { forgetOldCodes } from './codes';
+import { addContact } from './contact';
+import { accountData, sessionData } from './personalData';
 import { addProfile } from './profile';
+import { addSessions } from './sessions';
 import { addSignIn } from './signIn';
 
 export function accounts(context: Context): void {
   addSignIn(context);
   addProfile(context);
+  addSessions(context);
+  addContact(context);
+  context.personalData.push(accountData, sessionData);
   context.jobs.sweep('old codes', 600, () => forgetOldCodes(context));
 }

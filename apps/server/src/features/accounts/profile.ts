@@ -2,6 +2,7 @@ import { accountRoutes } from '@lcs/contracts/api/accounts';
 import { invalid } from '@lcs/contracts/refusal';
 import { libyanDay } from '@lcs/contracts/rules/calendar';
 import type { Context } from '../../context';
+import { searchText } from '../../platform/database/queries';
 import { findUser, toAccount } from './users';
 
 export function addProfile({ http, db, clock }: Context): void {
@@ -11,7 +12,7 @@ export function addProfile({ http, db, clock }: Context): void {
     if (body.birthDate && body.birthDate >= libyanDay(clock.now()))
       throw invalid('birthDate', 'must_be_past');
     if (Object.keys(body).length > 0)
-      await db.updateTable('users').set(body).where('id', '=', viewer.id).execute();
+      await db.updateTable('users').set({ ...body, searchName: body.name && searchText(body.name) }).where('id', '=', viewer.id).execute();
     return toAccount(await findUser(db, viewer.id));
   });
 }

@@ -9,6 +9,8 @@ declare module '../../platform/database/tables' {
       phone: string | null;
       email: string | null;
       name: Generated<string>;
+      /** The name, folded for staff to search. */
+      searchName: Generated<string>;
       city: User['city'];
       birthDate: string | null;
       interests: Generated<string[]>;

@@ -1,3 +1,12 @@
 import type { Context } from '../../context';
+import { addAccountActions } from './accountActions';
+import { addAuditLog } from './auditLog';
+import { addFinance } from './finance';
+import { addLookUp } from './lookUp';
 
-export function staff(_context: Context): void {}
+export function staff(context: Context): void {
+  addLookUp(context);
+  addAccountActions(context);
+  addAuditLog(context);
+  addFinance(context);
+}

@@ -1,3 +1,10 @@
 import type { Context } from '../../context';
+import { verificationData } from './personalData';
+import { addRequests } from './requests';
+import { addReview } from './review';
 
-export function verification(_context: Context): void {}
+export function verification(context: Context): void {
+  addRequests(context);
+  addReview(context);
+  context.personalData.push(verificationData(context.clock));
+}

@@ -1,0 +1,32 @@
+import { account } from '../../ledger/accounts';
+import type { PersonalData } from '../../platform/registries';
+
+/** The row stays beside the ledger's accounts, with nothing personal left in it. */
+export const walletData: PersonalData = {
+  section: 'wallet-security',
+  tables: { wallets: 'kept' },
+  export: (db, userId) =>
+    db
+      .selectFrom('wallets')
+      .select(['wrongTries', 'frozenUntil', 'resetHeldUntil'])
+      .select(['isFrozenByOwner', 'staffFreezeReason'])
+      .select((eb) => eb('pinHash', 'is not', null).as('hasPin'))
+      .where('userId', '=', userId)
+      .executeTakeFirst(),
+  async holdsMoney(db, userId) {
+    const funded = await db
+      .selectFrom('accounts')
+      .select('id')
+      .where('id', 'in', [account.balance(userId), account.gifts(userId)])
+      .where('balance', '>', 0)
+      .executeTakeFirst();
+    return funded !== undefined;
+  },
+  async erase(trx, userId) {
+    await trx
+      .updateTable('wallets')
+      .set({ pinHash: null, resetPinHash: null, resetHeldUntil: null, staffFreezeReason: null })
+      .where('userId', '=', userId)
+      .execute();
+  },
+};

@@ -1,0 +1,58 @@
+import { verificationRoutes, type Verification } from '@lcs/contracts/api/verification';
+import { Refusal } from '@lcs/contracts/refusal';
+import type { Context } from '../../context';
+import type { Db } from '../../platform/database/tables';
+import type { WithDates } from '../../platform/http/handler';
+import { newId } from '../../platform/ids';
+import { staffRefresh } from '../../platform/realtime/frames';
+import { findUser } from '../accounts/users';
+import { attachMedia } from '../media/attachments';
+
+const SUBMIT_LIMIT = { limit: { max: 10, perSec: 3600 } };
+
+async function standingOf(db: Db, userId: string): Promise<WithDates<Verification>> {
+  const latest = await db
+    .selectFrom('verifications')
+    .select(['status', 'reason', 'createdAt as sentAt'])
+    .where('userId', '=', userId)
+    .orderBy('id', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return latest ?? { status: (await findUser(db, userId)).kycStatus, reason: null, sentAt: null };
+}
+
+export function addRequests({ http, db, clock, bus }: Context): void {
+  http.handle(verificationRoutes.mine, ({ viewer }) => standingOf(db, viewer.id));
+
+  // A number that is taken is accepted here, so that nobody can learn who has an account.
+  http.handle(
+    verificationRoutes.submit,
+    ({ viewer, body }) =>
+      db.transaction().execute(async (trx) => {
+        await trx
+          .updateTable('users')
+          .set({ kycStatus: 'pending' })
+          .where((eb) => eb.and({ id: viewer.id, kycStatus: 'none' }))
+          .returning('id')
+          .executeTakeFirstOrThrow(() => new Refusal('conflict'));
+        for (const purpose of ['document', 'selfie'] as const) {
+          const ids = [body[purpose]];
+          await attachMedia(trx, { ownerId: viewer.id, purpose, ids, field: purpose });
+        }
+        await trx
+          .insertInto('verifications')
+          .values({
+            id: newId(),
+            userId: viewer.id,
+            nationalNumber: body.nationalNumber,
+            documentId: body.document,
+            selfieId: body.selfie,
+            createdAt: clock.now(),
+          })
+          .execute();
+        await bus.send(trx, [staffRefresh(verificationRoutes.queue.path)]);
+        return standingOf(trx, viewer.id);
+      }),
+    SUBMIT_LIMIT,
+  );
+}

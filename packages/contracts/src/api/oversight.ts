@@ -1,0 +1,125 @@
+import { z } from 'zod';
+import {
+  empty,
+  id,
+  moment,
+  money,
+  pageOf,
+  pageQuery,
+  person,
+  phone,
+  searchQuery,
+  text,
+} from '../fields';
+import { route } from '../route';
+import { user } from './accounts';
+import { nationalNumber, wallet } from './security';
+import { staffReason } from './staff';
+import { transaction, TRANSACTION_TYPES } from './wallet';
+
+export const MAX_VOLUME_DAYS = 90;
+
+export const userFile = z.object({ user, wallet, staffFreezeReason: z.string().nullable() });
+export type UserFile = z.infer<typeof userFile>;
+
+export const auditEntry = z.object({
+  id,
+  operator: person,
+  action: z.string(),
+  targetId: z.string(),
+  details: z.record(z.string(), z.unknown()),
+  createdAt: moment,
+});
+export type AuditEntry = z.infer<typeof auditEntry>;
+
+export const volume = z.object({
+  days: z.array(z.iso.date()).describe('Every day of the range in Libya, oldest first.'),
+  totals: z.array(
+    z.object({ day: z.iso.date(), type: z.enum(TRANSACTION_TYPES), count: z.int(), amount: money }),
+  ),
+});
+export type Volume = z.infer<typeof volume>;
+
+export const oversightRoutes = {
+  users: route({
+    method: 'GET',
+    path: '/staff/users',
+    summary: 'Find users by phone, wallet number, national number, e-mail, id or name',
+    query: searchQuery,
+    reply: pageOf(user),
+  }),
+  user: route({
+    method: 'GET',
+    path: '/staff/users/:id',
+    summary: "A user's account and wallet",
+    reply: userFile,
+  }),
+  history: route({
+    method: 'GET',
+    path: '/staff/users/:id/transactions',
+    summary: "A user's transactions, newest first",
+    query: pageQuery,
+    reply: pageOf(transaction),
+  }),
+  freeze: route({
+    method: 'POST',
+    path: '/staff/users/:id/freeze',
+    summary: 'Freeze a wallet until staff lift it. The user reads the reason',
+    body: staffReason,
+    reply: empty,
+  }),
+  unfreeze: route({
+    method: 'POST',
+    path: '/staff/users/:id/unfreeze',
+    summary: 'Lift a staff freeze',
+    body: staffReason,
+    reply: empty,
+  }),
+  moveNumber: route({
+    method: 'POST',
+    path: '/staff/users/:id/phone',
+    summary: 'Move a verified user who lost their number to a new one, and end their sessions',
+    body: staffReason.extend({ phone, nationalNumber }),
+    reply: empty,
+  }),
+  auditLog: route({
+    method: 'GET',
+    path: '/staff/audit',
+    summary: 'What staff have done, newest first',
+    query: pageQuery.extend({
+      action: text(80).optional(),
+      operatorId: id.optional(),
+      targetId: text(80).optional(),
+    }),
+    reply: pageOf(auditEntry),
+  }),
+  holdings: route({
+    method: 'GET',
+    path: '/staff/finance/holdings',
+    summary: 'Whose the money in the bank is. The other four add up to `deposits`',
+    reply: z.object({
+      deposits: money,
+      wallets: money,
+      heldCashOuts: money,
+      escrow: money,
+      revenue: money,
+    }),
+  }),
+  volume: route({
+    method: 'GET',
+    path: '/staff/finance/volume',
+    summary: 'Money moved each day, by type of transaction',
+    query: z.object({ days: z.coerce.number().int().min(1).max(MAX_VOLUME_DAYS).default(30) }),
+    reply: volume,
+  }),
+  checkLedger: route({
+    method: 'GET',
+    path: '/staff/ledger/check',
+    summary: 'Recompute every balance from the entries',
+    reply: z.object({
+      balanced: z.boolean(),
+      unbalancedTransactions: z.int(),
+      mismatchedAccounts: z.int(),
+    }),
+  }),
+};

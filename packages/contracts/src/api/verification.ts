@@ -1,0 +1,66 @@
+import { z } from 'zod';
+import { empty, id, moment, pageOf, pageQuery, person } from '../fields';
+import { route } from '../route';
+import { nationalNumber } from './security';
+import { staffReason } from './staff';
+
+export const VERIFICATION_STATUSES = ['pending', 'verified', 'rejected'] as const;
+const status = z.enum(VERIFICATION_STATUSES);
+export type VerificationStatus = z.infer<typeof status>;
+
+export const verification = z.object({
+  status: z.enum(['none', ...VERIFICATION_STATUSES]),
+  reason: z.string().nullable().describe('Why it was refused.'),
+  sentAt: moment.nullable(),
+});
+export type Verification = z.infer<typeof verification>;
+
+export const verificationCase = z.object({
+  id,
+  status,
+  user: person.extend({ birthDate: z.iso.date().nullable() }),
+  nationalNumber: z.string(),
+  isNumberTaken: z.boolean().describe('Another account is verified with this number.'),
+  documentUrl: z.string().nullable().describe('Signed. Null once a refusal has erased it.'),
+  selfieUrl: z.string().nullable(),
+  reason: z.string().nullable(),
+  createdAt: moment,
+});
+export type VerificationCase = z.infer<typeof verificationCase>;
+
+export const verificationRoutes = {
+  mine: route({
+    method: 'GET',
+    path: '/me/verification',
+    summary: 'Where my latest request for verification stands',
+    allowClosing: true,
+    reply: verification,
+  }),
+  submit: route({
+    method: 'POST',
+    path: '/me/verification',
+    summary: 'Ask to be verified. The photos are uploads of purpose `document` and `selfie`',
+    body: z.object({ nationalNumber, document: id, selfie: id }),
+    reply: verification,
+  }),
+  queue: route({
+    method: 'GET',
+    path: '/staff/verifications',
+    summary: 'Requests for verification: waiting ones oldest first, decided ones newest first',
+    query: pageQuery.extend({ status: status.default('pending') }),
+    reply: pageOf(verificationCase),
+  }),
+  approve: route({
+    method: 'POST',
+    path: '/staff/verifications/:id/approve',
+    summary: 'Verify the user, which raises their daily limit',
+    reply: empty,
+  }),
+  reject: route({
+    method: 'POST',
+    path: '/staff/verifications/:id/reject',
+    summary: 'Refuse, with a reason that the user reads, and erase the photos',
+    body: staffReason,
+    reply: empty,
+  }),
+};
