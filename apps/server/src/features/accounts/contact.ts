@@ -37,6 +37,7 @@ export async function setContact(
     .catch((error: unknown) => {
       throw isUniqueViolation(error) ? new Refusal(`${channel}_taken`) : error;
     });
+  if (channel === 'phone') for (const hook of context.signInHooks) await hook(trx, user);
   await announce(context, trx, userId, channel === 'phone' ? 'phone_changed' : 'email_linked');
   return user;
 }

@@ -12,7 +12,11 @@ export function addProfile({ http, db, clock }: Context): void {
     if (body.birthDate && body.birthDate >= libyanDay(clock.now()))
       throw invalid('birthDate', 'must_be_past');
     if (Object.keys(body).length > 0)
-      await db.updateTable('users').set({ ...body, searchName: body.name && searchText(body.name) }).where('id', '=', viewer.id).execute();
+      await db
+        .updateTable('users')
+        .set({ ...body, searchName: body.name && searchText(body.name) })
+        .where('id', '=', viewer.id)
+        .execute();
     return toAccount(await findUser(db, viewer.id));
   });
 }

@@ -64,6 +64,7 @@ async function openSession(
   code: CodeRow,
   deviceName?: string,
 ): Promise<Verified> {
+  for (const hook of context.signInHooks) await hook(trx, user);
   const other = await trx
     .selectFrom('sessions')
     .select('id')

@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 import type { User } from '@lcs/contracts/api/accounts';
 import type { Person } from '@lcs/contracts/fields';
 import { notFound, Refusal } from '@lcs/contracts/refusal';
+import { BANNED_UNTIL } from '@lcs/contracts/rules/moderation';
 import { withCheckDigit } from '@lcs/contracts/rules/walletNumber';
 import { sql, type RawBuilder, type Selectable, type SqlBool } from 'kysely';
 import { account, openAccounts } from '../../ledger/accounts';
@@ -54,11 +55,13 @@ export function personIn(column: string): RawBuilder<Person> {
   return sql<Person>`(select json_build_object('id', p.id, 'name', p.name) from users p where p.id = ${sql.ref(column)})`;
 }
 
-/** True unless the viewer and the user in a column have blocked each other, either way. */
+/** True unless the user in a column is banned, or they and the viewer have blocked each other. */
 export function notBlocked(viewerId: string, column: string): RawBuilder<SqlBool> {
   return sql<SqlBool>`${sql.ref(column)} not in (
     select blocked_id from blocks where blocker_id = ${viewerId}
-    union all select blocker_id from blocks where blocked_id = ${viewerId})`;
+    union all select blocker_id from blocks where blocked_id = ${viewerId}
+    union all select id from users
+      where suspended_until = ${sql.lit(BANNED_UNTIL.toISOString())} and id <> ${viewerId})`;
 }
 
 export async function areBlocked(db: Db, oneId: string, otherId: string): Promise<boolean> {
@@ -74,6 +77,7 @@ export async function assertNotBlocked(db: Db, oneId: string, otherId: string): 
 /** Call before publishing anything. The wallet, SOS and the Qur'an never ask. */
 export async function assertMayPost(clock: Clock, db: Db, userId: string): Promise<void> {
   const { suspendedUntil } = await findUser(db, userId);
+  if (suspendedUntil && suspendedUntil >= BANNED_UNTIL) throw new Refusal('banned');
   if (suspendedUntil && suspendedUntil > clock.now()) {
     throw new Refusal('suspended', { until: suspendedUntil.toISOString() });
   }

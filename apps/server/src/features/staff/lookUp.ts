@@ -8,7 +8,7 @@ import { mapPage, matchesSearch, paginate } from '../../platform/database/querie
 import { findUser, toAccount } from '../accounts/users';
 import { readWallet } from '../security/pin';
 import { walletSummary } from '../security/summary';
-import { historyPage } from '../wallet/history';
+import { readHistory } from '../wallet/history';
 
 /** Reads what was typed as an identifier if it can be one, and otherwise as part of a name. */
 function matchesUser(typed: string | undefined): RawBuilder<SqlBool> {
@@ -37,5 +37,5 @@ export function addLookUp(context: Context): void {
     staffFreezeReason: (await readWallet(context, params.id)).staffFreezeReason,
   }));
 
-  http.handle(oversightRoutes.history, ({ params, query }) => historyPage(db, params.id, query));
+  http.handle(oversightRoutes.history, ({ params, query }) => readHistory(db, params.id, query));
 }

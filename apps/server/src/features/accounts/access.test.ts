@@ -1,0 +1,88 @@
+import { accountRoutes } from '@lcs/contracts/api/accounts';
+import { contactRoutes } from '@lcs/contracts/api/contact';
+import { securityRoutes } from '@lcs/contracts/api/security';
+import { sessionRoutes } from '@lcs/contracts/api/sessions';
+import { SOCKET_SIGNED_OUT } from '@lcs/contracts/route';
+import { expect, it } from 'vitest';
+import { CODE, signInAgain } from '../../testing/security';
+import { outcome, PIN, sharedWorld, type Actor } from '../../testing/world';
+
+const world = sharedWorld();
+
+const sessionsOf = async (actor: Actor) => (await actor.call(sessionRoutes.list)).items;
+const sessionIdOf = async (actor: Actor) =>
+  (await sessionsOf(actor)).find(({ isCurrent }) => isCurrent)?.id ?? '';
+const end = (actor: Actor, id: string, pin?: string) =>
+  outcome(actor.call(sessionRoutes.end, { params: { id }, body: { pin } }));
+
+async function moveTo(actor: Actor, phone: string, pin?: string) {
+  const { id } = await actor.call(contactRoutes.requestPhoneCode, { body: { phone } });
+  return outcome(actor.call(contactRoutes.changePhone, { body: { id, code: CODE, pin } }));
+}
+
+it('ends another session only with the PIN, and closes its socket', async () => {
+  const [owner, stranger] = [await world.citizen(), await world.citizen()];
+  const other = await signInAgain(world, owner.user.phone);
+  const [socket, id] = [await world.socket(other), await sessionIdOf(other)];
+  expect(await sessionsOf(owner)).toMatchObject([{ id, isCurrent: false }, { isCurrent: true }]);
+  expect(await end(stranger, id, PIN)).toMatchObject({ code: 'not_found' });
+  expect(await end(owner, id)).toMatchObject({ code: 'pin_required' });
+  expect(await end(owner, id, PIN)).toEqual({ code: 'ok' });
+  expect(await socket.closed).toBe(SOCKET_SIGNED_OUT);
+});
+
+it('lets the owner end the session whose guesses locked the PIN, and not the reverse', async () => {
+  const owner = await world.citizen();
+  const thief = await signInAgain(world, owner.user.phone);
+  const [ownerId, thiefId] = [await sessionIdOf(owner), await sessionIdOf(thief)];
+  for (let tries = 0; tries < 5; tries++) await end(thief, ownerId, '905172');
+  expect(await end(thief, ownerId, PIN)).toMatchObject({ code: 'frozen' });
+  expect(await sessionsOf(owner)).toMatchObject([{ frozeWallet: true }, { frozeWallet: false }]);
+  expect(await end(owner, thiefId)).toEqual({ code: 'ok' });
+});
+
+it('moves an account to a new number, leaving the old one with nothing', async () => {
+  const [actor, neighbour] = [await world.citizen(), await world.citizen()];
+  const phone = world.newPhone();
+  const oldCode = await actor.call(securityRoutes.requestResetCode);
+  expect(await moveTo(actor, neighbour.user.phone, PIN)).toMatchObject({ code: 'phone_taken' });
+  expect(await moveTo(actor, phone)).toMatchObject({ code: 'pin_required' });
+  expect(await moveTo(actor, phone, PIN)).toEqual({ code: 'ok' });
+
+  expect((await signInAgain(world, phone)).user.id).toBe(actor.user.id);
+  expect((await signInAgain(world, actor.user.phone)).user.id).not.toBe(actor.user.id);
+  const body = { ...oldCode, code: CODE, pin: '736204' };
+  expect(await outcome(actor.call(securityRoutes.resetPin, { body }))).toMatchObject({
+    code: 'wrong_code',
+  });
+});
+
+it('links an e-mail with its own code and the PIN, and removes it again', async () => {
+  const [actor, other] = [await world.citizen(), await world.citizen()];
+  const email = 'salem@example.com';
+  const ask = (who: Actor) => who.call(contactRoutes.requestEmailCode, { body: { email } });
+  const link = (who: Actor, { id }: { id: string }, pin?: string) =>
+    outcome(who.call(contactRoutes.linkEmail, { body: { id, code: CODE, pin } }));
+  const signIn = async () => {
+    const { id } = await world.guest.call(accountRoutes.requestCode, { body: { email } });
+    return world.guest.call(accountRoutes.verify, { body: { id, code: CODE } });
+  };
+
+  const sent = await ask(actor);
+  expect(await link(other, sent, PIN)).toMatchObject({ code: 'wrong_code' });
+  expect(await link(actor, sent)).toMatchObject({ code: 'pin_required' });
+  expect(await link(actor, sent, PIN)).toEqual({ code: 'ok' });
+  expect(await link(other, await ask(other), PIN)).toMatchObject({ code: 'email_taken' });
+  expect(await signIn()).toMatchObject({ user: { id: actor.user.id } });
+  await actor.call(contactRoutes.removeEmail, { body: { pin: PIN } });
+  expect(await signIn()).toHaveProperty('linkId');
+});
+
+it('sends a reset code after a stranger has used up the sign-in codes', async () => {
+  const actor = await world.citizen();
+  const ask = () =>
+    outcome(world.guest.call(accountRoutes.requestCode, { body: { phone: actor.user.phone } }));
+  for (let sent = 0; sent < 5; sent++) await ask();
+  expect(await ask()).toMatchObject({ code: 'rate_limited' });
+  expect(await actor.call(securityRoutes.requestResetCode)).toHaveProperty('id');
+});

@@ -1,0 +1,33 @@
+import { accountRoutes } from '@lcs/contracts/api/accounts';
+import { verificationRoutes } from '@lcs/contracts/api/verification';
+import { samplePhoto } from './photo';
+import type { Actor, World } from './world';
+
+export const CODE = '000000';
+
+/** The account of this phone, signed in on one more device. */
+export async function signInAgain(world: World, phone: string): Promise<Actor> {
+  const { id } = await world.guest.call(accountRoutes.requestCode, { body: { phone } });
+  const session = await world.guest.call(accountRoutes.verify, { body: { id, code: CODE } });
+  if (!('token' in session)) throw new Error('A phone always gets a session');
+  return Object.assign(world.withToken(session.token), { user: session.user });
+}
+
+/** Sends the documents, and returns the case as staff see it. */
+export async function askToVerify(world: World, actor: Actor, nationalNumber: string) {
+  const photo = await samplePhoto();
+  const document = (await actor.upload('document', photo)).id;
+  const selfie = (await actor.upload('selfie', photo)).id;
+  await actor.call(verificationRoutes.submit, { body: { nationalNumber, document, selfie } });
+  const { items } = await world.operator.call(verificationRoutes.queue, { query: { limit: 50 } });
+  const waiting = items.find(({ user }) => user.id === actor.user.id);
+  if (!waiting) throw new Error('The case is not in the queue');
+  return waiting;
+}
+
+export async function verifiedCitizen(world: World, nationalNumber: string): Promise<Actor> {
+  const citizen = await world.citizen({ balance: 100_000 });
+  const { id } = await askToVerify(world, citizen, nationalNumber);
+  await world.operator.call(verificationRoutes.approve, { params: { id } });
+  return citizen;
+}
