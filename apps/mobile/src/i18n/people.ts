@@ -11,6 +11,7 @@ export const people = {
     ar: 'هكذا يراك الآخرون. لا يظهر لهم رقم هاتفك ولا بريدك ولا تاريخ ميلادك.',
   },
   youBlocked: { en: 'You have blocked this person.', ar: 'لقد حظرت هذا الشخص.' },
+  unreachable: { en: 'You cannot reach this person.', ar: 'لا يمكنك التواصل مع هذا الشخص.' },
   blockedPeople: { en: 'Blocked people', ar: 'المحظورون' },
   blockedOn: { en: 'Blocked: {{day}}', ar: 'تاريخ الحظر: {{day}}' },
   noneBlocked: { en: 'You have blocked no one', ar: 'لم تحظر أحدًا' },

@@ -1,3 +1,13 @@
+import { ShieldAlert } from 'lucide-react';
 import type { ConsolePage } from '../../shell/page';
+import { ModerationPage, QueueCount } from './ModerationPage';
 
-export const moderationPages: ConsolePage[] = [];
+export const moderationPages: ConsolePage[] = [
+  {
+    path: '/moderation',
+    title: 'moderation.title',
+    icon: ShieldAlert,
+    Component: ModerationPage,
+    Badge: QueueCount,
+  },
+];

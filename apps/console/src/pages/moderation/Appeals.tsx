@@ -1,0 +1,60 @@
+import { call } from '@lcs/client/call';
+import { formatWhen, metaLine, personName } from '@lcs/client/format';
+import { usePages, useRecord } from '@lcs/client/queries';
+import { accountRoutes } from '@lcs/contracts/api/accounts';
+import { moderationRoutes, type LoggedDecision } from '@lcs/contracts/api/moderation';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/states';
+import { CaseView } from './CaseView';
+import { DecidedMeanwhile, RulingForm } from './RulingForm';
+import { Excerpt } from './summaries';
+import { Workbench } from './Workbench';
+
+function OpenAppeal({ appeal, goOn }: { appeal: LoggedDecision; goOn: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const me = useRecord(accountRoutes.me).data;
+  const isMine = me !== undefined && me.id === appeal.operator?.id;
+  return (
+    <CaseView caseId={appeal.caseId}>
+      {({ decisions, reports }) => (
+        <RulingForm
+          words={{ remove: isMine ? undefined : 'reject', restore: 'grant' }}
+          grounds={reports.map((report) => report.reason)}
+          instead={
+            decisions.some(
+              ({ id, appealStatus }) =>
+                id === appeal.id && (appealStatus === 'granted' || appealStatus === 'rejected'),
+            ) && <DecidedMeanwhile goOn={goOn} />
+          }
+          onDone={goOn}
+          send={(body) => call(moderationRoutes.answerAppeal, { params: { id: appeal.id }, body })}
+        >
+          <blockquote dir="auto">{appeal.appealText}</blockquote>
+          {isMine && <Banner tone="amber">{t('moderation.needsColleague')}</Banner>}
+        </RulingForm>
+      )}
+    </CaseView>
+  );
+}
+
+export function Appeals(): ReactNode {
+  return (
+    <Workbench
+      query={usePages(moderationRoutes.appeals)}
+      row={(appeal) => (
+        <>
+          <Excerpt item={appeal} />
+          <small>
+            {metaLine(
+              personName(appeal.author),
+              appeal.appealedAt && formatWhen(appeal.appealedAt),
+            )}
+          </small>
+        </>
+      )}
+    >
+      {(appeal, goOn) => <OpenAppeal appeal={appeal} goOn={goOn} />}
+    </Workbench>
+  );
+}

@@ -1,0 +1,78 @@
+import { personName } from '@lcs/client/format';
+import { useRecord } from '@lcs/client/queries';
+import { moderationRoutes, type CaseFile } from '@lcs/contracts/api/moderation';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pill } from '../../components/Pill';
+import { Banner, Loaded } from '../../components/states';
+import { EvidenceView } from './EvidenceView';
+import { AuthorRecord, Decisions, Reports } from './histories';
+import { GroundPills } from './summaries';
+
+function Item({ file }: { file: CaseFile }): ReactNode {
+  const { t } = useTranslation();
+  const { text, currentText, matchedWords, evidence, reviewer } = file;
+  return (
+    <section className="card stack">
+      <header className="row spread">
+        <h2>{t(`moderation.targets.${file.targetType}`)}</h2>
+        <GroundPills item={file} />
+      </header>
+      {reviewer && (
+        <Banner tone="amber">{t('moderation.reading', { name: personName(reviewer) })}</Banner>
+      )}
+      {currentText === null && <Banner>{t('moderation.deleted')}</Banner>}
+      {text && <blockquote dir="auto">{text}</blockquote>}
+      {currentText && currentText !== text && (
+        <>
+          <small>{t('moderation.editedTo')}</small>
+          <blockquote dir="auto">{currentText}</blockquote>
+        </>
+      )}
+      {matchedWords.length > 0 && (
+        <small className="row">
+          {t('moderation.matchedWords')}
+          {matchedWords.map((word) => (
+            <Pill key={word} tone="amber">
+              {word}
+            </Pill>
+          ))}
+        </small>
+      )}
+      {evidence.length > 0 && <EvidenceView files={evidence} />}
+    </section>
+  );
+}
+
+interface Props {
+  caseId: string;
+  /** The form that decides it. */
+  children?: (file: CaseFile) => ReactNode;
+}
+
+/** Everything an operator needs to judge one item. */
+export function CaseView({ caseId, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Loaded query={useRecord(moderationRoutes.case, { params: { id: caseId } })}>
+      {(file) => (
+        <div className="case">
+          <div className="stack">
+            <Item file={file} />
+            {file.reports.length > 0 && <Reports reports={file.reports} />}
+          </div>
+          <div className="stack">
+            {children?.(file)}
+            {file.decisions.length > 0 && (
+              <section className="card stack">
+                <h2>{t('moderation.earlierDecisions')}</h2>
+                <Decisions decisions={file.decisions} />
+              </section>
+            )}
+            <AuthorRecord file={file} />
+          </div>
+        </div>
+      )}
+    </Loaded>
+  );
+}

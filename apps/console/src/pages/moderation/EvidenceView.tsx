@@ -1,0 +1,70 @@
+import type { Evidence } from '@lcs/contracts/api/moderation';
+import { Eye, EyeOff } from 'lucide-react';
+import { useState, type ReactNode } from 'react';
+import { useHotkeys } from 'react-hotkeys-hook';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Banner } from '../../components/states';
+
+const BLUR_KEY = 'B';
+
+/** Keeps its first URL, since a renewed signature would restart the clip. */
+function Player({ url, posterUrl }: { url: string; posterUrl: string | null }): ReactNode {
+  const [src] = useState(url);
+  return <video src={src} poster={posterUrl ?? undefined} controls autoPlay muted playsInline />;
+}
+
+function FileView({ file, isBlurred }: { file: Evidence; isBlurred: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const { kind, url, posterUrl, framesUrl } = file;
+  if (!url) return <Banner>{t('moderation.processing')}</Banner>;
+  if (kind === 'document')
+    return (
+      <a href={url} target="_blank" rel="noreferrer">
+        {t('moderation.openDocument')}
+      </a>
+    );
+  const still = kind === 'photo' ? url : posterUrl;
+  return (
+    <>
+      <figure>
+        {kind === 'video' && !isBlurred ? (
+          <Player url={url} posterUrl={posterUrl} />
+        ) : (
+          still && <img src={still} alt={t('moderation.preview')} />
+        )}
+      </figure>
+      {framesUrl && (
+        <figure className="frames">
+          <img src={framesUrl} alt={t('moderation.frames')} />
+        </figure>
+      )}
+    </>
+  );
+}
+
+/** Pictures start blurred and sound off, so that nobody meets the worst of it unprepared. */
+export function EvidenceView({ files }: { files: Evidence[] }): ReactNode {
+  const { t } = useTranslation();
+  const [isBlurred, setBlurred] = useState(true);
+  const toggle = (): void => setBlurred(!isBlurred);
+  useHotkeys(BLUR_KEY, toggle);
+  return (
+    <>
+      <div className="evidence" data-blurred={isBlurred}>
+        {files.map((file) => (
+          <FileView key={file.id} file={file} isBlurred={isBlurred} />
+        ))}
+      </div>
+      <Button
+        kind="secondary"
+        icon={isBlurred ? Eye : EyeOff}
+        aria-keyshortcuts={BLUR_KEY}
+        onClick={toggle}
+      >
+        {t(isBlurred ? 'moderation.reveal' : 'moderation.blur')}
+        <kbd aria-hidden>{BLUR_KEY}</kbd>
+      </Button>
+    </>
+  );
+}

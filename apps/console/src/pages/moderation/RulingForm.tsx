@@ -1,0 +1,137 @@
+import { useSchemaForm } from '@lcs/client/form';
+import { refresh } from '@lcs/client/queries';
+import { MODERATION_PATH, ruling } from '@lcs/contracts/api/moderation';
+import { REPORT_REASONS, verdict, type Verdict } from '@lcs/contracts/api/reports';
+import type { Ground } from '@lcs/contracts/rules/moderation';
+import { useRef, type ReactNode } from 'react';
+import { flushSync } from 'react-dom';
+import { useHotkeys } from 'react-hotkeys-hook';
+import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner';
+import type { z } from 'zod';
+import { Button } from '../../components/Button';
+import { FormBody, SelectField, TextField } from '../../components/fields';
+import { Banner } from '../../components/states';
+import type { moderation } from '../../i18n/moderation';
+
+const KEYS: Record<Verdict, string> = { remove: 'R', restore: 'S' };
+
+/** What each verdict is called here. One with no word is not on offer. */
+export type VerdictWords = Record<Verdict, keyof typeof moderation.verdict | undefined>;
+
+interface Props {
+  words: VerdictWords;
+  /** The first that a reporter chose suggests the reason for a removal. */
+  grounds: Ground[];
+  send: (body: z.output<typeof ruling>) => Promise<unknown>;
+  onDone: () => void;
+  /** Shown in place of the form, once there is nothing left to decide. */
+  instead: ReactNode;
+  children?: ReactNode;
+}
+
+export function DecidedMeanwhile({ goOn }: { goOn: () => void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Banner tone="amber">
+      {t('moderation.decidedMeanwhile')}
+      <Button kind="secondary" onClick={goOn}>
+        {t('moderation.keys.next')}
+      </Button>
+    </Banner>
+  );
+}
+
+/** One key chooses the verdict and suggests a reason; Enter confirms it. */
+export function RulingForm({ words, grounds, send, onDone, instead, children }: Props): ReactNode {
+  const { t, i18n } = useTranslation();
+  const reasonInput = useRef<HTMLInputElement>(null);
+  const form = useSchemaForm({
+    schema: ruling,
+    initial: { decision: undefined as Verdict | undefined, reason: '' },
+    async onSubmit(body) {
+      await send(body);
+      toast.success(t('common.done'));
+      onDone();
+      void refresh(MODERATION_PATH);
+    },
+  });
+  const { decision, reason } = form.values;
+
+  // Authors read Arabic, whichever language the console is in.
+  const inArabic = i18n.getFixedT('ar');
+  const stockReasons = REPORT_REASONS.filter((ground) => ground !== 'other').map((ground) => ({
+    ground,
+    label: t(`moderation.grounds.${ground}`),
+    value: inArabic('moderation.breaksRules', { ground: inArabic(`moderation.grounds.${ground}`) }),
+  }));
+  const suggested: Record<Verdict, string> = {
+    remove:
+      grounds.flatMap((each) => stockReasons.filter(({ ground }) => ground === each))[0]?.value ??
+      '',
+    restore: inArabic('moderation.breaksNoRule'),
+  };
+
+  function choose(next: Verdict): void {
+    if (!words[next] || instead) return;
+    const isOwnWording = ![
+      ...stockReasons.map(({ value }) => value),
+      suggested.restore,
+      '',
+    ].includes(reason);
+    // The field must be in the page before it can take the focus.
+    flushSync(() =>
+      form.reset({ decision: next, reason: isOwnWording ? reason : suggested[next] }),
+    );
+    reasonInput.current?.focus();
+    reasonInput.current?.select();
+  }
+  useHotkeys(KEYS.remove, () => choose('remove'), { preventDefault: true });
+  useHotkeys(KEYS.restore, () => choose('restore'), { preventDefault: true });
+  useHotkeys('escape', () => reasonInput.current?.blur(), { enableOnFormTags: true });
+
+  // The operator's own decision reaches the socket before its reply does.
+  if (instead && !form.isSubmitting) return instead;
+  return (
+    <section className="card stack" aria-label={t('moderation.decision')}>
+      <h2>{t('moderation.decision')}</h2>
+      {children}
+      <div className="row">
+        {verdict.options.map(
+          (option) =>
+            words[option] && (
+              <button
+                key={option}
+                type="button"
+                className="chip"
+                aria-pressed={option === decision}
+                aria-keyshortcuts={KEYS[option]}
+                onClick={() => choose(option)}
+              >
+                {t(`moderation.verdict.${words[option]}`)}
+                <kbd aria-hidden>{KEYS[option]}</kbd>
+              </button>
+            ),
+        )}
+      </div>
+      {decision && (
+        <FormBody form={form} submit={t('moderation.decideAndNext')}>
+          {decision === 'remove' && (
+            <SelectField
+              label={t('moderation.stockReason')}
+              options={stockReasons}
+              value={reason}
+              onChange={form.field('reason').onChange}
+            />
+          )}
+          <TextField
+            ref={reasonInput}
+            label={t('common.reason')}
+            hint={t('moderation.reasonHint')}
+            {...form.field('reason')}
+          />
+        </FormBody>
+      )}
+    </section>
+  );
+}

@@ -1,0 +1,69 @@
+import { call } from '@lcs/client/call';
+import { useSchemaForm } from '@lcs/client/form';
+import { formatWhen } from '@lcs/client/format';
+import { refresh, usePages } from '@lcs/client/queries';
+import { useSearch } from '@lcs/client/useSearch';
+import { moderationRoutes } from '@lcs/contracts/api/moderation';
+import { empty } from '@lcs/contracts/fields';
+import { Trash2 } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../components/ActionButton';
+import { FormBody, TextField } from '../../components/fields';
+import { Table } from '../../components/Table';
+
+const BLANK = { word: '' };
+
+function AddWord(): ReactNode {
+  const { t } = useTranslation();
+  const form = useSchemaForm({
+    schema: moderationRoutes.addWord.body,
+    initial: BLANK,
+    async onSubmit(body): Promise<void> {
+      await call(moderationRoutes.addWord, { body });
+      form.reset(BLANK);
+      await refresh(moderationRoutes.words.path);
+    },
+  });
+  return (
+    <div className="card">
+      <FormBody form={form} submit={t('common.add')}>
+        <TextField
+          label={t('moderation.word')}
+          hint={t('moderation.wordHint')}
+          {...form.field('word')}
+        />
+      </FormBody>
+    </div>
+  );
+}
+
+export function WordList(): ReactNode {
+  const { t } = useTranslation();
+  const { q, ...search } = useSearch();
+  return (
+    <>
+      <AddWord />
+      <TextField type="search" maxLength={100} label={t('common.search')} {...search} />
+      <Table
+        query={usePages(moderationRoutes.words, { query: { q } })}
+        empty={t('moderation.noWords')}
+        columns={[
+          [t('moderation.word'), ({ word }) => <bdi>{word}</bdi>],
+          [t('common.when'), ({ createdAt }) => formatWhen(createdAt)],
+        ]}
+        actions={({ id, word }) => (
+          <ActionButton
+            kind="caution"
+            icon={Trash2}
+            label={t('common.delete')}
+            summary={<bdi>{word}</bdi>}
+            schema={empty}
+            initial={{}}
+            onSubmit={() => call(moderationRoutes.removeWord, { params: { id } })}
+          />
+        )}
+      />
+    </>
+  );
+}

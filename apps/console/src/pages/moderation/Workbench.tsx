@@ -1,0 +1,99 @@
+import type { PagedQuery } from '@lcs/client/queries';
+import { useState, type ReactNode } from 'react';
+import { useHotkeys } from 'react-hotkeys-hook';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Empty, Loaded } from '../../components/states';
+
+interface Waiting {
+  id: string;
+  revision: number;
+  reviewer?: object | null;
+}
+
+interface Props<Item> {
+  query: PagedQuery<Item>;
+  filter?: ReactNode;
+  row: (item: Item) => ReactNode;
+  /** Calls `goOn` once the item is dealt with. */
+  children: (item: Item, goOn: () => void) => ReactNode;
+}
+
+/** A case that opens again after a decision is new work. */
+function turnOf({ id, revision }: Waiting): string {
+  return `${id}:${revision}`;
+}
+
+function keepInSight(row: HTMLElement | null): void {
+  const list = row?.parentElement;
+  list?.scrollTo({ top: (row?.offsetTop ?? 0) - list.clientHeight / 3 });
+}
+
+/** A live list beside the open item, which stays put however the list changes. */
+export function Workbench<Item extends Waiting>({
+  query,
+  filter,
+  row,
+  children,
+}: Props<Item>): ReactNode {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState<Item>();
+  const [finished, setFinished] = useState<string[]>([]);
+  const items = (query.data ?? []).filter((item) => !finished.includes(turnOf(item)));
+  const position = items.findIndex((item) => item.id === open?.id);
+  const unread = items.filter((item) => !item.reviewer);
+  const first = unread[0] ?? items[0];
+  if (!open && first) setOpen(first);
+
+  useHotkeys('j', () => setOpen(items[position + 1] ?? open));
+  useHotkeys('k', () => setOpen(items[position - 1] ?? open));
+
+  // The next is the gravest that nobody else is reading, which may have arrived meanwhile.
+  function goOn(item: Item): void {
+    setFinished((before) => [...before, turnOf(item)]);
+    setOpen((current) => (current === item ? undefined : current));
+  }
+
+  return (
+    <div className="workbench">
+      <div className="stack">
+        {filter}
+        <div className="stack cases">
+          {items.map((item) => (
+            <button
+              key={item.id}
+              ref={item.id === open?.id ? keepInSight : undefined}
+              type="button"
+              className="card"
+              aria-current={item.id === open?.id}
+              onClick={() => setOpen(item)}
+            >
+              {row(item)}
+            </button>
+          ))}
+          {query.hasNextPage && (
+            <Button
+              kind="secondary"
+              busy={query.isFetchingNextPage}
+              onClick={() => void query.fetchNextPage()}
+            >
+              {t('common.loadMore')}
+            </Button>
+          )}
+        </div>
+        {items.length > 1 && (
+          <small className="row">
+            <kbd>J</kbd> {t('moderation.keys.next')} <kbd>K</kbd> {t('moderation.keys.previous')}
+          </small>
+        )}
+      </div>
+      <div className="stack" key={open && turnOf(open)}>
+        <Loaded query={query}>
+          {() =>
+            open ? children(open, () => goOn(open)) : <Empty>{t('common.nothingWaiting')}</Empty>
+          }
+        </Loaded>
+      </div>
+    </div>
+  );
+}

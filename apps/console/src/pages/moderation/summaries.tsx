@@ -1,0 +1,77 @@
+import { personName } from '@lcs/client/format';
+import type { Tone } from '@lcs/client/tokens';
+import type { Visibility } from '@lcs/contracts/api/content';
+import type { LoggedDecision, ModerationCase } from '@lcs/contracts/api/moderation';
+import { GRAVITY, type Ground } from '@lcs/contracts/rules/moderation';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pill } from '../../components/Pill';
+
+const VISIBILITY_TONES: Record<Visibility, Tone> = {
+  live: 'green',
+  hidden: 'purple',
+  removed: 'red',
+};
+
+export function GroundPill({ ground }: { ground: Ground }): ReactNode {
+  const { t } = useTranslation();
+  const gravity = GRAVITY[ground];
+  const lesser = gravity > GRAVITY.spam ? 'amber' : 'grey';
+  return (
+    <Pill tone={gravity >= GRAVITY.violence ? 'red' : lesser}>
+      {t(`moderation.grounds.${ground}`)}
+    </Pill>
+  );
+}
+
+/** Why a case is open, gravest first, and whether people can still see the item. */
+export function GroundPills({ item, most }: { item: ModerationCase; most?: number }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <span className="row">
+      {item.grounds.slice(0, most).map((ground) => (
+        <GroundPill key={ground} ground={ground} />
+      ))}
+      <Pill tone={VISIBILITY_TONES[item.visibility]}>
+        {t(`moderation.visibility.${item.visibility}`)}
+      </Pill>
+    </span>
+  );
+}
+
+export function Excerpt({
+  item,
+}: {
+  item: Pick<ModerationCase, 'targetType' | 'text'>;
+}): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <span className="excerpt">
+      <strong>{t(`moderation.targets.${item.targetType}`)}</strong> ·{' '}
+      <bdi>{item.text || t('moderation.noText')}</bdi>
+    </span>
+  );
+}
+
+export function DecisionPills({ made }: { made: LoggedDecision }): ReactNode {
+  const { t } = useTranslation();
+  const standingTone = made.decision === 'remove' ? 'red' : 'green';
+  return (
+    <span className="row">
+      <Pill tone={made.reversedAt ? 'grey' : standingTone}>
+        {t(`moderation.made.${made.decision}`)}
+      </Pill>
+      {made.appealStatus && (
+        <Pill tone="purple">{t(`moderation.appeal.${made.appealStatus}`)}</Pill>
+      )}
+      {made.reversedAt && made.appealStatus !== 'granted' && (
+        <Pill tone="purple">{t('moderation.reversed')}</Pill>
+      )}
+    </span>
+  );
+}
+
+export function DecidedBy({ made }: { made: LoggedDecision }): ReactNode {
+  const { t } = useTranslation();
+  return <bdi>{made.operator ? personName(made.operator) : t('moderation.inherited')}</bdi>;
+}

@@ -1,0 +1,72 @@
+import { formatTime, metaLine } from '@lcs/client/format';
+import { noticeText } from '@lcs/client/translations';
+import type { Decision } from '@lcs/contracts/api/reports';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/common/Button';
+import { Card } from '../../components/common/Card';
+import { Pill } from '../../components/common/Pill';
+import { Text } from '../../components/common/Text';
+import { Row, Stack } from '../../components/layout/Stack';
+import { useOpenLink } from '../../hooks/useOpenLink';
+import { canAppeal, OUTCOME_TONES, outcomeOf } from './decisions.view';
+
+function Passage({ label, text }: { label: string; text: string }): ReactNode {
+  return (
+    <Stack gap="none">
+      <Text variant="caption">{label}</Text>
+      <Text ink="strong">{text}</Text>
+    </Stack>
+  );
+}
+
+export function DecisionCard({
+  made,
+  onAppeal,
+}: {
+  made: Decision;
+  onAppeal: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const openLink = useOpenLink();
+  const { text, link, appealStatus, appealText, appealAnswer } = made;
+  const outcome = outcomeOf(made);
+  return (
+    <Card>
+      <Row>
+        <Stack gap="none" fill>
+          <Text variant="rowTitle" numberOfLines={2}>
+            {text || t(`moderation.targets.${made.targetType}`)}
+          </Text>
+          <Text variant="caption">
+            {metaLine(
+              text && t(`moderation.targets.${made.targetType}`),
+              formatTime(made.createdAt),
+              made.isStrike && !made.reversedAt && t('moderation.countsAsStrike'),
+            )}
+          </Text>
+        </Stack>
+        <Pill tone={OUTCOME_TONES[outcome]} label={t(`moderation.outcome.${outcome}`)} />
+      </Row>
+      <Passage
+        label={t('moderation.reason')}
+        text={made.reason || noticeText({ kind: 'number_banned', params: {} })}
+      />
+      {appealText && <Passage label={t('moderation.yourAppeal')} text={appealText} />}
+      {appealAnswer && (appealStatus === 'granted' || appealStatus === 'rejected') && (
+        <Passage label={t(`moderation.appealAnswer.${appealStatus}`)} text={appealAnswer} />
+      )}
+      {canAppeal(made) && (
+        <Button kind="secondary" compact label={t('moderation.appeal')} onPress={onAppeal} />
+      )}
+      {outcome === 'restored' && link && (
+        <Button
+          kind="secondary"
+          compact
+          label={t('moderation.view')}
+          onPress={() => openLink(link)}
+        />
+      )}
+    </Card>
+  );
+}

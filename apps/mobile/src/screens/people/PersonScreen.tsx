@@ -1,0 +1,122 @@
+import { cityName, formatDate, metaLine, personName } from '@lcs/client/format';
+import { SPACE } from '@lcs/client/tokens';
+import type { PublicProfile } from '@lcs/contracts/api/people';
+import type { StaticScreenProps } from '@react-navigation/native';
+import Ban from 'lucide-react-native/icons/ban';
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import Flag from 'lucide-react-native/icons/flag';
+import Gift from 'lucide-react-native/icons/gift';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { openGiftSheet } from '../../api/gifts/giftSheet';
+import { openReport } from '../../api/moderation/reportSheet';
+import { blockPerson, unblockPerson } from '../../api/people/blocks';
+import { usePublicProfile } from '../../api/people/profile';
+import { Avatar } from '../../components/common/Avatar';
+import { Banner } from '../../components/common/Banner';
+import { Button } from '../../components/common/Button';
+import { RowGroup } from '../../components/common/Card';
+import { Loaded } from '../../components/common/Loaded';
+import { StatusTag } from '../../components/common/Pill';
+import { Text } from '../../components/common/Text';
+import { Screen } from '../../components/layout/Screen';
+import { Row, Stack } from '../../components/layout/Stack';
+import { ListRow } from '../../components/list/ListRow';
+import { useMe } from '../../context/session';
+import { useOpenLink } from '../../hooks/useOpenLink';
+
+function Identity({ person }: { person: PublicProfile }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Stack gap="sm" style={styles.identity}>
+      <Avatar name={personName(person)} size={88} />
+      <Text variant="title" centered>
+        {personName(person)}
+      </Text>
+      <Text variant="caption" centered>
+        {metaLine(
+          person.city && cityName(person.city),
+          t('people.joined', { date: formatDate(person.joinedAt, 'MMMM YYYY') }),
+        )}
+      </Text>
+      {person.isVerified && <StatusTag status="verified" />}
+    </Stack>
+  );
+}
+
+function Profile({ person }: { person: PublicProfile }): ReactNode {
+  const { t } = useTranslation();
+  const openLink = useOpenLink();
+  const { id, name, isBlocked, isReachable } = person;
+  const isMe = useMe().id === id;
+  return (
+    <>
+      <Identity person={person} />
+      <Banner text={isMe && t('people.ownProfile')} />
+      <Banner
+        tone="amber"
+        icon={Ban}
+        text={!isReachable && t(isBlocked ? 'people.youBlocked' : 'people.unreachable')}
+      />
+      {isReachable && !isMe && (
+        <Row>
+          <Button
+            icon={MessageCircle}
+            label={t('people.message')}
+            style={styles.half}
+            onPress={() => openLink(`/chats/with/${id}`)}
+          />
+          <Button
+            kind="secondary"
+            icon={Gift}
+            label={t('people.gift')}
+            style={styles.half}
+            onPress={() => openGiftSheet({ toId: id, name, context: 'profile' })}
+          />
+        </Row>
+      )}
+      {isReachable && (
+        <RowGroup>
+          <ListRow
+            icon={Clapperboard}
+            title={t('people.videos')}
+            onPress={() => openLink(`/creators/${id}`)}
+          />
+        </RowGroup>
+      )}
+      {!isMe && (
+        <RowGroup>
+          <ListRow
+            icon={Ban}
+            tone={isBlocked ? 'grey' : 'red'}
+            title={t(isBlocked ? 'people.unblock.action' : 'people.block.action')}
+            onPress={() => (isBlocked ? unblockPerson(person) : blockPerson(person))}
+          />
+          <ListRow
+            icon={Flag}
+            tone="amber"
+            title={t('common.report')}
+            onPress={() => openReport({ targetType: 'profile', targetId: id })}
+          />
+        </RowGroup>
+      )}
+    </>
+  );
+}
+
+export function PersonScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
+  const { t } = useTranslation();
+  const profile = usePublicProfile(route.params.id);
+  return (
+    <Screen title={t('people.profile')} onRefresh={profile.refetch}>
+      <Loaded query={profile}>{(person) => <Profile person={person} />}</Loaded>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { alignItems: 'center', paddingVertical: SPACE.md },
+  half: { flex: 1 },
+});
