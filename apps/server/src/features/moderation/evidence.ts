@@ -1,27 +1,27 @@
 import { readdir } from 'node:fs/promises';
 import type { Evidence } from '@lcs/contracts/api/moderation';
 import type { Context } from '../../context';
-import { mediaFolder, PDF_FILE, PHOTO_FILE, signedUrl } from '../media/files';
-
-const POSTER_FILE = 'poster.jpg';
-const FRAMES_FILE = 'frames.jpg';
+import {
+  FRAMES_FILE,
+  mediaFolder,
+  PDF_FILE,
+  PHOTO_FILE,
+  POSTER_FILE,
+  signedUrl,
+} from '../media/files';
+import { HIGH, LOW } from '../transcoding/plan';
 
 async function describeFiles(context: Context, id: string): Promise<Evidence> {
   const names = await readdir(mediaFolder(context.config, id)).catch((): string[] => []);
-  const urlOf = (name = ''): string | null =>
+  const urlOf = (name: string): string | null =>
     names.includes(name) ? signedUrl(context, id, name) : null;
   const still = { id, posterUrl: null, framesUrl: null };
   if (names.includes(PHOTO_FILE)) return { ...still, kind: 'photo', url: urlOf(PHOTO_FILE) };
   if (names.includes(PDF_FILE)) return { ...still, kind: 'document', url: urlOf(PDF_FILE) };
-  // Renditions are named by their height, so the last is the sharpest.
-  const sharpest = names
-    .filter((name) => /^\d+p?\.mp4$/.test(name))
-    .sort()
-    .at(-1);
   return {
     id,
     kind: 'video',
-    url: urlOf(sharpest),
+    url: urlOf(HIGH.name) ?? urlOf(LOW.name),
     posterUrl: urlOf(POSTER_FILE),
     framesUrl: urlOf(FRAMES_FILE),
   };
