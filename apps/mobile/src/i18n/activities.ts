@@ -1,3 +1,48 @@
 import type { Strings } from '@lcs/client/translations';
 
-export const activities = {} satisfies Strings;
+export const activities = {
+  group: { en: 'Group', ar: 'المجموعة' },
+  newGroup: { en: 'New group', ar: 'مجموعة جديدة' },
+  create: { en: 'Create the group', ar: 'أنشئ المجموعة' },
+  name: { en: 'Group name', ar: 'اسم المجموعة' },
+  interest: { en: 'Interest', ar: 'الاهتمام' },
+  about: { en: 'About the group (optional)', ar: 'نبذة عن المجموعة (اختياري)' },
+  noGroups: { en: 'No groups here yet', ar: 'لا مجموعات هنا بعد' },
+  noGroupsHelp: {
+    en: 'Start one, and meet people who share your interest.',
+    ar: 'أنشئ مجموعة والتقِ بمن يشاركونك اهتمامك.',
+  },
+  members: {
+    en: { one: '1 member', other: '{{count}} members' },
+    ar: {
+      zero: 'لا أعضاء',
+      one: 'عضو واحد',
+      two: 'عضوان',
+      few: '{{count}} أعضاء',
+      many: '{{count}} عضوًا',
+      other: '{{count}} عضو',
+    },
+  },
+  founder: { en: 'Founder', ar: 'مؤسس المجموعة' },
+  join: { en: 'Join', ar: 'انضم' },
+  joined: { en: 'Joined', ar: 'عضو' },
+  leave: { en: 'Leave', ar: 'غادر' },
+  leaveTitle: { en: 'Leave {{name}}?', ar: 'هل تغادر «{{name}}»؟' },
+  leaveHelp: {
+    en: 'You will no longer see its room. You can join again at any time.',
+    ar: 'لن ترى غرفتها بعد المغادرة، ويمكنك الانضمام من جديد متى شئت.',
+  },
+  room: { en: 'Group room', ar: 'غرفة المجموعة' },
+  events: { en: 'Coming events', ar: 'الفعاليات القادمة' },
+  newEvent: { en: 'New event', ar: 'فعالية جديدة' },
+  eventTitle: { en: 'Event title', ar: 'عنوان الفعالية' },
+  startsAt: { en: 'Date and time', ar: 'التاريخ والوقت' },
+  place: { en: 'Place', ar: 'المكان' },
+  organiser: { en: 'Organiser', ar: 'منظّم الفعالية' },
+  noEvents: { en: 'No coming events', ar: 'لا فعاليات قادمة' },
+  noEventsHelp: { en: 'Suggest a time and a place to meet.', ar: 'اقترح موعدًا ومكانًا للقاء.' },
+  joinToPlan: {
+    en: 'Members can plan events and talk in the room.',
+    ar: 'يستطيع الأعضاء تنظيم الفعاليات والحديث في الغرفة.',
+  },
+} satisfies Strings;

@@ -1,3 +1,54 @@
 import type { Strings } from '@lcs/client/translations';
 
-export const polls = {} satisfies Strings;
+export const polls = {
+  title: { en: 'Q&A and polls', ar: 'أسئلة واستطلاعات' },
+  question: { en: 'Question', ar: 'سؤال' },
+  questions: { en: 'Questions', ar: 'أسئلة' },
+  poll: { en: 'Poll', ar: 'استطلاع' },
+  polls: { en: 'Polls', ar: 'استطلاعات' },
+  none: { en: 'Nothing asked yet', ar: 'لم يُطرح شيء بعد' },
+  noneHelp: {
+    en: 'Ask a question, or find out what people think.',
+    ar: 'اطرح سؤالًا، أو استطلع رأي الناس.',
+  },
+  new: { en: 'Ask people', ar: 'اسأل الناس' },
+  kind: { en: 'Type', ar: 'النوع' },
+  yourQuestion: { en: 'Your question', ar: 'سؤالك' },
+  options: { en: 'Options', ar: 'الخيارات' },
+  option: { en: 'Option {{number}}', ar: 'الخيار {{number}}' },
+  addOption: { en: 'Add an option', ar: 'أضف خيارًا' },
+  removeOption: { en: 'Remove option {{number}}', ar: 'احذف الخيار {{number}}' },
+  closesAt: { en: 'Closing time', ar: 'موعد الإغلاق' },
+  closes: { en: 'Closes: {{when}}', ar: 'يُغلق: {{when}}' },
+  closed: { en: 'Closed: {{when}}', ar: 'أُغلق: {{when}}' },
+  vote: { en: 'Vote', ar: 'صوّت' },
+  voted: { en: 'Voted', ar: 'شاركت' },
+  yourVote: { en: 'Your vote', ar: 'اختيارك' },
+  oneVote: { en: 'One vote each; results show after it', ar: 'لك صوت واحد، وبعده تظهر النتائج' },
+  voteCount: {
+    en: { one: '1 vote', other: '{{count}} votes' },
+    ar: {
+      zero: 'لا أصوات',
+      one: 'صوت واحد',
+      two: 'صوتان',
+      few: '{{count}} أصوات',
+      many: '{{count}} صوتًا',
+      other: '{{count}} صوت',
+    },
+  },
+  answers: { en: 'Answers', ar: 'الإجابات' },
+  answerCount: {
+    en: { one: '1 answer', other: '{{count}} answers' },
+    ar: {
+      zero: 'لا إجابات',
+      one: 'إجابة واحدة',
+      two: 'إجابتان',
+      few: '{{count}} إجابات',
+      many: '{{count}} إجابة',
+      other: '{{count}} إجابة',
+    },
+  },
+  writeAnswer: { en: 'Write an answer', ar: 'اكتب إجابة' },
+  noAnswers: { en: 'No answers yet', ar: 'لا إجابات بعد' },
+  noAnswersHelp: { en: 'If you know, share it.', ar: 'إن كنت تعرف الجواب فشاركنا به.' },
+} satisfies Strings;

@@ -1,5 +1,41 @@
-import type { ReactNode } from 'react';
+import { personName } from '@lcs/client/format';
+import { onConnected, useServerEvent } from '@lcs/client/socket';
+import { messageArrived, roomChanged } from '@lcs/contracts/api/chats';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner-native';
+import { addToHistory, refetchHistory, refreshInbox } from '../../api/chats/history';
+import { flushOutbox } from '../../api/chats/outbox';
+import { isWatching } from '../../api/chats/rooms';
+import { usePreferences } from '../../context/preferences';
+import { useMe } from '../../context/session';
+import { useOpenLink } from '../../hooks/useOpenLink';
 
+/** Files arriving messages, and sends what was written offline. */
 export function CommunityLive(): ReactNode {
+  const { t } = useTranslation();
+  const me = useMe();
+  const openLink = useOpenLink();
+
+  useServerEvent(messageArrived, (message) => {
+    const { roomId, sender, giftId } = message;
+    addToHistory(message);
+    if (isWatching(roomId)) return;
+    refreshInbox();
+    // A gift comes with a notice of its own.
+    if (sender.id === me.id || giftId || !usePreferences.getState().showsToasts) return;
+    toast(t('chats.newMessage', { name: personName(sender) }), {
+      id: roomId,
+      onPress: () => openLink(`/chats/${roomId}`),
+    });
+  });
+  useServerEvent(roomChanged, ({ roomId }) => {
+    void refetchHistory(roomId);
+    refreshInbox();
+  });
+  useEffect(() => {
+    void flushOutbox();
+    return onConnected(() => void flushOutbox());
+  }, []);
   return null;
 }

@@ -1,3 +1,88 @@
+import {
+  chatRoutes,
+  messageArrived,
+  ROOM_TOPIC,
+  roomChanged,
+  topicHeard,
+} from '@lcs/contracts/api/chats';
+import { id } from '@lcs/contracts/fields';
+import { sql } from 'kysely';
 import type { Context } from '../../context';
+import { mapPage, paginate } from '../../platform/database/queries';
+import { showGiftsInChats } from './gifts';
+import { countUnreadRooms, describeRoom, listMyRooms, listPublicRooms } from './inbox';
+import { messagesSeenBy, postMessage, toMessage } from './messages';
+import { registerChatRecords } from './records';
+import { openPrivateRoom, readableRoom, requireRoom } from './rooms';
 
-export function chats(_context: Context): void {}
+const SEND_LIMIT = { max: 60, perSec: 60 };
+const OPEN_LIMIT = { max: 120, perSec: 3600 };
+
+export function chats(context: Context): void {
+  const { http, db, hub } = context;
+  registerChatRecords(context);
+  showGiftsInChats(context);
+
+  hub.describe(messageArrived, roomChanged, topicHeard);
+  hub.allowTopic(
+    ROOM_TOPIC,
+    async (viewer, roomId) =>
+      !viewer.isClosing &&
+      id.safeParse(roomId).success &&
+      (await readableRoom(db, roomId, viewer.id)) !== undefined,
+  );
+
+  http.handle(chatRoutes.mine, ({ viewer, query }) => listMyRooms(context, viewer.id, query));
+  http.handle(chatRoutes.public, ({ viewer, query }) => listPublicRooms(context, viewer.id, query));
+  http.handle(chatRoutes.unread, ({ viewer }) => countUnreadRooms(db, viewer.id));
+
+  http.handle(
+    chatRoutes.openPrivate,
+    async ({ viewer, body }) => {
+      const roomId = await db
+        .transaction()
+        .execute((trx) => openPrivateRoom(context, trx, viewer.id, body.userId));
+      return describeRoom(context, viewer.id, roomId);
+    },
+    { limit: OPEN_LIMIT },
+  );
+
+  http.handle(chatRoutes.room, async ({ viewer, params }) => {
+    await requireRoom(db, params.id, viewer.id);
+    return describeRoom(context, viewer.id, params.id);
+  });
+
+  http.handle(chatRoutes.messages, async ({ viewer, params, query }) => {
+    await requireRoom(db, params.id, viewer.id);
+    const history = messagesSeenBy(db, viewer.id).where('roomId', '=', params.id);
+    return mapPage(await paginate(history, query), (row) => toMessage(context, row));
+  });
+
+  http.handle(
+    chatRoutes.send,
+    ({ viewer, params, body }) =>
+      db
+        .transaction()
+        .execute((trx) =>
+          postMessage(context, trx, { ...body, roomId: params.id, senderId: viewer.id }),
+        ),
+    { limit: SEND_LIMIT },
+  );
+
+  http.handle(chatRoutes.markRead, async ({ viewer, params, body }) => {
+    const { id: roomId, type } = await requireRoom(db, params.id, viewer.id);
+    const reader = { roomId, userId: viewer.id };
+    if (type === 'public')
+      await db
+        .insertInto('roomMembers')
+        .values({ ...reader, lastReadId: body.upTo })
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();
+    await db
+      .updateTable('roomMembers')
+      .set({ lastReadId: sql`greatest(last_read_id, ${body.upTo})` })
+      .where((eb) => eb.and(reader))
+      .execute();
+    return {};
+  });
+}

@@ -1,7 +1,7 @@
 import type { Message } from '@lcs/contracts/api/chats';
 import type { Person } from '@lcs/contracts/fields';
 import { invalid } from '@lcs/contracts/refusal';
-import type { Selectable, SelectQueryBuilder } from 'kysely';
+import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { Context } from '../../context';
 import type { Db, Tables } from '../../platform/database/tables';
 import type { WithDates } from '../../platform/http/handler';
@@ -9,6 +9,7 @@ import { newId } from '../../platform/ids';
 import { assertMayPost, notBlocked, personIn } from '../accounts/users';
 import { attachMedia } from '../media/attachments';
 import { PHOTO_FILE, signedUrl, THUMBNAIL_FILE } from '../media/files';
+import { screenText } from '../moderation/screening';
 import { arrivalSignals } from './delivery';
 import { assertReachable, pairOf, requireRoom, type RoomRow } from './rooms';
 
@@ -32,7 +33,11 @@ export function messagesSeenBy(
 ): SelectQueryBuilder<Tables, 'messages', MessageRow> {
   return selectMessages(db)
     .where('messages.visibility', '=', 'live')
-    .where(notBlocked(viewerId, 'messages.senderId'));
+    .where(
+      // A private chat keeps its history after a block, so that it can still be reported.
+      sql<boolean>`(${notBlocked(viewerId, 'messages.senderId')} or exists (
+        select from rooms home where home.id = messages.room_id and home.type = 'private'))`,
+    );
 }
 
 export function toMessage(context: Context, row: MessageRow): WithDates<Message> {
@@ -46,27 +51,21 @@ export function toMessage(context: Context, row: MessageRow): WithDates<Message>
   return { id, roomId, clientId, sender, text, image, giftId, createdAt };
 }
 
-/** Writers to one room take turns, so that its messages commit in the order of their ids. */
-export async function takeTurn(trx: Db, roomId: string): Promise<void> {
-  await trx.selectFrom('rooms').select('id').where('id', '=', roomId).forNoKeyUpdate().execute();
-}
-
-/** Stores a message that has passed its checks, and tells the room. Call `takeTurn` first. */
-export async function appendMessage(
+/** Moves a stored message's room to the top of its members' inboxes, and tells its listeners. */
+export async function announceMessage(
   context: Context,
-  trx: Db,
+  db: Db,
   room: RoomRow,
-  content: Omit<MessageDraft, 'roomId'> & { giftId?: string },
+  messageId: string,
 ): Promise<WithDates<Message>> {
-  const row = await trx
-    .insertInto('messages')
-    .values({ ...content, id: newId(), roomId: room.id, createdAt: context.clock.now() })
-    .returningAll()
-    .returning(personIn('messages.senderId').as('sender'))
-    .executeTakeFirstOrThrow();
-  await trx.updateTable('rooms').set({ activityId: row.id }).where('id', '=', room.id).execute();
+  await db
+    .updateTable('rooms')
+    .set({ activityId: sql`greatest(activity_id, ${messageId})` })
+    .where('id', '=', room.id)
+    .execute();
+  const row = await selectMessages(db).where('id', '=', messageId).executeTakeFirstOrThrow();
   const message = toMessage(context, row);
-  await context.bus.send(trx, await arrivalSignals(trx, room, message));
+  await context.bus.send(db, await arrivalSignals(db, room, message));
   return message;
 }
 
@@ -74,11 +73,12 @@ export async function appendMessage(
 export async function postMessage(
   context: Context,
   trx: Db,
-  { roomId, ...content }: MessageDraft,
+  draft: MessageDraft,
 ): Promise<WithDates<Message>> {
-  const { senderId, clientId, mediaId } = content;
+  const { roomId, senderId, text, clientId, mediaId } = draft;
   const room = await requireRoom(trx, roomId, senderId);
-  await takeTurn(trx, roomId);
+  // Writers to one room take turns, so that its messages commit in the order of their ids.
+  await trx.selectFrom('rooms').select('id').where('id', '=', roomId).forNoKeyUpdate().execute();
 
   const first =
     clientId &&
@@ -100,5 +100,18 @@ export async function postMessage(
       field: 'mediaId',
     });
   }
-  return appendMessage(context, trx, room, content);
+
+  const id = newId();
+  await trx
+    .insertInto('messages')
+    .values({ ...draft, id, createdAt: context.clock.now() })
+    .execute();
+  if (!otherId)
+    await screenText(context, trx, {
+      targetType: 'message',
+      targetId: id,
+      authorId: senderId,
+      text,
+    });
+  return announceMessage(context, trx, room, id);
 }

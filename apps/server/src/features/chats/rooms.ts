@@ -33,25 +33,20 @@ export function pairOf(room: Pick<RoomRow, 'pair'>): string[] {
   return room.pair?.split(' ') ?? [];
 }
 
-/** False if they were a member already. What was said before they came does not count as unread. */
-export async function joinRoom(trx: Db, roomId: string, userId: string): Promise<boolean> {
-  const added = await trx
+/** What was said before someone joined does not count as unread. */
+export async function joinRoom(trx: Db, roomId: string, userId: string): Promise<void> {
+  await trx
     .insertInto('roomMembers')
     .values({ roomId, userId, lastReadId: newId() })
     .onConflict((conflict) => conflict.doNothing())
-    .returning('userId')
     .execute();
-  return added.length > 0;
 }
 
-/** False if they were not a member. */
-export async function leaveRoom(trx: Db, roomId: string, userId: string): Promise<boolean> {
-  const removed = await trx
+export async function leaveRoom(trx: Db, roomId: string, userId: string): Promise<void> {
+  await trx
     .deleteFrom('roomMembers')
     .where((eb) => eb.and({ roomId, userId }))
-    .returning('userId')
     .execute();
-  return removed.length > 0;
 }
 
 export async function createGroupRoom(trx: Db, id: string, name: string): Promise<void> {

@@ -1,0 +1,51 @@
+import { call } from '@lcs/client/call';
+import {
+  refresh,
+  useAction,
+  usePages,
+  useRecord,
+  type Action,
+  type PagedQuery,
+} from '@lcs/client/queries';
+import type { Interest } from '@lcs/contracts/api/accounts';
+import { activityRoutes, type Group, type GroupEvent } from '@lcs/contracts/api/activities';
+import { chatRoutes } from '@lcs/contracts/api/chats';
+import type { BodyOf } from '@lcs/contracts/route';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useBrowsedCity } from '../../context/session';
+
+const GROUPS_AND_ROOMS = [activityRoutes.groups.path, chatRoutes.mine.path];
+
+export function useGroups(interest: Interest | undefined): PagedQuery<Group> {
+  return usePages(activityRoutes.groups, { query: { city: useBrowsedCity(), interest } });
+}
+
+export function useGroup(id: string): UseQueryResult<Group> {
+  return useRecord(activityRoutes.group, { params: { id } });
+}
+
+export function useEvents(id: string): PagedQuery<GroupEvent> {
+  return usePages(activityRoutes.events, { params: { id } });
+}
+
+export function useJoinGroup(): Action<typeof activityRoutes.join> {
+  return useAction(activityRoutes.join, GROUPS_AND_ROOMS);
+}
+
+export function useLeaveGroup(): Action<typeof activityRoutes.leave> {
+  return useAction(activityRoutes.leave, GROUPS_AND_ROOMS);
+}
+
+export async function createGroup(body: BodyOf<typeof activityRoutes.createGroup>): Promise<Group> {
+  const group = await call(activityRoutes.createGroup, { body });
+  void refresh(...GROUPS_AND_ROOMS);
+  return group;
+}
+
+export async function createEvent(
+  id: string,
+  body: BodyOf<typeof activityRoutes.createEvent>,
+): Promise<void> {
+  await call(activityRoutes.createEvent, { params: { id }, body });
+  void refresh(activityRoutes.events.path);
+}

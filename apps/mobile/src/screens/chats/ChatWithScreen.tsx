@@ -1,0 +1,22 @@
+import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePrivateRoom } from '../../api/chats/rooms';
+import { Loaded } from '../../components/common/Loaded';
+import { Screen } from '../../components/layout/Screen';
+
+/** Finds the private chat with a person, and gives way to it. */
+export function ChatWithScreen({ route }: StaticScreenProps<{ userId: string }>): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const room = usePrivateRoom(route.params.userId);
+  const id = room.data?.id;
+  useEffect(() => {
+    if (id) navigation.dispatch(StackActions.replace('ChatRoom', { id }));
+  }, [id, navigation]);
+  return (
+    <Screen title={t('home.sections.Chats')}>
+      <Loaded query={room}>{() => null}</Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import { formatWhen, personName } from '@lcs/client/format';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { discardMessage, retryMessage } from '../../api/chats/outbox';
+import { openReport } from '../../api/moderation/reportSheet';
+import { Banner } from '../../components/common/Banner';
+import { Button, type ButtonProps } from '../../components/common/Button';
+import { Sheet, type SheetProps } from '../../components/common/Sheet';
+import { Text } from '../../components/common/Text';
+import { Photo } from '../../components/media/Photo';
+import { useOpenLink } from '../../hooks/useOpenLink';
+import type { Line } from './chats.model';
+
+type Props = { line: Line } & Pick<SheetProps, 'visible' | 'onClose'>;
+
+/** One message in full, and what can be done with it. */
+export function MessageSheet({ line, visible, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const openLink = useOpenLink();
+  const height = useWindowDimensions().height / 2;
+  const { id, sender, text, image, failure, isMine } = line;
+
+  const action = (label: string, kind: ButtonProps['kind'], act: () => void): ReactNode => (
+    <Button
+      label={label}
+      kind={kind}
+      onPress={() => {
+        onClose();
+        act();
+      }}
+    />
+  );
+
+  return (
+    <Sheet visible={visible} onClose={onClose} title={personName(sender)}>
+      {image && (
+        <Photo url={image.url} label={t('chats.photo')} contentFit="contain" style={{ height }} />
+      )}
+      {text !== '' && (
+        <Text selectable ink="strong">
+          {text}
+        </Text>
+      )}
+      <Text variant="caption">{formatWhen(line.createdAt)}</Text>
+      {failure !== undefined && (
+        <>
+          <Banner tone="red" text={failure} />
+          {action(t('common.retry'), 'primary', () => retryMessage(id))}
+          {action(t('common.delete'), 'caution', () => discardMessage(id))}
+        </>
+      )}
+      {!isMine && (
+        <>
+          {action(t('chats.profile'), 'secondary', () => openLink(`/people/${sender.id}`))}
+          {action(t('common.report'), 'caution', () =>
+            openReport({ targetType: 'message', targetId: id }),
+          )}
+        </>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,56 @@
+import { cityName, personName } from '@lcs/client/format';
+import type { Message, Room } from '@lcs/contracts/api/chats';
+import type { Person } from '@lcs/contracts/fields';
+import { libyanDay } from '@lcs/contracts/rules/calendar';
+import type { TFunction } from 'i18next';
+import type { QueuedMessage } from '../../api/chats/outbox';
+
+/** One bubble: a stored message, or one still in the outbox. */
+export interface Line extends Pick<Message, 'id' | 'sender' | 'text' | 'image' | 'giftId'> {
+  createdAt: string;
+  isMine: boolean;
+  isQueued: boolean;
+  failure?: string;
+  startsDay: boolean;
+  /** The first of one person's messages in a row. */
+  startsRun: boolean;
+}
+
+/** Newest first. A queued message gives way to its stored copy, whichever reply came first. */
+export function toLines(history: Message[], queue: QueuedMessage[], me: Person): Line[] {
+  const delivered = new Set(history.map(({ clientId }) => clientId));
+  const waiting = queue
+    .filter(({ clientId }) => !delivered.has(clientId))
+    .map(({ clientId, text, photoUri, createdAt, failure }) => ({
+      id: clientId,
+      sender: me,
+      text,
+      image: photoUri ? { url: photoUri, thumbnailUrl: photoUri } : null,
+      giftId: null,
+      createdAt,
+      failure,
+      isQueued: true,
+    }))
+    .reverse();
+  const all = [...waiting, ...history.map((message) => ({ ...message, isQueued: false }))];
+  const days = all.map(({ createdAt }) => libyanDay(new Date(createdAt)));
+  return all.map((line, index) => {
+    const startsDay = days[index] !== days[index + 1];
+    const startsRun = startsDay || all[index + 1]?.sender.id !== line.sender.id;
+    return { ...line, isMine: line.sender.id === me.id, startsDay, startsRun };
+  });
+}
+
+export function roomTitle(t: TFunction, { other, city, topic, name }: Room): string {
+  if (other) return personName(other);
+  if (city) return t('chats.cityRoom', { city: cityName(city) });
+  return topic ? t(`auth.interests.${topic}`) : (name ?? '');
+}
+
+export function roomPreview(t: TFunction, { type, lastMessage }: Room, myId: string): string {
+  if (!lastMessage) return t('chats.noMessages');
+  const { sender, text, giftId } = lastMessage;
+  const content = text.replace(/\s+/g, ' ') || t(giftId ? 'chats.gift' : 'chats.photo');
+  if (sender.id === myId) return `${t('chats.you')}: ${content}`;
+  return type === 'private' ? content : `${personName(sender)}: ${content}`;
+}

@@ -1,0 +1,106 @@
+import { formatWhen, metaLine } from '@lcs/client/format';
+import { RADIUS, SIZE, SPACE, wash } from '@lcs/client/tokens';
+import { errorText } from '@lcs/client/translations';
+import type { Poll } from '@lcs/contracts/api/polls';
+import { isolateLtr } from '@lcs/contracts/rules/typedInput';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useVote } from '../../api/polls/polls';
+import { Banner } from '../../components/common/Banner';
+import { Button } from '../../components/common/Button';
+import { Icon } from '../../components/common/Icon';
+import { Pill } from '../../components/common/Pill';
+import { ProgressBar } from '../../components/common/ProgressBar';
+import { Text } from '../../components/common/Text';
+import { Touchable } from '../../components/common/Touchable';
+import { Row, Stack } from '../../components/layout/Stack';
+import { makeStyles } from '../../theme/theme';
+import { toResults, totalVotes } from './polls.model';
+
+function Results({ poll }: { poll: Poll }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return toResults(poll).map(({ option, percent, isMine }) => (
+    <Stack key={option} gap="xs">
+      <Row>
+        <Text ink="strong" style={styles.label}>
+          {option}
+        </Text>
+        {isMine && <Pill tone="accent" label={t('polls.yourVote')} />}
+        <Text variant="amount">{isolateLtr(`${percent}%`)}</Text>
+      </Row>
+      <ProgressBar label={option} fraction={percent / 100} tone={isMine ? 'accent' : 'blue'} />
+    </Stack>
+  ));
+}
+
+/** A poll's options until one has voted or it has closed, then its results. */
+export function Ballot({ poll }: { poll: Poll }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [choice, setChoice] = useState<number>();
+  const voting = useVote(poll.id);
+  const { votes, closesAt, isClosed } = poll;
+
+  const options = poll.options.map((option, index) => {
+    const isChosen = index === choice;
+    return (
+      <Touchable
+        key={option}
+        role="radio"
+        aria-checked={isChosen}
+        onPress={() => setChoice(index)}
+        style={[styles.option, isChosen && styles.chosen]}
+      >
+        <Icon glyph={isChosen ? CircleDot : Circle} ink={isChosen ? 'accent' : 'muted'} />
+        <Text ink="strong" style={styles.label}>
+          {option}
+        </Text>
+      </Touchable>
+    );
+  });
+
+  return (
+    <>
+      {votes ? (
+        <Results poll={poll} />
+      ) : (
+        <Stack gap="sm" role="radiogroup" aria-label={t('polls.options')}>
+          {options}
+        </Stack>
+      )}
+      <Banner tone="red" text={voting.error && errorText(voting.error)} />
+      {!votes && (
+        <Button
+          label={t('polls.vote')}
+          disabled={choice === undefined}
+          busy={voting.isPending}
+          onPress={() => choice !== undefined && voting.mutate(choice)}
+        />
+      )}
+      <Text variant="caption">
+        {metaLine(
+          votes ? t('polls.voteCount', { count: totalVotes(votes) }) : t('polls.oneVote'),
+          closesAt && t(isClosed ? 'polls.closed' : 'polls.closes', { when: formatWhen(closesAt) }),
+        )}
+      </Text>
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  label: { flex: 1 },
+  option: {
+    minHeight: SIZE.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    padding: SPACE.md,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: colors.outline,
+  },
+  chosen: { borderColor: colors.tones.accent, backgroundColor: wash(colors.tones.accent) },
+}));

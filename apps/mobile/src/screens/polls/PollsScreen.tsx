@@ -1,0 +1,69 @@
+import { metaLine, personName } from '@lcs/client/format';
+import type { Poll, PollKind } from '@lcs/contracts/api/polls';
+import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
+import Vote from 'lucide-react-native/icons/vote';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePolls } from '../../api/polls/polls';
+import { FilterChips } from '../../components/common/Chips';
+import { Pill, StatusTag } from '../../components/common/Pill';
+import { RowCard } from '../../components/list/ListRow';
+import { ListScreen } from '../../components/list/ListScreen';
+import { useOpenLink } from '../../hooks/useOpenLink';
+import { totalVotes } from './polls.model';
+
+function PollState({ poll }: { poll: Poll }): ReactNode {
+  const { t } = useTranslation();
+  if (poll.visibility !== 'live') return <StatusTag status={poll.visibility} />;
+  if (poll.isClosed) return <StatusTag status="closed" />;
+  if (poll.myVote !== null) return <Pill tone="green" label={t('polls.voted')} />;
+  return poll.kind === 'poll' && <StatusTag status="open" />;
+}
+
+function PollRow({ poll }: { poll: Poll }): ReactNode {
+  const { t } = useTranslation();
+  const openLink = useOpenLink();
+  const isQuestion = poll.kind === 'question';
+  const tally = isQuestion
+    ? t('polls.answerCount', { count: poll.answerCount })
+    : poll.votes && t('polls.voteCount', { count: totalVotes(poll.votes) });
+  return (
+    <RowCard
+      icon={isQuestion ? MessageCircleQuestionMark : Vote}
+      tone={isQuestion ? 'blue' : 'accent'}
+      title={poll.question}
+      titleLines={3}
+      meta={metaLine(personName(poll.author), tally)}
+      trailing={<PollState poll={poll} />}
+      onPress={() => openLink(`/polls/${poll.id}`)}
+    />
+  );
+}
+
+export function PollsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const openLink = useOpenLink();
+  const [kind, setKind] = useState<PollKind>();
+  const add = { label: t('polls.new'), onPress: () => openLink('/polls/new') };
+  return (
+    <ListScreen
+      title={t('polls.title')}
+      query={usePolls(kind)}
+      header={
+        <FilterChips
+          value={kind}
+          onChange={setKind}
+          options={[
+            { value: undefined, label: t('common.all') },
+            { value: 'question', label: t('polls.questions') },
+            { value: 'poll', label: t('polls.polls') },
+          ]}
+        />
+      }
+      momentOf={(poll) => poll.createdAt}
+      renderItem={(poll) => <PollRow poll={poll} />}
+      empty={{ icon: Vote, title: t('polls.none'), help: t('polls.noneHelp'), action: add }}
+      add={add}
+    />
+  );
+}

@@ -1,0 +1,120 @@
+import { activityRoutes, type Group } from '@lcs/contracts/api/activities';
+import type { Page } from '@lcs/contracts/fields';
+import { notFound } from '@lcs/contracts/refusal';
+import type { QueryOf } from '@lcs/contracts/route';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Context } from '../../context';
+import { paginate } from '../../platform/database/queries';
+import type { Db, Tables } from '../../platform/database/tables';
+import type { WithDates } from '../../platform/http/handler';
+import { newId } from '../../platform/ids';
+import { assertMayPost, findUser, personIn } from '../accounts/users';
+import { createGroupRoom, isMember, joinRoom, leaveRoom } from '../chats/rooms';
+import { visibleTo } from '../content/content';
+import { screenText } from '../moderation/screening';
+
+const CREATE_LIMIT = { max: 10, perSec: 3600 };
+const JOIN_LIMIT = { max: 60, perSec: 3600 };
+
+type GroupRow = WithDates<Group>;
+
+function groupsSeenBy(db: Db, viewerId: string): SelectQueryBuilder<Tables, 'groups', GroupRow> {
+  const joined = isMember(viewerId, 'groups.id');
+  return (
+    db
+      .selectFrom('groups')
+      .selectAll()
+      .select([personIn('groups.ownerId').as('owner'), joined.$castTo<boolean>().as('isMember')])
+      // Blocking a group's founder must not trap a member in it.
+      .where(
+        sql<boolean>`(${visibleTo(viewerId, 'groups', 'ownerId')} or visibility = 'live' and ${joined})`,
+      )
+  );
+}
+
+export function findGroup(db: Db, viewerId: string, id: string): Promise<GroupRow> {
+  return groupsSeenBy(db, viewerId).where('id', '=', id).executeTakeFirstOrThrow(notFound);
+}
+
+/** Pages through three bands in turn, each newest first. The cursor's group says which is next. */
+async function listGroups(
+  db: Db,
+  viewerId: string,
+  { city, interest, cursor, limit }: QueryOf<typeof activityRoutes.groups>,
+): Promise<Page<GroupRow>> {
+  const { interests } = await findUser(db, viewerId);
+  const seen = groupsSeenBy(db, viewerId);
+  const all = interest ? seen.where('interest', '=', interest) : seen;
+  const joined = isMember(viewerId, 'groups.id');
+  const others = (city ? all.where('city', '=', city) : all).where((eb) => eb.not(joined));
+  const bands = [
+    all.where(joined),
+    others.where(sql<boolean>`interest = any(${interests}::text[])`),
+    others.where(sql<boolean>`interest != all(${interests}::text[])`),
+  ];
+
+  const last = cursor && (await seen.where('id', '=', cursor).executeTakeFirst());
+  const bandOf = (group: GroupRow): number =>
+    [group.isMember, interests.includes(group.interest), true].indexOf(true);
+  // A cursor whose group has gone resumes in the last band, which repeats nothing.
+  const start = last ? bandOf(last) : cursor ? bands.length - 1 : 0;
+
+  const found: GroupRow[] = [];
+  for (const [step, band] of bands.slice(start).entries()) {
+    if (found.length > limit) break;
+    const page = await paginate(band, {
+      cursor: step === 0 ? cursor : undefined,
+      limit: limit + 1,
+    });
+    found.push(...page.items);
+  }
+  const items = found.slice(0, limit);
+  return { items, nextCursor: found.length > limit ? (items.at(-1)?.id ?? null) : null };
+}
+
+export function handleGroups(context: Context): void {
+  const { http, db, clock } = context;
+
+  http.handle(activityRoutes.groups, ({ viewer, query }) => listGroups(db, viewer.id, query));
+  http.handle(activityRoutes.group, ({ viewer, params }) => findGroup(db, viewer.id, params.id));
+
+  http.handle(
+    activityRoutes.createGroup,
+    ({ viewer, body }) =>
+      db.transaction().execute(async (trx) => {
+        await assertMayPost(clock, trx, viewer.id);
+        const id = newId();
+        await createGroupRoom(trx, id, body.name);
+        await trx
+          .insertInto('groups')
+          .values({ ...body, id, ownerId: viewer.id, createdAt: clock.now() })
+          .execute();
+        await joinRoom(trx, id, viewer.id);
+        await screenText(context, trx, {
+          targetType: 'group',
+          targetId: id,
+          authorId: viewer.id,
+          text: `${body.name}\n${body.description}`,
+        });
+        return findGroup(trx, viewer.id, id);
+      }),
+    { limit: CREATE_LIMIT },
+  );
+
+  http.handle(
+    activityRoutes.join,
+    async ({ viewer, params }) => {
+      await findGroup(db, viewer.id, params.id);
+      await joinRoom(db, params.id, viewer.id);
+      return findGroup(db, viewer.id, params.id);
+    },
+    { limit: JOIN_LIMIT },
+  );
+
+  http.handle(activityRoutes.leave, async ({ viewer, params }) => {
+    const group = await findGroup(db, viewer.id, params.id);
+    await leaveRoom(db, params.id, viewer.id);
+    // Not read again: whoever has blocked its founder can no longer see it.
+    return { ...group, isMember: false, memberCount: group.memberCount - Number(group.isMember) };
+  });
+}

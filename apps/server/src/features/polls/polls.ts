@@ -1,0 +1,121 @@
+import { pollRoutes, type Poll } from '@lcs/contracts/api/polls';
+import { invalid, notFound, Refusal } from '@lcs/contracts/refusal';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Context } from '../../context';
+import type { Clock } from '../../platform/clock';
+import { badgeCount } from '../../platform/database/counts';
+import { mapPage, paginate } from '../../platform/database/queries';
+import type { Db, Tables } from '../../platform/database/tables';
+import type { WithDates } from '../../platform/http/handler';
+import { newId } from '../../platform/ids';
+import { assertMayPost, personIn } from '../accounts/users';
+import { visibleTo } from '../content/content';
+import { screenText } from '../moderation/screening';
+
+const CREATE_LIMIT = { max: 20, perSec: 3600 };
+const VOTE_LIMIT = { max: 120, perSec: 60 };
+
+type PollRow = Omit<WithDates<Poll>, 'isClosed' | 'closesAt'> & { closesAt: Date | null };
+
+export function pollText({ question, options }: Pick<Poll, 'question' | 'options'>): string {
+  return [question, ...options].join('\n');
+}
+
+function pollsSeenBy(db: Db, viewerId: string): SelectQueryBuilder<Tables, 'polls', PollRow> {
+  return db
+    .selectFrom('polls')
+    .selectAll()
+    .select((eb) => [
+      personIn('polls.authorId').as('author'),
+      eb
+        .selectFrom('pollVotes')
+        .select('optionIndex')
+        .whereRef('pollId', '=', 'polls.id')
+        .where('userId', '=', viewerId)
+        .as('myVote'),
+      badgeCount(
+        eb
+          .selectFrom('answers')
+          .select('answers.id')
+          .whereRef('pollId', '=', 'polls.id')
+          .where(visibleTo(viewerId, 'answers', 'authorId')),
+      ).as('answerCount'),
+    ])
+    .where(visibleTo(viewerId, 'polls', 'authorId'));
+}
+
+function toPoll(clock: Clock, row: PollRow): WithDates<Poll> {
+  const isClosed = row.closesAt !== null && row.closesAt <= clock.now();
+  return { ...row, isClosed, votes: isClosed || row.myVote !== null ? row.votes : null };
+}
+
+export async function findPoll(
+  clock: Clock,
+  db: Db,
+  viewerId: string,
+  id: string,
+): Promise<WithDates<Poll>> {
+  const query = pollsSeenBy(db, viewerId).where('id', '=', id);
+  return toPoll(clock, await query.executeTakeFirstOrThrow(notFound));
+}
+
+export function assertOpen(poll: WithDates<Poll>): void {
+  if (poll.isClosed || poll.visibility !== 'live') throw new Refusal('closed');
+}
+
+export function handlePolls(context: Context): void {
+  const { http, db, clock } = context;
+
+  http.handle(pollRoutes.list, async ({ viewer, query }) => {
+    const all = pollsSeenBy(db, viewer.id);
+    const page = await paginate(query.kind ? all.where('kind', '=', query.kind) : all, query);
+    return mapPage(page, (row) => toPoll(clock, row));
+  });
+
+  http.handle(pollRoutes.poll, ({ viewer, params }) => findPoll(clock, db, viewer.id, params.id));
+
+  http.handle(
+    pollRoutes.create,
+    ({ viewer, body }) =>
+      db.transaction().execute(async (trx) => {
+        const closesAt = body.closesAt ? new Date(body.closesAt) : null;
+        if (closesAt && closesAt <= clock.now()) throw invalid('closesAt', 'must_be_future');
+        await assertMayPost(clock, trx, viewer.id);
+        const options = body.kind === 'poll' ? body.options : [];
+        const poll = { ...body, id: newId(), authorId: viewer.id, options, closesAt };
+        await trx
+          .insertInto('polls')
+          .values({ ...poll, votes: options.map(() => 0), createdAt: clock.now() })
+          .execute();
+        await screenText(context, trx, {
+          targetType: 'poll',
+          targetId: poll.id,
+          authorId: viewer.id,
+          text: pollText(poll),
+        });
+        return findPoll(clock, trx, viewer.id, poll.id);
+      }),
+    { limit: CREATE_LIMIT },
+  );
+
+  http.handle(
+    pollRoutes.vote,
+    ({ viewer, params: { id }, body: { optionIndex } }) =>
+      db.transaction().execute(async (trx) => {
+        const poll = await findPoll(clock, trx, viewer.id, id);
+        assertOpen(poll);
+        if (optionIndex >= poll.options.length) throw invalid('optionIndex', 'bad_value');
+        await trx
+          .insertInto('pollVotes')
+          .values({ pollId: id, userId: viewer.id, optionIndex })
+          .onConflict((conflict) => conflict.doNothing())
+          .returning('pollId')
+          .executeTakeFirstOrThrow(() => new Refusal('already_voted'));
+        // PostgreSQL's arrays count from 1.
+        const count = sql`votes[${sql.lit(optionIndex + 1)}]`;
+        await sql`update polls set ${count} = ${count} + 1 where id = ${id}`.execute(trx);
+        return findPoll(clock, trx, viewer.id, id);
+      }),
+    { limit: VOTE_LIMIT },
+  );
+}

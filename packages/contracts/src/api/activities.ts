@@ -1,0 +1,74 @@
+import { z } from 'zod';
+import { cityId, id, moment, pageOf, pageQuery, person, text, typedMoment } from '../fields';
+import { route } from '../route';
+import { interest } from './accounts';
+import { visibility } from './content';
+
+export const group = z.object({
+  id: id.describe("Also the id of the group's room."),
+  owner: person,
+  interest,
+  city: cityId,
+  name: z.string(),
+  description: z.string(),
+  memberCount: z.int(),
+  isMember: z.boolean(),
+  visibility,
+  createdAt: moment,
+});
+export type Group = z.infer<typeof group>;
+
+export const groupEvent = z.object({
+  id,
+  groupId: id,
+  author: person,
+  title: z.string(),
+  startsAt: moment,
+  place: z.string(),
+  visibility,
+});
+export type GroupEvent = z.infer<typeof groupEvent>;
+
+export const activityRoutes = {
+  groups: route({
+    method: 'GET',
+    path: '/groups',
+    summary: "Groups that I joined, then a city's groups of my interests, then its others",
+    query: pageQuery.extend({ city: cityId.optional(), interest: interest.optional() }),
+    reply: pageOf(group),
+  }),
+  createGroup: route({
+    method: 'POST',
+    path: '/groups',
+    summary: 'Start a group, as its first member',
+    body: z.object({
+      name: text(60),
+      interest,
+      city: cityId,
+      description: text(500, 0).default(''),
+    }),
+    reply: group,
+  }),
+  group: route({ method: 'GET', path: '/groups/:id', summary: 'One group', reply: group }),
+  join: route({ method: 'POST', path: '/groups/:id/join', summary: 'Join a group', reply: group }),
+  leave: route({
+    method: 'POST',
+    path: '/groups/:id/leave',
+    summary: 'Leave a group and its room',
+    reply: group,
+  }),
+  events: route({
+    method: 'GET',
+    path: '/groups/:id/events',
+    summary: "A group's coming events, soonest first",
+    query: pageQuery,
+    reply: pageOf(groupEvent),
+  }),
+  createEvent: route({
+    method: 'POST',
+    path: '/groups/:id/events',
+    summary: 'Add an event to a group that I joined',
+    body: z.object({ title: text(100), startsAt: typedMoment, place: text(120) }),
+    reply: groupEvent,
+  }),
+};
