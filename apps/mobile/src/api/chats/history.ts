@@ -28,8 +28,8 @@ export function addToHistory(message: Message): void {
     });
   add();
   // A fetch that began before the message would replace the history without it.
-  if (queryClient.isFetching({ queryKey }))
-    void queryClient.refetchQueries({ queryKey }, { cancelRefetch: false }).then(add);
+  const fetching = queryClient.getQueryCache().find({ queryKey, fetchStatus: 'fetching' });
+  fetching?.promise?.then(add, () => undefined);
 }
 
 export async function refetchHistory(roomId: string): Promise<void> {

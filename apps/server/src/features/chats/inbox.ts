@@ -49,9 +49,10 @@ async function describeRooms(
     .select([
       unreadCount(db, viewerId).as('unread'),
       newest.clearSelect().select('id').as('lastMessageId'),
-      sql<Room['other']>`case when type = 'private' then (
-        select ${personIn('peer.userId')} from room_members peer
-        where peer.room_id = rooms.id and peer.user_id != ${viewerId}) end`.as('other'),
+      // From the pair, which outlasts the membership of someone whose account was erased.
+      sql<Room['other']>`(select ${personIn('peerId')}
+        from unnest(string_to_array(pair, ' ')::uuid[]) as peer_id
+        where peer_id != ${viewerId})`.as('other'),
     ])
     .where('id', 'in', ids)
     .orderBy(sql`array_position(${ids}::uuid[], id)`)

@@ -1,0 +1,102 @@
+import { keyOf, queryClient } from '@lcs/client/queries';
+import { chatRoutes } from '@lcs/contracts/api/chats';
+import { onlineManager } from '@tanstack/react-query';
+import { toLines } from '../../screens/chats/chats.model';
+import { answerCalls } from '../../testing/render';
+import { addToHistory } from './history';
+import { flushOutbox, queueMessage, retryMessage, useOutbox } from './outbox';
+
+const SEND = 'POST /rooms/r/messages';
+const me = { id: 'me', name: 'Salma' };
+const queue = () => useOutbox.getState().queue;
+const stored = (id, more = {}) => ({
+  id,
+  roomId: 'r',
+  sender: me,
+  text: id,
+  createdAt: '2027-03-01T10:00:00Z',
+  ...more,
+});
+
+function writeOffline(...contents) {
+  onlineManager.setOnline(false);
+  for (const content of contents) queueMessage({ roomId: 'r', text: '', ...content });
+  onlineManager.setOnline(true);
+}
+
+/** Answers sends, throwing what `refuse` returns, and gives the bodies that it saw. */
+function serve(refuse = () => undefined, others = {}) {
+  const bodies = [];
+  answerCalls({
+    [SEND]({ data }) {
+      const body = JSON.parse(data);
+      const refusal = refuse(body, bodies.push(body));
+      if (refusal) throw refusal;
+      return stored(body.text, body);
+    },
+    ...others,
+  });
+  return bodies;
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  useOutbox.setState({ queue: [] });
+});
+
+it('retries a failed send under the same id, before anything written later', async () => {
+  writeOffline({ text: 'a' }, { text: 'b' });
+  const bodies = serve((_, count) => count === 1 && { code: 'unavailable' });
+  await Promise.all([flushOutbox(), flushOutbox()]);
+  expect(queue()).toHaveLength(2);
+
+  await jest.runOnlyPendingTimersAsync();
+  expect(bodies.map(({ text }) => text)).toEqual(['a', 'a', 'b']);
+  expect(bodies[1].clientId).toBe(bodies[0].clientId);
+  expect(queue()).toEqual([]);
+});
+
+it('keeps a refused message with its reason, sends the next, and can try it again', async () => {
+  writeOffline({ text: 'a' }, { text: 'b' });
+  serve((_, count) => count === 1 && { code: 'blocked' });
+  await flushOutbox();
+  expect(queue()).toMatchObject([{ text: 'a', failure: 'You cannot reach this person.' }]);
+
+  retryMessage(queue()[0].clientId);
+  await jest.runOnlyPendingTimersAsync();
+  expect(queue()).toEqual([]);
+});
+
+it('waits on a photo while the server is out of reach, but not on one that cannot be read', async () => {
+  writeOffline({ photoUri: 'file:///gone.jpg' }, { text: 'b' });
+  serve();
+  await flushOutbox();
+  expect(queue().map(({ failure }) => failure)).toEqual([undefined, undefined]);
+
+  serve(undefined, { 'GET /health': () => ({}) });
+  await flushOutbox();
+  expect(queue()).toMatchObject([{ photoUri: 'file:///gone.jpg', failure: expect.any(String) }]);
+});
+
+it('keeps a message that arrives while its history is being fetched', async () => {
+  const queryKey = keyOf(chatRoutes.messages, { params: { id: 'r' } });
+  const fetching = queryClient.fetchInfiniteQuery({
+    queryKey,
+    queryFn: async () => ({ items: [stored('1')], nextCursor: null }),
+    initialPageParam: undefined,
+  });
+  addToHistory(stored('2'));
+  addToHistory(stored('2'));
+  await fetching;
+  await jest.runOnlyPendingTimersAsync();
+  expect(queryClient.getQueryData(queryKey).pages[0].items.map(({ id }) => id)).toEqual(['2', '1']);
+});
+
+it('draws a message once when its stored copy arrives before the reply', () => {
+  writeOffline({ text: 'a' }, { text: 'b' });
+  const lines = toLines([stored('a', { clientId: queue()[0].clientId })], queue(), me);
+  expect(lines).toMatchObject([
+    { text: 'b', isQueued: true },
+    { text: 'a', isQueued: false, startsDay: true },
+  ]);
+});

@@ -1,0 +1,108 @@
+import { noticeRoutes } from '@lcs/contracts/api/notices';
+import { pollRoutes } from '@lcs/contracts/api/polls';
+import { reportRoutes } from '@lcs/contracts/api/reports';
+import { HOUR_MS } from '@lcs/contracts/rules/calendar';
+import { expect, it } from 'vitest';
+import { outcome, sharedWorld, tally, type Actor } from '../../testing/world';
+
+const world = sharedWorld();
+
+const inHours = (hours: number) => new Date(world.now.getTime() + hours * HOUR_MS).toISOString();
+const startPoll = (actor: Actor, changes = {}) =>
+  actor.call(pollRoutes.create, {
+    body: {
+      kind: 'poll',
+      question: 'أيهما؟',
+      options: ['شاي', 'قهوة'],
+      closesAt: inHours(1),
+      ...changes,
+    },
+  });
+const ask = (actor: Actor) =>
+  actor.call(pollRoutes.create, { body: { kind: 'question', question: 'أين المكتبة؟' } });
+const vote = (actor: Actor, id: string, optionIndex: number) =>
+  actor.call(pollRoutes.vote, { params: { id }, body: { optionIndex } });
+const read = (actor: Actor, id: string) => actor.call(pollRoutes.poll, { params: { id } });
+const reply = (actor: Actor, id: string, text = 'قرب الميدان') =>
+  actor.call(pollRoutes.answer, { params: { id }, body: { text } });
+
+it('acceptance 12: a second vote is refused, and results show only after the first', async () => {
+  const [author, voter] = [await world.citizen(), await world.citizen()];
+  const { id } = await startPoll(author);
+  expect(await vote(voter, id, 1)).toMatchObject({ votes: [0, 1], myVote: 1 });
+  expect(await outcome(vote(voter, id, 0))).toMatchObject({ code: 'already_voted' });
+  expect((await read(voter, id)).votes).toEqual([0, 1]);
+  expect((await read(author, id)).votes).toBeNull();
+  expect((await author.call(pollRoutes.list)).items[0]).toMatchObject({ id, votes: null });
+});
+
+it('counts each person once when all vote at the same moment', async () => {
+  const voters = await Promise.all(Array.from({ length: 6 }, () => world.citizen()));
+  const { id } = await startPoll(voters[0]!);
+  const votes = voters.flatMap((voter, index) => [1, 2, 3].map(() => vote(voter, id, index % 2)));
+  expect(await tally(votes)).toEqual({ ok: 6, already_voted: 12 });
+  expect((await read(voters[0]!, id)).votes).toEqual([3, 3]);
+});
+
+it('answers `closed` from the closing time on, and then shows everyone the results', async () => {
+  const [author, late] = [await world.citizen(), await world.citizen()];
+  const { id } = await startPoll(author);
+  await world.advance(HOUR_MS - 1);
+  await vote(author, id, 0);
+  await world.advance(1);
+  expect(await outcome(vote(late, id, 0))).toMatchObject({ code: 'closed' });
+  expect(await read(late, id)).toMatchObject({ isClosed: true, votes: [1, 0] });
+});
+
+it('takes 2 to 6 different options, a future closing time and a vote for one of them', async () => {
+  const author = await world.citizen();
+  for (const [changes, cause] of [
+    [{ options: ['أ'] }, 'too_few'],
+    [{ options: [...'1234567'] }, 'too_many'],
+    [{ options: ['أ', ' '] }, 'option_empty'],
+    [{ options: ['أحمد', 'احمد'] }, 'options_repeat'],
+    [{ closesAt: inHours(0) }, 'must_be_future'],
+    [{ closesAt: undefined }, 'required'],
+  ] as const)
+    expect(await outcome(startPoll(author, changes))).toMatchObject({ code: 'invalid', cause });
+
+  const options = ['a,b', '{"c"}', 'NULL', '\\', '5', '6'];
+  const { id } = await startPoll(author, { options });
+  for (const index of [-1, 6, 2 ** 40])
+    expect(await outcome(vote(author, id, index))).toMatchObject({ field: 'optionIndex' });
+  expect(await vote(author, id, 5)).toMatchObject({ options, votes: [0, 0, 0, 0, 0, 1] });
+});
+
+it('takes answers to a question, tells its author, and takes no vote', async () => {
+  const [asker, helper] = [await world.citizen(), await world.citizen()];
+  const { id } = await ask(asker);
+  await reply(helper, id);
+  await reply(asker, id, 'شكرًا');
+  const { items } = await asker.call(pollRoutes.answers, { params: { id } });
+  expect(items.map(({ text }) => text)).toEqual(['شكرًا', 'قرب الميدان']);
+  expect((await read(helper, id)).answerCount).toBe(2);
+  const notices = (await asker.call(noticeRoutes.list)).items;
+  expect(notices.filter(({ kind }) => kind === 'question_answered')).toHaveLength(1);
+  expect(await outcome(vote(helper, id, 0))).toMatchObject({ code: 'invalid' });
+  expect(await outcome(reply(helper, (await startPoll(asker)).id))).toMatchObject({
+    code: 'not_found',
+  });
+});
+
+it('hides a reported answer, and keeps a question from someone its author blocked', async () => {
+  const [asker, pest] = [await world.citizen(), await world.citizen()];
+  const { id } = await ask(asker);
+  const answer = await reply(pest, id);
+  for (const reporter of [asker, await world.citizen(), await world.citizen()])
+    await reporter.call(reportRoutes.create, {
+      body: { targetType: 'answer', targetId: answer.id, reason: 'spam' },
+    });
+  expect((await asker.call(pollRoutes.answers, { params: { id } })).items).toEqual([]);
+  expect((await read(asker, id)).answerCount).toBe(0);
+
+  await world.context.db
+    .insertInto('blocks')
+    .values({ blockerId: asker.user.id, blockedId: pest.user.id, createdAt: world.now })
+    .execute();
+  expect(await outcome(reply(pest, id))).toMatchObject({ code: 'not_found' });
+});
