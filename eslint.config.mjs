@@ -40,6 +40,7 @@ export default defineConfig(
     rules: {
       ...Object.assign({}, ...typescript.configs.recommended.map((config) => config.rules)),
       '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['/assets/'] }],
       '@typescript-eslint/no-empty-object-type': [
         'error',
         { allowInterfaces: 'with-single-extends' },

@@ -1,6 +1,7 @@
 import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { ensurePrograms } from './lib/programs.mjs';
+import { prepareScripture } from './lib/scripture.mjs';
 import { buildWeb, installPackages } from './lib/setup.mjs';
 import { announce, exitCodeOf, ROOT } from './lib/shell.mjs';
 
@@ -60,6 +61,7 @@ const STEPS = [
 
 await installPackages();
 await ensurePrograms('ffmpeg', 'postgresql', 'chromium');
+await prepareScripture();
 mkdirSync(SCRATCH, { recursive: true });
 
 const total = { passed: 0, failed: 0, skipped: 0 };

@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { prepareScripture } from './scripture.mjs';
 import { announce, ROOT, run } from './shell.mjs';
 import { whenChanged } from './stamps.mjs';
 
@@ -28,13 +29,33 @@ function precompress(folder) {
   }
 }
 
+async function writeServiceWorker(folder) {
+  const { generateSW } = await import('workbox-build');
+  await generateSW({
+    globDirectory: join(ROOT, folder),
+    globPatterns: ['**/*.{js,html,ttf,png}'],
+    // The fonts' paths run through node_modules, which Workbox leaves out by default.
+    globIgnores: [],
+    dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
+    maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
+    swDest: join(ROOT, folder, 'sw.js'),
+    navigateFallback: 'index.html',
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+    skipWaiting: true,
+    clientsClaim: true,
+  });
+}
+
 export async function buildWeb() {
+  await prepareScripture();
   const app = `${WEB_ROOT}/app`;
   await whenChanged([...SHARED, 'apps/mobile'], app, async () => {
     announce('Building the app for the web (about 2 minutes the first time)');
     await run('expo', ['export', '--platform', 'web', '--output-dir', join(ROOT, app)], {
       cwd: 'apps/mobile',
     });
+    await writeServiceWorker(app);
     precompress(app);
   });
   const staffConsole = `${WEB_ROOT}/console`;

@@ -6,6 +6,7 @@ import { restoreSession } from './context/session';
 import { STRINGS } from './i18n/index';
 import { applyDirection } from './services/direction';
 import { watchNetwork } from './services/network';
+import { keepOfflineCopy } from './services/offlineCopy';
 import { restoreQueryCache } from './storage/queryCache';
 import { savedStoresLoaded } from './storage/savedStore';
 import { loadFonts } from './theme/fonts';
@@ -19,4 +20,5 @@ export async function start(): Promise<void> {
   const { language } = usePreferences.getState();
   startTranslations(STRINGS, language);
   await Promise.allSettled([applyDirection(language), loadFonts(language), restoreSession()]);
+  keepOfflineCopy();
 }

@@ -3,8 +3,10 @@ import { useLanguage } from '@lcs/client/language';
 import { SPACE } from '@lcs/client/tokens';
 import { email, phone } from '@lcs/contracts/fields';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import Languages from 'lucide-react-native/icons/languages';
 import Mail from 'lucide-react-native/icons/mail';
+import Sunrise from 'lucide-react-native/icons/sunrise';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -81,6 +83,22 @@ export function SignInScreen({
           />
         )}
       </Stack>
+      <Row>
+        <Button
+          kind="secondary"
+          icon={BookOpen}
+          label={t('home.sections.Quran')}
+          style={{ flex: 1 }}
+          onPress={() => navigation.navigate('Quran')}
+        />
+        <Button
+          kind="secondary"
+          icon={Sunrise}
+          label={t('home.sections.Adhkar')}
+          style={{ flex: 1 }}
+          onPress={() => navigation.navigate('Adhkar')}
+        />
+      </Row>
       <EmergencyCalls />
     </Screen>
   );

@@ -16,6 +16,8 @@ export async function serveWebApps(app: FastifyInstance, webRoot: string): Promi
           preCompressed: true,
           cacheControl: false,
           setHeaders: (reply, path) => {
+            // The home screen's address has no trailing slash, which a worker's scope would miss.
+            reply.header('service-worker-allowed', `/${name}`);
             reply.header(
               'cache-control',
               HASHED_FILE.test(path.slice(root.length))

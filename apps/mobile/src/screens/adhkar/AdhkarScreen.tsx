@@ -1,0 +1,43 @@
+import { useNow } from '@lcs/client/useNow';
+import { MINUTE_MS } from '@lcs/contracts/rules/calendar';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { countsOn, useCounters } from '../../api/worship/counters';
+import { ADHKAR_TIMES } from '../../api/worship/reminders';
+import { useAdhkar, type AdhkarTime } from '../../api/worship/scripture';
+import { FilterChips } from '../../components/common/Chips';
+import { Loaded } from '../../components/common/Loaded';
+import { Text } from '../../components/common/Text';
+import { Screen } from '../../components/layout/Screen';
+import { DhikrCard } from './DhikrCard';
+import { ReminderSettings } from './ReminderSettings';
+
+const MORNING = { from: 3, until: 14 };
+
+function timeNow(): AdhkarTime {
+  const hour = new Date().getHours();
+  return hour >= MORNING.from && hour < MORNING.until ? 'morning' : 'evening';
+}
+
+export function AdhkarScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [time, setTime] = useState(timeNow);
+  const query = useAdhkar();
+  const counts = countsOn(new Date(useNow(MINUTE_MS)), useCounters());
+  const cards = query.data?.[time].map((dhikr) => (
+    <DhikrCard key={dhikr.id} dhikr={dhikr} done={counts[dhikr.id] ?? 0} />
+  ));
+  return (
+    <Screen title={t('home.sections.Adhkar')}>
+      <FilterChips
+        options={ADHKAR_TIMES.map((value) => ({ value, label: t(`adhkar.${value}`) }))}
+        value={time}
+        onChange={setTime}
+      />
+      <ReminderSettings time={time} />
+      <Text variant="caption">{t('adhkar.tapToCount')}</Text>
+      {/* Bundled, so being offline deserves no strip. */}
+      {cards ?? <Loaded query={query}>{() => null}</Loaded>}
+    </Screen>
+  );
+}

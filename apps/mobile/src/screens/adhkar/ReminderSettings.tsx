@@ -1,0 +1,43 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner-native';
+import { useReminders } from '../../api/worship/reminders';
+import type { AdhkarTime } from '../../api/worship/scripture';
+import { RowGroup } from '../../components/common/Card';
+import { DateField } from '../../components/forms/DateField';
+import { SwitchRow } from '../../components/list/ListRow';
+import { push } from '../../services/push';
+
+const USUAL_TIMES = { morning: '06:30', evening: '17:00' };
+
+export function ReminderSettings({ time }: { time: AdhkarTime }): ReactNode {
+  const { t } = useTranslation();
+  const at = useReminders((reminders) => reminders[time]);
+  const setAt = (next: string | null): void => useReminders.setState({ [time]: next });
+
+  async function toggle(isOn: boolean): Promise<void> {
+    if (isOn && !(await push.register())) return void toast.error(t('adhkar.notAllowed'));
+    setAt(isOn ? USUAL_TIMES[time] : null);
+  }
+
+  return (
+    <RowGroup>
+      <SwitchRow
+        icon={AlarmClock}
+        title={t(`adhkar.reminder.${time}`)}
+        value={at !== null}
+        onChange={toggle}
+      >
+        {at !== null && (
+          <DateField
+            mode="time"
+            label={t('adhkar.reminderTime')}
+            value={at}
+            onChange={(next) => next && setAt(next)}
+          />
+        )}
+      </SwitchRow>
+    </RowGroup>
+  );
+}

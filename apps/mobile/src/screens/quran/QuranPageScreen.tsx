@@ -1,0 +1,117 @@
+import { metaLine } from '@lcs/client/format';
+import { QURAN_PAGES } from '@lcs/contracts/api/worship';
+import {
+  useNavigation,
+  type NavigationProp,
+  type StaticScreenProps,
+} from '@react-navigation/native';
+import AArrowDown from 'lucide-react-native/icons/a-arrow-down';
+import AArrowUp from 'lucide-react-native/icons/a-arrow-up';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { noteRead, setBookmark, useReaderSize, useReading } from '../../api/worship/reading';
+import { IconButton } from '../../components/common/Button';
+import { Text } from '../../components/common/Text';
+import { Frame } from '../../components/layout/Screen';
+import { Row } from '../../components/layout/Stack';
+import { useTheme } from '../../theme/theme';
+import { clampPage, type Mushaf } from './mushaf.model';
+import { MushafPage } from './MushafPage';
+import { surahNameOn } from './surahName';
+import { WithMushaf } from './WithMushaf';
+
+const SIZES = { min: 18, max: 40, step: 2 };
+const SWIPE_STARTS = 20;
+const SWIPE_TURNS = 50;
+
+type Params = { page: number; ayah?: string };
+
+function Reader({ mushaf, page, ayah }: Params & { mushaf: Mushaf }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation<NavigationProp<{ QuranPage: Params }>>();
+  const { isRtl } = useTheme();
+  const { fontSize } = useReaderSize();
+  const isMarked = useReading(({ bookmarks }) => bookmarks.includes(page));
+  useEffect(() => noteRead(page), [page]);
+
+  const turn = (by: number): void =>
+    navigation.setParams({ page: clampPage(page + by), ayah: undefined });
+  const resize = (by: number): void => useReaderSize.setState({ fontSize: fontSize + by });
+  // The next page lies to the left in either language, so the hand moves right to reach it.
+  const swipe = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-SWIPE_STARTS, SWIPE_STARTS])
+    .failOffsetY([-SWIPE_STARTS, SWIPE_STARTS])
+    .onEnd(
+      ({ translationX }) => Math.abs(translationX) > SWIPE_TURNS && turn(Math.sign(translationX)),
+    );
+
+  const controls = (
+    <Row gap="xs" style={!isRtl && { flexDirection: 'row-reverse' }}>
+      <IconButton
+        glyph={ChevronRight}
+        label={t('quran.previous')}
+        disabled={page === 1}
+        onPress={() => turn(-1)}
+      />
+      <IconButton
+        bare
+        glyph={AArrowDown}
+        label={t('quran.smaller')}
+        disabled={fontSize <= SIZES.min}
+        onPress={() => resize(-SIZES.step)}
+      />
+      <Text variant="label" ink="muted" centered style={{ flex: 1 }}>
+        {metaLine(t('quran.page', { page }), t('quran.juz', { juz: mushaf.pages[page - 1]?.juz }))}
+      </Text>
+      <IconButton
+        bare
+        glyph={AArrowUp}
+        label={t('quran.larger')}
+        disabled={fontSize >= SIZES.max}
+        onPress={() => resize(SIZES.step)}
+      />
+      <IconButton
+        glyph={ChevronLeft}
+        label={t('quran.next')}
+        disabled={page === QURAN_PAGES}
+        onPress={() => turn(1)}
+      />
+    </Row>
+  );
+
+  return (
+    <Frame
+      title={surahNameOn(mushaf, page)}
+      footer={controls}
+      actions={
+        <IconButton
+          glyph={Bookmark}
+          ink={isMarked ? 'accent' : 'strong'}
+          filled={isMarked}
+          label={t(isMarked ? 'quran.unmark' : 'quran.mark')}
+          onPress={() => setBookmark(page, !isMarked)}
+        />
+      }
+    >
+      <GestureDetector gesture={swipe} touchAction="pan-y">
+        <View collapsable={false} style={{ flex: 1 }}>
+          <MushafPage key={page} mushaf={mushaf} page={page} sought={ayah} />
+        </View>
+      </GestureDetector>
+    </Frame>
+  );
+}
+
+export function QuranPageScreen({ route: { params } }: StaticScreenProps<Params>): ReactNode {
+  return (
+    <WithMushaf>
+      {(mushaf) => <Reader mushaf={mushaf} page={clampPage(params.page)} ayah={params.ayah} />}
+    </WithMushaf>
+  );
+}
