@@ -1,3 +1,107 @@
 import type { Strings } from '@lcs/client/translations';
 
-export const settings = {} satisfies Strings;
+export const settings = {
+  profile: { en: 'Profile', ar: 'الملف الشخصي' },
+  account: { en: 'Account', ar: 'الحساب' },
+  security: { en: 'PIN and security', ar: 'الرمز السري والأمان' },
+  sessions: { en: 'Signed-in devices', ar: 'الأجهزة المسجّلة' },
+  verification: { en: 'Identity verification', ar: 'توثيق الهوية' },
+  blocked: { en: 'Blocked people', ar: 'المحظورون' },
+  decisions: { en: 'Decisions on my content', ar: 'القرارات بشأن محتواي' },
+  app: { en: 'App', ar: 'التطبيق' },
+  language: { en: 'Language', ar: 'اللغة' },
+  theme: { en: 'Theme', ar: 'المظهر' },
+  themes: {
+    system: { en: 'Same as the phone', ar: 'حسب إعداد الهاتف' },
+    light: { en: 'Light', ar: 'فاتح' },
+    dark: { en: 'Dark', ar: 'داكن' },
+  },
+  notifications: { en: 'Notifications', ar: 'الإشعارات والتذكيرات' },
+  toasts: { en: 'Pop-up notices', ar: 'الإشعارات المنبثقة' },
+  toastsHelp: { en: 'Notices always reach your inbox.', ar: 'تصل الإشعارات إلى صندوقك في كل حال.' },
+  dataSaver: { en: 'Data saver', ar: 'توفير البيانات' },
+  dataSaverHelp: { en: 'Videos play at a lower quality.', ar: 'يُعرض الفيديو بجودة أقل.' },
+  about: { en: 'About', ar: 'حول' },
+  signOut: { en: 'Sign out', ar: 'تسجيل الخروج' },
+  signOutHelp: {
+    en: 'Drafts and unsent messages on this phone will be cleared.',
+    ar: 'ستُمسح من هذا الهاتف المسودات والرسائل التي لم تُرسل.',
+  },
+  version: { en: 'Version {{version}}', ar: 'الإصدار {{version}}' },
+  privacy: { en: 'Privacy and my data', ar: 'الخصوصية وبياناتي' },
+  held: { en: 'What we hold', ar: 'ما نحتفظ به' },
+  heldText: {
+    en: 'Your profile, payments, messages, photos and videos, and your location during a trip or an ambulance call. It all travels encrypted. Other users never see your number, e-mail, birth date or documents.',
+    ar: 'ملفك الشخصي ومدفوعاتك ورسائلك وصورك ومقاطعك، وموقعك أثناء الرحلة أو طلب الإسعاف. تُنقل كلها مشفّرة. لا يرى المستخدمون الآخرون رقمك أو بريدك أو تاريخ ميلادك أو وثائقك.',
+  },
+  shared: { en: 'Who else gets any of it', ar: 'من يطّلع على شيء منها' },
+  sharedText: {
+    en: 'Only three others: Google, which draws the map you look at; the carrier that delivers your codes; and the bank that pays your cash-out.',
+    ar: 'ثلاث جهات فقط: Google التي تعرض الخريطة، وشركة الاتصالات التي توصل رموز التحقق، والمصرف الذي يدفع لك مبلغ السحب.',
+  },
+  export: { en: 'A copy of my data', ar: 'نسخة من بياناتي' },
+  exportText: {
+    en: 'A ZIP file of everything we hold about you. Only you can download it.',
+    ar: 'ملف مضغوط يضم كل ما نحتفظ به عنك. لا يستطيع تنزيله غيرك.',
+  },
+  requestExport: { en: 'Prepare a copy', ar: 'جهّز نسخة' },
+  exportWorking: {
+    en: 'We are preparing it, and will tell you when it is ready.',
+    ar: 'نجهّز نسختك الآن، وسنخبرك حين تكتمل.',
+  },
+  exportUntil: { en: 'Available until {{date}}', ar: 'متاحة حتى {{date}}' },
+  download: { en: 'Download', ar: 'تنزيل' },
+  delete: { en: 'Delete my account', ar: 'حذف حسابي' },
+  deleteText: {
+    en: 'Your name and content disappear at once. Your messages, photos and videos are erased within 30 days. Payment records stay, as the law requires. If you have money here, you can still sign in to cash it out.',
+    ar: 'يختفي اسمك ومحتواك فورًا، وتُمحى رسائلك وصورك ومقاطعك خلال 30 يومًا. تبقى سجلات المدفوعات كما يقتضي القانون. إن كان لك رصيد فيمكنك الدخول لسحبه.',
+  },
+  deleteWarning: { en: 'This cannot be undone.', ar: 'لا يمكن التراجع عن هذا الإجراء.' },
+  deleted: { en: 'Your profile has been deleted.', ar: 'تم حذف ملفك الشخصي.' },
+  closing: { en: 'Your account is closing', ar: 'حسابك قيد الإغلاق' },
+  closingHelp: {
+    en: 'Cash out what is left, with no minimum. The account closes once nothing of yours remains.',
+    ar: 'اسحب ما تبقّى لك، بلا حد أدنى. يُغلق الحساب حين لا يبقى لك فيه شيء.',
+  },
+  balance: { en: 'Balance', ar: 'الرصيد' },
+  giftBalance: { en: 'Gift balance', ar: 'رصيد الهدايا' },
+  cashOut: { en: 'Cash out', ar: 'سحب الرصيد' },
+  credits: { en: 'Credits', ar: 'المصادر والتراخيص' },
+  sources: {
+    quran: {
+      title: { en: "Qur'an text and font", ar: 'نص المصحف وخطّه' },
+      text: {
+        en: "King Fahd Glorious Qur'an Printing Complex, Qalun edition",
+        ar: 'مجمع الملك فهد لطباعة المصحف الشريف، رواية قالون',
+      },
+    },
+    adhkar: {
+      title: { en: 'Adhkar', ar: 'الأذكار' },
+      text: {
+        en: "islam.js (MIT), checked against Seen Arabic's adhkar database (MIT)",
+        ar: 'من islam.js، وقوبلت بقاعدة أذكار Seen Arabic. كلاهما برخصة MIT',
+      },
+    },
+    places: {
+      title: { en: 'Cities and the border', ar: 'المدن والحدود' },
+      text: {
+        en: 'GeoNames (CC BY 4.0) and Natural Earth',
+        ar: 'من GeoNames برخصة CC BY 4.0، ومن Natural Earth',
+      },
+    },
+    type: {
+      title: { en: 'Fonts and icons', ar: 'الخطوط والأيقونات' },
+      text: {
+        en: 'IBM Plex Sans Arabic, Inter and Scheherazade New (OFL), and Lucide (ISC)',
+        ar: 'خطوط IBM Plex وInter وScheherazade برخصة OFL، وأيقونات Lucide برخصة ISC',
+      },
+    },
+    wording: {
+      title: { en: "The app's wording", ar: 'نصوص التطبيق' },
+      text: {
+        en: 'Model-written, in Arabic and English',
+        ar: 'كتبها نموذج لغوي بالعربية والإنجليزية',
+      },
+    },
+  },
+} satisfies Strings;

@@ -1,3 +1,12 @@
 import type { Messages } from './phrase';
 
-export const privacyMessages = { refusals: {}, causes: {}, notices: {} } satisfies Messages;
+export const privacyMessages = {
+  refusals: {},
+  causes: {},
+  notices: {
+    export_ready: {
+      en: 'The copy of your data is ready to download.',
+      ar: 'نسخة بياناتك جاهزة للتنزيل.',
+    },
+  },
+} satisfies Messages;

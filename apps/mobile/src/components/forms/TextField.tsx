@@ -74,7 +74,8 @@ export function SearchBox({
   label,
   value,
   onChange,
-}: Binding<string> & { label: string }): ReactNode {
+  autoFocus,
+}: Binding<string> & { label: string; autoFocus?: boolean }): ReactNode {
   const { t } = useTranslation();
   const clear = value !== '' && (
     <IconButton bare glyph={X} ink="muted" label={t('common.clear')} onPress={() => onChange('')} />
@@ -88,6 +89,7 @@ export function SearchBox({
       icon={Search}
       suffix={clear}
       inputMode="search"
+      autoFocus={autoFocus}
       maxLength={100}
     />
   );

@@ -1,21 +1,16 @@
 import { SIZE, SPACE } from '@lcs/client/tokens';
-import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useGoBack } from '../../hooks/useGoBack';
 import { Button, IconButton } from '../common/Button';
 import { Text } from '../common/Text';
 import { Row, Stack } from './Stack';
 
 export function BackButton(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  // A screen opened by its link has nothing behind it, so it goes to the first screen there is.
-  const goBack = (): void => {
-    if (navigation.canGoBack()) return navigation.goBack();
-    navigation.reset({ routes: [{ name: navigation.getState()?.routeNames[0] as never }] });
-  };
+  const goBack = useGoBack();
   return <IconButton glyph={ChevronLeft} directional label={t('common.back')} onPress={goBack} />;
 }
 

@@ -1,3 +1,8 @@
 import type { Context } from '../../context';
+import { addDeletion } from './deletion';
+import { addExports } from './exports';
 
-export function privacy(_context: Context): void {}
+export function privacy(context: Context): void {
+  addExports(context);
+  addDeletion(context);
+}

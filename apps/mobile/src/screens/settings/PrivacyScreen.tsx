@@ -1,0 +1,81 @@
+import { formatDate } from '@lcs/client/format';
+import { useMutation } from '@tanstack/react-query';
+import Database from 'lucide-react-native/icons/database';
+import Download from 'lucide-react-native/icons/download';
+import Share2 from 'lucide-react-native/icons/share-2';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner-native';
+import {
+  deleteAccount,
+  downloadExport,
+  requestExport,
+  useLatestExport,
+} from '../../api/privacy/privacy';
+import { askPin } from '../../api/security/askPin';
+import { Banner } from '../../components/common/Banner';
+import { Button } from '../../components/common/Button';
+import { Card } from '../../components/common/Card';
+import { confirm } from '../../components/common/confirm';
+import { Text } from '../../components/common/Text';
+import { toastError } from '../../components/common/toasts';
+import { Screen } from '../../components/layout/Screen';
+
+function ExportCard(): ReactNode {
+  const { t } = useTranslation();
+  const latest = useLatestExport();
+  const download = useMutation({ mutationFn: downloadExport, onError: toastError });
+  return (
+    <Card icon={Download} title={t('settings.export')}>
+      <Text>{t('settings.exportText')}</Text>
+      <Banner text={latest?.status === 'processing' && t('settings.exportWorking')} />
+      {latest?.status === 'ready' && (
+        <>
+          <Button
+            label={t('settings.download')}
+            busy={download.isPending}
+            onPress={download.mutate}
+          />
+          <Text variant="caption" centered>
+            {t('settings.exportUntil', { date: formatDate(latest.expiresAt) })}
+          </Text>
+        </>
+      )}
+      <Button
+        kind="secondary"
+        label={t('settings.requestExport')}
+        onPress={() => askPin({ title: t('settings.export'), run: requestExport })}
+      />
+    </Card>
+  );
+}
+
+export function PrivacyScreen(): ReactNode {
+  const { t } = useTranslation();
+
+  async function askToDelete(): Promise<void> {
+    const title = t('settings.delete');
+    if (
+      !(await confirm({ title, message: t('settings.deleteWarning'), action: title, danger: true }))
+    )
+      return;
+    if (await askPin({ title, run: deleteAccount })) toast(t('settings.deleted'));
+  }
+
+  return (
+    <Screen title={t('settings.privacy')}>
+      <Card icon={Database} title={t('settings.held')}>
+        <Text>{t('settings.heldText')}</Text>
+      </Card>
+      <Card icon={Share2} title={t('settings.shared')}>
+        <Text>{t('settings.sharedText')}</Text>
+      </Card>
+      <ExportCard />
+      <Card icon={UserRoundX} title={t('settings.delete')}>
+        <Text>{t('settings.deleteText')}</Text>
+        <Button kind="caution" label={t('settings.delete')} onPress={askToDelete} />
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,157 @@
+import { cityName, metaLine } from '@lcs/client/format';
+import { LANGUAGES } from '@lcs/contracts/messages/phrase';
+import { formatPhone } from '@lcs/contracts/rules/phone';
+import { isolateLtr } from '@lcs/contracts/rules/typedInput';
+import Constants from 'expo-constants';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Ban from 'lucide-react-native/icons/ban';
+import Bell from 'lucide-react-native/icons/bell';
+import FileLock from 'lucide-react-native/icons/file-lock';
+import Gauge from 'lucide-react-native/icons/gauge';
+import Info from 'lucide-react-native/icons/info';
+import Languages from 'lucide-react-native/icons/languages';
+import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
+import Scale from 'lucide-react-native/icons/scale';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import SunMoon from 'lucide-react-native/icons/sun-moon';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../components/common/Avatar';
+import { RowGroup } from '../../components/common/Card';
+import { StatusTag } from '../../components/common/Pill';
+import { Text } from '../../components/common/Text';
+import { PickerSheet } from '../../components/forms/SelectField';
+import { SectionTitle } from '../../components/layout/headers';
+import { Screen } from '../../components/layout/Screen';
+import { ListRow, RowCard, SwitchRow } from '../../components/list/ListRow';
+import { usePreferences } from '../../context/preferences';
+import { useMe } from '../../context/session';
+import { useOpenLink } from '../../hooks/useOpenLink';
+import { changeLanguage, LANGUAGE_NAMES } from '../../services/language';
+import { SignOutButton } from './SignOutButton';
+
+const SCHEMES = ['system', 'light', 'dark'] as const;
+
+export function SettingsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const openLink = useOpenLink();
+  const me = useMe();
+  const { language, scheme, dataSaver } = usePreferences();
+  const [picking, setPicking] = useState<'language' | 'theme'>();
+  const to = (path: string) => (): void => openLink(path);
+  const sheet = (name: 'language' | 'theme') => ({
+    title: t(`settings.${name}`),
+    visible: picking === name,
+    onClose: () => setPicking(undefined),
+  });
+
+  return (
+    <Screen title={t('home.sections.Settings')}>
+      <RowCard
+        leading={<Avatar name={me.name} size={56} />}
+        title={me.name}
+        meta={metaLine(isolateLtr(formatPhone(me.phone)), me.city && cityName(me.city))}
+        onPress={to('/settings/profile')}
+      />
+
+      <SectionTitle title={t('settings.account')} />
+      <RowGroup>
+        <ListRow
+          icon={ShieldCheck}
+          tone="green"
+          title={t('settings.security')}
+          onPress={to('/settings/security')}
+        />
+        <ListRow
+          icon={MonitorSmartphone}
+          tone="blue"
+          title={t('settings.sessions')}
+          onPress={to('/settings/sessions')}
+        />
+        <ListRow
+          icon={BadgeCheck}
+          tone="teal"
+          title={t('settings.verification')}
+          trailing={<StatusTag status={me.kycStatus} />}
+          onPress={to('/wallet/verification')}
+        />
+        <ListRow
+          icon={Ban}
+          tone="red"
+          title={t('settings.blocked')}
+          onPress={to('/settings/blocked')}
+        />
+        <ListRow
+          icon={Scale}
+          tone="purple"
+          title={t('settings.decisions')}
+          onPress={to('/settings/decisions')}
+        />
+      </RowGroup>
+
+      <SectionTitle title={t('settings.app')} />
+      <RowGroup>
+        <ListRow
+          icon={Languages}
+          title={t('settings.language')}
+          meta={LANGUAGE_NAMES[language]}
+          onPress={() => setPicking('language')}
+        />
+        <ListRow
+          icon={SunMoon}
+          tone="amber"
+          title={t('settings.theme')}
+          meta={t(`settings.themes.${scheme}`)}
+          onPress={() => setPicking('theme')}
+        />
+        <ListRow
+          icon={Bell}
+          tone="pink"
+          title={t('settings.notifications')}
+          onPress={to('/settings/notifications')}
+        />
+        <SwitchRow
+          icon={Gauge}
+          tone="blue"
+          title={t('settings.dataSaver')}
+          meta={t('settings.dataSaverHelp')}
+          value={dataSaver}
+          onChange={(isOn) => usePreferences.setState({ dataSaver: isOn })}
+        />
+      </RowGroup>
+
+      <SectionTitle title={t('settings.about')} />
+      <RowGroup>
+        <ListRow
+          icon={FileLock}
+          tone="grey"
+          title={t('settings.privacy')}
+          onPress={to('/settings/privacy')}
+        />
+        <ListRow
+          icon={Info}
+          tone="grey"
+          title={t('settings.credits')}
+          onPress={to('/settings/credits')}
+        />
+      </RowGroup>
+      <SignOutButton />
+      <Text variant="caption" centered>
+        {t('settings.version', { version: Constants.expoConfig?.version })}
+      </Text>
+
+      <PickerSheet
+        {...sheet('language')}
+        options={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
+        value={language}
+        onChange={changeLanguage}
+      />
+      <PickerSheet
+        {...sheet('theme')}
+        options={SCHEMES.map((value) => ({ value, label: t(`settings.themes.${value}`) }))}
+        value={scheme}
+        onChange={(chosen) => usePreferences.setState({ scheme: chosen })}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,118 @@
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { EXPORT_LIFE_DAYS, privacyRoutes } from '@lcs/contracts/api/privacy';
+import { notFound } from '@lcs/contracts/refusal';
+import { DAY_MS } from '@lcs/contracts/rules/calendar';
+import type { Context } from '../../context';
+import { fromNow } from '../../platform/clock';
+import type { Config } from '../../platform/config';
+import type { Db } from '../../platform/database/tables';
+import { newId } from '../../platform/ids';
+import type { Queue } from '../../platform/jobs';
+import { notify } from '../notices/notify';
+import { checkPinIfSet } from '../security/pin';
+import { writeArchive } from './archive';
+
+const BUILD: Queue<{ userId: string; id: string }> = { name: 'build-export', timeLimitSec: 1800 };
+
+function folderOf(config: Config, userId: string): string {
+  return join(config.dataDir, 'exports', userId);
+}
+
+async function dropExport({ config }: Context, db: Db, userId: string): Promise<void> {
+  await rm(folderOf(config, userId), { recursive: true, force: true });
+  await db.deleteFrom('dataExports').where('userId', '=', userId).execute();
+}
+
+async function build(
+  context: Context,
+  { userId, id }: { userId: string; id: string },
+): Promise<void> {
+  const { db, config } = context;
+  const path = join(folderOf(config, userId), `${id}.zip`);
+  const isWanted = await db
+    .selectFrom('dataExports')
+    .select('id')
+    .where((eb) => eb.and({ userId, id, status: 'processing' }))
+    .executeTakeFirst();
+  if (!isWanted) return;
+  await writeArchive(context, userId, path);
+  await db.transaction().execute(async (trx) => {
+    const ready = await trx
+      .updateTable('dataExports')
+      .set({ status: 'ready' })
+      .where((eb) => eb.and({ userId, id }))
+      .returning('id')
+      .executeTakeFirst();
+    // It may have been replaced, or the account deleted, while it was being written.
+    if (ready)
+      await notify(context, trx, { userId, kind: 'export_ready', link: '/settings/privacy' });
+    else await rm(path, { force: true });
+  });
+}
+
+export function addExports(context: Context): void {
+  const { http, db, clock, config, jobs, personalData } = context;
+  const current = (userId: string) =>
+    db
+      .selectFrom('dataExports')
+      .selectAll()
+      .where('userId', '=', userId)
+      .where('expiresAt', '>', clock.now());
+
+  http.handle(
+    privacyRoutes.requestExport,
+    async ({ viewer, body }) => {
+      await checkPinIfSet(context, viewer, body);
+      const row = {
+        userId: viewer.id,
+        id: newId(),
+        status: 'processing' as const,
+        createdAt: clock.now(),
+        expiresAt: fromNow(clock, EXPORT_LIFE_DAYS * DAY_MS),
+      };
+      await db.transaction().execute(async (trx) => {
+        await dropExport(context, trx, viewer.id);
+        await trx
+          .insertInto('dataExports')
+          .values(row)
+          .onConflict((conflict) => conflict.column('userId').doUpdateSet(row))
+          .execute();
+        await jobs.add(trx, BUILD, { userId: viewer.id, id: row.id });
+      });
+      return row;
+    },
+    { limit: { max: 10, perSec: 3600 } },
+  );
+
+  http.handle(privacyRoutes.latestExport, async ({ viewer }) => ({
+    export: (await current(viewer.id).executeTakeFirst()) ?? null,
+  }));
+
+  http.handle(privacyRoutes.downloadExport, async ({ viewer, reply }) => {
+    const { id } = await current(viewer.id)
+      .where('status', '=', 'ready')
+      .executeTakeFirstOrThrow(notFound);
+    return reply
+      .header('cache-control', 'no-store')
+      .sendFile(`${id}.zip`, folderOf(config, viewer.id), { cacheControl: false });
+  });
+
+  jobs.work(BUILD, (job) => build(context, job));
+  jobs.sweep('old exports', 600, async () => {
+    const expired = await db
+      .selectFrom('dataExports')
+      .select('userId')
+      .where('expiresAt', '<=', clock.now())
+      .execute();
+    for (const { userId } of expired) await dropExport(context, db, userId);
+  });
+
+  personalData.push({
+    section: 'exports',
+    tables: { dataExports: 'erased', deletions: 'erased' },
+    export: (reader, userId) =>
+      reader.selectFrom('dataExports').select('createdAt').where('userId', '=', userId).execute(),
+    hide: (trx, userId) => dropExport(context, trx, userId),
+  });
+}
