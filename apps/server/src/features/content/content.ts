@@ -26,6 +26,8 @@ export interface ContentKind<Table extends ContentTable> {
   /** Public while the item is live, unless `hasPrivateMedia`, and erased with it. */
   mediaIds?: (row: Row<Table>) => string[];
   hasPrivateMedia?: true;
+  /** True once its author has taken it down: restoring it must not serve its media again. */
+  isWithdrawn?: (row: Row<Table>) => boolean;
   /** For content that only some may see, and so only they may report. */
   mayRead?: (db: Db, row: Row<Table>, userId: string) => Promise<boolean>;
 }
@@ -52,7 +54,8 @@ export function registerContent<Table extends ContentTable>(
   async function show(trx: Db, where: RawBuilder<unknown>, visibility: Visibility): Promise<void> {
     const { rows } = await sql<Row<Table>>`
       update ${table} set visibility = ${visibility} where ${where} returning *`.execute(trx);
-    if (!kind.hasPrivateMedia) await setMediaPublic(trx, mediaOf(rows), visibility === 'live');
+    const served = kind.hasPrivateMedia ? [] : rows.filter((row) => !kind.isWithdrawn?.(row));
+    await setMediaPublic(trx, mediaOf(served), visibility === 'live');
   }
 
   reportables.set(kind.targetType, {

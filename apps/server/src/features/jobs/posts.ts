@@ -1,0 +1,81 @@
+import { jobRoutes, type JobPost } from '@lcs/contracts/api/jobs';
+import { notFound, Refusal } from '@lcs/contracts/refusal';
+import type { SelectQueryBuilder } from 'kysely';
+import type { Context } from '../../context';
+import { matchesSearch, paginate } from '../../platform/database/queries';
+import type { Db, Tables } from '../../platform/database/tables';
+import type { WithDates } from '../../platform/http/handler';
+import { labelUser, personIn } from '../accounts/users';
+import { liveFor, visibleTo } from '../content/content';
+import { POSTING_LIMIT, publishPost } from '../content/posts';
+
+type Job = WithDates<JobPost>;
+
+function selectJobs(db: Db, viewerId: string): SelectQueryBuilder<Tables, 'jobPosts', Job> {
+  return db
+    .selectFrom('jobPosts')
+    .selectAll()
+    .select((eb) => [
+      personIn('jobPosts.ownerId').as('owner'),
+      eb
+        .selectFrom('applications')
+        .select('applications.status')
+        .whereRef('jobId', '=', 'jobPosts.id')
+        .where('applicantId', '=', viewerId)
+        .as('applicationStatus'),
+    ]);
+}
+
+export function findJob(db: Db, viewerId: string, id: string): Promise<Job> {
+  return selectJobs(db, viewerId)
+    .where('id', '=', id)
+    .where(visibleTo(viewerId, 'jobPosts', 'ownerId'))
+    .executeTakeFirstOrThrow(notFound);
+}
+
+export async function findOwnJob(db: Db, viewerId: string, id: string): Promise<Job> {
+  const job = await findJob(db, viewerId, id);
+  if (job.ownerId !== viewerId) throw new Refusal('forbidden');
+  return job;
+}
+
+export function addJobPosts(context: Context): void {
+  const { http, db } = context;
+
+  http.handle(jobRoutes.list, ({ viewer, query }) => {
+    const { city, sector, kind, q } = query;
+    const open = selectJobs(db, viewer.id)
+      .where((eb) => eb.and({ status: 'open', city, sector, kind }))
+      .where(liveFor(viewer.id, 'jobPosts', 'ownerId'))
+      .where(matchesSearch('search', q));
+    return paginate(open, query);
+  });
+
+  http.handle(jobRoutes.mine, ({ viewer, query }) =>
+    paginate(selectJobs(db, viewer.id).where('ownerId', '=', viewer.id), query),
+  );
+
+  http.handle(jobRoutes.one, ({ viewer, params }) => findJob(db, viewer.id, params.id));
+
+  http.handle(
+    jobRoutes.create,
+    async ({ viewer, body }) => {
+      const draft = { targetType: 'job', authorId: viewer.id, text: body } as const;
+      const id = await publishPost(context, draft, async (trx, post) => {
+        await trx
+          .insertInto('jobPosts')
+          .values({ ...body, ...post, ownerId: viewer.id })
+          .execute();
+        if (body.kind === 'need') await labelUser(trx, viewer.id, 'business');
+      });
+      return findJob(db, viewer.id, id);
+    },
+    POSTING_LIMIT,
+  );
+
+  http.handle(jobRoutes.close, async ({ viewer, params }) => {
+    const job = await findOwnJob(db, viewer.id, params.id);
+    await db.updateTable('jobPosts').set({ status: 'closed' }).where('id', '=', job.id).execute();
+    return { ...job, status: 'closed' as const };
+  });
+}

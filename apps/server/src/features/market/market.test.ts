@@ -1,0 +1,122 @@
+import { marketRoutes } from '@lcs/contracts/api/market';
+import { expect, test } from 'vitest';
+import { samplePhoto } from '../../testing/photo';
+import { block, idsOf, moderate, personalData } from '../../testing/posts';
+import { outcome, sharedWorld, type Actor } from '../../testing/world';
+
+const world = sharedWorld();
+const SOFA = {
+  title: 'أريكة',
+  city: 'tripoli',
+  category: 'furniture',
+  condition: 'used',
+  price: 200_000,
+} as const;
+
+const sell = (seller: Actor, changes = {}) =>
+  seller.call(marketRoutes.create, { body: { ...SOFA, ...changes } });
+const upload = async (seller: Actor) => (await seller.upload('listing', await samplePhoto())).id;
+const statusOf = async (url?: string | null) =>
+  (await world.context.http.app.inject(url ?? '')).statusCode;
+const browse = async (reader: Actor, query = {}) =>
+  idsOf(await reader.call(marketRoutes.list, { query }));
+
+test('a listing shows only in its own city, under the filters that fit it', async () => {
+  const [seller, local] = [await world.citizen(), await world.citizen({ city: 'benghazi' })];
+  const city = 'benghazi';
+  const used = await sell(seller, { city });
+  const onSale = await sell(seller, {
+    city,
+    title: 'ثلاجة',
+    condition: 'new',
+    originalPrice: 300_000,
+  });
+
+  expect(await browse(local)).toEqual([onSale.id, used.id]);
+  expect(await browse(local, { filter: 'used' })).toEqual([used.id]);
+  expect(await browse(local, { filter: 'new' })).toEqual([onSale.id]);
+  expect(await browse(local, { filter: 'discounts' })).toEqual([onSale.id]);
+  expect(await browse(local, { q: 'اريكه' })).toEqual([used.id]);
+  expect(await browse(local, { city: 'tripoli' })).not.toContain(used.id);
+  await block(world, local, seller);
+  expect(await browse(local)).toEqual([]);
+});
+
+test('a discount needs a higher original price, and its percentage is rounded', async () => {
+  const seller = await world.citizen();
+  for (const originalPrice of [200_000, 150_000])
+    expect(await outcome(sell(seller, { originalPrice }))).toMatchObject({
+      field: 'originalPrice',
+      cause: 'discount_not_lower',
+    });
+  expect((await sell(seller, { originalPrice: 300_000 })).discountPercent).toBe(33);
+  expect((await sell(seller, { originalPrice: 600_000 })).discountPercent).toBe(67);
+  expect((await sell(seller)).discountPercent).toBeNull();
+});
+
+test("photos are the seller's own, six at most, each used once and kept in order", async () => {
+  const [seller, other] = [await world.citizen(), await world.citizen()];
+  const [first, second] = [await upload(seller), await upload(seller)];
+  expect(await outcome(sell(other, { photos: [first] }))).toMatchObject({
+    cause: 'upload_missing',
+  });
+  expect(await outcome(sell(seller, { photos: [first, first] }))).toMatchObject({
+    cause: 'upload_missing',
+  });
+  expect(await outcome(sell(seller, { photos: Array(7).fill(first) }))).toMatchObject({
+    cause: 'too_many',
+  });
+  const { photos } = await sell(seller, { photos: [second, first] });
+  expect(photos).toEqual([expect.stringContaining(second), expect.stringContaining(first)]);
+});
+
+test('only the seller marks a listing sold or takes it down', async () => {
+  const [seller, other] = [await world.citizen(), await world.citizen()];
+  const { id, thumbnailUrl } = await sell(seller, { photos: [await upload(seller)] });
+  const params = { id };
+  expect((await outcome(other.call(marketRoutes.markSold, { params }))).code).toBe('forbidden');
+  expect((await outcome(other.call(marketRoutes.remove, { params }))).code).toBe('forbidden');
+
+  await seller.call(marketRoutes.markSold, { params });
+  expect(await browse(other)).not.toContain(id);
+  expect((await seller.call(marketRoutes.mine)).items).toMatchObject([{ id, status: 'sold' }]);
+
+  await seller.call(marketRoutes.remove, { params });
+  await moderate(world, 'listing', id, 'live');
+  expect((await outcome(other.call(marketRoutes.one, { params }))).code).toBe('not_found');
+  expect(await statusOf(thumbnailUrl)).toBe(404);
+  expect(
+    await world.context.reportables.get('listing')?.describe(world.context.db, id),
+  ).toMatchObject({ text: SOFA.title });
+});
+
+test('hiding a listing stops its photos for all but the seller, until it is restored', async () => {
+  const [seller, other] = [await world.citizen(), await world.citizen()];
+  const { id, photos } = await sell(seller, { photos: [await upload(seller)] });
+  await moderate(world, 'listing', id, 'hidden');
+  expect(await browse(other)).not.toContain(id);
+  expect(await statusOf(photos[0])).toBe(404);
+  expect(await statusOf((await seller.call(marketRoutes.one, { params: { id } })).photos[0])).toBe(
+    200,
+  );
+  await moderate(world, 'listing', id, 'live');
+  expect(await statusOf(photos[0])).toBe(200);
+});
+
+test("a deleted seller's listing is hidden at once, cannot be restored, and is then erased", async () => {
+  const [seller, other] = [await world.citizen(), await world.citizen()];
+  const { db } = world.context;
+  const listings = personalData(world, 'listings');
+  const { id, photos } = await sell(seller, { photos: [await upload(seller)] });
+  await db
+    .updateTable('users')
+    .set({ status: 'deleted' })
+    .where('id', '=', seller.user.id)
+    .execute();
+  await listings.hide(db, seller.user.id);
+  await moderate(world, 'listing', id, 'live');
+  expect(await browse(other)).not.toContain(id);
+  expect(await statusOf(photos[0])).toBe(404);
+  await listings.erase(db, seller.user.id);
+  expect(await listings.export(db, seller.user.id)).toEqual([]);
+});

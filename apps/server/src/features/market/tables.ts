@@ -1,0 +1,15 @@
+import type { Listing } from '@lcs/contracts/api/market';
+import type { Generated } from 'kysely';
+import type { PostColumns } from '../content/posts';
+
+declare module '../../platform/database/tables' {
+  interface Tables {
+    listings: PostColumns &
+      Pick<Listing, 'sellerId' | 'city' | 'category' | 'condition' | 'price' | 'originalPrice'> & {
+        /** Media ids. */
+        photos: string[];
+        /** `removed` is the seller's own doing; an operator's is in `visibility`. */
+        status: Generated<Listing['status']>;
+      };
+  }
+}

@@ -1,0 +1,56 @@
+import { projectRoutes } from '@lcs/contracts/api/projects';
+import { invalid, notFound } from '@lcs/contracts/refusal';
+import type { Context } from '../../context';
+import { account, openAccounts } from '../../ledger/accounts';
+import { matchesSearch, paginate } from '../../platform/database/queries';
+import { areBlocked } from '../accounts/users';
+import { liveFor } from '../content/content';
+import { POSTING_LIMIT, publishPost } from '../content/posts';
+import { findProject, QUEUE_CHANGED, selectProjects, wasApproved } from './records';
+
+export function addProposals(context: Context): void {
+  const { http, db, clock, bus } = context;
+
+  http.handle(projectRoutes.list, ({ viewer, query }) => {
+    const listed = selectProjects(db, viewer.id)
+      .where('status', 'in', ['funding', 'funded'])
+      .where(liveFor(viewer.id, 'projects', 'ownerId'))
+      .where(matchesSearch('search', query.q));
+    return paginate(listed, query);
+  });
+
+  http.handle(projectRoutes.mine, ({ viewer, query }) =>
+    paginate(selectProjects(db, viewer.id).where('ownerId', '=', viewer.id), query),
+  );
+
+  http.handle(projectRoutes.one, async ({ viewer, params }) => {
+    const project = await findProject(db, viewer.id, params.id);
+    const { ownerId, visibility, myShares } = project;
+    if (ownerId === viewer.id || viewer.isOperator) return project;
+    const isShown =
+      wasApproved(project) && visibility === 'live' && !(await areBlocked(db, viewer.id, ownerId));
+    if (isShown) return project;
+    if (myShares === 0) throw notFound();
+    // Shareholders can always follow their money, without the words that were taken down.
+    return { ...project, description: '', title: visibility === 'removed' ? '' : project.title };
+  });
+
+  http.handle(
+    projectRoutes.create,
+    async ({ viewer, body }) => {
+      const closesAt = new Date(body.closesAt);
+      if (closesAt <= clock.now()) throw invalid('closesAt', 'must_be_future');
+      const draft = { targetType: 'project', authorId: viewer.id, text: body } as const;
+      const id = await publishPost(context, draft, async (trx, post) => {
+        await trx
+          .insertInto('projects')
+          .values({ ...body, ...post, closesAt, ownerId: viewer.id })
+          .execute();
+        await openAccounts(trx, [account.escrow(post.id)]);
+        await bus.send(trx, [QUEUE_CHANGED]);
+      });
+      return findProject(db, viewer.id, id);
+    },
+    POSTING_LIMIT,
+  );
+}

@@ -1,0 +1,27 @@
+import type { TargetType, Visibility } from '@lcs/contracts/api/content';
+import type { PersonalData } from '../platform/registries';
+import type { Actor, World } from './world';
+
+export async function moderate(
+  { context }: World,
+  type: TargetType,
+  id: string,
+  visibility: Visibility,
+): Promise<void> {
+  await context.reportables.get(type)?.setVisibility(context.db, id, visibility);
+}
+
+export async function block({ context, now }: World, one: Actor, other: Actor): Promise<void> {
+  await context.db
+    .insertInto('blocks')
+    .values({ blockerId: one.user.id, blockedId: other.user.id, createdAt: now })
+    .execute();
+}
+
+export function personalData({ context }: World, section: string): Required<PersonalData> {
+  return context.personalData.find((entry) => entry.section === section) as Required<PersonalData>;
+}
+
+export function idsOf({ items }: { items: { id: string }[] }): string[] {
+  return items.map(({ id }) => id);
+}

@@ -1,0 +1,5 @@
+/** How much is off, as a rounded percentage. Null unless the original price is higher. */
+export function discountPercent(price: number, originalPrice?: number | null): number | null {
+  if (!originalPrice || originalPrice <= price) return null;
+  return Math.round(((originalPrice - price) * 100) / originalPrice);
+}
