@@ -1,5 +1,56 @@
-import type { ReactNode } from 'react';
+import { cityName } from '@lcs/client/format';
+import { useSearch } from '@lcs/client/useSearch';
+import { listingFilter, type ListingFilter } from '@lcs/contracts/api/market';
+import Store from 'lucide-react-native/icons/store';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useListings } from '../../api/market/market';
+import { FilterChips } from '../../components/common/Chips';
+import { ListScreen } from '../../components/list/ListScreen';
+import { CityTabHeader } from '../../components/post/CityTabHeader';
+import { useNoMatches } from '../../components/post/useNoMatches';
+import { useBrowsedCity } from '../../context/session';
+import { useOpenLink } from '../../hooks/useOpenLink';
+import { ListingRow } from './ListingRow';
 
 export function MarketScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const openLink = useOpenLink();
+  const city = useBrowsedCity();
+  const search = useSearch();
+  const noMatches = useNoMatches();
+  const [filter, setFilter] = useState<ListingFilter>();
+  const filters = listingFilter.options.map((value) => ({
+    value,
+    label: t(`market.filters.${value}`),
+  }));
+  return (
+    <ListScreen
+      query={useListings({ city, filter, q: search.q })}
+      renderItem={(listing) => <ListingRow listing={listing} />}
+      add={{ label: t('market.sell'), onPress: () => openLink('/market/new') }}
+      empty={
+        (search.q ?? filter)
+          ? noMatches
+          : {
+              icon: Store,
+              title: t('market.none', { city: cityName(city) }),
+              help: t('market.noneHelp'),
+            }
+      }
+      header={
+        <CityTabHeader
+          title={t('home.sections.Market')}
+          mine={{ label: t('market.mine'), path: '/market/mine' }}
+          search={{ ...search, label: t('market.search') }}
+        >
+          <FilterChips
+            options={[{ value: undefined, label: t('common.all') }, ...filters]}
+            value={filter}
+            onChange={setFilter}
+          />
+        </CityTabHeader>
+      }
+    />
+  );
 }

@@ -1,0 +1,51 @@
+import {
+  refresh,
+  useAction,
+  usePages,
+  useRecord,
+  type Action,
+  type PagedQuery,
+} from '@lcs/client/queries';
+import { projectRoutes, type Holding, type Project } from '@lcs/contracts/api/projects';
+import type { QueryOf } from '@lcs/contracts/route';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useRefreshOnNotice } from '../posts/useRefreshOnNotice';
+import { requestPayment, type PaymentSummary } from '../wallet/payment';
+
+const PROJECTS = projectRoutes.list.path;
+
+export function useProjects(
+  query: Partial<QueryOf<typeof projectRoutes.list>>,
+): PagedQuery<Project> {
+  return usePages(projectRoutes.list, { query });
+}
+
+export function useMyProjects(): PagedQuery<Project> {
+  useRefreshOnNotice(PROJECTS);
+  return usePages(projectRoutes.mine);
+}
+
+export function useHoldings(): PagedQuery<Holding> {
+  return usePages(projectRoutes.holdings);
+}
+
+export function useProject(id: string): UseQueryResult<Project> {
+  useRefreshOnNotice(PROJECTS);
+  return useRecord(projectRoutes.one, { params: { id } });
+}
+
+export function useProposal(): Action<typeof projectRoutes.create> {
+  return useAction(projectRoutes.create, [PROJECTS]);
+}
+
+/** The transaction's id, or undefined if the buyer backed out. Either way, others may have bought. */
+export function buyShares(
+  id: string,
+  shares: number,
+  summary: PaymentSummary,
+): Promise<string | undefined> {
+  const input = { params: { id }, body: { shares } };
+  return requestPayment(projectRoutes.subscribe, input, summary).finally(
+    () => void refresh(PROJECTS),
+  );
+}

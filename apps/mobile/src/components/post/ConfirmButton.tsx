@@ -1,0 +1,33 @@
+import { useState, type ReactNode } from 'react';
+import { Button, type ButtonProps } from '../common/Button';
+import { confirm } from '../common/confirm';
+import { toastError } from '../common/toasts';
+
+interface Props extends Pick<ButtonProps, 'label' | 'kind' | 'icon'> {
+  /** What will follow, asked before anything is sent. */
+  warning: string;
+  onConfirm: () => Promise<unknown>;
+}
+
+/** A button for a change to one's own post that cannot be undone. */
+export function ConfirmButton({ warning, onConfirm, ...button }: Props): ReactNode {
+  const [isBusy, setBusy] = useState(false);
+  const { label, kind } = button;
+
+  async function ask(): Promise<void> {
+    if (
+      !(await confirm({
+        title: label,
+        message: warning,
+        action: label,
+        danger: kind === 'caution',
+      }))
+    )
+      return;
+    setBusy(true);
+    await onConfirm().catch(toastError);
+    setBusy(false);
+  }
+
+  return <Button {...button} busy={isBusy} onPress={ask} />;
+}

@@ -1,0 +1,59 @@
+import { formatWhen } from '@lcs/client/format';
+import { hiringDecision, jobRoutes, type Application } from '@lcs/contracts/api/jobs';
+import type { StaticScreenProps } from '@react-navigation/native';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApplicants, useJobAction } from '../../api/jobs/jobs';
+import { Card } from '../../components/common/Card';
+import { StatusTag } from '../../components/common/Pill';
+import { Text } from '../../components/common/Text';
+import { toastError } from '../../components/common/toasts';
+import { ChoiceField } from '../../components/forms/ChoiceField';
+import { ListScreen } from '../../components/list/ListScreen';
+import { PersonRow } from '../../components/list/PersonRow';
+import { ChatButton } from '../../components/post/ChatButton';
+
+function ApplicantCard({ application }: { application: Application }): ReactNode {
+  const { t } = useTranslation();
+  const decide = useJobAction(jobRoutes.decide);
+  const { id, applicant, message, status, createdAt } = application;
+  return (
+    <Card>
+      <PersonRow
+        person={applicant}
+        meta={formatWhen(createdAt)}
+        trailing={<StatusTag status={status} />}
+      />
+      <Text selectable>{message}</Text>
+      <ChoiceField
+        label={t('jobs.decision')}
+        options={hiringDecision.options.map((value) => ({
+          value,
+          label: t(`jobs.decisions.${value}`),
+        }))}
+        value={status}
+        onChange={(next) =>
+          next !== 'sent' &&
+          decide.mutate({ params: { id }, body: { status: next } }, { onError: toastError })
+        }
+      />
+      <ChatButton compact kind="secondary" userId={applicant.id} label={t('jobs.contact')} />
+    </Card>
+  );
+}
+
+export function ApplicantsScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
+  const { t } = useTranslation();
+  const applicants = useApplicants(route.params.id);
+  const jobTitle = applicants.data?.[0]?.jobTitle;
+  return (
+    <ListScreen
+      title={t('jobs.applicants')}
+      query={applicants}
+      header={jobTitle !== undefined && <Text variant="rowTitle">{jobTitle}</Text>}
+      renderItem={(application) => <ApplicantCard application={application} />}
+      empty={{ icon: Users, title: t('jobs.noApplicants'), help: t('jobs.noApplicantsHelp') }}
+    />
+  );
+}

@@ -1,0 +1,77 @@
+import { cityName } from '@lcs/client/format';
+import { jobRoutes, type JobPost } from '@lcs/contracts/api/jobs';
+import type { StaticScreenProps } from '@react-navigation/native';
+import Briefcase from 'lucide-react-native/icons/briefcase';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useJob, useJobAction } from '../../api/jobs/jobs';
+import { Button } from '../../components/common/Button';
+import { Card, Fact } from '../../components/common/Card';
+import { StatusTag } from '../../components/common/Pill';
+import { ChatButton } from '../../components/post/ChatButton';
+import { ConfirmButton } from '../../components/post/ConfirmButton';
+import { PostScreen } from '../../components/post/PostScreen';
+import { useOpenLink } from '../../hooks/useOpenLink';
+import { ApplyButton } from './ApplyButton';
+import { jobMove, salaryText } from './jobs.model';
+
+function OwnerButtons({ job: { id, kind, status } }: { job: JobPost }): ReactNode {
+  const { t } = useTranslation();
+  const openLink = useOpenLink();
+  const close = useJobAction(jobRoutes.close);
+  return (
+    <>
+      {kind === 'need' && (
+        <Button
+          icon={Users}
+          label={t('jobs.applicants')}
+          onPress={() => openLink(`/jobs/${id}/applicants`)}
+        />
+      )}
+      {status === 'open' && (
+        <ConfirmButton
+          kind="secondary"
+          label={t('jobs.close')}
+          warning={t('jobs.closeWarning')}
+          onConfirm={() => close.mutateAsync({ params: { id } })}
+        />
+      )}
+    </>
+  );
+}
+
+export function JobDetailScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <PostScreen
+      title={t('common.details')}
+      targetType="job"
+      query={useJob(route.params.id)}
+      partsOf={(job, myId) => ({
+        author: job.owner,
+        authorRole: t(`jobs.owners.${job.kind}`),
+        status: job.status,
+        facts: (
+          <Card title={t(`jobs.kinds.${job.kind}`)} icon={Briefcase}>
+            {job.applicationStatus && (
+              <Fact
+                label={t('jobs.yourApplication')}
+                value={<StatusTag status={job.applicationStatus} />}
+              />
+            )}
+            <Fact label={t('jobs.sector')} value={t(`jobs.sectors.${job.sector}`)} />
+            <Fact label={t('common.city')} value={cityName(job.city)} />
+            <Fact total label={t('jobs.salary')} value={salaryText(t, job)} />
+          </Card>
+        ),
+        footer: {
+          manage: <OwnerButtons job={job} />,
+          apply: <ApplyButton job={job} />,
+          contact: <ChatButton userId={job.ownerId} label={t('jobs.contact')} />,
+          none: null,
+        }[jobMove(job, myId)],
+      })}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import { RADIUS, SIZE } from '@lcs/client/tokens';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Touchable } from '../../components/common/Touchable';
+import { Row } from '../../components/layout/Stack';
+import { Photo } from '../../components/media/Photo';
+import { makeStyles } from '../../theme/theme';
+
+/** One photo in full, over a row that chooses it. */
+export function Gallery({ photos }: { photos: string[] }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [chosen, setChosen] = useState(0);
+  const labelOf = (index: number): string =>
+    t('market.photoOf', { place: index + 1, total: photos.length });
+  const url = photos[chosen];
+  if (!url) return null;
+  return (
+    <>
+      <Photo url={url} label={labelOf(chosen)} contentFit="contain" style={styles.photo} />
+      {photos.length > 1 && (
+        <Row wrap gap="xs" role="radiogroup" aria-label={t('market.photos')}>
+          {photos.map((each, index) => (
+            <Touchable
+              key={each}
+              role="radio"
+              aria-label={labelOf(index)}
+              aria-checked={index === chosen}
+              onPress={() => setChosen(index)}
+              style={[styles.choice, index === chosen && styles.chosen]}
+            >
+              <Photo url={each} style={styles.thumbnail} />
+            </Touchable>
+          ))}
+        </Row>
+      )}
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  photo: { width: '100%', aspectRatio: 4 / 3, borderRadius: RADIUS.card },
+  choice: { padding: 2, borderWidth: 2, borderColor: 'transparent', borderRadius: RADIUS.card },
+  chosen: { borderColor: colors.tones.accent },
+  thumbnail: { width: SIZE.target, height: SIZE.target },
+}));

@@ -1,0 +1,67 @@
+import { cityName, formatDay, formatMoney, metaLine } from '@lcs/client/format';
+import type { Listing } from '@lcs/contracts/api/market';
+import Package from 'lucide-react-native/icons/package';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { IconSquare } from '../../components/common/Icon';
+import { Pill, StatusTag } from '../../components/common/Pill';
+import { Text } from '../../components/common/Text';
+import { RowCard } from '../../components/list/ListRow';
+import { Photo } from '../../components/media/Photo';
+import { shownStatus } from '../../components/post/PostScreen';
+import { useOpenLink } from '../../hooks/useOpenLink';
+
+const THUMBNAIL = 68;
+
+export function Discount({ listing }: { listing: Listing }): ReactNode {
+  const { t } = useTranslation();
+  const { originalPrice, discountPercent: percent } = listing;
+  if (originalPrice === null) return null;
+  return (
+    <>
+      <Text variant="caption" aria-label={t('market.was', { originalPrice })} style={styles.struck}>
+        {formatMoney(originalPrice)}
+      </Text>
+      <Pill tone="green" label={t('market.percentOff', { percent })} />
+    </>
+  );
+}
+
+export function ListingRow({ listing, isMine }: { listing: Listing; isMine?: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const openLink = useOpenLink();
+  const { thumbnailUrl } = listing;
+  return (
+    <RowCard
+      leading={
+        thumbnailUrl ? (
+          <Photo url={thumbnailUrl} style={styles.thumbnail} />
+        ) : (
+          <IconSquare glyph={Package} tone="grey" size={THUMBNAIL} />
+        )
+      }
+      title={listing.title}
+      meta={metaLine(
+        t(`market.filters.${listing.condition}`),
+        isMine ? cityName(listing.city) : formatDay(listing.createdAt),
+      )}
+      trailing={
+        <>
+          <Text variant="amount">{formatMoney(listing.price)}</Text>
+          {isMine ? (
+            <StatusTag status={shownStatus(listing, listing.status)} />
+          ) : (
+            <Discount listing={listing} />
+          )}
+        </>
+      }
+      onPress={() => openLink(`/market/${listing.id}`)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: { width: THUMBNAIL, height: THUMBNAIL },
+  struck: { textDecorationLine: 'line-through' },
+});

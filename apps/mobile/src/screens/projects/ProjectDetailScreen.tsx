@@ -1,0 +1,71 @@
+import { formatMoney, formatWhen } from '@lcs/client/format';
+import { useNow } from '@lcs/client/useNow';
+import type { Project } from '@lcs/contracts/api/projects';
+import { MINUTE_MS } from '@lcs/contracts/rules/calendar';
+import { isOpenForSubscription, sharesLeft } from '@lcs/contracts/rules/shares';
+import type { StaticScreenProps } from '@react-navigation/native';
+import Sprout from 'lucide-react-native/icons/sprout';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useProject } from '../../api/projects/projects';
+import { Banner } from '../../components/common/Banner';
+import { Card, Fact } from '../../components/common/Card';
+import { PostScreen } from '../../components/post/PostScreen';
+import { useMe } from '../../context/session';
+import { useOpenLink } from '../../hooks/useOpenLink';
+import { FundingProgress } from './ProjectRow';
+import { SubscribeButton } from './SubscribeButton';
+
+function ProjectFacts({ project }: { project: Project }): ReactNode {
+  const { t } = useTranslation();
+  const openLink = useOpenLink();
+  const me = useMe();
+  const { status, outcome, reason, myShares } = project;
+  const mustVerify = project.ownerId === me.id && !outcome && me.kycStatus === 'none';
+  return (
+    <>
+      <Card title={t('projects.funding')} icon={Sprout}>
+        <FundingProgress project={project} />
+        <Fact
+          label={t('projects.sharesLeft')}
+          value={t('projects.leftOf', { left: sharesLeft(project), total: project.totalShares })}
+        />
+        <Fact label={t('projects.closesAt')} value={formatWhen(project.closesAt)} />
+        {myShares > 0 && (
+          <Fact label={t('projects.youBought')} value={t('projects.shares', { count: myShares })} />
+        )}
+        <Fact total label={t('projects.sharePrice')} value={formatMoney(project.sharePrice)} />
+      </Card>
+      <Banner
+        tone={status === 'closed' ? 'amber' : 'blue'}
+        text={t(`projects.stages.${outcome ?? status}`, { reason })}
+      />
+      <Banner
+        tone="amber"
+        text={mustVerify && t('projects.verifyFirst')}
+        action={{ label: t('projects.verify'), onPress: () => openLink('/wallet/verification') }}
+      />
+    </>
+  );
+}
+
+export function ProjectDetailScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
+  const { t } = useTranslation();
+  const now = new Date(useNow(MINUTE_MS));
+  return (
+    <PostScreen
+      title={t('projects.project')}
+      targetType="project"
+      query={useProject(route.params.id)}
+      partsOf={(project, myId) => ({
+        author: project.owner,
+        authorRole: t('projects.owner'),
+        status: project.outcome ?? project.status,
+        facts: <ProjectFacts project={project} />,
+        footer: project.ownerId !== myId && isOpenForSubscription(project, now) && (
+          <SubscribeButton project={project} />
+        ),
+      })}
+    />
+  );
+}
