@@ -1,0 +1,139 @@
+import { call } from '@lcs/client/call';
+import { cityName } from '@lcs/client/format';
+import { inLanguage } from '@lcs/client/language';
+import { usePages } from '@lcs/client/queries';
+import { iban } from '@lcs/contracts/api/fundingFields';
+import {
+  PARTNER_KINDS,
+  partnerDraft,
+  partnerRoutes,
+  type Partner,
+} from '@lcs/contracts/api/topups';
+import { cityId, empty, optionalTyped } from '@lcs/contracts/fields';
+import { CITY_IDS } from '@lcs/contracts/rules/cities';
+import { formatIban } from '@lcs/contracts/rules/iban';
+import { Plus } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { ActionButton } from '../../components/ActionButton';
+import { SelectField, TextField } from '../../components/fields';
+import { Table } from '../../components/Table';
+import { Code, Note } from './queueParts';
+
+const { kind, name, directions } = partnerDraft.shape;
+const partnerForm = z
+  .object({
+    kind,
+    nameAr: name.shape.ar,
+    nameEn: name.shape.en,
+    directionsAr: directions.shape.ar,
+    directionsEn: directions.shape.en,
+    city: cityId.nullable(),
+    iban: optionalTyped(iban),
+  })
+  .transform((values) => ({
+    kind: values.kind,
+    name: { ar: values.nameAr, en: values.nameEn },
+    directions: { ar: values.directionsAr, en: values.directionsEn },
+    city: values.city ?? undefined,
+    iban: values.iban,
+  }));
+
+function PartnerButton({ partner }: { partner?: Partner }): ReactNode {
+  const { t } = useTranslation();
+  const kinds = PARTNER_KINDS.map((value) => ({ value, label: t(`funding.partners.${value}`) }));
+  const cities = [
+    { value: null, label: t('funding.partners.everywhere') },
+    ...CITY_IDS.map((value) => ({ value, label: cityName(value) })),
+  ];
+  return (
+    <ActionButton
+      label={t(partner ? 'common.edit' : 'common.add')}
+      kind={partner ? 'secondary' : 'primary'}
+      icon={partner ? undefined : Plus}
+      schema={partnerForm}
+      initial={{
+        kind: partner?.kind ?? 'agent',
+        nameAr: partner?.name.ar ?? '',
+        nameEn: partner?.name.en ?? '',
+        directionsAr: partner?.directions.ar ?? '',
+        directionsEn: partner?.directions.en ?? '',
+        city: partner?.city ?? null,
+        iban: formatIban(partner?.iban ?? ''),
+      }}
+      onSubmit={(body) =>
+        partner
+          ? call(partnerRoutes.change, { params: { id: partner.id }, body })
+          : call(partnerRoutes.add, { body })
+      }
+    >
+      {(form) => (
+        <>
+          <div className="row">
+            <SelectField
+              label={t('funding.partners.kind')}
+              options={kinds}
+              {...form.field('kind')}
+            />
+            <SelectField label={t('common.city')} options={cities} {...form.field('city')} />
+          </div>
+          <TextField label={t('funding.nameAr')} {...form.field('nameAr')} />
+          <TextField label={t('funding.nameEn')} {...form.field('nameEn')} />
+          <TextField label={t('funding.partners.directionsAr')} {...form.field('directionsAr')} />
+          <TextField label={t('funding.partners.directionsEn')} {...form.field('directionsEn')} />
+          <TextField
+            label={t('funding.iban')}
+            hint={t('funding.partners.ibanHint')}
+            {...form.field('iban')}
+          />
+        </>
+      )}
+    </ActionButton>
+  );
+}
+
+export function PartnersPage(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <div className="row">
+        <PartnerButton />
+      </div>
+      <Table
+        query={usePages(partnerRoutes.list)}
+        empty={t('funding.partners.none')}
+        columns={[
+          [
+            t('common.name'),
+            (partner) => (
+              <>
+                <strong>{inLanguage(partner.name)}</strong>
+                <Note>{inLanguage(partner.directions)}</Note>
+              </>
+            ),
+          ],
+          [t('funding.partners.kind'), (partner) => t(`funding.partners.${partner.kind}`)],
+          [
+            t('common.city'),
+            ({ city }) => (city ? cityName(city) : t('funding.partners.everywhere')),
+          ],
+          [t('funding.iban'), (partner) => <Code>{formatIban(partner.iban ?? '')}</Code>],
+        ]}
+        actions={(partner) => (
+          <>
+            <PartnerButton partner={partner} />
+            <ActionButton
+              kind="caution"
+              label={t('common.delete')}
+              summary={inLanguage(partner.name)}
+              schema={empty}
+              initial={{}}
+              onSubmit={() => call(partnerRoutes.remove, { params: { id: partner.id } })}
+            />
+          </>
+        )}
+      />
+    </>
+  );
+}
