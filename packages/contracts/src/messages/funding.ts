@@ -1,12 +1,13 @@
 import type { Messages } from './phrase';
 
+const belowMinimum = {
+  en: 'The least you can cash out is {{minimum, money}}.',
+  ar: 'أقل مبلغ يمكن سحبه {{minimum, money}}.',
+};
+
 export const fundingMessages = {
   refusals: {
-    below_minimum: {
-      status: 409,
-      en: 'The least you can cash out is {{minimum, money}}.',
-      ar: 'أقل مبلغ يمكن سحبه {{minimum, money}}.',
-    },
+    below_minimum: { status: 409, ...belowMinimum },
     balance_needs_verification: {
       status: 403,
       en: 'Verify your identity to cash out your main balance.',
@@ -39,6 +40,11 @@ export const fundingMessages = {
     },
   },
   causes: {
+    cashout_too_small: belowMinimum,
+    cashout_too_big: {
+      en: 'This balance has only {{available, money}}.',
+      ar: 'المتاح في هذا الرصيد {{available, money}} فقط.',
+    },
     iban_foreign: {
       en: 'Enter a Libyan IBAN. It starts with LY.',
       ar: 'أدخل رقم آيبان ليبيًا، ويبدأ بالحرفين LY.',

@@ -1,7 +1,24 @@
-import Gift from 'lucide-react-native/icons/gift';
+import { giftSvg } from '@lcs/client/gifts/drawings';
+import type { GiftDrawing } from '@lcs/contracts/api/gifts';
 import type { ReactNode } from 'react';
-import { IconSquare } from '../../components/common/Icon';
+import { View } from 'react-native';
+import { SvgXml } from 'react-native-svg';
+import { useGift } from '../../api/gifts/gifts';
+import { useTheme } from '../../theme/theme';
 
-export function GiftArt({ size }: { giftId: string; size: number }): ReactNode {
-  return <IconSquare glyph={Gift} size={size} />;
+/** With no drawing yet, an empty disc holds its place. */
+export function GiftPicture({ drawing, size }: { drawing?: GiftDrawing; size: number }): ReactNode {
+  const backgroundColor = useTheme().colors.raised;
+  return (
+    <View
+      aria-hidden
+      style={{ width: size, height: size, borderRadius: size / 2, backgroundColor }}
+    >
+      {drawing && <SvgXml xml={giftSvg(drawing)} width={size} height={size} />}
+    </View>
+  );
+}
+
+export function GiftArt({ giftId, size }: { giftId: string; size: number }): ReactNode {
+  return <GiftPicture drawing={useGift(giftId)?.drawing} size={size} />;
 }

@@ -1,0 +1,67 @@
+import type { CashOut } from '@lcs/contracts/api/cashouts';
+import { formatIban } from '@lcs/contracts/rules/iban';
+import { isolateLtr } from '@lcs/contracts/rules/typedInput';
+import type { StaticScreenProps } from '@react-navigation/native';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCancelCashOut, useCashOut } from '../../api/cashouts/cashouts';
+import { Banner } from '../../components/common/Banner';
+import { Card, Fact } from '../../components/common/Card';
+import { Loaded } from '../../components/common/Loaded';
+import { Text } from '../../components/common/Text';
+import { Timeline } from '../../components/common/Timeline';
+import { Screen } from '../../components/layout/Screen';
+import { CancelRequestButton } from '../topups/CancelRequestButton';
+import { CounterCode } from '../topups/CounterCode';
+import { NearbyPartners } from '../topups/Partners';
+import { RequestSummary } from '../topups/RequestSummary';
+import { cashOutSteps, statusLabel } from './cashOut.model';
+import { METHOD_ICONS } from './CashOutRow';
+
+function CashOutDetail({ cashOut }: { cashOut: CashOut }): ReactNode {
+  const { t } = useTranslation();
+  const cancel = useCancelCashOut();
+  const { id, status, method, iban, accountName, bankRef, pickupCode, expiresAt } = cashOut;
+  return (
+    <>
+      <RequestSummary amount={cashOut.amount} status={status} label={statusLabel(t, cashOut)} />
+      {pickupCode !== null && (
+        <Card>
+          <CounterCode label={t('funding.cashOut.pickupCode')} code={pickupCode} />
+          <Text>{t('funding.cashOut.collectBy', { expiresAt })}</Text>
+          <Banner tone="amber" icon={ShieldAlert} text={t('funding.cashOut.keepSecret')} />
+        </Card>
+      )}
+      <Card icon={ListChecks} title={t('funding.progress')}>
+        <Timeline steps={cashOutSteps(t, cashOut)} />
+      </Card>
+      <Card icon={METHOD_ICONS[method]} title={t(`funding.cashOut.${method}.name`)}>
+        <Fact label={t('funding.cashOut.source')} value={t(`funding.${cashOut.source}`)} />
+        {iban !== null && <Fact label={t('funding.iban')} value={isolateLtr(formatIban(iban))} />}
+        {accountName !== null && (
+          <Fact label={t('funding.cashOut.accountName')} value={accountName} />
+        )}
+        <Fact label={t('funding.cashOut.reference')} value={isolateLtr(cashOut.ref)} />
+        {bankRef !== null && (
+          <Fact label={t('funding.cashOut.bankRef')} value={isolateLtr(bankRef)} />
+        )}
+      </Card>
+      {pickupCode !== null && <NearbyPartners kind="agent" title={t('funding.cashOut.where')} />}
+      {status === 'requested' && (
+        <CancelRequestButton id={id} message={t('funding.cashOut.cancelHelp')} action={cancel} />
+      )}
+    </>
+  );
+}
+
+export function CashOutDetailScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
+  const { t } = useTranslation();
+  const query = useCashOut(route.params.id);
+  return (
+    <Screen title={t('funding.cashOut.title')} onRefresh={query.refetch}>
+      <Loaded query={query}>{(cashOut) => <CashOutDetail cashOut={cashOut} />}</Loaded>
+    </Screen>
+  );
+}

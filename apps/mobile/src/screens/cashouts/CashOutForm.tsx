@@ -1,0 +1,149 @@
+import { useSchemaForm } from '@lcs/client/form';
+import { formatMoney } from '@lcs/client/format';
+import { useIsOnline } from '@lcs/client/queries';
+import { errorText } from '@lcs/client/translations';
+import {
+  CASHOUT_METHODS,
+  CASHOUT_SOURCES,
+  cashOutRoutes,
+  type CashOut,
+} from '@lcs/contracts/api/cashouts';
+import type { Wallet } from '@lcs/contracts/api/security';
+import { Refusal } from '@lcs/contracts/refusal';
+import { cashOutTerms, PICKUP_DAYS } from '@lcs/contracts/rules/funding';
+import { formatIban } from '@lcs/contracts/rules/iban';
+import { amountToTyped } from '@lcs/contracts/rules/money';
+import { isolateLtr } from '@lcs/contracts/rules/typedInput';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
+import Gift from 'lucide-react-native/icons/gift';
+import WalletIcon from 'lucide-react-native/icons/wallet';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+import { requestPayment, type PaymentSummary } from '../../api/wallet/payment';
+import { Banner } from '../../components/common/Banner';
+import { Chip } from '../../components/common/Chips';
+import { AmountField } from '../../components/forms/AmountField';
+import { SubmitButton } from '../../components/forms/SubmitButton';
+import { Row, Stack } from '../../components/layout/Stack';
+import { useMe } from '../../context/session';
+import { useOpenLink } from '../../hooks/useOpenLink';
+import { FreezeBanner } from '../security/FreezeBanner';
+import { BankAccountFields } from './BankAccountFields';
+import { assertCashable, cashOutForm, likelySource } from './cashOut.model';
+import { METHOD_ICONS } from './CashOutRow';
+import { TileChoice } from './TileChoice';
+
+const SOURCE_ICONS = { giftBalance: Gift, balance: WalletIcon };
+
+function summaryOf(t: TFunction, body: z.output<typeof cashOutForm>): PaymentSummary {
+  const facts = [{ label: t('funding.cashOut.source'), value: t(`funding.${body.source}`) }];
+  const account =
+    body.method === 'bank'
+      ? [
+          { label: t('funding.iban'), value: isolateLtr(formatIban(body.iban)) },
+          { label: t('funding.cashOut.accountName'), value: body.accountName },
+        ]
+      : [];
+  return {
+    title: t(`funding.cashOut.${body.method}.name`),
+    amount: body.amount,
+    facts: [...facts, ...account],
+    action: t('funding.cashOut.request'),
+  };
+}
+
+export function CashOutForm({ wallet }: { wallet: Wallet }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openLink = useOpenLink();
+  const isOnline = useIsOnline();
+  const me = useMe();
+  const terms = cashOutTerms(me);
+  const { minimum } = terms;
+  const form = useSchemaForm({
+    schema: cashOutForm,
+    initial: {
+      source: likelySource(wallet, terms),
+      amount: '',
+      method: 'cash' as CashOut['method'],
+      iban: '',
+      accountName: me.name,
+      saveIban: true,
+    },
+    async onSubmit(body) {
+      assertCashable(body.amount, minimum, wallet[body.source]);
+      const id = await requestPayment(cashOutRoutes.request, { body }, summaryOf(t, body));
+      if (id) navigation.dispatch(StackActions.replace('CashOutDetail', { id }));
+    },
+  });
+  const { source, method } = form.values;
+  const amount = form.field('amount');
+  const available = wallet[source];
+  const needsVerifying = source === 'balance' && !terms.mayUseBalance;
+  const [freeze] = wallet.freezes;
+
+  return (
+    <Stack gap="gutter">
+      {freeze && <FreezeBanner reason={freeze} />}
+      <TileChoice
+        label={t('funding.cashOut.source')}
+        options={CASHOUT_SOURCES.map((value) => ({
+          value,
+          icon: SOURCE_ICONS[value],
+          label: t(`funding.${value}`),
+          caption: formatMoney(wallet[value]),
+        }))}
+        {...form.field('source')}
+      />
+      <Banner
+        tone="amber"
+        text={needsVerifying && errorText(new Refusal('balance_needs_verification'))}
+        action={{
+          label: t('funding.cashOut.verify'),
+          onPress: () => openLink('/wallet/verification'),
+        }}
+      />
+      <Stack gap="xs">
+        <AmountField
+          label={t('common.amount')}
+          hint={minimum > 0 ? t('funding.cashOut.minimum', { minimum }) : undefined}
+          {...amount}
+        />
+        {available > 0 && available >= minimum && (
+          <Row>
+            <Chip
+              label={t('funding.cashOut.everything', { available })}
+              selected={amount.value === amountToTyped(available)}
+              onPress={() => amount.onChange(amountToTyped(available))}
+            />
+          </Row>
+        )}
+      </Stack>
+      <TileChoice
+        label={t('funding.cashOut.method')}
+        options={CASHOUT_METHODS.map((value) => ({
+          value,
+          icon: METHOD_ICONS[value],
+          label: t(`funding.cashOut.${value}.name`),
+          caption: t(`funding.cashOut.${value}.help`),
+        }))}
+        {...form.field('method')}
+      />
+      {method === 'bank' ? (
+        <BankAccountFields form={form} />
+      ) : (
+        <Banner text={t('funding.cashOut.pickupTerms', { count: PICKUP_DAYS })} />
+      )}
+      <Banner tone="amber" icon={WifiOff} text={!isOnline && t('wallet.payment.offline')} />
+      <SubmitButton
+        form={form}
+        isLong={method === 'bank'}
+        label={t('common.continue')}
+        disabled={!isOnline || needsVerifying}
+      />
+    </Stack>
+  );
+}

@@ -1,0 +1,75 @@
+import { i18n } from '@lcs/client/language';
+import { errorText } from '@lcs/client/translations';
+import { topUpSteps } from '../topups/topUp.model';
+import { assertCashable, cashOutForm, cashOutSteps, likelySource, maskIban } from './cashOut.model';
+
+const AT = '2027-03-01T10:00:00Z';
+const states = (steps) => steps.map(({ state }) => state).join(' ');
+
+it('groups an IBAN however it is typed, and lets it be erased', () => {
+  expect(maskIban('ly٨٣-0020480')).toBe('LY83 0020 480');
+  expect(maskIban('8300')).toBe('LY83 00');
+  expect(['LY83 ', 'L', ''].map(maskIban)).toEqual(['LY83', 'L', '']);
+});
+
+it('ignores a half-typed bank account once cash is chosen', () => {
+  const values = {
+    amount: '٢٥',
+    source: 'giftBalance',
+    iban: 'LY8',
+    accountName: '',
+    saveIban: true,
+  };
+  expect(cashOutForm.parse({ ...values, method: 'cash' })).toEqual({
+    amount: 25_000,
+    source: 'giftBalance',
+    method: 'cash',
+  });
+  expect(cashOutForm.safeParse({ ...values, method: 'bank' }).success).toBe(false);
+});
+
+it('names the bound that an amount breaks', () => {
+  const verdict = (amount) => {
+    try {
+      return assertCashable(amount, 20_000, 35_500);
+    } catch (error) {
+      return errorText(error);
+    }
+  };
+  expect([verdict(20_000), verdict(35_500)]).toEqual([undefined, undefined]);
+  expect(verdict(19_999)).toMatch(/least.*20/);
+  expect(verdict(35_501)).toContain('35.5');
+});
+
+it('starts from the main balance only when it alone can be used', () => {
+  const verified = { minimum: 20, mayUseBalance: true };
+  expect(likelySource({ giftBalance: 20, balance: 90 }, verified)).toBe('giftBalance');
+  expect(likelySource({ giftBalance: 19, balance: 90 }, verified)).toBe('balance');
+  expect(likelySource({ giftBalance: 0, balance: 1 }, { ...verified, minimum: 0 })).toBe('balance');
+  expect(likelySource({ giftBalance: 0, balance: 90 }, { ...verified, mayUseBalance: false })).toBe(
+    'giftBalance',
+  );
+});
+
+it.each([
+  [{ status: 'requested' }, 'done current ahead'],
+  [{ status: 'approved', approvedAt: AT }, 'done done current'],
+  [{ status: 'paid', approvedAt: AT, paidAt: AT }, 'done done done'],
+  [{ status: 'cancelled', refundedAt: AT }, 'done stopped done'],
+  [
+    { status: 'bounced', approvedAt: AT, paidAt: AT, refundedAt: AT },
+    'done done done stopped done',
+  ],
+])('draws the cash-out %j', (fields, expected) => {
+  const cashOut = { method: 'bank', source: 'balance', createdAt: AT, ...fields };
+  expect(states(cashOutSteps(i18n.t, cashOut))).toBe(expected);
+});
+
+it.each([
+  [{ status: 'pending' }, 'done current ahead'],
+  [{ status: 'awaiting_approval', arrivedAt: AT }, 'done done current'],
+  [{ status: 'credited', arrivedAt: AT, creditedAt: AT }, 'done done done'],
+  [{ status: 'cancelled' }, 'done stopped'],
+])('draws the top-up %j', (fields, expected) => {
+  expect(states(topUpSteps(i18n.t, { createdAt: AT, ...fields }))).toBe(expected);
+});

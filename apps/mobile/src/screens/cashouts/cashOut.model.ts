@@ -1,0 +1,91 @@
+import { formatWhen } from '@lcs/client/format';
+import { accountName, CASHOUT_SOURCES, type CashOut } from '@lcs/contracts/api/cashouts';
+import { iban } from '@lcs/contracts/api/fundingFields';
+import { typedAmount } from '@lcs/contracts/fields';
+import { Refusal } from '@lcs/contracts/refusal';
+import { cleanIban, formatIban, IBAN_COUNTRY } from '@lcs/contracts/rules/iban';
+import type { TFunction } from 'i18next';
+import { z } from 'zod';
+import type { TimelineStep } from '../../components/common/Timeline';
+import { doneStep } from '../topups/topUp.model';
+
+export type Balances = Record<CashOut['source'], number>;
+
+const shared = { amount: typedAmount, source: z.enum(CASHOUT_SOURCES) };
+
+export const cashOutForm = z.discriminatedUnion('method', [
+  z.object({ ...shared, method: z.literal('cash') }),
+  z.object({ ...shared, method: z.literal('bank'), iban, accountName, saveIban: z.boolean() }),
+]);
+
+/** Groups an IBAN as it is typed, and adds `LY` for someone who starts with its digits. */
+export function maskIban(typed: string): string {
+  return formatIban(cleanIban(typed).replace(/^(?=\d)/, IBAN_COUNTRY));
+}
+
+/** The gift balance, unless only the main balance has enough to take out. */
+export function likelySource(
+  balances: Balances,
+  { minimum, mayUseBalance }: { minimum: number; mayUseBalance: boolean },
+): CashOut['source'] {
+  const isEnough = (balance: number): boolean => balance > 0 && balance >= minimum;
+  return mayUseBalance && !isEnough(balances.giftBalance) && isEnough(balances.balance)
+    ? 'balance'
+    : 'giftBalance';
+}
+
+/** Says beside the field what the server would say after the PIN. */
+export function assertCashable(amount: number, minimum: number, available: number): void {
+  const field = 'amount';
+  if (amount < minimum)
+    throw new Refusal('invalid', { field, cause: 'cashout_too_small', minimum });
+  if (amount > available)
+    throw new Refusal('invalid', { field, cause: 'cashout_too_big', available });
+}
+
+export function isUnderWay({ status }: CashOut): boolean {
+  return status === 'requested' || status === 'approved';
+}
+
+export function statusLabel(t: TFunction, { status, method }: CashOut): string | undefined {
+  if (status === 'requested') return t('funding.cashOut.inReview');
+  return status === 'approved' ? t(`funding.cashOut.${method}.approved`) : undefined;
+}
+
+export function cashOutSteps(t: TFunction, cashOut: CashOut): TimelineStep[] {
+  const { status, method, source, approvedAt, paidAt, refundedAt, reason } = cashOut;
+  const past = [doneStep(t('funding.cashOut.steps.requested'), cashOut.createdAt)];
+  if (approvedAt) past.push(doneStep(t('funding.cashOut.steps.approved'), approvedAt));
+  if (paidAt) past.push(doneStep(t(`funding.cashOut.${method}.paid`), paidAt));
+
+  const payOut = t(`funding.cashOut.${method}.payOut`);
+  switch (status) {
+    case 'paid':
+      return past;
+    case 'requested':
+      return [
+        ...past,
+        {
+          state: 'current',
+          title: t('funding.cashOut.steps.review'),
+          caption: t('funding.cashOut.steps.reviewHelp'),
+        },
+        { state: 'ahead', title: payOut },
+      ];
+    case 'approved':
+      return [
+        ...past,
+        { state: 'current', title: payOut, caption: t(`funding.cashOut.${method}.payOutHelp`) },
+      ];
+    default: {
+      const when = refundedAt ? formatWhen(refundedAt) : undefined;
+      const title =
+        status === 'cancelled' ? t('funding.youCancelled') : t(`funding.cashOut.steps.${status}`);
+      return [
+        ...past,
+        { state: 'stopped', title, caption: reason ?? undefined },
+        { state: 'done', title: t(`funding.cashOut.refunded.${source}`), caption: when },
+      ];
+    }
+  }
+}

@@ -1,0 +1,69 @@
+import { formatMoney } from '@lcs/client/format';
+import { inLanguage } from '@lcs/client/language';
+import { RADIUS, SPACE, wash } from '@lcs/client/tokens';
+import type { Gift } from '@lcs/contracts/api/gifts';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { Text } from '../../components/common/Text';
+import { Touchable } from '../../components/common/Touchable';
+import { makeStyles } from '../../theme/theme';
+import { GiftPicture } from './GiftArt';
+
+/** The width that one tile needs at the normal text size. */
+const TILE_WIDTH = 80;
+const MOST_COLUMNS = 4;
+
+interface Props {
+  gifts: Gift[];
+  chosenId: string | undefined;
+  onChoose: (id: string) => void;
+}
+
+export function GiftGrid({ gifts, chosenId, onChoose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const columns = Math.min(MOST_COLUMNS, Math.max(1, Math.floor(width / (TILE_WIDTH * fontScale))));
+  return (
+    <View role="radiogroup" aria-label={t('gifts.choose')} style={styles.grid}>
+      {[...gifts]
+        .sort((one, other) => one.price - other.price)
+        .map(({ id, name, price, drawing }) => (
+          <Touchable
+            key={id}
+            role="radio"
+            aria-checked={id === chosenId}
+            onPress={() => onChoose(id)}
+            style={[
+              styles.tile,
+              { width: `${Math.floor(100 / columns)}%` },
+              id === chosenId && styles.chosen,
+            ]}
+          >
+            <GiftPicture drawing={drawing} size={60} />
+            <Text variant="small" centered numberOfLines={2} style={styles.name}>
+              {inLanguage(name)}
+            </Text>
+            <Text variant="small" ink="accent" centered>
+              {formatMoney(price)}
+            </Text>
+          </Touchable>
+        ))}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACE.sm },
+  tile: {
+    alignItems: 'center',
+    paddingVertical: SPACE.sm,
+    paddingHorizontal: 2,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  chosen: { borderColor: colors.tones.accent, backgroundColor: wash(colors.tones.accent) },
+  name: { marginTop: SPACE.xs },
+}));

@@ -1,0 +1,118 @@
+import { formatMoney } from '@lcs/client/format';
+import { inLanguage } from '@lcs/client/language';
+import { useIsOnline } from '@lcs/client/queries';
+import { errorText } from '@lcs/client/translations';
+import { giftRoutes, type Gift } from '@lcs/contracts/api/gifts';
+import GiftIcon from 'lucide-react-native/icons/gift';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCatalogue } from '../../api/gifts/gifts';
+import { closeGiftSheet, type GiftTarget } from '../../api/gifts/giftSheet';
+import { requestPayment } from '../../api/wallet/payment';
+import { useWallet } from '../../api/wallet/wallet';
+import { Banner } from '../../components/common/Banner';
+import { Button } from '../../components/common/Button';
+import { Card, Fact } from '../../components/common/Card';
+import { Loaded } from '../../components/common/Loaded';
+import { Placard } from '../../components/common/Placard';
+import { useOpenLink } from '../../hooks/useOpenLink';
+import { worthOf } from './gift.model';
+import { GiftGrid } from './GiftGrid';
+
+interface Props {
+  target: GiftTarget;
+  onSent: (gift: Gift) => void;
+}
+
+function Checkout({
+  target,
+  gift,
+  onSent,
+  onBackedOut,
+}: Props & { gift: Gift; onBackedOut: () => unknown }): ReactNode {
+  const { t } = useTranslation();
+  const openLink = useOpenLink();
+  const isOnline = useIsOnline();
+  const balance = useWallet().data?.balance;
+  const [failure, setFailure] = useState<string>();
+  const { id: giftId, price } = gift;
+  const worth = { label: t('gifts.recipientGets'), value: worthOf(t, gift) };
+
+  function send(): void {
+    const { toId, context, name } = target;
+    setFailure(undefined);
+    requestPayment(
+      giftRoutes.send,
+      { body: { giftId, toId, context, price } },
+      {
+        title: inLanguage(gift.name),
+        amount: price,
+        facts: [{ label: t('gifts.to'), value: name }, worth],
+        action: t('gifts.send'),
+      },
+    ).then(
+      (id) => (id ? onSent(gift) : onBackedOut()),
+      (error: unknown) => setFailure(errorText(error)),
+    );
+  }
+
+  function topUp(): void {
+    closeGiftSheet();
+    openLink('/wallet/topup');
+  }
+
+  const isShort = balance !== undefined && balance < price;
+  return (
+    <>
+      <Card>
+        <Fact {...worth} />
+        {balance !== undefined && (
+          <Fact label={t('gifts.yourBalance')} value={formatMoney(balance)} />
+        )}
+      </Card>
+      <Banner tone="red" text={failure} />
+      <Banner tone="amber" icon={WifiOff} text={!isOnline && t('wallet.payment.offline')} />
+      <Banner tone="amber" text={isShort && t('gifts.short', { missing: price - balance })} />
+      {isShort ? (
+        <Button label={t('funding.topUp.title')} onPress={topUp} />
+      ) : (
+        <Button
+          icon={GiftIcon}
+          label={t('gifts.sendFor', { price })}
+          disabled={!isOnline}
+          onPress={send}
+        />
+      )}
+    </>
+  );
+}
+
+export function GiftPicker(props: Props): ReactNode {
+  const { t } = useTranslation();
+  const catalogue = useCatalogue();
+  const [chosenId, setChosenId] = useState<string>();
+
+  function offer(gifts: Gift[]): ReactNode {
+    const gift = gifts.find(({ id }) => id === chosenId) ?? gifts[0];
+    if (!gift) return <Placard icon={GiftIcon} title={t('gifts.noneOffered')} />;
+    return (
+      <>
+        <GiftGrid gifts={gifts} chosenId={gift.id} onChoose={setChosenId} />
+        {catalogue.hasNextPage && (
+          <Button
+            kind="quiet"
+            compact
+            label={t('common.more')}
+            busy={catalogue.isFetchingNextPage}
+            onPress={() => catalogue.fetchNextPage()}
+          />
+        )}
+        {/* A changed price is one reason to back out, so the list is read again. */}
+        <Checkout {...props} gift={gift} onBackedOut={() => catalogue.refetch()} />
+      </>
+    );
+  }
+
+  return <Loaded query={catalogue}>{offer}</Loaded>;
+}

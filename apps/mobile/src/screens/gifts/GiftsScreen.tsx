@@ -1,0 +1,96 @@
+import { formatMoney, formatTime, metaLine, personName } from '@lcs/client/format';
+import { inLanguage } from '@lcs/client/language';
+import type { GiftSend } from '@lcs/contracts/api/gifts';
+import { cashOutTerms } from '@lcs/contracts/rules/funding';
+import Banknote from 'lucide-react-native/icons/banknote';
+import Gift from 'lucide-react-native/icons/gift';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useGiftSends, type GiftSide } from '../../api/gifts/gifts';
+import { useWallet } from '../../api/wallet/wallet';
+import { Button } from '../../components/common/Button';
+import { Card } from '../../components/common/Card';
+import { FilterChips } from '../../components/common/Chips';
+import { Pill } from '../../components/common/Pill';
+import { Text } from '../../components/common/Text';
+import { RowCard } from '../../components/list/ListRow';
+import { ListScreen } from '../../components/list/ListScreen';
+import { useMe } from '../../context/session';
+import { useOpenLink } from '../../hooks/useOpenLink';
+import { GiftArt } from './GiftArt';
+
+const SIDES: GiftSide[] = ['received', 'sent'];
+
+function GiftBalanceCard(): ReactNode {
+  const { t } = useTranslation();
+  const openLink = useOpenLink();
+  const { minimum } = cashOutTerms(useMe());
+  const giftBalance = useWallet().data?.giftBalance;
+  if (giftBalance === undefined) return null;
+  const missing = minimum - giftBalance;
+  return (
+    <Card icon={Gift} title={t('funding.giftBalance')}>
+      <Text variant="title" role="none">
+        {formatMoney(giftBalance)}
+      </Text>
+      {missing > 0 ? (
+        <Text variant="caption">{t('gifts.untilCashOut', { minimum, missing })}</Text>
+      ) : (
+        <Button
+          icon={Banknote}
+          label={t('funding.cashOut.title')}
+          onPress={() => openLink('/wallet/cashout')}
+        />
+      )}
+    </Card>
+  );
+}
+
+function GiftRow({ sent }: { sent: GiftSend }): ReactNode {
+  const { t } = useTranslation();
+  const openLink = useOpenLink();
+  const isMine = sent.fromId === useMe().id;
+  const change = isMine ? -sent.price : sent.earned;
+  const name = personName(isMine ? sent.to : sent.from);
+  return (
+    <RowCard
+      leading={<GiftArt giftId={sent.giftId} size={48} />}
+      title={inLanguage(sent.name)}
+      meta={metaLine(
+        t(isMine ? 'gifts.toName' : 'gifts.fromName', { name }),
+        formatTime(sent.createdAt),
+      )}
+      trailing={
+        change === 0 ? (
+          <Pill tone="pink" label={t('gifts.keepsakeTag')} />
+        ) : (
+          <Text variant="amount" ink={isMine ? 'strong' : 'green'}>
+            {formatMoney(change, { signed: true })}
+          </Text>
+        )
+      }
+      onPress={() => openLink(`/wallet/gifts/${sent.id}`)}
+    />
+  );
+}
+
+export function GiftsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [side, setSide] = useState<GiftSide>('received');
+  const sides = SIDES.map((value) => ({ value, label: t(`gifts.${value}.tab`) }));
+  return (
+    <ListScreen
+      title={t('gifts.title')}
+      query={useGiftSends(side)}
+      header={
+        <>
+          <GiftBalanceCard />
+          <FilterChips options={sides} value={side} onChange={setSide} />
+        </>
+      }
+      momentOf={(sent) => sent.createdAt}
+      renderItem={(sent) => <GiftRow sent={sent} />}
+      empty={{ icon: Gift, title: t(`gifts.${side}.none`), help: t(`gifts.${side}.noneHelp`) }}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import { PARTNER_KINDS, type Partner } from '@lcs/contracts/api/topups';
+import Landmark from 'lucide-react-native/icons/landmark';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePartners } from '../../api/topups/topups';
+import { FilterChips } from '../../components/common/Chips';
+import { ListScreen } from '../../components/list/ListScreen';
+import { PartnerCard } from './Partners';
+
+export function PartnersScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [kind, setKind] = useState<Partner['kind']>();
+  const kinds = PARTNER_KINDS.map((value) => ({
+    value,
+    label: t(`funding.partners.all.${value}`),
+  }));
+  return (
+    <ListScreen
+      title={t('funding.partners.title')}
+      query={usePartners({ kind })}
+      header={
+        <FilterChips
+          options={[{ value: undefined, label: t('common.all') }, ...kinds]}
+          value={kind}
+          onChange={setKind}
+        />
+      }
+      renderItem={(partner) => <PartnerCard partner={partner} />}
+      empty={{
+        icon: Landmark,
+        title: t('funding.partners.none'),
+        help: t('funding.partners.noneHelp'),
+      }}
+    />
+  );
+}
