@@ -40,4 +40,133 @@ export const security = {
       ar: 'محفظتك مجمّدة من فريقنا، ولا يرفع التجميد غيره. ما زال بإمكانك استلام الأموال.',
     },
   },
+  wallet: { en: 'Wallet', ar: 'المحفظة' },
+  account: { en: 'Account', ar: 'الحساب' },
+  protected: { en: 'Your PIN protects your wallet', ar: 'محفظتك محمية برمزك السري' },
+  unprotected: { en: 'Your wallet has no PIN yet', ar: 'محفظتك بلا رمز سري بعد' },
+  neverShare: {
+    en: 'Never give your PIN or a code to anyone, even if they say they work for us.',
+    ar: 'لا تعطِ رمزك السري ولا رمز التحقق لأحد، حتى لو قال إنه من موظفينا.',
+  },
+  triesLeft: {
+    en: 'A wrong PIN was entered. Tries left: {{triesLeft}}.',
+    ar: 'أُدخل رمز سري خاطئ. المحاولات المتبقية: {{triesLeft}}.',
+  },
+  setPin: { en: 'Set a PIN', ar: 'إنشاء رمز سري' },
+  changePin: { en: 'Change PIN', ar: 'تغيير الرمز السري' },
+  currentPin: { en: 'Current PIN', ar: 'الرمز السري الحالي' },
+  fingerprint: { en: 'Fingerprint or face', ar: 'بصمة الإصبع أو الوجه' },
+  fingerprintHelp: {
+    en: 'Instead of typing the PIN on this phone',
+    ar: 'بدل كتابة الرمز السري على هذا الهاتف',
+  },
+  fingerprintWarning: {
+    en: 'Anyone whose fingerprint or face is saved on this phone will be able to pay.',
+    ar: 'سيتمكن من الدفع كل من حُفظت بصمته أو وجهه على هذا الهاتف.',
+  },
+  reset: {
+    title: { en: 'Reset the PIN', ar: 'إعادة تعيين الرمز السري' },
+    help: {
+      en: 'We send a code to your phone, then you choose a new PIN. To protect you, it works only after {{seconds, wait}}, and no money can leave until then.',
+      ar: 'نرسل رمز تحقق إلى هاتفك ثم تختار رمزًا سريًا جديدًا. لحمايتك لا يعمل إلا بعد {{seconds, wait}}، ولا يخرج أي مبلغ من محفظتك حتى ذلك الحين.',
+    },
+    cancel: { en: 'Cancel the reset', ar: 'إلغاء إعادة التعيين' },
+    cancelHelp: {
+      en: 'Your old PIN stays. If you did not ask for this reset, end the sessions that you do not know as well.',
+      ar: 'يبقى رمزك السري القديم. إن لم تطلب إعادة التعيين فأنهِ أيضًا الجلسات التي لا تعرفها.',
+    },
+  },
+  freeze: {
+    title: { en: 'Freeze my wallet', ar: 'تجميد محفظتي' },
+    help: { en: 'If you think someone else can get in', ar: 'إن شككت أن غيرك يصل إلى حسابك' },
+    question: {
+      en: 'All payments stop at once, and money still comes in. To lift the freeze you need your PIN and a code sent to your phone.',
+      ar: 'تتوقف كل المدفوعات فورًا ويستمر استلام الأموال. لرفع التجميد تحتاج إلى رمزك السري ورمز تحقق يصل إلى هاتفك.',
+    },
+    action: { en: 'Freeze now', ar: 'جمّد الآن' },
+    lift: { en: 'Lift the freeze', ar: 'رفع التجميد' },
+    liftHelp: {
+      en: 'Lift it once you are sure that nobody else can get in. We send a code to your phone first.',
+      ar: 'ارفع التجميد حين تتأكد أن لا أحد غيرك يصل إلى حسابك. نرسل أولًا رمز تحقق إلى هاتفك.',
+    },
+  },
+  phone: {
+    title: { en: 'Change my number', ar: 'تغيير رقم الهاتف' },
+    label: { en: 'New mobile number', ar: 'رقم الهاتف الجديد' },
+    help: {
+      en: 'Your balance, wallet number and everything else stay. The old number will no longer open this account or receive its transfers.',
+      ar: 'يبقى رصيدك ورقم محفظتك وكل بياناتك. لن يفتح الرقم القديم هذا الحساب ولن تصلك عليه التحويلات.',
+    },
+  },
+  email: {
+    title: { en: 'Link an e-mail', ar: 'ربط بريد إلكتروني' },
+    help: {
+      en: 'A second way to sign in, for when texts do not arrive.',
+      ar: 'طريقة ثانية للدخول حين لا تصلك الرسائل النصية.',
+    },
+    none: { en: 'Not linked', ar: 'غير مربوط' },
+    replaces: {
+      en: 'A new address takes the place of {{email}}.',
+      ar: 'يحلّ البريد الجديد محلّ {{email}}.',
+    },
+    remove: { en: 'Remove the e-mail', ar: 'إزالة البريد' },
+  },
+  otherDestination: { en: 'Send it somewhere else', ar: 'تعديل وجهة الرمز' },
+  sessions: {
+    title: { en: 'Signed-in devices', ar: 'الأجهزة والجلسات' },
+    help: {
+      en: 'End any session that you do not know, then change your PIN.',
+      ar: 'أنهِ أي جلسة لا تعرفها، ثم غيّر رمزك السري.',
+    },
+    unnamed: { en: 'Unknown device', ar: 'جهاز غير معروف' },
+    browser: { en: 'Web browser', ar: 'متصفح ويب' },
+    current: { en: 'This device', ar: 'هذا الجهاز' },
+    since: { en: 'Signed in: {{time, when}}', ar: 'الدخول: {{time, when}}' },
+    seen: { en: 'Last active: {{time, when}}', ar: 'آخر نشاط: {{time, when}}' },
+    frozeWallet: {
+      en: 'Wrong PINs from this device froze your wallet.',
+      ar: 'جُمّدت محفظتك بسبب رموز خاطئة من هذا الجهاز.',
+    },
+    end: { en: 'End session', ar: 'إنهاء الجلسة' },
+    endHelp: {
+      en: '{{device}} will be signed out at once.',
+      ar: 'سيُسجَّل الخروج فورًا من: {{device}}.',
+    },
+    endOthers: { en: 'End all other sessions', ar: 'إنهاء كل الجلسات الأخرى' },
+    ended: { en: 'Signed out there.', ar: 'تم تسجيل الخروج هناك.' },
+  },
+  verification: {
+    title: { en: 'Verify my account', ar: 'توثيق الحساب' },
+    why: { en: 'Raise your daily limit', ar: 'ارفع حدّك اليومي' },
+    limitNow: { en: 'Now', ar: 'الآن' },
+    limitAfter: { en: 'Once verified', ar: 'بعد التوثيق' },
+    nationalNumber: { en: 'National number', ar: 'الرقم الوطني' },
+    nationalNumberHint: { en: '12 digits', ar: '12 رقمًا' },
+    document: { en: 'ID card or passport', ar: 'البطاقة الشخصية أو جواز السفر' },
+    documentHint: {
+      en: 'The whole page, with no glare. Its name must match your profile: {{name}}.',
+      ar: 'الصفحة كاملة وبلا انعكاس ضوء. يجب أن يطابق الاسم ملفك: {{name}}.',
+    },
+    selfie: { en: 'Selfie', ar: 'صورة لوجهك' },
+    selfieHint: { en: 'Your whole face, in good light.', ar: 'الوجه كاملًا وفي إضاءة جيدة.' },
+    privacy: {
+      en: 'Only our staff see your number and photos.',
+      ar: 'لا يرى رقمك الوطني وصورك إلا موظفونا.',
+    },
+    send: { en: 'Send for review', ar: 'أرسل للمراجعة' },
+    pending: { en: 'In review', ar: 'قيد المراجعة' },
+    pendingHelp: {
+      en: 'We have your documents, and will tell you as soon as they are checked.',
+      ar: 'وصلتنا مستنداتك، وسنخبرك فور مراجعتها.',
+    },
+    verified: { en: 'Your account is verified', ar: 'حسابك موثّق' },
+    verifiedHelp: {
+      en: 'Your daily limit is {{limit, money}}.',
+      ar: 'حدّك اليومي {{limit, money}}.',
+    },
+    rejected: {
+      en: 'Your last request was refused: {{reason}}',
+      ar: 'رُفض طلبك السابق: {{reason}}',
+    },
+  },
 } satisfies Strings;

@@ -30,3 +30,10 @@ export async function revealPinProof(prompt: string): Promise<string | undefined
   if (pinProof === null) throw new Refusal('pin_proof_void');
   return pinProof;
 }
+
+/** A new PIN voids the kept hash, so a phone that had one trades it for another. */
+export async function renewFingerprint(pin: string, prompt: string): Promise<void> {
+  if (!useFingerprint.getState().isOn) return;
+  await turnFingerprintOff();
+  await turnFingerprintOn(pin, prompt).catch(() => undefined);
+}

@@ -2,6 +2,7 @@ import { call } from '@lcs/client/call';
 import { keyOf, queryClient, useRecord } from '@lcs/client/queries';
 import { securityRoutes, type Wallet } from '@lcs/contracts/api/security';
 import { walletRoutes } from '@lcs/contracts/api/wallet';
+import type { InputOf } from '@lcs/contracts/route';
 import type { UseQueryResult } from '@tanstack/react-query';
 
 const WALLET_KEY = keyOf(walletRoutes.wallet);
@@ -18,7 +19,39 @@ export function refreshWallet(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: WALLET_KEY });
 }
 
-export async function savePin(body: { pin: string; currentPin?: string }): Promise<void> {
-  // A refusal may mean that the PIN froze, or that another phone has set one.
-  await call(securityRoutes.setPin, { body }).finally(refreshWallet);
+type Body<Name extends 'setPin' | 'resetPin' | 'unfreeze'> = InputOf<
+  (typeof securityRoutes)[Name]
+>['body'];
+
+/** A refusal can outdate the wallet too: the PIN froze, or another phone got there first. */
+async function changeWallet(change: Promise<unknown>): Promise<void> {
+  await change.finally(refreshWallet);
+}
+
+export function savePin(body: Body<'setPin'>): Promise<void> {
+  return changeWallet(call(securityRoutes.setPin, { body }));
+}
+
+export function requestResetCode(): Promise<{ id: string }> {
+  return call(securityRoutes.requestResetCode);
+}
+
+export function resetPin(body: Body<'resetPin'>): Promise<void> {
+  return changeWallet(call(securityRoutes.resetPin, { body }));
+}
+
+export function cancelReset(): Promise<void> {
+  return changeWallet(call(securityRoutes.cancelReset));
+}
+
+export function freezeWallet(): Promise<void> {
+  return changeWallet(call(securityRoutes.freeze));
+}
+
+export function requestUnfreezeCode(): Promise<{ id: string }> {
+  return call(securityRoutes.requestUnfreezeCode);
+}
+
+export function unfreezeWallet(body: Body<'unfreeze'>): Promise<void> {
+  return changeWallet(call(securityRoutes.unfreeze, { body }));
 }

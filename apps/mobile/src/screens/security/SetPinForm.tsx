@@ -1,25 +1,30 @@
+import { useSchemaForm } from '@lcs/client/form';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 import { savePin } from '../../api/security/pin';
 import { Text } from '../../components/common/Text';
+import { SubmitButton } from '../../components/forms/SubmitButton';
 import { Stack } from '../../components/layout/Stack';
-import { NewPinForm } from './NewPinForm';
+import { NEW_PIN, NewPinFields, NO_NEW_PIN } from './NewPinFields';
 
 /** Sets a wallet's first PIN. */
 export function SetPinForm({ onDone }: { onDone?: () => void }): ReactNode {
   const { t } = useTranslation();
+  const form = useSchemaForm({
+    schema: NEW_PIN,
+    initial: NO_NEW_PIN,
+    async onSubmit({ pin }) {
+      await savePin({ pin });
+      toast.success(t('security.pinSaved'));
+      onDone?.();
+    },
+  });
   return (
     <Stack>
       <Text>{t('security.setPinHelp')}</Text>
-      <NewPinForm
-        action={t('security.savePin')}
-        onSubmit={async (pin) => {
-          await savePin({ pin });
-          toast.success(t('security.pinSaved'));
-          onDone?.();
-        }}
-      />
+      <NewPinFields form={form} />
+      <SubmitButton form={form} label={t('security.savePin')} />
     </Stack>
   );
 }

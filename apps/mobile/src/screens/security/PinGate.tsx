@@ -1,0 +1,34 @@
+import type { Wallet } from '@lcs/contracts/api/security';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWalletState } from '../../api/security/pin';
+import { Button } from '../../components/common/Button';
+import { Loaded } from '../../components/common/Loaded';
+import { FreezeBanner } from './FreezeBanner';
+import { blockingFreeze } from './pin.view';
+
+/** Shows a step that needs the typed PIN, or why the PIN cannot be used now. */
+export function PinGate({ children }: { children: (wallet: Wallet) => ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Loaded query={useWalletState()}>
+      {(wallet) => {
+        const lock = blockingFreeze(wallet, true);
+        return (
+          <>
+            {lock ? <FreezeBanner reason={lock} /> : children(wallet)}
+            {wallet.hasPin && lock !== 'reset_hold' && (
+              <Button
+                kind="quiet"
+                label={t('security.forgotPin')}
+                onPress={() => navigation.navigate('ResetPin')}
+              />
+            )}
+          </>
+        );
+      }}
+    </Loaded>
+  );
+}

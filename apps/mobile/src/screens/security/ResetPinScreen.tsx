@@ -1,0 +1,59 @@
+import { useSchemaForm } from '@lcs/client/form';
+import { nationalNumber } from '@lcs/contracts/api/security';
+import { code, optionalTyped } from '@lcs/contracts/fields';
+import { HOUR_MS, SECOND_MS } from '@lcs/contracts/rules/calendar';
+import { PIN_RESET_HOLD_HOURS } from '@lcs/contracts/rules/pin';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { requestResetCode, resetPin } from '../../api/security/pin';
+import { Placard } from '../../components/common/Placard';
+import { SubmitButton } from '../../components/forms/SubmitButton';
+import { Screen } from '../../components/layout/Screen';
+import { useMe } from '../../context/session';
+import { NationalNumberField } from '../verification/NationalNumberField';
+import { CodeField, SendCodeButton, useCodeSending } from './codeSteps';
+import { NEW_PIN, NewPinFields, NO_NEW_PIN } from './NewPinFields';
+import { useBackToHub } from './useBackToHub';
+
+const HOLD_SEC = (PIN_RESET_HOLD_HOURS * HOUR_MS) / SECOND_MS;
+const SCHEMA = NEW_PIN.safeExtend({ code, nationalNumber: optionalTyped(nationalNumber) });
+
+function ResetForm({ codeId }: { codeId: string }): ReactNode {
+  const { t } = useTranslation();
+  const { phone, kycStatus } = useMe();
+  const backToHub = useBackToHub();
+  const form = useSchemaForm({
+    schema: SCHEMA,
+    initial: { code: '', nationalNumber: '', ...NO_NEW_PIN },
+    onSubmit: ({ repeated: _repeated, ...body }) =>
+      resetPin({ ...body, id: codeId }).then(backToHub),
+  });
+  return (
+    <>
+      <CodeField sentTo={phone} {...form.field('code')} />
+      {kycStatus === 'verified' && <NationalNumberField {...form.field('nationalNumber')} />}
+      <NewPinFields form={form} />
+      <SubmitButton form={form} isLong label={t('security.reset.title')} />
+    </>
+  );
+}
+
+export function ResetPinScreen(): ReactNode {
+  const { t } = useTranslation();
+  const sending = useCodeSending(requestResetCode);
+  return (
+    <Screen title={t('security.reset.title')}>
+      {sending.id ? (
+        <ResetForm codeId={sending.id} />
+      ) : (
+        <Placard
+          icon={KeyRound}
+          title={t('security.forgotPin')}
+          help={t('security.reset.help', { seconds: HOLD_SEC })}
+        />
+      )}
+      <SendCodeButton sending={sending} />
+    </Screen>
+  );
+}

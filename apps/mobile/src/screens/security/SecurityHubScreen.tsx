@@ -1,0 +1,154 @@
+import type { Wallet } from '@lcs/contracts/api/security';
+import { formatPhone } from '@lcs/contracts/rules/phone';
+import { isolateLtr } from '@lcs/contracts/rules/typedInput';
+import { useNavigation } from '@react-navigation/native';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import Mail from 'lucide-react-native/icons/mail';
+import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Snowflake from 'lucide-react-native/icons/snowflake';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { askPin } from '../../api/security/askPin';
+import {
+  turnFingerprintOff,
+  turnFingerprintOn,
+  useFingerprint,
+} from '../../api/security/fingerprint';
+import { freezeWallet, useWalletState } from '../../api/security/pin';
+import { RowGroup } from '../../components/common/Card';
+import { confirm } from '../../components/common/confirm';
+import { Loaded } from '../../components/common/Loaded';
+import { StatusTag } from '../../components/common/Pill';
+import { toastError } from '../../components/common/toasts';
+import { SectionTitle } from '../../components/layout/headers';
+import { Screen } from '../../components/layout/Screen';
+import { ListRow, SwitchRow } from '../../components/list/ListRow';
+import { useMe } from '../../context/session';
+import { biometrics } from '../../services/biometrics';
+import { WalletGuard } from './WalletGuard';
+
+function WalletRows({ wallet: { hasPin, freezes } }: { wallet: Wallet }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const hasFingerprint = useFingerprint(({ isOn }) => isOn);
+
+  function offerFingerprint(): Promise<unknown> {
+    return askPin({
+      title: t('security.fingerprint'),
+      message: t('security.fingerprintWarning'),
+      run: ({ pin = '' }) => turnFingerprintOn(pin, t('security.fingerprintPrompt')),
+    });
+  }
+
+  async function freeze(): Promise<void> {
+    const isSure = await confirm({
+      title: t('security.freeze.title'),
+      message: t('security.freeze.question'),
+      action: t('security.freeze.action'),
+      danger: true,
+    });
+    if (isSure) await freezeWallet().catch(toastError);
+  }
+
+  return (
+    <RowGroup>
+      <ListRow
+        icon={LockKeyhole}
+        title={t(hasPin ? 'security.changePin' : 'security.setPin')}
+        onPress={() => navigation.navigate('ChangePin')}
+      />
+      {hasPin && (hasFingerprint || biometrics.isAvailable()) && (
+        <SwitchRow
+          icon={FingerprintPattern}
+          title={t('security.fingerprint')}
+          meta={t('security.fingerprintHelp')}
+          value={hasFingerprint}
+          onChange={(isOn) => void (isOn ? offerFingerprint() : turnFingerprintOff())}
+        />
+      )}
+      {hasPin && (
+        <ListRow
+          icon={KeyRound}
+          title={t('security.forgotPin')}
+          onPress={() => navigation.navigate('ResetPin')}
+        />
+      )}
+      {!freezes.includes('owner') && (
+        <ListRow
+          icon={Snowflake}
+          tone="red"
+          title={t('security.freeze.title')}
+          meta={t('security.freeze.help')}
+          onPress={freeze}
+        />
+      )}
+    </RowGroup>
+  );
+}
+
+function AccountRows(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { phone, email, kycStatus, status } = useMe();
+  const isActive = status === 'active';
+  return (
+    <RowGroup>
+      <ListRow
+        icon={MonitorSmartphone}
+        tone="blue"
+        title={t('security.sessions.title')}
+        onPress={() => navigation.navigate('Sessions')}
+      />
+      {isActive && [
+        <ListRow
+          key="verification"
+          icon={BadgeCheck}
+          tone="blue"
+          title={t('security.verification.title')}
+          trailing={<StatusTag status={kycStatus} />}
+          onPress={() => navigation.navigate('Verification')}
+        />,
+        <ListRow
+          key="phone"
+          icon={Smartphone}
+          tone="blue"
+          title={t('security.phone.title')}
+          meta={isolateLtr(formatPhone(phone))}
+          onPress={() => navigation.navigate('ChangePhone')}
+        />,
+        <ListRow
+          key="email"
+          icon={Mail}
+          tone="blue"
+          title={t('auth.email')}
+          meta={email ? isolateLtr(email) : t('security.email.none')}
+          onPress={() => navigation.navigate('LinkEmail')}
+        />,
+      ]}
+    </RowGroup>
+  );
+}
+
+export function SecurityHubScreen(): ReactNode {
+  const { t } = useTranslation();
+  const query = useWalletState();
+  return (
+    <Screen title={t('security.title')} onRefresh={query.refetch}>
+      <Loaded query={query}>
+        {(wallet) => (
+          <>
+            <WalletGuard wallet={wallet} />
+            <SectionTitle title={t('security.wallet')} />
+            <WalletRows wallet={wallet} />
+          </>
+        )}
+      </Loaded>
+      <SectionTitle title={t('security.account')} />
+      <AccountRows />
+    </Screen>
+  );
+}
