@@ -33,7 +33,10 @@ export interface CodeSending {
 }
 
 /** `firstId` is for a code that an earlier step has just sent. */
-export function useCodeSending(request: () => Promise<{ id: string }>, firstId?: string): CodeSending {
+export function useCodeSending(
+  request: () => Promise<{ id: string }>,
+  firstId?: string,
+): CodeSending {
   const [sent, setSent] = useState(() => ({ id: firstId, sentAt: firstId ? Date.now() : 0 }));
   const { mutate, isPending, error } = useMutation({
     mutationFn: request,

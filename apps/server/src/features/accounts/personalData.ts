@@ -23,6 +23,7 @@ export const accountData: PersonalData = {
 
 export const sessionData: PersonalData = {
   section: 'sessions',
+  isNeededToCashOut: true,
   tables: { sessions: 'erased', knownDevices: 'erased' },
   export: (db, userId) =>
     db

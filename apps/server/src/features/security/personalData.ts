@@ -4,6 +4,7 @@ import type { PersonalData } from '../../platform/registries';
 /** The row stays beside the ledger's accounts, with nothing personal left in it. */
 export const walletData: PersonalData = {
   section: 'wallet-security',
+  isNeededToCashOut: true,
   tables: { wallets: 'kept' },
   export: (db, userId) =>
     db

@@ -17,6 +17,7 @@ export function verificationData(clock: Clock): PersonalData {
 
   return {
     section: 'verification',
+    isNeededToCashOut: true,
     tables: { verifications: 'erased' },
     export: (db, userId) =>
       db

@@ -1,0 +1,103 @@
+import { formatMoney, formatWhen, personName } from '@lcs/client/format';
+import { inLanguage } from '@lcs/client/language';
+import { usePages } from '@lcs/client/queries';
+import { oversightRoutes, type AuditEntry } from '@lcs/contracts/api/oversight';
+import type { Phrase } from '@lcs/contracts/messages/phrase';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Link, useSearchParams } from 'wouter';
+import { Button } from '../../components/Button';
+import { SelectField } from '../../components/fields';
+import { Table } from '../../components/Table';
+import { ACTION_NAMES, DETAIL_NAMES } from './auditNames';
+import { UserLink } from './parts';
+
+/** The end of an id is its random part. */
+const SHOWN_ID_LENGTH = 8;
+const MONEY_DETAILS = ['amount', 'price'];
+/** Actions whose target is an account. */
+const ON_ACCOUNTS = /^(user|verification|wallet)\./;
+
+function nameIn(names: Record<string, Phrase>, code: string): string {
+  return names[code] ? inLanguage(names[code]) : code;
+}
+
+function shortId(id: string): string {
+  return id.slice(-SHOWN_ID_LENGTH);
+}
+
+function detailValue(name: string, value: unknown): ReactNode {
+  if (typeof value === 'number' && MONEY_DETAILS.includes(name)) return formatMoney(value);
+  if (typeof value === 'object') return Object.values(value ?? {}).join(' / ');
+  const text = String(value);
+  return name === 'userId' ? <UserLink person={{ id: text, name: shortId(text) }} /> : text;
+}
+
+function Details({ action, targetId, details }: AuditEntry): ReactNode {
+  const all = ON_ACCOUNTS.test(action) ? { userId: targetId, ...details } : details;
+  return Object.entries(all)
+    .filter(([name, value]) => name !== 'id' && value !== null)
+    .map(([name, value]) => (
+      <div key={name}>
+        <span className="muted">{nameIn(DETAIL_NAMES, name)}: </span>
+        <bdi>{detailValue(name, value)}</bdi>
+      </div>
+    ));
+}
+
+export function AuditPage(): ReactNode {
+  const { t } = useTranslation();
+  // In the address, so that a filtered view can be linked to.
+  const [search, setSearch] = useSearchParams();
+  const { action, operatorId, targetId } = Object.fromEntries(search);
+  const options = Object.entries(ACTION_NAMES).map(([value, name]) => ({
+    value,
+    label: inLanguage(name),
+  }));
+  return (
+    <>
+      <p className="muted">{t('oversight.audit.help')}</p>
+      <div className="row" style={{ alignItems: 'end' }}>
+        <SelectField
+          label={t('oversight.audit.action')}
+          options={[{ value: '', label: t('common.all') }, ...options]}
+          value={action ?? ''}
+          onChange={(chosen) => setSearch({ ...Object.fromEntries(search), action: chosen })}
+        />
+        {(action || operatorId || targetId) && (
+          <Button kind="secondary" onClick={() => setSearch({})}>
+            {t('oversight.audit.clear')}
+          </Button>
+        )}
+      </div>
+      <Table
+        query={usePages(oversightRoutes.auditLog, {
+          query: { action: action || undefined, operatorId, targetId },
+        })}
+        empty={t('oversight.audit.none')}
+        columns={[
+          [t('common.when'), ({ createdAt }) => formatWhen(createdAt)],
+          [
+            t('oversight.audit.operator'),
+            ({ operator }) => (
+              <Link href={`/?operatorId=${operator.id}`}>{personName(operator)}</Link>
+            ),
+          ],
+          [t('oversight.audit.action'), (entry) => nameIn(ACTION_NAMES, entry.action)],
+          [
+            t('oversight.audit.target'),
+            (entry) => (
+              <Link
+                href={`/?targetId=${encodeURIComponent(entry.targetId)}`}
+                title={entry.targetId}
+              >
+                <bdi>{shortId(entry.targetId)}</bdi>
+              </Link>
+            ),
+          ],
+          [t('common.details'), (entry) => <Details {...entry} />],
+        ]}
+      />
+    </>
+  );
+}
