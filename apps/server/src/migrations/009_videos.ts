@@ -29,24 +29,27 @@ create index on videos (city, live_id) where is_listed;
 create index on videos (topic, live_id) where is_listed;
 create index on videos (author_id, live_id) where is_listed;
 create index on videos using gin (search gin_trgm_ops) where is_listed;
+create index on videos (deleted_at) where deleted_at is not null;
 
 create table video_likes (
   user_id uuid not null references users,
-  video_id uuid not null references videos,
+  video_id uuid not null references videos on delete cascade,
   created_at timestamptz not null,
   primary key (user_id, video_id)
 );
+create index on video_likes (video_id);
 
 create table video_views (
   user_id uuid not null references users,
-  video_id uuid not null references videos,
+  video_id uuid not null references videos on delete cascade,
   primary key (user_id, video_id)
 );
+create index on video_views (video_id);
 
 create table video_comments (
   id uuid primary key,
-  video_id uuid not null references videos,
-  parent_id uuid references video_comments,
+  video_id uuid not null references videos on delete cascade,
+  parent_id uuid references video_comments on delete cascade,
   author_id uuid not null references users,
   reply_to_user_id uuid references users,
   client_id uuid,
@@ -58,8 +61,11 @@ create table video_comments (
   is_listed boolean not null generated always as (status = 'live' and deleted_at is null) stored,
   unique (author_id, client_id)
 );
+create index on video_comments (video_id);
 create index on video_comments (video_id, id) where is_listed and parent_id is null;
-create index on video_comments (parent_id, id) where is_listed;
+create index on video_comments (parent_id, id) where parent_id is not null;
+create index on video_comments (reply_to_user_id) where reply_to_user_id is not null;
+create index on video_comments (deleted_at) where deleted_at is not null;
 
 create table follows (
   follower_id uuid not null references users,

@@ -1,0 +1,120 @@
+import { commentRoutes, type Comment, type NewComment } from '@lcs/contracts/api/comments';
+import { notFound, Refusal } from '@lcs/contracts/refusal';
+import type { SelectQueryBuilder } from 'kysely';
+import type { Context } from '../../context';
+import { paginate } from '../../platform/database/queries';
+import type { Db, Tables } from '../../platform/database/tables';
+import { newId } from '../../platform/ids';
+import { assertMayPost, assertNotBlocked, notBlocked, personIn } from '../accounts/users';
+import { screenText } from '../moderation/screening';
+import { notify, type NoticeDraft } from '../notices/notify';
+import { changeComment, countComment, findComment, type CommentRow } from './commentCounts';
+import { findVideo, IS_LISTED, liveVideo, lockVideo } from './reading';
+
+const COMMENTS = { max: 20, perSec: 60 };
+
+type ShownComment = CommentRow & Pick<Comment, 'author' | 'replyTo'>;
+
+function shownComments(db: Db): SelectQueryBuilder<Tables, 'videoComments', ShownComment> {
+  return db
+    .selectFrom('videoComments')
+    .selectAll()
+    .select([
+      personIn('videoComments.authorId').as('author'),
+      personIn('videoComments.replyToUserId').as('replyTo'),
+    ]);
+}
+
+/** The comment being answered, if it and the head of its thread are still in sight. */
+async function findAnswered(trx: Db, videoId: string, commentId: string): Promise<CommentRow> {
+  const answered = await findComment(trx, commentId);
+  const head = answered?.parentId ? await findComment(trx, answered.parentId) : answered;
+  if (!answered?.isListed || !head?.isListed || answered.videoId !== videoId) throw notFound();
+  return answered;
+}
+
+async function postComment(
+  context: Context,
+  trx: Db,
+  { authorId, videoId }: { authorId: string; videoId: string },
+  { text, replyToId, clientId }: NewComment,
+): Promise<ShownComment> {
+  const { clock } = context;
+  await assertMayPost(clock, trx, authorId);
+  const video = await liveVideo(trx, authorId, videoId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(notFound);
+  if (!video.allowsComments) throw new Refusal('comments_off');
+  const answered = replyToId ? await findAnswered(trx, videoId, replyToId) : undefined;
+  if (answered) await assertNotBlocked(trx, authorId, answered.authorId);
+
+  const row = await trx
+    .insertInto('videoComments')
+    .values({
+      id: newId(),
+      videoId,
+      authorId,
+      text,
+      clientId,
+      parentId: answered && (answered.parentId ?? answered.id),
+      replyToUserId: answered?.parentId && answered.authorId,
+      createdAt: clock.now(),
+    })
+    .onConflict((conflict) => conflict.columns(['authorId', 'clientId']).doNothing())
+    .returningAll()
+    .executeTakeFirst();
+  const comment = await shownComments(trx)
+    .where((eb) => eb.and(row ? { id: row.id } : { authorId, clientId }))
+    .executeTakeFirstOrThrow();
+  if (!row) return comment;
+
+  await countComment(context, trx, row);
+  await screenText(context, trx, { targetType: 'comment', targetId: row.id, authorId, text });
+  const told = new Map<string, NoticeDraft['kind']>([[video.authorId, 'video_commented']]);
+  if (answered) told.set(answered.authorId, 'comment_answered');
+  told.delete(authorId);
+  const params = { name: comment.author.name, personId: authorId };
+  const link = `/videos/${videoId}?show=comments`;
+  await notify(context, trx, ...[...told].map(([userId, kind]) => ({ userId, kind, params, link })));
+  return comment;
+}
+
+export function addComments(context: Context): void {
+  const { http, db, clock } = context;
+
+  http.handle(commentRoutes.list, async ({ viewer, params, query }) => {
+    const { parentId } = query;
+    const video = await findVideo(db, viewer, params.id);
+    if (!video.allowsComments) return { items: [], nextCursor: null };
+    const listed = shownComments(db)
+      .where('videoId', '=', video.id)
+      .where(IS_LISTED)
+      .where(notBlocked(viewer.id, 'authorId'));
+    if (!parentId) return paginate(listed.where('parentId', 'is', null), query);
+    await findAnswered(db, video.id, parentId);
+    return paginate(listed.where('parentId', '=', parentId), query, 'id', 'asc');
+  });
+
+  http.handle(
+    commentRoutes.create,
+    ({ viewer, params, body }) =>
+      db
+        .transaction()
+        .execute((trx) =>
+          postComment(context, trx, { authorId: viewer.id, videoId: params.id }, body),
+        ),
+    { limit: COMMENTS },
+  );
+
+  http.handle(commentRoutes.remove, ({ viewer, params }) =>
+    db.transaction().execute(async (trx) => {
+      const comment = await findComment(trx, params.id);
+      if (!comment || comment.deletedAt) throw notFound();
+      const video = await lockVideo(trx, comment.videoId);
+      if (viewer.id !== comment.authorId && viewer.id !== video?.authorId)
+        throw new Refusal('forbidden');
+      await changeComment(context, trx, comment.id, { deletedAt: clock.now() });
+      return {};
+    }),
+  );
+}
