@@ -15,6 +15,10 @@ const COMMENTS = { max: 20, perSec: 60 };
 
 type ShownComment = CommentRow & Pick<Comment, 'author' | 'replyTo'>;
 
+export function commentsLink(videoId: string): string {
+  return `/videos/${videoId}?show=comments`;
+}
+
 function shownComments(db: Db): SelectQueryBuilder<Tables, 'videoComments', ShownComment> {
   return db
     .selectFrom('videoComments')
@@ -74,7 +78,7 @@ async function postComment(
   if (answered) told.set(answered.authorId, 'comment_answered');
   told.delete(authorId);
   const params = { name: comment.author.name, personId: authorId };
-  const link = `/videos/${videoId}?show=comments`;
+  const link = commentsLink(videoId);
   await notify(context, trx, ...[...told].map(([userId, kind]) => ({ userId, kind, params, link })));
   return comment;
 }

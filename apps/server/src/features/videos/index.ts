@@ -1,33 +1,34 @@
+import { COMMENTS_TOPIC, commentsUpdated } from '@lcs/contracts/api/comments';
 import { FEED_TOPIC, videoRoutes, videosGone, videoUpdated } from '@lcs/contracts/api/videos';
 import type { Context } from '../../context';
+import { addComments } from './comments';
+import { addCreators } from './creators';
 import { readFeed } from './feed';
-import { setVideoVisibility } from './lifecycle';
+import { addGifts } from './gifts';
+import { purgeDeleted, videoData } from './personalData';
 import { addPosting } from './posting';
+import { addReactions } from './reactions';
 import { findVideo, toVideo } from './reading';
+import { addReportables } from './reportables';
 
 export function videos(context: Context): void {
-  const { http, db, hub, reportables } = context;
-  hub.describe(videoUpdated, videosGone);
+  const { http, db, hub, jobs, personalData } = context;
+  hub.describe(videoUpdated, videosGone, commentsUpdated);
+  // These topics carry only ids and counts, so anyone signed in may hear them.
   hub.allowTopic(FEED_TOPIC, () => true);
-  addPosting(context);
+  hub.allowTopic(COMMENTS_TOPIC, () => true);
 
   http.handle(videoRoutes.feed, ({ viewer, query }) => readFeed(context, viewer.id, query));
   http.handle(videoRoutes.one, async ({ viewer, params }) =>
     toVideo(context, await findVideo(db, viewer, params.id)),
   );
+  addPosting(context);
+  addReactions(context);
+  addComments(context);
+  addCreators(context);
+  addGifts(context);
+  addReportables(context);
 
-  reportables.set('video', {
-    async describe(reader, id, reporterId) {
-      const video = await reader
-        .selectFrom('videos')
-        .selectAll()
-        .where('id', '=', id)
-        .executeTakeFirst();
-      // Whoever had it on screen may still report it just after others hid it.
-      if (!video || (reporterId && (!video.liveId || video.deletedAt))) return undefined;
-      const { authorId, caption, mediaId } = video;
-      return { authorId, text: caption, mediaIds: [mediaId], link: `/videos/${id}` };
-    },
-    setVisibility: (trx, id, visibility) => setVideoVisibility(context, trx, id, visibility),
-  });
+  personalData.push(videoData(context));
+  jobs.sweep('deleted videos and comments', 3600, () => purgeDeleted(context));
 }

@@ -7,6 +7,7 @@ import type { Db } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { toChannel, toUser } from '../../platform/realtime/frames';
 import { deleteMedia, setMediaPublic } from '../media/attachments';
+import { holdIfRemovedBefore } from '../moderation/screening';
 import { notify } from '../notices/notify';
 import { lockVideo, type VideoRow } from './reading';
 import type { RenditionFile } from './tables';
@@ -62,6 +63,12 @@ function settle(
   });
 }
 
+async function isHeld(context: Context, trx: Db, video: VideoRow): Promise<boolean> {
+  const { id: targetId, authorId, mediaId } = video;
+  const { sha256 } = await trx.selectFrom('media').select('sha256').where('id', '=', mediaId).executeTakeFirstOrThrow();
+  return holdIfRemovedBefore(context, trx, { targetType: 'video', targetId, authorId, sha256 });
+}
+
 /** A video that moderation took down while it was processing keeps its files, and stays down. */
 export function publishVideo(
   context: Context,
@@ -79,6 +86,7 @@ export function publishVideo(
       .where('id', '=', videoId)
       .execute();
     if (video.status !== 'processing') return;
+    if (await isHeld(context, trx, video)) return setStatus(context, trx, video, 'hidden');
     await setStatus(context, trx, video, 'live');
     await notify(context, trx, {
       userId: video.authorId,

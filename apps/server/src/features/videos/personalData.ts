@@ -3,6 +3,7 @@ import type { Context } from '../../context';
 import { fromNow } from '../../platform/clock';
 import type { Db } from '../../platform/database/tables';
 import type { PersonalData } from '../../platform/registries';
+import { deleteMedia } from '../media/attachments';
 import { changeComment } from './commentCounts';
 import { addToFollowers } from './creators';
 import { dropFromFeeds } from './lifecycle';
@@ -13,8 +14,11 @@ const DELETED_LIFE_MS = 30 * DAY_MS;
 
 export async function purgeDeleted({ db, clock }: Context): Promise<void> {
   const cutoff = fromNow(clock, -DELETED_LIFE_MS);
-  for (const table of ['videoComments', 'videos'] as const)
-    await db.deleteFrom(table).where('deletedAt', '<', cutoff).execute();
+  await db.deleteFrom('videoComments').where('deletedAt', '<', cutoff).execute();
+  await db.transaction().execute(async (trx) => {
+    const videos = await trx.deleteFrom('videos').where('deletedAt', '<', cutoff).returning('mediaId').execute();
+    await deleteMedia(clock, trx, videos.map(({ mediaId }) => mediaId));
+  });
 }
 
 async function hideEverything(context: Context, trx: Db, userId: string): Promise<void> {

@@ -1,11 +1,13 @@
 import { videoRoutes } from '@lcs/contracts/api/videos';
 import { notFound, Refusal } from '@lcs/contracts/refusal';
+import type { BodyOf } from '@lcs/contracts/route';
 import type { Context } from '../../context';
-import { searchText } from '../../platform/database/queries';
+import { lockName, searchText } from '../../platform/database/queries';
 import type { Db } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { assertMayPost, findUser } from '../accounts/users';
 import { attachMedia, deleteMedia } from '../media/attachments';
+import { screenText } from '../moderation/screening';
 import { startTranscoding } from '../transcoding/queue';
 import { dropFromFeeds } from './lifecycle';
 import { findVideo, lockVideo, toVideo, type VideoRow } from './reading';
@@ -19,39 +21,44 @@ async function lockOwnVideo(trx: Db, userId: string, videoId: string): Promise<V
   return video;
 }
 
+/** Posting the same upload again, after a lost reply, gives the first video's id. */
+async function postVideo(
+  context: Context,
+  trx: Db,
+  authorId: string,
+  { mediaId, caption, topic = 'other', allowsComments }: BodyOf<typeof videoRoutes.create>,
+): Promise<string> {
+  const { clock } = context;
+  await lockName(trx, `video:${mediaId}`);
+  const first = await trx
+    .selectFrom('videos')
+    .select('id')
+    .where((eb) => eb.and({ mediaId, authorId, deletedAt: null }))
+    .executeTakeFirst();
+  if (first) return first.id;
+
+  await assertMayPost(clock, trx, authorId);
+  await attachMedia(trx, { ownerId: authorId, purpose: 'video', ids: [mediaId], field: 'mediaId' });
+  const id = newId();
+  const { city } = await findUser(trx, authorId);
+  await trx
+    .insertInto('videos')
+    .values({ id, authorId, mediaId, caption, search: searchText(caption), topic, city, allowsComments, createdAt: clock.now() })
+    .execute();
+  await screenText(context, trx, { targetType: 'video', targetId: id, authorId, text: caption });
+  await startTranscoding(context, trx, { videoId: id, mediaId });
+  return id;
+}
+
 /** What an author does with their own videos. */
 export function addPosting(context: Context): void {
   const { http, db, clock } = context;
 
   http.handle(
     videoRoutes.create,
-    ({ viewer, body: { mediaId, caption, topic = 'other', allowsComments } }) =>
+    ({ viewer, body }) =>
       db.transaction().execute(async (trx) => {
-        const authorId = viewer.id;
-        await assertMayPost(clock, trx, authorId);
-        await attachMedia(trx, {
-          ownerId: authorId,
-          purpose: 'video',
-          ids: [mediaId],
-          field: 'mediaId',
-        });
-        const id = newId();
-        const { city } = await findUser(trx, authorId);
-        await trx
-          .insertInto('videos')
-          .values({
-            id,
-            authorId,
-            mediaId,
-            caption,
-            search: searchText(caption),
-            topic,
-            city,
-            allowsComments,
-            createdAt: clock.now(),
-          })
-          .execute();
-        await startTranscoding(context, trx, { videoId: id, mediaId });
+        const id = await postVideo(context, trx, viewer.id, body);
         return toVideo(context, await findVideo(trx, viewer, id));
       }),
     { limit: POSTS },
@@ -67,13 +74,14 @@ export function addPosting(context: Context): void {
 
   http.handle(videoRoutes.remove, ({ viewer, params: { id } }) =>
     db.transaction().execute(async (trx) => {
-      const { mediaId, isListed } = await lockOwnVideo(trx, viewer.id, id);
+      const { mediaId, isListed, status } = await lockOwnVideo(trx, viewer.id, id);
       await trx
         .updateTable('videos')
         .set({ deletedAt: clock.now() })
         .where('id', '=', id)
         .execute();
-      await deleteMedia(clock, trx, [mediaId]);
+      // The files of a video under review are already private, and the operator still needs them.
+      if (status !== 'hidden') await deleteMedia(clock, trx, [mediaId]);
       if (isListed) await dropFromFeeds(context, trx, [id]);
       return {};
     }),

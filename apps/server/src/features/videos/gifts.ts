@@ -1,0 +1,35 @@
+import { videoRoutes } from '@lcs/contracts/api/videos';
+import { invalid, notFound } from '@lcs/contracts/refusal';
+import { sql } from 'kysely';
+import type { Context } from '../../context';
+import { mapPage, paginate } from '../../platform/database/queries';
+import { registerGiftContext } from '../gifts/contexts';
+import { IS_LISTED, toVideo, videosSeenBy } from './reading';
+
+const EARNED = sql<number>`(select coalesce(sum(earned), 0)::bigint from gift_sends
+  where context = 'video:' || videos.id)`;
+
+/** Gifts on videos, and the author's list that shows what each earned. */
+export function addGifts(context: Context): void {
+  const { http, db } = context;
+
+  registerGiftContext(context, 'video', {
+    async check(reader, videoId, { toId }) {
+      const { authorId } = await reader
+        .selectFrom('videos')
+        .select('authorId')
+        .where('id', '=', videoId)
+        .where(IS_LISTED)
+        .executeTakeFirstOrThrow(notFound);
+      if (authorId !== toId) throw invalid('toId', 'bad_value');
+    },
+  });
+
+  http.handle(videoRoutes.mine, async ({ viewer, query }) => {
+    const mine = videosSeenBy(db, viewer.id)
+      .select(EARNED.as('earned'))
+      .where('authorId', '=', viewer.id)
+      .where('deletedAt', 'is', null);
+    return mapPage(await paginate(mine, query), (row) => toVideo(context, row));
+  });
+}

@@ -1,0 +1,31 @@
+import type { Context } from '../../context';
+import { changeComment, findComment } from './commentCounts';
+import { commentsLink } from './comments';
+import { setVideoVisibility } from './lifecycle';
+
+/** Whoever had an item on screen may still report it just after others hid it. */
+export function addReportables(context: Context): void {
+  context.reportables.set('video', {
+    async describe(db, id, reporterId) {
+      const video = await db
+        .selectFrom('videos')
+        .selectAll()
+        .where('id', '=', id)
+        .executeTakeFirst();
+      if (!video || (reporterId && (!video.liveId || video.deletedAt))) return undefined;
+      const { authorId, caption, mediaId } = video;
+      return { authorId, text: caption, mediaIds: [mediaId], link: `/videos/${id}` };
+    },
+    setVisibility: (trx, id, visibility) => setVideoVisibility(context, trx, id, visibility),
+  });
+
+  context.reportables.set('comment', {
+    async describe(db, id, reporterId) {
+      const comment = await findComment(db, id);
+      if (!comment || (reporterId && comment.deletedAt)) return undefined;
+      const { authorId, text, videoId } = comment;
+      return { authorId, text, mediaIds: [], link: commentsLink(videoId) };
+    },
+    setVisibility: (trx, id, status) => changeComment(context, trx, id, { status }),
+  });
+}

@@ -1,0 +1,46 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { videoRoutes, type Video, type VideoTopic } from '@lcs/contracts/api/videos';
+import { mediaFolder, POSTER_FILE } from '../features/media/files';
+import { publishVideo } from '../features/videos/lifecycle';
+import { searchText } from '../platform/database/queries';
+import { newId } from '../platform/ids';
+import type { Actor, World } from './world';
+
+const RENDITION = { name: '360.mp4', width: 360, height: 640 };
+
+interface Post {
+  caption?: string;
+  topic?: VideoTopic;
+}
+
+/** A `processing` video with files but no job, for tests that have no need of ffmpeg. */
+export async function waitingVideo(
+  { context }: World,
+  { user }: Actor,
+  { caption = 'درس قصير', topic = 'other' }: Post = {},
+): Promise<string> {
+  const [id, mediaId, createdAt] = [newId(), newId(), context.clock.now()];
+  const folder = mediaFolder(context.config, mediaId);
+  await mkdir(folder, { recursive: true });
+  for (const name of [RENDITION.name, POSTER_FILE]) await writeFile(join(folder, name), name);
+  await context.db
+    .insertInto('media')
+    .values({ id: mediaId, ownerId: user.id, purpose: 'video', name: RENDITION.name, bytes: 1, sha256: mediaId, isAttached: true, createdAt })
+    .execute();
+  await context.db
+    .insertInto('videos')
+    .values({ id, mediaId, authorId: user.id, caption, search: searchText(caption), topic, city: user.city, createdAt })
+    .execute();
+  return id;
+}
+
+export function finishProcessing({ context }: World, videoId: string): Promise<void> {
+  return publishVideo(context, videoId, { durationSec: 5, placeholder: null, renditions: [RENDITION] });
+}
+
+export async function postedVideo(world: World, author: Actor, post?: Post): Promise<Video> {
+  const id = await waitingVideo(world, author, post);
+  await finishProcessing(world, id);
+  return author.call(videoRoutes.one, { params: { id } });
+}
