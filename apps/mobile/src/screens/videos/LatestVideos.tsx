@@ -1,5 +1,43 @@
+import { SPACE } from '@lcs/client/tokens';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useVideoList } from '../../api/videos/feeds';
+import { SectionTitle } from '../../components/layout/headers';
+import { useOpenLink } from '../../hooks/useOpenLink';
+import { VideoTile } from './VideoTile';
 
+const TILES = 6;
+const EVERYTHING = {};
+
+/** Home's strip. Its list is also what lets the feed open without waiting for the server. */
 export function LatestVideos(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const openLink = useOpenLink();
+  const { data: videos = [] } = useVideoList(EVERYTHING);
+  if (videos.length === 0) return null;
+  return (
+    <>
+      <SectionTitle
+        title={t('videos.latest')}
+        action={{ label: t('common.seeAll'), onPress: () => openLink('/videos') }}
+      />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.bleed}
+        contentContainerStyle={styles.row}
+      >
+        {videos.slice(0, TILES).map((video) => (
+          <VideoTile key={video.id} video={video} filter={EVERYTHING} style={styles.tile} />
+        ))}
+      </ScrollView>
+    </>
+  );
 }
+
+const styles = StyleSheet.create({
+  bleed: { marginHorizontal: -SPACE.gutter, flexGrow: 0 },
+  row: { paddingHorizontal: SPACE.gutter, gap: SPACE.sm },
+  tile: { width: 108 },
+});

@@ -1,0 +1,40 @@
+import { call } from '@lcs/client/call';
+import { queryClient, refresh } from '@lcs/client/queries';
+import { videoRoutes, type Video } from '@lcs/contracts/api/videos';
+import type { Page } from '@lcs/contracts/fields';
+import { isRefusal } from '@lcs/contracts/refusal';
+import type { InfiniteData } from '@tanstack/react-query';
+
+export type VideoPages = InfiniteData<Page<Video>, string | undefined>;
+
+/** Edits every cached feed in place, so that an open one keeps its order and its age. */
+function editFeeds(edit: (videos: Video[]) => Video[]): void {
+  const feeds = queryClient.getQueryCache().findAll({ queryKey: [videoRoutes.feed.path] });
+  for (const feed of feeds) {
+    const data = feed.state.data as VideoPages | undefined;
+    const pages = data?.pages.map((page) => ({ ...page, items: edit(page.items) }));
+    if (pages) feed.setState({ data: { ...data, pages } });
+  }
+}
+
+export function patchVideo(id: string, change: Partial<Video>): void {
+  editFeeds((videos) => videos.map((video) => (video.id === id ? { ...video, ...change } : video)));
+}
+
+export function dropVideos(isGone: (video: Video) => boolean): void {
+  editFeeds((videos) => videos.filter((video) => !isGone(video)));
+}
+
+/** Lists and creator pages refetch. An open full-screen feed does not. */
+export function refreshVideoLists(): Promise<void> {
+  return refresh(videoRoutes.feed.path, '/creators');
+}
+
+/** Brings one video up to date, or drops it: this covers whatever the socket missed. */
+export async function recheckVideo(id: string): Promise<void> {
+  try {
+    patchVideo(id, await call(videoRoutes.one, { params: { id } }));
+  } catch (error) {
+    if (isRefusal(error, 'not_found')) dropVideos((video) => video.id === id);
+  }
+}

@@ -1,0 +1,89 @@
+import { call } from '@lcs/client/call';
+import { keyOf, queryClient, usePages, type PagedQuery } from '@lcs/client/queries';
+import { useServerEvent, useTopic } from '@lcs/client/socket';
+import {
+  FEED_TOPIC,
+  videoRoutes,
+  videosGone,
+  type FeedQuery,
+  type OwnVideo,
+  type Video,
+} from '@lcs/contracts/api/videos';
+import type { Page } from '@lcs/contracts/fields';
+import { MINUTE_MS } from '@lcs/contracts/rules/calendar';
+import { onlineManager, useInfiniteQuery } from '@tanstack/react-query';
+import { useId } from 'react';
+import { dropVideos, type VideoPages } from './cache';
+
+/** Four rows of a grid, and small enough to arrive quickly on a slow link. */
+const PAGE_SIZE = 12;
+/** A list younger than this opens the feed without waiting for the server. */
+const FRESH_MS = MINUTE_MS;
+
+export type FeedFilter = Omit<FeedQuery, 'cursor' | 'limit'>;
+
+function inputOf(filter: FeedFilter): { query: Partial<FeedQuery> } {
+  return { query: { ...filter, limit: PAGE_SIZE } };
+}
+
+function useDroppedVideos(): void {
+  useTopic(FEED_TOPIC);
+  useServerEvent(videosGone, ({ ids }) => dropVideos(({ id }) => ids.includes(id)));
+}
+
+/** Videos for a strip or a grid. */
+export function useVideoList(filter: FeedFilter): PagedQuery<Video> {
+  useDroppedVideos();
+  return usePages(videoRoutes.feed, inputOf(filter));
+}
+
+export function useMyVideos(): PagedQuery<OwnVideo> {
+  return usePages(videoRoutes.mine);
+}
+
+function listToOpenWith(filter: FeedFilter, startId?: string): VideoPages | undefined {
+  const list = queryClient.getQueryState<VideoPages>(keyOf(videoRoutes.feed, inputOf(filter)));
+  if (!list?.data) return undefined;
+  const isUsable = startId
+    ? list.data.pages.some(({ items }) => items.some(({ id }) => id === startId))
+    : !onlineManager.isOnline() ||
+      (!list.isInvalidated && Date.now() - list.dataUpdatedAt < FRESH_MS);
+  return isUsable ? list.data : undefined;
+}
+
+async function readPage(
+  filter: FeedFilter,
+  cursor?: string,
+  startId?: string,
+): Promise<Page<Video>> {
+  const [page, first] = await Promise.all([
+    call(videoRoutes.feed, { query: { ...inputOf(filter).query, cursor } }),
+    startId && !cursor ? call(videoRoutes.one, { params: { id: startId } }) : undefined,
+  ]);
+  return first ? { ...page, items: [first, ...page.items] } : page;
+}
+
+/** A linked video leads its feed, and may come up again in its own place. */
+function withoutRepeats({ pages }: VideoPages): Video[] {
+  const videos = pages.flatMap(({ items }) => items);
+  return [...new Map(videos.map((video) => [video.id, video])).values()];
+}
+
+/**
+ * The videos of one visit to the full-screen feed. It has a cache entry of its own that never
+ * refetches, since new videos at the top would move the one being watched.
+ */
+export function useReel(filter: FeedFilter, startId?: string): PagedQuery<Video> {
+  const visit = useId();
+  useDroppedVideos();
+  return useInfiniteQuery({
+    queryKey: [videoRoutes.feed.path, filter, startId, visit],
+    queryFn: ({ pageParam }) => readPage(filter, pageParam, startId),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    initialData: () => listToOpenWith(filter, startId),
+    select: withoutRepeats,
+    staleTime: 'static',
+    gcTime: 0,
+  });
+}

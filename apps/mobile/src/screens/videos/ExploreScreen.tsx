@@ -1,0 +1,38 @@
+import { useLanguage } from '@lcs/client/language';
+import { useSearch } from '@lcs/client/useSearch';
+import { VIDEO_TOPIC_IDS, VIDEO_TOPICS, type VideoTopic } from '@lcs/contracts/api/videos';
+import Search from 'lucide-react-native/icons/search';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FilterChips } from '../../components/common/Chips';
+import { SearchBox } from '../../components/forms/TextField';
+import { VideoGrid } from './VideoGrid';
+
+export function ExploreScreen(): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { q, ...search } = useSearch();
+  const [topic, setTopic] = useState<VideoTopic>();
+  const topics = VIDEO_TOPIC_IDS.map((value) => ({ value, label: VIDEO_TOPICS[value][language] }));
+  return (
+    <VideoGrid
+      title={t('videos.explore')}
+      filter={{ q, topic }}
+      header={
+        <>
+          <SearchBox label={t('videos.search')} {...search} />
+          <FilterChips
+            options={[{ value: undefined, label: t('common.all') }, ...topics]}
+            value={topic}
+            onChange={setTopic}
+          />
+        </>
+      }
+      empty={
+        q || topic
+          ? { icon: Search, title: t('common.noMatches'), help: t('common.noMatchesHelp') }
+          : { icon: Search, title: t('videos.none'), help: t('videos.noneHelp') }
+      }
+    />
+  );
+}

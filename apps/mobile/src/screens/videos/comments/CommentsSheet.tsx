@@ -1,0 +1,104 @@
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import type { Comment } from '@lcs/contracts/api/comments';
+import type { Video } from '@lcs/contracts/api/videos';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
+import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useComments, useLiveComments } from '../../../api/videos/comments';
+import { Loaded, OfflineStrip } from '../../../components/common/Loaded';
+import { Placard } from '../../../components/common/Placard';
+import { Sheet } from '../../../components/common/Sheet';
+import { RowsSkeleton } from '../../../components/common/Skeleton';
+import { useOpenLink } from '../../../hooks/useOpenLink';
+import { Composer } from './Composer';
+import { Thread, type ThreadActions } from './Thread';
+
+function Comments({
+  video,
+  onPerson,
+}: Pick<ThreadActions, 'onPerson'> & { video: Video }): ReactNode {
+  const { t } = useTranslation();
+  const comments = useComments(video.id);
+  const list = useRef<ComponentRef<typeof BottomSheetFlatList<Comment>>>(null);
+  const [answering, setAnswering] = useState<Comment>();
+  const [openThreads, setOpenThreads] = useState<Record<string, boolean>>({});
+  const setOpen = (id: string, isOpen: boolean): void =>
+    setOpenThreads((threads) => ({ ...threads, [id]: isOpen }));
+  useLiveComments(video.id);
+
+  function showSent({ parentId }: Comment): void {
+    setAnswering(undefined);
+    if (parentId) setOpen(parentId, true);
+    else list.current?.scrollToOffset({ offset: 0 });
+  }
+
+  return (
+    <>
+      <BottomSheetFlatList<Comment>
+        ref={list}
+        data={comments.data ?? []}
+        keyExtractor={(comment) => comment.id}
+        renderItem={({ item }) => (
+          <Thread
+            head={item}
+            isOpen={openThreads[item.id] ?? false}
+            onOpen={(isOpen) => setOpen(item.id, isOpen)}
+            actions={{ videoAuthorId: video.authorId, onReply: setAnswering, onPerson }}
+          />
+        )}
+        ListHeaderComponent={comments.data?.length ? <OfflineStrip query={comments} /> : null}
+        ListEmptyComponent={
+          <Loaded query={comments}>
+            {() => (
+              <Placard
+                icon={MessageCircle}
+                title={t('videos.comments.none')}
+                help={t('videos.comments.noneHelp')}
+              />
+            )}
+          </Loaded>
+        }
+        ListFooterComponent={comments.isFetchingNextPage ? <RowsSkeleton count={1} /> : null}
+        onEndReached={() =>
+          comments.hasNextPage && void comments.fetchNextPage({ cancelRefetch: false })
+        }
+        keyboardShouldPersistTaps="handled"
+        style={{ flex: 1 }}
+      />
+      <Composer
+        videoId={video.id}
+        answering={answering}
+        onStopAnswering={() => setAnswering(undefined)}
+        onSent={showSent}
+      />
+    </>
+  );
+}
+
+interface Props {
+  video: Video;
+  visible: boolean;
+  onClose: () => void;
+}
+
+export function CommentsSheet({ video, visible, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const openLink = useOpenLink();
+  const title = t('videos.comments.title', { total: video.allowsComments ? video.comments : 0 });
+
+  function showPerson(id: string): void {
+    onClose();
+    openLink(`/creators/${id}`);
+  }
+
+  return (
+    <Sheet tall visible={visible} title={title} onClose={onClose}>
+      {video.allowsComments ? (
+        <Comments key={video.id} video={video} onPerson={showPerson} />
+      ) : (
+        <Placard icon={MessageCircleOff} tone="grey" title={t('videos.comments.off')} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,101 @@
+import { useIsOnline } from '@lcs/client/queries';
+import { isRefusal } from '@lcs/contracts/refusal';
+import { useIsFocused } from '@react-navigation/native';
+import VideoOff from 'lucide-react-native/icons/video-off';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useReel, type FeedFilter } from '../../../api/videos/feeds';
+import { FailedPlacard, Placard, type PlacardProps } from '../../../components/common/Placard';
+import { Bone, Skeleton } from '../../../components/common/Skeleton';
+import { SPACE } from '@lcs/client/tokens';
+import { CommentsSheet } from '../comments/CommentsSheet';
+import { VideoMenu } from '../VideoMenu';
+import { Pager } from './Pager';
+import type { VideoActions } from './Rail';
+
+interface Props {
+  filter: FeedFilter;
+  startId: string | undefined;
+  opensComments: boolean;
+  empty: PlacardProps;
+  onRefresh: () => void;
+}
+
+interface OpenSheet {
+  videoId?: string;
+  kind?: 'comments' | 'menu';
+}
+
+/** One visit to one feed: its videos, its states and the sheets that they open. */
+export function Reel({ filter, startId, opensComments, empty, onRefresh }: Props): ReactNode {
+  const { t } = useTranslation();
+  const reel = useReel(filter, startId);
+  const { data: videos, error, hasNextPage, fetchNextPage } = reel;
+  const isFocused = useIsFocused();
+  const isOnline = useIsOnline();
+  const [sheet, setSheet] = useState<OpenSheet>(
+    opensComments ? { videoId: startId, kind: 'comments' } : {},
+  );
+  const actions = useMemo<VideoActions>(
+    () => ({
+      showComments: (videoId) => setSheet({ videoId, kind: 'comments' }),
+      showMenu: (videoId) => setSheet({ videoId, kind: 'menu' }),
+    }),
+    [],
+  );
+
+  const isDrained = videos?.length === 0 && hasNextPage;
+  useEffect(() => {
+    if (isDrained && isOnline) void fetchNextPage();
+  }, [isDrained, isOnline, fetchNextPage]);
+
+  if (videos?.length) {
+    const video = videos.find(({ id }) => id === sheet.videoId);
+    const kind = isFocused && sheet.kind;
+    const close = (): void => setSheet(({ videoId }) => ({ videoId }));
+    return (
+      <>
+        <Pager {...{ reel, videos, startId, actions, onRefresh }} />
+        {video && <CommentsSheet video={video} visible={kind === 'comments'} onClose={close} />}
+        {video && <VideoMenu video={video} visible={kind === 'menu'} onClose={close} />}
+      </>
+    );
+  }
+  if (!error && (!videos || isDrained))
+    return (
+      <View style={styles.bones}>
+        <Skeleton>
+          <Bone width="45%" height={34} />
+          <Bone width="75%" />
+          <Bone width="35%" />
+        </Skeleton>
+      </View>
+    );
+  return (
+    <View style={styles.centre}>
+      {isRefusal(error, 'not_found') ? (
+        <Placard
+          icon={VideoOff}
+          tone="grey"
+          title={t('videos.gone')}
+          action={{ label: t('videos.watchOthers'), onPress: onRefresh }}
+        />
+      ) : error ? (
+        <FailedPlacard error={error} retry={() => reel.refetch()} />
+      ) : (
+        <Placard {...empty} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  centre: { flex: 1, justifyContent: 'center' },
+  bones: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    padding: SPACE.gutter,
+    paddingBottom: SPACE.section,
+  },
+});

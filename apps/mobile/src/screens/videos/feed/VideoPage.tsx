@@ -1,0 +1,89 @@
+import { inLanguage } from '@lcs/client/language';
+import { VIDEO_FAILURE_TEXTS } from '@lcs/contracts/api/uploads';
+import type { Video } from '@lcs/contracts/api/videos';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import { memo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Placard } from '../../../components/common/Placard';
+import { Clip } from '../player/Clip';
+import { Poster } from '../Poster';
+import { Shade } from '../Shade';
+import { fitOf, type Size } from '../videos.model';
+import { Overlay } from './Overlay';
+import type { VideoActions } from './Rail';
+
+/** A `near` page keeps a clip that it already has; a `preloading` one may fetch it. */
+export type Standing = 'active' | 'preloading' | 'near' | 'far';
+
+// A browser pages by these, where a phone needs only `pagingEnabled`.
+const SNAP = Platform.select({
+  web: { scrollSnapAlign: 'start', scrollSnapStop: 'always' },
+}) as ViewStyle;
+
+interface Props {
+  video: Video;
+  size: Size;
+  standing: Standing;
+  /** False while another screen is on top, which may need the players itself. */
+  holdsPlayers: boolean;
+  mayPlay: boolean;
+  actions: VideoActions;
+  onSettled: (videoId: string) => void;
+}
+
+function Unplayable({ video: { failure } }: { video: Video }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.centre}>
+      {failure ? (
+        <Placard icon={CircleAlert} tone="red" title={inLanguage(VIDEO_FAILURE_TEXTS[failure])} />
+      ) : (
+        <Placard icon={Hourglass} tone="blue" title={t('videos.statusHelp.processing')} />
+      )}
+    </View>
+  );
+}
+
+export const VideoPage = memo(function VideoPage({
+  video,
+  size,
+  standing,
+  holdsPlayers,
+  mayPlay,
+  actions,
+  onSettled,
+}: Props): ReactNode {
+  const isActive = standing === 'active';
+  const [hadClip, setHadClip] = useState(false);
+  const [wasWanted, setWanted] = useState(false);
+  const isWanted = isActive || standing === 'preloading';
+  const hasClip =
+    holdsPlayers && video.url !== null && (isWanted || (standing === 'near' && hadClip));
+  if (hasClip !== hadClip) setHadClip(hasClip);
+  if (isWanted && !wasWanted) setWanted(true);
+
+  const fit = fitOf(video, size);
+  return (
+    <View
+      role="article"
+      aria-hidden={!isActive}
+      style={[{ height: size.height }, styles.page, SNAP]}
+    >
+      <Poster video={video} fit={fit} isDeferred={!wasWanted} />
+      {hasClip ? (
+        <Clip key={video.status} {...{ video, fit, isActive, mayPlay, onSettled }} />
+      ) : (
+        <Shade />
+      )}
+      {video.url === null && <Unplayable video={video} />}
+      <Overlay video={video} actions={actions} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  page: { overflow: 'hidden' },
+  centre: { flex: 1, justifyContent: 'center' },
+});

@@ -1,0 +1,191 @@
+import { useIsOnline } from '@lcs/client/queries';
+import type { Video } from '@lcs/contracts/api/videos';
+import { VideoView } from 'expo-video';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Play from 'lucide-react-native/icons/play';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { recheckVideo } from '../../../api/videos/cache';
+import { countView, setLiked } from '../../../api/videos/reactions';
+import { Icon } from '../../../components/common/Icon';
+import { Placard } from '../../../components/common/Placard';
+import { usePreferences } from '../../../context/preferences';
+import { makeStyles, useTheme } from '../../../theme/theme';
+import { Shade } from '../Shade';
+import type { Fit } from '../videos.model';
+import { noteLink, usePlayback } from './players';
+import { PATIENCE_MS, pickRendition, PROBE } from './quality.model';
+import { Scrubber } from './Scrubber';
+import { TapLayer } from './TapLayer';
+import { useAfter } from './useAfter';
+import { useClipPlayer } from './useClipPlayer';
+
+const WATCHED_MS = 2000;
+/** A shorter wait would only make the spinner flash. */
+const SPINNER_DELAY_MS = 400;
+
+interface Props {
+  video: Video;
+  fit: Fit;
+  isActive: boolean;
+  /** False while the app is in the background. */
+  mayPlay: boolean;
+  /** It has a picture, or never will: its neighbours may now use the connection. */
+  onSettled: (videoId: string) => void;
+}
+
+interface Attempt {
+  number: number;
+  url: string;
+  isSmallest: boolean;
+  startSec: number;
+}
+
+/** Where the last clip had got to, for coming back from another screen or changing quality. */
+let lastPosition = { videoId: '', seconds: 0 };
+
+function notePosition(videoId: string, seconds: number): void {
+  lastPosition = { videoId, seconds };
+}
+
+function attemptAt({ id, renditions }: Video, isActive: boolean, number: number): Attempt {
+  const { doubt } = usePlayback.getState();
+  const chosen = pickRendition(renditions, { ...usePreferences.getState(), doubt });
+  return {
+    number,
+    url: chosen?.url ?? '',
+    isSmallest: chosen === renditions[0],
+    startSec: isActive && lastPosition.videoId === id ? lastPosition.seconds : 0,
+  };
+}
+
+function Playing({
+  video,
+  fit,
+  isActive,
+  mayPlay,
+  onSettled,
+  attempt: { url, startSec, isSmallest },
+  retry,
+}: Props & { attempt: Attempt; retry: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const isOnline = useIsOnline();
+  const [isPaused, setPaused] = useState(false);
+  const [isSlow, setSlow] = useState(false);
+  const [hasSought, setSought] = useState(false);
+  if (isPaused && !isActive) setPaused(false);
+
+  const shouldPlay = isActive && mayPlay && !isPaused;
+  const { player, view, phase, onFirstFrame } = useClipPlayer({
+    url,
+    isActive,
+    shouldPlay,
+    startSec,
+  });
+  const isWaiting = shouldPlay && phase === 'loading';
+  if (isSlow && !isWaiting) setSlow(false);
+
+  useAfter(SPINNER_DELAY_MS, isWaiting, () => setSlow(true));
+  useAfter(WATCHED_MS, shouldPlay && phase === 'ready' && video.status === 'live', () =>
+    countView(video.id),
+  );
+  useAfter(PROBE.withinMs, isSmallest && player !== undefined, () => {
+    const enough = Math.min(PROBE.bufferedSec, video.durationSec - 1);
+    noteLink((player?.bufferedPosition ?? 0) > enough ? 'quick' : 'slow');
+  });
+  // A wait after a jump says nothing about whether the connection keeps up.
+  useAfter(hasSought ? 2 * PATIENCE_MS : PATIENCE_MS, isWaiting && !isSmallest, () => {
+    noteLink('stalled');
+    retry();
+  });
+  useEffect(() => {
+    if (isActive && phase !== 'loading') onSettled(video.id);
+    if (isActive && phase === 'failed') void recheckVideo(video.id);
+  }, [isActive, phase, video.id, onSettled]);
+
+  return (
+    <>
+      {player && (
+        <VideoView
+          ref={view}
+          player={player}
+          style={styles.picture}
+          contentFit={fit}
+          nativeControls={false}
+          allowsVideoFrameAnalysis={false}
+          playsInline
+          // Android's default surface would neither scroll in step nor let the poster show through.
+          surfaceType="textureView"
+          useExoShutter={false}
+          onFirstFrameRender={onFirstFrame}
+        />
+      )}
+      <Shade />
+      <TapLayer
+        label={t(isPaused ? 'videos.play' : 'videos.pause')}
+        onTap={() => setPaused((was) => !was)}
+        onDoubleTap={video.status === 'live' ? () => setLiked(video, true) : undefined}
+      />
+      {phase === 'failed' ? (
+        <View style={[styles.centre, styles.dimmed]}>
+          <Placard
+            icon={isOnline ? CircleAlert : WifiOff}
+            title={t('videos.couldNotPlay')}
+            action={{ label: t('common.retry'), onPress: retry }}
+          />
+        </View>
+      ) : (
+        <View style={[styles.centre, styles.untouchable]}>
+          {isSlow && (
+            <ActivityIndicator
+              size="large"
+              aria-label={t('common.loading')}
+              color={colors.strong}
+            />
+          )}
+          {isPaused && (
+            <View style={styles.pausedMark}>
+              <Icon glyph={Play} ink="strong" size={34} filled />
+            </View>
+          )}
+        </View>
+      )}
+      {player && isActive && phase !== 'failed' && (
+        <Scrubber
+          player={player}
+          durationSec={video.durationSec}
+          isPlaying={shouldPlay}
+          onMove={(seconds) => notePosition(video.id, seconds)}
+          onSeek={() => setSought(true)}
+        />
+      )}
+    </>
+  );
+}
+
+/** A video's moving picture and its controls. It keeps its first URL unless that fails or stalls. */
+export function Clip(props: Props): ReactNode {
+  const { video, isActive } = props;
+  const [attempt, setAttempt] = useState(() => attemptAt(video, isActive, 0));
+  const retry = (): void => setAttempt(attemptAt(video, isActive, attempt.number + 1));
+  return <Playing key={attempt.number} {...props} attempt={attempt} retry={retry} />;
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  picture: { position: 'absolute', width: '100%', height: '100%' },
+  centre: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
+  dimmed: { backgroundColor: colors.scrim },
+  untouchable: { pointerEvents: 'none' },
+  pausedMark: {
+    width: 76,
+    height: 76,
+    borderRadius: 38,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.scrim,
+  },
+}));

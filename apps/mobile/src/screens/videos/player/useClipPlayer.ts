@@ -1,0 +1,71 @@
+import type { VideoPlayer, VideoView } from 'expo-video';
+import { useEffect, useRef, useState, type RefObject } from 'react';
+import { borrowPlayer, loadInto, returnPlayer, seek, tunePlayer, usePlayback } from './players';
+import { cleanUpFor, startPlaying } from './surface';
+
+export interface ClipPlayer {
+  /** Undefined until it holds this clip, so that no frame of its last one can show. */
+  player: VideoPlayer | undefined;
+  view: RefObject<VideoView | null>;
+  phase: 'loading' | 'ready' | 'failed';
+  onFirstFrame: () => void;
+}
+
+interface Wish {
+  url: string;
+  isActive: boolean;
+  shouldPlay: boolean;
+  startSec: number;
+}
+
+/** Holds one of the three players while mounted. Remount it for another URL. */
+export function useClipPlayer({ url, isActive, shouldPlay, startSec }: Wish): ClipPlayer {
+  const view = useRef<VideoView>(null);
+  const [player, setPlayer] = useState<VideoPlayer>();
+  const [hasFrame, setHasFrame] = useState(false);
+  const [isStarved, setStarved] = useState(false);
+  const [hasFailed, setFailed] = useState(false);
+  const isMuted = usePlayback((playback) => playback.isMuted);
+
+  useEffect(() => {
+    const borrowed = borrowPlayer();
+    let isHeld = true;
+    const listener = borrowed.addListener('statusChange', ({ status }) => {
+      setStarved(status === 'loading');
+      if (status === 'error') setFailed(true);
+    });
+    loadInto(borrowed, url).then(
+      () => isHeld && setPlayer(borrowed),
+      () => setFailed(true),
+    );
+    return () => {
+      isHeld = false;
+      listener.remove();
+      returnPlayer(borrowed);
+    };
+  }, [url]);
+
+  useEffect(() => player && cleanUpFor(view.current), [player]);
+
+  useEffect(() => {
+    if (player && startSec > 0) seek(player, startSec);
+  }, [player, startSec]);
+
+  useEffect(() => player && tunePlayer(player, { isActive, isMuted }), [player, isActive, isMuted]);
+
+  useEffect(() => {
+    if (!player) return;
+    if (shouldPlay) startPlaying(player, view.current).catch(() => setFailed(true));
+    else player.pause();
+    // Swiping back to a clip starts it again.
+    if (!isActive && player.currentTime > 0) seek(player, 0);
+  }, [player, shouldPlay, isActive]);
+
+  const isWaiting = !hasFrame || isStarved;
+  return {
+    player,
+    view,
+    phase: hasFailed ? 'failed' : isWaiting ? 'loading' : 'ready',
+    onFirstFrame: () => setHasFrame(true),
+  };
+}
