@@ -26,17 +26,39 @@ export async function waitingVideo(
   for (const name of [RENDITION.name, POSTER_FILE]) await writeFile(join(folder, name), name);
   await context.db
     .insertInto('media')
-    .values({ id: mediaId, ownerId: user.id, purpose: 'video', name: RENDITION.name, bytes: 1, sha256: mediaId, isAttached: true, createdAt })
+    .values({
+      id: mediaId,
+      ownerId: user.id,
+      purpose: 'video',
+      name: RENDITION.name,
+      bytes: 1,
+      sha256: mediaId,
+      isAttached: true,
+      createdAt,
+    })
     .execute();
   await context.db
     .insertInto('videos')
-    .values({ id, mediaId, authorId: user.id, caption, search: searchText(caption), topic, city: user.city, createdAt })
+    .values({
+      id,
+      mediaId,
+      authorId: user.id,
+      caption,
+      search: searchText(caption),
+      topic,
+      city: user.city,
+      createdAt,
+    })
     .execute();
   return id;
 }
 
 export function finishProcessing({ context }: World, videoId: string): Promise<void> {
-  return publishVideo(context, videoId, { durationSec: 5, placeholder: null, renditions: [RENDITION] });
+  return publishVideo(context, videoId, {
+    durationSec: 5,
+    placeholder: null,
+    renditions: [RENDITION],
+  });
 }
 
 export async function postedVideo(world: World, author: Actor, post?: Post): Promise<Video> {

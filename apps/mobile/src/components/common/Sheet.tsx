@@ -17,10 +17,14 @@ import { Row } from '../layout/Stack';
 import { IconButton } from './Button';
 import { Text } from './Text';
 
+const TALL = ['70%'];
+
 export interface SheetProps {
   visible: boolean;
   onClose: () => void;
   title: string;
+  /** A fixed height, for children that bring their own scrolling list. */
+  tall?: boolean;
   /** They are drawn at the app's root, so they do not see the contexts of the screen. */
   children: ReactNode;
 }
@@ -42,6 +46,7 @@ function OpenSheet({
   onClose,
   onGone,
   title,
+  tall,
   children,
 }: SheetProps & { onGone: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -64,9 +69,30 @@ function OpenSheet({
     return () => backButton.remove();
   }, [visible]);
 
+  const content = (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      {...{ dir: isRtl ? 'rtl' : 'ltr' }}
+      style={[styles.content, tall && styles.fill, { paddingBottom: insets.bottom + SPACE.gutter }]}
+    >
+      <View style={styles.handle} />
+      <Row>
+        <Text variant="heading" style={styles.fill}>
+          {title}
+        </Text>
+        <IconButton bare glyph={X} ink="muted" label={t('common.close')} onPress={onClose} />
+      </Row>
+      <InSheet value>{children}</InSheet>
+    </View>
+  );
+
   return (
     <BottomSheetModal
       ref={sheet}
+      enableDynamicSizing={!tall}
+      snapPoints={tall ? TALL : undefined}
       stackBehavior="push"
       accessible={false}
       accessibilityRole={null}
@@ -83,24 +109,11 @@ function OpenSheet({
         onGone();
       }}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          {...{ dir: isRtl ? 'rtl' : 'ltr' }}
-          style={[styles.content, { paddingBottom: insets.bottom + SPACE.gutter }]}
-        >
-          <View style={styles.handle} />
-          <Row>
-            <Text variant="heading" style={styles.title}>
-              {title}
-            </Text>
-            <IconButton bare glyph={X} ink="muted" label={t('common.close')} onPress={onClose} />
-          </Row>
-          <InSheet value>{children}</InSheet>
-        </View>
-      </BottomSheetScrollView>
+      {tall ? (
+        content
+      ) : (
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">{content}</BottomSheetScrollView>
+      )}
     </BottomSheetModal>
   );
 }
@@ -128,5 +141,5 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: colors.outline,
   },
-  title: { flex: 1 },
+  fill: { flex: 1 },
 }));

@@ -25,11 +25,7 @@ async function moveThread(trx: Db, comment: CommentRow, step: 1 | -1): Promise<n
 }
 
 /** Call with the video locked, after a comment came into sight or left it. */
-export async function countComment(
-  { bus }: Context,
-  trx: Db,
-  comment: CommentRow,
-): Promise<void> {
+export async function countComment({ bus }: Context, trx: Db, comment: CommentRow): Promise<void> {
   const { videoId } = comment;
   const change = await moveThread(trx, comment, comment.isListed ? 1 : -1);
   const comments = await addToCount(trx, videoId, 'comments', change);

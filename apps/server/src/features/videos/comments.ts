@@ -79,7 +79,11 @@ async function postComment(
   told.delete(authorId);
   const params = { name: comment.author.name, personId: authorId };
   const link = commentsLink(videoId);
-  await notify(context, trx, ...[...told].map(([userId, kind]) => ({ userId, kind, params, link })));
+  await notify(
+    context,
+    trx,
+    ...[...told].map(([userId, kind]) => ({ userId, kind, params, link })),
+  );
   return comment;
 }
 

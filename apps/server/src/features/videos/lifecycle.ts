@@ -65,7 +65,11 @@ function settle(
 
 async function isHeld(context: Context, trx: Db, video: VideoRow): Promise<boolean> {
   const { id: targetId, authorId, mediaId } = video;
-  const { sha256 } = await trx.selectFrom('media').select('sha256').where('id', '=', mediaId).executeTakeFirstOrThrow();
+  const { sha256 } = await trx
+    .selectFrom('media')
+    .select('sha256')
+    .where('id', '=', mediaId)
+    .executeTakeFirstOrThrow();
   return holdIfRemovedBefore(context, trx, { targetType: 'video', targetId, authorId, sha256 });
 }
 

@@ -16,8 +16,16 @@ export async function purgeDeleted({ db, clock }: Context): Promise<void> {
   const cutoff = fromNow(clock, -DELETED_LIFE_MS);
   await db.deleteFrom('videoComments').where('deletedAt', '<', cutoff).execute();
   await db.transaction().execute(async (trx) => {
-    const videos = await trx.deleteFrom('videos').where('deletedAt', '<', cutoff).returning('mediaId').execute();
-    await deleteMedia(clock, trx, videos.map(({ mediaId }) => mediaId));
+    const videos = await trx
+      .deleteFrom('videos')
+      .where('deletedAt', '<', cutoff)
+      .returning('mediaId')
+      .execute();
+    await deleteMedia(
+      clock,
+      trx,
+      videos.map(({ mediaId }) => mediaId),
+    );
   });
 }
 

@@ -43,7 +43,17 @@ async function postVideo(
   const { city } = await findUser(trx, authorId);
   await trx
     .insertInto('videos')
-    .values({ id, authorId, mediaId, caption, search: searchText(caption), topic, city, allowsComments, createdAt: clock.now() })
+    .values({
+      id,
+      authorId,
+      mediaId,
+      caption,
+      search: searchText(caption),
+      topic,
+      city,
+      allowsComments,
+      createdAt: clock.now(),
+    })
     .execute();
   await screenText(context, trx, { targetType: 'video', targetId: id, authorId, text: caption });
   await startTranscoding(context, trx, { videoId: id, mediaId });
