@@ -1,3 +1,30 @@
 import type { Strings } from '@lcs/client/translations';
 
-export const wallet = {} satisfies Strings;
+export const wallet = {
+  title: { en: 'Mistaken transfers', ar: 'التحويلات الخاطئة' },
+  undecided: { en: 'Undecided', ar: 'لم يُبتّ فيها' },
+  decided: { en: 'Decided', ar: 'المنتهية' },
+  transfer: { en: 'Transfer', ar: 'التحويل' },
+  sender: { en: 'Sender says', ar: 'قول المرسل' },
+  recipient: { en: 'Recipient says', ar: 'قول المستلم' },
+  noAnswer: { en: 'No objection', ar: 'لا اعتراض' },
+  balance: { en: 'Balance now: {{amount, money}}', ar: 'الرصيد الآن: {{amount, money}}' },
+  short: { en: 'Does not cover it', ar: 'لا يغطي المبلغ' },
+  until: { en: 'May object until {{until, when}}', ar: 'له الاعتراض حتى {{until, when}}' },
+  approvedBy: { en: 'First approval: {{name}}', ar: 'الموافقة الأولى: {{name}}' },
+  approve: { en: 'Approve reversal', ar: 'الموافقة على العكس' },
+  approveHelp: {
+    en: 'This report is contested, so a second operator must also agree before {{amount, money}} moves.',
+    ar: 'هذا البلاغ معترَض عليه، فلن يتحرك مبلغ {{amount, money}} قبل موافقة موظف ثانٍ.',
+  },
+  reverse: { en: 'Reverse', ar: 'عكس التحويل' },
+  reverseHelp: {
+    en: '{{amount, money}} moves from {{from}} back to {{to}}. This cannot be undone.',
+    ar: 'سيُعاد {{amount, money}} من {{from}} إلى {{to}}. لا يمكن التراجع عن ذلك.',
+  },
+  dismiss: { en: 'Dismiss', ar: 'حفظ البلاغ' },
+  dismissHelp: {
+    en: 'The money stays where it is. Both sides will read your reason.',
+    ar: 'يبقى المبلغ مكانه، وسيقرأ الطرفان السبب الذي تكتبه.',
+  },
+} satisfies Strings;

@@ -1,5 +1,48 @@
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import CirclePlus from 'lucide-react-native/icons/circle-plus';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useWallet } from '../../api/wallet/wallet';
+import { Button } from '../../components/common/Button';
+import { OfflineStrip } from '../../components/common/Loaded';
+import { Row } from '../../components/layout/Stack';
+import { useOpenLink } from '../../hooks/useOpenLink';
+import { Balances } from './Balances';
+import { WalletAlerts } from './WalletAlerts';
 
+/** Home's card: the balance, and the two things most likely to be done with it. */
 export function BalanceCard(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const openLink = useOpenLink();
+  return (
+    <>
+      <Balances>
+        {({ balance }) => (
+          <Row>
+            <Button
+              compact
+              style={styles.action}
+              icon={balance > 0 ? ArrowUpRight : CirclePlus}
+              label={t(balance > 0 ? 'wallet.actions.transfer' : 'wallet.actions.topup')}
+              onPress={() => openLink(balance > 0 ? '/wallet/transfer' : '/wallet/topup')}
+            />
+            <Button
+              compact
+              kind="secondary"
+              style={styles.action}
+              icon={QrCode}
+              label={t('wallet.actions.receive')}
+              onPress={() => openLink('/wallet/receive')}
+            />
+          </Row>
+        )}
+      </Balances>
+      <OfflineStrip query={useWallet()} />
+      <WalletAlerts />
+    </>
+  );
 }
+
+const styles = StyleSheet.create({ action: { flex: 1 } });

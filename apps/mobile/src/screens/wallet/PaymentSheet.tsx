@@ -19,6 +19,7 @@ import { Sheet } from '../../components/common/Sheet';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { PinPrompt } from '../security/PinPrompt';
 import { BigAmount } from './BigAmount';
+import { OfflineBlock } from './OfflineBlock';
 
 function Confirm({
   summary: { facts = [], action },
@@ -43,7 +44,7 @@ function Confirm({
       {isOnline || isSending ? (
         <PinPrompt action={action} onSubmit={submitPayment} onLeave={closePayment} />
       ) : (
-        <Banner tone="amber" icon={WifiOff} text={t('wallet.payment.offline')} />
+        <OfflineBlock />
       )}
     </>
   );

@@ -1,5 +1,78 @@
+import type { Wallet } from '@lcs/contracts/api/security';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import Search from 'lucide-react-native/icons/search';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/common/Button';
+import { Fact } from '../../components/common/Card';
+import { ProgressBar } from '../../components/common/ProgressBar';
+import { Text } from '../../components/common/Text';
+import { PageTitle } from '../../components/layout/headers';
+import { Row, Stack } from '../../components/layout/Stack';
+import { useMe } from '../../context/session';
+import { useOpenLink } from '../../hooks/useOpenLink';
+import { Balances } from './Balances';
+import { FirstPin } from './FirstPin';
+import { usePrivateMoney } from './hiddenAmounts';
+import { HistoryList } from './HistoryList';
+import { MonthsChart } from './MonthsChart';
+import { QuickActions } from './QuickActions';
+import { formatAddress, leftToday } from './wallet.model';
+import { WalletAlerts } from './WalletAlerts';
+
+function LimitLeft({ wallet }: { wallet: Wallet }): ReactNode {
+  const { t } = useTranslation();
+  const money = usePrivateMoney();
+  const left = leftToday(wallet);
+  return (
+    <Stack gap="xs">
+      <Fact
+        label={t('wallet.leftToday')}
+        value={t('wallet.leftOf', { left: money(left), limit: wallet.dailyLimit })}
+      />
+      <ProgressBar label={t('wallet.leftToday')} fraction={left / wallet.dailyLimit} />
+    </Stack>
+  );
+}
 
 export function WalletScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const openLink = useOpenLink();
+  const { walletNumber } = useMe();
+  return (
+    <HistoryList>
+      <PageTitle
+        title={t('wallet.title')}
+        caption={t('wallet.myNumber', { number: formatAddress(walletNumber) })}
+        actions={
+          <>
+            <IconButton
+              glyph={ScanLine}
+              label={t('wallet.scan.open')}
+              onPress={() => openLink('/wallet/transfer?by=scan')}
+            />
+            <IconButton
+              glyph={ShieldCheck}
+              label={t('wallet.security')}
+              onPress={() => openLink('/settings/security')}
+            />
+          </>
+        }
+      />
+      <Balances>{(wallet) => <LimitLeft wallet={wallet} />}</Balances>
+      <FirstPin />
+      <WalletAlerts />
+      <QuickActions />
+      <MonthsChart />
+      <Row spread>
+        <Text variant="heading">{t('wallet.history')}</Text>
+        <IconButton
+          glyph={Search}
+          label={t('common.search')}
+          onPress={() => openLink('/wallet/history?focus=search')}
+        />
+      </Row>
+    </HistoryList>
+  );
 }

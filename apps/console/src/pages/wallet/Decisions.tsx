@@ -1,0 +1,37 @@
+import { call } from '@lcs/client/call';
+import { personName } from '@lcs/client/format';
+import { mistakeRoutes, type MistakeCase } from '@lcs/contracts/api/mistakes';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton, ReasonButton } from '../../components/ActionButton';
+
+export function Decisions({ item }: { item: MistakeCase }): ReactNode {
+  const { t } = useTranslation();
+  const { id, status, amount, sender, recipient, isAwaitingRecipient } = item;
+  const step = status === 'contested' ? 'approve' : 'reverse';
+  return (
+    <>
+      {!isAwaitingRecipient && (
+        <ActionButton
+          // A dialog opened to approve must not become the one that moves the money.
+          key={step}
+          label={t(`wallet.${step}`)}
+          summary={t(`wallet.${step}Help`, {
+            amount,
+            from: personName(recipient),
+            to: personName(sender),
+          })}
+          schema={mistakeRoutes.reverse.body}
+          initial={{}}
+          onSubmit={(body) => call(mistakeRoutes.reverse, { params: { id }, body })}
+        />
+      )}
+      <ReasonButton
+        label={t('wallet.dismiss')}
+        summary={t('wallet.dismissHelp')}
+        schema={mistakeRoutes.dismiss.body}
+        onSubmit={(body) => call(mistakeRoutes.dismiss, { params: { id }, body })}
+      />
+    </>
+  );
+}

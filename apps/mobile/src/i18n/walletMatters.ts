@@ -1,0 +1,113 @@
+import type { Strings } from '@lcs/client/translations';
+
+export const requests = {
+  title: { en: 'Payment requests', ar: 'طلبات الدفع' },
+  ask: { en: 'Request money', ar: 'طلب مبلغ' },
+  send: { en: 'Send the request', ar: 'أرسل الطلب' },
+  wasSent: { en: 'Request sent', ar: 'أُرسل طلبك' },
+  help: {
+    en: 'They can pay or decline within {{days}} days.',
+    ar: 'يمكن للطرف الآخر أن يدفع أو يرفض خلال {{days}} أيام.',
+  },
+  boxes: {
+    received: { en: 'Received', ar: 'الواردة' },
+    sent: { en: 'Sent', ar: 'المرسلة' },
+  },
+  until: { en: 'Expires: {{when}}', ar: 'تنتهي صلاحيته: {{when}}' },
+  pay: { en: 'Pay', ar: 'ادفع' },
+  payTitle: { en: 'Pay the request', ar: 'دفع الطلب' },
+  decline: { en: 'Decline', ar: 'رفض الطلب' },
+  cancel: { en: 'Cancel the request', ar: 'إلغاء الطلب' },
+  closeHelp: {
+    en: 'The request for {{amount, money}} ({{name}}) will close, and no money will move.',
+    ar: 'سيُغلق طلب {{amount, money}} ({{name}}) دون تحويل أي مبلغ.',
+  },
+  none: { en: 'No requests', ar: 'لا طلبات' },
+  noneHelp: {
+    received: {
+      en: 'When someone asks you for money, you pay or decline here.',
+      ar: 'حين يطلب منك أحد مبلغًا، تدفعه أو ترفضه من هنا.',
+    },
+    sent: { en: 'Tap + to ask someone for an amount.', ar: 'اضغط + لتطلب مبلغًا من أحد.' },
+  },
+} satisfies Strings;
+
+export const mistake = {
+  title: { en: 'Mistaken transfer report', ar: 'بلاغ تحويل بالخطأ' },
+  report: { en: 'Sent this by mistake?', ar: 'حوّلت بالخطأ؟' },
+  reportHelp: {
+    en: 'We ask the recipient to return the money. They have {{hours}} hours to object. After that our staff can reverse the transfer, if the money is still there.',
+    ar: 'سنطلب من المستلم إعادة المبلغ، وله {{hours}} ساعة للاعتراض. بعدها يستطيع موظفونا عكس التحويل إن كان رصيده يغطيه.',
+  },
+  kind: { en: 'What went wrong?', ar: 'ما الخطأ الذي حدث؟' },
+  explanation: { en: 'Tell us more (optional)', ar: 'تفاصيل إضافية (اختياري)' },
+  staffOnly: { en: 'Only our staff read this.', ar: 'لا يقرأ هذا إلا موظفونا.' },
+  sendReport: { en: 'Send the report', ar: 'أرسل البلاغ' },
+  withdraw: { en: 'Withdraw the report', ar: 'سحب البلاغ' },
+  withdrawHelp: {
+    en: 'The money stays with the recipient, and you cannot report this transfer again.',
+    ar: 'سيبقى المبلغ لدى المستلم، ولن تستطيع الإبلاغ عن هذا التحويل مرة أخرى.',
+  },
+  giveBack: { en: 'Return the money', ar: 'إعادة المبلغ' },
+  object: { en: 'Object', ar: 'اعتراض' },
+  objectHelp: {
+    en: 'The money stays with you while staff review both sides. Reversing it then takes two of them.',
+    ar: 'يبقى المبلغ لديك بينما يراجع موظفونا أقوال الطرفين، ولا يُعكس التحويل إلا بموافقة اثنين منهم.',
+  },
+  whyYours: { en: 'Why is this money yours?', ar: 'لماذا هذا المبلغ من حقك؟' },
+  sendObjection: { en: 'Send the objection', ar: 'أرسل الاعتراض' },
+  viewReturn: { en: "View the return's receipt", ar: 'عرض إيصال الإعادة' },
+  story: {
+    waiting: {
+      en: 'We asked the recipient to return the money. With no answer by {{until, when}}, our staff decide.',
+      ar: 'طلبنا من المستلم إعادة المبلغ. إن لم يرد حتى {{until, when}} يبتّ موظفونا في البلاغ.',
+    },
+    answer: {
+      en: 'The sender says this was a mistake. Return it with this button only, never by a new transfer, or object by {{until, when}}.',
+      ar: 'يقول المرسل إن هذا التحويل تم بالخطأ. أعد المبلغ من هذا الزر فقط لا بتحويل جديد، أو اعترض قبل {{until, when}}.',
+    },
+    late: {
+      en: 'The time to object has passed, and staff may reverse this transfer. You can still return it yourself.',
+      ar: 'انتهت مهلة الاعتراض، وقد يعكس موظفونا هذا التحويل. ما زال بإمكانك إعادته بنفسك.',
+    },
+    contested: {
+      en: 'The report was objected to. Our staff are reviewing it, and will tell you both.',
+      ar: 'قُدّم اعتراض على البلاغ. يراجعه موظفونا وسيبلغون الطرفين بالقرار.',
+    },
+    returned: { en: 'The money went back to its sender.', ar: 'أُعيد المبلغ إلى مرسله.' },
+    reversed: {
+      en: 'Our staff reversed the transfer, and the money went back to its sender.',
+      ar: 'عكس موظفونا التحويل وعاد المبلغ إلى مرسله.',
+    },
+    dismissed: {
+      en: 'The transfer stands. The reason: {{reason}}',
+      ar: 'يبقى التحويل كما هو. السبب: {{reason}}',
+    },
+    cancelled: {
+      en: 'The report was withdrawn, and the transfer stands.',
+      ar: 'سُحب البلاغ ويبقى التحويل كما هو.',
+    },
+  },
+} satisfies Strings;
+
+export const statement = {
+  help: {
+    en: 'A CSV file of every transaction in a period, which opens in Excel.',
+    ar: 'ملف CSV بكل عملياتك خلال فترة تختارها، يُفتح في Excel.',
+  },
+  period: { en: 'Period', ar: 'الفترة' },
+  thisMonth: { en: 'This month', ar: 'هذا الشهر' },
+  lastMonth: { en: 'Last month', ar: 'الشهر الماضي' },
+  threeMonths: { en: 'Last 3 months', ar: 'آخر 3 أشهر' },
+  thisYear: { en: 'This year', ar: 'هذه السنة' },
+  from: { en: 'First day', ar: 'من تاريخ' },
+  to: { en: 'Last day', ar: 'إلى تاريخ' },
+  separator: { en: 'Column separator', ar: 'فاصل الأعمدة' },
+  comma: { en: 'Comma', ar: 'فاصلة' },
+  semicolon: { en: 'Semicolon', ar: 'فاصلة منقوطة' },
+  separatorHelp: {
+    en: 'If Excel shows everything in one column, choose the other one.',
+    ar: 'إن ظهرت البيانات كلها في عمود واحد، فاختر الفاصل الآخر.',
+  },
+  download: { en: 'Download the statement', ar: 'تنزيل الكشف' },
+} satisfies Strings;

@@ -1,0 +1,25 @@
+import { REQUEST_LIFE_DAYS } from '@lcs/contracts/api/paymentRequests';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner-native';
+import { askForMoney } from '../../api/wallet/requests';
+import { Banner } from '../../components/common/Banner';
+import { RecipientAndAmount } from './RecipientAndAmount';
+
+export function AskScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <RecipientAndAmount
+      title={t('wallet.requests.ask')}
+      action={t('wallet.requests.send')}
+      advice={() => <Banner text={t('wallet.requests.help', { days: REQUEST_LIFE_DAYS })} />}
+      onSubmit={async (body) => {
+        await askForMoney(body);
+        toast.success(t('wallet.requests.wasSent'));
+        navigation.dispatch(StackActions.popTo('PaymentRequests', { box: 'sent' }));
+      }}
+    />
+  );
+}

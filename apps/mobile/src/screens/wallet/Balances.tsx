@@ -1,0 +1,85 @@
+import { errorText } from '@lcs/client/translations';
+import type { Wallet } from '@lcs/contracts/api/security';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Gift from 'lucide-react-native/icons/gift';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useWallet } from '../../api/wallet/wallet';
+import { Banner } from '../../components/common/Banner';
+import { IconButton } from '../../components/common/Button';
+import { Card } from '../../components/common/Card';
+import { Icon } from '../../components/common/Icon';
+import { Bone, Skeleton } from '../../components/common/Skeleton';
+import { Text } from '../../components/common/Text';
+import { Row, Stack } from '../../components/layout/Stack';
+import { amountVariant } from './BigAmount';
+import { toggleAmounts, useAmountsHidden, usePrivateMoney } from './hiddenAmounts';
+
+function Figures({ wallet }: { wallet: Wallet }): ReactNode {
+  const { t } = useTranslation();
+  const { isHidden } = useAmountsHidden();
+  const money = usePrivateMoney();
+  const balance = money(wallet.balance);
+  return (
+    <Stack gap="none">
+      <Row spread style={styles.labelRow}>
+        <Text variant="caption">{t('wallet.balance')}</Text>
+        <IconButton
+          bare
+          ink="muted"
+          glyph={isHidden ? EyeOff : Eye}
+          label={t(isHidden ? 'wallet.showAmounts' : 'wallet.hideAmounts')}
+          onPress={toggleAmounts}
+        />
+      </Row>
+      <Text testID="balance" variant={amountVariant(balance)} role="none">
+        {balance}
+      </Text>
+      <Row wrap>
+        <Icon glyph={Gift} ink="pink" size={16} />
+        <Text variant="caption">{t('wallet.giftBalance')}</Text>
+        <Text testID="giftBalance" variant="label">
+          {money(wallet.giftBalance)}
+        </Text>
+      </Row>
+    </Stack>
+  );
+}
+
+/** A card with both balances. It never shows a zero in place of a balance that did not load. */
+export function Balances({ children }: { children: (wallet: Wallet) => ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  const { data: wallet, error, refetch } = useWallet();
+  if (wallet)
+    return (
+      <Card>
+        <Figures wallet={wallet} />
+        {children(wallet)}
+      </Card>
+    );
+  if (error)
+    return (
+      <Banner
+        tone="red"
+        text={errorText(error)}
+        action={{ label: t('common.retry'), onPress: () => refetch() }}
+      />
+    );
+  return (
+    <Card>
+      <Skeleton>
+        <Bone width="30%" />
+        <Bone width="60%" height={38} />
+        <Bone width="40%" />
+        <Bone height={44} />
+      </Skeleton>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The eye keeps its full target without making the row taller than its label.
+  labelRow: { marginVertical: -10, marginEnd: -10, zIndex: 1 },
+});

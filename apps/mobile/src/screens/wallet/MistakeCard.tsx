@@ -1,0 +1,101 @@
+import { personName } from '@lcs/client/format';
+import { inLanguage } from '@lcs/client/language';
+import { isUndecided, MISTAKE_KINDS, mistakeRoutes } from '@lcs/contracts/api/mistakes';
+import type { Transaction } from '@lcs/contracts/api/wallet';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMistake, useMistakeStep } from '../../api/wallet/mistakes';
+import { requestPayment } from '../../api/wallet/payment';
+import { Button } from '../../components/common/Button';
+import { Card, Fact } from '../../components/common/Card';
+import { confirm } from '../../components/common/confirm';
+import { StatusTag } from '../../components/common/Pill';
+import { Text } from '../../components/common/Text';
+import { toastError } from '../../components/common/toasts';
+import { RowCard } from '../../components/list/ListRow';
+import { useOpenLink } from '../../hooks/useOpenLink';
+
+function WithdrawButton({ transactionId }: { transactionId: string }): ReactNode {
+  const { t } = useTranslation();
+  const { mutate, isPending } = useMistakeStep('withdraw');
+  const label = t('wallet.mistake.withdraw');
+  async function withdraw(): Promise<void> {
+    if (await confirm({ title: label, message: t('wallet.mistake.withdrawHelp'), action: label }))
+      mutate({ params: { id: transactionId } }, { onError: toastError });
+  }
+  return <Button kind="secondary" label={label} busy={isPending} onPress={withdraw} />;
+}
+
+function ReturnButton({
+  transfer: { id, amount, counterparty },
+}: {
+  transfer: Transaction;
+}): ReactNode {
+  const { t } = useTranslation();
+  const label = t('wallet.mistake.giveBack');
+  const facts = [{ label: t('wallet.to'), value: personName(counterparty ?? { name: '' }) }];
+  const giveBack = (): Promise<unknown> =>
+    requestPayment(
+      mistakeRoutes.giveBack,
+      { params: { id }, body: {} },
+      { title: label, amount, facts },
+    ).catch(toastError);
+  return <Button label={label} onPress={giveBack} />;
+}
+
+/** Where a report on this transfer stands, and what this side can do about it. */
+export function MistakeCard({ transfer }: { transfer: Transaction }): ReactNode {
+  const { t } = useTranslation();
+  const openLink = useOpenLink();
+  const { mistake, mayObject } = useMistake(transfer.id).data ?? {};
+  const isSender = transfer.change < 0;
+  const path = `/wallet/receipt/${transfer.id}`;
+
+  if (mistake === null && isSender)
+    return (
+      <RowCard
+        icon={TriangleAlert}
+        tone="amber"
+        title={t('wallet.mistake.report')}
+        onPress={() => openLink(`${path}/report`)}
+      />
+    );
+  if (!mistake) return null;
+
+  const { kind, objectUntil, dismissalReason, reversalId } = mistake;
+  // Which operator has approved is the staff's own matter.
+  const status = mistake.status === 'awaiting_approval' ? 'contested' : mistake.status;
+  const openStory = isSender ? 'waiting' : mayObject ? 'answer' : 'late';
+  return (
+    <Card title={t('wallet.mistake.title')} icon={TriangleAlert}>
+      <Fact label={inLanguage(MISTAKE_KINDS[kind])} value={<StatusTag status={status} />} />
+      <Text>
+        {t(`wallet.mistake.story.${status === 'open' ? openStory : status}`, {
+          until: objectUntil,
+          reason: dismissalReason,
+        })}
+      </Text>
+      {isUndecided(mistake) &&
+        (isSender ? (
+          <WithdrawButton transactionId={transfer.id} />
+        ) : (
+          <ReturnButton transfer={transfer} />
+        ))}
+      {mayObject && (
+        <Button
+          kind="secondary"
+          label={t('wallet.mistake.object')}
+          onPress={() => openLink(`${path}/object`)}
+        />
+      )}
+      {reversalId !== null && (
+        <Button
+          kind="secondary"
+          label={t('wallet.mistake.viewReturn')}
+          onPress={() => openLink(`/wallet/receipt/${reversalId}`)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,12 @@
+import { useIsOnline } from '@lcs/client/queries';
+import { errorText } from '@lcs/client/translations';
+import { Refusal } from '@lcs/contracts/refusal';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { Banner } from '../../components/common/Banner';
+
+/** Says why money cannot move, for as long as the phone is offline. */
+export function OfflineBlock(): ReactNode {
+  if (useIsOnline()) return null;
+  return <Banner tone="amber" icon={WifiOff} text={errorText(new Refusal('payment_offline'))} />;
+}

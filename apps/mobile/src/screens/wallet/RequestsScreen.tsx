@@ -1,0 +1,125 @@
+import { formatMoney, formatTime, formatWhen, personName } from '@lcs/client/format';
+import { paymentRequestRoutes, type PaymentRequest } from '@lcs/contracts/api/paymentRequests';
+import { CommonActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { requestPayment } from '../../api/wallet/payment';
+import { closeRequest, usePaymentRequests, type RequestBox } from '../../api/wallet/requests';
+import { Avatar } from '../../components/common/Avatar';
+import { Button } from '../../components/common/Button';
+import { FilterChips } from '../../components/common/Chips';
+import { confirm } from '../../components/common/confirm';
+import { StatusTag } from '../../components/common/Pill';
+import { Text } from '../../components/common/Text';
+import { toastError } from '../../components/common/toasts';
+import { Row } from '../../components/layout/Stack';
+import { RowCard } from '../../components/list/ListRow';
+import { ListScreen } from '../../components/list/ListScreen';
+import { useOpenLink } from '../../hooks/useOpenLink';
+
+const BOXES: RequestBox[] = ['received', 'sent'];
+
+function Answers({ request }: { request: PaymentRequest }): ReactNode {
+  const { t } = useTranslation();
+  const openLink = useOpenLink();
+  const { id, amount, note, isMine, expiresAt } = request;
+  const name = personName(request);
+  const closing = t(isMine ? 'wallet.requests.cancel' : 'wallet.requests.decline');
+
+  async function pay(): Promise<void> {
+    const facts = [
+      { label: t('wallet.to'), value: name },
+      ...(note ? [{ label: t('wallet.note'), value: note }] : []),
+    ];
+    const paidId = await requestPayment(
+      paymentRequestRoutes.pay,
+      { params: { id }, body: {} },
+      { title: t('wallet.requests.payTitle'), amount, facts, action: t('wallet.requests.pay') },
+    );
+    if (paidId) openLink(`/wallet/receipt/${paidId}?just=paid`);
+  }
+
+  async function close(): Promise<void> {
+    const message = t('wallet.requests.closeHelp', { amount, name });
+    if (await confirm({ title: closing, message, action: closing })) await closeRequest(request);
+  }
+
+  return (
+    <>
+      <Text variant="caption">{t('wallet.requests.until', { when: formatWhen(expiresAt) })}</Text>
+      <Row>
+        {!isMine && (
+          <Button
+            compact
+            style={styles.answer}
+            label={t('wallet.requests.pay')}
+            onPress={() => pay().catch(toastError)}
+          />
+        )}
+        <Button
+          compact
+          kind="secondary"
+          style={styles.answer}
+          label={closing}
+          onPress={() => close().catch(toastError)}
+        />
+      </Row>
+    </>
+  );
+}
+
+function RequestCard({ request }: { request: PaymentRequest }): ReactNode {
+  const openLink = useOpenLink();
+  const { name, amount, note, status, transactionId, createdAt } = request;
+  return (
+    <RowCard
+      leading={<Avatar name={name} />}
+      title={personName(request)}
+      meta={formatTime(createdAt)}
+      onPress={transactionId ? () => openLink(`/wallet/receipt/${transactionId}`) : undefined}
+      trailing={
+        <>
+          <Text variant="amount">{formatMoney(amount)}</Text>
+          <StatusTag status={status} />
+        </>
+      }
+    >
+      {note !== null && <Text>{note}</Text>}
+      {status === 'pending' && <Answers request={request} />}
+    </RowCard>
+  );
+}
+
+export function RequestsScreen({
+  route,
+}: StaticScreenProps<{ box?: RequestBox } | undefined>): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openLink = useOpenLink();
+  const box = route.params?.box === 'sent' ? 'sent' : 'received';
+  return (
+    <ListScreen
+      title={t('wallet.requests.title')}
+      query={usePaymentRequests(box)}
+      momentOf={({ createdAt }) => createdAt}
+      renderItem={(request) => <RequestCard request={request} />}
+      add={{ label: t('wallet.requests.ask'), onPress: () => openLink('/wallet/requests/new') }}
+      empty={{
+        icon: HandCoins,
+        title: t('wallet.requests.none'),
+        help: t(`wallet.requests.noneHelp.${box}`),
+      }}
+      header={
+        <FilterChips
+          value={box}
+          onChange={(next) => navigation.dispatch(CommonActions.setParams({ box: next }))}
+          options={BOXES.map((value) => ({ value, label: t(`wallet.requests.boxes.${value}`) }))}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ answer: { flex: 1 } });

@@ -1,0 +1,77 @@
+import { RADIUS } from '@lcs/client/tokens';
+import { errorText } from '@lcs/client/translations';
+import ImageIcon from 'lucide-react-native/icons/image';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Banner } from '../../components/common/Banner';
+import { Button } from '../../components/common/Button';
+import { Text } from '../../components/common/Text';
+import { pickPhotos } from '../../services/photos';
+import { QrCamera, readQrInPhoto } from '../../services/qr';
+import { makeStyles } from '../../theme/theme';
+import { addressInCode } from './wallet.model';
+
+/** Reads a wallet's QR code from the camera, or from a picture that someone sent. */
+export function Scanner({ onFound }: { onFound: (address: string) => void }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [hasCamera, setHasCamera] = useState(true);
+  const [fault, setFault] = useState<string>();
+
+  function accept(code: string | undefined): void {
+    const address = code && addressInCode(code);
+    if (address) onFound(address);
+    else setFault(t(code ? 'wallet.scan.notWallet' : 'wallet.scan.noCode'));
+  }
+
+  async function readPhoto(): Promise<void> {
+    try {
+      const [uri] = await pickPhotos('library');
+      if (uri) accept(await readQrInPhoto(uri));
+    } catch (error) {
+      setFault(errorText(error));
+    }
+  }
+
+  return (
+    <>
+      {hasCamera ? (
+        <>
+          <View style={styles.window}>
+            <QrCamera onCode={accept} onUnavailable={() => setHasCamera(false)} />
+            <View style={styles.aim} />
+          </View>
+          <Text variant="caption" centered>
+            {t('wallet.scan.aim')}
+          </Text>
+        </>
+      ) : (
+        <Banner tone="amber" text={t('wallet.scan.noCamera')} />
+      )}
+      <Banner tone="red" text={fault} />
+      <Button
+        kind="secondary"
+        icon={ImageIcon}
+        label={t('wallet.scan.photo')}
+        onPress={readPhoto}
+      />
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  window: {
+    aspectRatio: 1,
+    borderRadius: RADIUS.card,
+    overflow: 'hidden',
+    backgroundColor: colors.raised,
+  },
+  aim: {
+    position: 'absolute',
+    inset: '16%',
+    borderWidth: 3,
+    borderRadius: RADIUS.sheet,
+    borderColor: colors.accentFill,
+  },
+}));

@@ -1,0 +1,59 @@
+import { formatDate, formatMoney, formatTime, metaLine, personName } from '@lcs/client/format';
+import { inLanguage } from '@lcs/client/language';
+import type { Transaction } from '@lcs/contracts/api/wallet';
+import { TRANSACTION_NAMES, TRANSACTION_STATUS_NAMES } from '@lcs/contracts/messages/transactions';
+import type { TFunction } from 'i18next';
+
+export function kindOf(t: TFunction, { type, change }: Transaction): string {
+  return type === 'transfer' || type === 'gift'
+    ? t(`wallet.kinds.${type}.${change > 0 ? 'in' : 'out'}`)
+    : inLanguage(TRANSACTION_NAMES[type]);
+}
+
+export function statusOf({ status }: Transaction): string {
+  return inLanguage(TRANSACTION_STATUS_NAMES[status]);
+}
+
+/** A row leads with the person, where there is one. */
+export function rowTexts(
+  t: TFunction,
+  transaction: Transaction,
+  when: string,
+): { title: string; meta: string } {
+  const { counterparty, note } = transaction;
+  const kind = kindOf(t, transaction);
+  if (!counterparty) return { title: kind, meta: when };
+  const about = note?.replace(/\s+/g, ' ').replace(/^(.{36}).{2,}$/u, '$1…');
+  // Isolated, so that a note in the other language keeps its place in the line.
+  return {
+    title: personName(counterparty),
+    meta: metaLine(about ? `\u2068${about}\u2069` : kind, when),
+  };
+}
+
+export function receiptFacts(
+  t: TFunction,
+  { counterparty, change, createdAt, ref, note }: Transaction,
+  myName: string,
+): { label: string; value: string }[] {
+  const me = personName({ name: myName });
+  const other = counterparty && personName(counterparty);
+  const facts: [string, string | null][] = [
+    [t('wallet.from'), other && (change > 0 ? other : me)],
+    [t('wallet.to'), other && (change > 0 ? me : other)],
+    [t('common.date'), metaLine(formatDate(createdAt), formatTime(createdAt))],
+    [t('wallet.reference'), ref],
+    [t('wallet.note'), note],
+  ];
+  return facts.flatMap(([label, value]) => (value ? [{ label, value }] : []));
+}
+
+/** It holds no balance and no phone number, since it is meant to be passed on. */
+export function receiptText(t: TFunction, transaction: Transaction, myName: string): string {
+  return [
+    metaLine(t('common.appName'), inLanguage(TRANSACTION_NAMES[transaction.type])),
+    `${t('common.amount')}: ${formatMoney(Math.abs(transaction.change))}`,
+    `${t('common.status')}: ${statusOf(transaction)}`,
+    ...receiptFacts(t, transaction, myName).map(({ label, value }) => `${label}: ${value}`),
+  ].join('\n');
+}
