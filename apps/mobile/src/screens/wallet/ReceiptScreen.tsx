@@ -1,7 +1,7 @@
 import { refresh } from '@lcs/client/queries';
 import { SPACE } from '@lcs/client/tokens';
 import type { Transaction } from '@lcs/contracts/api/wallet';
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Check from 'lucide-react-native/icons/check';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -21,6 +21,7 @@ import { Screen } from '../../components/layout/Screen';
 import { Row, Stack } from '../../components/layout/Stack';
 import { RowCard } from '../../components/list/ListRow';
 import { useMe } from '../../context/session';
+import { useGoBack } from '../../hooks/useGoBack';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { shareText } from '../../services/share';
 import { BigAmount } from './BigAmount';
@@ -89,21 +90,14 @@ export function ReceiptScreen({
   route: { params },
 }: StaticScreenProps<{ id: string; just?: 'paid' }>): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const openLink = useOpenLink();
+  const goBack = useGoBack();
   const { name } = useMe();
   const query = useReceipt(params.id);
   const receipt = usableData(query);
   const isFresh = params.just === 'paid';
   const footer = receipt && (
     <Row>
-      {isFresh && (
-        <Button
-          style={styles.action}
-          label={t('common.done')}
-          onPress={() => (navigation.canGoBack() ? navigation.goBack() : openLink('/wallet'))}
-        />
-      )}
+      {isFresh && <Button style={styles.action} label={t('common.done')} onPress={goBack} />}
       <Button
         kind="secondary"
         style={styles.action}

@@ -21,7 +21,7 @@ export type RecipientParams = {
   /** An address to look up at once. */
   to?: string;
   by?: 'scan';
-}
+};
 
 interface Props extends RecipientParams {
   title: string;
