@@ -12,6 +12,7 @@ export function useCatalogue(options?: { enabled: boolean }): PagedQuery<Gift> {
 
 /** A gift from the cached catalogue. Only one that is not there costs a call of its own. */
 export function useGift(id: string): Gift | undefined {
+  // Any cached copy will do for a picture; otherwise every row drawn would fetch it again.
   const cached = useCatalogue({ enabled: false });
   const { data: catalogue } = useCatalogue({ enabled: cached.data === undefined });
   const offered = catalogue?.find((gift) => gift.id === id);

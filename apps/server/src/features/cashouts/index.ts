@@ -11,6 +11,7 @@ const EXPIRY_SWEEP_SEC = 60;
 const personalData: PersonalData = {
   section: 'cashouts',
   tables: { cashouts: 'kept', savedIbans: 'erased' },
+  isNeededToCashOut: true,
   export: async (db, userId) => ({
     cashOuts: await db
       .selectFrom('cashouts')
