@@ -71,7 +71,7 @@ test('a top-up is credited with what arrived, and the phone sees it live', async
 
   const desk = await openCase(openConsole, '/topups', person);
   await expect(desk.getByRole('table')).toContainText(ref);
-  await decide(desk, 'Credit', { 'Amount that arrived': '245.5', 'Bank reference': `FT-${ref}` });
+  await decide(desk, 'Credit', { 'Amount that arrived': '245,5', 'Bank reference': `FT-${ref}` });
   await expect(shown(app, 'Added to your balance')).toBeVisible();
   expect(await walletOf(person)).toMatchObject({ balance: 245_500 });
 });

@@ -6,6 +6,10 @@ export const funding = {
   reference: { en: 'Reference', ar: 'الرقم المرجعي' },
   bankRef: { en: 'Bank reference', ar: 'مرجع المصرف' },
   iban: { en: 'IBAN', ar: 'رقم الآيبان' },
+  dinarsAndDirhams: {
+    en: '{{dinars}} LYD and {{dirhams}} dirhams',
+    ar: '{{dinars}} د.ل و{{dirhams}} درهم',
+  },
   nameAr: { en: 'Name in Arabic', ar: 'الاسم بالعربية' },
   nameEn: { en: 'Name in English', ar: 'الاسم بالإنجليزية' },
   topUps: {

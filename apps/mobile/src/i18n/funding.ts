@@ -78,7 +78,7 @@ const cashOut = {
     en: 'Each request appears here, with its status.',
     ar: 'يظهر هنا كل طلب ترسله مع حالته.',
   },
-  source: { en: 'Take it from', ar: 'السحب من' },
+  source: { en: 'From', ar: 'السحب من' },
   verify: { en: 'Verify', ar: 'وثّق الآن' },
   minimum: { en: 'At least {{minimum, money}}.', ar: 'الحد الأدنى {{minimum, money}}.' },
   everything: { en: 'All {{available, money}}', ar: 'الرصيد كله: {{available, money}}' },

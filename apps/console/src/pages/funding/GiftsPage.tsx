@@ -21,6 +21,7 @@ import { ActionButton } from '../../components/ActionButton';
 import { CheckField, SelectField, TextField } from '../../components/fields';
 import { StatusTag } from '../../components/Pill';
 import { Table } from '../../components/Table';
+import { AmountField } from './AmountField';
 
 const { name, cashable, drawing, isOffered } = giftDraft.shape;
 const giftForm = z
@@ -82,10 +83,9 @@ function GiftButton({ gift }: { gift?: Gift }): ReactNode {
               {...form.field('drawing')}
             />
           </div>
-          <TextField
+          <AmountField
             label={t('funding.gifts.typedPrice')}
             hint={gift && t('funding.gifts.priceHint')}
-            inputMode="decimal"
             {...form.field('price')}
           />
           <CheckField label={t('funding.gifts.cashable')} {...form.field('cashable')} />

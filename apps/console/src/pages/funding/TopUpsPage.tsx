@@ -12,6 +12,7 @@ import { TextField } from '../../components/fields';
 import { StatusTag, WaitingCount } from '../../components/Pill';
 import { Banner } from '../../components/states';
 import { Table } from '../../components/Table';
+import { AmountField } from './AmountField';
 import { CaseSummary, Code, customerCell, Note, referenceCell, useQueueFilter } from './queueParts';
 
 const creditForm = topUpRoutes.credit.body.extend({ amount: typedAmount });
@@ -33,11 +34,9 @@ function CreditButton({ topUp }: { topUp: StaffTopUp }): ReactNode {
     >
       {(form) => (
         <>
-          <TextField
+          <AmountField
             label={t('funding.topUps.arrived')}
             hint={t('funding.topUps.arrivedHint', { amount })}
-            inputMode="decimal"
-            autoComplete="off"
             {...form.field('amount')}
           />
           <TextField

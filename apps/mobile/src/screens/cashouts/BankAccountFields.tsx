@@ -78,6 +78,8 @@ export function BankAccountFields({
         inputMode="numeric"
         autoCorrect={false}
         maxLength={64}
+        // Tight enough for all 25 characters to show on a 320 px screen.
+        style={{ letterSpacing: -0.7 }}
         onChange={(typed) => iban.onChange(maskIban(typed))}
       />
       <TextField

@@ -1,4 +1,4 @@
-import { formatMoney, formatWhen, metaLine } from '@lcs/client/format';
+import { formatMoney, formatDay, metaLine } from '@lcs/client/format';
 import { STATUSES } from '@lcs/client/statuses';
 import type { CashOut } from '@lcs/contracts/api/cashouts';
 import Banknote from 'lucide-react-native/icons/banknote';
@@ -21,7 +21,7 @@ export function CashOutRow({ cashOut }: { cashOut: CashOut }): ReactNode {
       icon={METHOD_ICONS[method]}
       tone={STATUSES[status].tone}
       title={formatMoney(cashOut.amount)}
-      meta={metaLine(t(`funding.cashOut.${method}.name`), formatWhen(cashOut.createdAt))}
+      meta={metaLine(t(`funding.cashOut.${method}.name`), formatDay(cashOut.createdAt))}
       trailing={<StatusTag status={status} label={statusLabel(t, cashOut)} />}
       onPress={() => openLink(`/wallet/cashout/${id}`)}
     />

@@ -1,4 +1,4 @@
-import { formatMoney, formatTime, metaLine, personName } from '@lcs/client/format';
+import { formatMoney, formatTime, personName } from '@lcs/client/format';
 import { inLanguage } from '@lcs/client/language';
 import type { GiftSend } from '@lcs/contracts/api/gifts';
 import { cashOutTerms } from '@lcs/contracts/rules/funding';
@@ -56,18 +56,18 @@ function GiftRow({ sent }: { sent: GiftSend }): ReactNode {
     <RowCard
       leading={<GiftArt giftId={sent.giftId} size={48} />}
       title={inLanguage(sent.name)}
-      meta={metaLine(
-        t(isMine ? 'gifts.toName' : 'gifts.fromName', { name }),
-        formatTime(sent.createdAt),
-      )}
+      meta={t(isMine ? 'gifts.toName' : 'gifts.fromName', { name })}
       trailing={
-        change === 0 ? (
-          <Pill tone="pink" label={t('gifts.keepsakeTag')} />
-        ) : (
-          <Text variant="amount" ink={isMine ? 'strong' : 'green'}>
-            {formatMoney(change, { signed: true })}
-          </Text>
-        )
+        <>
+          {change === 0 ? (
+            <Pill tone="pink" label={t('gifts.keepsakeTag')} />
+          ) : (
+            <Text variant="amount" ink={isMine ? 'strong' : 'green'}>
+              {formatMoney(change, { signed: true })}
+            </Text>
+          )}
+          <Text variant="caption">{formatTime(sent.createdAt)}</Text>
+        </>
       }
       onPress={() => openLink(`/wallet/gifts/${sent.id}`)}
     />

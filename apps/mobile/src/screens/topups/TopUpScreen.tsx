@@ -1,5 +1,5 @@
 import { useSchemaForm } from '@lcs/client/form';
-import { formatMoney, formatWhen, metaLine } from '@lcs/client/format';
+import { formatMoney, formatDay, metaLine } from '@lcs/client/format';
 import { useIsOnline } from '@lcs/client/queries';
 import { SPACE } from '@lcs/client/tokens';
 import type { TopUp } from '@lcs/contracts/api/topups';
@@ -73,7 +73,7 @@ function TopUpRow({ topUp }: { topUp: TopUp }): ReactNode {
       icon={ArrowDownToLine}
       tone={status === 'credited' ? 'green' : 'grey'}
       title={formatMoney(topUp.arrivedAmount ?? topUp.amount)}
-      meta={metaLine(formatWhen(topUp.createdAt), isolateLtr(topUp.ref))}
+      meta={metaLine(formatDay(topUp.createdAt), isolateLtr(topUp.ref))}
       trailing={<StatusTag status={status} label={t(`funding.topUp.status.${status}`)} />}
       onPress={() => openLink(`/wallet/topup/${id}`)}
     />

@@ -1,0 +1,39 @@
+import { GIFT_DRAWINGS } from '@lcs/contracts/api/gifts';
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Path } from 'react-native-svg';
+import { answerCalls, renderInApp } from '../../testing/render';
+import { GiftPicker } from './GiftPicker';
+
+const items = GIFT_DRAWINGS.map((drawing, index) => ({
+  id: drawing,
+  drawing,
+  name: { ar: drawing, en: drawing },
+  price: (index + 1) * 1000,
+  earned: index * 700,
+}));
+
+afterEach(() => onlineManager.setOnline(true));
+
+it('draws every gift natively, and offers only what can be paid for now', async () => {
+  answerCalls({
+    'GET /gifts': () => ({ items, nextCursor: null }),
+    'GET /wallet': () => ({ balance: 2000 }),
+  });
+  renderInApp(
+    <GiftPicker target={{ toId: 'huda', name: 'Huda', context: 'profile' }} onSent={jest.fn()} />,
+  );
+  await screen.findByText('Your balance');
+  const tiles = screen.getAllByRole('radio');
+  expect(tiles.filter((tile) => tile.findAllByType(Path).length > 0)).toHaveLength(items.length);
+  expect(screen.getByText('A keepsake, with no cash value')).toBeTruthy();
+
+  fireEvent.press(screen.getByText('tea'));
+  expect(screen.getByText(/You need \W*1\W*LYD more/)).toBeTruthy();
+  expect(screen.queryByRole('button', { name: /^Send for/ })).toBeNull();
+
+  fireEvent.press(screen.getByText('olive'));
+  expect(screen.getByRole('button', { name: /^Send for/ })).toBeEnabled();
+  act(() => onlineManager.setOnline(false));
+  expect(screen.getByRole('button', { name: /^Send for/ })).toBeDisabled();
+});
