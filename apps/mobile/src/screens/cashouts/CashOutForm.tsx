@@ -18,7 +18,6 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import Gift from 'lucide-react-native/icons/gift';
 import WalletIcon from 'lucide-react-native/icons/wallet';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
@@ -30,6 +29,7 @@ import { SubmitButton } from '../../components/forms/SubmitButton';
 import { Row, Stack } from '../../components/layout/Stack';
 import { useMe } from '../../context/session';
 import { useOpenLink } from '../../hooks/useOpenLink';
+import { OfflineBlock } from '../wallet/OfflineBlock';
 import { FreezeBanner } from '../security/FreezeBanner';
 import { BankAccountFields } from './BankAccountFields';
 import { assertCashable, cashOutForm, likelySource } from './cashOut.model';
@@ -137,7 +137,7 @@ export function CashOutForm({ wallet }: { wallet: Wallet }): ReactNode {
       ) : (
         <Banner text={t('funding.cashOut.pickupTerms', { count: PICKUP_DAYS })} />
       )}
-      <Banner tone="amber" icon={WifiOff} text={!isOnline && t('wallet.payment.offline')} />
+      <OfflineBlock />
       <SubmitButton
         form={form}
         isLong={method === 'bank'}

@@ -4,7 +4,6 @@ import { useIsOnline } from '@lcs/client/queries';
 import { errorText } from '@lcs/client/translations';
 import { giftRoutes, type Gift } from '@lcs/contracts/api/gifts';
 import GiftIcon from 'lucide-react-native/icons/gift';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCatalogue } from '../../api/gifts/gifts';
@@ -17,6 +16,7 @@ import { Card, Fact } from '../../components/common/Card';
 import { Loaded } from '../../components/common/Loaded';
 import { Placard } from '../../components/common/Placard';
 import { useOpenLink } from '../../hooks/useOpenLink';
+import { OfflineBlock } from '../wallet/OfflineBlock';
 import { worthOf } from './gift.model';
 import { GiftGrid } from './GiftGrid';
 
@@ -72,7 +72,7 @@ function Checkout({
         )}
       </Card>
       <Banner tone="red" text={failure} />
-      <Banner tone="amber" icon={WifiOff} text={!isOnline && t('wallet.payment.offline')} />
+      <OfflineBlock />
       <Banner tone="amber" text={isShort && t('gifts.short', { missing: price - balance })} />
       {isShort ? (
         <Button label={t('funding.topUp.title')} onPress={topUp} />

@@ -8,13 +8,11 @@ import { amountToTyped, dinars } from '@lcs/contracts/rules/money';
 import { isolateLtr } from '@lcs/contracts/rules/typedInput';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import Landmark from 'lucide-react-native/icons/landmark';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { z } from 'zod';
 import { requestTopUp, useTopUps } from '../../api/topups/topups';
-import { Banner } from '../../components/common/Banner';
 import { Card } from '../../components/common/Card';
 import { Chip } from '../../components/common/Chips';
 import { StatusTag } from '../../components/common/Pill';
@@ -26,6 +24,7 @@ import { Row } from '../../components/layout/Stack';
 import { RowCard } from '../../components/list/ListRow';
 import { ListScreen } from '../../components/list/ListScreen';
 import { useOpenLink } from '../../hooks/useOpenLink';
+import { OfflineBlock } from '../wallet/OfflineBlock';
 
 const USUAL_AMOUNTS = [50, 100, 500].map(dinars);
 const schema = z.object({ amount: typedAmount });
@@ -58,7 +57,7 @@ function TopUpForm(): ReactNode {
           />
         ))}
       </Row>
-      <Banner tone="amber" icon={WifiOff} text={!isOnline && t('wallet.payment.offline')} />
+      <OfflineBlock />
       <SubmitButton form={form} label={t('funding.topUp.getReference')} disabled={!isOnline} />
     </Card>
   );
