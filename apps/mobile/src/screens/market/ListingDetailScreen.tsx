@@ -9,6 +9,7 @@ import { Row } from '../../components/layout/Stack';
 import { ChatButton } from '../../components/post/ChatButton';
 import { ConfirmButton } from '../../components/post/ConfirmButton';
 import { PostScreen } from '../../components/post/PostScreen';
+import { useGoBack } from '../../hooks/useGoBack';
 import { Gallery } from './Gallery';
 import { Discount } from './ListingRow';
 
@@ -17,8 +18,8 @@ function SellerButtons({ listing: { id, status } }: { listing: Listing }): React
   const navigation = useNavigation();
   const markSold = useListingAction(marketRoutes.markSold);
   const remove = useListingAction(marketRoutes.remove);
-  const leave = (): unknown =>
-    navigation.isFocused() && navigation.canGoBack() && navigation.goBack();
+  const goBack = useGoBack();
+  const leave = (): unknown => navigation.isFocused() && goBack();
   return (
     <>
       {status === 'active' && (
