@@ -3,8 +3,12 @@ import type { Phrase } from '../messages/phrase';
 /** Where resumable uploads go, by the tus protocol. The last part of an upload's URL is its media id. */
 export const UPLOADS_PATH = '/media/uploads';
 
-/** Three minutes, and the second that a camera overshoots by. */
-export const MAX_VIDEO_SEC = 181;
+export const MAX_RECORDING_SEC = 180;
+/** A camera overshoots by up to a second. */
+export const MAX_VIDEO_SEC = MAX_RECORDING_SEC + 1;
+
+/** The short side of the largest picture that is served. */
+export const HD_SHORT_EDGE = 720;
 
 /** A 720p H.264 picture at this rate or less is published as it is, with no wait for encoding. */
 export const MAX_COPIED_BITS_PER_SEC = 2_100_000;

@@ -1,3 +1,4 @@
+import { VIDEO_FAILURE_TEXTS } from '../api/uploads';
 import type { Messages } from './phrase';
 
 export const uploadsMessages = {
@@ -8,6 +9,21 @@ export const uploadsMessages = {
       ar: 'بلغت حد الرفع لهذا اليوم. أعد المحاولة غدًا.',
     },
   },
-  causes: {},
+  causes: {
+    video_too_long: VIDEO_FAILURE_TEXTS.too_long,
+    video_unreadable: VIDEO_FAILURE_TEXTS.unreadable,
+    video_too_large: {
+      en: 'This video is larger than 200 MB. Trim it, or record it at a lower quality.',
+      ar: 'حجم هذا الفيديو أكبر من 200 ميغابايت. قصّره أو سجّله بجودة أقل.',
+    },
+    video_gone: {
+      en: 'This video is no longer on this device. Choose it again.',
+      ar: 'لم يعد هذا الفيديو موجودًا على هذا الجهاز. اختره من جديد.',
+    },
+    video_not_kept: {
+      en: 'We could not save this video on your phone. Free some space and try again.',
+      ar: 'تعذّر حفظ الفيديو على هاتفك. أفرغ بعض المساحة ثم أعد المحاولة.',
+    },
+  },
   notices: {},
 } satisfies Messages;

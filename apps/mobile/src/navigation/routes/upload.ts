@@ -1,1 +1,5 @@
-export const uploadScreens = {};
+import { NewVideoScreen } from '../../screens/upload/NewVideoScreen';
+
+export const uploadScreens = {
+  NewVideo: { screen: NewVideoScreen, linking: 'videos/new' },
+};

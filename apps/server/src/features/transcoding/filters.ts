@@ -1,7 +1,7 @@
+import { HD_SHORT_EDGE } from '@lcs/contracts/api/uploads';
 import { isHdr } from './plan';
 import type { Clip, Size } from './probe';
 
-const HD_SHORT_EDGE = 720;
 /** ITU-R BT.2408's level for white paper, which becomes ordinary white. */
 const HDR_WHITE_NITS = 203;
 const HDR_PEAK_NITS = 1000;

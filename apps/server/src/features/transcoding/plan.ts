@@ -1,4 +1,4 @@
-import { MAX_COPIED_BITS_PER_SEC } from '@lcs/contracts/api/uploads';
+import { HD_SHORT_EDGE, MAX_COPIED_BITS_PER_SEC } from '@lcs/contracts/api/uploads';
 import type { Clip, Size, Stream } from './probe';
 
 export interface Quality {
@@ -22,7 +22,7 @@ export const LOW: Quality = {
 
 export const HIGH: Quality = {
   name: 'high.mp4',
-  shortEdge: 720,
+  shortEdge: HD_SHORT_EDGE,
   crf: 24,
   maxBitsPerSec: 1_500_000,
   soundBitsPerSec: 96_000,

@@ -1,0 +1,32 @@
+import { HD_SHORT_EDGE, MAX_COPIED_BITS_PER_SEC } from '@lcs/contracts/api/uploads';
+import { Video } from 'react-native-compressor';
+import type { KeptVideo, VideoCompressor } from './types';
+
+const PROGRESS_STEP_PERCENT = 2;
+
+function edgesOf({ width, height }: KeptVideo): { short: number; long: number } {
+  if (!width || !height) return { short: HD_SHORT_EDGE, long: (HD_SHORT_EDGE * 16) / 9 };
+  return { short: Math.min(width, height), long: Math.max(width, height) };
+}
+
+export const videoCompressor: VideoCompressor = {
+  wouldShrink(video) {
+    const bitsPerSec = (8 * video.bytes) / (video.durationSec ?? 1);
+    return edgesOf(video).short > HD_SHORT_EDGE || bitsPerSec > MAX_COPIED_BITS_PER_SEC;
+  },
+  compress(uri, video, { signal, onProgress }) {
+    const { short, long } = edgesOf(video);
+    return Video.compress(
+      uri,
+      {
+        // "auto" keeps both sides even and the rate under 1.7 Mbit/s; `maxSize` is the long side.
+        compressionMethod: 'auto',
+        maxSize: Math.floor(long * Math.min(1, HD_SHORT_EDGE / short)),
+        progressDivider: PROGRESS_STEP_PERCENT,
+        getCancellationId: (id) =>
+          signal.addEventListener('abort', () => Video.cancelCompression(id)),
+      },
+      onProgress,
+    );
+  },
+};
