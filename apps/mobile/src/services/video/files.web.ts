@@ -7,10 +7,10 @@ const opened = new Map<string, { blob: Blob; uri: string }>();
 
 /** A browser may refuse the storage or the room. The video then lasts only until a reload. */
 async function inStore<Result>(
-  use: (store: Cache) => Promise<Result>,
+  act: (store: Cache) => Promise<Result>,
 ): Promise<Result | undefined> {
   try {
-    return await use(await caches.open(STORE));
+    return await act(await caches.open(STORE));
   } catch {
     return undefined;
   }
