@@ -4,8 +4,8 @@ export const upload = {
   title: { en: 'New video', ar: 'فيديو جديد' },
   invite: { en: 'Share something useful', ar: 'شارك الناس ما ينفعهم' },
   inviteHelp: {
-    en: 'A lesson, a skill, good advice or news from your town, in up to 3 minutes.',
-    ar: 'درس أو مهارة أو نصيحة أو خبر من مدينتك، في 3 دقائق على الأكثر.',
+    en: 'A lesson, a skill or news from your town, in up to 3 minutes.',
+    ar: 'درس أو مهارة أو خبر من مدينتك، في 3 دقائق أو أقل.',
   },
   sources: {
     camera: { en: 'Record a video', ar: 'سجّل فيديو' },

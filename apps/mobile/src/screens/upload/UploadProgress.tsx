@@ -1,4 +1,3 @@
-import { metaLine } from '@lcs/client/format';
 import { SPACE, type Tone } from '@lcs/client/tokens';
 import { errorText } from '@lcs/client/translations';
 import { Refusal } from '@lcs/contracts/refusal';
@@ -38,7 +37,7 @@ function UploadLine({ item, step, fraction }: UploadRow): ReactNode {
   const sizes = { sent: megabytes(fraction * video.bytes), size: megabytes(video.bytes) };
   const note = {
     compressing: percent,
-    sending: metaLine(percent, t('upload.sentOf', sizes)),
+    sending: t('upload.sentOf', sizes),
     waiting: t('upload.willResume'),
     queued: details.caption || t('upload.megabytes', sizes),
     failed: failure && errorText(new Refusal(failure.code, failure.details)),

@@ -5,6 +5,8 @@ import { BadClip, flags, run, untrustedInput, type RunOptions } from './ffmpeg';
 
 /** Enough past the limit to know that a clip is too long, without reading all of it. */
 const READ_SEC = MAX_VIDEO_SEC + 5;
+/** Encoders pad the sound to whole packets at both ends. */
+const SOUND_PADDING_SEC = 0.25;
 /** A file that ends before this share of its stated length was cut. */
 const WHOLE_SHARE = 0.95;
 
@@ -129,7 +131,7 @@ export async function probe(path: string, options: RunOptions): Promise<Clip> {
   const end = last.time + (last.duration_time ?? 0);
   const durationSec = end - first.time;
 
-  if (durationSec > MAX_VIDEO_SEC) throw new BadClip('too_long');
+  if (durationSec > MAX_VIDEO_SEC + SOUND_PADDING_SEC) throw new BadClip('too_long');
   // ffprobe only complains of a cut file, and still exits with 0.
   if (log && durationSec < WHOLE_SHARE * (report.format.duration ?? 0))
     throw new BadClip('damaged', log);

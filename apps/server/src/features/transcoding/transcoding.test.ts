@@ -149,7 +149,7 @@ describe.concurrent('a clip goes live', () => {
   });
 
   it('at exactly 181 seconds', async () => {
-    const clip = renderClip(`${picture('32x32', 'r=1:d=181')} ${H264} -g 5`);
+    const clip = renderClip(`${picture('32x32', 'r=1:d=181')} -f lavfi -i anullsrc=r=8000:d=181 ${H264} -g 5`);
     expect(await post(clip)).toMatchObject({ status: 'live', durationSec: 181 });
   });
 
