@@ -13,11 +13,13 @@ export function toPlainPicture({ picture }: Clip, { width, height }: Size): stri
   const scale = `scale=${width}:${height}:flags=area`;
   const plain = ['format=yuv420p', 'setsar=1'];
   if (isHdr(picture)) {
+    const { color_transfer, color_primaries = 'bt2020', color_space = 'bt2020nc' } = picture;
     // After scaling, because tone mapping costs by the pixel.
-    const source = `tin=${picture.color_transfer}:pin=${picture.color_primaries ?? 'bt2020'}:min=${picture.color_space ?? 'bt2020nc'}`;
     return [
       scale,
-      `zscale=${source}:t=linear:npl=${HDR_WHITE_NITS}`,
+      // zscale refuses a picture that lacks any of these tags.
+      `setparams=color_trc=${color_transfer}:color_primaries=${color_primaries}:colorspace=${color_space}`,
+      `zscale=t=linear:npl=${HDR_WHITE_NITS}`,
       'format=gbrpf32le',
       'zscale=p=bt709',
       `tonemap=mobius:param=${TONE_KNEE}:desat=0:peak=${HDR_PEAK_NITS / HDR_WHITE_NITS}`,

@@ -90,7 +90,7 @@ function conforms(clip: Clip): boolean {
     !(clip.isRotated || clip.isStretched || clip.hasHiddenFrames) &&
     fitsAsItIs(clip, HIGH) &&
     clip.frameRate <= MAX_COPIED_FRAME_RATE &&
-    clip.bitsPerSec <= MAX_COPIED_BITS_PER_SEC &&
+    clip.pictureBitsPerSec <= MAX_COPIED_BITS_PER_SEC &&
     clip.longestKeyframeGapSec <= MAX_COPIED_KEYFRAME_GAP_SEC
   );
 }
@@ -103,7 +103,7 @@ export function planFor(clip: Clip): Plan {
   });
   if (!conforms(clip))
     return { first: at(LOW), second: at(HIGH).width > at(LOW).width ? at(HIGH) : undefined };
-  if (fitsAsItIs(clip, LOW) && clip.bitsPerSec <= LOW.maxBitsPerSec)
+  if (fitsAsItIs(clip, LOW) && clip.totalBitsPerSec <= LOW.maxBitsPerSec + LOW.soundBitsPerSec)
     return { first: at(LOW, true), second: undefined };
   return { first: at(HIGH, true), second: at(LOW) };
 }

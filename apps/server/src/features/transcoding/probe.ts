@@ -62,7 +62,8 @@ export interface Clip extends Size {
   durationSec: number;
   /** The usual pace. A screen recording pauses whenever nothing moves. */
   frameRate: number;
-  bitsPerSec: number;
+  pictureBitsPerSec: number;
+  totalBitsPerSec: number;
   longestKeyframeGapSec: number;
   isRotated: boolean;
   isStretched: boolean;
@@ -138,6 +139,7 @@ export async function probe(path: string, options: RunOptions): Promise<Clip> {
   if (frames.length < 2 || durationSec <= 0) throw new BadClip('no_picture');
   if (picture.width === 0 || picture.height === 0) throw new BadClip('damaged', log);
 
+  const rateOf = (some: Packet[]): number => (8 * sumBy(some, ({ size }) => size)) / durationSec;
   const keyframes = frames.filter((frame) => frame.flags.includes('K'));
   return {
     path,
@@ -147,7 +149,8 @@ export async function probe(path: string, options: RunOptions): Promise<Clip> {
     durationSec,
     ...shapeOf(picture),
     frameRate: 1 / median(gapsBetween(frames.map(timeOf))),
-    bitsPerSec: (8 * sumBy(stored, ({ size }) => size)) / durationSec,
+    pictureBitsPerSec: rateOf(stored),
+    totalBitsPerSec: rateOf(packets),
     longestKeyframeGapSec:
       maxBy(gapsBetween([first.time, ...keyframes.map(timeOf), end]), (gap) => gap) ?? 0,
     hasHiddenFrames: stored.length > frames.length,

@@ -112,6 +112,11 @@ describe.concurrent('a clip goes live', () => {
     },
   );
 
+  it('from HLG that names neither its primaries nor its matrix', async () => {
+    const clip = renderClip(`${picture()} ${H264} -color_trc arib-std-b67`);
+    expect((await post(clip)).status).toBe('live');
+  });
+
   it('in the same colours from full-range BT.601', async () => {
     const { files } = await post(renderClip(`${halves(64, 64)} -c:v mjpeg -q:v 2`, 'clip.avi'));
     await expectCorners(files[0], [RED, BLUE]);
@@ -149,7 +154,9 @@ describe.concurrent('a clip goes live', () => {
   });
 
   it('at exactly 181 seconds', async () => {
-    const clip = renderClip(`${picture('32x32', 'r=1:d=181')} -f lavfi -i anullsrc=r=8000:d=181 ${H264} -g 5`);
+    const clip = renderClip(
+      `${picture('32x32', 'r=1:d=181')} -f lavfi -i anullsrc=r=8000:d=181 ${H264} -g 5`,
+    );
     expect(await post(clip)).toMatchObject({ status: 'live', durationSec: 181 });
   });
 
