@@ -6,4 +6,8 @@ execFileSync(process.execPath, [require.resolve('../../scripts/scripture.mjs')],
   stdio: 'inherit',
 });
 
-module.exports = getDefaultConfig(__dirname);
+const config = getDefaultConfig(__dirname);
+// Escaped, each Arabic letter would take six bytes in place of two.
+config.transformer.minifierConfig.output.ascii_only = false;
+
+module.exports = config;

@@ -6,6 +6,7 @@ import { Ledger } from './ledger/ledger';
 import { systemClock, type Clock } from './platform/clock';
 import { standInCodeSender, type CodeSender } from './platform/codeSender';
 import type { Config } from './platform/config';
+import { claimDatabase } from './platform/database/installation';
 import { migrate, openDatabase } from './platform/database/open';
 import { Router } from './platform/http/router';
 import { createHttpServer } from './platform/http/server';
@@ -15,10 +16,14 @@ import { Bus } from './platform/realtime/bus';
 import { Hub } from './platform/realtime/hub';
 import { Sessions } from './platform/sessions';
 
+const DRAIN_MS = 10_000;
+
 export interface ServerParts {
   clock?: Clock;
   codeSender?: CodeSender;
   logDestination?: DestinationStream;
+  /** False for a command that only needs the database. */
+  runsJobs?: boolean;
 }
 
 export interface Server {
@@ -29,17 +34,23 @@ export interface Server {
 }
 
 export async function createServer(config: Config, parts: ServerParts = {}): Promise<Server> {
-  const { clock = systemClock, codeSender = standInCodeSender } = parts;
+  const { clock = systemClock, codeSender = standInCodeSender, runsJobs = true } = parts;
   const log = createLog(config, parts.logDestination);
-  await mkdir(config.dataDir, { recursive: true });
+  if (runsJobs) await mkdir(config.dataDir, { recursive: true });
   const { db, engine } = await openDatabase(config, log);
-  await migrate(db);
+  try {
+    await migrate(db);
+    await claimDatabase(db, config);
+  } catch (error) {
+    await engine.close();
+    throw error;
+  }
 
   const bus = new Bus();
   // Before the hub, which rechecks sockets against the sessions once those have been refreshed.
-  const sessions = new Sessions(db, bus, clock);
+  const sessions = new Sessions(db, bus, clock, config.mode === 'production');
   const hub = new Hub(bus, log);
-  const app = await createHttpServer(config, log, hub);
+  const app = await createHttpServer({ config, log, hub, db, clock });
   const context: Context = {
     config,
     clock,
@@ -60,7 +71,7 @@ export async function createServer(config: Config, parts: ServerParts = {}): Pro
   for (const addFeature of FEATURES) addFeature(context);
 
   await engine.listen(bus);
-  await context.jobs.start();
+  if (runsJobs) await context.jobs.start();
   await app.ready();
 
   return {
@@ -68,8 +79,11 @@ export async function createServer(config: Config, parts: ServerParts = {}): Pro
     listen: () => app.listen({ host: config.host, port: config.port }),
     async close() {
       hub.stop();
-      await app.close();
-      await context.jobs.stop();
+      // A slow upload or download must not hold a restart up for ever.
+      const cutOff = setTimeout(() => app.server.closeAllConnections(), DRAIN_MS);
+      await app.close().finally(() => clearTimeout(cutOff));
+      if (runsJobs) await context.jobs.stop();
+      codeSender.close?.();
       await engine.close();
     },
   };

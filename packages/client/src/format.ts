@@ -65,5 +65,8 @@ export function personName({ name }: { name: string }): string {
 
 /** A dot-separated line, leaving out what is missing. */
 export function metaLine(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  const present = parts.filter(Boolean);
+  // Marks keep an Arabic name in an English line from pulling its neighbours round.
+  const isMixed = currentLanguage() === 'en' && /\p{Script=Arabic}/u.test(present.join(''));
+  return present.map((part) => (isMixed ? `\u200E${part}\u200E` : part)).join(' · ');
 }

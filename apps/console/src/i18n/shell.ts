@@ -4,6 +4,7 @@ export const shell = {
   title: { en: 'Staff console', ar: 'لوحة الموظفين' },
   sendCode: { en: 'Send the code', ar: 'أرسل الرمز' },
   code: { en: 'Code', ar: 'رمز التحقق' },
+  authenticatorCode: { en: 'Authenticator code', ar: 'رمز تطبيق المصادقة' },
   signIn: { en: 'Sign in', ar: 'دخول' },
   signOut: { en: 'Sign out', ar: 'تسجيل الخروج' },
   standIn: {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Toaster } from 'sonner';
 import { Router } from 'wouter';
 import { useAppearance } from './appearance';
+import { AuthenticatorGate } from './AuthenticatorGate';
 import { Desk } from './Desk';
 import { useToken } from './session';
 import { SignIn } from './SignIn';
@@ -14,7 +15,13 @@ export function App(): ReactNode {
   return (
     <Router base="/console">
       <title>{t('shell.title')}</title>
-      {token ? <Desk token={token} /> : <SignIn />}
+      {token ? (
+        <AuthenticatorGate>
+          <Desk token={token} />
+        </AuthenticatorGate>
+      ) : (
+        <SignIn />
+      )}
       <Toaster theme={scheme} dir={language === 'ar' ? 'rtl' : 'ltr'} position="bottom-center" />
     </Router>
   );

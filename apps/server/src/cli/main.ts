@@ -1,8 +1,19 @@
+import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
-import { Command } from 'commander';
+import { fileURLToPath } from 'node:url';
+import { Command, Option } from 'commander';
 import { runDemo } from './demo';
+import { addOperator, migrate, removeOperator, reportLedger, serve } from './production';
 
-const program = new Command('lcs').description('The Libyan Citizen Services server');
+// The packaged command carries the built app and console beside it.
+const carriedWeb = [fileURLToPath(new URL('web', import.meta.url))].find(existsSync);
+const webOption = new Option('--web <folder>', 'serve the built app and console from this folder')
+  .default(carriedWeb, 'the ones in this package')
+  .argParser((folder) => resolve(folder));
+
+const program = new Command('lcs').description(
+  'The Libyan Citizen Services server. Its settings come from the environment.',
+);
 
 program
   .command('demo')
@@ -10,12 +21,33 @@ program
   .option('--lan', 'listen on every address, so that a phone can connect')
   .option('--memory', 'keep nothing after exit')
   .option('--empty', 'make no demo content')
-  .option('--web <folder>', 'serve the built app and console from this folder', (folder) =>
-    resolve(folder),
-  )
+  .addOption(webOption)
   .action(runDemo);
+program
+  .command('serve')
+  .description('run for real; it names any setting that is missing')
+  .addOption(webOption)
+  .action(serve);
+program.command('migrate').description('bring the production database up to date').action(migrate);
+
+const operator = program.command('operator').description('grant or end staff powers');
+operator
+  .command('add <phone>')
+  .description('make an operator, and print a new authenticator key')
+  .action(addOperator);
+operator
+  .command('remove <phone>')
+  .description("end an operator's powers at once")
+  .action(removeOperator);
+
+program
+  .command('ledger')
+  .description('inspect the ledger')
+  .command('check')
+  .description('recompute every balance; exits 1 if any is wrong')
+  .action(reportLedger);
 
 await program.parseAsync().catch((error: unknown) => {
-  console.error(error instanceof Error ? error.message : error);
+  console.error(error instanceof Error && error.message ? error.message : error);
   process.exit(1);
 });

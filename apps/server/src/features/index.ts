@@ -2,6 +2,7 @@ import type { Context } from '../context';
 import { accounts } from './accounts/index';
 import { activities } from './activities/index';
 import { ambulance } from './ambulance/index';
+import { authenticator } from './authenticator/index';
 import { cashouts } from './cashouts/index';
 import { chats } from './chats/index';
 import { gifts } from './gifts/index';
@@ -28,6 +29,7 @@ import { worship } from './worship/index';
 export const FEATURES: ((context: Context) => void)[] = [
   system,
   accounts,
+  authenticator,
   notices,
   media,
   security,

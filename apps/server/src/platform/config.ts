@@ -1,11 +1,17 @@
 import { resolve } from 'node:path';
 import { z } from 'zod';
 
-const environment = z.object({
-  PORT: z.coerce.number().int().min(0).max(65535).default(4000),
+const MIN_SECRET_LENGTH = 32;
+
+const port = z.coerce.number().int().min(0).max(65535);
+const databaseUrl = z.string().regex(/^postgres(ql)?:\/\//, 'expected postgres://…');
+
+const everywhere = z.object({
+  PORT: port.default(4000),
   DATA_DIR: z.string().default('.data'),
-  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
+  DATABASE_URL: databaseUrl.optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('warn'),
+  METRICS_PORT: port.optional(),
   TRIP_WAIT_SEC: z.coerce.number().int().positive().default(180),
   EMERGENCY_NUMBERS: z
     .string()
@@ -13,11 +19,49 @@ const environment = z.object({
     .optional(),
 });
 
+const production = everywhere.extend({
+  DATABASE_URL: databaseUrl,
+  APP_SECRET: z
+    .string()
+    .min(MIN_SECRET_LENGTH, `expected ${MIN_SECRET_LENGTH} or more random characters`),
+});
+
+const serving = production
+  .extend({
+    DATA_DIR: z.string(),
+    HOST: z.string().default('0.0.0.0'),
+    TLS_CERT_FILE: z.string().optional(),
+    TLS_KEY_FILE: z.string().optional(),
+    TLS_PROXY: z.string().optional(),
+    SMPP_URL: z.url({ protocol: /^s?smpp$/ }),
+    SMPP_SENDER: z
+      .string()
+      .regex(/^([\w ]{1,11}|\d{1,15})$/, 'expected up to 11 Latin letters, or a number'),
+    SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
+    MAIL_FROM: z.email().optional(),
+  })
+  // `when` runs these beside any other fault, so one start names all that is missing.
+  .refine((env) => env.TLS_PROXY ?? (env.TLS_CERT_FILE && env.TLS_KEY_FILE), {
+    path: ['TLS_CERT_FILE and TLS_KEY_FILE, or TLS_PROXY'],
+    message: 'missing',
+    when: () => true,
+  })
+  .refine((env) => !env.SMTP_URL || env.MAIL_FROM, {
+    path: ['MAIL_FROM'],
+    message: 'missing',
+    when: () => true,
+  });
+
 export interface Config {
   /** The stand-in signs anyone in with 000000, so it must never hold real money. */
   mode: 'stand-in' | 'production';
   host: string;
   port: number;
+  tls?: { certFile: string; keyFile: string };
+  /** The addresses of the proxies that end TLS, whose word on a caller's address is believed. */
+  tlsProxy?: string;
+  /** Metrics are served on this machine only, and only when this is set. */
+  metricsPort: number | undefined;
   dataDir: string;
   /** Unset means the embedded database. */
   databaseUrl: string | undefined;
@@ -25,7 +69,7 @@ export interface Config {
   inMemory: boolean;
   /** Every signature and keyed hash derives from this. It never enters the database. */
   secret: string;
-  logLevel: z.infer<typeof environment>['LOG_LEVEL'];
+  logLevel: z.infer<typeof everywhere>['LOG_LEVEL'];
   /** The folder with the built `app/` and `console/`. Unset serves the API alone. */
   webRoot: string | undefined;
   tripWaitSec: number;
@@ -33,14 +77,28 @@ export interface Config {
   emergencyNumbers: string[] | undefined;
 }
 
+export interface CarrierSettings {
+  smpp: { url: string; sender: string };
+  smtp?: { url: string; from: string };
+}
+
+function read<Schema extends z.ZodType>(schema: Schema, env: NodeJS.ProcessEnv): z.output<Schema> {
+  const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value));
+  const parsed = schema.safeParse(given, {
+    error: ({ input }) => (input === undefined ? 'missing' : undefined),
+  });
+  if (parsed.success) return parsed.data;
+  const faults = parsed.error.issues.map(({ path, message }) => `  ${path.join('')}: ${message}`);
+  throw new Error(['These settings need attention:', ...faults].join('\n'));
+}
+
 export function standInConfig(env: NodeJS.ProcessEnv, overrides: Partial<Config> = {}): Config {
-  const parsed = environment.safeParse(env);
-  if (!parsed.success) throw new Error(`Bad settings:\n${z.prettifyError(parsed.error)}`);
-  const settings = parsed.data;
+  const settings = read(everywhere, env);
   return {
     mode: 'stand-in',
     host: '127.0.0.1',
     port: settings.PORT,
+    metricsPort: settings.METRICS_PORT,
     dataDir: resolve(settings.DATA_DIR),
     databaseUrl: settings.DATABASE_URL,
     inMemory: false,
@@ -50,5 +108,34 @@ export function standInConfig(env: NodeJS.ProcessEnv, overrides: Partial<Config>
     tripWaitSec: settings.TRIP_WAIT_SEC,
     emergencyNumbers: settings.EMERGENCY_NUMBERS?.split(','),
     ...overrides,
+  };
+}
+
+/** Enough for the commands that only touch the database. */
+export function productionConfig(env: NodeJS.ProcessEnv): Config {
+  return standInConfig(env, { mode: 'production', secret: read(production, env).APP_SECRET });
+}
+
+export function servingConfig(env: NodeJS.ProcessEnv): Config & CarrierSettings {
+  const {
+    HOST,
+    TLS_CERT_FILE,
+    TLS_KEY_FILE,
+    TLS_PROXY,
+    SMPP_URL,
+    SMPP_SENDER,
+    SMTP_URL,
+    MAIL_FROM,
+  } = read(serving, env);
+  return {
+    ...productionConfig(env),
+    host: HOST,
+    tls:
+      TLS_CERT_FILE && TLS_KEY_FILE
+        ? { certFile: TLS_CERT_FILE, keyFile: TLS_KEY_FILE }
+        : undefined,
+    tlsProxy: TLS_PROXY,
+    smpp: { url: SMPP_URL, sender: SMPP_SENDER },
+    smtp: SMTP_URL && MAIL_FROM ? { url: SMTP_URL, from: MAIL_FROM } : undefined,
   };
 }

@@ -24,6 +24,7 @@ export class Sessions {
     private readonly db: Db,
     private readonly bus: Bus,
     private readonly clock: Clock,
+    private readonly asksForAuthenticator: boolean,
   ) {
     bus.on('account', ({ userId }) => this.forget(userId));
     bus.afterGap(() => {
@@ -71,12 +72,22 @@ export class Sessions {
       .where('tokenHash', '=', tokenHash)
       .where('users.status', '!=', 'deleted')
       .returning(['sessions.id as sessionId', 'users.id', 'users.role', 'users.status'])
+      .returning((eb) =>
+        eb
+          .selectFrom('staffShifts')
+          .select('endsAt')
+          .whereRef('sessionId', '=', 'sessions.id')
+          .as('staffUntil'),
+      )
       .executeTakeFirst();
     if (!row) return undefined;
+    const isOnShift = row.staffUntil !== null && row.staffUntil > this.clock.now();
+    const needsAuthenticator = row.role === 'operator' && this.asksForAuthenticator && !isOnShift;
     const viewer = {
       id: row.id,
       sessionId: row.sessionId,
-      isOperator: row.role === 'operator',
+      isOperator: row.role === 'operator' && !needsAuthenticator,
+      needsAuthenticator,
       isClosing: row.status === 'closing',
     };
     if (this.changes === changesBefore) this.viewers.set(tokenHash, viewer);

@@ -1,3 +1,23 @@
 import type { Messages } from './phrase';
 
-export const operationsMessages = { refusals: {}, causes: {}, notices: {} } satisfies Messages;
+export const operationsMessages = {
+  refusals: {
+    authenticator_required: {
+      status: 403,
+      en: 'Enter the code from your authenticator.',
+      ar: 'أدخل الرمز من تطبيق المصادقة.',
+    },
+    code_not_sent: {
+      status: 503,
+      en: 'We could not send the code. Try again in a moment.',
+      ar: 'تعذّر إرسال الرمز. حاول بعد قليل.',
+    },
+    email_unavailable: {
+      status: 409,
+      en: 'E-mail codes are not available. Use your mobile number.',
+      ar: 'الرموز عبر البريد غير متاحة. استخدم رقم هاتفك.',
+    },
+  },
+  causes: {},
+  notices: {},
+} satisfies Messages;

@@ -11,11 +11,13 @@ export function Photo({
   style,
   ...rest
 }: ImageProps & { url: string; label?: string }): ReactNode {
+  // A signature changes every few minutes; the picture does not.
+  const [unsigned] = url.split('?');
   const frame = { borderRadius: RADIUS.control, backgroundColor: useTheme().colors.raised };
   return (
     <Image
-      source={{ uri: absoluteUrl(url) }}
-      recyclingKey={url}
+      source={{ uri: absoluteUrl(url), cacheKey: unsigned }}
+      recyclingKey={unsigned}
       accessibilityLabel={label}
       contentFit="cover"
       style={[frame, style]}

@@ -2,6 +2,11 @@ import { describeIssue, isRefusal, Refusal } from '@lcs/contracts/refusal';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ZodError } from 'zod';
 
+// A full disk, a lost connection, and PostgreSQL's classes for those and for a shutdown.
+const OUTAGE_CODE = /^(ENOSPC|EDQUOT|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|(08|53|57P).+)$/;
+const OUTAGE_MESSAGE =
+  /Connection terminated|not queryable|timeout exceeded when trying to connect|\.s\.PGSQL\./;
+
 function toRefusal(error: FastifyError): Refusal {
   if (isRefusal(error)) return error;
   if (error instanceof ZodError && error.issues[0])
@@ -10,7 +15,8 @@ function toRefusal(error: FastifyError): Refusal {
   if (error.statusCode === 404) return new Refusal('not_found');
   if (error.statusCode && error.statusCode < 500)
     return new Refusal('invalid', { field: '', cause: 'bad_value' });
-  return new Refusal('server_error');
+  const isOutage = OUTAGE_CODE.test(error.code) || OUTAGE_MESSAGE.test(error.message);
+  return new Refusal(isOutage ? 'unavailable' : 'server_error');
 }
 
 export function sendRefusal(
@@ -19,7 +25,7 @@ export function sendRefusal(
   reply: FastifyReply,
 ): FastifyReply {
   const refusal = toRefusal(error);
-  if (refusal.code === 'server_error')
+  if (refusal.status >= 500 && refusal !== error)
     request.log.error({ err: error, req: request }, 'A request failed');
   const { retryAfterSec } = refusal.details;
   if (retryAfterSec) reply.header('retry-after', retryAfterSec);

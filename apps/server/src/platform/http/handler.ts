@@ -5,7 +5,10 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 export interface Viewer {
   id: string;
   sessionId: string;
+  /** Has an operator's powers now. */
   isOperator: boolean;
+  /** An operator in production who has yet to give an authenticator code. */
+  needsAuthenticator: boolean;
   isClosing: boolean;
 }
 

@@ -79,7 +79,9 @@ export class Router {
   ): Promise<Viewer> {
     const viewer = await this.authenticate(tokenOf(request));
     if (!viewer) throw new Refusal('signed_out');
-    if (route.path.startsWith('/staff/') && !viewer.isOperator) throw new Refusal('forbidden');
+    if (route.path.startsWith('/staff/') && !viewer.isOperator) {
+      throw new Refusal(viewer.needsAuthenticator ? 'authenticator_required' : 'forbidden');
+    }
     if (viewer.isClosing && !route.allowClosing) throw new Refusal('account_closing');
     return viewer;
   }

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import fastifyStatic from '@fastify/static';
@@ -6,26 +7,48 @@ import { notFound, Refusal } from '@lcs/contracts/refusal';
 import { SOCKET_PROTOCOL } from '@lcs/contracts/route';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import type { ZodType } from 'zod';
+import type { Clock } from '../clock';
 import type { Config } from '../config';
+import type { Db } from '../database/tables';
 import type { Hub } from '../realtime/hub';
 import { sendRefusal } from './errors';
+import { serveMetrics } from './metrics';
+import { sharedRateWindows } from './rateWindows';
 import { serveReference } from './reference';
 import { replySerializer } from './replies';
+import { addSecurityHeaders } from './securityHeaders';
 import { serveWebApps } from './webApps';
 
 const MAX_JSON_BYTES = 64 * 1024;
 const MAX_SOCKET_FRAME_BYTES = 1024;
 
-export async function createHttpServer(
-  config: Config,
-  log: FastifyBaseLogger,
-  hub: Hub,
-): Promise<FastifyInstance> {
+interface Needs {
+  config: Config;
+  log: FastifyBaseLogger;
+  hub: Hub;
+  db: Db;
+  clock: Clock;
+}
+
+export async function createHttpServer({
+  config,
+  log,
+  hub,
+  db,
+  clock,
+}: Needs): Promise<FastifyInstance> {
+  const { tls, tlsProxy, metricsPort } = config;
+  const https = tls && { cert: await readFile(tls.certFile), key: await readFile(tls.keyFile) };
   const app = Fastify({
+    // Spread, so that the instance has one type with or without TLS.
+    ...({ https } as object),
+    trustProxy: tlsProxy,
     loggerInstance: log,
     bodyLimit: MAX_JSON_BYTES,
     frameworkErrors: sendRefusal,
     forceCloseConnections: 'idle',
+    // Requests on open connections are still served while closing, so no reply lacks a `code`.
+    return503OnClosing: false,
   });
   app.setErrorHandler(sendRefusal);
   app.setNotFoundHandler(() => {
@@ -38,11 +61,14 @@ export async function createHttpServer(
   });
   app.setSerializerCompiler<ZodType>(({ schema }) => replySerializer(schema));
 
+  await addSecurityHeaders(app, config);
+  if (metricsPort !== undefined) serveMetrics(app, metricsPort);
   await serveReference(app, hub.events);
   await app.register(multipart);
-  await app.register(fastifyStatic, { serve: false, root: config.dataDir });
+  await app.register(fastifyStatic, { serve: false });
   await app.register(rateLimit, {
     global: false,
+    store: sharedRateWindows(db, clock),
     // By then the caller is known.
     hook: 'preValidation',
     keyGenerator: (request) => request.viewer?.id ?? request.ip,

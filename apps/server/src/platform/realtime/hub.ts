@@ -124,6 +124,8 @@ export class Hub {
 
   private sweep(): void {
     for (const client of this.clients) {
+      // An operator's shift ends by the clock, with no signal.
+      if (client.viewer.isOperator) this.recheck(client.viewer.id);
       if (client.isAlive) client.socket.ping();
       else client.socket.terminate();
       client.isAlive = false;

@@ -1,0 +1,76 @@
+import { formatPhone, parsePhone } from '@lcs/contracts/rules/phone';
+import type { Context } from '../context';
+import { makeOperator } from '../features/accounts/operators';
+import { enrol } from '../features/authenticator/totp';
+import { checkLedger } from '../ledger/check';
+import { productionConfig, servingConfig } from '../platform/config';
+import { createLog } from '../platform/log';
+import { carrierCodeSender } from '../platform/senders/carriers';
+import { createServer } from '../server';
+import { stopOnSignal } from './shutdown';
+
+export async function serve({ web }: { web?: string }): Promise<void> {
+  const config = { ...servingConfig(process.env), webRoot: web };
+  const server = await createServer(config, {
+    codeSender: carrierCodeSender(config, createLog(config)),
+  });
+  stopOnSignal(server.close);
+  console.log(`Ready at ${await server.listen()}`);
+}
+
+/** Opens the production database, migrated, with no listener and no background work. */
+async function withDatabase(work: (context: Context) => Promise<void> | void): Promise<void> {
+  const server = await createServer(
+    { ...productionConfig(process.env), metricsPort: undefined },
+    { runsJobs: false },
+  );
+  try {
+    await work(server.context);
+  } finally {
+    await server.close();
+  }
+}
+
+function phoneOf(typed: string): string {
+  const parsed = parsePhone(typed);
+  if (!parsed.ok) throw new Error(`${typed} is not a Libyan mobile number.`);
+  return parsed.value;
+}
+
+export function migrate(): Promise<void> {
+  return withDatabase(() => console.log('The database is up to date.'));
+}
+
+export function addOperator(typed: string): Promise<void> {
+  const phone = phoneOf(typed);
+  return withDatabase(async (context) => {
+    const totp = await enrol(context, await makeOperator(context, phone), phone);
+    console.log(
+      `${formatPhone(phone)} is an operator. Enter this key in their authenticator now; it is not shown again.`,
+    );
+    console.log(`\n  ${totp.secret.base32}\n  ${totp.toString()}`);
+  });
+}
+
+export function removeOperator(typed: string): Promise<void> {
+  const phone = phoneOf(typed);
+  return withDatabase(async ({ db, sessions }) => {
+    const { id } = await db
+      .updateTable('users')
+      .set({ role: 'citizen' })
+      .where((eb) => eb.and({ phone, role: 'operator' }))
+      .returning('id')
+      .executeTakeFirstOrThrow(() => new Error(`${formatPhone(phone)} is not an operator.`));
+    await db.deleteFrom('authenticators').where('userId', '=', id).execute();
+    await sessions.refresh(id);
+    console.log(`${formatPhone(phone)} is no longer an operator.`);
+  });
+}
+
+export function reportLedger(): Promise<void> {
+  return withDatabase(async ({ db }) => {
+    const check = await checkLedger(db);
+    console.log(JSON.stringify(check));
+    if (!check.balanced) process.exitCode = 1;
+  });
+}

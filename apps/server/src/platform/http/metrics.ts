@@ -1,0 +1,43 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { FastifyInstance } from 'fastify';
+import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
+
+/** Prometheus metrics on a port of their own, which only this machine can reach. */
+export function serveMetrics(app: FastifyInstance, port: number): void {
+  const registry = new Registry();
+  collectDefaultMetrics({ register: registry });
+  const durations = new Histogram({
+    name: 'http_request_duration_seconds',
+    help: 'Time to answer a request',
+    labelNames: ['method', 'route', 'status'],
+    registers: [registry],
+  });
+  const sockets = new Gauge({
+    name: 'open_sockets',
+    help: 'Connected apps and consoles',
+    registers: [registry],
+  });
+
+  app.addHook('onResponse', (request, reply, done) => {
+    const labels = {
+      method: request.method,
+      route: request.routeOptions.url ?? '',
+      status: reply.statusCode,
+    };
+    durations.observe(labels, reply.elapsedTime / 1000);
+    done();
+  });
+
+  const server = createServer((_request, response) => {
+    sockets.set(app.websocketServer.clients.size);
+    void registry
+      .metrics()
+      .then((text) => response.setHeader('content-type', registry.contentType).end(text));
+  });
+  app.addHook(
+    'onReady',
+    async () => void (await once(server.listen(port, '127.0.0.1'), 'listening')),
+  );
+  app.addHook('onClose', async () => void server.close().closeAllConnections());
+}

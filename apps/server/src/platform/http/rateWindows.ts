@@ -1,0 +1,39 @@
+import type { FastifyRateLimitStore, FastifyRateLimitStoreCtor } from '@fastify/rate-limit';
+import { sql } from 'kysely';
+import { fromNow, type Clock } from '../clock';
+import { PLAN_ONCE } from '../database/queries';
+import type { Db } from '../database/tables';
+
+type Counted = (error: Error | null, result?: { current: number; ttl: number }) => void;
+
+/** A store for the rate limiter that every server process shares. */
+export function sharedRateWindows(db: Db, clock: Clock): FastifyRateLimitStoreCtor {
+  return class RateWindows implements FastifyRateLimitStore {
+    private route = '';
+
+    child(options: object): FastifyRateLimitStore {
+      const { method, url } = (options as { routeInfo: { method: string; url: string } }).routeInfo;
+      return Object.assign(new RateWindows(), { route: `${method} ${url}` });
+    }
+
+    incr(caller: string, done: Counted, windowMs: number): void {
+      const now = clock.now();
+      sql<{ calls: number; endsAt: Date }>`
+        insert into rate_windows as w values (${`${this.route} ${caller}`}, 1, ${fromNow(clock, windowMs)})
+        on conflict (key) do update set
+          calls = case when w.ends_at > ${now} then w.calls + 1 else 1 end,
+          ends_at = case when w.ends_at > ${now} then w.ends_at else excluded.ends_at end
+        returning calls, ends_at ${PLAN_ONCE}`
+        .execute(db)
+        .then(
+          ({ rows: [row] }) =>
+            done(null, row && { current: row.calls, ttl: row.endsAt.getTime() - now.getTime() }),
+          done,
+        );
+    }
+  };
+}
+
+export async function forgetEndedWindows(db: Db, clock: Clock): Promise<void> {
+  await db.deleteFrom('rateWindows').where('endsAt', '<', clock.now()).execute();
+}
