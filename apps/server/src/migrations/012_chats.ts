@@ -34,16 +34,18 @@ create table room_members (
 create index on room_members (user_id, room_id);
 
 create table messages (
-  id uuid primary key,
+  id uuid not null,
   room_id uuid not null references rooms,
   sender_id uuid not null references users,
   client_id uuid,
   text text not null,
   media_id uuid,
-  gift_id text,
+  gift_id uuid,
   visibility text not null default 'live',
   created_at timestamptz not null,
+  primary key (room_id, id),
   unique (sender_id, room_id, client_id)
 );
-create index on messages (room_id, id);
+-- A hash has no order, so the planner cannot walk every message to find a quiet room's newest.
+create index on messages using hash (id);
 `;

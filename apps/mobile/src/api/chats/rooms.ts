@@ -75,11 +75,13 @@ function useReadMark({ id, type }: Room, newestId: string | undefined): void {
 /** A room's history, newest first, kept live and marked as read while it is on screen. */
 export function useMessages(room: Room): PagedQuery<Message> {
   const isPrivate = room.type === 'private';
-  const history = usePages(
-    chatRoutes.messages,
-    { params: { id: room.id } },
-    { refetchInterval: isPrivate ? RENEW_IMAGES_MS : undefined },
-  );
+  const history = usePages(chatRoutes.messages, { params: { id: room.id } });
+  // Not `refetchInterval`, which would start again with every arriving message.
+  useEffect(() => {
+    if (!isPrivate) return undefined;
+    const timer = setInterval(() => void refetchHistory(room.id), RENEW_IMAGES_MS);
+    return () => clearInterval(timer);
+  }, [isPrivate, room.id]);
   useTopic(isPrivate ? undefined : roomTopic(room.id));
   // Covers what was said between the first fetch and the start of listening.
   useServerEvent(topicHeard, ({ topic }) => {

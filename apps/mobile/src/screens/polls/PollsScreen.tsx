@@ -33,7 +33,7 @@ function PollRow({ poll }: { poll: Poll }): ReactNode {
       tone={isQuestion ? 'blue' : 'accent'}
       title={poll.question}
       titleLines={3}
-      meta={metaLine(personName(poll.author), tally)}
+      meta={metaLine(tally, personName(poll.author))}
       trailing={<PollState poll={poll} />}
       onPress={() => openLink(`/polls/${poll.id}`)}
     />
