@@ -4,6 +4,7 @@ import { giftRoutes } from '@lcs/contracts/api/gifts';
 import { reportRoutes } from '@lcs/contracts/api/reports';
 import { DAY_MS, MINUTE_MS } from '@lcs/contracts/rules/calendar';
 import { CITY_IDS, type CityId } from '@lcs/contracts/rules/cities';
+import { BANNED_UNTIL } from '@lcs/contracts/rules/moderation';
 import { describe, expect, it } from 'vitest';
 import { samplePhoto } from '../../testing/photo';
 import { outcome, PIN, sharedWorld, type Actor } from '../../testing/world';
@@ -237,15 +238,19 @@ describe('a public room', () => {
     expect((await say(writer, id, heaviest)).text).toBe(heaviest);
   });
 
-  it('is closed to a suspended writer, who can still write privately', async () => {
+  it('is closed to a suspended writer, who can write privately unless banned', async () => {
     const { one, id } = await privateChat();
-    await world.context.db
-      .updateTable('users')
-      .set({ suspendedUntil: new Date(world.now.getTime() + DAY_MS) })
-      .where('id', '=', one.user.id)
-      .execute();
+    const suspend = (suspendedUntil: Date) =>
+      world.context.db
+        .updateTable('users')
+        .set({ suspendedUntil })
+        .where('id', '=', one.user.id)
+        .execute();
+    await suspend(new Date(world.now.getTime() + DAY_MS));
     const publicId = (await cityRoom(one, 'hun')).id;
     expect(await outcome(say(one, publicId, 'مرحبًا'))).toMatchObject({ code: 'suspended' });
     expect(await outcome(say(one, id, 'مرحبًا'))).toEqual({ code: 'ok' });
+    await suspend(BANNED_UNTIL);
+    expect(await outcome(say(one, id, 'مرحبًا'))).toMatchObject({ code: 'banned' });
   });
 });

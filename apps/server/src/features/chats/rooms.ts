@@ -1,4 +1,5 @@
 import { notFound, Refusal } from '@lcs/contracts/refusal';
+import { BANNED_UNTIL } from '@lcs/contracts/rules/moderation';
 import { sql, type RawBuilder, type Selectable, type SqlBool } from 'kysely';
 import type { Context } from '../../context';
 import type { Db, Tables } from '../../platform/database/tables';
@@ -54,6 +55,8 @@ export async function createGroupRoom(trx: Db, id: string, name: string): Promis
 }
 
 export async function assertReachable(db: Db, senderId: string, otherId: string): Promise<void> {
+  const { suspendedUntil } = await findUser(db, senderId);
+  if (suspendedUntil && suspendedUntil >= BANNED_UNTIL) throw new Refusal('banned');
   if ((await findUser(db, otherId)).status !== 'active') throw new Refusal('blocked');
   await assertNotBlocked(db, senderId, otherId);
 }
