@@ -65,6 +65,10 @@ export const moderation = {
   strikes: { en: 'Strikes: {{strikes}} of {{most}}', ar: 'المخالفات: {{strikes}} من {{most}}' },
   banned: { en: 'Banned', ar: 'محظور' },
   suspended: { en: 'Paused until {{until, when}}', ar: 'موقوف حتى {{until, when}}' },
+  banEffect: {
+    en: '{{name}} will not be able to post, and others will not see them. Their wallet stays open.',
+    ar: 'لن يتمكن {{name}} من النشر ولن يظهر للآخرين. تبقى محفظته متاحة.',
+  },
   cleanRecord: { en: 'No decisions on their other items.', ar: 'لا قرارات على محتواه الآخر.' },
   earlierDecisions: { en: 'Decisions on this item', ar: 'القرارات على هذا العنصر' },
   inherited: { en: 'Ban that came with the number', ar: 'حظر انتقل مع رقم الهاتف' },
@@ -82,7 +86,8 @@ export const moderation = {
   },
   made: {
     remove: { en: 'Removed', ar: 'أُزيل' },
-    restore: { en: 'Left up', ar: 'أُبقي' },
+    restore: { en: 'Restored', ar: 'أُعيد' },
+    keep: { en: 'Left up', ar: 'أُبقي' },
   },
   reversed: { en: 'Reversed', ar: 'أُلغي القرار' },
   appeal: {
@@ -101,14 +106,18 @@ export const moderation = {
     ar: 'قد يقرأ صاحب المحتوى هذا السبب، فلا تذكر اسم أي مبلِّغ.',
   },
   decideAndNext: { en: 'Confirm and go to the next', ar: 'تأكيد والانتقال إلى التالي' },
+  authorSays: { en: 'The author says:', ar: 'يقول صاحب المحتوى:' },
   needsColleague: {
     en: 'You made this decision, so only another operator can turn the appeal down.',
     ar: 'أنت صاحب القرار، فلا يرفض الاعتراضَ إلا موظف آخر.',
   },
 
   item: { en: 'Item', ar: 'العنصر' },
+  unnamedOperator: { en: 'Operator {{tag}}', ar: 'الموظف {{tag}}' },
   operator: { en: 'Operator', ar: 'الموظف' },
   noDecisions: { en: 'No decisions yet.', ar: 'لا قرارات بعد.' },
+  removeUnreported: { en: 'Remove an unreported item', ar: 'إزالة عنصر لم يُبلَّغ عنه' },
+  itemLink: { en: 'Its link or id', ar: 'رابطه أو معرّفه' },
   reverse: { en: 'Reverse', ar: 'إلغاء القرار' },
   reverseEffect: {
     remove: {

@@ -17,7 +17,7 @@ export const moderation = {
   },
   alreadyReported: { en: 'You have already reported this.', ar: 'سبق أن أبلغت عن هذا.' },
 
-  decisions: { en: 'Decisions on my content', ar: 'قرارات بشأن محتواي' },
+  decisions: { en: 'Content decisions', ar: 'قرارات بشأن محتواي' },
   noDecisions: { en: 'No decisions', ar: 'لا توجد قرارات' },
   noDecisionsHelp: {
     en: 'If something of yours is ever removed, you will find the reason here and can appeal.',

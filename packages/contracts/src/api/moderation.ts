@@ -39,6 +39,7 @@ export const loggedDecision = decision.extend({
   operator: person.nullable(),
   revision: z.int().describe("The case's revision after this decision."),
   isLatest: z.boolean(),
+  isTold: z.boolean().describe('False when a visible item was left up, so its author never knew.'),
 });
 export type LoggedDecision = z.infer<typeof loggedDecision>;
 

@@ -1,5 +1,5 @@
 import { call } from '@lcs/client/call';
-import { formatWhen, metaLine, personName } from '@lcs/client/format';
+import { formatWhen, personName } from '@lcs/client/format';
 import { usePages, useRecord } from '@lcs/client/queries';
 import { accountRoutes } from '@lcs/contracts/api/accounts';
 import { moderationRoutes, type LoggedDecision } from '@lcs/contracts/api/moderation';
@@ -30,6 +30,7 @@ function OpenAppeal({ appeal, goOn }: { appeal: LoggedDecision; goOn: () => void
           onDone={goOn}
           send={(body) => call(moderationRoutes.answerAppeal, { params: { id: appeal.id }, body })}
         >
+          <small>{t('moderation.authorSays')}</small>
           <blockquote dir="auto">{appeal.appealText}</blockquote>
           {isMine && <Banner tone="amber">{t('moderation.needsColleague')}</Banner>}
         </RulingForm>
@@ -45,12 +46,8 @@ export function Appeals(): ReactNode {
       row={(appeal) => (
         <>
           <Excerpt item={appeal} />
-          <small>
-            {metaLine(
-              personName(appeal.author),
-              appeal.appealedAt && formatWhen(appeal.appealedAt),
-            )}
-          </small>
+          <small>{personName(appeal.author)}</small>
+          <small>{appeal.appealedAt && formatWhen(appeal.appealedAt)}</small>
         </>
       )}
     >

@@ -1,4 +1,3 @@
-import { personName } from '@lcs/client/format';
 import { useRecord } from '@lcs/client/queries';
 import { moderationRoutes, type CaseFile } from '@lcs/contracts/api/moderation';
 import type { ReactNode } from 'react';
@@ -7,7 +6,7 @@ import { Pill } from '../../components/Pill';
 import { Banner, Loaded } from '../../components/states';
 import { EvidenceView } from './EvidenceView';
 import { AuthorRecord, Decisions, Reports } from './histories';
-import { GroundPills } from './summaries';
+import { GroundPills, operatorName } from './summaries';
 
 function Item({ file }: { file: CaseFile }): ReactNode {
   const { t } = useTranslation();
@@ -19,7 +18,7 @@ function Item({ file }: { file: CaseFile }): ReactNode {
         <GroundPills item={file} />
       </header>
       {reviewer && (
-        <Banner tone="amber">{t('moderation.reading', { name: personName(reviewer) })}</Banner>
+        <Banner tone="amber">{t('moderation.reading', { name: operatorName(reviewer) })}</Banner>
       )}
       {currentText === null && <Banner>{t('moderation.deleted')}</Banner>}
       {text && <blockquote dir="auto">{text}</blockquote>}

@@ -1,10 +1,10 @@
 import type { Evidence } from '@lcs/contracts/api/moderation';
 import { Eye, EyeOff } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
-import { useHotkeys } from 'react-hotkeys-hook';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Banner } from '../../components/states';
+import { useShortcut } from './useShortcut';
 
 const BLUR_KEY = 'B';
 
@@ -48,7 +48,7 @@ export function EvidenceView({ files }: { files: Evidence[] }): ReactNode {
   const { t } = useTranslation();
   const [isBlurred, setBlurred] = useState(true);
   const toggle = (): void => setBlurred(!isBlurred);
-  useHotkeys(BLUR_KEY, toggle);
+  useShortcut(BLUR_KEY, toggle);
   return (
     <>
       <div className="evidence" data-blurred={isBlurred}>

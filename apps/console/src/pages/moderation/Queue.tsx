@@ -1,7 +1,7 @@
 import { call } from '@lcs/client/call';
-import { formatWhen, metaLine, personName } from '@lcs/client/format';
+import { formatWhen, metaLine } from '@lcs/client/format';
 import { usePages } from '@lcs/client/queries';
-import { TARGET_TYPES, type TargetType } from '@lcs/contracts/api/content';
+import type { TargetType } from '@lcs/contracts/api/content';
 import {
   CLAIM_SEC,
   moderationRoutes,
@@ -14,7 +14,7 @@ import { useTranslation } from 'react-i18next';
 import { SelectField } from '../../components/fields';
 import { CaseView } from './CaseView';
 import { DecidedMeanwhile, RulingForm, type VerdictWords } from './RulingForm';
-import { Excerpt, GroundPills } from './summaries';
+import { Excerpt, GroundPills, operatorName, useTargetOptions } from './summaries';
 import { Workbench } from './Workbench';
 
 function CaseRow({ item }: { item: ModerationCase }): ReactNode {
@@ -27,7 +27,7 @@ function CaseRow({ item }: { item: ModerationCase }): ReactNode {
         {metaLine(
           item.openReports > 0 && t('moderation.reportCount', { count: item.openReports }),
           item.openedAt && formatWhen(item.openedAt),
-          item.reviewer && t('moderation.reading', { name: personName(item.reviewer) }),
+          item.reviewer && t('moderation.reading', { name: operatorName(item.reviewer) }),
         )}
       </small>
     </>
@@ -78,7 +78,7 @@ export function Queue(): ReactNode {
   const { t } = useTranslation();
   const [targetType, setTargetType] = useState<TargetType>();
   const query = usePages(moderationRoutes.queue, targetType && { query: { targetType } });
-  const kinds = TARGET_TYPES.map((value) => ({ value, label: t(`moderation.targets.${value}`) }));
+  const kinds = useTargetOptions();
   return (
     <Workbench
       key={targetType}

@@ -13,6 +13,7 @@ import { Button } from '../../components/Button';
 import { FormBody, SelectField, TextField } from '../../components/fields';
 import { Banner } from '../../components/states';
 import type { moderation } from '../../i18n/moderation';
+import { useShortcut } from './useShortcut';
 
 const KEYS: Record<Verdict, string> = { remove: 'R', restore: 'S' };
 
@@ -86,8 +87,8 @@ export function RulingForm({ words, grounds, send, onDone, instead, children }: 
     reasonInput.current?.focus();
     reasonInput.current?.select();
   }
-  useHotkeys(KEYS.remove, () => choose('remove'), { preventDefault: true });
-  useHotkeys(KEYS.restore, () => choose('restore'), { preventDefault: true });
+  useShortcut(KEYS.remove, () => choose('remove'));
+  useShortcut(KEYS.restore, () => choose('restore'));
   useHotkeys('escape', () => reasonInput.current?.blur(), { enableOnFormTags: true });
 
   // The operator's own decision reaches the socket before its reply does.

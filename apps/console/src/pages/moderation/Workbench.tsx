@@ -1,9 +1,9 @@
 import type { PagedQuery } from '@lcs/client/queries';
 import { useState, type ReactNode } from 'react';
-import { useHotkeys } from 'react-hotkeys-hook';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Empty, Loaded } from '../../components/states';
+import { useShortcut } from './useShortcut';
 
 interface Waiting {
   id: string;
@@ -45,8 +45,8 @@ export function Workbench<Item extends Waiting>({
   const first = unread[0] ?? items[0];
   if (!open && first) setOpen(first);
 
-  useHotkeys('j', () => setOpen(items[position + 1] ?? open));
-  useHotkeys('k', () => setOpen(items[position - 1] ?? open));
+  useShortcut('j', () => setOpen(items[position + 1] ?? open));
+  useShortcut('k', () => setOpen(items[position - 1] ?? open));
 
   // The next is the gravest that nobody else is reading, which may have arrived meanwhile.
   function goOn(item: Item): void {

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'wouter';
 import { Pill, StatusTag } from '../../components/Pill';
+import { BanButton } from './actions';
 import { DecidedBy, DecisionPills, Excerpt, GroundPill } from './summaries';
 
 export function Reports({ reports }: Pick<CaseFile, 'reports'>): ReactNode {
@@ -97,6 +98,7 @@ export function AuthorRecord({ file }: { file: CaseFile }): ReactNode {
       ) : (
         <small>{t('moderation.cleanRecord')}</small>
       )}
+      {!isBanned && file.targetType !== 'profile' && <BanButton person={file.author} />}
     </section>
   );
 }

@@ -102,7 +102,8 @@
 }
 .evidence .frames img {
   width: auto;
-  height: 110px;
+  min-width: 100%;
+  height: 68px;
 }
 .evidence[data-blurred='true'] img {
   filter: blur(18px) grayscale(0.6);

@@ -1,10 +1,12 @@
-import { personName } from '@lcs/client/format';
+import { i18n } from '@lcs/client/language';
 import type { Tone } from '@lcs/client/tokens';
-import type { Visibility } from '@lcs/contracts/api/content';
+import { TARGET_TYPES, type TargetType, type Visibility } from '@lcs/contracts/api/content';
 import type { LoggedDecision, ModerationCase } from '@lcs/contracts/api/moderation';
+import type { Person } from '@lcs/contracts/fields';
 import { GRAVITY, type Ground } from '@lcs/contracts/rules/moderation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Option } from '../../components/fields';
 import { Pill } from '../../components/Pill';
 
 const VISIBILITY_TONES: Record<Visibility, Tone> = {
@@ -12,6 +14,16 @@ const VISIBILITY_TONES: Record<Visibility, Tone> = {
   hidden: 'purple',
   removed: 'red',
 };
+
+/** An operator who never set up a profile in the app has no name. */
+export function operatorName({ id, name }: Person): string {
+  return name || i18n.t('moderation.unnamedOperator', { tag: id.slice(-4) });
+}
+
+export function useTargetOptions(): Option<TargetType>[] {
+  const { t } = useTranslation();
+  return TARGET_TYPES.map((value) => ({ value, label: t(`moderation.targets.${value}`) }));
+}
 
 export function GroundPill({ ground }: { ground: Ground }): ReactNode {
   const { t } = useTranslation();
@@ -59,7 +71,7 @@ export function DecisionPills({ made }: { made: LoggedDecision }): ReactNode {
   return (
     <span className="row">
       <Pill tone={made.reversedAt ? 'grey' : standingTone}>
-        {t(`moderation.made.${made.decision}`)}
+        {t(`moderation.made.${made.isTold ? made.decision : 'keep'}`)}
       </Pill>
       {made.appealStatus && (
         <Pill tone="purple">{t(`moderation.appeal.${made.appealStatus}`)}</Pill>
@@ -73,5 +85,5 @@ export function DecisionPills({ made }: { made: LoggedDecision }): ReactNode {
 
 export function DecidedBy({ made }: { made: LoggedDecision }): ReactNode {
   const { t } = useTranslation();
-  return <bdi>{made.operator ? personName(made.operator) : t('moderation.inherited')}</bdi>;
+  return <bdi>{made.operator ? operatorName(made.operator) : t('moderation.inherited')}</bdi>;
 }

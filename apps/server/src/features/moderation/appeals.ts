@@ -62,8 +62,13 @@ export function addAppeals(context: Context): void {
     }),
   );
 
-  http.handle(moderationRoutes.appeals, ({ query }) =>
-    paginate(selectDecisions(db).where('appealStatus', '=', 'open'), query, 'd.id', 'asc'),
+  http.handle(moderationRoutes.appeals, ({ viewer, query }) =>
+    paginate(
+      selectDecisions(db).where('appealStatus', '=', 'open').where('d.authorId', '!=', viewer.id),
+      query,
+      'd.id',
+      'asc',
+    ),
   );
 
   http.handle(moderationRoutes.answerAppeal, ({ viewer, params: { id }, body }) =>

@@ -88,7 +88,8 @@ export function addQueue(context: Context): void {
   http.handle(moderationRoutes.queue, async ({ viewer, query }) => {
     let open = selectCases(context, viewer.id)
       .where('openedAt', 'is not', null)
-      .where('authorId', '!=', viewer.id);
+      .where('authorId', '!=', viewer.id).where(sql<boolean>`not exists (select from reports
+        where case_id = moderation_cases.id and reporter_id = ${viewer.id})`);
     if (query.targetType) open = open.where('targetType', '=', query.targetType);
     const { items, nextCursor } = await paginate(open, query, 'queueKey', 'asc');
     return { items, nextCursor: nextCursor && (items.at(-1)?.queueKey ?? null) };
