@@ -11,8 +11,8 @@ function hashOf({ config }: Context, phone: string): string {
   return keyedHash(config, 'ban', phone);
 }
 
-/** Ties the ban to the account's number, so that it outlasts the account. */
-export async function banNumberOf(context: Context, trx: Db, userId: string): Promise<void> {
+/** Ties the account's number to it, so that a ban on the account outlasts the account. */
+export async function keepNumberOf(context: Context, trx: Db, userId: string): Promise<void> {
   const { phone } = await findUser(trx, userId);
   if (!phone) return;
   await trx
@@ -34,7 +34,7 @@ function profileAsContent(context: Context): Reportable {
       return user && { authorId: id, text: user.name, mediaIds: [], link: `/people/${id}` };
     },
     async setVisibility(trx, id, visibility) {
-      if (visibility === 'removed') await banNumberOf(context, trx, id);
+      if (visibility === 'removed') await keepNumberOf(context, trx, id);
       else await trx.deleteFrom('bannedNumbers').where('userId', '=', id).execute();
     },
   };
@@ -52,7 +52,7 @@ async function inheritBan(
     .select('userId')
     .where('phoneHash', '=', hashOf(context, phone))
     .executeTakeFirst();
-  if (!ban || (await isBanned(trx, id))) return;
+  if (!ban || !(await isBanned(trx, ban.userId)) || (await isBanned(trx, id))) return;
   const target = { targetType: 'profile', targetId: id } as const;
   const summary = await describeTarget(context, trx, target);
   if (!summary) return;

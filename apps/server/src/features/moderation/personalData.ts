@@ -1,7 +1,14 @@
 import type { Context } from '../../context';
+import type { Db } from '../../platform/database/tables';
 import type { PersonalData } from '../../platform/registries';
-import { banNumberOf } from './bans';
-import { isBanned } from './standing';
+import { keepNumberOf } from './bans';
+import { findCase } from './cases';
+
+/** Banned, or reported and not yet decided: deleting the account first must not dodge a ban. */
+async function facesBan(db: Db, userId: string): Promise<boolean> {
+  const profile = await findCase(db, { targetType: 'profile', targetId: userId });
+  return profile !== undefined && (profile.openedAt !== null || profile.visibility === 'removed');
+}
 
 /** Cases and decisions stay as the record of what staff did, without the person's own words. */
 export function moderationData(context: Context): PersonalData {
@@ -29,11 +36,12 @@ export function moderationData(context: Context): PersonalData {
         .where('isTold', '=', true)
         .execute(),
     }),
-    // The account may have moved to another number since it was banned.
     async hide(trx, userId) {
-      if (await isBanned(trx, userId)) await banNumberOf(context, trx, userId);
+      if (await facesBan(trx, userId)) await keepNumberOf(context, trx, userId);
     },
     async erase(trx, userId) {
+      if (!(await facesBan(trx, userId)))
+        await trx.deleteFrom('bannedNumbers').where('userId', '=', userId).execute();
       await trx.updateTable('reports').set({ note: '' }).where('reporterId', '=', userId).execute();
       await trx
         .updateTable('moderationCases')
