@@ -58,17 +58,17 @@ export function CaseView({ caseId, children }: Props): ReactNode {
         <div className="case">
           <div className="stack">
             <Item file={file} />
-            {file.reports.length > 0 && <Reports reports={file.reports} />}
+            <AuthorRecord file={file} />
           </div>
           <div className="stack">
             {children?.(file)}
+            {file.reports.length > 0 && <Reports reports={file.reports} />}
             {file.decisions.length > 0 && (
               <section className="card stack">
                 <h2>{t('moderation.earlierDecisions')}</h2>
                 <Decisions decisions={file.decisions} />
               </section>
             )}
-            <AuthorRecord file={file} />
           </div>
         </div>
       )}
