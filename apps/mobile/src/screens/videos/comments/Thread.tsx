@@ -172,5 +172,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: SPACE.sm,
   },
-  replies: { marginStart: SIZE.target - SPACE.xs, marginTop: -SPACE.sm },
+  replies: { marginStart: SIZE.target - SPACE.xs },
 });

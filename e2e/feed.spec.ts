@@ -1,0 +1,141 @@
+import { giftRoutes } from '@lcs/contracts/api/gifts';
+import { videoRoutes } from '@lcs/contracts/api/videos';
+import { walletRoutes } from '@lcs/contracts/api/wallet';
+import { dinars } from '@lcs/contracts/rules/money';
+import { makeClip } from '../apps/server/src/demo/clips';
+import { expect, PIN, shown, test } from './support/test';
+
+const ENGLISH = { language: 'en' };
+let clip;
+
+/** Posts videos one after another, and returns them as the feed will: the last one first. */
+async function postVideos(author, captions) {
+  clip ??= await makeClip({ seconds: 4 });
+  const videos = [];
+  for (const caption of captions.toReversed()) {
+    const { id: mediaId } = await author.upload('video', clip);
+    const { id } = await author.call(videoRoutes.create, { body: { mediaId, caption } });
+    const read = () => author.call(videoRoutes.one, { params: { id } });
+    await expect.poll(async () => (await read()).status, { intervals: [50] }).toBe('live');
+    videos.unshift(await read());
+  }
+  return videos;
+}
+
+const folderOf = (url) => url.match(/\/media\/([\w-]+)\//)[1];
+
+async function playing(page) {
+  const sources = await page
+    .locator('video')
+    .evaluateAll((all) =>
+      all.filter((each) => !each.paused && each.currentTime > 0).map((each) => each.src),
+    );
+  return sources.map(folderOf);
+}
+
+async function expectOnScreen(page, video) {
+  await expect(page.getByRole('article')).toContainText(video.caption);
+  await expect(page.getByRole('article')).toBeInViewport({ ratio: 0.99 });
+  await expect.poll(() => playing(page), { intervals: [50] }).toEqual([folderOf(video.url)]);
+}
+
+async function swipe(page, direction = 1) {
+  await page.mouse.move(150, 350);
+  await page.mouse.wheel(0, direction * 600);
+}
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+
+test('ten swipes, then another screen: only the visible clip plays, then none', async ({
+  citizen,
+  openApp,
+}) => {
+  const [author, viewer] = [await citizen({ name: 'Amal' }), await citizen()];
+  const videos = await postVideos(
+    author,
+    Array.from({ length: 11 }, (_, index) => `Lesson ${index}.`),
+  );
+  const page = await openApp(viewer, `/creators/${author.user.id}`, ENGLISH);
+  await page.getByRole('button', { name: 'Lesson 0.' }).click();
+  await expectOnScreen(page, videos[0]);
+
+  for (const video of videos.slice(1)) {
+    await swipe(page);
+    await expectOnScreen(page, video);
+    expect(await page.locator('video').count()).toBeLessThanOrEqual(3);
+  }
+
+  await button(page, 'My videos').click();
+  await expect(shown(page, 'You have not posted yet')).toBeVisible();
+  await expect(page.locator('video')).toHaveCount(0);
+  await button(page, 'Back').click();
+  await expectOnScreen(page, videos[10]);
+});
+
+test('a video that is taken down leaves an open feed, and the one being watched stays put', async ({
+  citizen,
+  openApp,
+}) => {
+  const [author, viewer] = [await citizen(), await citizen()];
+  const [first, second, third] = await postVideos(author, ['First', 'Second', 'Third']);
+  const page = await openApp(viewer, `/videos/${first.id}?authorId=${author.user.id}`, ENGLISH);
+  await expectOnScreen(page, first);
+  await swipe(page);
+  await expectOnScreen(page, second);
+
+  await author.call(videoRoutes.remove, { params: { id: first.id } });
+  await expect(page.getByText('First')).toHaveCount(0);
+  await expectOnScreen(page, second);
+  await author.call(videoRoutes.remove, { params: { id: second.id } });
+  await expectOnScreen(page, third);
+
+  await page.reload();
+  await expect(shown(page, 'This video is no longer available')).toBeVisible();
+});
+
+test('a like, a comment, a reply and a gift reach the creator', async ({ citizen, openApp }) => {
+  const [author, fan] = [
+    await citizen({ name: 'Amal' }),
+    await citizen({ name: 'Sami', balance: dinars(50) }),
+  ];
+  const [video] = await postVideos(author, ['Grafting an olive tree']);
+  const page = await openApp(fan, `/videos/${video.id}`, ENGLISH);
+  await expectOnScreen(page, video);
+
+  await button(page, 'Pause').click();
+  await expect.poll(() => playing(page)).toEqual([]);
+  await page.getByRole('slider').click({ position: { x: 195, y: 38 } });
+  await expect(page.getByRole('slider')).toHaveAttribute('aria-valuenow', '2');
+  await button(page, 'Play').click();
+  await button(page, 'Pause').dblclick();
+  await expect(button(page, 'Remove like (1)')).toBeVisible();
+  await expectOnScreen(page, video);
+
+  await button(page, 'Comments (0)').click();
+  const sheet = page.getByRole('dialog');
+  await sheet.getByLabel('Add a comment').fill('Which month is best?');
+  await button(sheet, 'Send').click();
+  await button(sheet, 'Reply').click();
+  await sheet.getByLabel('Add a comment').fill('Spring, I think');
+  await button(sheet, 'Send').click();
+  await expect(sheet.getByRole('listitem')).toContainText([
+    'Which month is best?',
+    'Spring, I think',
+  ]);
+  await button(sheet, 'Close').click();
+  await expect(button(page, 'Comments (2)')).toBeVisible();
+
+  const { items } = await fan.call(giftRoutes.catalogue);
+  const gift = items.find(({ price, cashRate }) => price === dinars(10) && cashRate === 0.7);
+  await button(page, 'Gift').click();
+  await page.getByRole('dialog').getByText(gift.name.en).click();
+  // GIFTFLOW
+  await page.getByLabel('PIN', { exact: true }).fill(PIN);
+  await expect
+    .poll(async () => (await author.call(walletRoutes.wallet)).giftBalance)
+    .toBe(dinars(7));
+
+  const studio = await openApp(author, '/videos/mine', ENGLISH);
+  for (const figure of ['Likes: 1', 'Comments: 2', /Gift earnings: \D*7\D*LYD/])
+    await expect(studio.getByRole('group', { name: figure })).toBeVisible();
+});
