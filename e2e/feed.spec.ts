@@ -129,8 +129,9 @@ test('a like, a comment, a reply and a gift reach the creator', async ({ citizen
   const gift = items.find(({ price, cashRate }) => price === dinars(10) && cashRate === 0.7);
   await button(page, 'Gift').click();
   await page.getByRole('dialog').getByText(gift.name.en).click();
-  // GIFTFLOW
-  await page.getByLabel('PIN', { exact: true }).fill(PIN);
+  await page.getByRole('button', { name: 'Send for' }).click();
+  await page.getByLabel('Wallet PIN').fill(PIN);
+  await expect(shown(page, 'Your gift has arrived')).toBeVisible();
   await expect
     .poll(async () => (await author.call(walletRoutes.wallet)).giftBalance)
     .toBe(dinars(7));

@@ -11,7 +11,7 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'rea
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { makeStyles, useTheme } from '../../theme/theme';
+import { ForcedScheme, makeStyles, useTheme } from '../../theme/theme';
 import { InSheet } from '../forms/inSheet';
 import { Row } from '../layout/Stack';
 import { IconButton } from './Button';
@@ -51,7 +51,7 @@ function OpenSheet({
 }: SheetProps & { onGone: () => void }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isRtl } = useTheme();
+  const { isRtl, scheme } = useTheme();
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheetModal>(null);
   const animation = useBottomSheetTimingConfigs({ duration: MOTION_MS });
@@ -109,11 +109,15 @@ function OpenSheet({
         onGone();
       }}
     >
-      {tall ? (
-        content
-      ) : (
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">{content}</BottomSheetScrollView>
-      )}
+      <ForcedScheme value={scheme}>
+        {tall ? (
+          content
+        ) : (
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            {content}
+          </BottomSheetScrollView>
+        )}
+      </ForcedScheme>
     </BottomSheetModal>
   );
 }

@@ -3,7 +3,7 @@ import { VIDEO_FAILURE_TEXTS } from '@lcs/contracts/api/uploads';
 import type { Video } from '@lcs/contracts/api/videos';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import { memo, useState, type ReactNode } from 'react';
+import { memo, useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Placard } from '../../../components/common/Placard';
@@ -64,6 +64,8 @@ export const VideoPage = memo(function VideoPage({
   if (hasClip !== hadClip) setHadClip(hasClip);
   if (isWanted && !wasWanted) setWanted(true);
 
+  // A page that comes within reach is drawn at leisure, after the swipe has started its clip.
+  const isDrawn = useDeferredValue(standing !== 'far') || isActive;
   const fit = fitOf(video, size);
   return (
     <View
@@ -75,10 +77,10 @@ export const VideoPage = memo(function VideoPage({
       {hasClip ? (
         <Clip key={video.status} {...{ video, fit, isActive, mayPlay, onSettled }} />
       ) : (
-        <Shade />
+        isDrawn && <Shade />
       )}
       {video.url === null && <Unplayable video={video} />}
-      <Overlay video={video} actions={actions} />
+      {isDrawn && <Overlay video={video} actions={actions} />}
     </View>
   );
 });
