@@ -7,7 +7,7 @@ export const wallet = {
   transfer: { en: 'Transfer', ar: 'التحويل' },
   sender: { en: 'Sender says', ar: 'قول المرسل' },
   recipient: { en: 'Recipient says', ar: 'قول المستلم' },
-  noAnswer: { en: 'No objection', ar: 'لا اعتراض' },
+  noAnswer: { en: 'No answer', ar: 'لم يرد' },
   balance: { en: 'Balance now: {{amount, money}}', ar: 'الرصيد الآن: {{amount, money}}' },
   short: { en: 'Does not cover it', ar: 'لا يغطي المبلغ' },
   until: { en: 'May object until {{until, when}}', ar: 'له الاعتراض حتى {{until, when}}' },
@@ -22,7 +22,7 @@ export const wallet = {
     en: '{{amount, money}} moves from {{from}} back to {{to}}. This cannot be undone.',
     ar: 'سيُعاد {{amount, money}} من {{from}} إلى {{to}}. لا يمكن التراجع عن ذلك.',
   },
-  dismiss: { en: 'Dismiss', ar: 'حفظ البلاغ' },
+  dismiss: { en: 'Dismiss', ar: 'رفض البلاغ' },
   dismissHelp: {
     en: 'The money stays where it is. Both sides will read your reason.',
     ar: 'يبقى المبلغ مكانه، وسيقرأ الطرفان السبب الذي تكتبه.',

@@ -43,7 +43,7 @@ export const wallet = {
   },
   history: { en: 'Transactions', ar: 'سجل العمليات' },
   recent: { en: 'Recent transactions', ar: 'آخر العمليات' },
-  searchHint: { en: 'Name, note, amount or reference', ar: 'اسم أو ملاحظة أو مبلغ أو رقم مرجعي' },
+  searchHint: { en: 'Name, amount or reference', ar: 'اسم أو مبلغ أو رقم مرجعي' },
   filters: {
     all: { en: 'All', ar: 'الكل' },
     moneyIn: { en: 'Money in', ar: 'الوارد' },

@@ -31,8 +31,8 @@ export function MistakesBadge(): ReactNode {
 function Party({ id, name, phone }: MistakeCase['sender']): ReactNode {
   return (
     <div>
-      <Link href={`~/console/users/${id}`}>{personName({ name })}</Link>{' '}
-      <span className="muted">{phone && isolateLtr(formatPhone(phone))}</span>
+      <Link href={`~/console/users/${id}`}>{personName({ name })}</Link>
+      <div className="muted">{phone && isolateLtr(formatPhone(phone))}</div>
     </div>
   );
 }

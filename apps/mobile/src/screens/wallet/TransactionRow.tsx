@@ -50,7 +50,7 @@ export function TransactionRow({ transaction, when, bare }: Props): ReactNode {
   return (
     <Row
       {...lookOf(transaction)}
-      {...rowTexts(t, transaction, when)}
+      {...rowTexts(t, transaction)}
       titleLines={1}
       onPress={() => openLink(`/wallet/receipt/${id}`)}
       trailing={
@@ -58,7 +58,11 @@ export function TransactionRow({ transaction, when, bare }: Props): ReactNode {
           <Text variant="amount" ink={change > 0 ? 'green' : 'strong'}>
             {money(change, { signed: true })}
           </Text>
-          {status !== 'done' && <StatusTag status={status} label={statusOf(transaction)} />}
+          {status === 'done' ? (
+            <Text variant="caption">{when}</Text>
+          ) : (
+            <StatusTag status={status} label={statusOf(transaction)} />
+          )}
         </>
       }
     />

@@ -17,6 +17,7 @@ import { FirstPin } from './FirstPin';
 import { usePrivateMoney } from './hiddenAmounts';
 import { HistoryList } from './HistoryList';
 import { MonthsChart } from './MonthsChart';
+import { OfflineBlock } from './OfflineBlock';
 import { QuickActions } from './QuickActions';
 import { formatAddress, leftToday } from './wallet.model';
 import { WalletAlerts } from './WalletAlerts';
@@ -61,6 +62,7 @@ export function WalletScreen(): ReactNode {
         }
       />
       <Balances>{(wallet) => <LimitLeft wallet={wallet} />}</Balances>
+      <OfflineBlock />
       <FirstPin />
       <WalletAlerts />
       <QuickActions />

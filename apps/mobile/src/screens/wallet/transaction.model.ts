@@ -4,6 +4,9 @@ import type { Transaction } from '@lcs/contracts/api/wallet';
 import { TRANSACTION_NAMES, TRANSACTION_STATUS_NAMES } from '@lcs/contracts/messages/transactions';
 import type { TFunction } from 'i18next';
 
+/** As much of a note as fits a row. The receipt has all of it. */
+const NOTE_START = /^(.{24}).{2,}$/u;
+
 export function kindOf(t: TFunction, { type, change }: Transaction): string {
   return type === 'transfer' || type === 'gift'
     ? t(`wallet.kinds.${type}.${change > 0 ? 'in' : 'out'}`)
@@ -15,20 +18,12 @@ export function statusOf({ status }: Transaction): string {
 }
 
 /** A row leads with the person, where there is one. */
-export function rowTexts(
-  t: TFunction,
-  transaction: Transaction,
-  when: string,
-): { title: string; meta: string } {
+export function rowTexts(t: TFunction, transaction: Transaction): { title: string; meta?: string } {
   const { counterparty, note } = transaction;
   const kind = kindOf(t, transaction);
-  if (!counterparty) return { title: kind, meta: when };
-  const about = note?.replace(/\s+/g, ' ').replace(/^(.{36}).{2,}$/u, '$1…');
-  // Isolated, so that a note in the other language keeps its place in the line.
-  return {
-    title: personName(counterparty),
-    meta: metaLine(about ? `\u2068${about}\u2069` : kind, when),
-  };
+  if (!counterparty) return { title: kind };
+  const shortNote = note?.replace(/\s+/g, ' ').replace(NOTE_START, '$1…');
+  return { title: personName(counterparty), meta: shortNote || kind };
 }
 
 export function receiptFacts(

@@ -5,7 +5,7 @@ import { expect, it } from 'vitest';
 import { account } from '../../ledger/accounts';
 import { move } from '../../ledger/posting';
 import { send } from '../../testing/payments';
-import { outcome, sharedWorld } from '../../testing/world';
+import { outcome, PIN, sharedWorld } from '../../testing/world';
 import { MAX_SCANNED } from './history';
 import { walletData } from './personalData';
 
@@ -60,6 +60,19 @@ it('looks only so far back in one call, and goes on from its cursor', async () =
   expect(await changesOf(a, { type: 'topup', cursor: first.nextCursor })).toEqual([dinars(1)]);
   const csv = await statementOf(a, { from: '2027-01-01', to: '2027-12-31' });
   expect(new Set(csv.trim().split('\r\n')).size).toBe(1 + 1 + MAX_SCANNED + 10);
+});
+
+it("follows a cash-out's status", async () => {
+  const a = await world.citizen();
+  await credit(a, dinars(50));
+  const post = (actor, path, body, isPayment) =>
+    actor.call({ method: 'POST', path, isPayment }, { body });
+  const ask = () =>
+    post(a, '/wallet/cashout', { amount: dinars(20), method: 'cash', pin: PIN }, true);
+  const [rejected] = [await ask(), await ask()];
+  await post(world.operator, `/staff/cashouts/${rejected.id}/reject`, { reason: 'بيانات ناقصة' });
+  const { items } = await a.call(walletRoutes.history, { query: { type: 'cashout' } });
+  expect(items.map(({ status }) => status)).toEqual(['pending', 'failed']);
 });
 
 it('writes a statement that a spreadsheet reads as Arabic and never as a formula', async () => {

@@ -18,10 +18,10 @@ export type Recipient = Pick<UserRow, 'id' | 'name' | 'kycStatus'>;
 export function maskName(name: string): string {
   const words = name.split(/\s+/).filter(Boolean);
   // Most family names begin with the article, which alone would tell nothing.
-  const initial = (word: string): string => `${/^(?:ال(?=..))?./u.exec(word)?.[0]}${MASK}`;
-  return words
-    .map((word, index) => (index > 0 || words.length === 1 ? initial(word) : word))
-    .join(' ');
+  const initial = /^(?:ال(?=..))?./u.exec(words.pop() ?? '')?.[0];
+  if (!initial) return '';
+  const givenName = words.slice(0, words[0] === 'عبد' ? 2 : 1);
+  return [...givenName, `${initial}${MASK}`].join(' ');
 }
 
 /** The wallet behind a phone or wallet number. */

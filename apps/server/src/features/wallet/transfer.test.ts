@@ -161,7 +161,8 @@ it('lets money but not words cross a block', async () => {
 
 it.each([
   ['سلمى الورفلي', 'سلمى الو•••'],
-  ['Omar  Ben Ali', 'Omar B••• A•••'],
+  ['Omar  Ben Ali', 'Omar A•••'],
+  ['عبد الرحمن محمد الزوي', 'عبد الرحمن الز•••'],
   ['هدى', 'ه•••'],
   ['', ''],
 ])('masks the name %s', (name, masked) => expect(maskName(name)).toBe(masked));
