@@ -9,7 +9,7 @@ import { LOW, planFor, type Plan, type Rendition } from './plan';
 import { probe, type Clip } from './probe';
 import type { VideoJob } from './queue';
 import { writeRendition } from './renditions';
-import { writeFrameStrip, writePoster } from './stills';
+import { writeFrameStrip, writePoster, type StripSource } from './stills';
 import type { Stage } from './tables';
 
 const SCRATCH_PREFIX = '.work-';
@@ -45,14 +45,17 @@ async function goLive(context: Context, videoId: string, work: Work): Promise<vo
   const { durationSec } = clip;
   const placeholder = await inScratch(folder, async (scratch) => {
     const path = join(scratch, first.quality.name);
-    const strip = join(scratch, FRAMES_FILE);
-    const video = writeRendition(clip, first, path, options).then(() =>
-      writeFrameStrip({ ...first, path, durationSec }, strip, 'keyframes', options),
-    );
+    const writeStrip = (from: StripSource): Promise<void> =>
+      writeFrameStrip(from, join(scratch, FRAMES_FILE), 'keyframes', options);
+    const video = writeRendition(clip, first, path, options);
+    // A copy has the upload's own frames, so its strip need not wait for it.
+    const strip = first.isCopy
+      ? writeStrip(clip)
+      : video.then(() => writeStrip({ ...first, path, durationSec }));
     const poster = writePoster(clip, join(scratch, POSTER_FILE), options);
-    // Neither may outlive the scratch folder when the other fails.
-    await Promise.allSettled([video, poster]);
-    await video;
+    // None may outlive the scratch folder when another fails.
+    await Promise.allSettled([video, strip, poster]);
+    await Promise.all([video, strip]);
     return poster;
   });
   await publishVideo(context, videoId, { durationSec, placeholder, renditions: [fileOf(first)] });

@@ -53,9 +53,11 @@ export async function writePoster(clip: Clip, path: string, options: RunOptions)
   return `data:image/webp;base64,${placeholder.toString('base64')}`;
 }
 
+export type StripSource = Size & { path: string; durationSec: number };
+
 /** Frames from across a playable file, in a row. Reading only keyframes is many times quicker. */
 export async function writeFrameStrip(
-  video: Size & { path: string; durationSec: number },
+  video: StripSource,
   path: string,
   read: 'keyframes' | 'every frame',
   options: RunOptions,
@@ -63,8 +65,9 @@ export async function writeFrameStrip(
   const { width, height } = fit(video, FRAME_SHORT_EDGE);
   const isWritten = await writeJpeg(
     [
-      ...flags({ discard: read === 'keyframes' ? 'nokey' : undefined }),
+      ...(read === 'keyframes' ? flags({ discard: 'nokey', skip_loop_filter: 'all' }) : []),
       ...untrustedInput(video.path),
+      ...flags({ map: '0:V:0' }),
     ],
     [
       `fps=${FRAME_COUNT / video.durationSec}:eof_action=pass`,
