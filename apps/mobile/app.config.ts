@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
 const APP_ID = 'ly.citizenservices.app';
+const mapsKey = process.env.GOOGLE_MAPS_KEY;
 
 const config: ExpoConfig = {
   name: 'خدمات المواطن',
@@ -13,7 +14,14 @@ const config: ExpoConfig = {
   android: { package: APP_ID, allowBackup: false },
   web: { output: 'single', lang: 'ar' },
   experiments: { baseUrl: '/app' },
-  extra: { apiUrl: process.env.API_URL, isRelease: process.env.APP_ENV === 'production' },
+  plugins: [
+    ['react-native-maps', { androidGoogleMapsApiKey: mapsKey, iosGoogleMapsApiKey: mapsKey }],
+  ],
+  extra: {
+    hasMapsKey: Boolean(mapsKey),
+    apiUrl: process.env.API_URL,
+    isRelease: process.env.APP_ENV === 'production',
+  },
 };
 
 export default config;

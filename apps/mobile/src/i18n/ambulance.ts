@@ -1,3 +1,46 @@
 import type { Strings } from '@lcs/client/translations';
 
-export const ambulance = {} satisfies Strings;
+export const ambulance = {
+  title: { en: 'Ambulance', ar: 'الإسعاف' },
+  sos: { en: 'Call an ambulance', ar: 'اطلب الإسعاف' },
+  sosHelp: { en: 'Free. One tap sends your location.', ar: 'مجانًا. لمسة واحدة ترسل موقعك.' },
+  states: {
+    sent: { en: 'Your request was sent', ar: 'أُرسل طلبك' },
+    dispatched: { en: 'An ambulance is on its way', ar: 'الإسعاف في الطريق إليك' },
+    arrived: { en: 'The ambulance has arrived', ar: 'وصلت سيارة الإسعاف' },
+    closed: { en: 'This request is closed', ar: 'أُغلق هذا الطلب' },
+    cancelled: { en: 'You cancelled this request', ar: 'ألغيت هذا الطلب' },
+  },
+  attempt: {
+    locating: {
+      en: 'Finding your location. You need not wait: type the address or call.',
+      ar: 'نحدّد موقعك الآن. لا داعي للانتظار: اكتب العنوان أو اتصل.',
+    },
+    sending: { en: 'Sending your location…', ar: 'نرسل موقعك الآن…' },
+    noPosition: {
+      en: 'We cannot get your location, so nothing is sent yet. Type the address or call.',
+      ar: 'تعذّر تحديد موقعك ولم يُرسل الطلب بعد. اكتب العنوان أو اتصل.',
+    },
+  },
+  notSent: { en: 'Your request was not sent.', ar: 'لم يُرسل طلبك.' },
+  positionSent: { en: 'With your location', ar: 'مع موقعك الحالي' },
+  sendPosition: { en: 'Send my location', ar: 'أرسل موقعي' },
+  address: { en: 'Address', ar: 'العنوان' },
+  addressHint: { en: 'City, street and the nearest landmark', ar: 'المدينة والشارع وأقرب معلم' },
+  sendAddress: { en: 'Send the address', ar: 'أرسل العنوان' },
+  note: { en: 'What happened? (optional)', ar: 'ماذا حدث؟ (اختياري)' },
+  sendNote: { en: 'Send the note', ar: 'أرسل الملاحظة' },
+  noteSent: { en: 'The dispatcher has your note.', ar: 'وصلت ملاحظتك إلى غرفة الإسعاف.' },
+  cancel: { en: 'Cancel the request', ar: 'إلغاء الطلب' },
+  callHeading: { en: 'Emergency numbers', ar: 'أرقام الطوارئ' },
+  call: { en: 'Call {{number}}', ar: 'اتصل بالرقم {{number}}' },
+  cannotDial: {
+    en: 'This device cannot make calls. Dial {{number}} from a phone.',
+    ar: 'هذا الجهاز لا يجري المكالمات. اتصل بالرقم {{number}} من هاتف.',
+  },
+  callNow: {
+    en: 'Nobody has taken your request yet. Call now.',
+    ar: 'لم يستلم أحد طلبك بعد. اتصل الآن.',
+  },
+  offline: { en: 'There is no internet. Call now.', ar: 'لا يوجد اتصال بالإنترنت. اتصل الآن.' },
+} satisfies Strings;

@@ -14,7 +14,7 @@ import { AppShell } from './AppShell';
 import { commerceScreens } from './routes/commerce';
 import { communityScreens } from './routes/community';
 import { fundingScreens } from './routes/funding';
-import { mobilityOpenScreens, mobilityScreens } from './routes/mobility';
+import { mobilityScreens } from './routes/mobility';
 import { moderationScreens } from './routes/moderation';
 import { securityScreens } from './routes/security';
 import { closingScreens, settingsScreens } from './routes/settings';
@@ -75,7 +75,7 @@ export const RootStack = createNativeStackNavigator({
         Notices: { screen: NoticesScreen, linking: 'notices' },
       },
     },
-    Open: { screens: { ...worshipOpenScreens, ...mobilityOpenScreens } },
+    Open: { screens: worshipOpenScreens },
   },
 });
 

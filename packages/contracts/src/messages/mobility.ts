@@ -1,3 +1,60 @@
 import type { Messages } from './phrase';
 
-export const mobilityMessages = { refusals: {}, causes: {}, notices: {} } satisfies Messages;
+export const mobilityMessages = {
+  refusals: {
+    trip_active: {
+      status: 409,
+      en: 'You already have a trip under way.',
+      ar: 'لديك رحلة قائمة بالفعل.',
+    },
+    trip_taken: {
+      status: 409,
+      en: 'This request is no longer open.',
+      ar: 'هذا الطلب لم يعد متاحًا.',
+    },
+    vehicle_full: {
+      status: 409,
+      en: 'Your vehicle has no room for this trip.',
+      ar: 'لا متّسع في مركبتك لهذه الرحلة.',
+    },
+    driver_offline: { status: 409, en: 'Go online first.', ar: 'فعّل استقبال الطلبات أولًا.' },
+    driver_inactive: {
+      status: 403,
+      en: 'Staff have deactivated your driver account.',
+      ar: 'أوقفت الإدارة حساب السائق الخاص بك.',
+    },
+    location_denied: {
+      status: 403,
+      en: 'We could not get your location. Allow it in your phone settings, or choose on the map.',
+      ar: 'تعذّر تحديد موقعك. اسمح به من إعدادات الهاتف أو اختر من الخريطة.',
+    },
+  },
+  causes: {
+    outside_libya: { en: 'This point is outside Libya.', ar: 'هذه النقطة خارج ليبيا.' },
+    point_malformed: {
+      en: 'Enter latitude then longitude, like 32.887, 13.187.',
+      ar: 'أدخل خط العرض ثم خط الطول، مثل \u206632.887, 13.187\u2069.',
+    },
+    same_place: {
+      en: 'Choose a different place from the start.',
+      ar: 'اختر مكانًا غير نقطة الانطلاق.',
+    },
+    offer_needed: {
+      en: 'Choose a driver for these two cities.',
+      ar: 'اختر سائقًا بين هاتين المدينتين.',
+    },
+    time_malformed: { en: 'Enter times like 07:30.', ar: 'أدخل الأوقات بصيغة 07:30.' },
+  },
+  notices: {
+    trip_unanswered: {
+      en: 'No driver took your trip, so it was cancelled.',
+      ar: 'لم يقبل أي سائق رحلتك، فأُلغيت.',
+    },
+    trip_accepted: { en: '{{name}} is on the way to you.', ar: '{{name}} في الطريق إليك.' },
+    trip_cancelled: { en: '{{name}} cancelled the trip.', ar: 'أُلغيت الرحلة من طرف {{name}}.' },
+    ambulance_dispatched: {
+      en: 'An ambulance is on its way to you.',
+      ar: 'سيارة الإسعاف في الطريق إليك.',
+    },
+  },
+} satisfies Messages;

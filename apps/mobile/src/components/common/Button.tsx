@@ -17,6 +17,8 @@ const INKS = {
 
 export interface ButtonProps {
   label: string;
+  /** For a screen reader, where the label alone says too little. */
+  spokenLabel?: string;
   onPress: () => unknown;
   kind?: keyof typeof INKS;
   icon?: Glyph;
@@ -28,6 +30,7 @@ export interface ButtonProps {
 
 export function Button({
   label,
+  spokenLabel = label,
   onPress,
   kind = 'primary',
   icon,
@@ -41,7 +44,7 @@ export function Button({
   const ink = INKS[kind];
   return (
     <Touchable
-      aria-label={label}
+      aria-label={spokenLabel}
       aria-busy={busy}
       disabled={disabled}
       onPress={() => busy || onPress()}

@@ -1,0 +1,16 @@
+import { expect, it } from 'vitest';
+import { lineForm, toValues } from './line.model';
+
+it('reads typed stops and times, and reads back what it shows', () => {
+  const line = lineForm.parse({
+    name: 'خط',
+    city: 'tripoli',
+    stops: 'الميدان: ٣٢٫٨٩، ١٣٫١٨\r\n\nتاجوراء: 32.88 13.35',
+    departures: '7:30، ١٥:٠٠',
+  });
+  expect(line).toMatchObject({
+    stops: [{ name: 'الميدان', lat: 32.89, lng: 13.18 }, { name: 'تاجوراء' }],
+    departures: ['07:30', '15:00'],
+  });
+  expect(lineForm.parse(toValues(line))).toEqual(line);
+});

@@ -1,0 +1,92 @@
+import { driverRoutes, MAX_SEATS, type Driver } from '@lcs/contracts/api/drivers';
+import { VEHICLE_TYPES } from '@lcs/contracts/api/trips';
+import { typedCount } from '@lcs/contracts/fields';
+import FileText from 'lucide-react-native/icons/file-text';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { registerDriver } from '../../api/transport/driving';
+import { Button } from '../../components/common/Button';
+import { toastError } from '../../components/common/toasts';
+import { ChoiceField } from '../../components/forms/ChoiceField';
+import { SubmitButton } from '../../components/forms/SubmitButton';
+import { TextField } from '../../components/forms/TextField';
+import { PhotoField } from '../../components/media/PhotoField';
+import { useDraftForm } from '../../hooks/useDraftForm';
+import { pickPdf } from '../../services/documents';
+
+const { body } = driverRoutes.register;
+const SCHEMA = body
+  .extend({
+    seats: typedCount.pipe(body.shape.seats),
+    licencePhoto: z.array(z.string()),
+    file: z.object({ uri: z.string() }).optional(),
+  })
+  .refine(({ licencePhoto, file }) => file ?? licencePhoto[0], {
+    path: ['licencePhoto'],
+    message: 'required',
+  });
+
+export function DriverForm({
+  driver,
+  onSaved,
+}: {
+  driver?: Driver;
+  onSaved?: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const form = useDraftForm('driver', {
+    schema: SCHEMA,
+    initial: {
+      plate: driver?.plate ?? '',
+      seats: String(driver?.seats ?? 4),
+      vehicleType: driver?.vehicleType ?? 'car',
+      licencePhoto: [] as string[],
+      file: undefined as { uri: string; name: string } | undefined,
+    },
+    unsaved: ['licencePhoto', 'file'],
+    onSubmit: ({ licencePhoto: [photo = ''], file, ...vehicle }) =>
+      registerDriver(vehicle, file?.uri ?? photo).then(onSaved),
+  });
+  const file = form.field('file');
+  return (
+    <>
+      <TextField
+        label={t('transport.plate')}
+        autoCapitalize="characters"
+        {...form.field('plate')}
+      />
+      <TextField
+        label={t('transport.seats')}
+        inputMode="numeric"
+        maxLength={String(MAX_SEATS).length}
+        {...form.field('seats')}
+      />
+      <ChoiceField
+        label={t('transport.vehicle')}
+        options={VEHICLE_TYPES.map((value) => ({ value, label: t(`transport.vehicles.${value}`) }))}
+        {...form.field('vehicleType')}
+      />
+      {!file.value && (
+        <PhotoField
+          label={t('transport.licence')}
+          hint={t('transport.licenceHint')}
+          {...form.field('licencePhoto')}
+        />
+      )}
+      <Button
+        kind="secondary"
+        icon={FileText}
+        label={
+          file.value
+            ? t('transport.removeFile', { name: file.value.name })
+            : t('transport.pickFile')
+        }
+        onPress={() =>
+          file.value ? file.onChange(undefined) : pickPdf().then(file.onChange, toastError)
+        }
+      />
+      <SubmitButton form={form} isLong label={t(driver ? 'common.save' : 'transport.register')} />
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import Bus from 'lucide-react-native/icons/bus';
+import CarFront from 'lucide-react-native/icons/car-front';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useActiveTrips } from '../../api/transport/trips';
+import { Button } from '../../components/common/Button';
+import { Screen } from '../../components/layout/Screen';
+import { Row } from '../../components/layout/Stack';
+import { RideForm } from './RideForm';
+import { TripCard } from './TripCard';
+
+export function TransportScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [active] = useActiveTrips('rider');
+  return (
+    <Screen title={t('home.sections.Transport')}>
+      <Row>
+        <Button
+          kind="secondary"
+          compact
+          icon={Bus}
+          label={t('transport.lines')}
+          style={{ flex: 1 }}
+          onPress={() => navigation.navigate('PublicLines')}
+        />
+        <Button
+          kind="secondary"
+          compact
+          icon={CarFront}
+          label={t('transport.driverMode')}
+          style={{ flex: 1 }}
+          onPress={() => navigation.navigate('Driver')}
+        />
+      </Row>
+      {active ? <TripCard trip={active} /> : <RideForm />}
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import { Refusal } from '@lcs/contracts/refusal';
+import type { Point } from '@lcs/contracts/rules/geography';
+import * as Location from 'expo-location';
+
+const RECENT_MS = 120_000;
+// In a browser the library would otherwise accept a position of any age.
+const FRESH = { accuracy: Location.Accuracy.High, maximumAge: 5000 };
+
+function toPoint({ coords }: Location.LocationObject): Point {
+  return { lat: coords.latitude, lng: coords.longitude };
+}
+
+/** Asks for the permission if it has not been given. `onRecent` gets a known position at once. */
+export async function currentPosition(onRecent?: (point: Point) => void): Promise<Point> {
+  try {
+    if (!(await Location.requestForegroundPermissionsAsync()).granted) throw new Error('Denied');
+    const recent = onRecent && (await Location.getLastKnownPositionAsync({ maxAge: RECENT_MS }));
+    if (recent) onRecent(toPoint(recent));
+    return toPoint(await Location.getCurrentPositionAsync(FRESH));
+  } catch {
+    throw new Refusal('location_denied');
+  }
+}
+
+/** Never asks, so it can run on a timer. */
+export async function positionIfAllowed(): Promise<Point | undefined> {
+  const quiet = { ...FRESH, mayShowUserSettingsDialog: false };
+  return Location.getForegroundPermissionsAsync()
+    .then(({ granted }) =>
+      granted ? Location.getCurrentPositionAsync(quiet).then(toPoint) : undefined,
+    )
+    .catch(() => undefined);
+}

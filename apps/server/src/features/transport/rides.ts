@@ -1,0 +1,155 @@
+import { isActiveTrip, tripRoutes, type Trip } from '@lcs/contracts/api/trips';
+import { invalid, notFound, Refusal } from '@lcs/contracts/refusal';
+import type { BodyOf } from '@lcs/contracts/route';
+import {
+  cityFare,
+  intercityFare,
+  kilometresBetween,
+  nearestCity,
+} from '@lcs/contracts/rules/geography';
+import type { Context } from '../../context';
+import { fromNow } from '../../platform/clock';
+import { asJson, paginate } from '../../platform/database/queries';
+import type { Db } from '../../platform/database/tables';
+import { newId } from '../../platform/ids';
+import { notify } from '../notices/notify';
+import { assertInLibya } from './border';
+import { offersBetween } from './offers';
+import {
+  announceTrip,
+  findTrip,
+  IS_ACTIVE,
+  IS_REQUESTED,
+  tellNearbyDrivers,
+  tripRecords,
+  type TripRecord,
+} from './tripRecords';
+
+const SHORTEST_TRIP_KM = 0.05;
+
+async function quote(
+  context: Context,
+  riderId: string,
+  body: BodyOf<typeof tripRoutes.request>,
+): Promise<{ fareEstimate: number; askedDriverId?: string }> {
+  const { kind, mode, pickup, dropoff, offerId } = body;
+  assertInLibya('pickup', pickup);
+  assertInLibya('dropoff', dropoff);
+  if (kilometresBetween(pickup, dropoff) < SHORTEST_TRIP_KM) throw invalid('dropoff', 'same_place');
+  if (kind === 'city') return { fareEstimate: cityFare(pickup, dropoff) };
+
+  const offers = offersBetween(context, riderId, nearestCity(pickup).id, nearestCity(dropoff).id);
+  const offer = offerId && (await offers.where('seatOffers.id', '=', offerId).executeTakeFirst());
+  if (!offer) throw invalid('offerId', 'offer_needed');
+  return { fareEstimate: intercityFare(offer, mode), askedDriverId: offer.driver.id };
+}
+
+/** The caller holds the trip's row lock, and has checked that it is active. */
+export async function cancelTrip(
+  context: Context,
+  trx: Db,
+  id: string,
+  cancelledBy: NonNullable<Trip['cancelledBy']>,
+): Promise<TripRecord> {
+  await trx
+    .updateTable('trips')
+    .set({ status: 'cancelled', cancelledBy })
+    .where('id', '=', id)
+    .execute();
+  const trip = await announceTrip(context, trx, id);
+  const link = `/transport/trips/${id}`;
+  if (cancelledBy === 'timeout')
+    await notify(context, trx, { userId: trip.riderId, kind: 'trip_unanswered', link });
+  if (!trip.driver) await tellNearbyDrivers(context, trx, id, false);
+  else {
+    const [by, other] =
+      cancelledBy === 'rider' ? [trip.rider, trip.driver] : [trip.driver, trip.rider];
+    await notify(context, trx, {
+      userId: other.id,
+      kind: 'trip_cancelled',
+      params: { name: by.name, personId: by.id },
+      link,
+    });
+  }
+  return trip;
+}
+
+async function cancelUnanswered(context: Context): Promise<void> {
+  await context.db.transaction().execute(async (trx) => {
+    const due = await trx
+      .selectFrom('trips')
+      .select('id')
+      .where(IS_REQUESTED)
+      .where('expiresAt', '<=', context.clock.now())
+      .forUpdate()
+      .skipLocked()
+      .execute();
+    for (const { id } of due) await cancelTrip(context, trx, id, 'timeout');
+  });
+}
+
+export function addRides(context: Context): void {
+  const { http, db, clock, config, jobs } = context;
+  jobs.sweep('unanswered trips', 2, () => cancelUnanswered(context));
+
+  http.handle(
+    tripRoutes.request,
+    async ({ viewer, body }) => {
+      const { kind, mode, pickup, dropoff } = body;
+      const row = {
+        id: newId(),
+        riderId: viewer.id,
+        kind,
+        mode,
+        pickup: asJson(pickup),
+        dropoff: asJson(dropoff),
+        ...(await quote(context, viewer.id, body)),
+      };
+      return db.transaction().execute(async (trx) => {
+        await trx
+          .insertInto('trips')
+          .values({
+            ...row,
+            status: 'requested',
+            createdAt: clock.now(),
+            expiresAt: fromNow(clock, config.tripWaitSec * 1000),
+          })
+          .onConflict((conflict) => conflict.doNothing())
+          .returning('id')
+          .executeTakeFirstOrThrow(() => new Refusal('trip_active'));
+        await tellNearbyDrivers(context, trx, row.id, true);
+        return announceTrip(context, trx, row.id);
+      });
+    },
+    { limit: { max: 20, perSec: 600 } },
+  );
+
+  http.handle(tripRoutes.list, ({ viewer, query }) => {
+    const mine = tripRecords(db).where(
+      query.as === 'rider' ? 'riderId' : 'driverId',
+      '=',
+      viewer.id,
+    );
+    return paginate(query.only ? mine.where(IS_ACTIVE) : mine, query);
+  });
+
+  http.handle(tripRoutes.one, async ({ viewer, params }) => {
+    const trip = await findTrip(db, params.id);
+    if (![trip.riderId, trip.driverId].includes(viewer.id) && !viewer.isOperator) throw notFound();
+    return trip;
+  });
+
+  http.handle(tripRoutes.cancel, ({ viewer, params }) =>
+    db.transaction().execute(async (trx) => {
+      const trip = await trx
+        .selectFrom('trips')
+        .selectAll()
+        .where('id', '=', params.id)
+        .forUpdate()
+        .executeTakeFirstOrThrow(notFound);
+      if (![trip.riderId, trip.driverId].includes(viewer.id)) throw notFound();
+      if (!isActiveTrip(trip)) throw new Refusal('conflict');
+      return cancelTrip(context, trx, trip.id, trip.riderId === viewer.id ? 'rider' : 'driver');
+    }),
+  );
+}

@@ -1,0 +1,188 @@
+import { driverRoutes } from '@lcs/contracts/api/drivers';
+import { lineRoutes } from '@lcs/contracts/api/lines';
+import { noticeRoutes } from '@lcs/contracts/api/notices';
+import { tripRoutes } from '@lcs/contracts/api/trips';
+import { MINUTE_MS } from '@lcs/contracts/rules/calendar';
+import { CITIES, CITY_BY_ID } from '@lcs/contracts/rules/cities';
+import { dinars } from '@lcs/contracts/rules/money';
+import { beforeEach, expect, it } from 'vitest';
+import { samplePhoto } from '../../testing/photo';
+import { outcome, sharedWorld, tally } from '../../testing/world';
+import { assertInLibya } from './border';
+
+const world = sharedWorld();
+const pickup = { lat: 32.8012, lng: 13.2013 };
+const dropoff = { lat: 32.7012, lng: 13.2013 };
+const ask = (rider, extra = {}) =>
+  rider.call(tripRoutes.request, {
+    body: { kind: 'city', mode: 'private', pickup, dropoff, ...extra },
+  });
+const on = (actor, step, { id }) => actor.call(tripRoutes[step], { params: { id } });
+const report = (driver, body) =>
+  driver.call(driverRoutes.report, { body: { online: true, ...body } });
+
+async function register(driver, seats = 2) {
+  const { id } = await driver.upload('licence', await samplePhoto());
+  return driver.call(driverRoutes.register, {
+    body: { plate: '5-123456', seats, vehicleType: 'car', licencePhoto: id },
+  });
+}
+
+async function onlineDriver(position = pickup) {
+  const driver = await world.citizen();
+  await register(driver);
+  await report(driver, position);
+  return driver;
+}
+
+// Ends the last test's requests, and puts its drivers offline.
+beforeEach(() => world.advance(3 * MINUTE_MS));
+
+it('takes every city as inside Libya, and not its neighbours or the open sea', () => {
+  for (const city of CITIES) expect(() => assertInLibya('pickup', city)).not.toThrow();
+  for (const point of [
+    { lat: 36.8, lng: 10.18 },
+    { lat: 33.2, lng: 13.2 },
+  ])
+    expect(() => assertInLibya('pickup', point)).toThrow();
+});
+
+it('estimates the fare, and allows one active trip each', async () => {
+  const rider = await world.citizen();
+  expect(await tally([ask(rider), ask(rider)])).toEqual({ ok: 1, trip_active: 1 });
+  expect((await rider.call(tripRoutes.list)).items).toMatchObject([
+    { fareEstimate: 18_343, status: 'requested' },
+  ]);
+});
+
+it('cancels a request that nobody takes in 3 minutes, across a restart, and tells the rider', async () => {
+  let rider = await world.citizen();
+  const trip = await ask(rider);
+  await world.restart();
+  rider = world.resume(rider);
+  await world.advance(3 * MINUTE_MS - 1);
+  expect(await on(rider, 'one', trip)).toMatchObject({ status: 'requested' });
+  await world.advance(1);
+  expect(await on(rider, 'one', trip)).toMatchObject({
+    status: 'cancelled',
+    cancelledBy: 'timeout',
+  });
+  expect((await rider.call(noticeRoutes.list)).items).toMatchObject([{ kind: 'trip_unanswered' }]);
+});
+
+it('shows nearby drivers a rounded pickup, and lets one of two win', async () => {
+  const [one, other, far] = [
+    await onlineDriver(),
+    await onlineDriver(),
+    await onlineDriver(CITY_BY_ID.misrata),
+  ];
+  const trip = await ask(await world.citizen());
+  expect((await one.call(driverRoutes.requests)).items).toMatchObject([
+    { id: trip.id, pickup: { lat: 32.8, lng: 13.2 } },
+  ]);
+  expect((await far.call(driverRoutes.requests)).items).toEqual([]);
+  expect(await outcome(on(one, 'one', trip))).toMatchObject({ code: 'not_found' });
+  expect(await tally([one, other, far].map((driver) => on(driver, 'accept', trip)))).toEqual({
+    ok: 1,
+    trip_taken: 2,
+  });
+});
+
+it("sends a driver's position to the other party alone, and only during the trip", async () => {
+  const [rider, driver, rival] = [
+    await world.citizen(),
+    await onlineDriver(),
+    await onlineDriver(),
+  ];
+  const [riderSocket, rivalSocket] = [await world.socket(rider), await world.socket(rival)];
+  const trip = await ask(rider);
+  await on(driver, 'accept', trip);
+  await report(driver, { lat: 32.79, lng: 13.21 });
+  await expect
+    .poll(() => riderSocket.received('trip.update').at(-1))
+    .toMatchObject({ driverPosition: { lat: 32.79, lng: 13.21 }, driver: { plate: '5-123456' } });
+
+  expect(await outcome(on(driver, 'end', trip))).toMatchObject({ code: 'conflict' });
+  for (const step of ['start', 'cancel'])
+    expect(await outcome(on(rival, step, trip))).toMatchObject({ code: 'not_found' });
+  await on(driver, 'start', trip);
+  await on(driver, 'end', trip);
+  expect(await on(rider, 'one', trip)).toMatchObject({ status: 'completed', driverPosition: null });
+  expect(rivalSocket.received('trip.request')).toEqual(
+    [true, false].map((isOpen) => ({ id: trip.id, isOpen })),
+  );
+  expect(rivalSocket.received('trip.update')).toEqual([]);
+});
+
+it('seats public riders until the vehicle is full, and gives a private one all of it', async () => {
+  const driver = await onlineDriver();
+  const trips = [];
+  for (const mode of ['public', 'private', 'public', 'public'])
+    trips.push(await ask(await world.citizen(), { mode }));
+  const codes = [];
+  for (const trip of trips) codes.push((await outcome(on(driver, 'accept', trip))).code);
+  expect(codes).toEqual(['ok', 'vehicle_full', 'ok', 'vehicle_full']);
+});
+
+it('prices an intercity trip by the chosen offer, and asks only that driver', async () => {
+  const [rider, driver, other] = [
+    await world.citizen(),
+    await onlineDriver(),
+    await onlineDriver(),
+  ];
+  await driver.call(driverRoutes.setOffer, {
+    body: { from: 'misrata', to: 'tripoli', price: dinars(30) },
+  });
+  const [offer] = (
+    await rider.call(driverRoutes.offers, { query: { from: 'tripoli', to: 'misrata' } })
+  ).items;
+  const intercity = { kind: 'intercity', mode: 'public', offerId: offer.id };
+  expect(await outcome(ask(rider, { ...intercity, dropoff: CITY_BY_ID.sabha }))).toMatchObject({
+    cause: 'offer_needed',
+  });
+  const trip = await ask(rider, { ...intercity, dropoff: CITY_BY_ID.misrata });
+  expect(trip.fareEstimate).toBe(dinars(30));
+  expect(await tally([on(other, 'accept', trip)])).toEqual({ trip_taken: 1 });
+  expect(await on(driver, 'accept', trip)).toMatchObject({ status: 'accepted' });
+});
+
+it('counts a driver silent for 90 seconds as offline', async () => {
+  const driver = await onlineDriver();
+  const trip = await ask(await world.citizen());
+  await world.advance(90_000);
+  expect(await driver.call(driverRoutes.me)).toMatchObject({ online: false });
+  expect(await outcome(on(driver, 'accept', trip))).toMatchObject({ code: 'driver_offline' });
+});
+
+it('keeps a deactivated driver off the road, even after registering again', async () => {
+  const driver = await onlineDriver();
+  await world.operator.call(
+    { method: 'POST', path: `/staff/moderation/driver/${driver.user.id}` },
+    { body: { decision: 'remove', reason: 'قيادة متهورة' } },
+  );
+  expect(await register(driver)).toMatchObject({ active: false, online: false });
+  expect(await outcome(report(driver))).toMatchObject({ code: 'driver_inactive' });
+});
+
+it("lists a city's lines as operators edit them", async () => {
+  const body = {
+    name: 'الخط 1',
+    city: 'sabha',
+    stops: [
+      { name: 'أ', ...pickup },
+      { name: 'ب', ...dropoff },
+    ],
+    departures: ['09:00', '07:30'],
+  };
+  const { id } = await world.operator.call(lineRoutes.add, { body });
+  await world.operator.call(lineRoutes.change, {
+    params: { id },
+    body: { ...body, name: 'الخط 2' },
+  });
+  const linesIn = async (city) =>
+    (await world.operator.call(lineRoutes.list, { query: { city } })).items;
+  expect([await linesIn('sabha'), await linesIn('tripoli')]).toMatchObject([
+    [{ name: 'الخط 2', departures: ['07:30', '09:00'] }],
+    [],
+  ]);
+});

@@ -1,0 +1,59 @@
+import { distance } from '@turf/distance';
+import { CITIES, type City } from './cities';
+import border from './libyaBorder.json';
+import { dinars } from './money';
+import { cleanTyped, type Parsed } from './typedInput';
+
+export interface Point {
+  lat: number;
+  lng: number;
+}
+
+/** `[lng, lat]` pairs from Natural Earth's 10m countries (public domain), thinned to about 400 m. */
+export const LIBYA_BORDER = border as [number, number][];
+
+const BASE_FARE = dinars(5);
+const FARE_PER_KM = 1200;
+
+export function kilometresBetween(a: Point, b: Point): number {
+  return distance([a.lng, a.lat], [b.lng, b.lat]);
+}
+
+export function cityFare(pickup: Point, dropoff: Point): number {
+  return BASE_FARE + Math.round(FARE_PER_KM * kilometresBetween(pickup, dropoff));
+}
+
+/** A private trip takes every seat. */
+export function intercityFare(
+  { price, seats }: { price: number; seats: number },
+  mode: 'public' | 'private',
+): number {
+  return mode === 'private' ? price * seats : price;
+}
+
+export function nearestCity(point: Point): City {
+  return CITIES.reduce((best: City, city) =>
+    kilometresBetween(point, city) < kilometresBetween(point, best) ? city : best,
+  );
+}
+
+export function formatPoint({ lat, lng }: Point): string {
+  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+}
+
+/** Latitude then longitude, as maps copy them or as people type them. */
+export function parsePoint(typed: string): Parsed<Point, 'point_malformed'> {
+  const words = typed
+    .replace(/[°NE()]/gi, ' ')
+    .split(/\s+/)
+    .map(cleanTyped)
+    .join(' ')
+    .replace(/٫/g, '.');
+  const withDots = words.includes('.') ? words : words.replace(/(\d),(\d{3,})/g, '$1.$2');
+  const [lat = NaN, lng = NaN, ...rest] = withDots
+    .split(/[\s,،;]+/)
+    .filter(Boolean)
+    .map(Number);
+  const isValid = rest.length === 0 && Math.abs(lat) <= 90 && Math.abs(lng) <= 180;
+  return isValid ? { ok: true, value: { lat, lng } } : { ok: false, cause: 'point_malformed' };
+}
