@@ -8,6 +8,7 @@ import { describe, expect, it } from 'vitest';
 import { CODE, signInAgain, verifiedCitizen } from '../../testing/security';
 import { outcome, PIN, sharedWorld, tally, type Actor } from '../../testing/world';
 import { checkPin } from './pin';
+import { hashPin, matchesPin } from './pinHash';
 
 const world = sharedWorld();
 const WRONG = '905172';
@@ -88,6 +89,14 @@ describe('the PIN', () => {
     expect(await everywhere(actor, WRONG)).toEqual({ wrong_pin: 4, frozen: 8 });
     expect(await noticesOf(actor)).toEqual(['wallet_frozen']);
     expect(await everywhere(other, PIN)).toEqual({ ok: 12 });
+  });
+
+  it('gives each caller of a backlog its own answer', async () => {
+    const { config } = world.context;
+    const pinHash = await hashPin(config, PIN);
+    const pins = Array.from({ length: 41 }, (_, index) => (index % 3 ? PIN : WRONG));
+    const answers = await Promise.all(pins.map((pin) => matchesPin(config, pinHash, pin)));
+    expect(answers).toEqual(pins.map((pin) => pin === PIN));
   });
 
   it('needs a reset after a third freeze, which cancelling a reset does not undo', async () => {

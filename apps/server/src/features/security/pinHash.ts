@@ -4,6 +4,7 @@ import { keyedHash } from '../../platform/secrets';
 
 /** OWASP's settings for argon2id, the library's default algorithm. */
 export const ARGON2 = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
+const GROUP_SIZE = 16;
 
 function pepper(config: Config): Buffer {
   return Buffer.from(keyedHash(config, 'pin', ''));
@@ -13,8 +14,25 @@ export function hashPin(config: Config, pin: string): Promise<string> {
   return hash(pin, { ...ARGON2, secret: pepper(config) });
 }
 
-export function matchesPin(config: Config, pinHash: string, pin: string): Promise<boolean> {
-  return verify(pinHash, pin, { secret: pepper(config) });
+/** For the whole process, as the threads that hash are. */
+const hashing = { count: 0, finished: [] as (() => void)[] };
+
+/**
+ * With a backlog, answers are given in groups. One by one, each payment would reach the ledger
+ * alone and pay for a whole commit, with CPU that the waiting hashes need.
+ */
+export async function matchesPin(config: Config, pinHash: string, pin: string): Promise<boolean> {
+  hashing.count++;
+  try {
+    return await verify(pinHash, pin, { secret: pepper(config) });
+  } finally {
+    hashing.count--;
+    await new Promise<void>((release) => {
+      hashing.finished.push(release);
+      if (hashing.finished.length >= GROUP_SIZE || hashing.count < GROUP_SIZE)
+        for (const answer of hashing.finished.splice(0)) answer();
+    });
+  }
 }
 
 /** Every PIN's hash has a new salt, so any change of PIN voids this with nothing to delete. */
