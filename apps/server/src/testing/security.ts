@@ -1,5 +1,5 @@
 import { accountRoutes } from '@lcs/contracts/api/accounts';
-import { verificationRoutes } from '@lcs/contracts/api/verification';
+import { verificationRoutes, type VerificationCase } from '@lcs/contracts/api/verification';
 import { samplePhoto } from './photo';
 import type { Actor, World } from './world';
 
@@ -14,7 +14,11 @@ export async function signInAgain(world: World, phone: string): Promise<Actor> {
 }
 
 /** Sends the documents, and returns the case as staff see it. */
-export async function askToVerify(world: World, actor: Actor, nationalNumber: string) {
+export async function askToVerify(
+  world: World,
+  actor: Actor,
+  nationalNumber: string,
+): Promise<VerificationCase> {
   const photo = await samplePhoto();
   const document = (await actor.upload('document', photo)).id;
   const selfie = (await actor.upload('selfie', photo)).id;

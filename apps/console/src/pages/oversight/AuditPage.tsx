@@ -1,4 +1,4 @@
-import { formatMoney, formatWhen, personName } from '@lcs/client/format';
+import { formatMoney, formatWhen } from '@lcs/client/format';
 import { inLanguage } from '@lcs/client/language';
 import { usePages } from '@lcs/client/queries';
 import { oversightRoutes, type AuditEntry } from '@lcs/contracts/api/oversight';
@@ -80,7 +80,9 @@ export function AuditPage(): ReactNode {
           [
             t('oversight.audit.operator'),
             ({ operator }) => (
-              <Link href={`/?operatorId=${operator.id}`}>{personName(operator)}</Link>
+              <Link href={`/?operatorId=${operator.id}`}>
+                {operator.name || shortId(operator.id)}
+              </Link>
             ),
           ],
           [t('oversight.audit.action'), (entry) => nameIn(ACTION_NAMES, entry.action)],

@@ -23,6 +23,18 @@ export const ACTION_NAMES: Record<string, Phrase> = {
   'moderation.restore': { en: 'Restored content', ar: 'إعادة نشر محتوى' },
   'moderation.grant_appeal': { en: 'Granted an appeal', ar: 'قبول اعتراض' },
   'moderation.reject_appeal': { en: 'Rejected an appeal', ar: 'رفض اعتراض' },
+  'moderation.add_word': { en: 'Added a word to the filter', ar: 'إضافة كلمة إلى قائمة التصفية' },
+  'moderation.remove_word': { en: 'Took a word off the filter', ar: 'حذف كلمة من قائمة التصفية' },
+  'gift.add': { en: 'Added a gift', ar: 'إضافة هدية' },
+  'gift.change': { en: 'Changed a gift', ar: 'تعديل هدية' },
+  'partner.add': { en: 'Added a bank or agent', ar: 'إضافة مصرف أو وكيل' },
+  'partner.change': { en: 'Changed a bank or agent', ar: 'تعديل مصرف أو وكيل' },
+  'partner.remove': { en: 'Removed a bank or agent', ar: 'حذف مصرف أو وكيل' },
+  'project.approve': { en: 'Approved a project', ar: 'موافقة على مشروع' },
+  'project.reject': { en: 'Rejected a project', ar: 'رفض مشروع' },
+  'project.release': { en: "Released a project's funds", ar: 'صرف تمويل مشروع' },
+  'project.cancel': { en: 'Cancelled a project', ar: 'إلغاء مشروع' },
+  'operator.sign_in': { en: 'Signed in', ar: 'تسجيل دخول' },
 };
 
 export const DETAIL_NAMES: Record<string, Phrase> = {
