@@ -42,6 +42,7 @@ export const videos = {
   },
   deleted: { en: 'Video deleted', ar: 'تم حذف الفيديو' },
   noCaption: { en: 'No caption', ar: 'بلا وصف' },
+  notPosted: { en: 'Not posted', ar: 'لم يُنشر' },
   thousands: { en: '{{value}}K', ar: '{{value}} ألف' },
   millions: { en: '{{value}}M', ar: '{{value}} مليون' },
   figures: {

@@ -18,7 +18,6 @@ import { Banner } from '../../components/common/Banner';
 import { IconButton } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { Icon, type Glyph } from '../../components/common/Icon';
-import { StatusTag } from '../../components/common/Pill';
 import { Text } from '../../components/common/Text';
 import { Touchable } from '../../components/common/Touchable';
 import { Row, Stack } from '../../components/layout/Stack';
@@ -31,6 +30,7 @@ import { Poster } from './Poster';
 import { useCountText } from './useCountText';
 import { VideoMenu } from './VideoMenu';
 import { pathWith } from './videos.model';
+import { VideoStatusTag } from './VideoStatusTag';
 
 function Figure({
   glyph,
@@ -87,7 +87,7 @@ function MyVideo({ video, onMenu }: { video: OwnVideo; onMenu: () => void }): Re
               {video.caption || t('videos.noCaption')}
             </Text>
             <Row wrap>
-              <StatusTag status={video.status} />
+              <VideoStatusTag status={video.status} />
               <Text variant="caption">
                 {metaLine(
                   formatDay(video.createdAt),

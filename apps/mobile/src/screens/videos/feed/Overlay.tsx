@@ -7,13 +7,13 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { setFollowing, useChoice } from '../../../api/videos/reactions';
 import { Avatar } from '../../../components/common/Avatar';
-import { StatusTag } from '../../../components/common/Pill';
 import { Text } from '../../../components/common/Text';
 import { Touchable } from '../../../components/common/Touchable';
 import { Row } from '../../../components/layout/Stack';
 import { useMe } from '../../../context/session';
 import { useOpenLink } from '../../../hooks/useOpenLink';
 import { makeStyles } from '../../../theme/theme';
+import { VideoStatusTag } from '../VideoStatusTag';
 import { Rail, type VideoActions } from './Rail';
 
 /** It stays after the tap, as "Following", so that a slip can be undone. */
@@ -49,22 +49,23 @@ function Caption({ video }: { video: Video }): ReactNode {
     video.city && cityName(video.city),
     formatDay(video.liveAt ?? video.createdAt),
   );
-  return (
-    <ScrollView
-      scrollEnabled={isOpen}
-      nestedScrollEnabled
-      style={[styles.caption, isOpen && styles.open]}
-    >
-      <Touchable aria-expanded={isOpen} onPress={() => setOpen(!isOpen)} style={styles.target}>
-        {video.caption !== '' && (
-          <Text ink="strong" numberOfLines={isOpen ? undefined : 2}>
-            {video.caption}
-          </Text>
-        )}
-        <Text variant="caption" ink="body" numberOfLines={isOpen ? undefined : 1}>
-          {meta}
+  const words = (
+    <Touchable aria-expanded={isOpen} onPress={() => setOpen(!isOpen)} style={styles.target}>
+      {video.caption !== '' && (
+        <Text ink="strong" numberOfLines={isOpen ? undefined : 2}>
+          {video.caption}
         </Text>
-      </Touchable>
+      )}
+      <Text variant="caption" ink="body" numberOfLines={isOpen ? undefined : 1}>
+        {meta}
+      </Text>
+    </Touchable>
+  );
+  // Closed, it is no scroller, so that a swipe which starts on it still turns the page.
+  if (!isOpen) return words;
+  return (
+    <ScrollView nestedScrollEnabled style={styles.open}>
+      {words}
     </ScrollView>
   );
 }
@@ -94,7 +95,7 @@ export const Overlay = memo(function Overlay({
             </Text>
           </Touchable>
           {!isMine && <FollowPill video={video} />}
-          {video.status !== 'live' && <StatusTag status={video.status} />}
+          {video.status !== 'live' && <VideoStatusTag status={video.status} />}
         </Row>
         <Caption video={video} />
       </View>
@@ -139,8 +140,9 @@ const useStyles = makeStyles(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.strong,
   },
-  caption: { flexGrow: 0, maxHeight: 260 },
   open: {
+    flexGrow: 0,
+    maxHeight: 260,
     borderRadius: RADIUS.control,
     backgroundColor: colors.scrim,
     paddingHorizontal: SPACE.sm,
