@@ -9,11 +9,12 @@ import type { TransactionRow } from './tables';
 type Account = Selectable<Tables['accounts']>;
 type Entry = Tables['entries'];
 
+/** A process whose clock lags another's across midnight counts toward the newer day. */
 export function spentOn(
   day: string,
   { spentDay, spent }: Pick<Account, 'spentDay' | 'spent'>,
 ): number {
-  return spentDay === day ? spent : 0;
+  return spentDay !== null && spentDay >= day ? spent : 0;
 }
 
 /** The locked accounts of one batch: rules run against them in memory, then all is written at once. */
@@ -57,7 +58,7 @@ export class Book {
       row.balance += amount;
       if (payer && payer.dailyLimit !== null && accountId === account.balance(payer.userId)) {
         row.spent = spentOn(this.day, row) - amount;
-        row.spentDay = this.day;
+        if (row.spentDay === null || row.spentDay < this.day) row.spentDay = this.day;
       }
       this.changed.add(row);
       entries.push({ accountId, transactionId: transaction.id, amount, balanceAfter: row.balance });

@@ -1,13 +1,18 @@
 import { walletRoutes, type RecentRecipient } from '@lcs/contracts/api/wallet';
-import { invalid, Refusal } from '@lcs/contracts/refusal';
+import { invalid, isRefusal, Refusal } from '@lcs/contracts/refusal';
+import { SECOND_MS } from '@lcs/contracts/rules/calendar';
 import { sql } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context';
 import { account } from '../../ledger/accounts';
+import { secondsUntil } from '../../platform/clock';
 import { PLAN_ONCE } from '../../platform/database/queries';
 import type { Db } from '../../platform/database/tables';
+import { countCall } from '../../platform/http/rateWindows';
 import { notBlocked, type UserRow } from '../accounts/users';
 
 export const LOOK_UP_LIMIT = { max: 20, perSec: 600 };
+const MAX_PAUSED_SENDERS = 10_000;
 const MAX_RECENT = 8;
 const RECENT_ENTRIES = 200;
 const MASK = '•••';
@@ -35,6 +40,33 @@ export async function findRecipient(db: Db, senderId: string, address: string): 
     .executeTakeFirstOrThrow(() => new Refusal('unknown_recipient'));
   if (recipient.id === senderId) throw invalid('to', 'recipient_is_self');
   return recipient;
+}
+
+/**
+ * `findRecipient` for transfers, which would otherwise be look-ups with no limit. Too many misses
+ * pause the sender for every address, so the refusal tells nothing. The count is shared and the
+ * pause is kept in memory, so a transfer that finds its recipient costs no further query.
+ */
+export function limitedRecipientFinder({
+  db,
+  clock,
+}: Context): (senderId: string, address: string) => Promise<Recipient> {
+  const pauses = new LRUCache<string, Date>({ max: MAX_PAUSED_SENDERS });
+  const windowMs = LOOK_UP_LIMIT.perSec * SECOND_MS;
+  return async (senderId, address) => {
+    const pausedUntil = pauses.get(senderId);
+    if (pausedUntil && pausedUntil > clock.now())
+      throw new Refusal('rate_limited', { retryAfterSec: secondsUntil(clock, pausedUntil) });
+    try {
+      return await findRecipient(db, senderId, address);
+    } catch (error) {
+      if (isRefusal(error, 'unknown_recipient')) {
+        const misses = await countCall(db, clock, `unknown recipients ${senderId}`, windowMs);
+        if (misses.calls >= LOOK_UP_LIMIT.max) pauses.set(senderId, misses.endsAt);
+      }
+      throw error;
+    }
+  };
 }
 
 /** Leaves out whoever got money by mistake, so that the mistake is not one tap away again. */

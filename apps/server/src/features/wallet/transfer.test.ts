@@ -185,3 +185,29 @@ it('lists recent recipients once each, latest first, without their phones', asyn
   );
   expect((await b.call(walletRoutes.recentRecipients)).items).toEqual([]);
 });
+
+it('pauses a sender who tries number after number, for known numbers too, but not their replays', async () => {
+  const [a, b] = await pair(dinars(10));
+  const key = randomUUID();
+  const receipt = await send(a, b, 1, { key });
+  const { pinProof } = await a.call(securityRoutes.pinProof, { body: { pin: PIN } });
+  const guess = (to) => a.call(walletRoutes.transfer, { body: { to, amount: 1, pinProof } });
+  const guesses = Array.from({ length: LOOK_UP_LIMIT.max }, () => guess(world.newPhone()));
+  expect(await tally(guesses)).toEqual({ unknown_recipient: LOOK_UP_LIMIT.max });
+
+  expect(await tally([guess(world.newPhone()), guess(b.user.phone)])).toEqual({ rate_limited: 2 });
+  expect(await send(a, b, 1, { key, pin: undefined, pinProof })).toEqual(receipt);
+  await send(b, a, 1);
+  await world.advance(LOOK_UP_LIMIT.perSec * 1000);
+  expect(await tally([guess(b.user.phone)])).toEqual({ ok: 1 });
+});
+
+it('gives no fresh limit when the clock steps back over midnight, as between two servers', async () => {
+  const [a, b] = await pair(dinars(20_000));
+  await send(a, b, dinars(4_000));
+  await world.advance(-DAY_MS);
+  await send(a, b, dinars(1_000));
+  expect((await outcome(send(a, b, 1))).code).toBe('limit_exceeded');
+  await world.advance(DAY_MS);
+  expect((await outcome(send(a, b, 1))).code).toBe('limit_exceeded');
+});

@@ -8,7 +8,7 @@ import { areBlocked } from '../accounts/users';
 import { noticeEffects } from '../notices/notify';
 import { pay } from './pay';
 import { findReceipt, receiptLink } from './receipts';
-import { findRecipient } from './recipients';
+import { limitedRecipientFinder } from './recipients';
 
 export function transferPosting(
   sender: Person,
@@ -33,12 +33,13 @@ export function transferPosting(
 
 export function addTransfers(context: Context): void {
   const { http, db } = context;
+  const findRecipient = limitedRecipientFinder(context);
 
   http.handle(walletRoutes.transfer, async (call) => {
     const { to, amount, note } = call.body;
     let counterparty: Person | undefined;
     const transaction = await pay(context, call, async (sender) => {
-      const recipient = await findRecipient(db, sender.id, to);
+      const recipient = await findRecipient(sender.id, to);
       counterparty = recipient;
       // Money passes between people who have blocked each other; words do not.
       const carriesNote = note && !(await areBlocked(db, sender.id, recipient.id));

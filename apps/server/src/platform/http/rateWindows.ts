@@ -6,6 +6,28 @@ import type { Db } from '../database/tables';
 
 type Counted = (error: Error | null, result?: { current: number; ttl: number }) => void;
 
+interface RateWindow {
+  calls: number;
+  endsAt: Date;
+}
+
+/** Counts one more call in the window of that name, opening a new one if the last has ended. */
+export async function countCall(
+  db: Db,
+  clock: Clock,
+  name: string,
+  windowMs: number,
+): Promise<RateWindow> {
+  const now = clock.now();
+  const { rows } = await sql<RateWindow>`
+    insert into rate_windows as w values (${name}, 1, ${fromNow(clock, windowMs)})
+    on conflict (key) do update set
+      calls = case when w.ends_at > ${now} then w.calls + 1 else 1 end,
+      ends_at = case when w.ends_at > ${now} then w.ends_at else excluded.ends_at end
+    returning calls, ends_at ${PLAN_ONCE}`.execute(db);
+  return rows[0] as RateWindow;
+}
+
 /** A store for the rate limiter that every server process shares. */
 export function sharedRateWindows(db: Db, clock: Clock): FastifyRateLimitStoreCtor {
   return class RateWindows implements FastifyRateLimitStore {
@@ -17,19 +39,11 @@ export function sharedRateWindows(db: Db, clock: Clock): FastifyRateLimitStoreCt
     }
 
     incr(caller: string, done: Counted, windowMs: number): void {
-      const now = clock.now();
-      sql<{ calls: number; endsAt: Date }>`
-        insert into rate_windows as w values (${`${this.route} ${caller}`}, 1, ${fromNow(clock, windowMs)})
-        on conflict (key) do update set
-          calls = case when w.ends_at > ${now} then w.calls + 1 else 1 end,
-          ends_at = case when w.ends_at > ${now} then w.ends_at else excluded.ends_at end
-        returning calls, ends_at ${PLAN_ONCE}`
-        .execute(db)
-        .then(
-          ({ rows: [row] }) =>
-            done(null, row && { current: row.calls, ttl: row.endsAt.getTime() - now.getTime() }),
-          done,
-        );
+      countCall(db, clock, `${this.route} ${caller}`, windowMs).then(
+        ({ calls, endsAt }) =>
+          done(null, { current: calls, ttl: endsAt.getTime() - clock.now().getTime() }),
+        done,
+      );
     }
   };
 }
