@@ -2,6 +2,7 @@ export default /* sql */ `
 create table data_exports (
   user_id uuid primary key references users,
   id uuid not null,
+  session_id uuid not null,
   status text not null,
   created_at timestamptz not null,
   expires_at timestamptz not null

@@ -7,6 +7,9 @@ export const EXPORT_LIFE_DAYS = 7;
 /** Well inside the promised 30, and long enough for staff to decide a report on the content. */
 export const ERASE_AFTER_DAYS = 14;
 
+/** How long after an account closes money that comes back, such as a bounced deposit, reopens it. */
+export const LATE_MONEY_DAYS = 28;
+
 export const dataExport = z.object({
   id,
   status: z.enum(['processing', 'ready']),
@@ -26,7 +29,7 @@ export const privacyRoutes = {
   latestExport: route({
     method: 'GET',
     path: '/me/export',
-    summary: 'My export, if there is one',
+    summary: 'The export that this session asked for, if there is one',
     reply: z.object({ export: dataExport.nullable() }),
   }),
   downloadExport: route({

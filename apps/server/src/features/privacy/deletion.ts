@@ -1,86 +1,12 @@
-import type { User } from '@lcs/contracts/api/accounts';
 import { ERASE_AFTER_DAYS, privacyRoutes } from '@lcs/contracts/api/privacy';
 import { DAY_MS } from '@lcs/contracts/rules/calendar';
 import type { Context } from '../../context';
 import { fromNow } from '../../platform/clock';
-import { lockName } from '../../platform/database/queries';
 import type { Db } from '../../platform/database/tables';
 import { checkPinIfSet } from '../security/pin';
+import { advance, anonymise } from './closing';
 
-const ANONYMOUS = {
-  name: '',
-  email: null,
-  city: null,
-  birthDate: null,
-  interests: [],
-  role: 'citizen' as const,
-};
-
-async function holdsMoney({ personalData }: Context, trx: Db, userId: string): Promise<boolean> {
-  for (const data of personalData) {
-    if (await data.holdsMoney?.(trx, userId)) return true;
-  }
-  return false;
-}
-
-/** A late refund reopens a deleted account for cashing out, unless its number has a new holder. */
-async function reopen(trx: Db, userId: string, phone: string | null): Promise<User['status']> {
-  await lockName(trx, `phone:${phone}`);
-  if (await trx.selectFrom('users').select('id').where('phone', '=', phone).executeTakeFirst())
-    return 'deleted';
-  await trx
-    .updateTable('users')
-    .set({ status: 'closing', phone, deletedAt: null })
-    .where('id', '=', userId)
-    .execute();
-  return 'closing';
-}
-
-/** Takes one deletion as far as it can go now. It is safe to repeat, and from any process. */
-async function advance(
-  context: Context,
-  trx: Db,
-  userId: string,
-): Promise<{ status: User['status']; hasChanged: boolean }> {
-  const { clock, personalData } = context;
-  const deletion = await trx
-    .selectFrom('deletions')
-    .selectAll()
-    .where('userId', '=', userId)
-    .forUpdate()
-    .executeTakeFirst();
-  if (!deletion) return { status: 'deleted', hasChanged: false };
-  const before = await trx
-    .selectFrom('users')
-    .select(['status', 'phone'])
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
-  const ownRow = trx.updateTable('deletions').where('userId', '=', userId);
-  const hasMoney = await holdsMoney(context, trx, userId);
-
-  let { status } = before;
-  if (status === 'closing' && !hasMoney) {
-    status = 'deleted';
-    await trx
-      .updateTable('users')
-      .set({ status, phone: null, deletedAt: clock.now() })
-      .where('id', '=', userId)
-      .execute();
-    await trx.deleteFrom('sessions').where('userId', '=', userId).execute();
-    await ownRow.set({ phone: before.phone }).execute();
-  } else if (status === 'deleted' && hasMoney) {
-    status = await reopen(trx, userId, deletion.phone);
-  }
-
-  if (deletion.eraseAt <= clock.now() && (!hasMoney || !deletion.isContentErased)) {
-    for (const data of personalData) {
-      if (!hasMoney || !data.isNeededToCashOut) await data.erase?.(trx, userId);
-    }
-    if (hasMoney) await ownRow.set({ isContentErased: true }).execute();
-    else await trx.deleteFrom('deletions').where('userId', '=', userId).execute();
-  }
-  return { status, hasChanged: status !== before.status };
-}
+const SWEEP_EVERY_SEC = 300;
 
 async function begin(context: Context, trx: Db, userId: string): Promise<void> {
   const { clock, personalData } = context;
@@ -92,11 +18,7 @@ async function begin(context: Context, trx: Db, userId: string): Promise<void> {
     .executeTakeFirst();
   if (!isNew) return;
   for (const data of personalData) await data.hide?.(trx, userId);
-  await trx
-    .updateTable('users')
-    .set({ ...ANONYMOUS, status: 'closing' })
-    .where('id', '=', userId)
-    .execute();
+  await anonymise(trx, userId, { status: 'closing' });
 }
 
 export function addDeletion(context: Context): void {
@@ -112,7 +34,7 @@ export function addDeletion(context: Context): void {
     return { status };
   });
 
-  jobs.sweep('deletions', 300, async () => {
+  jobs.sweep('deletions', SWEEP_EVERY_SEC, async () => {
     for (const { userId } of await db.selectFrom('deletions').select('userId').execute()) {
       try {
         const { hasChanged } = await db

@@ -7,6 +7,7 @@ import type { Context } from '../../context';
 import { fromNow } from '../../platform/clock';
 import type { Config } from '../../platform/config';
 import type { Db } from '../../platform/database/tables';
+import type { Viewer } from '../../platform/http/handler';
 import { newId } from '../../platform/ids';
 import type { Queue } from '../../platform/jobs';
 import { notify } from '../notices/notify';
@@ -53,11 +54,11 @@ async function build(
 
 export function addExports(context: Context): void {
   const { http, db, clock, config, jobs, personalData } = context;
-  const current = (userId: string) =>
+  const current = ({ id: userId, sessionId }: Viewer) =>
     db
       .selectFrom('dataExports')
       .selectAll()
-      .where('userId', '=', userId)
+      .where((eb) => eb.and({ userId, sessionId }))
       .where('expiresAt', '>', clock.now());
 
   http.handle(
@@ -67,6 +68,7 @@ export function addExports(context: Context): void {
       const row = {
         userId: viewer.id,
         id: newId(),
+        sessionId: viewer.sessionId,
         status: 'processing' as const,
         createdAt: clock.now(),
         expiresAt: fromNow(clock, EXPORT_LIFE_DAYS * DAY_MS),
@@ -86,11 +88,11 @@ export function addExports(context: Context): void {
   );
 
   http.handle(privacyRoutes.latestExport, async ({ viewer }) => ({
-    export: (await current(viewer.id).executeTakeFirst()) ?? null,
+    export: (await current(viewer).executeTakeFirst()) ?? null,
   }));
 
   http.handle(privacyRoutes.downloadExport, async ({ viewer, reply }) => {
-    const { id } = await current(viewer.id)
+    const { id } = await current(viewer)
       .where('status', '=', 'ready')
       .executeTakeFirstOrThrow(notFound);
     return reply
@@ -114,5 +116,7 @@ export function addExports(context: Context): void {
     export: (reader, userId) =>
       reader.selectFrom('dataExports').select('createdAt').where('userId', '=', userId).execute(),
     hide: (trx, userId) => dropExport(context, trx, userId),
+    // Again, for whatever a build that was under way has left behind.
+    erase: (trx, userId) => dropExport(context, trx, userId),
   });
 }

@@ -6,6 +6,8 @@ declare module '../../platform/database/tables' {
     dataExports: {
       userId: string;
       id: string;
+      /** The session that gave the PIN. No other can fetch the file. */
+      sessionId: string;
       status: DataExport['status'];
       createdAt: Date;
       expiresAt: Date;

@@ -7,8 +7,8 @@ import { account } from '../../ledger/accounts';
 import { move } from '../../ledger/posting';
 import { audit } from '../../platform/audit';
 import type { Db } from '../../platform/database/tables';
-import { findUser } from '../accounts/users';
 import { noticeEffects } from '../notices/notify';
+import { isBeyondReach } from '../privacy/closing';
 import { changeTopUp } from './changes';
 import type { TopUpRow } from './tables';
 
@@ -57,7 +57,7 @@ export async function creditDeposit(
       noticeEffects({ userId, kind: 'topup_credited', params: { amount }, link }, createdAt),
     // Every top-up holds the bank account's lock here, so the day's totals cannot be raced.
     async alongside(trx, { id: transactionId, createdAt: creditedAt }) {
-      if ((await findUser(trx, userId)).status === 'deleted') throw new Refusal('closed');
+      if (await isBeyondReach(trx, userId)) throw new Refusal('closed');
       await audit(context.clock, trx, {
         operatorId: approvedBy ?? enteredBy,
         action: approvedBy ? 'topup.approve' : 'topup.credit',
