@@ -1,11 +1,12 @@
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import type { Config } from '../config';
 
-export async function addSecurityHeaders(app: FastifyInstance, { mode }: Config): Promise<void> {
+export function addSecurityHeaders(app: FastifyInstance, { mode }: Config): void {
   const isHttps = mode === 'production';
   const ownAndLocal = ["'self'", 'blob:', 'data:'];
-  await app.register(helmet, {
+  // Built once. Fastify's plugin for helmet builds it again for every request.
+  const setHeaders = helmet({
     strictTransportSecurity: isHttps,
     frameguard: { action: 'deny' },
     contentSecurityPolicy: {
@@ -25,4 +26,7 @@ export async function addSecurityHeaders(app: FastifyInstance, { mode }: Config)
       },
     },
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, () => done()),
+  );
 }

@@ -61,7 +61,7 @@ export async function createHttpServer({
   });
   app.setSerializerCompiler<ZodType>(({ schema }) => replySerializer(schema));
 
-  await addSecurityHeaders(app, config);
+  addSecurityHeaders(app, config);
   if (metricsPort !== undefined) serveMetrics(app, metricsPort);
   await serveReference(app, hub.events);
   await app.register(multipart);
