@@ -1,10 +1,12 @@
 import type { PinFields } from '@lcs/contracts/fields';
-import { Refusal } from '@lcs/contracts/refusal';
+import { notFound, Refusal } from '@lcs/contracts/refusal';
 import { MINUTE_MS } from '@lcs/contracts/rules/calendar';
 import { PIN_FREEZE_MINUTES, PIN_MAX_FREEZES, PIN_MAX_TRIES } from '@lcs/contracts/rules/pin';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../context';
 import { fromNow } from '../../platform/clock';
+import { gathered } from '../../platform/database/gathered';
+import { PLAN_ONCE } from '../../platform/database/queries';
 import { sameHash } from '../../platform/secrets';
 import type { UserRow } from '../accounts/users';
 import {
@@ -30,14 +32,18 @@ export type OwnedWallet = WalletRow & Pick<UserRow, 'id' | 'name' | 'kycStatus'>
 /** A freeze by the owner or by staff stops payments, but never the securing of an account. */
 type Use = 'payment' | 'account';
 
+const loadWallet = gathered(
+  (userIds) => sql<OwnedWallet>`
+    select w.*, u.id, u.name, u.kyc_status
+    from unnest(${userIds}::uuid[]) as asked (id)
+    cross join lateral (select * from wallets where user_id = asked.id limit 1) w
+    cross join lateral (select * from users where id = asked.id limit 1) u`,
+  ({ id }) => id,
+);
+
 export async function readWallet(context: Context, userId: string): Promise<OwnedWallet> {
-  const wallet = await context.db
-    .selectFrom('wallets')
-    .innerJoin('users', 'id', 'userId')
-    .selectAll('wallets')
-    .select(['id', 'name', 'kycStatus'])
-    .where('userId', '=', userId)
-    .executeTakeFirstOrThrow();
+  const wallet = await loadWallet(context.db, userId);
+  if (!wallet) throw notFound();
   if (!isResetDue(wallet, context.clock)) return wallet;
   await finishResets(context, userId);
   return readWallet(context, userId);
@@ -77,6 +83,7 @@ function recordTry(
     .where('pinFreezes', '<', PIN_MAX_FREEZES)
     .where((eb) => eb('frozenUntil', 'is', null).or('frozenUntil', '<=', clock.now()))
     .returningAll()
+    .modifyEnd(PLAN_ONCE)
     .executeTakeFirst();
 }
 

@@ -1,31 +1,39 @@
 import type { Wallet } from '@lcs/contracts/api/security';
+import { notFound } from '@lcs/contracts/refusal';
 import { libyanDay } from '@lcs/contracts/rules/calendar';
 import { dailyLimitFor } from '@lcs/contracts/rules/money';
 import { PIN_MAX_TRIES } from '@lcs/contracts/rules/pin';
+import { sql, type Selectable } from 'kysely';
 import type { Context } from '../../context';
 import { account } from '../../ledger/accounts';
 import { spentOn } from '../../ledger/book';
 import { secondsUntil } from '../../platform/clock';
+import { gathered } from '../../platform/database/gathered';
+import type { Tables } from '../../platform/database/tables';
 import type { WithDates } from '../../platform/http/handler';
-import { finishResets, freezesOf, isResetDue, pinLockOf } from './freezes';
+import type { UserRow } from '../accounts/users';
+import { finishResets, freezesOf, isResetDue, pinLockOf, type WalletRow } from './freezes';
+
+type SummaryRow = WalletRow &
+  Pick<UserRow, 'kycStatus'> &
+  Pick<Selectable<Tables['accounts']>, 'balance' | 'spent' | 'spentDay'> & { giftBalance: number };
+
+const loadSummary = gathered(
+  (userIds) => sql<SummaryRow>`
+    select w.*, u.kyc_status, main.balance, main.spent, main.spent_day, gifts.balance as gift_balance
+    from unnest(${userIds}::uuid[], ${userIds.map(account.balance)}::text[], ${userIds.map(account.gifts)}::text[])
+      as asked (id, main, gifts)
+    cross join lateral (select * from wallets where user_id = asked.id limit 1) w
+    cross join lateral (select * from users where id = asked.id limit 1) u
+    cross join lateral (select * from accounts where id = asked.main limit 1) main
+    cross join lateral (select * from accounts where id = asked.gifts limit 1) gifts`,
+  ({ userId }) => userId,
+);
 
 export async function walletSummary(context: Context, userId: string): Promise<WithDates<Wallet>> {
   const { db, clock } = context;
-  const row = await db
-    .selectFrom(['wallets', 'users', 'accounts as main', 'accounts as gifts'])
-    .selectAll('wallets')
-    .select([
-      'kycStatus',
-      'main.balance',
-      'main.spent',
-      'main.spentDay',
-      'gifts.balance as giftBalance',
-    ])
-    .where('wallets.userId', '=', userId)
-    .where('users.id', '=', userId)
-    .where('main.id', '=', account.balance(userId))
-    .where('gifts.id', '=', account.gifts(userId))
-    .executeTakeFirstOrThrow();
+  const row = await loadSummary(db, userId);
+  if (!row) throw notFound();
   if (isResetDue(row, clock)) {
     await finishResets(context, userId);
     return walletSummary(context, userId);

@@ -6,7 +6,7 @@ import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context';
 import { account } from '../../ledger/accounts';
 import { secondsUntil } from '../../platform/clock';
-import { PLAN_ONCE } from '../../platform/database/queries';
+import { gathered } from '../../platform/database/gathered';
 import type { Db } from '../../platform/database/tables';
 import { countCall } from '../../platform/http/rateWindows';
 import { notBlocked, type UserRow } from '../accounts/users';
@@ -29,15 +29,20 @@ export function maskName(name: string): string {
   return [...givenName, `${initial}${MASK}`].join(' ');
 }
 
+const loadRecipient = gathered(
+  (addresses) => sql<Recipient & { address: string }>`
+    select asked.address, u.id, u.name, u.kyc_status
+    from unnest(${addresses}::text[]) as asked (address)
+    cross join lateral (select * from users
+      where phone = asked.address or wallet_number = asked.address limit 1) u
+    where u.status = 'active'`,
+  ({ address }) => address,
+);
+
 /** The wallet behind a phone or wallet number. */
 export async function findRecipient(db: Db, senderId: string, address: string): Promise<Recipient> {
-  const recipient = await db
-    .selectFrom('users')
-    .select(['id', 'name', 'kycStatus'])
-    .where(address.startsWith('+') ? 'phone' : 'walletNumber', '=', address)
-    .where('status', '=', 'active')
-    .modifyEnd(PLAN_ONCE)
-    .executeTakeFirstOrThrow(() => new Refusal('unknown_recipient'));
+  const recipient = await loadRecipient(db, address);
+  if (!recipient) throw new Refusal('unknown_recipient');
   if (recipient.id === senderId) throw invalid('to', 'recipient_is_self');
   return recipient;
 }
