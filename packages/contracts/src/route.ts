@@ -17,7 +17,11 @@ export interface Route {
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;
+  /** A multipart body, which the handler streams and checks itself. */
+  form?: z.ZodType;
   reply: z.ZodType;
+  /** For a reply that is a file, its possible media types. */
+  fileTypes?: readonly string[];
 }
 
 export function route<const R extends Route>(definition: R): R {
@@ -65,6 +69,17 @@ export function serverEvent<Data extends z.ZodType>(event: ServerEvent<Data>): S
 export const SOCKET_PROTOCOL = 'bearer';
 /** The close code that means the session is over. Any other close is worth a reconnect. */
 export const SOCKET_SIGNED_OUT = 4401;
+
+export const socketReady = serverEvent({
+  name: 'ready',
+  summary: 'The first frame: my events arrive from now on',
+  data: z.object({}),
+});
+export const socketPong = serverEvent({
+  name: 'pong',
+  summary: 'The answer to `ping`',
+  data: z.object({}),
+});
 
 export const clientFrame = z.discriminatedUnion('event', [
   z.object({ event: z.literal('ping') }),

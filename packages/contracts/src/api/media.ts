@@ -28,6 +28,7 @@ export const mediaRoutes = {
     method: 'POST',
     path: '/media',
     summary: 'Upload a file as multipart: `purpose`, then `file`',
+    form: z.object({ purpose: mediaPurpose, file: z.file() }),
     reply: uploadedMedia,
   }),
   file: route({
@@ -38,5 +39,6 @@ export const mediaRoutes = {
     params: z.object({ id, name: z.string().regex(/^\w[\w.-]{0,40}$/) }),
     query: z.object({ expires: z.coerce.number().optional(), signature: z.string().optional() }),
     reply: z.unknown(),
+    fileTypes: ['video/mp4', 'image/jpeg', 'application/pdf'],
   }),
 };

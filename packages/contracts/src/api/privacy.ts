@@ -37,6 +37,7 @@ export const privacyRoutes = {
     path: '/me/export/file',
     summary: 'My finished export, as a ZIP',
     reply: z.unknown(),
+    fileTypes: ['application/zip'],
   }),
   deleteMe: route({
     method: 'DELETE',

@@ -131,6 +131,7 @@ export const walletRoutes = {
     allowClosing: true,
     query: statementQuery,
     reply: z.unknown(),
+    fileTypes: ['text/csv'],
   }),
   waiting: route({
     method: 'GET',

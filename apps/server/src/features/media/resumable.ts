@@ -6,7 +6,7 @@ import type { RefusalCode } from '@lcs/contracts/messages/index';
 import { invalid, isRefusal, notFound, Refusal } from '@lcs/contracts/refusal';
 import { MINUTE_MS } from '@lcs/contracts/rules/calendar';
 import { Server, type ServerOptions } from '@tus/server';
-import type { FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { newId } from '../../platform/ids';
@@ -14,6 +14,7 @@ import { assertMayPost } from '../accounts/users';
 import { folderLocker } from './folderLocker';
 import { chargeQuota, UPLOADS_PER_MINUTE } from './quota';
 import type { ResumableStore } from './resumableStore';
+import { TUS_REFERENCE } from './tusReference';
 
 /** How long a request that was asked for its lock may go on writing. */
 const LOCK_DRAIN_MS = 200;
@@ -43,10 +44,6 @@ function toRefusal(error: Error | { status_code: number }): Refusal {
   if (isRefusal(error)) return error;
   const code = 'status_code' in error ? CODE_BY_TUS_STATUS[error.status_code] : undefined;
   return code === 'invalid' ? invalid('file', 'bad_value') : new Refusal(code ?? 'server_error');
-}
-
-function described(summary: string): FastifySchema {
-  return { summary: `tus 1.0: ${summary}`, tags: ['media'], security: [{ session: [] }] };
 }
 
 /** The tus protocol, for videos. An upload exists only for the person who began it. */
@@ -113,17 +110,21 @@ export function addResumableUploads(context: Context, store: ResumableStore): vo
 
     const one = `${UPLOADS_PATH}/:id`;
     const params = uploadParams;
-    scope.options(UPLOADS_PATH, { schema: { hide: true } }, relay);
+    scope.options(UPLOADS_PATH, { schema: TUS_REFERENCE.options }, relay);
     scope.post(
       UPLOADS_PATH,
       {
-        schema: described('begin a video upload. `Location` ends in its media id'),
+        schema: TUS_REFERENCE.post,
         config: { rateLimit: { max: UPLOADS_PER_MINUTE, timeWindow: MINUTE_MS } },
       },
       relay,
     );
-    scope.head(one, { schema: { ...described('how much has arrived'), params } }, relay);
-    scope.patch(one, { schema: { ...described('send more bytes'), params } }, relay);
-    scope.delete(one, { schema: { ...described('cancel an unfinished upload'), params } }, relay);
+    scope.head(
+      one,
+      { schema: { ...TUS_REFERENCE.head, params }, config: { swagger: { exposeHeadRoute: true } } },
+      relay,
+    );
+    scope.patch(one, { schema: { ...TUS_REFERENCE.patch, params } }, relay);
+    scope.delete(one, { schema: { ...TUS_REFERENCE.delete, params } }, relay);
   });
 }

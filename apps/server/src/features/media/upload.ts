@@ -12,7 +12,7 @@ import {
   type MediaPurpose,
   type UploadedMedia,
 } from '@lcs/contracts/api/media';
-import { invalid, Refusal } from '@lcs/contracts/refusal';
+import { invalid, isRefusal, Refusal } from '@lcs/contracts/refusal';
 import type { Context } from '../../context';
 import { newId } from '../../platform/ids';
 import { mediaFolder, PDF_FILE, PHOTO_FILE, signedUrl, SOURCE_FILE } from './files';
@@ -68,13 +68,21 @@ export async function storeUpload(
   }
 }
 
+/** The multipart parser throws plain errors at a body that is malformed or cut short. */
+function blameSender(error: Error): never {
+  const isKnown = isRefusal(error) || 'statusCode' in error || 'syscall' in error;
+  throw isKnown ? error : invalid('file', 'file_unreadable');
+}
+
 export function addUpload(context: Context): void {
   context.http.handle(
     mediaRoutes.upload,
     async ({ viewer, request }) => {
-      const part = await request.file({
-        limits: { fileSize: MAX_VIDEO_BYTES, files: 1, fields: 4, fieldSize: 100 },
-      });
+      const part = await request
+        .file({
+          limits: { fileSize: MAX_VIDEO_BYTES, files: 1, fields: 4, fieldSize: 100 },
+        })
+        .catch(blameSender);
       if (!part) throw invalid('file', 'required');
       const field = part.fields.purpose;
       const purpose = mediaPurpose.safeParse(field && 'value' in field && field.value).data;
@@ -97,7 +105,7 @@ export function addUpload(context: Context): void {
             if (part.file.truncated) throw new Refusal('too_large');
           },
           createWriteStream(path),
-        );
+        ).catch(blameSender);
         await chargeQuota(context, upload, bytes);
       });
     },

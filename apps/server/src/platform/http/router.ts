@@ -1,10 +1,11 @@
 import { id } from '@lcs/contracts/fields';
-import { Refusal, refusalBody } from '@lcs/contracts/refusal';
-import { SOCKET_PROTOCOL, type Route } from '@lcs/contracts/route';
+import { Refusal } from '@lcs/contracts/refusal';
+import { SOCKET_PROTOCOL, SOCKET_SIGNED_OUT, type Route } from '@lcs/contracts/route';
 import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
 import { z } from 'zod';
 import type { Hub } from '../realtime/hub';
 import type { Authenticate, Call, Handler, RouteOptions, Viewer } from './handler';
+import { fileReply, REFUSALS_REPLY, SESSION_SECURITY } from './reference';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -13,7 +14,23 @@ declare module 'fastify' {
 }
 
 const KEY_HEADER = 'idempotency-key';
-const paymentHeaders = z.looseObject({ [KEY_HEADER]: id });
+const paymentHeaders = z.looseObject({
+  [KEY_HEADER]: id.describe(
+    'A new UUID for each payment. Sent again, it returns the first result.',
+  ),
+});
+
+const SOCKET_SCHEMA: FastifySchema = {
+  summary: 'The WebSocket',
+  description:
+    'Frames are `{event, data}`. Schemas lists the `data` of each event under its name, and what a ' +
+    `client may send as \`clientFrame\`. A browser offers the subprotocols \`${SOCKET_PROTOCOL}\` and ` +
+    `its token, in place of the header. The close code ${SOCKET_SIGNED_OUT} means that the session has ended.`,
+  tags: ['ws'],
+  security: SESSION_SECURITY,
+  // The WebSocket plug-in hides its routes.
+  described: { hide: false, response: { 101: z.null().describe('Connected.'), ...REFUSALS_REPLY } },
+};
 
 function tokenOf({ headers }: FastifyRequest): string {
   const [offer, offered] = headers['sec-websocket-protocol']?.split(/,\s*/) ?? [];
@@ -30,12 +47,16 @@ function schemaOf(route: Route): FastifySchema {
   return {
     summary: route.summary,
     tags: [route.path.split('/')[1] ?? ''],
-    security: route.isPublic ? [] : [{ session: [] }],
-    response: { 200: route.reply, '4xx': refusalBody },
+    security: route.isPublic ? [] : SESSION_SECURITY,
+    response: { 200: route.reply, ...REFUSALS_REPLY },
     ...(params && { params }),
     ...(route.query && { querystring: route.query }),
     ...(route.body && { body: route.body }),
     ...(route.isPayment && { headers: paymentHeaders }),
+    described: {
+      ...(route.form && { body: route.form, consumes: ['multipart/form-data'] }),
+      ...(route.fileTypes && { response: { 200: fileReply(route.fileTypes), ...REFUSALS_REPLY } }),
+    },
   };
 }
 
@@ -93,7 +114,7 @@ export class Router {
     };
     this.app.get(
       path,
-      { websocket: true, schema: { hide: true }, onRequest },
+      { websocket: true, schema: { ...SOCKET_SCHEMA }, onRequest },
       (socket, request) => {
         const token = tokenOf(request);
         if (request.viewer) hub.accept(socket, request.viewer, () => this.authenticate(token));

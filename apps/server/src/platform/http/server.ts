@@ -12,6 +12,7 @@ import type { Config } from '../config';
 import type { Db } from '../database/tables';
 import type { Hub } from '../realtime/hub';
 import { sendRefusal } from './errors';
+import { checkInput } from './input';
 import { serveMetrics } from './metrics';
 import { sharedRateWindows } from './rateWindows';
 import { serveReference } from './reference';
@@ -54,11 +55,7 @@ export async function createHttpServer({
   app.setNotFoundHandler(() => {
     throw notFound();
   });
-  app.setValidatorCompiler<ZodType>(({ schema, httpPart }) => (input) => {
-    const parsed = schema.safeParse(input ?? {}, { reportInput: true });
-    if (parsed.success) return { value: parsed.data };
-    return { error: httpPart === 'params' ? notFound() : parsed.error };
-  });
+  checkInput(app);
   app.setSerializerCompiler<ZodType>(({ schema }) => replySerializer(schema));
 
   addSecurityHeaders(app, config);

@@ -1,4 +1,10 @@
-import { clientFrame, SOCKET_SIGNED_OUT, type ServerEvent } from '@lcs/contracts/route';
+import {
+  clientFrame,
+  SOCKET_SIGNED_OUT,
+  socketPong,
+  socketReady,
+  type ServerEvent,
+} from '@lcs/contracts/route';
 import type { Logger } from 'pino';
 import type { RawData, WebSocket } from 'ws';
 import type { Viewer } from '../http/handler';
@@ -27,7 +33,7 @@ interface Client {
 /** This process's sockets, grouped by the channels they hear. */
 export class Hub {
   /** Every event that the server sends, for the API reference. */
-  readonly events: ServerEvent[] = [];
+  readonly events: ServerEvent[] = [socketReady, socketPong];
   private readonly clients = new Set<Client>();
   private readonly channels = new Map<string, Set<Client>>();
   private readonly guards = new Map<string, TopicGuard>();
@@ -77,7 +83,7 @@ export class Hub {
       client.channels.forEach((channel) => this.leave(client, channel));
       this.clients.delete(client);
     });
-    socket.send(JSON.stringify({ event: 'ready', data: {} }));
+    socket.send(JSON.stringify({ event: socketReady.name, data: {} }));
   }
 
   stop(): void {
@@ -87,7 +93,7 @@ export class Hub {
   private async read(client: Client, data: RawData): Promise<void> {
     const frame = clientFrame.parse(JSON.parse(data.toString()));
     if (frame.event === 'ping')
-      return client.socket.send(JSON.stringify({ event: 'pong', data: {} }));
+      return client.socket.send(JSON.stringify({ event: socketPong.name, data: {} }));
     const { topic } = frame.data;
     const [kind = '', id = ''] = topic.split(':');
     const guard = this.guards.get(kind);
