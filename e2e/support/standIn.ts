@@ -4,24 +4,18 @@ import { createInterface } from 'node:readline';
 import { fillPath } from '@lcs/contracts/route';
 
 /** Runs the real server, as `npm start` does, on a free port and with nothing kept. */
-export async function startStandIn(flags = ['--empty'], env = {}) {
-  const server = spawn(
-    process.execPath,
-    [
-      '--import',
-      'tsx',
-      'apps/server/src/cli/main.ts',
-      'demo',
-      '--memory',
-      '--web',
-      'dist/web',
-      ...flags,
-    ],
-    {
-      env: { ...process.env, PORT: '0', ...env },
-      stdio: ['ignore', 'pipe', 'inherit'],
-    },
-  );
+export function startStandIn(flags = ['--empty'], env = {}) {
+  const demo = ['apps/server/src/cli/main.ts', 'demo', '--memory', '--web', 'dist/web'];
+  return startCommand(process.execPath, ['--import', 'tsx', ...demo, ...flags], { env });
+}
+
+/** Resolves once the command says that its server is ready. */
+export async function startCommand(command, args, { env = {}, cwd = '.' } = {}) {
+  const server = spawn(command, args, {
+    cwd,
+    env: { ...process.env, PORT: '0', ...env },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
   const origin = await new Promise<string>((resolve, reject) => {
     server.once('exit', () => reject(new Error('The server did not start')));
     createInterface(server.stdout).on('line', (line) => {

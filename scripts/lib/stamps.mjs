@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { ROOT } from './shell.mjs';
 
@@ -20,6 +20,8 @@ export async function whenChanged(inputs, output, make) {
   const digest = hash.digest('hex');
   const stamp = join(ROOT, output, '.stamp');
   if (existsSync(stamp) && readFileSync(stamp, 'utf8') === digest) return;
+  // A build that is cut short must not pass for the one before it.
+  rmSync(stamp, { force: true });
   await make();
   writeFileSync(stamp, digest);
 }

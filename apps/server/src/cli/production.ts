@@ -7,10 +7,12 @@ import { productionConfig, servingConfig } from '../platform/config';
 import { createLog } from '../platform/log';
 import { carrierCodeSender } from '../platform/senders/carriers';
 import { createServer } from '../server';
+import { requireFfmpeg } from './programs';
 import { stopOnSignal } from './shutdown';
 
 export async function serve({ web }: { web?: string }): Promise<void> {
   const config = { ...servingConfig(process.env), webRoot: web };
+  await requireFfmpeg();
   const server = await createServer(config, {
     codeSender: carrierCodeSender(config, createLog(config)),
   });

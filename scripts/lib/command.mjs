@@ -1,0 +1,29 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { ROOT } from './shell.mjs';
+
+const { bin, dependencies } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'));
+
+/** Bundles the server into the one file that is the `lcs` command. */
+export async function buildCommand(outfile = join(ROOT, bin.lcs)) {
+  const { build } = await import('esbuild');
+  await build({
+    absWorkingDir: ROOT,
+    entryPoints: ['apps/server/src/cli/main.ts'],
+    outfile,
+    bundle: true,
+    platform: 'node',
+    target: 'node20',
+    format: 'esm',
+    charset: 'utf8',
+    // These carry native code, wasm or static files, so npm installs them beside the command.
+    external: Object.keys(dependencies),
+    banner: {
+      // The CommonJS packages in the bundle still `require` Node's own modules.
+      js: `#!/usr/bin/env node
+import { createRequire as requireFrom } from 'node:module';
+const require = requireFrom(import.meta.url);`,
+    },
+    logLevel: 'warning',
+  });
+}
