@@ -3,7 +3,7 @@
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
-    <link rel="icon" href="data:," />
+    <link rel="icon" href="../mobile/assets/brand/favicon.png" />
   </head>
   <body>
     <div id="root"></div>
