@@ -42,20 +42,8 @@ const STEPS = [
     count: playwrightCounts,
   },
   {
-    name: 'Android and iOS bundles',
-    // Hermes's compiler has no build for Linux on Arm.
-    command: [
-      'expo',
-      'export',
-      '-p',
-      'android',
-      '-p',
-      'ios',
-      '--output-dir',
-      join(SCRATCH, 'phones'),
-      ...(process.arch === 'arm64' && process.platform === 'linux' ? ['--no-bytecode'] : []),
-    ],
-    cwd: 'apps/mobile',
+    name: 'Sizes of the web app and the Android and iOS bundles',
+    command: [process.execPath, '--import', 'tsx', 'bench/sizes.ts'],
   },
 ];
 

@@ -1,10 +1,15 @@
-import decodeQR from 'qr/decode.js';
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import type { QrCameraProps } from './qr';
 
 const SCAN_EVERY_MS = 250;
 
-function decode(picture: CanvasImageSource, width: number, height: number): string | undefined {
+async function decode(
+  picture: CanvasImageSource,
+  width: number,
+  height: number,
+): Promise<string | undefined> {
+  // Few visits scan a code, so the decoder stays out of the first load.
+  const { default: decodeQR } = await import('qr/decode.js');
   const canvas = Object.assign(document.createElement('canvas'), { width, height });
   const drawing = canvas.getContext('2d');
   if (!drawing || width === 0) return undefined;
@@ -21,10 +26,11 @@ function decode(picture: CanvasImageSource, width: number, height: number): stri
 export function QrCamera({ onCode, onUnavailable }: QrCameraProps): ReactNode {
   const video = useRef<HTMLVideoElement>(null);
   const giveUp = useEffectEvent(onUnavailable);
-  const scan = useEffectEvent(() => {
+  const scan = useEffectEvent(async () => {
     const { current } = video;
-    const code = current && decode(current, current.videoWidth, current.videoHeight);
-    if (code) onCode(code);
+    const code = current && (await decode(current, current.videoWidth, current.videoHeight));
+    // The scanner may have closed while the decoder was loading.
+    if (code && video.current) onCode(code);
   });
 
   useEffect(() => {
@@ -36,7 +42,7 @@ export function QrCamera({ onCode, onUnavailable }: QrCameraProps): ReactNode {
       return stream;
     };
     const opening = open().catch(() => void giveUp());
-    const timer = setInterval(() => scan(), SCAN_EVERY_MS);
+    const timer = setInterval(() => void scan().catch(() => giveUp()), SCAN_EVERY_MS);
     return () => {
       clearInterval(timer);
       void opening.then((stream) => stream?.getTracks().forEach((track) => track.stop()));

@@ -1,6 +1,8 @@
 import fc from 'fast-check';
+import everyCountry from 'libphonenumber-js/metadata.mobile.json';
 import { describe, expect, it } from 'vitest';
 import { libyanDay } from './calendar';
+import { LIBYA_NUMBERING } from './libyaNumbering';
 import { amountToTyped, formatAmount, MAX_AMOUNT, parseAmount } from './money';
 import { parsePhone } from './phone';
 import { isWeakPin } from './pin';
@@ -8,6 +10,11 @@ import { foldForSearch } from './typedInput';
 import { isWalletNumber, withCheckDigit } from './walletNumber';
 
 describe('phones', () => {
+  it("keeps its copy of Libya's numbering the same as the library's", () => {
+    expect(LIBYA_NUMBERING.version).toBe(everyCountry.version);
+    expect(LIBYA_NUMBERING.countries.LY).toEqual(everyCountry.countries.LY);
+  });
+
   it.each([
     '0912345678',
     '912345678',
@@ -25,6 +32,7 @@ describe('phones', () => {
   it.each([
     ['021 333 4455', 'phone_not_mobile'],
     ['+216 20 123 456', 'phone_foreign'],
+    ['0020 100 123 4567', 'phone_foreign'],
     ['0992345678', 'phone_malformed'],
     ['091234567', 'phone_malformed'],
     ['call 0912345678', 'phone_malformed'],

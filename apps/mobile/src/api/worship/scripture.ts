@@ -48,7 +48,11 @@ export function useMushaf(): UseQueryResult<Mushaf | null> {
 
 export function useAdhkar(): UseQueryResult<Record<AdhkarTime, Dhikr[]>> {
   return useBundled('adhkar', async () => {
-    await Promise.all([loadMushafFont(), loadAsync(ADHKAR_FONT, ScheherazadeNew_400Regular)]);
-    return require('../../../assets/scripture/adhkar.json') as Record<AdhkarTime, Dhikr[]>;
+    const [{ adhkar }] = await Promise.all([
+      import('./adhkarData'),
+      loadMushafFont(),
+      loadAsync(ADHKAR_FONT, ScheherazadeNew_400Regular),
+    ]);
+    return adhkar as Record<AdhkarTime, Dhikr[]>;
   });
 }
