@@ -20,7 +20,7 @@ module.exports = {
   roots: ['<rootDir>/src'],
   resolver: 'react-native-worklets/jest/resolver',
   setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
-  transform: { '\\.mjs$': 'babel-jest' },
+  transform: { '\\.mjs$': 'babel-jest', '\\.txt$': 'jest-expo/src/preset/assetFileTransformer.js' },
   transformIgnorePatterns: [`/node_modules/(?!(${NEEDS_BABEL.join('|')})/)`],
   testTimeout: 60_000,
 };

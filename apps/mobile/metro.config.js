@@ -9,12 +9,16 @@ execFileSync(process.execPath, [require.resolve('../../scripts/scripture.mjs')],
 const config = getDefaultConfig(__dirname);
 // Escaped, each Arabic letter would take six bytes in place of two.
 config.transformer.minifierConfig.output.ascii_only = false;
+// The Qur'an's text, on phones.
+config.resolver.assetExts.push('txt');
 
 // Metro bundles all that a module names, used or not.
 const UNUSED = [
   // zod's messages in dozens of languages. It imports the English ones directly.
   'zod/v4/locales/index.js',
   'zod/v4/classic/from-json-schema.js',
+  // A CSS parser, which the QR code's library wants only for an SVG logo.
+  'react-native-svg/src/css/index.tsx',
 ];
 const DEVELOPMENT_ONLY = ['react-native-reanimated/scripts/validate-worklets-version.js'];
 

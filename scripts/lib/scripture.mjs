@@ -69,7 +69,10 @@ export async function prepareScripture({
   const mushaf = text && toMushaf(JSON.parse(new TextDecoder().decode(text)));
 
   mkdirSync(output, { recursive: true });
-  writeFileSync(join(output, 'mushaf.json'), JSON.stringify(mushaf ?? null));
+  // pages.txt is for phones: Metro would compile a .json, and Android names assets without
+  // their extension, so it cannot share the font's name.
+  for (const name of ['mushaf.json', 'pages.txt'])
+    writeFileSync(join(output, name), JSON.stringify(mushaf ?? null));
   writeFileSync(join(output, 'adhkar.json'), JSON.stringify(toAdhkar(mushaf)));
   writeFileSync(
     join(output, 'font.js'),

@@ -1,4 +1,14 @@
+import { Asset } from 'expo-asset';
+import { File } from 'expo-file-system';
 import type { Mushaf } from '../../screens/quran/mushaf.model';
 
-/** Null when the app was built without the text. A module of its own, so that it loads on demand. */
-export const mushaf = require('../../../assets/scripture/mushaf.json') as Mushaf | null;
+/**
+ * Null when the app was built without the text. The JSON is installed with the app as a file, like
+ * the fonts, to keep it out of the bytecode that every start loads.
+ */
+export async function readMushaf(): Promise<Mushaf | null> {
+  const asset = Asset.fromModule(require('../../../assets/scripture/pages.txt') as number);
+  // In a release this only copies the file out of the app's package.
+  const { localUri, uri } = await asset.downloadAsync();
+  return JSON.parse(await new File(localUri ?? uri).text()) as Mushaf | null;
+}

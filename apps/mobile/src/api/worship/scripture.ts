@@ -40,10 +40,10 @@ function useBundled<Data>(name: string, load: () => Promise<Data>): UseQueryResu
 }
 
 export function useMushaf(): UseQueryResult<Mushaf | null> {
-  return useBundled(
-    'mushaf',
-    async () => (await Promise.all([import('./mushafData'), loadMushafFont()]))[0].mushaf,
-  );
+  return useBundled('mushaf', async () => {
+    const [{ readMushaf }] = await Promise.all([import('./mushafData'), loadMushafFont()]);
+    return readMushaf();
+  });
 }
 
 export function useAdhkar(): UseQueryResult<Record<AdhkarTime, Dhikr[]>> {
