@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { cityId, id, moment, pageOf, pageQuery, person, text, typedMoment } from '../fields';
+import { cityId, empty, id, moment, pageOf, pageQuery, person, text, typedMoment } from '../fields';
 import { route } from '../route';
 import { interest } from './accounts';
 import { visibility } from './content';
@@ -50,6 +50,12 @@ export const activityRoutes = {
     reply: group,
   }),
   group: route({ method: 'GET', path: '/groups/:id', summary: 'One group', reply: group }),
+  removeGroup: route({
+    method: 'DELETE',
+    path: '/groups/:id',
+    summary: 'Delete a group that I founded, with its events, and close its room',
+    reply: empty,
+  }),
   join: route({ method: 'POST', path: '/groups/:id/join', summary: 'Join a group', reply: group }),
   leave: route({
     method: 'POST',
@@ -70,5 +76,11 @@ export const activityRoutes = {
     summary: 'Add an event to a group that I joined',
     body: z.object({ title: text(100), startsAt: typedMoment, place: text(120) }),
     reply: groupEvent,
+  }),
+  removeEvent: route({
+    method: 'DELETE',
+    path: '/groups/events/:id',
+    summary: 'Delete my event',
+    reply: empty,
   }),
 };

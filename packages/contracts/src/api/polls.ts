@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, moment, pageOf, pageQuery, person, text, typedMoment } from '../fields';
+import { empty, id, moment, pageOf, pageQuery, person, text, typedMoment } from '../fields';
 import { route } from '../route';
 import { foldForSearch } from '../rules/typedInput';
 import { visibility } from './content';
@@ -75,6 +75,12 @@ export const pollRoutes = {
     reply: poll,
   }),
   poll: route({ method: 'GET', path: '/polls/:id', summary: 'One question or poll', reply: poll }),
+  remove: route({
+    method: 'DELETE',
+    path: '/polls/:id',
+    summary: 'Delete my question or poll, with its answers or votes',
+    reply: empty,
+  }),
   vote: route({
     method: 'POST',
     path: '/polls/:id/vote',
@@ -95,5 +101,11 @@ export const pollRoutes = {
     summary: 'Answer a question',
     body: z.object({ text: text(MAX_ANSWER_LENGTH) }),
     reply: answer,
+  }),
+  removeAnswer: route({
+    method: 'DELETE',
+    path: '/polls/answers/:id',
+    summary: 'Delete my answer',
+    reply: empty,
   }),
 };

@@ -120,3 +120,21 @@ it("erases a deleted founder's group, with others' events and its room", async (
   });
   expect((await member.call(chatRoutes.mine)).items).toEqual([]);
 });
+
+it('lets only its author delete an event, and only its founder a group', async () => {
+  const [founder, member] = [await world.citizen(), await world.citizen()];
+  const params = { id: (await found(founder, 'مؤقتة')).id };
+  await member.call(activityRoutes.join, { params });
+  const event = { params: { id: (await plan(founder, params.id, 'ملغاة', 1)).id } };
+  await plan(member, params.id, 'باقية', 2);
+  expect((await outcome(member.call(activityRoutes.removeEvent, event))).code).toBe('not_found');
+  await founder.call(activityRoutes.removeEvent, event);
+  expect((await member.call(activityRoutes.events, { params })).items).toMatchObject([
+    { title: 'باقية' },
+  ]);
+
+  const removeAs = async (actor: Actor) =>
+    (await outcome(actor.call(activityRoutes.removeGroup, { params }))).code;
+  expect([await removeAs(member), await removeAs(founder)]).toEqual(['not_found', 'ok']);
+  expect((await member.call(chatRoutes.mine)).items).toEqual([]);
+});

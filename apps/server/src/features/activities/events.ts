@@ -8,6 +8,7 @@ import { paginate } from '../../platform/database/queries';
 import { newId } from '../../platform/ids';
 import { assertMayPost, personIn } from '../accounts/users';
 import { visibleTo } from '../content/content';
+import { delayDeletion, deleteOwnPost } from '../content/deletion';
 import { screenText } from '../moderation/screening';
 import { findGroup } from './groups';
 
@@ -36,10 +37,15 @@ export function handleEvents(context: Context): void {
     return paginate(coming, { limit }, 'id', 'asc');
   });
 
+  http.handle(activityRoutes.removeEvent, ({ viewer, params }) =>
+    deleteOwnPost(db, 'events', params.id, viewer.id),
+  );
+
   http.handle(
     activityRoutes.createEvent,
     ({ viewer, params, body }) =>
       db.transaction().execute(async (trx) => {
+        await delayDeletion(trx, 'groups', params.id);
         const group = await findGroup(trx, viewer.id, params.id);
         if (!group.isMember) throw new Refusal('members_only');
         if (group.visibility !== 'live') throw new Refusal('closed');

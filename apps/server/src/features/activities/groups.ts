@@ -11,6 +11,7 @@ import { newId } from '../../platform/ids';
 import { assertMayPost, findUser, personIn } from '../accounts/users';
 import { createGroupRoom, isMember, joinRoom, leaveRoom } from '../chats/rooms';
 import { visibleTo } from '../content/content';
+import { deleteOwnPost } from '../content/deletion';
 import { screenText } from '../moderation/screening';
 
 const CREATE_LIMIT = { max: 10, perSec: 3600 };
@@ -99,6 +100,10 @@ export function handleGroups(context: Context): void {
         return findGroup(trx, viewer.id, id);
       }),
     { limit: CREATE_LIMIT },
+  );
+
+  http.handle(activityRoutes.removeGroup, ({ viewer, params }) =>
+    deleteOwnPost(db, 'groups', params.id, viewer.id),
   );
 
   http.handle(

@@ -5,6 +5,7 @@ import { paginate } from '../../platform/database/queries';
 import { newId } from '../../platform/ids';
 import { assertMayPost, personIn } from '../accounts/users';
 import { visibleTo } from '../content/content';
+import { delayDeletion, deleteOwnPost } from '../content/deletion';
 import { screenText } from '../moderation/screening';
 import { notify } from '../notices/notify';
 import { assertOpen, findPoll } from './polls';
@@ -25,10 +26,15 @@ export function handleAnswers(context: Context): void {
     return paginate(answers, query);
   });
 
+  http.handle(pollRoutes.removeAnswer, ({ viewer, params }) =>
+    deleteOwnPost(db, 'answers', params.id, viewer.id),
+  );
+
   http.handle(
     pollRoutes.answer,
     ({ viewer: { id: authorId }, params, body: { text } }) =>
       db.transaction().execute(async (trx) => {
+        await delayDeletion(trx, 'polls', params.id);
         const question = await findPoll(clock, trx, authorId, params.id);
         if (question.kind !== 'question') throw notFound();
         assertOpen(question);

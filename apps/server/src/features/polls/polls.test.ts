@@ -1,3 +1,4 @@
+import { moderationRoutes } from '@lcs/contracts/api/moderation';
 import { noticeRoutes } from '@lcs/contracts/api/notices';
 import { pollRoutes } from '@lcs/contracts/api/polls';
 import { reportRoutes } from '@lcs/contracts/api/reports';
@@ -105,4 +106,33 @@ it('hides a reported answer, and keeps a question from someone its author blocke
     .values({ blockerId: asker.user.id, blockedId: pest.user.id, createdAt: world.now })
     .execute();
   expect(await outcome(reply(pest, id))).toMatchObject({ code: 'not_found' });
+});
+
+it('lets only its author delete a question or an answer, and keeps the case about it', async () => {
+  const [asker, helper] = [await world.citizen(), await world.citizen()];
+  const { id } = await ask(asker);
+  const answer = { params: { id: (await reply(helper, id)).id } };
+  await reply(helper, id);
+  expect((await outcome(asker.call(pollRoutes.removeAnswer, answer))).code).toBe('not_found');
+  await helper.call(pollRoutes.removeAnswer, answer);
+  expect((await read(asker, id)).answerCount).toBe(1);
+
+  await helper.call(reportRoutes.create, {
+    body: { targetType: 'poll', targetId: id, reason: 'spam' },
+  });
+  const question = { params: { id } };
+  expect((await outcome(helper.call(pollRoutes.remove, question))).code).toBe('not_found');
+  await asker.call(pollRoutes.remove, question);
+  expect((await outcome(read(asker, id))).code).toBe('not_found');
+  const { items } = await world.operator.call(moderationRoutes.queue);
+  expect(items).toContainEqual(expect.objectContaining({ targetId: id, text: 'أين المكتبة؟' }));
+});
+
+it('counts or refuses votes that race with the deletion of their poll', async () => {
+  const voters = await Promise.all(Array.from({ length: 6 }, () => world.citizen()));
+  const { id } = await startPoll(voters[0]!);
+  const votes = voters.map((voter) => vote(voter, id, 0));
+  const deletion = voters[0]!.call(pollRoutes.remove, { params: { id } });
+  const { ok = 0, not_found = 0 } = await tally([...votes, deletion]);
+  expect(ok + not_found).toBe(7);
 });

@@ -10,6 +10,7 @@ import type { WithDates } from '../../platform/http/handler';
 import { newId } from '../../platform/ids';
 import { assertMayPost, personIn } from '../accounts/users';
 import { visibleTo } from '../content/content';
+import { delayDeletion, deleteOwnPost } from '../content/deletion';
 import { screenText } from '../moderation/screening';
 
 const CREATE_LIMIT = { max: 20, perSec: 3600 };
@@ -98,10 +99,15 @@ export function handlePolls(context: Context): void {
     { limit: CREATE_LIMIT },
   );
 
+  http.handle(pollRoutes.remove, ({ viewer, params }) =>
+    deleteOwnPost(db, 'polls', params.id, viewer.id),
+  );
+
   http.handle(
     pollRoutes.vote,
     ({ viewer, params: { id }, body: { optionIndex } }) =>
       db.transaction().execute(async (trx) => {
+        await delayDeletion(trx, 'polls', id);
         const poll = await findPoll(clock, trx, viewer.id, id);
         assertOpen(poll);
         if (optionIndex >= poll.options.length) throw invalid('optionIndex', 'bad_value');
