@@ -1,4 +1,5 @@
-import { projectRoutes } from '@lcs/contracts/api/projects';
+import { projectRoutes, staffProjectRoutes } from '@lcs/contracts/api/projects';
+import { verificationRoutes } from '@lcs/contracts/api/verification';
 import { walletRoutes } from '@lcs/contracts/api/wallet';
 import { dinars } from '@lcs/contracts/rules/money';
 import { samplePhoto } from '../apps/server/src/testing/photo';
@@ -49,6 +50,41 @@ test('acceptance 6: with 2 shares left, 3 are refused and 2 fund the project', a
   await page.goto('/app/projects/holdings');
   await shown(page, 'سهمان').click();
   await expect(shown(page, /^اكتمل التمويل$/)).toBeVisible();
+});
+
+test("a funded project's money reaches its owner from the console, once they are verified", async ({
+  citizen,
+  operator,
+  openApp,
+  openConsole,
+}) => {
+  const [owner, buyer] = [await citizen(), await citizen({ balance: dinars(100) })];
+  const title = unique('منحل');
+  const closesAt = `${new Date().getFullYear() + 1}-06-01T12:00:00Z`;
+  const { id } = await owner.call(projectRoutes.create, {
+    body: { title, description: 'عشر خلايا', sharePrice: dinars(40), totalShares: 2, closesAt },
+  });
+  await operator.call(staffProjectRoutes.approve, { params: { id } });
+  await buyer.call(projectRoutes.subscribe, { params: { id }, body: { shares: 2, pin: PIN } });
+  const page = await openApp(owner, `/projects/${id}`);
+
+  const desk = await openConsole('/projects');
+  await shown(desk, 'بانتظار الصرف').click();
+  await desk.getByRole('row', { name: title }).getByRole('button', { name: 'صرف التمويل' }).click();
+  await press(desk, 'تأكيد');
+  await expect(desk.getByRole('alert')).toContainText('يجب توثيق حساب صاحب المشروع');
+
+  const photo = async (purpose) => (await owner.upload(purpose, await samplePhoto())).id;
+  const nationalNumber = `11994${String(Date.now()).slice(-7)}`;
+  await owner.call(verificationRoutes.submit, {
+    body: { nationalNumber, document: await photo('document'), selfie: await photo('selfie') },
+  });
+  const { items } = await operator.call(verificationRoutes.queue);
+  const request = items.find(({ user }) => user.id === owner.user.id);
+  await operator.call(verificationRoutes.approve, { params: { id: request.id } });
+  await press(desk, 'تأكيد');
+  await expect(shown(page, 'صُرف التمويل لصاحب المشروع')).toBeVisible();
+  expect((await owner.call(walletRoutes.wallet)).balance).toBe(dinars(80));
 });
 
 test('acceptance 7: a used item with a photo shows under Used in Tripoli, not in Benghazi', async ({

@@ -143,4 +143,13 @@ test('a group gets an event, a second member and a live room', async ({ citizen,
   await expect(shown(guest, 'هل تغادر')).toBeVisible();
   await press(guest, 'غادر');
   await expect(guest.getByRole('button', { name: 'انضم' })).toBeVisible();
+
+  await press(founder, 'رجوع');
+  await press(founder, 'حذف');
+  await press(founder.getByRole('dialog', { name: 'حذف هذه الفعالية؟' }), 'حذف');
+  await expect(shown(founder, 'لا فعاليات قادمة')).toBeVisible();
+  await expect(founder.getByRole('dialog')).toBeHidden();
+  await press(founder, 'حذف');
+  await press(founder.getByRole('dialog', { name: 'حذف هذه المجموعة؟' }), 'حذف');
+  await expect(founder).not.toHaveURL(/activities\/./);
 });

@@ -33,16 +33,26 @@ export const activities = {
     ar: 'لن ترى غرفتها بعد المغادرة، ويمكنك الانضمام من جديد متى شئت.',
   },
   room: { en: 'Group room', ar: 'غرفة المجموعة' },
-  events: { en: 'Coming events', ar: 'الفعاليات القادمة' },
+  events: { en: 'Upcoming events', ar: 'الفعاليات القادمة' },
   newEvent: { en: 'New event', ar: 'فعالية جديدة' },
   eventTitle: { en: 'Event title', ar: 'عنوان الفعالية' },
   startsAt: { en: 'Date and time', ar: 'التاريخ والوقت' },
   place: { en: 'Place', ar: 'المكان' },
   organiser: { en: 'Organiser', ar: 'منظّم الفعالية' },
-  noEvents: { en: 'No coming events', ar: 'لا فعاليات قادمة' },
+  noEvents: { en: 'No upcoming events', ar: 'لا فعاليات قادمة' },
   noEventsHelp: { en: 'Suggest a time and a place to meet.', ar: 'اقترح موعدًا ومكانًا للقاء.' },
   joinToPlan: {
     en: 'Members can plan events and talk in the room.',
     ar: 'يستطيع الأعضاء تنظيم الفعاليات والحديث في الغرفة.',
+  },
+  deleteGroup: { en: 'Delete this group?', ar: 'حذف هذه المجموعة؟' },
+  deleteGroupHelp: {
+    en: 'Its events go with it, and its room closes for every member. This cannot be undone.',
+    ar: 'ستُحذف معها فعالياتها وتُغلق غرفتها لكل الأعضاء، ولا يمكن التراجع عن ذلك.',
+  },
+  deleteEvent: { en: 'Delete this event?', ar: 'حذف هذه الفعالية؟' },
+  deleteEventHelp: {
+    en: "Members are not notified, so tell them in the group's room.",
+    ar: 'لن يصل إشعار إلى الأعضاء، فأخبرهم في غرفة المجموعة.',
   },
 } satisfies Strings;

@@ -3,6 +3,7 @@ import type { Strings } from '@lcs/client/translations';
 export const jobs = {
   search: { en: 'Search jobs and services', ar: 'ابحث عن وظيفة أو خدمة' },
   post: { en: 'New job post', ar: 'إعلان عمل جديد' },
+  details: { en: 'Job post', ar: 'إعلان عمل' },
   mine: { en: 'My activity', ar: 'نشاطي' },
   myPosts: { en: 'My posts', ar: 'إعلاناتي' },
   myApplications: { en: 'My applications', ar: 'طلباتي' },
@@ -41,8 +42,8 @@ export const jobs = {
     offer: { en: 'Service provider', ar: 'مقدّم الخدمة' },
   },
   titleExamples: {
-    need: { en: 'Such as: Accountant wanted', ar: 'مثال: مطلوب محاسب' },
-    offer: { en: 'Such as: Home electrician', ar: 'مثال: كهربائي منازل' },
+    need: { en: 'e.g. Accountant wanted', ar: 'مثال: مطلوب محاسب' },
+    offer: { en: 'e.g. Home electrician', ar: 'مثال: كهربائي منازل' },
   },
   descriptionHints: {
     need: {
@@ -84,13 +85,14 @@ export const jobs = {
   sendApplication: { en: 'Send application', ar: 'أرسل الطلب' },
   yourApplication: { en: 'Your application', ar: 'طلبك' },
   applicants: { en: 'Applicants', ar: 'المتقدّمون' },
+  newApplicant: { en: 'New', ar: 'طلب جديد' },
   decision: { en: 'Your decision (the applicant is told)', ar: 'قرارك (يُبلَّغ به المتقدّم)' },
   decisions: {
-    shortlisted: { en: 'Shortlist', ar: 'قائمة قصيرة' },
+    shortlisted: { en: 'Shortlist', ar: 'ترشيح' },
     hired: { en: 'Hire', ar: 'توظيف' },
     rejected: { en: 'Reject', ar: 'رفض' },
   },
-  close: { en: 'Close the post', ar: 'إغلاق الإعلان' },
+  close: { en: 'Close post', ar: 'إغلاق الإعلان' },
   closeWarning: {
     en: 'It leaves the job list for good, and nobody else can apply.',
     ar: 'يختفي من قائمة الوظائف نهائيًا، ولا تصلك طلبات جديدة.',

@@ -3,6 +3,7 @@ import type { Strings } from '@lcs/client/translations';
 export const market = {
   search: { en: 'Search the market', ar: 'ابحث في السوق' },
   sell: { en: 'New listing', ar: 'إعلان بيع جديد' },
+  listing: { en: 'Listing', ar: 'الإعلان' },
   mine: { en: 'My listings', ar: 'إعلاناتي' },
   none: { en: 'Nothing for sale in {{city}} yet', ar: 'لا معروضات في {{city}} بعد' },
   noneHelp: {
@@ -34,10 +35,10 @@ export const market = {
   photos: { en: 'Photos', ar: 'الصور' },
   photosHint: {
     en: 'Up to {{limit}}. The first is the cover.',
-    ar: 'الحد الأقصى {{limit}}، والأولى هي صورة الغلاف.',
+    ar: 'حتى {{limit}} صور، والأولى هي الغلاف.',
   },
   photoOf: { en: 'Photo {{place}} of {{total}}', ar: 'الصورة {{place}} من {{total}}' },
-  titleExample: { en: 'Such as: Three-seat sofa', ar: 'مثال: أريكة بثلاثة مقاعد' },
+  titleExample: { en: 'e.g. Three-seat sofa', ar: 'مثال: أريكة بثلاثة مقاعد' },
   descriptionHint: { en: 'Its age, size and any faults.', ar: 'عمر السلعة ومقاسها وأي عيوب فيها.' },
   price: { en: 'Price', ar: 'السعر' },
   originalPrice: { en: 'Original price (optional)', ar: 'السعر الأصلي (اختياري)' },
@@ -45,17 +46,17 @@ export const market = {
     en: 'Fill this in to appear under Discounts.',
     ar: 'أدخله ليظهر إعلانك في التخفيضات.',
   },
-  beforeDiscount: { en: 'Before the discount', ar: 'قبل التخفيض' },
+  beforeDiscount: { en: 'Before the discount', ar: 'قبل الخصم' },
   was: { en: 'Was {{originalPrice, money}}', ar: 'كان {{originalPrice, money}}' },
   percentOff: { en: '{{percent}}% off', ar: 'خصم {{percent}}%' },
   seller: { en: 'Seller', ar: 'البائع' },
   chat: { en: 'Chat to seller', ar: 'راسل البائع' },
-  markSold: { en: 'Mark sold', ar: 'تحديد كمُباع' },
+  markSold: { en: 'Mark sold', ar: 'تم البيع' },
   markSoldWarning: {
     en: 'It leaves the market and stays in your listings as sold.',
     ar: 'تختفي السلعة من السوق وتبقى في إعلاناتك على أنها بيعت.',
   },
-  remove: { en: 'Delete the listing', ar: 'حذف الإعلان' },
+  remove: { en: 'Delete listing', ar: 'حذف الإعلان' },
   removeWarning: {
     en: 'Nobody will see it or its photos again.',
     ar: 'لن يرى أحد الإعلان أو صوره بعد الآن.',

@@ -22,7 +22,7 @@ export const polls = {
   closes: { en: 'Closes: {{when}}', ar: 'يُغلق: {{when}}' },
   closed: { en: 'Closed: {{when}}', ar: 'أُغلق: {{when}}' },
   vote: { en: 'Vote', ar: 'صوّت' },
-  voted: { en: 'Voted', ar: 'شاركت' },
+  voted: { en: 'Voted', ar: 'تم التصويت' },
   yourVote: { en: 'Your vote', ar: 'اختيارك' },
   oneVote: { en: 'One vote each; results show after it', ar: 'لك صوت واحد، وبعده تظهر النتائج' },
   voteCount: {
@@ -51,4 +51,13 @@ export const polls = {
   writeAnswer: { en: 'Write an answer', ar: 'اكتب إجابة' },
   noAnswers: { en: 'No answers yet', ar: 'لا إجابات بعد' },
   noAnswersHelp: { en: 'If you know, share it.', ar: 'إن كنت تعرف الجواب فشاركنا به.' },
+  deleteTitles: {
+    question: { en: 'Delete this question?', ar: 'حذف هذا السؤال؟' },
+    poll: { en: 'Delete this poll?', ar: 'حذف هذا الاستطلاع؟' },
+    answer: { en: 'Delete this answer?', ar: 'حذف هذه الإجابة؟' },
+  },
+  deleteHelp: {
+    question: { en: 'Its answers go with it, for good.', ar: 'ستُحذف معه إجاباته نهائيًا.' },
+    poll: { en: 'Its results go with it, for good.', ar: 'ستُحذف معه نتائجه نهائيًا.' },
+  },
 } satisfies Strings;

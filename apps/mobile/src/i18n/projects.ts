@@ -19,7 +19,7 @@ export const projects = {
   },
   removedTitle: { en: 'Removed project', ar: 'مشروع مُزال' },
   owner: { en: 'Project owner', ar: 'صاحب المشروع' },
-  titleExample: { en: 'Such as: Olive press in Tarhuna', ar: 'مثال: معصرة زيتون في ترهونة' },
+  titleExample: { en: 'e.g. Olive press in Tarhuna', ar: 'مثال: معصرة زيتون في ترهونة' },
   descriptionHint: {
     en: 'What it is, where, what the money buys and what shareholders get.',
     ar: 'فكرة المشروع ومكانه، وأوجه صرف المال، وما يعود على المساهمين.',

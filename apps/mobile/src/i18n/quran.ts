@@ -6,7 +6,7 @@ export const quran = {
     en: "Qalun from Nafi', in the Madinah edition of the King Fahd Complex. It is not the Libyan Awqaf edition.",
     ar: 'برواية قالون عن نافع، من طبعة مجمع الملك فهد بالمدينة المنورة، وليست طبعة الأوقاف الليبية.',
   },
-  search: { en: 'Surah name or number, then ayah', ar: 'اسم السورة أو رقمها، ثم رقم الآية' },
+  search: { en: 'Surah, then ayah number', ar: 'اسم السورة أو رقمها، ثم رقم الآية' },
   searchHelp: {
     en: 'Try a name, a number, or both numbers, like 2:253.',
     ar: 'جرّب اسم السورة أو رقمها، مثل: البقرة 253.',

@@ -4,7 +4,7 @@ export const transport = {
   map: { en: 'Map', ar: 'الخريطة' },
   zoomIn: { en: 'Zoom in', ar: 'تكبير' },
   zoomOut: { en: 'Zoom out', ar: 'تصغير' },
-  kind: { en: 'Where to', ar: 'نوع الرحلة' },
+  kind: { en: 'Type of trip', ar: 'نوع الرحلة' },
   kinds: {
     city: { en: 'Inside the city', ar: 'داخل المدينة' },
     intercity: { en: 'Between cities', ar: 'بين المدن' },
@@ -16,14 +16,15 @@ export const transport = {
   },
   pickup: { en: 'Pickup', ar: 'نقطة الانطلاق' },
   dropoff: { en: 'Drop-off', ar: 'الوجهة' },
+  pointHint: { en: 'Map or coordinates', ar: 'من الخريطة أو بالإحداثيات' },
   pins: {
     pickup: { en: 'Pickup', ar: 'الانطلاق' },
     dropoff: { en: 'Drop-off', ar: 'الوجهة' },
     driver: { en: 'Driver', ar: 'السائق' },
   },
   tapFor: {
-    pickup: { en: 'Tap sets pickup', ar: 'المس لتحديد الانطلاق' },
-    dropoff: { en: 'Tap sets drop-off', ar: 'المس لتحديد الوجهة' },
+    pickup: { en: 'Tap for pickup', ar: 'المس لتحديد الانطلاق' },
+    dropoff: { en: 'Tap for drop-off', ar: 'المس لتحديد الوجهة' },
   },
   here: {
     pickup: { en: 'Start from my location', ar: 'انطلق من موقعي' },

@@ -49,3 +49,13 @@ export async function createEvent(
   await call(activityRoutes.createEvent, { params: { id }, body });
   void refresh(activityRoutes.events.path);
 }
+
+export async function deleteGroup(id: string): Promise<void> {
+  await call(activityRoutes.removeGroup, { params: { id } });
+  void refresh(...GROUPS_AND_ROOMS);
+}
+
+export async function deleteEvent(id: string): Promise<void> {
+  await call(activityRoutes.removeEvent, { params: { id } });
+  void refresh(activityRoutes.events.path);
+}

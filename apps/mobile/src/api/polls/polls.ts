@@ -36,3 +36,13 @@ export async function postAnswer(id: string, text: string): Promise<void> {
   await call(pollRoutes.answer, { params: { id }, body: { text } });
   void refreshPolls();
 }
+
+export async function deletePoll(id: string): Promise<void> {
+  await call(pollRoutes.remove, { params: { id } });
+  void refreshPolls();
+}
+
+export async function deleteAnswer(id: string): Promise<void> {
+  await call(pollRoutes.removeAnswer, { params: { id } });
+  void refreshPolls();
+}

@@ -18,13 +18,21 @@ interface Props {
   draftId: string;
   label: string;
   maxLength: number;
+  autoFocus?: boolean;
   onSend: (text: string) => Promise<void> | void;
   /** Buttons before the box. */
   children?: ReactNode;
 }
 
 /** A box that grows with its text and a send button, for a screen's footer. */
-export function Composer({ draftId, label, maxLength, onSend, children }: Props): ReactNode {
+export function Composer({
+  draftId,
+  label,
+  maxLength,
+  autoFocus,
+  onSend,
+  children,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const text = useUnsent((unsent) => unsent[draftId] ?? '');
   const setText = (typed: string): void => useUnsent.setState({ [draftId]: typed || undefined });
@@ -47,6 +55,7 @@ export function Composer({ draftId, label, maxLength, onSend, children }: Props)
             value={text}
             onChange={setText}
             maxLength={maxLength}
+            autoFocus={autoFocus}
             multiline
             style={styles.box}
           />

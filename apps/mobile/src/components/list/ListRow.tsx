@@ -13,6 +13,9 @@ export interface RowProps {
   /** 0 shows all of it. */
   titleLines?: number;
   meta?: string;
+  metaLines?: number;
+  /** Goes under the meta line, such as a price that is too long to sit beside the title. */
+  detail?: ReactNode;
   icon?: Glyph;
   tone?: Tone;
   /** An avatar or a picture, in place of the icon. */
@@ -29,6 +32,8 @@ export function ListRow({
   title,
   titleLines = 2,
   meta,
+  metaLines = 3,
+  detail,
   icon,
   tone,
   leading,
@@ -46,13 +51,14 @@ export function ListRow({
             {title}
           </Text>
           {meta ? (
-            <Text variant="caption" numberOfLines={3}>
+            <Text variant="caption" numberOfLines={metaLines}>
               {meta}
             </Text>
           ) : null}
+          {detail}
         </Stack>
         {trailing === undefined ? (
-          onPress && <Icon glyph={ChevronRight} directional size={18} />
+          onPress && !detail && <Icon glyph={ChevronRight} directional size={18} />
         ) : (
           <View style={styles.trailing}>{trailing}</View>
         )}

@@ -1,51 +1,58 @@
-import { personName } from '@lcs/client/format';
-import { SIZE } from '@lcs/client/tokens';
-import type { TargetType, Visibility } from '@lcs/contracts/api/content';
+import type { Visibility } from '@lcs/contracts/api/content';
 import type { Person } from '@lcs/contracts/fields';
+import Flag from 'lucide-react-native/icons/flag';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { openReport } from '../../api/moderation/reportSheet';
 import { useMe } from '../../context/session';
-import { useOpenLink } from '../../hooks/useOpenLink';
-import { Avatar } from '../common/Avatar';
+import { IconButton } from '../common/Button';
 import { Card } from '../common/Card';
+import { confirm } from '../common/confirm';
 import { StatusTag } from '../common/Pill';
-import { ReportButton } from '../common/ReportButton';
-import { Text } from '../common/Text';
-import { Touchable } from '../common/Touchable';
-import { Row, Stack } from '../layout/Stack';
+import { toastError } from '../common/toasts';
+import { AuthorLine } from './AuthorLine';
 
 interface Props {
-  targetType: TargetType;
+  targetType: 'poll' | 'answer' | 'group' | 'event';
   post: { id: string; author: Person; visibility: Visibility };
   meta: string;
+  /** What its author is asked before `onDelete`. */
+  deleteQuestion: { title: string; message?: string };
+  onDelete: () => Promise<unknown>;
   children: ReactNode;
 }
 
-/** Something a person posted, under a line that opens their profile and can report it. */
-export function PostCard({ targetType, post, meta, children }: Props): ReactNode {
-  const me = useMe();
-  const openLink = useOpenLink();
-  const { id, author, visibility } = post;
-  const name = personName(author);
+/** Something a person posted, which they can delete and anyone else can report. */
+export function PostCard({
+  targetType,
+  post: { id, author, visibility },
+  meta,
+  deleteQuestion,
+  onDelete,
+  children,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const isMine = useMe().id === author.id;
+
+  async function askToDelete(): Promise<void> {
+    if (await confirm({ ...deleteQuestion, action: t('common.delete'), danger: true }))
+      await onDelete().catch(toastError);
+  }
+
+  const action = isMine
+    ? { glyph: Trash, label: t('common.delete'), onPress: askToDelete }
+    : {
+        glyph: Flag,
+        label: t('common.report'),
+        onPress: () => openReport({ targetType, targetId: id }),
+      };
   return (
     <Card>
-      <Row>
-        <Touchable
-          onPress={() => openLink(`/people/${author.id}`)}
-          style={{ flex: 1, minHeight: SIZE.target, justifyContent: 'center' }}
-        >
-          <Row>
-            <Avatar name={name} size={36} />
-            <Stack gap="none" fill>
-              <Text variant="label" numberOfLines={1}>
-                {name}
-              </Text>
-              <Text variant="caption">{meta}</Text>
-            </Stack>
-          </Row>
-        </Touchable>
+      <AuthorLine author={author} meta={meta}>
         {visibility !== 'live' && <StatusTag status={visibility} />}
-        {author.id !== me.id && <ReportButton targetType={targetType} targetId={id} />}
-      </Row>
+        <IconButton bare ink="muted" {...action} />
+      </AuthorLine>
       {children}
     </Card>
   );

@@ -3,7 +3,7 @@ import { Button, type ButtonProps } from '../common/Button';
 import { confirm } from '../common/confirm';
 import { toastError } from '../common/toasts';
 
-interface Props extends Pick<ButtonProps, 'label' | 'kind' | 'icon'> {
+interface Props extends Pick<ButtonProps, 'label' | 'kind' | 'icon' | 'style'> {
   /** What will follow, asked before anything is sent. */
   warning: string;
   onConfirm: () => Promise<unknown>;

@@ -6,7 +6,14 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useEvents, useGroup, useJoinGroup, useLeaveGroup } from '../../api/activities/groups';
+import {
+  deleteEvent,
+  deleteGroup,
+  useEvents,
+  useGroup,
+  useJoinGroup,
+  useLeaveGroup,
+} from '../../api/activities/groups';
 import { Button } from '../../components/common/Button';
 import { confirm } from '../../components/common/confirm';
 import { Icon, type Glyph } from '../../components/common/Icon';
@@ -18,6 +25,7 @@ import { Screen } from '../../components/layout/Screen';
 import { Row } from '../../components/layout/Stack';
 import { ListScreen } from '../../components/list/ListScreen';
 import { PostCard } from '../../components/list/PostCard';
+import { useLeaveDeleted } from '../../components/post/useLeaveDeleted';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { groupFacts } from './groups.model';
 
@@ -33,7 +41,16 @@ function EventCard({ event }: { event: GroupEvent }): ReactNode {
     </Row>
   );
   return (
-    <PostCard targetType="event" post={event} meta={t('activities.organiser')}>
+    <PostCard
+      targetType="event"
+      post={event}
+      meta={t('activities.organiser')}
+      deleteQuestion={{
+        title: t('activities.deleteEvent'),
+        message: t('activities.deleteEventHelp'),
+      }}
+      onDelete={() => deleteEvent(event.id)}
+    >
       <Text variant="rowTitle">{title}</Text>
       {detail(
         CalendarDays,
@@ -88,11 +105,17 @@ function Membership({ group: { id, name, isMember } }: { group: Group }): ReactN
 
 function GroupCard({ group }: { group: Group }): ReactNode {
   const { t } = useTranslation();
+  const leave = useLeaveDeleted();
   return (
     <PostCard
       targetType="group"
       post={{ ...group, author: group.owner }}
       meta={t('activities.founder')}
+      deleteQuestion={{
+        title: t('activities.deleteGroup'),
+        message: t('activities.deleteGroupHelp'),
+      }}
+      onDelete={() => deleteGroup(group.id).then(leave)}
     >
       <Text variant="heading">{group.name}</Text>
       {group.description !== '' && <Text selectable>{group.description}</Text>}

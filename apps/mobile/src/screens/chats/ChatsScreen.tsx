@@ -44,6 +44,7 @@ function RoomRow({ room }: { room: Room }): ReactNode {
       title={title}
       titleLines={1}
       meta={roomPreview(t, room, me.id)}
+      metaLines={1}
       trailing={status ?? undefined}
       onPress={() => openLink(`/chats/${id}`)}
     />

@@ -10,8 +10,8 @@ import { StatusTag } from '../../components/common/Pill';
 import { Text } from '../../components/common/Text';
 import { toastError } from '../../components/common/toasts';
 import { ChoiceField } from '../../components/forms/ChoiceField';
+import { AuthorLine } from '../../components/list/AuthorLine';
 import { ListScreen } from '../../components/list/ListScreen';
-import { PersonRow } from '../../components/list/PersonRow';
 import { ChatButton } from '../../components/post/ChatButton';
 
 function ApplicantCard({ application }: { application: Application }): ReactNode {
@@ -20,11 +20,9 @@ function ApplicantCard({ application }: { application: Application }): ReactNode
   const { id, applicant, message, status, createdAt } = application;
   return (
     <Card>
-      <PersonRow
-        person={applicant}
-        meta={formatWhen(createdAt)}
-        trailing={<StatusTag status={status} />}
-      />
+      <AuthorLine author={applicant} meta={formatWhen(createdAt)}>
+        <StatusTag status={status} label={status === 'sent' ? t('jobs.newApplicant') : undefined} />
+      </AuthorLine>
       <Text selectable>{message}</Text>
       <ChoiceField
         label={t('jobs.decision')}

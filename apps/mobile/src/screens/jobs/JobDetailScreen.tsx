@@ -2,13 +2,13 @@ import { cityName } from '@lcs/client/format';
 import { jobRoutes, type JobPost } from '@lcs/contracts/api/jobs';
 import type { StaticScreenProps } from '@react-navigation/native';
 import Briefcase from 'lucide-react-native/icons/briefcase';
-import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useJob, useJobAction } from '../../api/jobs/jobs';
 import { Button } from '../../components/common/Button';
 import { Card, Fact } from '../../components/common/Card';
 import { StatusTag } from '../../components/common/Pill';
+import { Row } from '../../components/layout/Stack';
 import { ChatButton } from '../../components/post/ChatButton';
 import { ConfirmButton } from '../../components/post/ConfirmButton';
 import { PostScreen } from '../../components/post/PostScreen';
@@ -21,10 +21,10 @@ function OwnerButtons({ job: { id, kind, status } }: { job: JobPost }): ReactNod
   const openLink = useOpenLink();
   const close = useJobAction(jobRoutes.close);
   return (
-    <>
+    <Row>
       {kind === 'need' && (
         <Button
-          icon={Users}
+          style={{ flex: 1 }}
           label={t('jobs.applicants')}
           onPress={() => openLink(`/jobs/${id}/applicants`)}
         />
@@ -33,11 +33,12 @@ function OwnerButtons({ job: { id, kind, status } }: { job: JobPost }): ReactNod
         <ConfirmButton
           kind="secondary"
           label={t('jobs.close')}
+          style={{ flex: 1 }}
           warning={t('jobs.closeWarning')}
           onConfirm={() => close.mutateAsync({ params: { id } })}
         />
       )}
-    </>
+    </Row>
   );
 }
 
@@ -45,7 +46,7 @@ export function JobDetailScreen({ route }: StaticScreenProps<{ id: string }>): R
   const { t } = useTranslation();
   return (
     <PostScreen
-      title={t('common.details')}
+      title={t('jobs.details')}
       targetType="job"
       query={useJob(route.params.id)}
       partsOf={(job, myId) => ({

@@ -28,13 +28,14 @@ export function JobRow({ job, isMine }: { job: JobPost; isMine?: boolean }): Rea
         isMine ? cityName(job.city) : formatDay(job.createdAt),
       )}
       onPress={() => openLink(`/jobs/${job.id}`)}
-    >
-      <Row spread wrap>
-        <Text variant="label" ink="accent">
-          {salaryText(t, job)}
-        </Text>
-        {status && <StatusTag status={status} />}
-      </Row>
-    </RowCard>
+      detail={
+        <Row spread wrap>
+          <Text variant="label" ink="accent">
+            {salaryText(t, job)}
+          </Text>
+          {status && <StatusTag status={status} />}
+        </Row>
+      }
+    />
   );
 }

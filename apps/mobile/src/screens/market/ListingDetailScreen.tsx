@@ -1,6 +1,6 @@
 import { cityName, formatMoney } from '@lcs/client/format';
 import { marketRoutes, type Listing } from '@lcs/contracts/api/market';
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useListing, useListingAction } from '../../api/market/market';
@@ -9,22 +9,21 @@ import { Row } from '../../components/layout/Stack';
 import { ChatButton } from '../../components/post/ChatButton';
 import { ConfirmButton } from '../../components/post/ConfirmButton';
 import { PostScreen } from '../../components/post/PostScreen';
-import { useGoBack } from '../../hooks/useGoBack';
+import { useLeaveDeleted } from '../../components/post/useLeaveDeleted';
 import { Gallery } from './Gallery';
-import { Discount } from './ListingRow';
+import { Discount, listingStatus } from './ListingRow';
 
 function SellerButtons({ listing: { id, status } }: { listing: Listing }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const markSold = useListingAction(marketRoutes.markSold);
   const remove = useListingAction(marketRoutes.remove);
-  const goBack = useGoBack();
-  const leave = (): unknown => navigation.isFocused() && goBack();
+  const leave = useLeaveDeleted();
   return (
-    <>
+    <Row>
       {status === 'active' && (
         <ConfirmButton
           label={t('market.markSold')}
+          style={{ flex: 1 }}
           warning={t('market.markSoldWarning')}
           onConfirm={() => markSold.mutateAsync({ params: { id } })}
         />
@@ -32,10 +31,11 @@ function SellerButtons({ listing: { id, status } }: { listing: Listing }): React
       <ConfirmButton
         kind="caution"
         label={t('market.remove')}
+        style={{ flex: 1 }}
         warning={t('market.removeWarning')}
         onConfirm={() => remove.mutateAsync({ params: { id } }).then(leave)}
       />
-    </>
+    </Row>
   );
 }
 
@@ -43,13 +43,13 @@ export function ListingDetailScreen({ route }: StaticScreenProps<{ id: string }>
   const { t } = useTranslation();
   return (
     <PostScreen
-      title={t('common.details')}
+      title={t('market.listing')}
       targetType="listing"
       query={useListing(route.params.id)}
       partsOf={(listing, myId) => ({
         author: listing.seller,
         authorRole: t('market.seller'),
-        status: listing.status,
+        status: listingStatus(listing),
         cover: <Gallery key={listing.id} photos={listing.photos} />,
         facts: (
           <Card>

@@ -1,4 +1,5 @@
 import { cityName, formatDay, formatMoney, metaLine } from '@lcs/client/format';
+import type { Status } from '@lcs/client/statuses';
 import type { Listing } from '@lcs/contracts/api/market';
 import Package from 'lucide-react-native/icons/package';
 import type { ReactNode } from 'react';
@@ -7,12 +8,17 @@ import { StyleSheet } from 'react-native';
 import { IconSquare } from '../../components/common/Icon';
 import { Pill, StatusTag } from '../../components/common/Pill';
 import { Text } from '../../components/common/Text';
+import { Row } from '../../components/layout/Stack';
 import { RowCard } from '../../components/list/ListRow';
 import { Photo } from '../../components/media/Photo';
 import { shownStatus } from '../../components/post/PostScreen';
 import { useOpenLink } from '../../hooks/useOpenLink';
 
-const THUMBNAIL = 68;
+const THUMBNAIL = 84;
+
+export function listingStatus({ status }: Listing): Status {
+  return status === 'active' ? 'for_sale' : status;
+}
 
 export function Discount({ listing }: { listing: Listing }): ReactNode {
   const { t } = useTranslation();
@@ -46,15 +52,17 @@ export function ListingRow({ listing, isMine }: { listing: Listing; isMine?: boo
         t(`market.filters.${listing.condition}`),
         isMine ? cityName(listing.city) : formatDay(listing.createdAt),
       )}
-      trailing={
-        <>
-          <Text variant="amount">{formatMoney(listing.price)}</Text>
+      detail={
+        <Row wrap style={styles.prices}>
+          <Text variant="amount" ink="accent">
+            {formatMoney(listing.price)}
+          </Text>
           {isMine ? (
-            <StatusTag status={shownStatus(listing, listing.status)} />
+            <StatusTag status={shownStatus(listing, listingStatus(listing))} />
           ) : (
             <Discount listing={listing} />
           )}
-        </>
+        </Row>
       }
       onPress={() => openLink(`/market/${listing.id}`)}
     />
@@ -63,5 +71,6 @@ export function ListingRow({ listing, isMine }: { listing: Listing; isMine?: boo
 
 const styles = StyleSheet.create({
   thumbnail: { width: THUMBNAIL, height: THUMBNAIL },
+  prices: { rowGap: 0, paddingTop: 2 },
   struck: { textDecorationLine: 'line-through' },
 });

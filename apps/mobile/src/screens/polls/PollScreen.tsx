@@ -4,7 +4,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { postAnswer, useAnswers, usePoll } from '../../api/polls/polls';
+import { deleteAnswer, deletePoll, postAnswer, useAnswers, usePoll } from '../../api/polls/polls';
 import { Loaded, usableData } from '../../components/common/Loaded';
 import { Text } from '../../components/common/Text';
 import { Composer } from '../../components/forms/Composer';
@@ -12,11 +12,23 @@ import { SectionTitle } from '../../components/layout/headers';
 import { Screen } from '../../components/layout/Screen';
 import { ListScreen } from '../../components/list/ListScreen';
 import { PostCard } from '../../components/list/PostCard';
+import { useLeaveDeleted } from '../../components/post/useLeaveDeleted';
 import { Ballot } from './Ballot';
 
 function PollCard({ poll }: { poll: Poll }): ReactNode {
+  const { t } = useTranslation();
+  const leave = useLeaveDeleted();
   return (
-    <PostCard targetType="poll" post={poll} meta={formatWhen(poll.createdAt)}>
+    <PostCard
+      targetType="poll"
+      post={poll}
+      meta={formatWhen(poll.createdAt)}
+      deleteQuestion={{
+        title: t(`polls.deleteTitles.${poll.kind}`),
+        message: t(`polls.deleteHelp.${poll.kind}`),
+      }}
+      onDelete={() => deletePoll(poll.id).then(leave)}
+    >
       <Text variant="heading" selectable>
         {poll.question}
       </Text>
@@ -47,7 +59,13 @@ function QuestionPage({ question }: { question: Poll }): ReactNode {
         </>
       }
       renderItem={(answer) => (
-        <PostCard targetType="answer" post={answer} meta={formatWhen(answer.createdAt)}>
+        <PostCard
+          targetType="answer"
+          post={answer}
+          meta={formatWhen(answer.createdAt)}
+          deleteQuestion={{ title: t('polls.deleteTitles.answer') }}
+          onDelete={() => deleteAnswer(answer.id)}
+        >
           <Text selectable ink="strong">
             {answer.text}
           </Text>

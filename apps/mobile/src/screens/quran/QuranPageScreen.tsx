@@ -1,4 +1,3 @@
-import { metaLine } from '@lcs/client/format';
 import { QURAN_PAGES } from '@lcs/contracts/api/worship';
 import {
   useNavigation,
@@ -18,7 +17,7 @@ import { noteRead, setBookmark, useReaderSize, useReading } from '../../api/wors
 import { IconButton } from '../../components/common/Button';
 import { Text } from '../../components/common/Text';
 import { Frame } from '../../components/layout/Screen';
-import { Row } from '../../components/layout/Stack';
+import { Row, Stack } from '../../components/layout/Stack';
 import { useTheme } from '../../theme/theme';
 import { clampPage, type Mushaf } from './mushaf.model';
 import { MushafPage } from './MushafPage';
@@ -66,9 +65,14 @@ function Reader({ mushaf, page, ayah }: Params & { mushaf: Mushaf }): ReactNode 
         disabled={fontSize <= SIZES.min}
         onPress={() => resize(-SIZES.step)}
       />
-      <Text variant="label" ink="muted" centered style={{ flex: 1 }}>
-        {metaLine(t('quran.page', { page }), t('quran.juz', { juz: mushaf.pages[page - 1]?.juz }))}
-      </Text>
+      <Stack gap="none" fill>
+        <Text variant="label" centered>
+          {t('quran.page', { page })}
+        </Text>
+        <Text variant="caption" centered>
+          {t('quran.juz', { juz: mushaf.pages[page - 1]?.juz })}
+        </Text>
+      </Stack>
       <IconButton
         bare
         glyph={AArrowUp}

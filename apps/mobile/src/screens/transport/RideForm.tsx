@@ -22,6 +22,7 @@ import { toastError } from '../../components/common/toasts';
 import { ChoiceField } from '../../components/forms/ChoiceField';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { TextField } from '../../components/forms/TextField';
+import { Screen } from '../../components/layout/Screen';
 import { PlaceMap } from '../../components/map/PlaceMap';
 import { useBrowsedCity } from '../../context/session';
 import { currentPosition } from '../../services/location';
@@ -41,7 +42,7 @@ function pointIn(text: string): Point | undefined {
   return parsed.ok ? parsed.value : undefined;
 }
 
-export function RideForm(): ReactNode {
+export function RideForm({ title, links }: { title: string; links: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const city = useBrowsedCity();
@@ -69,7 +70,7 @@ export function RideForm(): ReactNode {
     <TextField
       label={t(`transport.${end}`)}
       leftToRight
-      placeholder="32.887, 13.187"
+      placeholder={t('transport.pointHint')}
       keyboardType="numbers-and-punctuation"
       suffix={
         <IconButton
@@ -84,8 +85,22 @@ export function RideForm(): ReactNode {
     />
   );
 
-  return (
+  const footer = (
     <>
+      {pickup && dropoff && kind === 'city' && (
+        <Fact
+          total
+          label={t('transport.estimateFor', { distance: distanceText(pickup, dropoff) })}
+          value={fareText(cityFare(pickup, dropoff))}
+        />
+      )}
+      <SubmitButton form={form} isLong label={t('transport.request')} />
+    </>
+  );
+
+  return (
+    <Screen title={title} footer={footer}>
+      {links}
       <ChoiceField
         label={t('transport.kind')}
         options={TRIP_KINDS.map((value) => ({ value, label: t(`transport.kinds.${value}`) }))}
@@ -112,13 +127,6 @@ export function RideForm(): ReactNode {
         options={TRIP_MODES.map((value) => ({ value, label: t(`transport.modes.${value}`) }))}
         {...form.field('mode')}
       />
-      {pickup && dropoff && kind === 'city' && (
-        <Fact
-          total
-          label={t('transport.estimateFor', { distance: distanceText(pickup, dropoff) })}
-          value={fareText(cityFare(pickup, dropoff))}
-        />
-      )}
       {pickup && dropoff && kind === 'intercity' && (
         <OfferChoice
           from={nearestCity(pickup).id}
@@ -128,7 +136,6 @@ export function RideForm(): ReactNode {
         />
       )}
       <Text variant="caption">{t('transport.cash')}</Text>
-      <SubmitButton form={form} isLong label={t('transport.request')} />
-    </>
+    </Screen>
   );
 }

@@ -14,27 +14,32 @@ export function TransportScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [active] = useActiveTrips('rider');
+  const title = t('home.sections.Transport');
+  const links = (
+    <Row>
+      <Button
+        kind="secondary"
+        compact
+        icon={Bus}
+        label={t('transport.lines')}
+        style={{ flex: 1 }}
+        onPress={() => navigation.navigate('PublicLines')}
+      />
+      <Button
+        kind="secondary"
+        compact
+        icon={CarFront}
+        label={t('transport.driverMode')}
+        style={{ flex: 1 }}
+        onPress={() => navigation.navigate('Driver')}
+      />
+    </Row>
+  );
+  if (!active) return <RideForm title={title} links={links} />;
   return (
-    <Screen title={t('home.sections.Transport')}>
-      <Row>
-        <Button
-          kind="secondary"
-          compact
-          icon={Bus}
-          label={t('transport.lines')}
-          style={{ flex: 1 }}
-          onPress={() => navigation.navigate('PublicLines')}
-        />
-        <Button
-          kind="secondary"
-          compact
-          icon={CarFront}
-          label={t('transport.driverMode')}
-          style={{ flex: 1 }}
-          onPress={() => navigation.navigate('Driver')}
-        />
-      </Row>
-      {active ? <TripCard trip={active} /> : <RideForm />}
+    <Screen title={title}>
+      {links}
+      <TripCard trip={active} />
     </Screen>
   );
 }

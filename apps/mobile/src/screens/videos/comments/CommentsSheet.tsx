@@ -11,7 +11,7 @@ import { Placard } from '../../../components/common/Placard';
 import { Sheet } from '../../../components/common/Sheet';
 import { RowsSkeleton } from '../../../components/common/Skeleton';
 import { useOpenLink } from '../../../hooks/useOpenLink';
-import { Composer } from './Composer';
+import { CommentBox } from './CommentBox';
 import { Thread, type ThreadActions } from './Thread';
 
 function Comments({
@@ -66,7 +66,7 @@ function Comments({
         keyboardShouldPersistTaps="handled"
         style={{ flex: 1 }}
       />
-      <Composer
+      <CommentBox
         videoId={video.id}
         answering={answering}
         onStopAnswering={() => setAnswering(undefined)}

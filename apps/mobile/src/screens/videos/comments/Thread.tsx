@@ -64,7 +64,7 @@ function CommentRow({ comment, actions }: { comment: Comment; actions: ThreadAct
       </Touchable>
       <Stack gap="none" fill>
         <Row>
-          <Text variant="label" numberOfLines={1} style={styles.name}>
+          <Text variant="label" ink="muted" numberOfLines={1} style={styles.name}>
             {name}
           </Text>
           {author.id === actions.videoAuthorId && (
@@ -76,7 +76,9 @@ function CommentRow({ comment, actions }: { comment: Comment; actions: ThreadAct
             {t('videos.comments.answering', { name: personName(replyTo) })}
           </Text>
         )}
-        <Text selectable>{comment.text}</Text>
+        <Text selectable ink="strong">
+          {comment.text}
+        </Text>
         <Row gap="none" wrap style={styles.links}>
           <Text variant="caption" style={styles.when}>
             {formatWhen(comment.createdAt)}

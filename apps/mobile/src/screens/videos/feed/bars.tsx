@@ -1,4 +1,5 @@
 import { RADIUS, SIZE, SPACE } from '@lcs/client/tokens';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
@@ -12,8 +13,8 @@ import { IconButton } from '../../../components/common/Button';
 import { Icon, type Glyph } from '../../../components/common/Icon';
 import { Text } from '../../../components/common/Text';
 import { Touchable } from '../../../components/common/Touchable';
-import { BackButton } from '../../../components/layout/headers';
 import { Row } from '../../../components/layout/Stack';
+import { useGoBack } from '../../../hooks/useGoBack';
 import { useOpenLink } from '../../../hooks/useOpenLink';
 import { makeStyles } from '../../../theme/theme';
 import { usePlayback } from '../player/players';
@@ -32,11 +33,18 @@ interface HeaderProps {
 export function FeedHeader({ tab, onTab, children }: HeaderProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const goBack = useGoBack();
   const isMuted = usePlayback((playback) => playback.isMuted);
   return (
     <View style={[styles.header, { top: useSafeAreaInsets().top }]}>
       <Row spread gap="xs" style={styles.through}>
-        <BackButton />
+        <IconButton
+          bare
+          directional
+          glyph={ChevronLeft}
+          label={t('common.back')}
+          onPress={goBack}
+        />
         {tab && (
           <View role="tablist" style={styles.tabs}>
             {TABS.map((each) => (
@@ -48,7 +56,7 @@ export function FeedHeader({ tab, onTab, children }: HeaderProps): ReactNode {
                 style={styles.tab}
               >
                 <Text
-                  variant="label"
+                  variant="rowTitle"
                   ink={each === tab ? 'strong' : 'body'}
                   numberOfLines={1}
                   maxFontSizeMultiplier={1.2}
@@ -61,6 +69,7 @@ export function FeedHeader({ tab, onTab, children }: HeaderProps): ReactNode {
           </View>
         )}
         <IconButton
+          bare
           glyph={isMuted ? VolumeX : Volume2}
           ink={isMuted ? 'accent' : 'strong'}
           label={t(isMuted ? 'videos.unmute' : 'videos.mute')}

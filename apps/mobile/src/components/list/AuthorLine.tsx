@@ -1,0 +1,43 @@
+import { personName } from '@lcs/client/format';
+import { SIZE } from '@lcs/client/tokens';
+import type { Person } from '@lcs/contracts/fields';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useOpenLink } from '../../hooks/useOpenLink';
+import { Avatar } from '../common/Avatar';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+import { Row, Stack } from '../layout/Stack';
+
+interface Props {
+  author: Person;
+  meta: string;
+  /** Pills and icon buttons, at the end of the line. */
+  children: ReactNode;
+}
+
+/** The top of a card that someone wrote. It opens their profile. */
+export function AuthorLine({ author, meta, children }: Props): ReactNode {
+  const openLink = useOpenLink();
+  const name = personName(author);
+  return (
+    <Row>
+      <Touchable onPress={() => openLink(`/people/${author.id}`)} style={styles.opener}>
+        <Row>
+          <Avatar name={name} size={36} />
+          <Stack gap="none" fill>
+            <Text variant="label" numberOfLines={2}>
+              {name}
+            </Text>
+            <Text variant="caption">{meta}</Text>
+          </Stack>
+        </Row>
+      </Touchable>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  opener: { flex: 1, minHeight: SIZE.target, justifyContent: 'center' },
+});
