@@ -16,6 +16,8 @@ const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 30_000;
 /** A link that a mobile network drops in silence is noticed within two of these. */
 const HEARTBEAT_MS = 20_000;
+/** Longer than a live link is ever quiet: the phone was asleep, and its link is probably gone. */
+const ASLEEP_MS = 1.5 * HEARTBEAT_MS;
 
 type Listener = (data: never) => void;
 
@@ -44,11 +46,14 @@ export function onConnected(listener: () => void): () => void {
 /** Keeps the one socket open, with backoff, until the returned function is called. */
 export function keepSocketOpen(token: string): () => void {
   let failures = 0;
+  let lastSignAt = 0;
   let hangUp: (() => void) | undefined;
   let retry: ReturnType<typeof setTimeout> | undefined;
 
   function connect(): void {
     clearTimeout(retry);
+    hangUp?.();
+    lastSignAt = Date.now();
     const socket = new WebSocket(`${connection.origin.replace(/^http/, 'ws')}/ws`, [
       SOCKET_PROTOCOL,
       token,
@@ -64,12 +69,15 @@ export function keepSocketOpen(token: string): () => void {
       clearInterval(heartbeat);
       socket.onmessage = socket.onclose = null;
       send = hangUp = undefined;
+      // Android cannot close a socket that is still opening.
+      socket.onopen = () => socket.close();
       socket.close();
     };
     socket.onclose = ({ code }) =>
       code === SOCKET_SIGNED_OUT ? connection.onSignedOut() : reconnectLater();
     socket.onmessage = (message) => {
       hasHeard = true;
+      lastSignAt = Date.now();
       const { event, data } = JSON.parse(String(message.data)) as { event: string; data: never };
       if (event === 'ready') catchUp(socket);
       listeners.get(event)?.forEach((listener) => listener(data));
@@ -91,12 +99,10 @@ export function keepSocketOpen(token: string): () => void {
   }
 
   const stopWatching = [
-    focusManager.subscribe((isFocused) => isFocused && !hangUp && connect()),
-    onlineManager.subscribe((isOnline) => {
-      if (!isOnline) return;
-      hangUp?.();
-      connect();
+    focusManager.subscribe((isFocused) => {
+      if (isFocused && (!hangUp || Date.now() - lastSignAt > ASLEEP_MS)) connect();
     }),
+    onlineManager.subscribe((isOnline) => isOnline && connect()),
   ];
   connect();
 
