@@ -8,16 +8,18 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { RootNavigation } from './navigation/RootNavigation';
 import { start } from './start';
-import { useTheme } from './theme/theme';
+import { flowing, useTheme } from './theme/theme';
 
 void preventAutoHideAsync();
 
 function StartedApp(): ReactNode {
   const { scheme, colors, isRtl } = useTheme();
+  const dir = isRtl ? 'rtl' : 'ltr';
   return (
     <View
-      {...{ dir: isRtl ? 'rtl' : 'ltr' }}
-      style={{ flex: 1, backgroundColor: colors.page }}
+      {...{ dir }}
+      // Set here too, for a phone that takes up a new direction only when it is next started.
+      style={[{ flex: 1, backgroundColor: colors.page }, flowing(dir)]}
       onLayout={hideSplash}
     >
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />

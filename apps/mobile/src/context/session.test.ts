@@ -1,19 +1,12 @@
 import { call } from '@lcs/client/call';
+import { queryClient } from '@lcs/client/queries';
 import { accountRoutes } from '@lcs/contracts/api/accounts';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
-import { savedStoresLoaded } from '../storage/savedStore';
+import { restoreQueryCache } from '../storage/queryCache';
+import { savedStore, savedStoresLoaded } from '../storage/savedStore';
 import { answerCalls } from '../testing/render';
-import { restoreSession, signIn, useAccount, useToken } from './session';
-
-jest.mock('expo-secure-store', () => {
-  const keychain = new Map();
-  return {
-    getItemAsync: async (key) => keychain.get(key) ?? null,
-    setItemAsync: async (key, value) => void keychain.set(key, value),
-    deleteItemAsync: async (key) => void keychain.delete(key),
-  };
-});
+import { forgetSession, restoreSession, signIn, useAccount, useToken } from './session';
 
 beforeEach(async () => {
   await savedStoresLoaded();
@@ -42,4 +35,66 @@ it('drops a token that the keychain kept through a reinstall', async () => {
   useAccount.setState({}, true);
   await restoreSession();
   expect(await SecureStore.getItemAsync('token')).toBeNull();
+});
+
+it('signs in for this run when the keystore cannot save', async () => {
+  SecureStore.setItemAsync.mockRejectedValueOnce(new Error('Could not encrypt'));
+  await signIn('another-token', { id: 'salma', name: 'Salma' });
+  expect(useToken.getState()).toBe('another-token');
+});
+
+it("never shows one user's data to the next, even with no sign-out between", async () => {
+  queryClient.setQueryData(['/wallet'], { balance: 5 });
+  await signIn('huda-token', { id: 'huda', name: 'Huda' });
+  expect(queryClient.getQueryData(['/wallet'])).toBeUndefined();
+  expect(await SecureStore.getItemAsync('token')).toBe('huda-token');
+});
+
+it('goes on saving a store whose file could not be read', async () => {
+  await AsyncStorage.setItem('device/torn', '{"key":');
+  const store = savedStore('device', 'torn', {});
+  await savedStoresLoaded();
+  store.setState({ key: 'kept' });
+  await store.saved();
+  expect(await AsyncStorage.getItem('device/torn')).toBe('{"key":"kept"}');
+});
+
+describe('the reads kept on disk', () => {
+  const read = (path, data, persist = true) =>
+    queryClient.fetchQuery({ queryKey: [path], queryFn: () => data, meta: { persist } });
+  async function onDisk() {
+    await jest.runAllTimersAsync();
+    return AsyncStorage.getItem('user/reads');
+  }
+
+  beforeAll(() => {
+    jest.useFakeTimers();
+    return restoreQueryCache();
+  });
+  afterEach(onDisk);
+
+  it('bring back only the first page of a list, marked stale, and nothing private', async () => {
+    await read('/jobs', { pages: ['first', 'second'], pageParams: [null, 'cursor'] });
+    await read('/me', { phone: '+218912345678' }, false);
+    const saved = await onDisk();
+    expect(saved).not.toContain('+218');
+
+    queryClient.clear();
+    await onDisk();
+    await AsyncStorage.setItem('user/reads', saved);
+    await restoreQueryCache();
+    expect(queryClient.getQueryState(['/jobs'])).toMatchObject({
+      data: { pages: ['first'], pageParams: [null] },
+      isInvalidated: true,
+    });
+  });
+
+  it('are gone after sign-out, even one that was waiting to be written', async () => {
+    await read('/wallet', 'a balance');
+    expect(await onDisk()).toContain('/wallet');
+    await read('/wallet/history', 'a receipt');
+    await read('/wallet/months', 'a total');
+    await forgetSession();
+    expect(String(await onDisk())).not.toContain('/wallet');
+  });
 });

@@ -31,7 +31,11 @@ export function rememberUser(user: User): void {
 }
 
 export async function signIn(token: string, user: User): Promise<void> {
-  await secrets.set(TOKEN_KEY, token);
+  // Someone else's data is still here if the keystore could not be read at start.
+  const earlier = useAccount.getState().user;
+  if (earlier && earlier.id !== user.id) await forgetSession();
+  // Some cheap phones' keystores are broken. The session then lasts until the app is closed.
+  await secrets.set(TOKEN_KEY, token).catch(() => undefined);
   rememberUser(user);
   setToken(token);
 }

@@ -22,6 +22,7 @@ import { uploadScreens } from './routes/upload';
 import { videosScreens } from './routes/videos';
 import { walletScreens } from './routes/wallet';
 import { worshipOpenScreens } from './routes/worship';
+import { ScreenGuard } from './ScreenGuard';
 import { TabBar } from './TabBar';
 
 function during(...stages: SessionStage[]): () => boolean {
@@ -44,7 +45,10 @@ const Tabs = createBottomTabNavigator({
 // The first screen of the first group that applies is where the app opens.
 export const RootStack = createNativeStackNavigator({
   layout: ({ children }) => <AppShell>{children}</AppShell>,
+  screenLayout: ({ children }) => <ScreenGuard>{children}</ScreenGuard>,
   screenOptions: { headerShown: false },
+  // A link opened while signed out is followed after signing in.
+  UNSTABLE_routeNamesChangeBehavior: 'lastUnhandled',
   groups: {
     SignedOut: {
       if: during('signedOut'),

@@ -6,7 +6,12 @@ import { AppState } from 'react-native';
 export function watchNetwork(): void {
   const report = ({ isConnected }: NetworkState): void =>
     onlineManager.setOnline(isConnected !== false);
+  const ask = (): void => void getNetworkStateAsync().then(report, () => undefined);
   addNetworkStateListener(report);
-  getNetworkStateAsync().then(report, () => undefined);
-  AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+  ask();
+  AppState.addEventListener('change', (state) => {
+    focusManager.setFocused(state === 'active');
+    // Android tells a sleeping app that it is offline, and a stale "offline" would block payments.
+    if (state === 'active') ask();
+  });
 }

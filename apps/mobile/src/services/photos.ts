@@ -8,14 +8,16 @@ export type PhotoSource = 'library' | 'camera' | 'selfie';
 
 /** As a small JPEG: cheap to send, and the server cannot read HEIC. */
 async function shrink(uri: string): Promise<string> {
-  const original = await ImageManipulator.manipulate(uri).renderAsync();
+  const editor = ImageManipulator.manipulate(uri);
+  const original = await editor.renderAsync();
   const { width, height } = original;
+  original.release();
   const size =
     width >= height
       ? { width: Math.min(width, MAX_PHOTO_EDGE) }
       : { height: Math.min(height, MAX_PHOTO_EDGE) };
-  const resized = await ImageManipulator.manipulate(uri).resize(size).renderAsync();
-  original.release();
+  const resized = await editor.resize(size).renderAsync();
+  editor.release();
   const saved = await resized.saveAsync({ format: SaveFormat.JPEG, compress: 0.75 });
   resized.release();
   return saved.uri;

@@ -22,8 +22,12 @@ export function savedStore<State extends object>(
   const store = create<State>(() => initial);
   let lastWrite = Promise.resolve();
   const load = async (): Promise<void> => {
-    const json = await AsyncStorage.getItem(key);
-    if (json) store.setState(JSON.parse(json) as Partial<State>);
+    try {
+      const json = await AsyncStorage.getItem(key);
+      if (json) store.setState(JSON.parse(json) as Partial<State>);
+    } catch {
+      // What cannot be read is lost, but the store must go on saving.
+    }
     store.subscribe((state) => void (lastWrite = AsyncStorage.setItem(key, JSON.stringify(state))));
   };
   loads.push(load());

@@ -1,3 +1,4 @@
+import './engine';
 import 'react-native-gesture-handler/jestSetup';
 import { queryClient } from '@lcs/client/queries';
 import { startTranslations } from '@lcs/client/translations';
@@ -19,6 +20,15 @@ jest.mock('sonner-native', () => ({
   Toaster: () => null,
   toast: Object.assign(jest.fn(), { success: jest.fn(), error: jest.fn(), dismiss: jest.fn() }),
 }));
+jest.mock('expo-secure-store', () => {
+  const keychain = new Map();
+  return {
+    canUseBiometricAuthentication: jest.fn(),
+    getItemAsync: jest.fn(async (key) => keychain.get(key) ?? null),
+    setItemAsync: jest.fn(async (key, value) => void keychain.set(key, value)),
+    deleteItemAsync: jest.fn(async (key) => void keychain.delete(key)),
+  };
+});
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 
 startTranslations(STRINGS, 'en');

@@ -56,6 +56,13 @@ const THEMES: Record<Scheme, Record<Language, Theme>> = {
   light: { ar: makeTheme('light', 'ar'), en: makeTheme('light', 'en') },
 };
 
+/** Lays a view out in one direction. A browser has its own name for this style. */
+export function flowing(direction: 'ltr' | 'rtl'): TextStyle {
+  return Platform.OS === 'web'
+    ? { writingDirection: direction }
+    : { direction, writingDirection: direction };
+}
+
 /** Fixes the scheme for part of the app, as the video feed is always dark. */
 export const ForcedScheme = createContext<Scheme | undefined>(undefined);
 

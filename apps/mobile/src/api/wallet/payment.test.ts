@@ -12,11 +12,6 @@ import {
 } from './payment';
 import { forgetPayment, pendingPaymentOf } from './pendingPayment';
 
-jest.mock('expo-secure-store', () => ({
-  setItemAsync: async () => undefined,
-  deleteItemAsync: async () => undefined,
-}));
-
 const PIN = { pin: '482913' };
 const TRANSFER = 'POST /wallet/transfer';
 const open = () =>

@@ -99,6 +99,9 @@ function OpenSheet({
       accessibilityLabel={null}
       topInset={insets.top + SPACE.section}
       animationConfigs={animation}
+      // Over-drag hangs spare room below the screen, which a browser scrolls into view on focus.
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
       keyboardBlurBehavior="restore"
       backdropComponent={Backdrop}
       backgroundComponent={null}

@@ -5,7 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInputProps } from 'react-native';
-import { makeStyles, useTheme } from '../../theme/theme';
+import { flowing, makeStyles, useTheme } from '../../theme/theme';
 import { IconButton } from '../common/Button';
 import { Icon, type Glyph } from '../common/Icon';
 import { Field, useInputBox, type FieldProps } from './Field';
@@ -109,5 +109,5 @@ const useStyles = makeStyles(({ colors, type }) => ({
     outlineStyle: 'solid',
   },
   multiline: { minHeight: 104, paddingVertical: SPACE.md, textAlignVertical: 'top' },
-  leftToRight: { writingDirection: 'ltr' },
+  leftToRight: flowing('ltr'),
 }));

@@ -1,9 +1,21 @@
 import { parseAmount } from '@lcs/contracts/rules/money';
-import { fireEvent, screen } from '@testing-library/react-native';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { asAndroid } from '../../testing/phone';
 import { renderInApp } from '../../testing/render';
+import { Sheet } from '../common/Sheet';
 import { AmountField, maskAmount } from './AmountField';
+import { DateField } from './DateField';
 import { DigitBoxes } from './DigitBoxes';
-import { maskPhone } from './PhoneField';
+import { maskPhone, PhoneField } from './PhoneField';
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
+afterEach(() => jest.restoreAllMocks());
 
 it.each([
   ['٠٩١٢٣', '091 23'],
@@ -35,4 +47,48 @@ it('takes a pasted code in Arabic-Indic digits', () => {
   renderInApp(<DigitBoxes label="Code" value="" onChange={jest.fn()} onFilled={onFilled} />);
   fireEvent.changeText(screen.getByLabelText('Code'), '\u202A١٢٣ ٤٥٦\u202C');
   expect(onFilled).toHaveBeenCalledWith('123456');
+});
+
+it("keeps a number's groups in order in Arabic, on Android too", () => {
+  renderInApp(<PhoneField label="Phone" value="091 234" onChange={jest.fn()} />);
+  expect(screen.getByLabelText('Phone')).toHaveStyle({ direction: 'ltr', writingDirection: 'ltr' });
+});
+
+it("takes a day from the iPhone's wheel only once it is confirmed", () => {
+  const onChange = jest.fn();
+  renderInApp(<DateField label="Born" value="1990-05-01" onChange={onChange} />);
+  fireEvent.press(screen.getByText('1 May 1990'));
+  const wheel = screen.UNSAFE_getByType(DateTimePicker);
+  expect(wheel.props.value).toEqual(new Date(1990, 4, 1));
+  fireEvent(wheel, 'valueChange', {}, new Date(1991, 11, 31));
+  expect(onChange).not.toHaveBeenCalled();
+  fireEvent.press(screen.getByText('Done'));
+  expect(onChange).toHaveBeenCalledWith('1991-12-31');
+});
+
+it('asks Android for the day and then the time', () => {
+  asAndroid();
+  const onChange = jest.fn();
+  const dialog = () => DateTimePickerAndroid.open.mock.lastCall[0];
+  const [day, moment] = [new Date(2030, 0, 2), new Date(2030, 0, 2, 18, 30)];
+  renderInApp(<DateField label="Starts" mode="datetime" value="" onChange={onChange} />);
+  fireEvent.press(screen.getByRole('button'));
+  expect(dialog().mode).toBe('date');
+  act(() => dialog().onValueChange({}, day));
+  expect(dialog()).toMatchObject({ mode: 'time', value: day });
+  act(() => dialog().onValueChange({}, moment));
+  expect(onChange.mock.calls).toEqual([[moment.toISOString()]]);
+});
+
+it("closes only the top sheet on Android's back button", () => {
+  const pressBack = asAndroid();
+  const [closeGift, closePin] = [jest.fn(), jest.fn()];
+  renderInApp(
+    <>
+      <Sheet visible title="Gift" onClose={closeGift} />
+      <Sheet visible title="PIN" onClose={closePin} />
+    </>,
+  );
+  expect(pressBack()).toBe(true);
+  expect([closeGift.mock.calls.length, closePin.mock.calls.length]).toEqual([0, 1]);
 });

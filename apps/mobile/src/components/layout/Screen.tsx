@@ -44,7 +44,12 @@ export function Frame({ title, actions, footer, glow, children }: FrameProps): R
   const bottom = useBottomInset();
   return (
     // Android draws edge to edge, so it no longer resizes the window for the keyboard.
-    <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingTop: top }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the home bar, so a footer's room for that may go beneath it.
+      keyboardVerticalOffset={footer ? -bottom : 0}
+      style={[styles.page, { paddingTop: top }]}
+    >
       {glow && <Glow />}
       {title !== undefined && <TopBar title={title} actions={actions} />}
       <View style={styles.body}>{children}</View>

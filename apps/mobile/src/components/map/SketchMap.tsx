@@ -6,20 +6,22 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import Svg, { Circle, G, Polygon, Polyline, Text as SvgText } from 'react-native-svg';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Polygon, Polyline } from 'react-native-svg';
 import { makeStyles, useTheme } from '../../theme/theme';
 import { IconButton } from '../common/Button';
+import { Text, type Ink } from '../common/Text';
 import { fitViewport, MAP_HEIGHT, projection, SPANS, type MapProps } from './sketch.model';
 
 const ZOOM_STEP = 2.5;
+const PIN_RADIUS = 7;
 const LABEL = { width: 56, height: 18 };
 
 /** Libya's outline and cities, drawn with no outside service. */
 export function SketchMap({ pins, around, joined, onPick }: MapProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors, type } = useTheme();
+  const { colors } = useTheme();
   const [width, setWidth] = useState(0);
   const [view, setView] = useState(() => fitViewport(around));
   const { toPixels, toPoint } = projection(view, width);
@@ -38,7 +40,25 @@ export function SketchMap({ pins, around, joined, onPick }: MapProps): ReactNode
     if (hasRoom) taken.push([x, y]);
     return { key: city.id, x, y, name: hasRoom ? inLanguage(city) : '' };
   });
-  const label = { fontFamily: type.small.fontFamily, fontSize: 12, textAnchor: 'middle' as const };
+  // Not SVG text, which a phone draws letter by letter and so cannot join Arabic.
+  const label = (
+    key: string | number,
+    text: string | undefined,
+    ink: Ink,
+    x: number,
+    y: number,
+  ): ReactNode => (
+    <Text
+      key={key}
+      variant="small"
+      ink={ink}
+      centered
+      allowFontScaling={false}
+      style={[styles.label, { transform: [{ translateX: x - width / 2 }, { translateY: y }] }]}
+    >
+      {text}
+    </Text>
+  );
 
   return (
     <View style={styles.frame} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
@@ -56,13 +76,8 @@ export function SketchMap({ pins, around, joined, onPick }: MapProps): ReactNode
             fill={colors.raised}
             stroke={colors.muted}
           />
-          {cities.map(({ key, x, y, name }) => (
-            <G key={key}>
-              <Circle cx={x} cy={y} r={2.5} fill={colors.muted} />
-              <SvgText x={x} y={y + 15} fill={colors.muted} {...label}>
-                {name}
-              </SvgText>
-            </G>
+          {cities.map(({ key, x, y }) => (
+            <Circle key={key} cx={x} cy={y} r={2.5} fill={colors.muted} />
           ))}
           {joined && (
             <Polyline
@@ -75,22 +90,25 @@ export function SketchMap({ pins, around, joined, onPick }: MapProps): ReactNode
           {pins.map((pin, index) => {
             const [x, y] = toPixels(pin);
             return (
-              <G key={index}>
-                <Circle
-                  cx={x}
-                  cy={y}
-                  r={7}
-                  fill={colors.tones[pin.tone]}
-                  stroke={colors.card}
-                  strokeWidth={2}
-                />
-                <SvgText x={x} y={y - 12} fill={colors.strong} {...label}>
-                  {pin.label}
-                </SvgText>
-              </G>
+              <Circle
+                key={index}
+                cx={x}
+                cy={y}
+                r={PIN_RADIUS}
+                fill={colors.tones[pin.tone]}
+                stroke={colors.card}
+                strokeWidth={2}
+              />
             );
           })}
         </Svg>
+        <View aria-hidden style={styles.labels}>
+          {cities.map(({ key, x, y, name }) => name !== '' && label(key, name, 'muted', x, y + 2))}
+          {pins.map((pin, index) => {
+            const [x, y] = toPixels(pin);
+            return label(index, pin.label, 'strong', x, y - LABEL.height - PIN_RADIUS);
+          })}
+        </View>
       </View>
       <View style={styles.zoom}>
         <IconButton
@@ -118,6 +136,8 @@ const useStyles = makeStyles(({ colors }) => ({
     overflow: 'hidden',
     backgroundColor: wash(colors.tones.blue),
   },
+  labels: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  label: { position: 'absolute', width: '100%' },
   zoom: {
     position: 'absolute',
     bottom: SPACE.sm,

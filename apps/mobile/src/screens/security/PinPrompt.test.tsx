@@ -7,8 +7,6 @@ import { answerCalls, renderInApp } from '../../testing/render';
 import { blockingFreeze, secondsLeft } from './pin.view';
 import { PinPrompt } from './PinPrompt';
 
-jest.mock('expo-secure-store');
-
 const OPEN = { hasPin: true, frozen: false, freezes: [], pinLockSec: null };
 const GUARDED = expect.objectContaining({ requireAuthentication: true });
 const keystore = jest.mocked(SecureStore);

@@ -1,0 +1,198 @@
+import { i18n } from '@lcs/client/language';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import * as SecureStore from 'expo-secure-store';
+import * as SplashScreen from 'expo-splash-screen';
+import { Linking } from 'react-native';
+import { App } from './App';
+import { usePreferences } from './context/preferences';
+import { forgetSession, rememberUser, signIn } from './context/session';
+import { RootStack } from './navigation/stack';
+import { CodeScreen } from './screens/auth/CodeScreen';
+import { ProfileSetupScreen } from './screens/auth/ProfileSetupScreen';
+import { SignInScreen } from './screens/auth/SignInScreen';
+import { HomeScreen } from './screens/home/HomeScreen';
+import { NoticesScreen } from './screens/notices/NoticesScreen';
+import { ClosingScreen } from './screens/settings/ClosingScreen';
+import { watchBackButton, watchSockets } from './testing/phone';
+import { answerCalls } from './testing/render';
+import { SAMPLE_ID, sampleReplies } from './testing/sampleReplies';
+
+jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
+jest.mock('./services/direction');
+jest.mock('expo-notifications', () => ({
+  setNotificationHandler: jest.fn(),
+  cancelScheduledNotificationAsync: async () => undefined,
+}));
+jest.mock('expo-network', () => ({
+  addNetworkStateListener: jest.fn(),
+  getNetworkStateAsync: async () => ({ isConnected: true }),
+}));
+jest.mock('expo-video', () => ({
+  VideoView: () => null,
+  createVideoPlayer: () => ({
+    currentTime: 0,
+    play: jest.fn(),
+    pause: jest.fn(),
+    replaceAsync: async () => undefined,
+    addListener: () => ({ remove: jest.fn() }),
+  }),
+}));
+// A list draws no rows until it has a size.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const size = () => ({ x: 0, y: 0, width: 390, height: 800 });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: size,
+    measureFirstChildLayout: size,
+    measureItemLayout: size,
+  };
+});
+jest.mock('react-native-compressor', () => ({}));
+jest.mock('react-native-maps', () => ({}));
+jest.mock('tus-js-client', () => ({}));
+// Jest has no dynamic import, and the scripture is written only when the app is bundled.
+jest.mock('./api/worship/scripture', () => {
+  const surah = { ar: 'الفاتحة', en: 'Al-Fatihah', firstPage: 1, ayahCount: 1 };
+  const mushaf = { basmala: 'نص', surahs: [surah], pages: [{ juz: 1, ayahs: [[1, 1, 'نص']] }] };
+  const dhikrs = [{ id: 'one', count: 3, source: { ar: 'نص', en: 'Text' }, text: 'نص' }];
+  return {
+    useMushaf: () => ({ data: mushaf }),
+    useAdhkar: () => ({ data: { morning: dhikrs, evening: dhikrs } }),
+  };
+});
+
+// React records a stack for every element that it makes, and Jest's deep ones double the time.
+Error.stackTraceLimit = 3;
+
+const SALMA = { ...sampleReplies({ filled: true })['GET /me'](), name: 'سلمى' };
+
+function linkedScreens({ screens = {}, groups = {} }) {
+  return [screens, ...Object.values(groups).map((group) => group.screens)]
+    .flatMap(Object.values)
+    .flatMap((entry) => (entry.config ? linkedScreens(entry.config) : entry))
+    .filter((entry) => entry.linking !== undefined && entry.screen !== SignInScreen);
+}
+
+/** A phone crashes on text outside a `Text`, where a browser draws it. */
+function looseText(node) {
+  if (typeof node === 'string') return [node];
+  return node.type === 'Text' ? [] : (node.children ?? []).flatMap(looseText);
+}
+
+const isShown = (component) => screen.UNSAFE_queryAllByType(component).length > 0;
+
+// Each round lets one layer of reads arrive and draw what depends on it.
+async function settle() {
+  for (let round = 0; round < 3; round++) await act(() => jest.advanceTimersByTimeAsync(20));
+}
+
+async function boot({ link = null, replies = {} } = {}) {
+  answerCalls(replies);
+  Linking.getInitialURL.mockResolvedValue(link);
+  render(<App />);
+  await settle();
+}
+
+async function follow(url) {
+  await act(async () => Linking.addEventListener.mock.lastCall[1]({ url }));
+  await settle();
+}
+
+let pressBack;
+let faults;
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  watchSockets();
+  pressBack = watchBackButton();
+  faults = jest
+    .spyOn(console, 'error')
+    .mockImplementation(() => undefined)
+    .mockClear();
+  Linking.addEventListener.mockReturnValue({ remove: jest.fn() });
+});
+
+afterEach(forgetSession);
+
+it('starts in Arabic at sign-in with no network and a broken keystore, and hides the splash', async () => {
+  SecureStore.getItemAsync.mockRejectedValueOnce(new Error('Could not decrypt'));
+  await boot();
+  expect(isShown(SignInScreen)).toBe(true);
+  expect(i18n.t('minutes', { count: 2 })).toBe('دقيقتين');
+  fireEvent(screen.UNSAFE_getAllByProps({ dir: 'rtl' })[0], 'layout');
+  expect(SplashScreen.hide).toHaveBeenCalled();
+  expect(faults).not.toHaveBeenCalled();
+});
+
+it.each(['starts the app', 'arrives later'])(
+  'follows a link that %s once the user has signed in',
+  async (when) => {
+    const link = 'lcs://app/notices';
+    await boot({
+      link: when === 'starts the app' ? link : null,
+      replies: {
+        'POST /auth/request-code': () => ({ id: SAMPLE_ID }),
+        'POST /auth/verify': () => ({ token: 'token', user: { ...SALMA, name: '' } }),
+      },
+    });
+    if (when === 'arrives later') await follow(link);
+    // React Navigation logs, in development only, a link that it cannot follow yet.
+    faults.mockClear();
+    const input = screen.getByPlaceholderText('091 234 5678');
+    fireEvent.changeText(input, '0912345678');
+    fireEvent(input, 'submitEditing');
+    await settle();
+    expect(isShown(CodeScreen)).toBe(true);
+    fireEvent.changeText(
+      screen.UNSAFE_getAllByProps({ autoComplete: 'one-time-code' })[0],
+      '123456',
+    );
+    await settle();
+    expect(isShown(ProfileSetupScreen)).toBe(true);
+
+    act(() => rememberUser(SALMA));
+    await settle();
+    expect(isShown(NoticesScreen)).toBe(true);
+    fireEvent.press(screen.getByLabelText(i18n.t('common.back')));
+    await settle();
+    expect(isShown(HomeScreen)).toBe(true);
+    expect(faults).not.toHaveBeenCalled();
+  },
+);
+
+it.each([
+  ['Arabic, with every field filled', 'ar', true],
+  ['English, with nulls and zeros', 'en', false],
+])('opens every screen by its link in %s, and goes back', async (_name, language, filled) => {
+  usePreferences.setState({ language });
+  await signIn('token', SALMA);
+  await boot({ replies: { ...sampleReplies({ filled }), 'GET /me': () => SALMA } });
+  const screens = linkedScreens(RootStack.config);
+  expect(screens.length).toBeGreaterThan(70);
+
+  const broken = [];
+  for (const { screen: component, linking } of screens) {
+    faults.mockClear();
+    await follow(`lcs://app/${linking.replace(':page', '1').replace(/:\w+/, SAMPLE_ID)}`);
+    const problems = [...looseText(screen.toJSON()), ...faults.mock.calls.map(String)];
+    if (!isShown(component)) problems.push('not shown');
+    if (pressBack() === (component === HomeScreen)) problems.push('back button');
+    if (problems.length > 0) broken.push({ linking, problems });
+  }
+  expect(broken).toEqual([]);
+});
+
+it('shows a closing account its own screen', async () => {
+  await signIn('token', { ...SALMA, status: 'closing' });
+  await boot();
+  expect([isShown(ClosingScreen), isShown(HomeScreen)]).toEqual([true, false]);
+  expect(faults).not.toHaveBeenCalled();
+});
+
+it('stays open when one screen cannot be drawn', async () => {
+  await signIn('token', SALMA);
+  await boot({ replies: { [`GET /polls/${SAMPLE_ID}`]: () => ({}) } });
+  await follow(`lcs://app/polls/${SAMPLE_ID}`);
+  expect(screen.getByText(i18n.t('refusals.server_error'))).toBeTruthy();
+  expect([pressBack(), isShown(HomeScreen)]).toEqual([true, true]);
+});

@@ -1,0 +1,190 @@
+import { keepSocketOpen } from '@lcs/client/socket';
+import { MAX_PHOTO_EDGE } from '@lcs/contracts/api/media';
+import { noticeArrived } from '@lcs/contracts/api/notices';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { reloadAppAsync } from 'expo';
+import { Camera } from 'expo-camera';
+import Constants from 'expo-constants';
+import { getDocumentAsync } from 'expo-document-picker';
+import { ImageManipulator } from 'expo-image-manipulator';
+import * as Location from 'expo-location';
+import * as Network from 'expo-network';
+import * as Notifications from 'expo-notifications';
+import { AppState, I18nManager } from 'react-native';
+import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import { uploadFile } from '../api/media/upload';
+import { serverOrigin } from '../config/server';
+import { asAndroid, watchSockets } from '../testing/phone';
+import { answerCalls } from '../testing/render';
+import { applyDirection } from './direction';
+import { pickPdf } from './documents';
+import { positionIfAllowed } from './location';
+import { watchNetwork } from './network';
+import { pickPhotos } from './photos';
+import { push } from './push';
+
+jest.mock('expo', () => ({ reloadAppAsync: jest.fn() }));
+jest.mock('expo-camera', () => ({ Camera: { requestCameraPermissionsAsync: jest.fn() } }));
+jest.mock('expo-constants', () => ({ expoConfig: {} }));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
+jest.mock('expo-location', () => ({
+  Accuracy: {},
+  getForegroundPermissionsAsync: jest.fn(),
+  getCurrentPositionAsync: jest.fn(),
+}));
+jest.mock('expo-network', () => ({
+  addNetworkStateListener: jest.fn(),
+  getNetworkStateAsync: async () => ({ isConnected: true }),
+}));
+// It has no call that fetches a push token, so asking for one fails the test.
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: {},
+  SchedulableTriggerInputTypes: { DAILY: 'daily' },
+  setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+}));
+jest.mock('react-native-image-picker', () => ({
+  launchCamera: jest.fn(),
+  launchImageLibrary: jest.fn(),
+}));
+
+afterEach(() => jest.restoreAllMocks());
+
+it("finds a development server on the bundle's host, and holds a release to https", () => {
+  Constants.expoConfig = { hostUri: 'laptop.test:8081' };
+  expect(serverOrigin()).toBe('http://laptop.test:4000');
+  Constants.expoConfig = { extra: { isRelease: true, apiUrl: 'https://lcs.test/' } };
+  expect(serverOrigin()).toBe('https://lcs.test');
+  Constants.expoConfig = { extra: { isRelease: true, apiUrl: 'http://lcs.test' } };
+  expect(serverOrigin).toThrow('https');
+});
+
+it('reloads once to turn right to left, even on a phone that ignores the setting', async () => {
+  const forceRTL = jest.spyOn(I18nManager, 'forceRTL');
+  await applyDirection('en');
+  expect(reloadAppAsync).not.toHaveBeenCalled();
+  await applyDirection('ar');
+  await applyDirection('ar');
+  expect(forceRTL).toHaveBeenLastCalledWith(true);
+  expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+});
+
+it('asks about the network again when the app comes back', async () => {
+  watchNetwork();
+  await Promise.resolve();
+  const setAppState = AppState.addEventListener.mock.lastCall[1];
+  setAppState('background');
+  Network.addNetworkStateListener.mock.lastCall[0]({ isConnected: false });
+  expect([focusManager.isFocused(), onlineManager.isOnline()]).toEqual([false, false]);
+  setAppState('active');
+  await Promise.resolve();
+  expect([focusManager.isFocused(), onlineManager.isOnline()]).toEqual([true, true]);
+});
+
+it("reads a driver's position on a timer without ever raising a dialog", async () => {
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: false });
+  expect(await positionIfAllowed()).toBeUndefined();
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+  Location.getCurrentPositionAsync.mockResolvedValue({ coords: { latitude: 32, longitude: 13 } });
+  expect(await positionIfAllowed()).toEqual({ lat: 32, lng: 13 });
+  expect(Location.getCurrentPositionAsync.mock.lastCall[0].mayShowUserSettingsDialog).toBe(false);
+});
+
+describe('photos and documents', () => {
+  it('shrinks by the long side, never enlarges, and takes no more than were asked for', async () => {
+    const sizes = { tall: [3000, 4000], small: [300, 200] };
+    ImageManipulator.manipulate.mockImplementation((uri) => {
+      const [width, height] = sizes[uri];
+      const image = { width, height, release: jest.fn() };
+      const editor = { renderAsync: async () => image, release: jest.fn() };
+      editor.resize = (size) => {
+        image.saveAsync = async ({ format }) => ({ uri: `${Object.entries(size)}.${format}` });
+        return editor;
+      };
+      return editor;
+    });
+    launchImageLibrary.mockResolvedValue({
+      assets: ['tall', 'small', 'extra'].map((uri) => ({ uri })),
+    });
+    expect(await pickPhotos('library', 2)).toEqual([
+      `height,${MAX_PHOTO_EDGE}.jpeg`,
+      'width,300.jpeg',
+    ]);
+    await expect(pickPhotos('library', 3)).rejects.toMatchObject({
+      details: { cause: 'file_unreadable' },
+    });
+  });
+
+  it('opens the camera only once it is allowed, and takes backing out as nothing', async () => {
+    Camera.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
+    await expect(pickPhotos('selfie')).rejects.toMatchObject({ code: 'camera_denied' });
+    expect(launchCamera).not.toHaveBeenCalled();
+
+    Camera.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+    launchCamera.mockResolvedValue({ didCancel: true });
+    expect(await pickPhotos('selfie')).toEqual([]);
+    expect(launchCamera.mock.lastCall[0].cameraType).toBe('front');
+    getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+    expect(await pickPdf()).toBeUndefined();
+  });
+
+  it("hands a file to the phone's own form by its address, and sends it once", async () => {
+    const upload = jest.fn(() => ({ id: 'media' }));
+    answerCalls({ 'POST /media': upload });
+    expect(await uploadFile('cv', 'file:///cv.pdf')).toBe('media');
+    expect(await uploadFile('cv', 'file:///cv.pdf')).toBe('media');
+    expect(upload).toHaveBeenCalledTimes(1);
+    // Android refuses a file part that has no type, and the server one that has no name.
+    expect(upload.mock.lastCall[0].data.getParts()).toMatchObject([
+      { fieldName: 'purpose', string: 'cv' },
+      {
+        uri: 'file:///cv.pdf',
+        headers: {
+          'content-disposition': expect.stringContaining('filename='),
+          'content-type': 'application/octet-stream',
+        },
+      },
+    ]);
+  });
+});
+
+describe('PushService', () => {
+  it("makes Android's channel before asking, and schedules on that channel", async () => {
+    asAndroid();
+    Notifications.requestPermissionsAsync.mockImplementation(async () => ({
+      granted: Notifications.setNotificationChannelAsync.mock.calls.length > 0,
+    }));
+    expect(await push.register()).toBe(true);
+    await push.scheduleLocal({ hour: 6, minute: 30 }, 'Good morning');
+    const [channelId] = Notifications.setNotificationChannelAsync.mock.lastCall;
+    expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
+      identifier: 'Good morning',
+      content: { body: 'Good morning' },
+      trigger: { type: 'daily', hour: 6, minute: 30, channelId },
+    });
+  });
+
+  it('reports a refusal', async () => {
+    Notifications.requestPermissionsAsync.mockResolvedValue({ granted: false });
+    expect(await push.register()).toBe(false);
+  });
+
+  it('delivers notices from the socket until told to stop', () => {
+    const sockets = watchSockets();
+    const close = keepSocketOpen('token');
+    const listener = jest.fn();
+    const stop = push.onMessage(listener);
+    sockets[0].hear(noticeArrived.name, { id: 'first' });
+    sockets[0].hear('wallet.updated', {});
+    stop();
+    sockets[0].hear(noticeArrived.name, { id: 'second' });
+    close();
+    expect(listener.mock.calls).toEqual([[{ id: 'first' }]]);
+  });
+});
