@@ -57,7 +57,9 @@ const THEMES: Record<Scheme, Record<Language, Theme>> = {
 };
 
 /** Lays a view out in one direction. A browser has its own name for this style. */
-export function flowing(direction: 'ltr' | 'rtl'): TextStyle {
+export function flowing(
+  direction: 'ltr' | 'rtl',
+): Pick<TextStyle, 'direction' | 'writingDirection'> {
   return Platform.OS === 'web'
     ? { writingDirection: direction }
     : { direction, writingDirection: direction };
