@@ -49,6 +49,10 @@ export const settings = {
     en: 'We are preparing it, and will tell you when it is ready.',
     ar: 'نجهّز نسختك الآن، وسنخبرك حين تكتمل.',
   },
+  exportFailed: {
+    en: 'We could not prepare your copy. Please ask for it again later.',
+    ar: 'تعذّر تجهيز نسختك. اطلبها من جديد بعد قليل.',
+  },
   exportUntil: { en: 'Available until {{date}}', ar: 'متاحة حتى {{date}}' },
   download: { en: 'Download', ar: 'تنزيل' },
   delete: { en: 'Delete my account', ar: 'حذف حسابي' },

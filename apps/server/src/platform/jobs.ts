@@ -1,10 +1,13 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import { CompiledQuery } from 'kysely';
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Db } from './database/tables';
+import { isOutage } from './outage';
 import type { Bus } from './realtime/bus';
 
 const STOP_WAIT_MS = 5000;
+const OUTAGE_RETRY_MS = 500;
 
 /** A kind of background work. A job may run twice after a crash, so handlers must allow that. */
 export interface Queue<Data extends object> {
@@ -31,13 +34,21 @@ export class Jobs {
   private readonly workerIds = new Map<string, string[]>();
   private readonly sweeps: Sweep[] = [];
   private readonly timers: NodeJS.Timeout[] = [];
+  private isStopping = false;
 
   constructor(
-    store: PgBoss.ConstructorOptions,
+    private readonly store: PgBoss.Db,
     private readonly bus: Bus,
     private readonly log: Logger,
   ) {
-    this.boss = new PgBoss({ ...store, schedule: false, maintenanceIntervalSeconds: 30 });
+    this.boss = new PgBoss({
+      db: {
+        executeSql: (text, values) =>
+          this.runPatiently(text, values) as ReturnType<PgBoss.Db['executeSql']>,
+      },
+      schedule: false,
+      maintenanceIntervalSeconds: 30,
+    });
     this.boss.on('error', (err) => log.warn({ err }, 'The job queue faltered'));
     bus.on('job', ({ queue }) => this.wake(queue));
   }
@@ -100,9 +111,26 @@ export class Jobs {
   }
 
   async stop(): Promise<void> {
+    this.isStopping = true;
     this.timers.forEach(clearInterval);
     await Promise.all(this.sweeps.map((sweep) => sweep.running));
     await this.boss.stop({ timeout: STOP_WAIT_MS });
+  }
+
+  /**
+   * pg-boss does not await the statement that ends a job, so its failure would end the process.
+   * Its statements wait for a lost database instead, and are dropped if the server is stopping.
+   */
+  private async runPatiently(text: string, values: unknown[]): Promise<unknown> {
+    for (;;) {
+      try {
+        return await this.store.executeSql(text, values);
+      } catch (error) {
+        if (this.isStopping) return undefined;
+        if (!isOutage(error)) throw error;
+        await delay(OUTAGE_RETRY_MS);
+      }
+    }
   }
 
   private wake(queue: string): void {

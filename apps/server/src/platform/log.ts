@@ -1,9 +1,16 @@
 import type { FastifyRequest } from 'fastify';
-import { pino, type DestinationStream, type Logger } from 'pino';
+import { destination as logFile, pino, type DestinationStream, type Logger } from 'pino';
 import type { Config } from './config';
 
+const MAX_UNWRITTEN_BYTES = 1024 * 1024;
+
+/** pino's own default ends the process when its output goes to a disk that is full. */
+function standardOutput(): DestinationStream {
+  return logFile({ sync: true, maxLength: MAX_UNWRITTEN_BYTES }).on('error', () => undefined);
+}
+
 /** Logs name the route and the fault, never a header, query, body or row: those hold secrets. */
-export function createLog(config: Config, destination?: DestinationStream): Logger {
+export function createLog(config: Config, destination = standardOutput()): Logger {
   return pino(
     {
       level: config.logLevel,

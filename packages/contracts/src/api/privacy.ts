@@ -12,7 +12,7 @@ export const LATE_MONEY_DAYS = 28;
 
 export const dataExport = z.object({
   id,
-  status: z.enum(['processing', 'ready']),
+  status: z.enum(['processing', 'ready', 'failed']),
   createdAt: moment,
   expiresAt: moment,
 });

@@ -30,6 +30,7 @@ function ExportCard(): ReactNode {
     <Card icon={Download} title={t('settings.export')}>
       <Text>{t('settings.exportText')}</Text>
       <Banner text={latest?.status === 'processing' && t('settings.exportWorking')} />
+      <Banner tone="red" text={latest?.status === 'failed' && t('settings.exportFailed')} />
       {latest?.status === 'ready' && (
         <>
           <Button

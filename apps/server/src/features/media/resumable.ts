@@ -10,6 +10,7 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { newId } from '../../platform/ids';
+import { isOutage } from '../../platform/outage';
 import { assertMayPost } from '../accounts/users';
 import { folderLocker } from './folderLocker';
 import { chargeQuota, UPLOADS_PER_MINUTE } from './quota';
@@ -42,6 +43,7 @@ const CODE_BY_TUS_STATUS: Record<number, RefusalCode> = {
 
 function toRefusal(error: Error | { status_code: number }): Refusal {
   if (isRefusal(error)) return error;
+  if (isOutage(error)) return new Refusal('unavailable');
   const code = 'status_code' in error ? CODE_BY_TUS_STATUS[error.status_code] : undefined;
   return code === 'invalid' ? invalid('file', 'bad_value') : new Refusal(code ?? 'server_error');
 }
@@ -77,7 +79,7 @@ export function addResumableUploads(context: Context, store: ResumableStore): vo
     },
     onResponseError(_request, error) {
       const { status, code, message, details } = toRefusal(error);
-      if (code === 'server_error') log.error({ err: error }, 'An upload failed');
+      if (status >= 500) log.error({ err: error }, 'An upload failed');
       return { status_code: status, body: JSON.stringify({ code, message, ...details }) };
     },
   });

@@ -1,6 +1,7 @@
 import { link, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Readable } from 'node:stream';
+import { Refusal } from '@lcs/contracts/refusal';
 import { FileStore } from '@tus/file-store';
 import { ERRORS, Upload } from '@tus/server';
 import type { ExpressionBuilder, Expression, SqlBool } from 'kysely';
@@ -18,6 +19,14 @@ export class ResumableStore extends FileStore {
     this.extensions = ['creation', 'creation-with-upload', 'termination'];
   }
 
+  override create(upload: Upload): Promise<Upload> {
+    // The quota was charged first, and every retry against a full disk would use more of it.
+    return super.create(upload).catch(async (error: unknown) => {
+      await this.remove(upload.id);
+      throw error;
+    });
+  }
+
   /** tus calls this under the upload's lock, so it also finishes what a crash cut short. */
   override async getUpload(id: string): Promise<Upload> {
     const finished = await this.findFinished(id);
@@ -29,10 +38,10 @@ export class ResumableStore extends FileStore {
 
   override async write(bytes: Readable, id: string, offset: number): Promise<number> {
     if (await this.findFinished(id)) return offset;
-    await super.write(bytes, id, offset).catch((error: unknown) => {
+    await super.write(bytes, id, offset).catch(() => {
       // A dropped connection or too long a body is the sender's fault, not the disk's.
       const isSenders = bytes.errored && !('syscall' in bytes.errored);
-      throw isSenders ? ERRORS.ABORTED : error;
+      throw isSenders ? ERRORS.ABORTED : new Refusal('unavailable');
     });
     return (await this.getUpload(id)).offset;
   }

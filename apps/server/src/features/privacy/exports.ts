@@ -34,10 +34,22 @@ async function build(
   const isWanted = await db
     .selectFrom('dataExports')
     .select('id')
-    .where((eb) => eb.and({ userId, id, status: 'processing' }))
+    .where((eb) => eb.and({ userId, id }))
+    .where('status', '!=', 'ready')
     .executeTakeFirst();
   if (!isWanted) return;
-  await writeArchive(context, userId, path);
+  try {
+    await writeArchive(context, userId, path);
+  } catch (error) {
+    // The queue tries a few more times. Until one works, the owner is not left waiting.
+    await rm(path, { force: true });
+    await db
+      .updateTable('dataExports')
+      .set({ status: 'failed' })
+      .where((eb) => eb.and({ userId, id }))
+      .execute();
+    throw error;
+  }
   await db.transaction().execute(async (trx) => {
     const ready = await trx
       .updateTable('dataExports')

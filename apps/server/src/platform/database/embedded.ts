@@ -53,7 +53,7 @@ export async function openEmbedded(folder: string | undefined): Promise<Engine> 
       end: () => Promise.resolve(),
     },
     jobStore: {
-      db: { executeSql: (text, values) => onlyConnection.runExclusive(() => run(text, values)) },
+      executeSql: (text, values) => onlyConnection.runExclusive(() => run(text, values)),
     },
     async listen(listener) {
       await onlyConnection.runExclusive(() => database.listen(SIGNAL_CHANNEL, listener.onPayload));

@@ -15,7 +15,7 @@ export interface Listener {
 /** What differs between a PostgreSQL server and the embedded database. */
 export interface Engine {
   pool: PostgresPool;
-  jobStore: PgBoss.ConstructorOptions;
+  jobStore: PgBoss.Db;
   listen(listener: Listener): Promise<void>;
   close(): Promise<void>;
 }

@@ -1,11 +1,7 @@
 import { describeIssue, isRefusal, Refusal } from '@lcs/contracts/refusal';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ZodError } from 'zod';
-
-// A full disk, a lost connection, and PostgreSQL's classes for those and for a shutdown.
-const OUTAGE_CODE = /^(ENOSPC|EDQUOT|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|(08|53|57P).+)$/;
-const OUTAGE_MESSAGE =
-  /Connection terminated|not queryable|timeout exceeded when trying to connect|\.s\.PGSQL\./;
+import { isOutage } from '../outage';
 
 function toRefusal(error: FastifyError): Refusal {
   if (isRefusal(error)) return error;
@@ -15,8 +11,7 @@ function toRefusal(error: FastifyError): Refusal {
   if (error.statusCode === 404) return new Refusal('not_found');
   if (error.statusCode && error.statusCode < 500)
     return new Refusal('invalid', { field: '', cause: 'bad_value' });
-  const isOutage = OUTAGE_CODE.test(error.code) || OUTAGE_MESSAGE.test(error.message);
-  return new Refusal(isOutage ? 'unavailable' : 'server_error');
+  return new Refusal(isOutage(error) ? 'unavailable' : 'server_error');
 }
 
 export function sendRefusal(
