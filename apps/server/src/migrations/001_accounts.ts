@@ -79,6 +79,7 @@ create table notices (
   primary key (user_id, id)
 );
 create index on notices (user_id, id) where not is_read;
+create index on notices ((params ->> 'personId') collate "C") where params ->> 'personId' is not null;
 
 create table audit_log (
   id uuid primary key,

@@ -1,6 +1,9 @@
 export default /* sql */ `
 -- Turns a day into a range of ids, which is how an account's entries are ordered.
 create index transactions_by_time on transactions (created_at, id);
+-- For the history's filter by kind. Transfers are most of a history, so they are spared the upkeep.
+create index on transactions (from_id, type, id) where type <> 'transfer' and from_id is not null;
+create index on transactions (to_id, type, id) where type <> 'transfer' and to_id is not null;
 
 create table payment_requests (
   id uuid primary key,

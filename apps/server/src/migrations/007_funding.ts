@@ -25,6 +25,7 @@ create table topups (
 );
 create index on topups (user_id, id);
 create index on topups (status, id);
+create index on topups (user_id, credited_day) include (arrived_amount);
 create index on topups (entered_by, credited_day) include (arrived_amount);
 
 create table cashouts (

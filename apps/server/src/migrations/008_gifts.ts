@@ -33,5 +33,19 @@ create table gift_sends (
 );
 create index on gift_sends (from_id, id);
 create index on gift_sends (to_id, id);
-create index on gift_sends (context, id);
+
+create table video_earnings (
+  context text collate "C" primary key,
+  earned bigint not null
+);
+-- Once for each ledger batch. The batch holds the author's account, so these rows cannot deadlock.
+create function add_video_earnings() returns trigger language plpgsql as $$
+begin
+  insert into video_earnings as total
+  select context, sum(earned) from sent where context like 'video:%' group by context
+  on conflict (context) do update set earned = total.earned + excluded.earned;
+  return null;
+end $$;
+create trigger add_earnings after insert on gift_sends referencing new table as sent
+for each statement execute function add_video_earnings();
 `;

@@ -29,6 +29,8 @@ create index on videos (city, live_id) where is_listed;
 create index on videos (topic, live_id) where is_listed;
 create index on videos (author_id, live_id) where is_listed;
 create index on videos using gin (search gin_trgm_ops) where is_listed;
+-- With fewer samples, a rare word that is in one looks common, and the planner reads the whole table.
+alter table videos alter search set statistics 1000;
 create index on videos (deleted_at) where deleted_at is not null;
 
 create table video_likes (
@@ -77,6 +79,24 @@ create index on follows (creator_id);
 
 create table creators (
   user_id uuid primary key references users,
-  followers integer not null
+  followers integer not null default 0,
+  videos integer not null default 0,
+  likes integer not null default 0
 );
+
+create function count_listed_video() returns trigger language plpgsql as $$
+begin
+  if new.is_listed then
+    insert into creators (user_id) values (new.author_id) on conflict do nothing;
+  end if;
+  update creators set
+    videos = videos + new.is_listed::int - old.is_listed::int,
+    likes = likes + new.likes * new.is_listed::int - old.likes * old.is_listed::int
+  where user_id = new.author_id;
+  return null;
+end $$;
+-- At commit, so that a creator's row is locked last, and only for a moment.
+create constraint trigger count_for_creator after update on videos initially deferred for each row
+when (old.is_listed <> new.is_listed or new.is_listed and old.likes <> new.likes)
+execute function count_listed_video();
 `;

@@ -76,6 +76,7 @@ create table listed_words (
   created_at timestamptz not null
 );
 create index on listed_words (first_word);
+create index on listed_words using gin (folded gin_trgm_ops);
 
 create table banned_numbers (
   phone_hash text primary key,

@@ -19,6 +19,7 @@ create index on job_posts (id) where status = 'open';
 create index on job_posts (city, id) where status = 'open';
 create index on job_posts (city, kind, sector, id) where status = 'open';
 create index on job_posts using gin (search gin_trgm_ops) where status = 'open';
+alter table job_posts alter search set statistics 500;
 
 create table applications (
   id uuid primary key,
@@ -31,4 +32,6 @@ create table applications (
 );
 create index on applications (job_id, id);
 create index on applications (applicant_id, id);
+-- Told of few rows for each value, the planner would read all of a popular post's to find one.
+alter table applications alter job_id set (n_distinct = 1000), alter applicant_id set (n_distinct = 1000);
 `;

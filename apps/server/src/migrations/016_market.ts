@@ -20,4 +20,5 @@ create index on listings (city, id) where status = 'active';
 create index on listings (city, condition, id) where status = 'active';
 create index on listings (city, id) where status = 'active' and original_price is not null;
 create index on listings using gin (search gin_trgm_ops) where status = 'active';
+alter table listings alter search set statistics 500;
 `;

@@ -22,6 +22,7 @@ create index on projects (status, id) where outcome is null;
 create index on projects (closes_at) where status in ('draft', 'funding');
 create index on projects (id) where outcome is null and visibility = 'removed';
 create index on projects using gin (search gin_trgm_ops);
+alter table projects alter search set statistics 500;
 
 create table holdings (
   id uuid primary key,
@@ -35,4 +36,15 @@ create table holdings (
 create index on holdings (project_id, user_id);
 create index on holdings (user_id, id);
 create index on holdings (id) where status = 'refunding';
+
+-- The sum of every escrow account, which the finance page would otherwise add up.
+create table escrow_total (balance bigint not null);
+insert into escrow_total values (0);
+create function follow_escrow() returns trigger language plpgsql as $$
+begin
+  update escrow_total set balance = balance + new.balance - old.balance;
+  return null;
+end $$;
+create trigger follow_escrow after update on accounts for each row
+when (new.id like 'escrow:%') execute function follow_escrow();
 `;

@@ -13,6 +13,7 @@ create table drivers (
   is_located boolean not null default false
 );
 create index on drivers (online_until);
+create index on drivers (lat, online_until);
 
 create table seat_offers (
   id uuid primary key,

@@ -39,8 +39,8 @@ export function addCashOutQueue(context: Context): void {
     return find(id);
   }
 
-  http.handle(cashOutRoutes.queue, ({ query: { q, status, ...page } }) => {
-    const found = q ? cashOuts.where(matchesSlip(q)) : cashOuts;
+  http.handle(cashOutRoutes.queue, async ({ query: { q, status, ...page } }) => {
+    const found = q ? cashOuts.where(await matchesSlip(db, 'cashouts', q)) : cashOuts;
     // Whoever has waited longest comes first.
     const order = status === 'requested' || status === 'approved' ? 'asc' : 'desc';
     return paginate(status ? found.where('status', '=', status) : found, page, 'id', order);

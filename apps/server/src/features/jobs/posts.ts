@@ -47,7 +47,7 @@ export function addJobPosts(context: Context): void {
     const open = selectJobs(db, viewer.id)
       .where((eb) => eb.and({ status: 'open', city, sector, kind }))
       .where(liveFor(viewer.id, 'jobPosts', 'ownerId'))
-      .where(matchesSearch('search', q));
+      .where(matchesSearch('jobPosts', 'search', q));
     return paginate(open, query);
   });
 

@@ -73,7 +73,7 @@ export function addListings(context: Context): void {
       .where((eb) => eb.and({ status: 'active', city, condition }))
       .$if(filter === 'discounts', (all) => all.where('originalPrice', 'is not', null))
       .where(liveFor(viewer.id, 'listings', 'sellerId'))
-      .where(matchesSearch('search', q));
+      .where(matchesSearch('listings', 'search', q));
     return mapPage(await paginate(active, query), toListing);
   });
 

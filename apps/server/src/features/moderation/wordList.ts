@@ -23,7 +23,10 @@ export function addWordList(context: Context): void {
 
   http.handle(moderationRoutes.words, ({ query }) =>
     paginate(
-      db.selectFrom('listedWords').selectAll().where(matchesSearch('folded', query.q)),
+      db
+        .selectFrom('listedWords')
+        .selectAll()
+        .where(matchesSearch('listedWords', 'folded', query.q)),
       query,
     ),
   );

@@ -55,7 +55,7 @@ export function notices({ http, db, hub, personalData }: Context): void {
       await trx
         .updateTable('notices')
         .set({ params: NAMELESS })
-        .where(sql`params ->> 'personId'`, '=', userId)
+        .where(sql`(params ->> 'personId') collate "C"`, '=', userId)
         .execute();
     },
   });

@@ -15,7 +15,7 @@ export function addProposals(context: Context): void {
     const listed = selectProjects(db, viewer.id)
       .where('status', 'in', ['funding', 'funded'])
       .where(liveFor(viewer.id, 'projects', 'ownerId'))
-      .where(matchesSearch('search', query.q));
+      .where(matchesSearch('projects', 'search', query.q));
     return paginate(listed, query);
   });
 

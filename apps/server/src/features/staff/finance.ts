@@ -1,20 +1,40 @@
-import { oversightRoutes } from '@lcs/contracts/api/oversight';
-import { DAY_MS, libyanDay, TIME_ZONE } from '@lcs/contracts/rules/calendar';
+import { MAX_VOLUME_DAYS, oversightRoutes, type Volume } from '@lcs/contracts/api/oversight';
+import { DAY_MS, HOUR_MS, libyanDay } from '@lcs/contracts/rules/calendar';
 import { sql, type AliasedRawBuilder } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context';
 import { account } from '../../ledger/accounts';
 import { checkLedger } from '../../ledger/check';
 import { fromNow } from '../../platform/clock';
+import type { Db } from '../../platform/database/tables';
+import { midnightOf } from '../wallet/periods';
 
 /** The check reads the whole ledger. */
 const CHECK_LIMIT = { limit: { max: 60, perSec: 60 } };
+/** A payment that began before midnight has committed by then. */
+const SETTLING_MS = HOUR_MS;
 
-function balanceOf<Name extends string>(
-  name: Name,
-  idPattern: string,
-): AliasedRawBuilder<number, Name> {
-  return sql<number>`(select coalesce(sum(balance), 0)::bigint from accounts
-    where id like ${idPattern})`.as(name);
+function balanceOf<Name extends string>(name: Name, id: string): AliasedRawBuilder<number, Name> {
+  return sql<number>`(select balance from accounts where id = ${id})`.as(name);
+}
+
+function volumeOn(db: Db, day: string): Promise<Volume['totals']> {
+  return (
+    db
+      .selectFrom('transactions')
+      .select([
+        sql<string>`${day}::text`.as('day'),
+        'type',
+        sql<number>`count(*)`.as('count'),
+        sql<number>`sum(amount)::bigint`.as('amount'),
+      ])
+      .where('createdAt', '>=', midnightOf(day))
+      .where('createdAt', '<', midnightOf(day, 1))
+      // A cash-out counts when it is requested; paying it out is the same money again.
+      .where((eb) => eb('type', '!=', 'cashout').or('fromId', 'is not', null))
+      .groupBy('type')
+      .execute()
+  );
 }
 
 export function addFinance({ http, db, clock }: Context): void {
@@ -26,7 +46,7 @@ export function addFinance({ http, db, clock }: Context): void {
         balanceOf('bank', account.bank),
         balanceOf('heldCashOuts', account.heldCashOuts),
         balanceOf('revenue', account.revenue),
-        balanceOf('escrow', account.escrow('%')),
+        sql<number>`(select balance from escrow_total)`.as('escrow'),
       ])
       .executeTakeFirstOrThrow();
     const deposits = 0 - bank;
@@ -35,24 +55,19 @@ export function addFinance({ http, db, clock }: Context): void {
     return { ...owed, deposits, wallets };
   });
 
+  // A day that has ended no longer changes, so only the last day or two are added up each time.
+  const endedDays = new LRUCache<string, Volume['totals']>({ max: MAX_VOLUME_DAYS });
   http.handle(oversightRoutes.volume, async ({ query }) => {
     const days = Array.from({ length: query.days }, (_, index) =>
       libyanDay(fromNow(clock, (index + 1 - query.days) * DAY_MS)),
     );
-    const totals = await db
-      .selectFrom('transactions')
-      .select([
-        sql<string>`(created_at at time zone ${sql.lit(TIME_ZONE)})::date`.as('day'),
-        'type',
-        sql<number>`count(*)`.as('count'),
-        sql<number>`sum(amount)::bigint`.as('amount'),
-      ])
-      .where('createdAt', '>=', sql<Date>`${days[0]}::text::timestamp at time zone ${TIME_ZONE}`)
-      // A cash-out counts when it is requested; paying it out is the same money again.
-      .where((eb) => eb('type', '!=', 'cashout').or('fromId', 'is not', null))
-      .groupBy(['day', 'type'])
-      .orderBy('day')
-      .execute();
+    const firstOpenDay = libyanDay(fromNow(clock, -SETTLING_MS));
+    const totals: Volume['totals'] = [];
+    for (const day of days) {
+      const ofDay = endedDays.get(day) ?? (await volumeOn(db, day));
+      if (day < firstOpenDay) endedDays.set(day, ofDay);
+      totals.push(...ofDay);
+    }
     return { days, totals };
   });
 }

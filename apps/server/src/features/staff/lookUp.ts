@@ -15,7 +15,8 @@ function matchesUser(typed: string | undefined): RawBuilder<SqlBool> {
   const address = recipientAddress.safeParse(typed).data;
   const national = nationalNumber.safeParse(typed).data;
   const [emailAddress, userId] = [email, id].map((field) => field.safeParse(typed).data);
-  if (!(address ?? national ?? emailAddress ?? userId)) return matchesSearch('searchName', typed);
+  if (!(address ?? national ?? emailAddress ?? userId))
+    return matchesSearch('users', 'searchName', typed);
   // Not one or the other: `218…` with twelve digits could be a phone or a national number.
   return sql<SqlBool>`(phone = ${address ?? null} or wallet_number = ${address ?? null}
     or email = ${emailAddress ?? null} or id = ${userId ?? null}

@@ -24,8 +24,8 @@ export function addTopUpQueue(context: Context): void {
   const find = (id: string): Promise<TopUpRow & { customer: Customer }> =>
     topUps.where('id', '=', id).executeTakeFirstOrThrow(notFound);
 
-  http.handle(topUpRoutes.queue, ({ query }) => {
-    const found = query.q ? topUps.where(matchesSlip(query.q)) : topUps;
+  http.handle(topUpRoutes.queue, async ({ query }) => {
+    const found = query.q ? topUps.where(await matchesSlip(db, 'topups', query.q)) : topUps;
     return paginate(query.status ? found.where('status', '=', query.status) : found, query);
   });
 

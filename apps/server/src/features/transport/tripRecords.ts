@@ -12,6 +12,7 @@ export type TripRecord = WithDates<Trip>;
 
 const NEARBY_KM = 15;
 const KM_PER_DEGREE = 111.2;
+const NEARBY_DEGREES = NEARBY_KM / KM_PER_DEGREE;
 
 // Literals, so that the partial indexes on these statuses apply.
 export const IS_REQUESTED = sql<SqlBool>`trips.status = 'requested'`;
@@ -26,7 +27,11 @@ export const REACHES_DRIVER: RawBuilder<SqlBool> = sql`(
   and coalesce(
     trips.asked_driver_id = drivers.user_id,
     (drivers.lat - (pickup ->> 'lat')::float8) ^ 2 + ((drivers.lng - (pickup ->> 'lng')::float8) * cosd(drivers.lat)) ^ 2
-      < ${(NEARBY_KM / KM_PER_DEGREE) ** 2}::float8))`;
+      < ${NEARBY_DEGREES ** 2}::float8))`;
+
+/** Wider than `REACHES_DRIVER`, but an index can answer it: a band of latitude round the pickup. */
+const MAY_REACH_DRIVER = sql<SqlBool>`(drivers.user_id = trips.asked_driver_id or drivers.lat
+  between (pickup ->> 'lat')::float8 - ${NEARBY_DEGREES} and (pickup ->> 'lat')::float8 + ${NEARBY_DEGREES})`;
 
 export function tripRecords(db: Db): SelectQueryBuilder<Tables, 'trips', TripRecord> {
   return db
@@ -87,6 +92,7 @@ export async function tellNearbyDrivers(
     .select('drivers.userId')
     .where('trips.id', '=', id)
     .where('onlineUntil', '>', clock.now())
+    .where(MAY_REACH_DRIVER)
     .where(REACHES_DRIVER)
     .execute();
   await bus.send(

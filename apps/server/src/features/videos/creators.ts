@@ -10,8 +10,6 @@ import { isFollowedBy } from './reading';
 const FOLLOWS = { max: 60, perSec: 60 };
 
 function findCreator(db: Db, viewerId: string, creatorId: string): Promise<Creator> {
-  // One person's videos, which the daily upload quota keeps few.
-  const theirs = sql`from videos where author_id = users.id and is_listed`;
   return db
     .selectFrom('users')
     .leftJoin('creators', 'creators.userId', 'users.id')
@@ -20,8 +18,8 @@ function findCreator(db: Db, viewerId: string, creatorId: string): Promise<Creat
       'name',
       'city',
       sql<number>`coalesce(followers, 0)`.as('followers'),
-      sql<number>`(select count(*)::int ${theirs})`.as('videos'),
-      sql<number>`(select coalesce(sum(likes), 0)::int ${theirs})`.as('likes'),
+      sql<number>`coalesce(videos, 0)`.as('videos'),
+      sql<number>`coalesce(likes, 0)`.as('likes'),
       isFollowedBy(viewerId, 'users.id').as('isFollowing'),
     ])
     .where('id', '=', creatorId)

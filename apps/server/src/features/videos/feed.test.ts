@@ -74,7 +74,8 @@ describe('feeds', () => {
     expect(await feedIds(viewer, { authorId: east.user.id })).toEqual([aid.id]);
     expect(await feedIds(viewer, { from: 'following' })).toEqual([sale.id]);
     expect(await feedIds(viewer, { q: 'الاوليه الاسعافات' })).toEqual([aid.id]);
-    expect(await feedIds(viewer, { q: '%' })).toEqual([sale.id]);
+    for (const q of ['%', 'رب', 'من', 'زي', '100%'])
+      expect(await feedIds(viewer, { q })).toEqual([sale.id]);
     expect(await outcome(feedIds(viewer, { cursor: 'x' }))).toMatchObject({
       code: 'invalid',
       field: 'cursor',

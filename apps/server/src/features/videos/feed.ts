@@ -21,7 +21,7 @@ export async function readFeed(
     .selectFrom('videos')
     .select(['id', 'liveId'])
     .where(IS_LISTED)
-    .where(matchesSearch('search', q))
+    .where(matchesSearch('videos', 'search', q))
     .orderBy('liveId', 'desc')
     .limit(limit + 1);
   if (cursor) newest = newest.where('liveId', '<', cursor);

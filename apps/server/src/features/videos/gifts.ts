@@ -6,8 +6,8 @@ import { mapPage, paginate } from '../../platform/database/queries';
 import { registerGiftContext } from '../gifts/contexts';
 import { IS_LISTED, toVideo, videosSeenBy } from './reading';
 
-const EARNED = sql<number>`(select coalesce(sum(earned), 0)::bigint from gift_sends
-  where context = 'video:' || videos.id)`;
+const EARNED = sql<number>`coalesce((select earned from video_earnings
+  where context = 'video:' || videos.id), 0)`;
 
 /** Gifts on videos, and the author's list that shows what each earned. */
 export function addGifts(context: Context): void {

@@ -55,6 +55,11 @@ declare module '../../platform/database/tables' {
       isListed: GeneratedAlways<boolean>;
     };
     follows: { followerId: string; creatorId: string; createdAt: Date };
-    creators: { userId: string; followers: number };
+    creators: {
+      userId: string;
+      followers: number;
+      videos: Generated<number>;
+      likes: Generated<number>;
+    };
   }
 }

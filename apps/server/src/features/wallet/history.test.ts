@@ -1,3 +1,4 @@
+import { giftRoutes } from '@lcs/contracts/api/gifts';
 import { walletRoutes } from '@lcs/contracts/api/wallet';
 import { DAY_MS, HOUR_MS } from '@lcs/contracts/rules/calendar';
 import { dinars } from '@lcs/contracts/rules/money';
@@ -55,11 +56,31 @@ it('filters by kind and direction, and searches names, notes, amounts and refere
 it('looks only so far back in one call, and goes on from its cursor', async () => {
   const a = await world.citizen({ balance: dinars(1) });
   await Promise.all(Array.from({ length: MAX_SCANNED + 10 }, () => credit(a, 1)));
-  const first = await a.call(walletRoutes.history, { query: { type: 'topup' } });
+  const first = await a.call(walletRoutes.history, { query: { q: 'top' } });
   expect(first).toEqual({ items: [], nextCursor: expect.any(String) });
-  expect(await changesOf(a, { type: 'topup', cursor: first.nextCursor })).toEqual([dinars(1)]);
+  expect(await changesOf(a, { q: 'top', cursor: first.nextCursor })).toEqual([dinars(1)]);
+  expect(await changesOf(a, { type: 'topup' })).toEqual([dinars(1)]);
   const csv = await statementOf(a, { from: '2027-01-01', to: '2027-12-31' });
   expect(new Set(csv.trim().split('\r\n')).size).toBe(1 + 1 + MAX_SCANNED + 10);
+});
+
+it('pages through one kind, past gifts that earned nothing', async () => {
+  const [a, b] = [
+    await world.citizen({ balance: dinars(50) }),
+    await world.citizen({ balance: dinars(50) }),
+  ];
+  const [jasmine] = (await a.call(giftRoutes.catalogue)).items;
+  const give = (from, to) =>
+    from.call(giftRoutes.send, {
+      body: { giftId: jasmine.id, toId: to.user.id, context: 'profile', pin: PIN },
+    });
+  await credit(a, 7);
+  await give(a, b);
+  for (let gifts = 0; gifts < 3; gifts++) await give(b, a);
+  const query = { type: 'gift', limit: 1 };
+  const first = await a.call(walletRoutes.history, { query });
+  expect(first.items).toMatchObject([{ change: -jasmine.price }]);
+  expect(await changesOf(a, { ...query, cursor: first.nextCursor })).toEqual([7]);
 });
 
 it("follows a cash-out's status", async () => {

@@ -5,7 +5,7 @@ import { parseAmount } from '@lcs/contracts/rules/money';
 import { foldForSearch } from '@lcs/contracts/rules/typedInput';
 import type { Context } from '../../context';
 import type { Db } from '../../platform/database/tables';
-import { findReceipt, readReceipts, walkReceipts, type Receipt } from './receipts';
+import { findReceipt, walkReceipts, type Receipt } from './receipts';
 
 /**
  * How far back one filtered call looks before it hands back a cursor. This bounds its cost on any
@@ -43,12 +43,11 @@ export async function readHistory(
   userId: string,
   query: HistoryQuery,
 ): Promise<Page<Receipt>> {
-  const { cursor, limit, type, direction, q } = query;
-  const range = { before: cursor };
-  const receipts =
-    type || direction || q
-      ? walkReceipts(db, userId, range, 'desc')
-      : await readReceipts(db, userId, range, limit + 1);
+  const { cursor, limit, type } = query;
+  const receipts = walkReceipts(db, userId, { before: cursor }, 'desc', {
+    firstStep: limit + 1,
+    type,
+  });
   const isWanted = filterOf(query);
   const items: Receipt[] = [];
   let scanned = 0;

@@ -1,4 +1,4 @@
-import type { Transaction } from '@lcs/contracts/api/wallet';
+import type { Transaction, TransactionType } from '@lcs/contracts/api/wallet';
 import { notFound } from '@lcs/contracts/refusal';
 import { sql, type RawBuilder } from 'kysely';
 import { account } from '../../ledger/accounts';
@@ -17,7 +17,10 @@ export interface IdRange {
   before?: string;
 }
 
+type Direction = 'asc' | 'desc';
+
 const WALK_STEP = 500;
+const STEP_GROWTH = 3;
 
 export function walletAccounts(userId: string): string[] {
   return [account.balance(userId), account.gifts(userId)];
@@ -32,14 +35,16 @@ export function within({ from, before }: IdRange): RawBuilder<boolean> {
     and ${before ? sql`transaction_id < ${before}` : sql`true`}`;
 }
 
+function first(limit: number, direction: Direction): RawBuilder<unknown> {
+  return sql`order by transaction_id ${sql.raw(direction)} limit ${limit}`;
+}
+
 async function selectReceipts(
   db: Db,
   userId: string,
   condition: RawBuilder<boolean>,
-  limit: number,
-  direction: 'asc' | 'desc',
+  firstOnes: RawBuilder<unknown>,
 ): Promise<Receipt[]> {
-  const firstOnes = sql`order by transaction_id ${sql.raw(direction)} limit ${limit}`;
   // Each account is read on its own, in index order. One scan of both would sort all their entries.
   const perAccount = walletAccounts(userId).map(
     (id) => sql`(select * from entries where account_id = ${id} and ${condition} ${firstOnes})`,
@@ -57,34 +62,50 @@ async function selectReceipts(
   return rows;
 }
 
-export function readReceipts(
-  db: Db,
+/** Narrows a condition to the next few of a user's transactions of one kind, by that kind's indexes. */
+function ofType(
   userId: string,
-  range: IdRange,
-  limit: number,
-): Promise<Receipt[]> {
-  return selectReceipts(db, userId, within(range), limit, 'desc');
+  type: TransactionType,
+  condition: RawBuilder<boolean>,
+  firstOnes: RawBuilder<unknown>,
+): RawBuilder<boolean> {
+  const sides = ['from_id', 'to_id'].map(
+    // A gift that earns nothing has no entry in its recipient's wallet.
+    (side) => sql`(select transaction_id
+      from (select id as transaction_id from transactions where ${sql.raw(side)} = ${userId} and type = ${type}) t
+      where ${condition} and (select true from entries e where e.transaction_id = t.transaction_id
+        and account_id = any(${walletAccounts(userId)}::text[]) limit 1) ${firstOnes})`,
+  );
+  return sql`transaction_id = any(array(${sql.join(sides, sql` union all `)}))`;
 }
 
 export async function findReceipt(db: Db, userId: string, id: string): Promise<Receipt> {
-  const [receipt] = await selectReceipts(db, userId, sql`transaction_id = ${id}`, 1, 'desc');
+  const [receipt] = await selectReceipts(db, userId, sql`transaction_id = ${id}`, first(1, 'desc'));
   if (!receipt) throw notFound();
   return receipt;
 }
 
-/** Every receipt in a range, read a few hundred at a time so that no query or array grows large. */
+/**
+ * Every receipt in a range, read in steps that grow to a few hundred, so that a page which fills at
+ * once reads little and no query or array grows large. `type` is a hint: others may still come.
+ */
 export async function* walkReceipts(
   db: Db,
   userId: string,
   range: IdRange,
-  direction: 'asc' | 'desc',
+  direction: Direction,
+  { firstStep = WALK_STEP, type }: { firstStep?: number; type?: TransactionType } = {},
 ): AsyncGenerator<Receipt> {
   const beyond = sql.raw(direction === 'asc' ? '>' : '<');
   let condition = within(range);
-  for (;;) {
-    const step = await selectReceipts(db, userId, condition, WALK_STEP, direction);
+  for (let size = firstStep; ; size = Math.min(size * STEP_GROWTH, WALK_STEP)) {
+    const narrowed =
+      type && type !== 'transfer'
+        ? ofType(userId, type, condition, first(size, direction))
+        : condition;
+    const step = await selectReceipts(db, userId, narrowed, first(size, direction));
     yield* step;
-    const last = step[WALK_STEP - 1];
+    const last = step[size - 1];
     if (!last) return;
     const farEnd = direction === 'asc' ? { before: range.before } : { from: range.from };
     condition = sql`${within(farEnd)} and transaction_id ${beyond} ${last.id}`;

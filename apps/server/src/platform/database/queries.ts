@@ -2,7 +2,7 @@ import type { Page, PageQuery } from '@lcs/contracts/fields';
 import { foldForSearch } from '@lcs/contracts/rules/typedInput';
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { PLAN_ONCE_MARK } from './engine';
-import type { Db } from './tables';
+import type { Db, Tables } from './tables';
 
 /**
  * Ends a hot statement, by `modifyEnd(PLAN_ONCE)` or at the end of raw SQL, to skip parsing and
@@ -36,13 +36,34 @@ export function searchText(...parts: string[]): string {
   return foldForSearch(parts.join(' '));
 }
 
+/** No index holds symbols or emoji, so a search for those alone reads only the newest rows. */
+const ROWS_SEARCHED_FOR_SYMBOLS = 2000;
+const TRIGRAM = /[\p{L}\p{N}]{3}/u;
+const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
+
+/** With no trigram of its own, a word can use the index only where it starts a word or follows ال. */
+function patternsOf(word: string): string[] {
+  const plain = word.replace(/[\\%_]/g, '\\$&');
+  const isShort = LETTER_OR_DIGIT.test(word) && !TRIGRAM.test(word);
+  return isShort ? [`${plain}%`, `% ${plain}%`, `%ال${plain}%`] : [`%${plain}%`];
+}
+
 /** True when the column holds every word of what was typed, and for an empty search. */
-export function matchesSearch(column: string, typed = ''): RawBuilder<SqlBool> {
-  const words = foldForSearch(typed).split(' ').filter(Boolean);
-  const tests = words.map(
-    (word) => sql`${sql.ref(column)} like ${`%${word.replace(/[\\%_]/g, '\\$&')}%`}`,
-  );
-  return tests.length > 0 ? sql<SqlBool>`(${sql.join(tests, sql` and `)})` : sql<SqlBool>`true`;
+export function matchesSearch(
+  table: keyof Tables,
+  column: string,
+  typed = '',
+): RawBuilder<SqlBool> {
+  const folded = foldForSearch(typed);
+  if (!folded) return sql`true`;
+  const tests = folded.split(' ').map((word) => {
+    const likes = patternsOf(word).map((pattern) => sql`${sql.ref(column)} like ${pattern}`);
+    return sql`(${sql.join(likes, sql` or `)})`;
+  });
+  const matches = sql<SqlBool>`(${sql.join(tests, sql` and `)})`;
+  if (LETTER_OR_DIGIT.test(folded)) return matches;
+  return sql`id = any(array(select id from (select id, ${sql.ref(column)} from ${sql.table(table)}
+    order by id desc limit ${ROWS_SEARCHED_FOR_SYMBOLS}) newest where ${matches}))`;
 }
 
 /** A value for a `jsonb` column. The driver would send a bare array as a PostgreSQL array. */
