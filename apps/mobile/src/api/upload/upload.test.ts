@@ -26,6 +26,7 @@ jest.mock('expo-file-system', () => {
     const copy = async (to) => void mockDisk.set(to.uri, mockDisk.get(uri));
     return {
       uri,
+      name: uri.split('/').pop(),
       size: mockDisk.get(uri),
       exists: mockDisk.has(uri),
       create() {},
@@ -35,7 +36,8 @@ jest.mock('expo-file-system', () => {
       open: () => ({ readBytes: (length) => new Uint8Array(length), close() {} }),
     };
   }
-  const Paths = { document: { uri: 'file:///files' }, cache: { uri: 'file:///cache' } };
+  const list = () => [...mockDisk.keys()].map((uri) => entry(uri));
+  const Paths = { document: { uri: 'file:///files' }, cache: { uri: 'file:///cache', list } };
   return { File: entry, Directory: entry, Paths, FileMode: {} };
 });
 
@@ -110,6 +112,16 @@ it('asks for the camera only to record, and leaves the gallery usable after a re
   expect(useVideoDraft.getState().video.bytes).toBe(5);
   expect(mockDisk.has('file:///DCIM/original.mp4')).toBe(true);
   expect(Camera.requestCameraPermissionsAsync).toHaveBeenCalledTimes(1);
+});
+
+it("deletes the spare copy that Android's picker leaves, and nothing else", async () => {
+  mockDisk.set('file:///cache/rn_image_picker_spare.mp4', 5).set('file:///cache/photo.jpg', 1);
+  offer(launchImageLibrary, 5, {}, 'file:///cache/rn_image_picker_chosen.mp4');
+  await chooseVideo('library');
+  expect(useVideoDraft.getState().video.bytes).toBe(5);
+  expect([...mockDisk.keys()].filter((uri) => uri.includes('/cache/'))).toEqual([
+    'file:///cache/photo.jpg',
+  ]);
 });
 
 it('refuses a gallery video of over three minutes', async () => {
