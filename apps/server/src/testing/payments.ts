@@ -1,6 +1,8 @@
 import { walletRoutes, type Transaction } from '@lcs/contracts/api/wallet';
 import { PIN, type Actor } from './world';
 
+export const IBAN = 'LY83002048000020100120361';
+
 export function send(
   from: Actor,
   to: Actor,

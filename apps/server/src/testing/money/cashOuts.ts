@@ -1,0 +1,158 @@
+import { randomUUID } from 'node:crypto';
+import { cashOutRoutes, type CashOut, type RefundedStatus } from '@lcs/contracts/api/cashouts';
+import { IBAN } from '../payments';
+import { dailyLimitOf, DAY, LYD, refuseIf, type Line } from './books';
+import { nth, onOneOf, type Operation, type Player, type Scene } from './scene';
+
+const MINIMUM = 20 * LYD;
+
+interface Held extends Pick<CashOut, 'id' | 'amount' | 'method' | 'source' | 'status'> {
+  owner: Player;
+  line: Line;
+  expiresAt?: number;
+}
+
+interface Step {
+  name: string;
+  weight: number;
+  from: CashOut['status'][];
+  method?: CashOut['method'];
+  inModel(held: Held): void;
+  onServer(params: Held): Promise<unknown>;
+}
+
+function requestOperation(scene: Scene, cashOuts: Held[]): Operation {
+  const { books } = scene;
+  return {
+    weight: 10,
+    async run(dice) {
+      const owner = nth(scene.players, dice.one);
+      const source = owner.isVerified || dice.isWild ? 'balance' : 'giftBalance';
+      const method = dice.coin ? 'bank' : 'cash';
+      const usual = source === 'balance' ? scene.amountFor(owner, dice) : MINIMUM;
+      const edges = [MINIMUM - 1, owner[source] || 1, dailyLimitOf(owner) - owner.spentToday + 1];
+      const amount = edges[dice.pick % 9] ?? usual;
+      const body = { amount, method, source, iban: IBAN } as const;
+      const id = await scene.pay(
+        `cash out ${source}`,
+        owner,
+        () => {
+          refuseIf(source === 'balance' && !owner.isVerified, 'balance_needs_verification');
+          refuseIf(amount < MINIMUM, 'below_minimum');
+          books.spend(owner, amount, source);
+        },
+        (key, pinProof) =>
+          owner.actor.call(cashOutRoutes.request, { key, body: { ...body, pinProof } }),
+      );
+      if (!id) return;
+      const line = books.change(owner, -amount, 'cashout', { source });
+      line.status = 'pending';
+      books.platform.held += amount;
+      cashOuts.push({ id, owner, amount, method, source, status: 'requested', line });
+    },
+  };
+}
+
+export function cashOutOperations(scene: Scene): Operation[] {
+  const { books } = scene;
+  const { operator } = scene.world;
+  const cashOuts: Held[] = [];
+  const body = { reason: 'سبب' };
+
+  function pay(held: Held): void {
+    books.platform.held -= held.amount;
+    books.platform.bank += held.amount;
+    held.status = 'paid';
+    held.line.status = 'done';
+  }
+
+  function refund(held: Held, status: RefundedStatus): void {
+    books.platform[held.status === 'paid' ? 'bank' : 'held'] -= held.amount;
+    books.change(held.owner, held.amount, 'reversal', { source: held.source });
+    scene.reached.add(`${held.status} cash-out: ${status}`).add(`refund: ${held.source}`);
+    held.status = status;
+    held.line.status = 'failed';
+  }
+
+  scene.deadlines.push(() => {
+    for (const held of cashOuts)
+      if (held.status === 'approved' && held.expiresAt && held.expiresAt <= books.now)
+        refund(held, 'expired');
+  });
+
+  const steps: Step[] = [
+    {
+      name: 'approve',
+      weight: 7,
+      from: ['requested'],
+      inModel(held) {
+        refuseIf(held.owner.isFrozen, 'owner_frozen');
+        held.status = 'approved';
+        if (held.method === 'cash') held.expiresAt = books.now + 7 * DAY;
+      },
+      onServer: (params) => operator.call(cashOutRoutes.approve, { params }),
+    },
+    {
+      name: 'cancel',
+      weight: 1,
+      from: ['requested'],
+      inModel: (held) => refund(held, 'cancelled'),
+      onServer: (params) => params.owner.actor.call(cashOutRoutes.cancel, { params }),
+    },
+    {
+      name: 'reject',
+      weight: 1,
+      from: ['requested', 'approved'],
+      inModel: (held) => refund(held, 'rejected'),
+      onServer: (params) => operator.call(cashOutRoutes.reject, { params, body }),
+    },
+    {
+      name: 'deposit',
+      weight: 3,
+      from: ['approved'],
+      method: 'bank',
+      inModel: pay,
+      onServer: (params) =>
+        operator.call(cashOutRoutes.deposit, { params, body: { bankRef: randomUUID() } }),
+    },
+    {
+      name: 'bounce',
+      weight: 2,
+      from: ['approved', 'paid'],
+      method: 'bank',
+      inModel: (held) => refund(held, 'bounced'),
+      onServer: (params) => operator.call(cashOutRoutes.bounce, { params, body }),
+    },
+    {
+      name: 'hand over',
+      weight: 2,
+      from: ['approved'],
+      method: 'cash',
+      inModel(held) {
+        refuseIf(held.owner.isFrozen, 'owner_frozen');
+        pay(held);
+      },
+      async onServer(params) {
+        const shown = await params.owner.actor.call(cashOutRoutes.one, { params });
+        const pickupCode = shown.pickupCode ?? '00000000';
+        return operator.call(cashOutRoutes.handOver, { params, body: { pickupCode } });
+      },
+    },
+  ];
+
+  const operations = steps.map(({ name, weight, from, method, inModel, onServer }) => {
+    const fits = (held: Held): boolean =>
+      from.includes(held.status) && (method ?? held.method) === held.method;
+    return onOneOf(cashOuts, fits, weight, (held) =>
+      scene.agree(
+        `${name} cash-out`,
+        () => {
+          refuseIf(!fits(held), 'conflict');
+          inModel(held);
+        },
+        () => onServer(held),
+      ),
+    );
+  });
+  return [requestOperation(scene, cashOuts), ...operations];
+}
