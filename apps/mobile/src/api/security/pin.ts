@@ -1,15 +1,10 @@
 import { call } from '@lcs/client/call';
-import { keyOf, queryClient, useRecord } from '@lcs/client/queries';
+import { keyOf, queryClient } from '@lcs/client/queries';
 import { securityRoutes, type Wallet } from '@lcs/contracts/api/security';
 import { walletRoutes } from '@lcs/contracts/api/wallet';
 import type { InputOf } from '@lcs/contracts/route';
-import type { UseQueryResult } from '@tanstack/react-query';
 
 const WALLET_KEY = keyOf(walletRoutes.wallet);
-
-export function useWalletState(): UseQueryResult<Wallet> {
-  return useRecord(walletRoutes.wallet);
-}
 
 export function cachedWallet(): Wallet | undefined {
   return queryClient.getQueryData(WALLET_KEY);

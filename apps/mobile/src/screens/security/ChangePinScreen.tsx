@@ -4,7 +4,8 @@ import { isRefusal } from '@lcs/contracts/refusal';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { renewFingerprint } from '../../api/security/fingerprint';
-import { savePin, useWalletState } from '../../api/security/pin';
+import { savePin } from '../../api/security/pin';
+import { useWallet } from '../../api/wallet/wallet';
 import { DigitBoxes } from '../../components/forms/DigitBoxes';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { Screen } from '../../components/layout/Screen';
@@ -42,7 +43,7 @@ function ChangePinForm({ onDone }: { onDone: () => void }): ReactNode {
 export function ChangePinScreen(): ReactNode {
   const { t } = useTranslation();
   const backToHub = useBackToHub();
-  const isFirst = useWalletState().data?.hasPin === false;
+  const isFirst = useWallet().data?.hasPin === false;
   return (
     <Screen title={t(isFirst ? 'security.setPin' : 'security.changePin')}>
       <PinGate>

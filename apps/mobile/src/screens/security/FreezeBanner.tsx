@@ -5,7 +5,8 @@ import type { FreezeReason } from '@lcs/contracts/api/security';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { refreshWallet, useWalletState } from '../../api/security/pin';
+import { refreshWallet } from '../../api/security/pin';
+import { useWallet } from '../../api/wallet/wallet';
 import { Banner } from '../../components/common/Banner';
 import { secondsLeft } from './pin.view';
 
@@ -17,7 +18,7 @@ interface Props {
 /** Says why the wallet is frozen, and counts down a freeze that ends by itself. */
 export function FreezeBanner({ reason, action }: Props): ReactNode {
   const { t } = useTranslation();
-  const { data, dataUpdatedAt } = useWalletState();
+  const { data, dataUpdatedAt } = useWallet();
   const waitSec = data?.pinLockSec;
   const left = secondsLeft(waitSec ?? 0, dataUpdatedAt, useNow());
   const isOver = Boolean(waitSec) && left === 0;

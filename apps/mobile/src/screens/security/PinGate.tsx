@@ -2,7 +2,7 @@ import type { Wallet } from '@lcs/contracts/api/security';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWalletState } from '../../api/security/pin';
+import { useWallet } from '../../api/wallet/wallet';
 import { Button } from '../../components/common/Button';
 import { Loaded } from '../../components/common/Loaded';
 import { FreezeBanner } from './FreezeBanner';
@@ -13,7 +13,7 @@ export function PinGate({ children }: { children: (wallet: Wallet) => ReactNode 
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <Loaded query={useWalletState()}>
+    <Loaded query={useWallet()}>
       {(wallet) => {
         const lock = blockingFreeze(wallet, true);
         return (

@@ -4,7 +4,7 @@ import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFingerprint } from '../../api/security/fingerprint';
-import { useWalletState } from '../../api/security/pin';
+import { useWallet } from '../../api/wallet/wallet';
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
 import { DigitBoxes } from '../../components/forms/DigitBoxes';
@@ -30,7 +30,7 @@ interface Props {
 export function PinPrompt({ onSubmit, action, onLeave, forAccount }: Props): ReactNode {
   const { t } = useTranslation();
   const openLink = useOpenLink();
-  const { data: wallet } = useWalletState();
+  const { data: wallet } = useWallet();
   const hasFingerprint = useFingerprint(({ isOn }) => isOn);
   const entry = usePinEntry(onSubmit);
   const freeze = blockingFreeze(wallet, forAccount);

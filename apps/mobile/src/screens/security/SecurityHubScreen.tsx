@@ -18,7 +18,8 @@ import {
   turnFingerprintOn,
   useFingerprint,
 } from '../../api/security/fingerprint';
-import { freezeWallet, useWalletState } from '../../api/security/pin';
+import { freezeWallet } from '../../api/security/pin';
+import { useWallet } from '../../api/wallet/wallet';
 import { RowGroup } from '../../components/common/Card';
 import { confirm } from '../../components/common/confirm';
 import { Loaded } from '../../components/common/Loaded';
@@ -135,7 +136,7 @@ function AccountRows(): ReactNode {
 
 export function SecurityHubScreen(): ReactNode {
   const { t } = useTranslation();
-  const query = useWalletState();
+  const query = useWallet();
   return (
     <Screen title={t('security.title')} onRefresh={query.refetch}>
       <Loaded query={query}>

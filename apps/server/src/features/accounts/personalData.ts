@@ -16,9 +16,6 @@ export const accountData: PersonalData = {
     const { searchName: _searchName, ...user } = await findUser(db, userId);
     return user;
   },
-  async hide(trx, userId) {
-    await trx.updateTable('users').set({ searchName: '' }).where('id', '=', userId).execute();
-  },
 };
 
 export const sessionData: PersonalData = {

@@ -1,4 +1,3 @@
-import { account } from '../../ledger/accounts';
 import type { PersonalData } from '../../platform/registries';
 
 /** The row stays beside the ledger's accounts, with nothing personal left in it. */
@@ -14,15 +13,6 @@ export const walletData: PersonalData = {
       .select((eb) => eb('pinHash', 'is not', null).as('hasPin'))
       .where('userId', '=', userId)
       .executeTakeFirst(),
-  async holdsMoney(db, userId) {
-    const funded = await db
-      .selectFrom('accounts')
-      .select('id')
-      .where('id', 'in', [account.balance(userId), account.gifts(userId)])
-      .where('balance', '>', 0)
-      .executeTakeFirst();
-    return funded !== undefined;
-  },
   async erase(trx, userId) {
     await trx
       .updateTable('wallets')
