@@ -34,6 +34,12 @@ export const ACTION_NAMES: Record<string, Phrase> = {
   'project.reject': { en: 'Rejected a project', ar: 'رفض مشروع' },
   'project.release': { en: "Released a project's funds", ar: 'صرف تمويل مشروع' },
   'project.cancel': { en: 'Cancelled a project', ar: 'إلغاء مشروع' },
+  'ambulance.dispatched': { en: 'Dispatched an ambulance', ar: 'إرسال إسعاف' },
+  'ambulance.arrived': { en: "Recorded an ambulance's arrival", ar: 'تسجيل وصول إسعاف' },
+  'ambulance.closed': { en: 'Closed an ambulance request', ar: 'إغلاق طلب إسعاف' },
+  'line.add': { en: 'Added a public line', ar: 'إضافة خط نقل' },
+  'line.change': { en: 'Changed a public line', ar: 'تعديل خط نقل' },
+  'line.remove': { en: 'Removed a public line', ar: 'حذف خط نقل' },
   'operator.sign_in': { en: 'Signed in', ar: 'تسجيل دخول' },
 };
 

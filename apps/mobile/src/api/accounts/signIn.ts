@@ -9,9 +9,13 @@ import { signIn } from '../../context/session';
 
 export type Destination = { phone: string } | { email: string };
 
-export async function requestCode(destination: Destination): Promise<string> {
+export function addressOf(destination: Destination): string {
+  return 'phone' in destination ? destination.phone : destination.email;
+}
+
+export function requestCode(destination: Destination): Promise<{ id: string }> {
   const { deviceId } = usePreferences.getState();
-  return (await call(accountRoutes.requestCode, { body: { ...destination, deviceId } })).id;
+  return call(accountRoutes.requestCode, { body: { ...destination, deviceId } });
 }
 
 /** Signs in, or returns the id that links a new e-mail address to a phone. */

@@ -1,45 +1,29 @@
 import { useSchemaForm } from '@lcs/client/form';
-import { formatDuration } from '@lcs/client/format';
-import { useNow } from '@lcs/client/useNow';
-import { code, optionalTyped, pin } from '@lcs/contracts/fields';
 import { isRefusal } from '@lcs/contracts/refusal';
-import { formatPhone } from '@lcs/contracts/rules/phone';
-import { isolateLtr } from '@lcs/contracts/rules/typedInput';
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
-import { z } from 'zod';
-import { requestCode, useIsStandIn, verifyCode, type Destination } from '../../api/accounts/signIn';
-import { Banner } from '../../components/common/Banner';
-import { Button } from '../../components/common/Button';
-import { Text } from '../../components/common/Text';
-import { toastError } from '../../components/common/toasts';
+import { addressOf, requestCode, verifyCode, type Destination } from '../../api/accounts/signIn';
 import { DigitBoxes } from '../../components/forms/DigitBoxes';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { Screen } from '../../components/layout/Screen';
-
-const RESEND_AFTER_MS = 30_000;
-const SCHEMA = z.object({ code, pin: optionalTyped(pin) });
+import { CODE_ALONE, CodeField, SendCodeButton, useCodeSending } from '../security/codeSteps';
 
 export function CodeScreen({
   route,
 }: StaticScreenProps<{ id: string; destination: Destination; linkId?: string }>): ReactNode {
-  const { destination, linkId } = route.params;
+  const { id, destination, linkId } = route.params;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isStandIn = useIsStandIn();
-  const [sent, setSent] = useState(() => ({ id: route.params.id, at: Date.now() }));
+  const sending = useCodeSending(() => requestCode(destination), id);
   const [needsPin, setNeedsPin] = useState(false);
-  const waitMs = Math.min(RESEND_AFTER_MS, sent.at + RESEND_AFTER_MS - useNow());
 
   const form = useSchemaForm({
-    schema: SCHEMA,
+    schema: CODE_ALONE,
     initial: { code: '', pin: '' },
     async onSubmit(typed) {
       try {
-        const emailLink = await verifyCode({ ...typed, id: sent.id, linkId });
+        const emailLink = await verifyCode({ ...typed, id: sending.id ?? id, linkId });
         if (emailLink) navigation.dispatch(StackActions.popTo('SignIn', { linkId: emailLink }));
       } catch (error) {
         if (isRefusal(error, 'pin_required') && !needsPin) return setNeedsPin(true);
@@ -49,26 +33,9 @@ export function CodeScreen({
     },
   });
 
-  const resend = useMutation({
-    mutationFn: () => requestCode(destination),
-    onError: toastError,
-    onSuccess(id) {
-      setSent({ id, at: Date.now() });
-      toast.success(t('auth.resent'));
-    },
-  });
-
   return (
     <Screen glow title={t('auth.codeTitle')}>
-      <Text>
-        {t('auth.codeSent', {
-          destination: isolateLtr(
-            'phone' in destination ? formatPhone(destination.phone) : destination.email,
-          ),
-        })}
-      </Text>
-      <Banner text={isStandIn && t('auth.standIn')} />
-      <DigitBoxes label={t('auth.code')} autoFocus onFilled={form.submit} {...form.field('code')} />
+      <CodeField sentTo={addressOf(destination)} onFilled={form.submit} {...form.field('code')} />
       {needsPin && (
         <DigitBoxes
           label={t('auth.pin')}
@@ -80,17 +47,7 @@ export function CodeScreen({
         />
       )}
       <SubmitButton form={form} label={t('auth.signIn')} />
-      <Button
-        kind="quiet"
-        label={
-          waitMs > 0
-            ? t('auth.resendIn', { time: formatDuration(waitMs / 1000) })
-            : t('auth.resend')
-        }
-        disabled={waitMs > 0}
-        busy={resend.isPending}
-        onPress={resend.mutate}
-      />
+      <SendCodeButton sending={sending} />
     </Screen>
   );
 }

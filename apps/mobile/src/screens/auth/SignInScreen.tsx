@@ -5,7 +5,6 @@ import { email, phone } from '@lcs/contracts/fields';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Languages from 'lucide-react-native/icons/languages';
-import Mail from 'lucide-react-native/icons/mail';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,9 +13,9 @@ import { requestCode } from '../../api/accounts/signIn';
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
 import { Chip } from '../../components/common/Chips';
+import { EmailField } from '../../components/forms/EmailField';
 import { PhoneField } from '../../components/forms/PhoneField';
 import { SubmitButton } from '../../components/forms/SubmitButton';
-import { TextField } from '../../components/forms/TextField';
 import { PageTitle } from '../../components/layout/headers';
 import { Screen } from '../../components/layout/Screen';
 import { Row, Stack } from '../../components/layout/Stack';
@@ -40,7 +39,7 @@ export function SignInScreen({
     schema: byEmail ? BY_EMAIL : BY_PHONE,
     initial: { phone: '', email: '' },
     onSubmit: async (destination) =>
-      navigation.navigate('Code', { id: await requestCode(destination), destination, linkId }),
+      navigation.navigate('Code', { ...(await requestCode(destination)), destination, linkId }),
   });
 
   return (
@@ -57,13 +56,8 @@ export function SignInScreen({
       <Stack style={{ flexGrow: 1, marginTop: SPACE.md }}>
         <Banner tone="green" text={linkId && t('auth.linkPhone')} />
         {byEmail ? (
-          <TextField
+          <EmailField
             label={t('auth.email')}
-            icon={Mail}
-            leftToRight
-            inputMode="email"
-            autoCapitalize="none"
-            autoComplete="email"
             onSubmitEditing={form.submit}
             {...form.field('email')}
           />

@@ -10,7 +10,9 @@ import Vote from 'lucide-react-native/icons/vote';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { useUnreadChats } from '../../api/chats/rooms';
 import { IconSquare, type Glyph } from '../../components/common/Icon';
+import { CountBadge } from '../../components/common/Pill';
 import { Text } from '../../components/common/Text';
 import { Touchable } from '../../components/common/Touchable';
 import { useOpenLink } from '../../hooks/useOpenLink';
@@ -34,6 +36,7 @@ export function SectionGrid(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const openLink = useOpenLink();
+  const unreadChats = useUnreadChats();
   const flexBasis = useWindowDimensions().fontScale >= LARGE_TEXT ? '40%' : '21%';
   return (
     <View style={styles.grid}>
@@ -43,6 +46,11 @@ export function SectionGrid(): ReactNode {
           <Text variant="small" ink="body" centered>
             {t(`home.sections.${name}`)}
           </Text>
+          {name === 'Chats' && unreadChats > 0 && (
+            <View style={styles.badge}>
+              <CountBadge count={unreadChats} />
+            </View>
+          )}
         </Touchable>
       ))}
     </View>
@@ -51,6 +59,7 @@ export function SectionGrid(): ReactNode {
 
 const useStyles = makeStyles(({ colors }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  badge: { position: 'absolute', top: SPACE.xs, end: SPACE.xs },
   tile: {
     flexGrow: 1,
     alignItems: 'center',

@@ -9,6 +9,7 @@ import { Pill } from '../../components/common/Pill';
 import { RowCard } from '../../components/list/ListRow';
 import { ListScreen } from '../../components/list/ListScreen';
 import { useOpenLink } from '../../hooks/useOpenLink';
+import { noticeLook } from './notice.view';
 
 function NoticeRow({ notice }: { notice: Notice }): ReactNode {
   const { t } = useTranslation();
@@ -16,8 +17,7 @@ function NoticeRow({ notice }: { notice: Notice }): ReactNode {
   const { link, isRead } = notice;
   return (
     <RowCard
-      icon={Bell}
-      tone={isRead ? 'grey' : 'accent'}
+      {...noticeLook(notice.kind)}
       title={noticeText(notice)}
       titleLines={0}
       meta={formatTime(notice.createdAt)}

@@ -9,6 +9,7 @@ import { isolateLtr } from '@lcs/contracts/rules/typedInput';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner-native';
 import { z } from 'zod';
 import { useIsStandIn } from '../../api/accounts/signIn';
 import type { CodeAnswer } from '../../api/security/account';
@@ -21,7 +22,7 @@ import { secondsLeft } from './pin.view';
 
 const RESEND_AFTER_SEC = 30;
 const CODE_AND_PIN = z.object({ code, pin });
-const CODE_ALONE = z.object({ code, pin: optionalTyped(pin) });
+export const CODE_ALONE = z.object({ code, pin: optionalTyped(pin) });
 
 export interface CodeSending {
   /** The id of the latest code, once one was sent. */
@@ -37,10 +38,14 @@ export function useCodeSending(
   request: () => Promise<{ id: string }>,
   firstId?: string,
 ): CodeSending {
+  const { t } = useTranslation();
   const [sent, setSent] = useState(() => ({ id: firstId, sentAt: firstId ? Date.now() : 0 }));
   const { mutate, isPending, error } = useMutation({
     mutationFn: request,
-    onSuccess: ({ id }) => setSent({ id, sentAt: Date.now() }),
+    onSuccess({ id }) {
+      if (sent.id) toast.success(t('auth.resent'));
+      setSent({ id, sentAt: Date.now() });
+    },
   });
   return { ...sent, send: () => mutate(), isBusy: isPending, error };
 }
@@ -64,7 +69,12 @@ export function SendCodeButton({ sending }: { sending: CodeSending }): ReactNode
   );
 }
 
-export function CodeField({ sentTo, ...field }: Binding<string> & { sentTo: string }): ReactNode {
+interface CodeFieldProps extends Binding<string> {
+  sentTo: string;
+  onFilled?: () => void;
+}
+
+export function CodeField({ sentTo, ...field }: CodeFieldProps): ReactNode {
   const { t } = useTranslation();
   return (
     <>

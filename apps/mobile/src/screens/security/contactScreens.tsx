@@ -1,18 +1,17 @@
 import { useSchemaForm } from '@lcs/client/form';
 import { contactRoutes } from '@lcs/contracts/api/contact';
 import { isolateLtr } from '@lcs/contracts/rules/typedInput';
-import Mail from 'lucide-react-native/icons/mail';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Destination } from '../../api/accounts/signIn';
+import { addressOf, type Destination } from '../../api/accounts/signIn';
 import { confirmContact, removeEmail, requestContactCode } from '../../api/security/account';
 import { askPin } from '../../api/security/askPin';
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
 import { Text } from '../../components/common/Text';
+import { EmailField } from '../../components/forms/EmailField';
 import { PhoneField } from '../../components/forms/PhoneField';
 import { SubmitButton } from '../../components/forms/SubmitButton';
-import { TextField } from '../../components/forms/TextField';
 import { Screen } from '../../components/layout/Screen';
 import { useMe } from '../../context/session';
 import { CodeAndPinForm, SendCodeButton, useCodeSending } from './codeSteps';
@@ -38,7 +37,7 @@ function ConfirmContact({ destination, id, onBack }: Sent & { onBack: () => void
         <>
           <CodeAndPinForm
             codeId={sending.id ?? id}
-            sentTo={'phone' in destination ? destination.phone : destination.email}
+            sentTo={addressOf(destination)}
             hasPin={hasPin}
             action={t('common.confirm')}
             onSubmit={(answer) => confirmContact(destination, answer).then(backToHub)}
@@ -101,13 +100,8 @@ export function LinkEmailScreen(): ReactNode {
         <>
           <Text>{t('security.email.help')}</Text>
           <Banner text={email && t('security.email.replaces', { email: isolateLtr(email) })} />
-          <TextField
+          <EmailField
             label={t('auth.email')}
-            icon={Mail}
-            leftToRight
-            inputMode="email"
-            autoCapitalize="none"
-            autoComplete="email"
             onSubmitEditing={form.submit}
             {...form.field('email')}
           />
