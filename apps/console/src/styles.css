@@ -35,6 +35,11 @@ h3 {
 }
 a {
   color: var(--accent);
+  text-decoration-color: var(--accentOutline);
+  text-underline-offset: 4px;
+}
+a:hover {
+  text-decoration-color: currentcolor;
 }
 button,
 input,
@@ -67,9 +72,18 @@ small,
 .spread {
   justify-content: space-between;
 }
+.figures > * {
+  flex: 1 1 auto;
+  min-width: 150px;
+}
+.figures {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 12px;
+}
 .tiles {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(190px, 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(160px, 1fr));
   gap: 12px;
 }
 .card {
@@ -124,10 +138,16 @@ small,
 .desk > nav > a:hover {
   background: var(--raised);
 }
+.desk > nav > hr {
+  flex: none;
+  margin: 4px 12px;
+  border: 0;
+  border-top: 1px solid var(--outline);
+}
 .desk > nav > footer {
   flex: none;
   margin-top: auto;
-  padding-top: 16px;
+  padding-top: 8px;
 }
 .brand {
   padding: 4px 12px 12px;
@@ -146,6 +166,9 @@ small,
 .banner,
 .button.caution {
   background: color-mix(in srgb, currentcolor 12%, transparent);
+}
+.code {
+  white-space: nowrap;
 }
 .pill {
   display: inline-block;
@@ -221,6 +244,9 @@ small,
   background: var(--raised);
   color: var(--strong);
 }
+.field:has([type='search']) {
+  max-width: 480px;
+}
 .field [aria-invalid='true'] {
   border-color: var(--red);
 }
@@ -255,6 +281,19 @@ td {
   max-width: 420px;
   border-top: 1px solid var(--outline);
   overflow-wrap: break-word;
+}
+tbody tr:hover {
+  background: color-mix(in srgb, var(--raised) 30%, transparent);
+}
+
+@media (width >= 800px) {
+  td.actions {
+    width: 0;
+  }
+  td > .row,
+  td > div > .row {
+    flex-wrap: nowrap;
+  }
 }
 
 dialog.card {
@@ -316,7 +355,43 @@ dialog::backdrop {
     margin: 0;
     padding: 0;
   }
-  .brand {
+  .brand,
+  .desk > nav > hr,
+  thead,
+  td:has(> :empty) {
     display: none;
+  }
+
+  /* Each row becomes a card, so that its actions stay in view. */
+  table,
+  tbody,
+  tr {
+    display: block;
+  }
+  tr {
+    padding: 10px 0;
+  }
+  tr + tr {
+    border-top: 1px solid var(--outline);
+  }
+  td {
+    display: block;
+    max-width: none;
+    padding: 4px 16px;
+    border: 0;
+    overflow-wrap: anywhere;
+  }
+  td .code {
+    white-space: normal;
+  }
+  td[data-heading] {
+    display: grid;
+    grid-template-columns: 80px minmax(0, 1fr);
+    gap: 8px;
+  }
+  td[data-heading]::before {
+    content: attr(data-heading);
+    color: var(--muted);
+    font-size: 13px;
   }
 }

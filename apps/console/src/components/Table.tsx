@@ -35,10 +35,12 @@ export function Table<Item extends { id: string }>({
           {items.map((item) => (
             <tr key={item.id}>
               {columns.map(([heading, cell]) => (
-                <td key={heading}>{cell(item)}</td>
+                <td key={heading} data-heading={heading}>
+                  <div>{cell(item)}</div>
+                </td>
               ))}
               {actions && (
-                <td>
+                <td className="actions">
                   <div className="row">{actions(item)}</div>
                 </td>
               )}

@@ -5,6 +5,7 @@ export const mobility = {
   waited: { en: 'Waiting for', ar: 'مدة الانتظار' },
   place: { en: 'Place and note', ar: 'المكان والملاحظة' },
   near: { en: 'near {{city}}', ar: 'قرب {{city}}' },
+  untaken: { en: 'Needs an ambulance', ar: 'ينتظر الإسعاف' },
   dispatched: { en: 'Dispatch', ar: 'أرسل الإسعاف' },
   arrived: { en: 'It has arrived', ar: 'وصل الإسعاف' },
   close: { en: 'Close the request', ar: 'أغلق الطلب' },
@@ -14,7 +15,7 @@ export const mobility = {
     ar: 'بعد إعادة تحميل الصفحة يبقى المتصفح صامتًا حتى تنقر عليها مرة.',
   },
   lines: { en: 'Public lines', ar: 'خطوط النقل' },
-  addLine: { en: 'Add a line', ar: 'أضف خطًا' },
+  addLine: { en: 'Add a line', ar: 'إضافة خط' },
   noLines: { en: 'No lines yet.', ar: 'لا خطوط بعد.' },
   stops: { en: 'Stops', ar: 'المحطات' },
   stopsHint: {

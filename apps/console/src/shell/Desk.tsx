@@ -2,7 +2,7 @@ import { refresh } from '@lcs/client/queries';
 import { keepSocketOpen, useServerEvent } from '@lcs/client/socket';
 import { staffQueueChanged } from '@lcs/contracts/api/staff';
 import { LogOut } from 'lucide-react';
-import { Suspense, useEffect, type ReactNode } from 'react';
+import { Fragment, Suspense, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link, Redirect, Route, Switch, useLocation } from 'wouter';
 import { Button } from '../components/Button';
@@ -14,6 +14,7 @@ import { moderationPages } from '../pages/moderation/index';
 import { oversightPages } from '../pages/oversight/index';
 import { walletPages } from '../pages/wallet/index';
 import { AppearanceButtons } from './AppearanceButtons';
+import type { ConsolePage } from './page';
 import { signOut } from './session';
 
 const PAGES = [
@@ -24,11 +25,29 @@ const PAGES = [
   ...commercePages,
   ...oversightPages,
 ];
+/** Pages with a badge are queues, where cases wait. They come before the records and the lists. */
+const GROUPS = [PAGES.filter(({ Badge }) => Badge), PAGES.filter(({ Badge }) => !Badge)];
+
+/** On a phone the links are one row that scrolls. */
+function keepInView(link: HTMLAnchorElement | null): void {
+  link?.scrollIntoView({ block: 'nearest', inline: 'center' });
+}
+
+function PageLink({ path, title, icon: Icon, Badge }: ConsolePage): ReactNode {
+  const { t } = useTranslation();
+  const isOpen = useLocation()[0].startsWith(path);
+  return (
+    <Link href={path} aria-current={isOpen && 'page'} ref={isOpen ? keepInView : undefined}>
+      <Icon size={20} aria-hidden />
+      <span>{t(title)}</span>
+      {Badge && <Badge />}
+    </Link>
+  );
+}
 
 /** The signed-in console: a list of pages beside the open one. */
 export function Desk({ token }: { token: string }): ReactNode {
   const { t } = useTranslation();
-  const [location] = useLocation();
   useEffect(() => keepSocketOpen(token), [token]);
   useServerEvent(staffQueueChanged, ({ path }) => void refresh(path));
 
@@ -36,12 +55,13 @@ export function Desk({ token }: { token: string }): ReactNode {
     <div className="desk">
       <nav>
         <strong className="brand">{t('shell.title')}</strong>
-        {PAGES.map(({ path, title, icon: Icon, Badge }) => (
-          <Link key={path} href={path} aria-current={location.startsWith(path) && 'page'}>
-            <Icon size={20} aria-hidden />
-            <span>{t(title)}</span>
-            {Badge && <Badge />}
-          </Link>
+        {GROUPS.map((pages, index) => (
+          <Fragment key={index}>
+            {index > 0 && <hr />}
+            {pages.map((page) => (
+              <PageLink key={page.path} {...page} />
+            ))}
+          </Fragment>
         ))}
         <footer className="stack">
           <AppearanceButtons />

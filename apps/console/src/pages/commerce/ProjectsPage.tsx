@@ -1,4 +1,4 @@
-import { formatWhen, personName } from '@lcs/client/format';
+import { formatWhen } from '@lcs/client/format';
 import { usePages, type PagedQuery } from '@lcs/client/queries';
 import {
   projectQueue,
@@ -12,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { FilterChips } from '../../components/fields';
 import { StatusTag, WaitingCount } from '../../components/Pill';
 import { Table } from '../../components/Table';
+import { UserLink } from '../oversight/parts';
 import { ProjectActions } from './ProjectActions';
 
 function useQueue(queue: ProjectQueue): PagedQuery<StaffProject> {
@@ -70,7 +71,9 @@ export function ProjectsPage(): ReactNode {
             t('commerce.owner'),
             ({ owner, isOwnerVerified }) => (
               <>
-                <div>{personName(owner)}</div>
+                <div>
+                  <UserLink person={owner} />
+                </div>
                 <StatusTag status={isOwnerVerified ? 'verified' : 'none'} />
               </>
             ),

@@ -3,11 +3,12 @@ import { useLanguage } from '@lcs/client/language';
 import { STATUSES, type Status } from '@lcs/client/statuses';
 import { useSearch } from '@lcs/client/useSearch';
 import type { Customer } from '@lcs/contracts/api/fundingFields';
+import { formatPhone } from '@lcs/contracts/rules/phone';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Link } from 'wouter';
 import { FilterChips, TextField } from '../../components/fields';
 import { StatusTag } from '../../components/Pill';
+import { UserLink } from '../oversight/parts';
 
 interface QueueFilter<Value> {
   query: { q?: string; status?: Value };
@@ -42,7 +43,7 @@ export function useQueueFilter<Value extends Status>(
 
 export function Code({ children }: { children: string | null }): ReactNode {
   return (
-    <bdi dir="ltr" style={{ whiteSpace: 'nowrap' }}>
+    <bdi dir="ltr" className="code">
       {children}
     </bdi>
   );
@@ -72,10 +73,10 @@ export function referenceCell({ ref, createdAt }: Slip): ReactNode {
 export function customerCell({ customer }: Slip): ReactNode {
   return (
     <>
-      <Link href={`~/console/users/${customer.id}`}>{personName(customer)}</Link>{' '}
+      <UserLink person={customer} />{' '}
       {customer.kycStatus === 'verified' && <StatusTag status="verified" />}
       <Note>
-        <Code>{customer.phone}</Code>
+        <Code>{customer.phone && formatPhone(customer.phone)}</Code>
       </Note>
     </>
   );

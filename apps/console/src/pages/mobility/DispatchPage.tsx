@@ -121,7 +121,7 @@ export function DispatchPage(): ReactNode {
               <>
                 <div>{personName(row)}</div>
                 {row.phone && (
-                  <a dir="ltr" href={`tel:${row.phone}`}>
+                  <a dir="ltr" className="code" href={`tel:${row.phone}`}>
                     {formatPhone(row.phone)}
                   </a>
                 )}
@@ -129,7 +129,15 @@ export function DispatchPage(): ReactNode {
             ),
           ],
           [t('mobility.place'), (row) => <Place {...row} />],
-          [t('common.status'), ({ status }) => <StatusTag status={status} />],
+          [
+            t('common.status'),
+            ({ status }) => (
+              <StatusTag
+                status={status}
+                label={status === 'sent' ? t('mobility.untaken') : undefined}
+              />
+            ),
+          ],
         ]}
         actions={(row) => <Steps {...row} />}
       />

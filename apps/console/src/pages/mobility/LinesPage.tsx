@@ -4,6 +4,7 @@ import { usePages } from '@lcs/client/queries';
 import { lineRoutes, type PublicLine } from '@lcs/contracts/api/lines';
 import { empty } from '@lcs/contracts/fields';
 import { CITY_IDS } from '@lcs/contracts/rules/cities';
+import { Plus } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
@@ -17,6 +18,7 @@ function EditLine({ line }: { line?: PublicLine }): ReactNode {
     <ActionButton
       kind={line ? 'secondary' : 'primary'}
       label={t(line ? 'common.edit' : 'mobility.addLine')}
+      icon={line ? undefined : Plus}
       schema={lineForm}
       initial={toValues(line)}
       onSubmit={(body) =>

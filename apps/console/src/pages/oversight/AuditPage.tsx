@@ -1,15 +1,17 @@
-import { formatMoney, formatWhen } from '@lcs/client/format';
+import { cityName, formatMoney, formatWhen } from '@lcs/client/format';
 import { inLanguage } from '@lcs/client/language';
 import { usePages } from '@lcs/client/queries';
 import { oversightRoutes, type AuditEntry } from '@lcs/contracts/api/oversight';
+import { TARGET_NAMES } from '@lcs/contracts/messages/moderation';
 import type { Phrase } from '@lcs/contracts/messages/phrase';
+import type { CityId } from '@lcs/contracts/rules/cities';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link, useSearchParams } from 'wouter';
 import { Button } from '../../components/Button';
 import { SelectField } from '../../components/fields';
 import { Table } from '../../components/Table';
-import { ACTION_NAMES, DETAIL_NAMES } from './auditNames';
+import { ACTION_NAMES, ANSWER_NAMES, DETAIL_NAMES, UNSHOWN_DETAILS } from './auditNames';
 import { UserLink } from './parts';
 
 /** The end of an id is its random part. */
@@ -28,15 +30,23 @@ function shortId(id: string): string {
 
 function detailValue(name: string, value: unknown): ReactNode {
   if (typeof value === 'number' && MONEY_DETAILS.includes(name)) return formatMoney(value);
-  if (typeof value === 'object') return Object.values(value ?? {}).join(' / ');
+  if (typeof value === 'object')
+    return Object.entries(value ?? {}).map(([language, wording]) => (
+      <div key={language} dir="auto">
+        {String(wording)}
+      </div>
+    ));
+  if (typeof value === 'boolean') return nameIn(ANSWER_NAMES, String(value));
   const text = String(value);
+  if (name === 'city') return cityName(text as CityId);
+  if (name === 'targetType') return nameIn(TARGET_NAMES, text);
   return name === 'userId' ? <UserLink person={{ id: text, name: shortId(text) }} /> : text;
 }
 
 function Details({ action, targetId, details }: AuditEntry): ReactNode {
   const all = ON_ACCOUNTS.test(action) ? { userId: targetId, ...details } : details;
   return Object.entries(all)
-    .filter(([name, value]) => name !== 'id' && value !== null)
+    .filter(([name, value]) => !UNSHOWN_DETAILS.includes(name) && value !== null && value !== '')
     .map(([name, value]) => (
       <div key={name}>
         <span className="muted">{nameIn(DETAIL_NAMES, name)}: </span>

@@ -47,10 +47,7 @@ export function FinancePage(): ReactNode {
     <>
       <Loaded query={useRecord(oversightRoutes.holdings)}>
         {(holdings) => (
-          <div
-            className="tiles"
-            style={{ gridTemplateColumns: 'repeat(auto-fit, minmax(170px, 1fr))' }}
-          >
+          <div className="figures">
             {HOLDINGS.map((name) => (
               <Figure
                 key={name}

@@ -46,7 +46,7 @@ function Summary(file: UserFile): ReactNode {
           ]}
         />
       </section>
-      <div className="tiles">
+      <div className="figures">
         {FIGURES.map((name) => (
           <Figure
             key={name}

@@ -68,6 +68,7 @@ function Decisions({ item }: { item: VerificationCase }): ReactNode {
         facts={[
           [t('common.name'), name],
           [t('oversight.nationalNumber'), item.nationalNumber],
+          [t('oversight.birthDate'), item.user.birthDate && formatDate(item.user.birthDate)],
         ]}
       />
       <p>{t('oversight.verification.approve')}</p>

@@ -66,7 +66,7 @@ export function VolumeChart({ volume: { days, totals }, measure, title }: Props)
             labelFormatter={(day) => formatDate(String(day))}
             formatter={(value) => (measure === 'amount' ? formatMoney(Number(value)) : value)}
           />
-          <Legend iconType="circle" />
+          <Legend iconType="circle" labelStyle={{ color: 'var(--body)' }} />
           {types.map((type) => {
             const [tone, share = 1] = TONES[type];
             return (

@@ -13,7 +13,7 @@ export const ACTION_NAMES: Record<string, Phrase> = {
   'cashout.wrong_code': { en: 'Entered a wrong pickup code', ar: 'إدخال رمز استلام خاطئ' },
   'mistake.approve': { en: 'Approved a reversal', ar: 'موافقة أولى على عكس تحويل' },
   'mistake.reverse': { en: 'Reversed a transfer', ar: 'عكس تحويل' },
-  'mistake.dismiss': { en: 'Dismissed a mistaken transfer', ar: 'حفظ بلاغ تحويل خاطئ' },
+  'mistake.dismiss': { en: 'Dismissed a mistaken transfer', ar: 'رفض بلاغ تحويل خاطئ' },
   'verification.approve': { en: 'Verified an account', ar: 'توثيق حساب' },
   'verification.reject': { en: 'Refused a verification', ar: 'رفض توثيق' },
   'wallet.freeze': { en: 'Froze a wallet', ar: 'تجميد محفظة' },
@@ -43,10 +43,22 @@ export const ACTION_NAMES: Record<string, Phrase> = {
   'operator.sign_in': { en: 'Signed in', ar: 'تسجيل دخول' },
 };
 
+export const ANSWER_NAMES: Record<string, Phrase> = {
+  true: { en: 'Yes', ar: 'نعم' },
+  false: { en: 'No', ar: 'لا' },
+};
+
+/** Kept in the log, but of no use to someone reading it. */
+export const UNSHOWN_DETAILS = ['id', 'kind', 'drawing', 'cashable', 'earned'];
+
 export const DETAIL_NAMES: Record<string, Phrase> = {
   amount: { en: 'Amount', ar: 'المبلغ' },
   bankRef: { en: 'Bank reference', ar: 'مرجع المصرف' },
-  cashRate: { en: 'Cash rate', ar: 'نسبة التحويل إلى نقد' },
+  cashRate: { en: 'Cash rate', ar: 'نسبة المستلم' },
+  city: { en: 'City', ar: 'المدينة' },
+  directions: { en: 'Address and hours', ar: 'العنوان والمواعيد' },
+  iban: { en: 'IBAN', ar: 'رقم الآيبان' },
+  isOffered: { en: 'On offer', ar: 'معروضة' },
   name: { en: 'Name', ar: 'الاسم' },
   phoneEnding: { en: 'New number ends in', ar: 'نهاية الرقم الجديد' },
   price: { en: 'Price', ar: 'السعر' },
