@@ -1,7 +1,7 @@
 import type { Strings } from '@lcs/client/translations';
 
 const partners = {
-  title: { en: 'Partner banks and agents', ar: 'المصارف والوكلاء المعتمدون' },
+  title: { en: 'Banks and agents', ar: 'المصارف والوكلاء المعتمدون' },
   help: { en: 'Addresses, hours and account numbers', ar: 'العناوين والمواعيد وأرقام الحسابات' },
   bank: { en: 'Bank', ar: 'مصرف' },
   agent: { en: 'Agent', ar: 'وكيل' },
@@ -50,7 +50,7 @@ const topUp = {
     ar: 'ألغِ الطلب فقط إن لم تكن قد أودعت المبلغ.',
   },
   status: {
-    pending: { en: 'Awaiting deposit', ar: 'بانتظار الإيداع' },
+    pending: { en: 'Unpaid', ar: 'بانتظار الإيداع' },
     awaiting_approval: { en: 'Being checked', ar: 'قيد التدقيق' },
     credited: { en: 'Credited', ar: 'أُضيف للرصيد' },
     cancelled: { en: 'Cancelled', ar: 'ملغى' },
@@ -73,6 +73,7 @@ const topUp = {
 const cashOut = {
   title: { en: 'Cash out', ar: 'سحب الرصيد' },
   mine: { en: 'My cash-outs', ar: 'طلبات السحب' },
+  another: { en: 'A new cash-out', ar: 'طلب سحب جديد' },
   none: { en: 'No cash-outs yet', ar: 'لا طلبات سحب بعد' },
   noneHelp: {
     en: 'Each request appears here, with its status.',

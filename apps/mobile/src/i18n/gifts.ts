@@ -33,8 +33,8 @@ export const gifts = {
   another: { en: 'Send another gift', ar: 'أرسل هدية أخرى' },
   giveBack: { en: 'Send a gift back', ar: 'ردّ بهدية' },
   untilCashOut: {
-    en: 'You can cash out from {{minimum, money}}: {{missing, money}} to go.',
-    ar: 'يبدأ السحب من {{minimum, money}}، وبقي لك {{missing, money}}.',
+    en: 'You can cash out once this reaches {{minimum, money}}.',
+    ar: 'يمكنك السحب حين يبلغ هذا الرصيد {{minimum, money}}.',
   },
   open: {
     video: { en: 'Open the video', ar: 'افتح الفيديو' },

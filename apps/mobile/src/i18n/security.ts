@@ -1,7 +1,7 @@
 import type { Strings } from '@lcs/client/translations';
 
 export const security = {
-  title: { en: 'Security', ar: 'الأمان' },
+  title: { en: 'PIN and security', ar: 'الرمز السري والأمان' },
   openSecurity: { en: 'Open security settings', ar: 'افتح إعدادات الأمان' },
   setPinHelp: {
     en: 'Choose 6 digits to protect your wallet. Our staff will never ask you for them.',
@@ -136,7 +136,7 @@ export const security = {
     ended: { en: 'Signed out there.', ar: 'تم تسجيل الخروج هناك.' },
   },
   verification: {
-    title: { en: 'Verify my account', ar: 'توثيق الحساب' },
+    title: { en: 'Verification', ar: 'توثيق الحساب' },
     why: { en: 'Raise your daily limit', ar: 'ارفع حدّك اليومي' },
     limitNow: { en: 'Now', ar: 'الآن' },
     limitAfter: { en: 'Once verified', ar: 'بعد التوثيق' },

@@ -3,9 +3,6 @@ import type { Strings } from '@lcs/client/translations';
 export const settings = {
   profile: { en: 'Profile', ar: 'الملف الشخصي' },
   account: { en: 'Account', ar: 'الحساب' },
-  security: { en: 'PIN and security', ar: 'الرمز السري والأمان' },
-  sessions: { en: 'Signed-in devices', ar: 'الأجهزة المسجّلة' },
-  verification: { en: 'Identity verification', ar: 'توثيق الهوية' },
   blocked: { en: 'Blocked people', ar: 'المحظورون' },
   decisions: { en: 'Decisions on my content', ar: 'القرارات بشأن محتواي' },
   app: { en: 'App', ar: 'التطبيق' },
@@ -67,9 +64,6 @@ export const settings = {
     en: 'Cash out what is left, with no minimum. The account closes once nothing of yours remains.',
     ar: 'اسحب ما تبقّى لك، بلا حد أدنى. يُغلق الحساب حين لا يبقى لك فيه شيء.',
   },
-  balance: { en: 'Balance', ar: 'الرصيد' },
-  giftBalance: { en: 'Gift balance', ar: 'رصيد الهدايا' },
-  cashOut: { en: 'Cash out', ar: 'سحب الرصيد' },
   credits: { en: 'Credits', ar: 'المصادر والتراخيص' },
   sources: {
     quran: {

@@ -34,7 +34,7 @@ export const wallet = {
       en: 'A transfer to you was reported as a mistake.',
       ar: 'وصلنا بلاغ بأن مبلغًا حُوّل إليك بالخطأ.',
     },
-    request: { en: 'A payment request waits for your answer.', ar: 'لديك طلب دفع ينتظر ردّك.' },
+    request: { en: 'You have a payment request to answer.', ar: 'لديك طلب دفع ينتظر ردّك.' },
   },
   chart: {
     title: { en: 'Money in and out by month', ar: 'الوارد والصادر حسب الشهر' },

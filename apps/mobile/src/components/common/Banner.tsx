@@ -23,14 +23,16 @@ export function Banner({
   icon = tone === 'red' ? CircleAlert : Info,
   action,
 }: Props): ReactNode {
-  const backgroundColor = wash(useTheme().colors.tones[tone]);
+  const { card, tones } = useTheme().colors;
   if (!text) return null;
   return (
     <View
       role={tone === 'red' ? 'alert' : 'status'}
       accessibilityLiveRegion="polite"
-      style={[styles.banner, { backgroundColor }]}
+      style={[styles.banner, { backgroundColor: card }]}
     >
+      {/* Laid straight on the cream page, a wash turns muddy. */}
+      <View style={[StyleSheet.absoluteFill, { backgroundColor: wash(tones[tone]) }]} />
       <Icon glyph={icon} ink={tone} size={18} />
       <Text variant="caption" ink={tone} style={styles.text}>
         {text}
@@ -48,6 +50,7 @@ const styles = StyleSheet.create({
     gap: SPACE.sm,
     paddingHorizontal: SPACE.md,
     borderRadius: RADIUS.control,
+    overflow: 'hidden',
   },
   text: { flex: 1, paddingVertical: SPACE.sm },
 });

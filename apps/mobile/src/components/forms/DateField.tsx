@@ -1,4 +1,3 @@
-import { formatDate, formatWhen } from '@lcs/client/format';
 import { useLanguage } from '@lcs/client/language';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import Calendar from 'lucide-react-native/icons/calendar';
@@ -9,10 +8,8 @@ import { Platform } from 'react-native';
 import { useTheme } from '../../theme/theme';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
-import { fromDateValue, toDateValue, type DateFieldProps } from './dateValue';
+import { fromDateValue, showDateValue, toDateValue, type DateFieldProps } from './dateValue';
 import { PickerBox } from './SelectField';
-
-const DISPLAY = { date: formatDate, time: String, datetime: formatWhen };
 
 export function DateField({
   mode = 'date',
@@ -53,7 +50,7 @@ export function DateField({
       <PickerBox
         {...field}
         icon={mode === 'time' ? Clock : Calendar}
-        text={value ? DISPLAY[mode](value) : undefined}
+        text={value ? showDateValue(mode, value) : undefined}
         onPress={open}
       />
       <Sheet

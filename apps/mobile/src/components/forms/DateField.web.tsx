@@ -1,8 +1,10 @@
 import dayjs from 'dayjs';
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useTheme } from '../../theme/theme';
-import type { DateFieldProps } from './dateValue';
+import { makeStyles, useTheme } from '../../theme/theme';
+import { Text } from '../common/Text';
+import { showDateValue, type DateFieldProps } from './dateValue';
 import { Field, useInputBox } from './Field';
 
 const INPUTS = {
@@ -21,7 +23,9 @@ export function DateField({
   hint,
   error,
 }: DateFieldProps): ReactNode {
+  const { t } = useTranslation();
   const { colors, type, scheme } = useTheme();
+  const styles = useStyles();
   const [focused, setFocused] = useState(false);
   const local = (date: Date | string | undefined): string =>
     date ? dayjs(date).format(INPUTS[mode].pattern) : '';
@@ -31,6 +35,7 @@ export function DateField({
       <View style={useInputBox({ focused, error })}>
         <input
           aria-label={label}
+          dir="ltr"
           type={INPUTS[mode].type}
           value={isMoment ? local(value) : value}
           min={local(min)}
@@ -47,13 +52,34 @@ export function DateField({
             border: 0,
             outline: 0,
             background: 'none',
-            color: colors.strong,
+            color: focused ? colors.strong : 'transparent',
             colorScheme: scheme,
             fontFamily: type.input.fontFamily,
             fontSize: type.input.fontSize,
           }}
         />
+        {/* The browser spells a date its own way, often month first, so ours covers it at rest. */}
+        {!focused && (
+          <View aria-hidden style={styles.cover}>
+            <Text variant="input" ink={value ? 'strong' : 'muted'} numberOfLines={1}>
+              {value ? showDateValue(mode, value) : t('common.choose')}
+            </Text>
+          </View>
+        )}
       </View>
     </Field>
   );
 }
+
+const useStyles = makeStyles(({ isRtl }) => ({
+  cover: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    // The picker's button stays on the right in both languages.
+    start: isRtl ? 44 : 14,
+    end: isRtl ? 14 : 44,
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+}));

@@ -1,4 +1,5 @@
 import type { Binding } from '@lcs/client/form';
+import { formatDate, formatWhen } from '@lcs/client/format';
 import dayjs from 'dayjs';
 import type { FieldProps } from './Field';
 
@@ -17,6 +18,10 @@ export function toDateValue(mode: DateMode, date: Date): string {
   return mode === 'datetime'
     ? date.toISOString()
     : dayjs(date).format(mode === 'date' ? 'YYYY-MM-DD' : 'HH:mm');
+}
+
+export function showDateValue(mode: DateMode, value: string): string {
+  return { date: formatDate, time: String, datetime: formatWhen }[mode](value);
 }
 
 export function fromDateValue(mode: DateMode, value: string): Date {

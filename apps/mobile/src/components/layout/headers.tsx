@@ -19,7 +19,7 @@ export function TopBar({ title, actions }: { title: string; actions?: ReactNode 
   return (
     <Row style={styles.bar}>
       <BackButton />
-      <Text variant="heading" centered numberOfLines={1} style={styles.fill}>
+      <Text variant="heading" centered numberOfLines={2} style={styles.fill}>
         {title}
       </Text>
       <Row style={styles.actions}>{actions}</Row>

@@ -5,6 +5,7 @@ import { useCashOuts } from '../../api/cashouts/cashouts';
 import { useWallet } from '../../api/wallet/wallet';
 import { IconButton } from '../../components/common/Button';
 import { Loaded } from '../../components/common/Loaded';
+import { SectionTitle } from '../../components/layout/headers';
 import { Screen } from '../../components/layout/Screen';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { isUnderWay } from './cashOut.model';
@@ -33,6 +34,7 @@ export function CashOutScreen(): ReactNode {
       {underWay?.map((cashOut) => (
         <CashOutRow key={cashOut.id} cashOut={cashOut} />
       ))}
+      {Boolean(underWay?.length) && <SectionTitle title={t('funding.cashOut.another')} />}
       <Loaded query={wallet}>{(balances) => <CashOutForm wallet={balances} />}</Loaded>
     </Screen>
   );

@@ -65,5 +65,5 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: 'transparent',
   },
   chosen: { borderColor: colors.tones.accent, backgroundColor: wash(colors.tones.accent) },
-  name: { marginTop: SPACE.xs },
+  name: { marginTop: SPACE.xs, flexGrow: 1 },
 }));

@@ -1,4 +1,4 @@
-import { formatMoney, formatTime, personName } from '@lcs/client/format';
+import { formatTime, personName } from '@lcs/client/format';
 import { inLanguage } from '@lcs/client/language';
 import type { GiftSend } from '@lcs/contracts/api/gifts';
 import { cashOutTerms } from '@lcs/contracts/rules/funding';
@@ -17,6 +17,8 @@ import { RowCard } from '../../components/list/ListRow';
 import { ListScreen } from '../../components/list/ListScreen';
 import { useMe } from '../../context/session';
 import { useOpenLink } from '../../hooks/useOpenLink';
+import { usePrivateMoney } from '../wallet/hiddenAmounts';
+import { RowAmount } from '../wallet/RowAmount';
 import { GiftArt } from './GiftArt';
 
 const SIDES: GiftSide[] = ['received', 'sent'];
@@ -24,17 +26,17 @@ const SIDES: GiftSide[] = ['received', 'sent'];
 function GiftBalanceCard(): ReactNode {
   const { t } = useTranslation();
   const openLink = useOpenLink();
+  const money = usePrivateMoney();
   const { minimum } = cashOutTerms(useMe());
   const giftBalance = useWallet().data?.giftBalance;
   if (giftBalance === undefined) return null;
-  const missing = minimum - giftBalance;
   return (
     <Card icon={Gift} title={t('funding.giftBalance')}>
       <Text variant="title" role="none">
-        {formatMoney(giftBalance)}
+        {money(giftBalance)}
       </Text>
-      {missing > 0 ? (
-        <Text variant="caption">{t('gifts.untilCashOut', { minimum, missing })}</Text>
+      {giftBalance < minimum ? (
+        <Text variant="caption">{t('gifts.untilCashOut', { minimum })}</Text>
       ) : (
         <Button
           icon={Banknote}
@@ -49,6 +51,7 @@ function GiftBalanceCard(): ReactNode {
 function GiftRow({ sent }: { sent: GiftSend }): ReactNode {
   const { t } = useTranslation();
   const openLink = useOpenLink();
+  const money = usePrivateMoney();
   const isMine = sent.fromId === useMe().id;
   const change = isMine ? -sent.price : sent.earned;
   const name = personName(isMine ? sent.to : sent.from);
@@ -62,9 +65,7 @@ function GiftRow({ sent }: { sent: GiftSend }): ReactNode {
           {change === 0 ? (
             <Pill tone="pink" label={t('gifts.keepsakeTag')} />
           ) : (
-            <Text variant="amount" ink={isMine ? 'strong' : 'green'}>
-              {formatMoney(change, { signed: true })}
-            </Text>
+            <RowAmount figures={money(change, { signed: true })} isIn={!isMine} />
           )}
           <Text variant="caption">{formatTime(sent.createdAt)}</Text>
         </>

@@ -5,8 +5,12 @@ import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useInbox } from '../../api/notices/notices';
+import { Card } from '../../components/common/Card';
+import { IconSquare } from '../../components/common/Icon';
 import { Pill } from '../../components/common/Pill';
-import { RowCard } from '../../components/list/ListRow';
+import { Text } from '../../components/common/Text';
+import { Touchable } from '../../components/common/Touchable';
+import { Row, Stack } from '../../components/layout/Stack';
 import { ListScreen } from '../../components/list/ListScreen';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { noticeLook } from './notice.view';
@@ -15,16 +19,22 @@ function NoticeRow({ notice }: { notice: Notice }): ReactNode {
   const { t } = useTranslation();
   const openLink = useOpenLink();
   const { link, isRead } = notice;
-  return (
-    <RowCard
-      {...noticeLook(notice.kind)}
-      title={noticeText(notice)}
-      titleLines={0}
-      meta={formatTime(notice.createdAt)}
-      trailing={isRead ? undefined : <Pill tone="accent" label={t('home.unread')} />}
-      onPress={link ? () => openLink(link) : undefined}
-    />
+  const { icon, tone } = noticeLook(notice.kind);
+  const card = (
+    <Card>
+      <Row gap="md" style={{ alignItems: 'flex-start' }}>
+        <IconSquare glyph={icon} tone={tone} />
+        <Stack gap="xs" fill>
+          <Text ink={isRead ? 'body' : 'strong'}>{noticeText(notice)}</Text>
+          <Row>
+            <Text variant="caption">{formatTime(notice.createdAt)}</Text>
+            {!isRead && <Pill tone="accent" label={t('home.unread')} />}
+          </Row>
+        </Stack>
+      </Row>
+    </Card>
   );
+  return link ? <Touchable onPress={() => openLink(link)}>{card}</Touchable> : card;
 }
 
 export function NoticesScreen(): ReactNode {

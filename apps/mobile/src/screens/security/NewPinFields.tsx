@@ -16,10 +16,11 @@ export const NO_NEW_PIN = { pin: '', repeated: '' };
 
 interface Props {
   form: { field(name: 'pin' | 'repeated'): Binding<string>; submit(): void };
+  autoFocus?: boolean;
 }
 
 /** A new PIN, typed twice. The second row appears, and takes the keyboard, once the first will do. */
-export function NewPinFields({ form }: Props): ReactNode {
+export function NewPinFields({ form, autoFocus }: Props): ReactNode {
   const { t } = useTranslation();
   const [first, repeated] = [form.field('pin'), form.field('repeated')];
   const isFull = first.value.length === PIN_LENGTH;
@@ -31,6 +32,7 @@ export function NewPinFields({ form }: Props): ReactNode {
         label={t('security.newPin')}
         hint={t('security.newPinHint')}
         secret
+        autoFocus={autoFocus}
         value={first.value}
         onChange={(pin) => {
           repeated.onChange('');

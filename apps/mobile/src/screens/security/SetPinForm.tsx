@@ -23,7 +23,7 @@ export function SetPinForm({ onDone }: { onDone?: () => void }): ReactNode {
   return (
     <Stack>
       <Text>{t('security.setPinHelp')}</Text>
-      <NewPinFields form={form} />
+      <NewPinFields form={form} autoFocus />
       <SubmitButton form={form} label={t('security.savePin')} />
     </Stack>
   );

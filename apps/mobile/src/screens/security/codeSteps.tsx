@@ -1,5 +1,6 @@
 import { useSchemaForm, type Binding } from '@lcs/client/form';
 import { formatDuration } from '@lcs/client/format';
+import { SPACE } from '@lcs/client/tokens';
 import { errorText } from '@lcs/client/translations';
 import { useNow } from '@lcs/client/useNow';
 import { code, optionalTyped, pin } from '@lcs/contracts/fields';
@@ -16,6 +17,7 @@ import type { CodeAnswer } from '../../api/security/account';
 import { refreshWallet } from '../../api/security/pin';
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
+import { Text } from '../../components/common/Text';
 import { DigitBoxes } from '../../components/forms/DigitBoxes';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { secondsLeft } from './pin.view';
@@ -54,14 +56,18 @@ export function useCodeSending(
 export function SendCodeButton({ sending }: { sending: CodeSending }): ReactNode {
   const { t } = useTranslation();
   const wait = secondsLeft(RESEND_AFTER_SEC, sending.sentAt, useNow());
-  const again = wait > 0 ? t('auth.resendIn', { time: formatDuration(wait) }) : t('auth.resend');
+  if (wait > 0)
+    return (
+      <Text variant="caption" centered style={{ paddingVertical: SPACE.md }}>
+        {t('auth.resendIn', { time: formatDuration(wait) })}
+      </Text>
+    );
   return (
     <>
       <Banner tone="red" text={Boolean(sending.error) && errorText(sending.error)} />
       <Button
         kind={sending.id ? 'quiet' : 'primary'}
-        label={sending.id ? again : t('auth.sendCode')}
-        disabled={wait > 0}
+        label={t(sending.id ? 'auth.resend' : 'auth.sendCode')}
         busy={sending.isBusy}
         onPress={sending.send}
       />

@@ -1,33 +1,46 @@
-import { formatMoney } from '@lcs/client/format';
+import { refresh } from '@lcs/client/queries';
+import History from 'lucide-react-native/icons/history';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWallet } from '../../api/wallet/wallet';
 import { Button } from '../../components/common/Button';
-import { Card, Fact } from '../../components/common/Card';
-import { Loaded } from '../../components/common/Loaded';
+import { RowGroup } from '../../components/common/Card';
 import { PageTitle } from '../../components/layout/headers';
 import { Screen } from '../../components/layout/Screen';
+import { ListRow } from '../../components/list/ListRow';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { EmergencyCalls } from '../ambulance/EmergencyCalls';
+import { Balances } from '../wallet/Balances';
+import { OfflineBlock } from '../wallet/OfflineBlock';
 import { SignOutButton } from './SignOutButton';
 
 /** All that is left of an account that was deleted with money in it. */
 export function ClosingScreen(): ReactNode {
   const { t } = useTranslation();
   const openLink = useOpenLink();
-  const wallet = useWallet();
   return (
-    <Screen glow onRefresh={wallet.refetch}>
+    <Screen glow onRefresh={() => refresh('/wallet')}>
       <PageTitle title={t('settings.closing')} caption={t('settings.closingHelp')} />
-      <Loaded query={wallet}>
-        {({ balance, giftBalance }) => (
-          <Card>
-            <Fact label={t('settings.balance')} value={formatMoney(balance)} />
-            <Fact label={t('settings.giftBalance')} value={formatMoney(giftBalance)} />
-          </Card>
+      <Balances>
+        {() => (
+          <Button label={t('funding.cashOut.title')} onPress={() => openLink('/wallet/cashout')} />
         )}
-      </Loaded>
-      <Button label={t('settings.cashOut')} onPress={() => openLink('/wallet/cashout')} />
+      </Balances>
+      <OfflineBlock />
+      <RowGroup>
+        <ListRow
+          icon={History}
+          tone="purple"
+          title={t('funding.cashOut.mine')}
+          onPress={() => openLink('/wallet/cashouts')}
+        />
+        <ListRow
+          icon={ShieldCheck}
+          tone="green"
+          title={t('security.title')}
+          onPress={() => openLink('/settings/security')}
+        />
+      </RowGroup>
       <SignOutButton />
       <EmergencyCalls />
     </Screen>

@@ -59,19 +59,19 @@ export function SettingsScreen(): ReactNode {
         <ListRow
           icon={ShieldCheck}
           tone="green"
-          title={t('settings.security')}
+          title={t('security.title')}
           onPress={to('/settings/security')}
         />
         <ListRow
           icon={MonitorSmartphone}
           tone="blue"
-          title={t('settings.sessions')}
+          title={t('security.sessions.title')}
           onPress={to('/settings/sessions')}
         />
         <ListRow
           icon={BadgeCheck}
           tone="teal"
-          title={t('settings.verification')}
+          title={t('security.verification.title')}
           trailing={<StatusTag status={me.kycStatus} />}
           onPress={to('/wallet/verification')}
         />

@@ -1,12 +1,11 @@
 import { useSchemaForm } from '@lcs/client/form';
 import { formatMoney, formatDay, metaLine } from '@lcs/client/format';
 import { useIsOnline } from '@lcs/client/queries';
-import { SPACE } from '@lcs/client/tokens';
 import type { TopUp } from '@lcs/contracts/api/topups';
 import { typedAmount } from '@lcs/contracts/fields';
-import { amountToTyped, dinars } from '@lcs/contracts/rules/money';
+import { dinars } from '@lcs/contracts/rules/money';
 import { isolateLtr } from '@lcs/contracts/rules/typedInput';
-import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
+import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import Landmark from 'lucide-react-native/icons/landmark';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,17 +13,15 @@ import { Keyboard } from 'react-native';
 import { z } from 'zod';
 import { requestTopUp, useTopUps } from '../../api/topups/topups';
 import { Card } from '../../components/common/Card';
-import { Chip } from '../../components/common/Chips';
 import { StatusTag } from '../../components/common/Pill';
 import { Text } from '../../components/common/Text';
-import { AmountField } from '../../components/forms/AmountField';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { SectionTitle } from '../../components/layout/headers';
-import { Row } from '../../components/layout/Stack';
 import { RowCard } from '../../components/list/ListRow';
 import { ListScreen } from '../../components/list/ListScreen';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { OfflineBlock } from '../wallet/OfflineBlock';
+import { PaymentAmountField } from '../wallet/PaymentAmountField';
 
 const USUAL_AMOUNTS = [50, 100, 500].map(dinars);
 const schema = z.object({ amount: typedAmount });
@@ -39,24 +36,19 @@ function TopUpForm(): ReactNode {
     async onSubmit(body) {
       const { id } = await requestTopUp(body.amount);
       Keyboard.dismiss();
+      form.reset({ amount: '' });
       openLink(`/wallet/topup/${id}`);
     },
   });
-  const amount = form.field('amount');
   return (
     <Card>
       <Text>{t('funding.topUp.intro')}</Text>
-      <AmountField label={t('funding.topUp.amount')} onSubmitEditing={form.submit} {...amount} />
-      <Row wrap gap="none" style={{ columnGap: SPACE.sm }}>
-        {USUAL_AMOUNTS.map((usual) => (
-          <Chip
-            key={usual}
-            label={formatMoney(usual)}
-            selected={amount.value === amountToTyped(usual)}
-            onPress={() => amount.onChange(amountToTyped(usual))}
-          />
-        ))}
-      </Row>
+      <PaymentAmountField
+        label={t('funding.topUp.amount')}
+        usual={USUAL_AMOUNTS}
+        onSubmitEditing={form.submit}
+        {...form.field('amount')}
+      />
       <OfflineBlock />
       <SubmitButton form={form} label={t('funding.topUp.getReference')} disabled={!isOnline} />
     </Card>
@@ -69,7 +61,7 @@ function TopUpRow({ topUp }: { topUp: TopUp }): ReactNode {
   const { id, status } = topUp;
   return (
     <RowCard
-      icon={ArrowDownToLine}
+      icon={CirclePlus}
       tone={status === 'credited' ? 'green' : 'grey'}
       title={formatMoney(topUp.arrivedAmount ?? topUp.amount)}
       meta={metaLine(formatDay(topUp.createdAt), isolateLtr(topUp.ref))}
@@ -101,7 +93,7 @@ export function TopUpScreen(): ReactNode {
       }
       renderItem={(topUp) => <TopUpRow topUp={topUp} />}
       empty={{
-        icon: ArrowDownToLine,
+        icon: CirclePlus,
         title: t('funding.topUp.none'),
         help: t('funding.topUp.noneHelp'),
       }}

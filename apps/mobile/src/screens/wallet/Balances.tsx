@@ -5,7 +5,6 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Gift from 'lucide-react-native/icons/gift';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useWallet } from '../../api/wallet/wallet';
 import { Banner } from '../../components/common/Banner';
 import { IconButton } from '../../components/common/Button';
@@ -13,12 +12,15 @@ import { Card } from '../../components/common/Card';
 import { Icon } from '../../components/common/Icon';
 import { Bone, Skeleton } from '../../components/common/Skeleton';
 import { Text } from '../../components/common/Text';
+import { CardGlow } from '../../components/layout/Glow';
 import { Row, Stack } from '../../components/layout/Stack';
+import { makeStyles } from '../../theme/theme';
 import { amountVariant } from './BigAmount';
 import { toggleAmounts, useAmountsHidden, usePrivateMoney } from './hiddenAmounts';
 
 function Figures({ wallet }: { wallet: Wallet }): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { isHidden } = useAmountsHidden();
   const money = usePrivateMoney();
   const balance = money(wallet.balance);
@@ -51,10 +53,12 @@ function Figures({ wallet }: { wallet: Wallet }): ReactNode {
 /** A card with both balances. It never shows a zero in place of a balance that did not load. */
 export function Balances({ children }: { children: (wallet: Wallet) => ReactNode }): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { data: wallet, error, refetch } = useWallet();
   if (wallet)
     return (
-      <Card>
+      <Card style={styles.card}>
+        <CardGlow />
         <Figures wallet={wallet} />
         {children(wallet)}
       </Card>
@@ -79,7 +83,8 @@ export function Balances({ children }: { children: (wallet: Wallet) => ReactNode
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
+  card: { borderColor: colors.accentOutline },
   // The eye keeps its full target without making the row taller than its label.
   labelRow: { marginVertical: -10, marginEnd: -10, zIndex: 1 },
-});
+}));

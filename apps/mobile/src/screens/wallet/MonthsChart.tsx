@@ -31,9 +31,9 @@ export function MonthsChart(): ReactNode {
   if (!shown || busiest === 0) return null;
   return (
     <Card>
-      <Row>
+      <Row wrap>
         {SERIES.map((series) => (
-          <Stack key={series} gap="none" fill>
+          <Stack key={series} gap="none" style={styles.total}>
             <Row gap="xs">
               <View style={[styles.dot, styles[series]]} />
               <Text variant="caption">
@@ -87,6 +87,7 @@ export function MonthsChart(): ReactNode {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
+  total: { flexGrow: 1, minWidth: '45%' },
   plot: { margin: -SPACE.sm, marginTop: -SPACE.xs },
   month: {
     flex: 1,

@@ -1,5 +1,5 @@
 import { refresh } from '@lcs/client/queries';
-import { SPACE } from '@lcs/client/tokens';
+import { MOTION_MS, SPACE } from '@lcs/client/tokens';
 import type { Transaction } from '@lcs/contracts/api/wallet';
 import type { StaticScreenProps } from '@react-navigation/native';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
@@ -9,6 +9,7 @@ import Share from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import Animated, { ZoomIn } from 'react-native-reanimated';
 import { useReceipt, useRecentRecipients } from '../../api/wallet/wallet';
 import { Button } from '../../components/common/Button';
 import { Card, Fact } from '../../components/common/Card';
@@ -53,11 +54,17 @@ function Receipt({ receipt, isFresh }: { receipt: Transaction; isFresh: boolean 
   return (
     <>
       <Stack gap="sm" style={styles.head}>
-        <IconSquare glyph={icon} tone={tone} size={64} />
+        <Animated.View entering={isFresh ? ZoomIn.duration(MOTION_MS) : undefined}>
+          <IconSquare glyph={icon} tone={tone} size={64} />
+        </Animated.View>
         <Text variant="heading" centered>
           {isFresh ? t('wallet.sent') : kindOf(t, receipt)}
         </Text>
-        <BigAmount amount={change} signed ink={change > 0 ? 'green' : 'strong'} />
+        {isFresh ? (
+          <BigAmount amount={Math.abs(change)} />
+        ) : (
+          <BigAmount amount={change} signed ink={change > 0 ? 'green' : 'strong'} />
+        )}
       </Stack>
       {type === 'transfer' && change > 0 && <MistakeCard transfer={receipt} />}
       <Card title={t('common.details')} icon={ReceiptText}>

@@ -1,9 +1,9 @@
 import { useSchemaForm } from '@lcs/client/form';
-import { formatMoney, metaLine, personName } from '@lcs/client/format';
+import { metaLine, personName } from '@lcs/client/format';
 import { useIsOnline } from '@lcs/client/queries';
 import { MAX_NOTE_LENGTH, transferDetails } from '@lcs/contracts/api/wallet';
 import { typedAmount } from '@lcs/contracts/fields';
-import { amountToTyped, dinars, parseAmount } from '@lcs/contracts/rules/money';
+import { dinars, parseAmount } from '@lcs/contracts/rules/money';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,13 +11,12 @@ import type { z } from 'zod';
 import type { Recipient } from '../../api/wallet/wallet';
 import { Avatar } from '../../components/common/Avatar';
 import { Button } from '../../components/common/Button';
-import { FilterChips } from '../../components/common/Chips';
-import { AmountField } from '../../components/forms/AmountField';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { TextField } from '../../components/forms/TextField';
 import { Screen } from '../../components/layout/Screen';
 import { RowCard } from '../../components/list/ListRow';
 import { OfflineBlock } from './OfflineBlock';
+import { PaymentAmountField } from './PaymentAmountField';
 import { RecipientPicker, type RecipientParams } from './RecipientPicker';
 import { formatAddress } from './wallet.model';
 
@@ -80,11 +79,11 @@ export function RecipientAndAmount({ title, action, params, advice, onSubmit }: 
           <Button kind="quiet" compact label={t('wallet.change')} onPress={changeRecipient} />
         }
       />
-      <AmountField autoFocus label={t('common.amount')} {...amountField} />
-      <FilterChips
-        value={amount}
-        onChange={(value) => amountField.onChange(amountToTyped(value))}
-        options={USUAL_AMOUNTS.map((value) => ({ value, label: formatMoney(value) }))}
+      <PaymentAmountField
+        autoFocus
+        label={t('common.amount')}
+        usual={USUAL_AMOUNTS}
+        {...amountField}
       />
       {advice(amount)}
       <TextField

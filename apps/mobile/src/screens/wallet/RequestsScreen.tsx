@@ -79,13 +79,13 @@ function RequestCard({ request }: { request: PaymentRequest }): ReactNode {
       title={personName(request)}
       meta={formatTime(createdAt)}
       onPress={transactionId ? () => openLink(`/wallet/receipt/${transactionId}`) : undefined}
-      trailing={
-        <>
-          <Text variant="amount">{formatMoney(amount)}</Text>
-          <StatusTag status={status} />
-        </>
-      }
     >
+      <Row spread wrap>
+        <Text variant="heading" role="none">
+          {formatMoney(amount)}
+        </Text>
+        <StatusTag status={status} />
+      </Row>
       {note !== null && <Text>{note}</Text>}
       {status === 'pending' && <Answers request={request} />}
     </RowCard>

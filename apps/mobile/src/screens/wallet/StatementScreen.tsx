@@ -1,4 +1,5 @@
 import { useSchemaForm } from '@lcs/client/form';
+import { useIsOnline } from '@lcs/client/queries';
 import { statementQuery } from '@lcs/contracts/api/wallet';
 import { libyanDay } from '@lcs/contracts/rules/calendar';
 import Download from 'lucide-react-native/icons/download';
@@ -10,12 +11,14 @@ import { ChoiceField } from '../../components/forms/ChoiceField';
 import { DateField } from '../../components/forms/DateField';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { Screen } from '../../components/layout/Screen';
+import { OfflineBlock } from './OfflineBlock';
 import { statementPeriods } from './wallet.model';
 
 const SEPARATORS = statementQuery.shape.separator.unwrap().options;
 
 export function StatementScreen(): ReactNode {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const [now] = useState(() => new Date());
   const periods = statementPeriods(libyanDay(now));
   const names = Object.keys(periods) as (keyof typeof periods)[];
@@ -32,7 +35,17 @@ export function StatementScreen(): ReactNode {
   return (
     <Screen
       title={t('wallet.actions.statement')}
-      footer={<SubmitButton form={form} icon={Download} label={t('wallet.statement.download')} />}
+      footer={
+        <>
+          <OfflineBlock />
+          <SubmitButton
+            form={form}
+            icon={Download}
+            label={t('wallet.statement.download')}
+            disabled={!isOnline}
+          />
+        </>
+      }
     >
       <Text>{t('wallet.statement.help')}</Text>
       <ChoiceField

@@ -15,6 +15,7 @@ import { Text } from '../../components/common/Text';
 import { ListRow, RowCard } from '../../components/list/ListRow';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { usePrivateMoney } from './hiddenAmounts';
+import { RowAmount } from './RowAmount';
 import { rowTexts, statusOf } from './transaction.model';
 
 type Look = { icon: Glyph; tone: Tone };
@@ -55,9 +56,7 @@ export function TransactionRow({ transaction, when, bare }: Props): ReactNode {
       onPress={() => openLink(`/wallet/receipt/${id}`)}
       trailing={
         <>
-          <Text variant="amount" ink={change > 0 ? 'green' : 'strong'}>
-            {money(change, { signed: true })}
-          </Text>
+          <RowAmount figures={money(change, { signed: true })} isIn={change > 0} />
           {status === 'done' ? (
             <Text variant="caption">{when}</Text>
           ) : (

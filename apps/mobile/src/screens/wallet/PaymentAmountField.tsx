@@ -1,0 +1,31 @@
+import { formatMoney } from '@lcs/client/format';
+import { amountToTyped } from '@lcs/contracts/rules/money';
+import type { ReactNode } from 'react';
+import { FilterChips } from '../../components/common/Chips';
+import { AmountField, maskAmount } from '../../components/forms/AmountField';
+import type { TextFieldProps } from '../../components/forms/TextField';
+import { makeStyles } from '../../theme/theme';
+
+/** The amount of a payment in large figures, over the usual amounts, which take one tap. */
+export function PaymentAmountField({
+  usual,
+  ...field
+}: TextFieldProps & { usual: number[] }): ReactNode {
+  return (
+    <>
+      <AmountField style={useStyles().figures} {...field} />
+      <FilterChips
+        value={maskAmount(field.value)}
+        onChange={field.onChange}
+        options={usual.map((amount) => ({
+          value: maskAmount(amountToTyped(amount)),
+          label: formatMoney(amount),
+        }))}
+      />
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ type: { title } }) => ({
+  figures: { fontSize: title.fontSize, fontFamily: title.fontFamily, minHeight: 64 },
+}));
