@@ -1,3 +1,4 @@
+import { buildLocalCommand } from './lib/command.mjs';
 import { ensurePrograms } from './lib/programs.mjs';
 import { buildWeb, installPackages, WEB_ROOT } from './lib/setup.mjs';
 import { announce, exitCodeOf } from './lib/shell.mjs';
@@ -11,11 +12,6 @@ if (!isApiOnly) {
   await buildWeb();
   flags.push('--web', WEB_ROOT);
 }
+const command = await buildLocalCommand();
 announce('Starting the local stand-in');
-process.exitCode = await exitCodeOf(process.execPath, [
-  '--import',
-  'tsx',
-  'apps/server/src/cli/main.ts',
-  'demo',
-  ...flags,
-]);
+process.exitCode = await exitCodeOf(process.execPath, [command, 'demo', ...flags]);

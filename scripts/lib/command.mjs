@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { ROOT } from './shell.mjs';
+import { whenChanged } from './stamps.mjs';
 
 const { bin, dependencies } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'));
 
@@ -26,4 +27,15 @@ const require = requireFrom(import.meta.url);`,
     },
     logLevel: 'warning',
   });
+}
+
+/** The command for `npm start`, which starts in half the time that the sources take to load. */
+export async function buildLocalCommand() {
+  // In a folder of its own, where it finds no web app unless it is given one.
+  const folder = 'dist/server';
+  const file = join(ROOT, folder, 'lcs.mjs');
+  await whenChanged(['package-lock.json', 'packages', 'apps/server'], folder, () =>
+    buildCommand(file),
+  );
+  return file;
 }
