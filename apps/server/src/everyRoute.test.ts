@@ -10,6 +10,8 @@ import { sampleOf, withEachField } from './testing/samples';
 import { TusSender } from './testing/tus';
 import { PIN, sharedWorld } from './testing/world';
 
+const PATIENCE_MS = 180_000;
+
 const world = sharedWorld();
 const declared = Object.values(
   import.meta.glob('../../../packages/contracts/src/api/*.ts', { eager: true }),
@@ -27,7 +29,7 @@ beforeAll(async () => {
       return { ...operation, method, path, name: `${method} ${path}` };
     }),
   );
-});
+}, PATIENCE_MS);
 
 /** JSON that `JSON.stringify` cannot write. */
 const RAW = { DEEP: `${'['.repeat(20_000)}${']'.repeat(20_000)}`, INFINITE: '1e999' };
@@ -217,31 +219,35 @@ describe('every route', () => {
     ];
   }
 
-  it('answers as the document says, and meets malformed input with a refusal, never a 500', async () => {
-    const faults = [];
-    // Reads first and deletions last, so that each finds the demo's records.
-    const turn = ({ method }) => ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'].indexOf(method);
-    // These two need a real connection.
-    const plain = operations.filter(({ path }) => !/^\/(ws|media\/uploads)/.test(path));
-    for (const operation of plain.toSorted((a, b) => turn(a) - turn(b))) {
-      let caller = await callerOf(operation);
-      const valid = await validInput(operation, caller);
-      const promised = operation.responses[200].content['application/json']?.schema;
-      const [success, refusal] = [
-        promised ? z.fromJSONSchema(promised) : undefined,
-        z.object({ code: z.string(), message: z.string() }),
-      ];
-      for (const input of [...spoiled(valid), { ...valid, query: undefined }, valid]) {
-        const reply = await send(operation, caller.token, input);
-        if (reply.statusCode === 401) caller = await callerOf(operation);
-        const expected = reply.statusCode < 400 ? success : refusal;
-        const mismatch = expected?.safeParse(reply.json()).error?.message;
-        if (reply.statusCode >= 500 || mismatch)
-          faults.push([operation.name, reply.statusCode, mismatch, asJson(input).slice(0, 300)]);
+  it(
+    'answers as the document says, and meets malformed input with a refusal, never a 500',
+    async () => {
+      const faults = [];
+      // Reads first and deletions last, so that each finds the demo's records.
+      const turn = ({ method }) => ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'].indexOf(method);
+      // These two need a real connection.
+      const plain = operations.filter(({ path }) => !/^\/(ws|media\/uploads)/.test(path));
+      for (const operation of plain.toSorted((a, b) => turn(a) - turn(b))) {
+        let caller = await callerOf(operation);
+        const valid = await validInput(operation, caller);
+        const promised = operation.responses[200].content['application/json']?.schema;
+        const [success, refusal] = [
+          promised ? z.fromJSONSchema(promised) : undefined,
+          z.object({ code: z.string(), message: z.string() }),
+        ];
+        for (const input of [...spoiled(valid), { ...valid, query: undefined }, valid]) {
+          const reply = await send(operation, caller.token, input);
+          if (reply.statusCode === 401) caller = await callerOf(operation);
+          const expected = reply.statusCode < 400 ? success : refusal;
+          const mismatch = expected?.safeParse(reply.json()).error?.message;
+          if (reply.statusCode >= 500 || mismatch)
+            faults.push([operation.name, reply.statusCode, mismatch, asJson(input).slice(0, 300)]);
+        }
       }
-    }
-    expect(faults).toEqual([]);
-  }, 180_000);
+      expect(faults).toEqual([]);
+    },
+    PATIENCE_MS,
+  );
 
   it('of tus meets malformed headers with a 4xx', async () => {
     const sender = new TusSender(world.origin, omar.token);

@@ -27,6 +27,7 @@ create index on videos (author_id, id);
 create index on videos (live_id) where is_listed;
 create index on videos (city, live_id) where is_listed;
 create index on videos (topic, live_id) where is_listed;
+create index on videos (city, topic, live_id) where is_listed;
 create index on videos (author_id, live_id) where is_listed;
 create index on videos using gin (search gin_trgm_ops) where is_listed;
 -- With fewer samples, a rare word that is in one looks common, and the planner reads the whole table.

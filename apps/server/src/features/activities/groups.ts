@@ -1,7 +1,9 @@
+import { INTERESTS, type Interest } from '@lcs/contracts/api/accounts';
 import { activityRoutes, type Group } from '@lcs/contracts/api/activities';
 import type { Page } from '@lcs/contracts/fields';
 import { notFound } from '@lcs/contracts/refusal';
 import type { QueryOf } from '@lcs/contracts/route';
+import { partition } from 'es-toolkit';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Context } from '../../context';
 import { paginate } from '../../platform/database/queries';
@@ -48,11 +50,11 @@ async function listGroups(
   const all = interest ? seen.where('interest', '=', interest) : seen;
   const joined = isMember(viewerId, 'groups.id');
   const others = (city ? all.where('city', '=', city) : all).where((eb) => eb.not(joined));
-  const bands = [
-    all.where(joined),
-    others.where(sql<boolean>`interest = any(${interests}::text[])`),
-    others.where(sql<boolean>`interest != all(${interests}::text[])`),
-  ];
+  // The planner would read every group to find that a band is empty.
+  const among = (some: Interest[]): typeof others =>
+    some.length > 0 ? others.where('interest', 'in', some) : others.where(sql.lit(false));
+  const byLiking = partition(interest ? [interest] : INTERESTS, (each) => interests.includes(each));
+  const bands = [all.where(joined), ...byLiking.map(among)];
 
   const last = cursor && (await seen.where('id', '=', cursor).executeTakeFirst());
   const bandOf = (group: GroupRow): number =>
