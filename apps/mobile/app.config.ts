@@ -81,6 +81,8 @@ const config: ExpoConfig = {
   android: {
     package: APP_ID,
     allowBackup: false,
+    // For the secure store's fingerprint check.
+    permissions: ['android.permission.USE_BIOMETRIC', 'android.permission.USE_FINGERPRINT'],
     blockedPermissions: UNUSED_PERMISSIONS,
     adaptiveIcon: {
       foregroundImage: picture('adaptive'),
