@@ -31,8 +31,10 @@ const BLOCKING = ['serious', 'critical'];
 async function expectNoFaults(page) {
   await expect(page.getByRole('button').first()).toBeVisible();
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+  // Loading axe costs more than running it, so each page loads it once.
+  const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined;
   // Legacy mode checks in place; the default opens a second page for every check.
-  const { violations, passes } = await new AxeBuilder({ page })
+  const { violations, passes } = await new AxeBuilder({ page, axeSource })
     .options({ resultTypes: ['violations'] })
     .setLegacyMode()
     .analyze();
