@@ -145,7 +145,12 @@ test('a job goes from its post, through an application and a chat, to hired', as
   await press(employer, 'المتقدّمون');
 
   const page = await openApp(applicant, '/jobs');
+  // A post that the list holds opens without the network.
+  await expect(shown(page, title)).toBeVisible();
+  await page.context().setOffline(true);
   await shown(page, title).click();
+  await expect(shown(page, 'دوام كامل')).toBeVisible();
+  await page.context().setOffline(false);
   await press(page, 'تقدّم للوظيفة');
   await press(page, 'أرسل الطلب');
   await expect(page).toHaveURL(/\/chats\//);

@@ -26,6 +26,10 @@
         margin: 0 auto;
         overflow: hidden;
       }
+      /* Each paragraph takes the direction of its own first word. */
+      [dir='auto'] {
+        unicode-bidi: plaintext;
+      }
     </style>
   </head>
   <body>

@@ -8,11 +8,12 @@ import {
   useInfiniteQuery,
   useMutation,
   useQuery,
+  type InfiniteData,
   type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
 import { call, type InputArgs } from './call';
 
 export const CACHE_LIFE_MS = 7 * DAY_MS;
@@ -73,6 +74,18 @@ function allItems<Item>({ pages }: { pages: Page<Item>[] }): Item[] {
   return pages.flatMap((page) => page.items);
 }
 
+/** A record as each cached filter of a list has it, freshest first. */
+function listedCopies<Item>(list: Route, id: string): { item: Item; updatedAt: number }[] {
+  return queryClient
+    .getQueryCache()
+    .findAll({ queryKey: [list.path] })
+    .flatMap(({ state: { data, dataUpdatedAt: updatedAt } }) => {
+      const rows = data ? allItems(data as InfiniteData<Page<Item & { id: string }>>) : [];
+      return rows.filter((row) => row.id === id).map((item) => ({ item, updatedAt }));
+    })
+    .sort((one, other) => other.updatedAt - one.updatedAt);
+}
+
 /** A cached list that pages by cursor. Its `data` is every item loaded so far. */
 export function usePages<R extends Route>(
   route: R,
@@ -89,6 +102,24 @@ export function usePages<R extends Route>(
     select: allItems,
     meta: { persist },
     ...rest,
+  });
+}
+
+/** One record, which starts as the row that a list already holds, so it opens at once and offline. */
+export function useListedRecord<R extends Route, List extends Route>(
+  route: R,
+  id: string,
+  list: ItemOf<List> extends ReplyOf<R> ? List : never,
+): UseQueryResult<ReplyOf<R>> {
+  const input = { params: { id } };
+  const [listed] = useMemo(() => listedCopies<ReplyOf<R>>(list, id), [list, id]);
+  return useQuery({
+    queryKey: [route.path, input],
+    queryFn: ({ signal }) => send(route, input, signal),
+    initialData: listed?.item,
+    initialDataUpdatedAt: listed?.updatedAt,
+    refetchOnMount: 'always',
+    meta: { persist: true },
   });
 }
 

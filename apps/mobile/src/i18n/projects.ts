@@ -17,6 +17,7 @@ export const projects = {
     en: 'Subscribe to a project and your shares appear here.',
     ar: 'اكتتب في مشروع لتظهر أسهمك هنا.',
   },
+  browse: { en: 'Browse projects', ar: 'تصفّح المشاريع' },
   removedTitle: { en: 'Removed project', ar: 'مشروع مُزال' },
   owner: { en: 'Project owner', ar: 'صاحب المشروع' },
   titleExample: { en: 'e.g. Olive press in Tarhuna', ar: 'مثال: معصرة زيتون في ترهونة' },

@@ -108,6 +108,11 @@ export const transport = {
   removeFile: { en: 'Remove {{name}}', ar: 'إزالة {{name}}' },
   online: { en: 'Take requests', ar: 'استقبال الطلبات' },
   onlineHelp: { en: 'Keep the app open to stay online.', ar: 'أبقِ التطبيق مفتوحًا لتظل متاحًا.' },
+  offDuty: { en: 'You are not taking requests', ar: 'لست متاحًا الآن' },
+  offDutyHelp: {
+    en: 'Turn the switch on when you are ready to drive.',
+    ar: 'فعّل الاستقبال حين تكون جاهزًا للانطلاق.',
+  },
   noPosition: {
     en: "Without your location you get requests near your city's centre, and riders cannot see you coming.",
     ar: 'من دون موقعك تصلك الطلبات القريبة من وسط مدينتك، ولا يراك الراكب على الخريطة.',
@@ -129,7 +134,7 @@ export const transport = {
     en: 'Post one to get requests between cities.',
     ar: 'أضف سعرًا لتصلك طلبات السفر بين المدن.',
   },
-  lines: { en: 'Public lines', ar: 'خطوط النقل العام' },
+  lines: { en: 'Public lines', ar: 'النقل العام' },
   noLines: { en: 'No lines in this city yet', ar: 'لا خطوط في هذه المدينة بعد' },
   noLinesHelp: { en: 'Try another city, or request a ride.', ar: 'جرّب مدينة أخرى أو اطلب رحلة.' },
 } satisfies Strings;

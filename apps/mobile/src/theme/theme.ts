@@ -30,6 +30,13 @@ export interface Theme {
   textStart: 'left' | 'right';
 }
 
+/** Arabic letters reach further above and below the line than Latin ones. */
+const LEADING: Record<Language, number> = { ar: 1.6, en: 1.35 };
+
+export function lineHeightOf(variant: TextVariant, script: Language): number {
+  return Math.round(TYPE_SCALE[variant][0] * LEADING[script]);
+}
+
 function makeTheme(scheme: Scheme, language: Language): Theme {
   const isRtl = language === 'ar';
   const type = Object.entries(TYPE_SCALE).map(([variant, [fontSize, weight]]) => [
@@ -37,7 +44,7 @@ function makeTheme(scheme: Scheme, language: Language): Theme {
     {
       fontSize,
       fontFamily: fontFamily(language, weight),
-      lineHeight: Math.round(fontSize * (isRtl ? 1.6 : 1.35)),
+      lineHeight: lineHeightOf(variant as TextVariant, language),
     },
   ]);
   // A phone already swaps left and right in a right-to-left layout.

@@ -2,8 +2,8 @@ import { call } from '@lcs/client/call';
 import {
   refresh,
   useAction,
+  useListedRecord,
   usePages,
-  useRecord,
   type Action,
   type PagedQuery,
 } from '@lcs/client/queries';
@@ -21,7 +21,7 @@ export function useGroups(interest: Interest | undefined): PagedQuery<Group> {
 }
 
 export function useGroup(id: string): UseQueryResult<Group> {
-  return useRecord(activityRoutes.group, { params: { id } });
+  return useListedRecord(activityRoutes.group, id, activityRoutes.groups);
 }
 
 export function useEvents(id: string): PagedQuery<GroupEvent> {

@@ -1,5 +1,5 @@
 import { call } from '@lcs/client/call';
-import { usePages, useRecord, type PagedQuery } from '@lcs/client/queries';
+import { useListedRecord, usePages, useRecord, type PagedQuery } from '@lcs/client/queries';
 import { useServerEvent, useTopic } from '@lcs/client/socket';
 import {
   chatRoutes,
@@ -37,7 +37,7 @@ export function useUnreadChats(): number {
 }
 
 export function useRoom(id: string): UseQueryResult<Room> {
-  return useRecord(chatRoutes.room, { params: { id } });
+  return useListedRecord(chatRoutes.room, id, chatRoutes.mine);
 }
 
 /** The call always gives the same room, so it is cached like a read and then works offline. */

@@ -1,4 +1,10 @@
-import { useAction, usePages, useRecord, type Action, type PagedQuery } from '@lcs/client/queries';
+import {
+  useAction,
+  useListedRecord,
+  usePages,
+  type Action,
+  type PagedQuery,
+} from '@lcs/client/queries';
 import { jobRoutes, type Application, type JobPost } from '@lcs/contracts/api/jobs';
 import type { QueryOf, Route } from '@lcs/contracts/route';
 import type { UseQueryResult } from '@tanstack/react-query';
@@ -16,7 +22,7 @@ export function useMyJobs(): PagedQuery<JobPost> {
 
 export function useJob(id: string): UseQueryResult<JobPost> {
   useRefreshOnNotice(JOBS);
-  return useRecord(jobRoutes.one, { params: { id } });
+  return useListedRecord(jobRoutes.one, id, jobRoutes.list);
 }
 
 export function useApplicants(id: string): PagedQuery<Application> {

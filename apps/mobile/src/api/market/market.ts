@@ -2,8 +2,8 @@ import { call } from '@lcs/client/call';
 import {
   refresh,
   useAction,
+  useListedRecord,
   usePages,
-  useRecord,
   type Action,
   type PagedQuery,
 } from '@lcs/client/queries';
@@ -25,7 +25,7 @@ export function useMyListings(): PagedQuery<Listing> {
 }
 
 export function useListing(id: string): UseQueryResult<Listing> {
-  return useRecord(marketRoutes.one, { params: { id } });
+  return useListedRecord(marketRoutes.one, id, marketRoutes.list);
 }
 
 export function useListingAction<R extends Route>(route: R): Action<R> {

@@ -1,5 +1,5 @@
 import { call } from '@lcs/client/call';
-import { refresh, usePages, useRecord, type PagedQuery } from '@lcs/client/queries';
+import { refresh, useListedRecord, usePages, type PagedQuery } from '@lcs/client/queries';
 import { pollRoutes, type Answer, type Poll, type PollKind } from '@lcs/contracts/api/polls';
 import type { BodyOf } from '@lcs/contracts/route';
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
@@ -11,7 +11,7 @@ export function usePolls(kind: PollKind | undefined): PagedQuery<Poll> {
 }
 
 export function usePoll(id: string): UseQueryResult<Poll> {
-  return useRecord(pollRoutes.poll, { params: { id } });
+  return useListedRecord(pollRoutes.poll, id, pollRoutes.list);
 }
 
 export function useAnswers(id: string): PagedQuery<Answer> {

@@ -1,8 +1,8 @@
 import {
   refresh,
   useAction,
+  useListedRecord,
   usePages,
-  useRecord,
   type Action,
   type PagedQuery,
 } from '@lcs/client/queries';
@@ -31,7 +31,7 @@ export function useHoldings(): PagedQuery<Holding> {
 
 export function useProject(id: string): UseQueryResult<Project> {
   useRefreshOnNotice(PROJECTS);
-  return useRecord(projectRoutes.one, { params: { id } });
+  return useListedRecord(projectRoutes.one, id, projectRoutes.list);
 }
 
 export function useProposal(): Action<typeof projectRoutes.create> {

@@ -1,6 +1,5 @@
 import { inLanguage } from '@lcs/client/language';
 import { RADIUS, SPACE, wash } from '@lcs/client/tokens';
-import { CITIES } from '@lcs/contracts/rules/cities';
 import { LIBYA_BORDER } from '@lcs/contracts/rules/geography';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
@@ -11,11 +10,18 @@ import Svg, { Circle, Polygon, Polyline } from 'react-native-svg';
 import { makeStyles, useTheme } from '../../theme/theme';
 import { IconButton } from '../common/Button';
 import { Text, type Ink } from '../common/Text';
-import { fitViewport, MAP_HEIGHT, projection, SPANS, type MapProps } from './sketch.model';
+import {
+  citiesWithRoom,
+  fitViewport,
+  LABEL,
+  MAP_HEIGHT,
+  projection,
+  SPANS,
+  type MapProps,
+} from './sketch.model';
 
 const ZOOM_STEP = 2.5;
 const PIN_RADIUS = 7;
-const LABEL = { width: 56, height: 18 };
 
 /** Libya's outline and cities, drawn with no outside service. */
 export function SketchMap({ pins, around, joined, onPick }: MapProps): ReactNode {
@@ -30,16 +36,12 @@ export function SketchMap({ pins, around, joined, onPick }: MapProps): ReactNode
     setView({ lat, lng, span: Math.min(SPANS.max, Math.max(SPANS.min, view.span * by)) });
   };
 
-  // Larger cities come first in the list, and keep their names where two would collide.
-  const taken = pins.map(toPixels);
-  const cities = CITIES.map((city) => {
-    const [x, y] = toPixels(city);
-    const hasRoom = taken.every(
-      ([tx, ty]) => Math.abs(tx - x) > LABEL.width || Math.abs(ty - y) > LABEL.height,
-    );
-    if (hasRoom) taken.push([x, y]);
-    return { key: city.id, x, y, name: hasRoom ? inLanguage(city) : '' };
-  });
+  const cities = citiesWithRoom(toPixels, pins, width).map(({ city, x, y }) => ({
+    key: city.id,
+    x,
+    y,
+    name: inLanguage(city),
+  }));
   // Not SVG text, which a phone draws letter by letter and so cannot join Arabic.
   const label = (
     key: string | number,
@@ -103,7 +105,7 @@ export function SketchMap({ pins, around, joined, onPick }: MapProps): ReactNode
           })}
         </Svg>
         <View aria-hidden style={styles.labels}>
-          {cities.map(({ key, x, y, name }) => name !== '' && label(key, name, 'muted', x, y + 2))}
+          {cities.map(({ key, x, y, name }) => label(key, name, 'muted', x, y + 2))}
           {pins.map((pin, index) => {
             const [x, y] = toPixels(pin);
             return label(index, pin.label, 'strong', x, y - LABEL.height - PIN_RADIUS);
@@ -140,7 +142,7 @@ const useStyles = makeStyles(({ colors }) => ({
   label: { position: 'absolute', width: '100%' },
   zoom: {
     position: 'absolute',
-    bottom: SPACE.sm,
+    top: SPACE.sm,
     end: SPACE.sm,
     flexDirection: 'row',
     gap: SPACE.xs,

@@ -1,4 +1,5 @@
 import type { Tone } from '@lcs/client/tokens';
+import { CITIES } from '@lcs/contracts/rules/cities';
 import type { Point } from '@lcs/contracts/rules/geography';
 
 export interface Pin extends Point {
@@ -21,6 +22,7 @@ export interface Viewport extends Point {
 }
 
 export const MAP_HEIGHT = 240;
+export const LABEL = { width: 56, height: 20 };
 export const SPANS = { min: 0.02, first: 0.16, max: 18 };
 
 export function fitViewport(points: Point[]): Viewport {
@@ -57,4 +59,25 @@ export function projection(
       lng: view.lng + (x - width / 2) / perLng,
     }),
   };
+}
+
+/** The cities whose names fit on the map. Larger ones come first in the list, and keep their place. */
+export function citiesWithRoom(
+  toPixels: (point: Point) => [number, number],
+  pins: Point[],
+  width: number,
+): { city: (typeof CITIES)[number]; x: number; y: number }[] {
+  // A city's name hangs beneath its dot, and a pin's stands above it.
+  const taken = pins.map(toPixels).map(([x, y]) => ({ x, y: y - LABEL.height }));
+  return CITIES.flatMap((city) => {
+    const [x, y] = toPixels(city);
+    const isInside =
+      Math.min(x, width - x) > LABEL.width / 2 && y > 0 && y < MAP_HEIGHT - LABEL.height;
+    const isClear = taken.every(
+      (spot) => Math.abs(spot.x - x) > LABEL.width || Math.abs(spot.y - y) > LABEL.height,
+    );
+    if (!isInside || !isClear) return [];
+    taken.push({ x, y });
+    return { city, x, y };
+  });
 }

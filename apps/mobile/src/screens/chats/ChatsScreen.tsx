@@ -8,7 +8,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMyRooms, usePublicRooms } from '../../api/chats/rooms';
 import { Avatar } from '../../components/common/Avatar';
-import { FilterChips } from '../../components/common/Chips';
+import { radioChips } from '../../components/common/Chips';
 import { CountBadge } from '../../components/common/Pill';
 import { Text } from '../../components/common/Text';
 import { CitySwitch } from '../../components/forms/cityPickers';
@@ -56,26 +56,21 @@ export function ChatsScreen(): ReactNode {
   const [showsPublic, setShowsPublic] = useState(false);
   const mine = useMyRooms();
   const publicRooms = usePublicRooms(showsPublic);
+  const views = [
+    { value: false, label: t('chats.mine') },
+    { value: true, label: t('chats.public') },
+  ];
   return (
     <ListScreen
       title={t('home.sections.Chats')}
       query={showsPublic ? publicRooms : mine}
       header={
-        <>
-          <FilterChips
-            value={showsPublic}
-            onChange={setShowsPublic}
-            options={[
-              { value: false, label: t('chats.mine') },
-              { value: true, label: t('chats.public') },
-            ]}
-          />
-          {showsPublic && (
-            <Row>
-              <CitySwitch />
-            </Row>
-          )}
-        </>
+        <Row spread wrap>
+          <Row role="radiogroup">
+            {radioChips({ options: views, value: showsPublic, onChange: setShowsPublic })}
+          </Row>
+          {showsPublic && <CitySwitch />}
+        </Row>
       }
       renderItem={(room) => <RoomRow room={room} />}
       empty={{

@@ -29,6 +29,7 @@ export function HoldingsScreen(): ReactNode {
         icon: ChartPie,
         title: t('projects.noHoldings'),
         help: t('projects.noHoldingsHelp'),
+        action: { label: t('projects.browse'), onPress: () => openLink('/projects') },
       }}
       renderItem={({ projectId, projectTitle, shares, paid, status, createdAt }) => (
         <RowCard

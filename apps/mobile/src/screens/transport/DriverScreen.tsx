@@ -15,6 +15,7 @@ import { Banner } from '../../components/common/Banner';
 import { RowGroup } from '../../components/common/Card';
 import { Loaded } from '../../components/common/Loaded';
 import { StatusTag } from '../../components/common/Pill';
+import { Placard } from '../../components/common/Placard';
 import { Text } from '../../components/common/Text';
 import { toastError } from '../../components/common/toasts';
 import { Screen } from '../../components/layout/Screen';
@@ -74,6 +75,14 @@ function DriverDesk({ driver }: { driver: Driver }): ReactNode {
         <TripCard key={trip.id} trip={trip} />
       ))}
       {isOn && <RideRequests driver={driver} />}
+      {!isOn && driver.active && trips.length === 0 && (
+        <Placard
+          icon={Radio}
+          tone="grey"
+          title={t('transport.offDuty')}
+          help={t('transport.offDutyHelp')}
+        />
+      )}
     </>
   );
 }

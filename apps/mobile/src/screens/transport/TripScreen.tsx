@@ -19,6 +19,7 @@ import { StatusTag } from '../../components/common/Pill';
 import { ReportButton } from '../../components/common/ReportButton';
 import { Text } from '../../components/common/Text';
 import { Screen } from '../../components/layout/Screen';
+import { Row } from '../../components/layout/Stack';
 import { PersonRow } from '../../components/list/PersonRow';
 import { PlaceMap } from '../../components/map/PlaceMap';
 import { useMe } from '../../context/session';
@@ -68,15 +69,14 @@ function TripDetails({ trip, isDriver }: { trip: Trip; isDriver: boolean }): Rea
   const pins = pinsOf({ pickup, dropoff, driver: driverPosition });
   return (
     <>
+      <Row>
+        <StatusTag status={status} label={t(`transport.statuses.${status}`)} />
+      </Row>
       {status === 'requested' && <Searching until={trip.expiresAt} />}
       <Banner tone="amber" text={cancelledBy && t(`transport.cancelledBy.${cancelledBy}`)} />
       <PlaceMap key={pins.length} around={pins} pins={pins} />
       {other && <PersonRow person={other} meta={vehicle} />}
       <Card icon={Route} title={journeyText(trip)}>
-        <Fact
-          label={t('common.status')}
-          value={<StatusTag status={status} label={t(`transport.statuses.${status}`)} />}
-        />
         <Fact label={t('transport.pickup')} value={isolateLtr(formatPoint(pickup))} />
         <Fact label={t('transport.dropoff')} value={isolateLtr(formatPoint(dropoff))} />
         <Fact total label={t('transport.estimate')} value={fareText(trip.fareEstimate)} />
