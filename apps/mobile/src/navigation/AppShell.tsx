@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { ConfirmHost } from '../components/common/confirm';
 import { Toasts } from '../components/common/toasts';
 import { useSessionStage } from '../context/session';
+import { useRootSheetScheme } from '../hooks/useDarkSheets';
+import { ForcedScheme } from '../theme/theme';
 import { AccountLive } from './live/AccountLive';
 import { CommunityLive } from './live/CommunityLive';
 import { FundingLive } from './live/FundingLive';
@@ -17,29 +19,32 @@ import { WorshipLive } from './live/WorshipLive';
 /** What surrounds every screen: sheets, toasts, and each feature's work that outlasts its screens. */
 export function AppShell({ children }: { children: ReactNode }): ReactNode {
   const stage = useSessionStage();
+  const sheetScheme = useRootSheetScheme();
   return (
     <>
       <BottomSheetModalProvider>
         {children}
-        <WorshipLive />
-        {stage !== 'signedOut' && <AccountLive />}
-        {(stage === 'signedIn' || stage === 'closing') && (
-          <>
-            <WalletLive />
-            <SecurityLive />
-            <FundingLive />
-          </>
-        )}
-        {stage === 'signedIn' && (
-          <>
-            <VideosLive />
-            <UploadLive />
-            <ModerationLive />
-            <CommunityLive />
-            <MobilityLive />
-          </>
-        )}
-        <ConfirmHost />
+        <ForcedScheme value={sheetScheme}>
+          <WorshipLive />
+          {stage !== 'signedOut' && <AccountLive />}
+          {(stage === 'signedIn' || stage === 'closing') && (
+            <>
+              <WalletLive />
+              <SecurityLive />
+              <FundingLive />
+            </>
+          )}
+          {stage === 'signedIn' && (
+            <>
+              <VideosLive />
+              <UploadLive />
+              <ModerationLive />
+              <CommunityLive />
+              <MobilityLive />
+            </>
+          )}
+          <ConfirmHost />
+        </ForcedScheme>
       </BottomSheetModalProvider>
       <Toasts />
     </>

@@ -15,6 +15,7 @@ import type { FeedFilter } from '../../api/videos/feeds';
 import { Banner } from '../../components/common/Banner';
 import type { PlacardProps } from '../../components/common/Placard';
 import { useBrowsedCity } from '../../context/session';
+import { useDarkSheets } from '../../hooks/useDarkSheets';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { ForcedScheme, makeStyles } from '../../theme/theme';
 import { UploadProgress } from '../upload/UploadProgress';
@@ -31,6 +32,7 @@ function Feed({ link }: { link?: Link }): ReactNode {
   const openLink = useOpenLink();
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
+  useDarkSheets();
   const city = useBrowsedCity();
   const [visit, setVisit] = useState<{ tab: FeedTab; number: number }>({
     tab: 'latest',
