@@ -14,7 +14,6 @@ const PHONE_SCREENS = [
   { name: 'wallet', path: '/wallet', colorScheme: 'light', shows: 'رصيد الهدايا' },
   { name: 'feed', path: '/videos', colorScheme: 'dark', shows: 'شاطئ تاجوراء' },
   { name: 'market', path: '/market', colorScheme: 'light', shows: 'أريكة' },
-  { name: 'quran', path: '/quran/604', colorScheme: 'dark', shows: 'صفحة 604' },
 ];
 
 test.use({ standIn: { flags: [] } });
