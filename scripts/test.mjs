@@ -1,13 +1,14 @@
-import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
+import { closeSync, existsSync, mkdirSync, openSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { ensurePrograms } from './lib/programs.mjs';
 import { prepareScripture } from './lib/scripture.mjs';
-import { buildWeb, installPackages } from './lib/setup.mjs';
+import { installPackages } from './lib/setup.mjs';
 import { announce, exitCodeOf, ROOT } from './lib/shell.mjs';
 
 const SCRATCH = join(ROOT, '.cache', 'test');
-const REPORT = join(SCRATCH, 'report.json');
+const NO_TESTS = { passed: 0, failed: 0, skipped: 0 };
 
+const reportOf = (runner) => join(SCRATCH, `${runner}.json`);
 const jestCounts = (report) => ({
   passed: report.numPassedTests,
   failed: report.numFailedTests,
@@ -19,68 +20,91 @@ const playwrightCounts = ({ stats }) => ({
   skipped: stats.skipped,
 });
 
-const STEPS = [
-  { name: 'Formatting', command: ['prettier', '--check', '--cache', '.'] },
-  { name: 'Lint', command: ['eslint', '--max-warnings', '0', '.'] },
-  { name: 'Types', command: ['npm', 'run', '--silent', 'typecheck'] },
-  {
-    name: 'Server and shared rules',
-    command: ['vitest', 'run', '--reporter=default', '--reporter=json', `--outputFile=${REPORT}`],
-    count: jestCounts,
-  },
-  {
-    name: 'Phone app',
-    command: ['jest', '--json', `--outputFile=${REPORT}`],
-    cwd: 'apps/mobile',
-    count: jestCounts,
-  },
-  {
-    name: 'Browser',
-    before: buildWeb,
-    command: ['playwright', 'test', '--reporter=list,json'],
-    env: { PLAYWRIGHT_JSON_OUTPUT_NAME: REPORT },
-    count: playwrightCounts,
-  },
-  {
-    name: 'Sizes of the web app and the Android and iOS bundles',
-    command: [process.execPath, '--import', 'tsx', 'bench/sizes.ts'],
-  },
+// Most steps keep only one core busy, so the two lanes run side by side.
+const LANES = [
+  [
+    { name: 'Formatting', command: ['prettier', '--check', '--cache', '.'] },
+    { name: 'Lint', command: ['eslint', '--max-warnings', '0', '.'] },
+    { name: 'Types', command: ['npm', 'run', '--silent', 'typecheck'] },
+    {
+      name: 'Server and shared rules',
+      command: [
+        'vitest',
+        'run',
+        '--reporter=default',
+        '--reporter=json',
+        `--outputFile=${reportOf('vitest')}`,
+      ],
+      count: jestCounts,
+    },
+    {
+      name: 'Phone app',
+      command: ['jest', '--json', `--outputFile=${reportOf('jest')}`],
+      cwd: 'apps/mobile',
+      count: jestCounts,
+    },
+  ],
+  [
+    { name: 'Web build', command: ['node', 'scripts/build.mjs'] },
+    {
+      name: 'Android and iOS bundles, and sizes',
+      command: ['node', '--import', 'tsx', 'bench/sizes.ts'],
+    },
+    {
+      name: 'Browser',
+      command: ['playwright', 'test', '--reporter=list,json'],
+      env: { PLAYWRIGHT_JSON_OUTPUT_NAME: reportOf('playwright') },
+      count: playwrightCounts,
+    },
+  ],
 ];
+
+/** Runs one step, and prints its output whole once it ends. */
+async function runStep({ name, command: [program, ...args], count, ...options }) {
+  announce(`${name}: started`);
+  const startedAt = Date.now();
+  const log = join(SCRATCH, `${name}.log`);
+  const output = openSync(log, 'w');
+  const isOk =
+    (await exitCodeOf(program, args, { ...options, stdio: ['ignore', output, output] })) === 0;
+  closeSync(output);
+  process.stdout.write(readFileSync(log));
+  announce(
+    `${name}: ${isOk ? 'fine' : 'FAILED'} in ${Math.round((Date.now() - startedAt) / 1000)} s`,
+  );
+
+  const report = reportOf(program);
+  const counts =
+    count && existsSync(report) ? count(JSON.parse(readFileSync(report, 'utf8'))) : NO_TESTS;
+  // A step that fails with no failed test, such as lint, still counts as one failure.
+  return { name, ...counts, failed: counts.failed || Number(!isOk) };
+}
 
 await installPackages();
 await ensurePrograms('ffmpeg', 'postgresql', 'chromium');
 await prepareScripture();
+rmSync(SCRATCH, { recursive: true, force: true });
 mkdirSync(SCRATCH, { recursive: true });
+// Without this, Ctrl-C would end one step and start the next.
+for (const signal of ['SIGINT', 'SIGTERM'])
+  process.once(signal, () => setImmediate(process.exit, 1));
 
-const total = { passed: 0, failed: 0, skipped: 0 };
-const failedSteps = [];
-for (const {
-  name,
-  before,
-  command: [program, ...args],
-  count,
-  ...options
-} of STEPS) {
-  await before?.();
-  announce(name);
-  rmSync(REPORT, { force: true });
-  const startedAt = Date.now();
-  const isOk = (await exitCodeOf(program, args, options)) === 0;
-  const counts =
-    count && existsSync(REPORT)
-      ? count(JSON.parse(readFileSync(REPORT, 'utf8')))
-      : { passed: 0, failed: 0, skipped: 0 };
-  // A step that fails with no failed test, such as lint, still counts as one failure.
-  if (!isOk) counts.failed ||= 1;
-  if (!isOk) failedSteps.push(name);
-  for (const kind of Object.keys(total)) total[kind] += counts[kind];
-  console.log(
-    `${name}: ${isOk ? 'fine' : 'FAILED'} in ${Math.round((Date.now() - startedAt) / 1000)} s`,
-  );
-}
-
-if (failedSteps.length > 0) console.log(`\nFailed: ${failedSteps.join(', ')}`);
-console.log(
-  `\n${total.passed} passed, ${total.failed} failed${total.skipped ? `, ${total.skipped} skipped` : ''}`,
+const results = [];
+await Promise.all(
+  LANES.map(async (steps) => {
+    for (const step of steps) results.push(await runStep(step));
+  }),
 );
-process.exitCode = total.failed > 0 ? 1 : 0;
+
+const [passed, failed, skipped] = Object.keys(NO_TESTS).map((kind) =>
+  results.reduce((sum, result) => sum + result[kind], 0),
+);
+if (failed > 0)
+  console.log(
+    `\nFailed: ${results
+      .filter((result) => result.failed)
+      .map(({ name }) => name)
+      .join(', ')}`,
+  );
+console.log(`\n${passed} passed, ${failed} failed${skipped ? `, ${skipped} skipped` : ''}`);
+process.exitCode = failed > 0 ? 1 : 0;

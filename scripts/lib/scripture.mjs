@@ -45,6 +45,12 @@ async function obtain({ path, sha256 }, { folder, downloads, address }) {
   return bytes;
 }
 
+/** Leaves an unchanged file alone, since a test or another build may be reading it. */
+function update(path, content) {
+  if (!existsSync(path) || !readFileSync(path).equals(Buffer.from(content)))
+    writeFileSync(path, content);
+}
+
 /**
  * Writes the Qur'an, its font and the adhkar as assets for the app to bundle. Without the source
  * files it writes assets that say so, except for a release, which must not be built without them.
@@ -72,11 +78,11 @@ export async function prepareScripture({
   // pages.txt is for phones: Metro would compile a .json, and Android names assets without
   // their extension, so it cannot share the font's name.
   for (const name of ['mushaf.json', 'pages.txt'])
-    writeFileSync(join(output, name), JSON.stringify(mushaf ?? null));
-  writeFileSync(join(output, 'adhkar.json'), JSON.stringify(toAdhkar(mushaf)));
-  writeFileSync(
+    update(join(output, name), JSON.stringify(mushaf ?? null));
+  update(join(output, 'adhkar.json'), JSON.stringify(toAdhkar(mushaf)));
+  update(
     join(output, 'font.js'),
     `module.exports = ${font ? "require('./mushaf.ttf')" : 'null'};\n`,
   );
-  if (font) writeFileSync(join(output, 'mushaf.ttf'), font);
+  if (font) update(join(output, 'mushaf.ttf'), font);
 }

@@ -13,11 +13,11 @@ const ENV = {
 };
 
 /** Runs a program on this terminal, and resolves to its exit code. Stopping us stops it. */
-export function exitCodeOf(command, args, { cwd = '.', env = {} } = {}) {
+export function exitCodeOf(command, args, { cwd = '.', env = {}, stdio = 'inherit' } = {}) {
   const child = spawn(command, args, {
     cwd: join(ROOT, cwd),
     env: { ...process.env, ...ENV, ...env },
-    stdio: 'inherit',
+    stdio,
   });
   const pass = (signal) => child.kill(signal);
   process.on('SIGINT', pass).on('SIGTERM', pass);
