@@ -1,7 +1,7 @@
 import type { PagedQuery } from '@lcs/client/queries';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from './Button';
+import { LoadMore } from './LoadMore';
 import { Empty, Loaded } from './states';
 
 interface Props<Item> {
@@ -57,15 +57,7 @@ export function Table<Item extends { id: string }>({
           items.length > 0 ? table(items) : <Empty>{empty ?? t('common.nothingWaiting')}</Empty>
         }
       </Loaded>
-      {query.hasNextPage && (
-        <Button
-          kind="secondary"
-          busy={query.isFetchingNextPage}
-          onClick={() => void query.fetchNextPage()}
-        >
-          {t('common.loadMore')}
-        </Button>
-      )}
+      <LoadMore query={query} />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import type { PagedQuery } from '@lcs/client/queries';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
+import { LoadMore } from '../../components/LoadMore';
 import { Empty, Loaded } from '../../components/states';
 import { useShortcut } from './useShortcut';
 
@@ -71,15 +71,7 @@ export function Workbench<Item extends Waiting>({
               {row(item)}
             </button>
           ))}
-          {query.hasNextPage && (
-            <Button
-              kind="secondary"
-              busy={query.isFetchingNextPage}
-              onClick={() => void query.fetchNextPage()}
-            >
-              {t('common.loadMore')}
-            </Button>
-          )}
+          <LoadMore query={query} />
         </div>
         {items.length > 1 && (
           <small className="row">

@@ -1,0 +1,19 @@
+import type { PagedQuery } from '@lcs/client/queries';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from './Button';
+
+/** Fetches a list's next page, while there is one. */
+export function LoadMore<Item>({ query }: { query: PagedQuery<Item> }): ReactNode {
+  const { t } = useTranslation();
+  if (!query.hasNextPage) return null;
+  return (
+    <Button
+      kind="secondary"
+      busy={query.isFetchingNextPage}
+      onClick={() => void query.fetchNextPage()}
+    >
+      {t('common.loadMore')}
+    </Button>
+  );
+}
