@@ -14,6 +14,10 @@ export const SUSPENSION_DAYS = 7;
 /** A ban is a suspension that never runs out. */
 export const BANNED_UNTIL = new Date('9999-01-01T00:00:00Z');
 
+export function isBan(suspendedUntil: Date | null): boolean {
+  return suspendedUntil !== null && suspendedUntil >= BANNED_UNTIL;
+}
+
 /** Grounds for a case that the server finds by itself. */
 export const SCREENING_GROUNDS = ['same_file', 'word_list'] as const;
 export type Ground = ReportReason | (typeof SCREENING_GROUNDS)[number];

@@ -41,7 +41,7 @@ export function chats(context: Context): void {
     async ({ viewer, body }) => {
       const roomId = await db
         .transaction()
-        .execute((trx) => openPrivateRoom(context, trx, viewer.id, body.userId));
+        .execute((trx) => openPrivateRoom(trx, viewer.id, body.userId));
       return describeRoom(context, viewer.id, roomId);
     },
     { limit: OPEN_LIMIT },

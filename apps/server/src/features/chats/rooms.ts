@@ -1,7 +1,6 @@
 import { notFound, Refusal } from '@lcs/contracts/refusal';
-import { BANNED_UNTIL } from '@lcs/contracts/rules/moderation';
+import { isBan } from '@lcs/contracts/rules/moderation';
 import { sql, type RawBuilder, type Selectable, type SqlBool } from 'kysely';
-import type { Context } from '../../context';
 import type { Db, Tables } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { assertNotBlocked, findUser } from '../accounts/users';
@@ -55,19 +54,13 @@ export async function createGroupRoom(trx: Db, id: string, name: string): Promis
 }
 
 export async function assertReachable(db: Db, senderId: string, otherId: string): Promise<void> {
-  const { suspendedUntil } = await findUser(db, senderId);
-  if (suspendedUntil && suspendedUntil >= BANNED_UNTIL) throw new Refusal('banned');
+  if (isBan((await findUser(db, senderId)).suspendedUntil)) throw new Refusal('banned');
   if ((await findUser(db, otherId)).status !== 'active') throw new Refusal('blocked');
   await assertNotBlocked(db, senderId, otherId);
 }
 
 /** The id of two people's private chat, the same one every time. */
-export async function openPrivateRoom(
-  _context: Context,
-  trx: Db,
-  oneId: string,
-  otherId: string,
-): Promise<string> {
+export async function openPrivateRoom(trx: Db, oneId: string, otherId: string): Promise<string> {
   if (oneId === otherId) throw new Refusal('chat_with_self');
   await assertReachable(trx, oneId, otherId);
   const pair = [oneId, otherId].sort().join(' ');

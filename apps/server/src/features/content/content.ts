@@ -30,6 +30,8 @@ export interface ContentKind<Table extends ContentTable> {
   isWithdrawn?: (row: Row<Table>) => boolean;
   /** For content that only some may see, and so only they may report. */
   mayRead?: (db: Db, row: Row<Table>, userId: string) => Promise<boolean>;
+  /** Tells open screens that moderation has hidden, removed or restored it. */
+  announce?: (trx: Db, row: Row<Table>) => Promise<void>;
 }
 
 /** `erase` deletes the author's rows, so rows that refer to them need `on delete cascade`. */
@@ -74,8 +76,9 @@ export function registerContent<Table extends ContentTable>(
     async setVisibility(trx, id, visibility) {
       const [row] = await read(trx, withId(id));
       // No decision brings back the content of someone who has asked to be deleted.
-      if (row && (await findUser(trx, authorOf(row))).status === 'active')
-        await show(trx, withId(id), visibility);
+      if (!row || (await findUser(trx, authorOf(row))).status !== 'active') return;
+      await show(trx, withId(id), visibility);
+      await kind.announce?.(trx, row);
     },
   });
 

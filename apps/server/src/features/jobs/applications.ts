@@ -54,7 +54,7 @@ export function addApplications(context: Context): void {
         const sent = await selectApplications(trx)
           .where((eb) => eb.and(pair))
           .executeTakeFirstOrThrow();
-        const roomId = await openPrivateRoom(context, trx, viewer.id, job.ownerId);
+        const roomId = await openPrivateRoom(trx, viewer.id, job.ownerId);
         if (isFirst) {
           await postMessage(context, trx, { roomId, senderId: viewer.id, text: message });
           await notify(context, trx, {

@@ -1,6 +1,6 @@
 import { peopleRoutes } from '@lcs/contracts/api/people';
 import { notFound } from '@lcs/contracts/refusal';
-import { BANNED_UNTIL } from '@lcs/contracts/rules/moderation';
+import { isBan } from '@lcs/contracts/rules/moderation';
 import type { Context } from '../../context';
 import { findUser } from '../accounts/users';
 import { addBlocks } from './blocks';
@@ -14,8 +14,7 @@ export function people(context: Context): void {
       db,
       params.id,
     );
-    const isBanned = suspendedUntil !== null && suspendedUntil >= BANNED_UNTIL;
-    if (status !== 'active' || (isBanned && id !== viewer.id)) throw notFound();
+    if (status !== 'active' || (isBan(suspendedUntil) && id !== viewer.id)) throw notFound();
     const blocks = await db
       .selectFrom('blocks')
       .select('blockerId')
