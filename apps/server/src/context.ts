@@ -9,7 +9,7 @@ import type { Router } from './platform/http/router';
 import type { Jobs } from './platform/jobs';
 import type { Bus } from './platform/realtime/bus';
 import type { Hub } from './platform/realtime/hub';
-import type { PersonalData, Reportable } from './platform/registries';
+import type { GiftContext, PersonalData, Reportable } from './platform/registries';
 import type { Sessions } from './platform/sessions';
 
 /** Everything a feature may use. A feature is a function that adds itself to this. */
@@ -26,6 +26,8 @@ export interface Context {
   ledger: Ledger;
   codeSender: CodeSender;
   reportables: Map<TargetType, Reportable>;
+  /** By the kind of place, such as `video`. */
+  giftContexts: Map<string, GiftContext>;
   personalData: PersonalData[];
   /** Run in the transaction that opens a session. */
   signInHooks: ((trx: Db, user: { id: string; phone: string | null }) => Promise<void>)[];

@@ -64,6 +64,7 @@ export async function createServer(config: Config, parts: ServerParts = {}): Pro
     jobs: new Jobs(engine.jobStore, bus, log),
     ledger: new Ledger(db, bus, clock),
     reportables: new Map(),
+    giftContexts: new Map(),
     personalData: [],
     signInHooks: [],
   };

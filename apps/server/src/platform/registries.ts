@@ -1,5 +1,6 @@
 import type { Visibility } from '@lcs/contracts/api/content';
 import type { Db, Tables } from './database/tables';
+import type { Effect } from './effects';
 
 export interface ContentSummary {
   authorId: string;
@@ -34,4 +35,22 @@ export interface PersonalData {
   erase?(trx: Db, userId: string): Promise<void>;
   /** Holds `erase` back for as long as the account is `closing`. */
   isNeededToCashOut?: true;
+}
+
+interface SentGift {
+  id: string;
+  giftId: string;
+  fromId: string;
+  toId: string;
+  createdAt: Date;
+}
+
+/** How gifts reach one kind of place, such as `video:ID`, without knowing its tables. */
+export interface GiftContext {
+  /** Throws a refusal unless this sender may give to this recipient there. */
+  check(db: Db, id: string, parties: Pick<SentGift, 'fromId' | 'toId'>): Promise<void>;
+  /** Rows and events that commit with the gift. */
+  effects?(gift: SentGift, id: string): Effect[];
+  /** Runs once the gift has committed, and not for a repeated request. */
+  afterSent?(gift: SentGift, id: string): Promise<void>;
 }

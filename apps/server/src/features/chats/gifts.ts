@@ -1,13 +1,12 @@
 import { notFound } from '@lcs/contracts/refusal';
 import type { Context } from '../../context';
 import { newRow } from '../../platform/effects';
-import { registerGiftContext } from '../gifts/contexts';
 import { announceMessage } from './messages';
 import { pairOf, requireRoom } from './rooms';
 
 /** A gift given in a private chat is also a message there, stored with the payment. */
 export function showGiftsInChats(context: Context): void {
-  registerGiftContext(context, 'chat', {
+  context.giftContexts.set('chat', {
     async check(db, roomId, { fromId, toId }) {
       if (!pairOf(await requireRoom(db, roomId, fromId)).includes(toId)) throw notFound();
     },

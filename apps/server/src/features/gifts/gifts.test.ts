@@ -8,7 +8,6 @@ import { dinars, MAX_AMOUNT } from '@lcs/contracts/rules/money';
 import { afterEach, beforeAll, expect, it, vi } from 'vitest';
 import { checkLedger } from '../../ledger/check';
 import { outcome, PIN, sharedWorld, tally } from '../../testing/world';
-import { registerGiftContext } from './contexts';
 
 const world = sharedWorld();
 const name = { ar: 'هدية', en: 'Gift' };
@@ -140,7 +139,7 @@ it('asks the place first and tells it once, even for a double tap or if it then 
   const openId = randomUUID();
   const afterSent = vi.fn(() => Promise.reject(new Error('The stage fell')));
   const logged = vi.spyOn(world.context.log, 'error').mockImplementation(() => undefined);
-  registerGiftContext(world.context, 'stage', {
+  world.context.giftContexts.set('stage', {
     check: (_db, id) => (id === openId ? Promise.resolve() : Promise.reject(new Refusal('closed'))),
     afterSent,
   });

@@ -2,7 +2,6 @@ import { rideRequestsChanged } from '@lcs/contracts/api/drivers';
 import { tripUpdated } from '@lcs/contracts/api/trips';
 import { notFound } from '@lcs/contracts/refusal';
 import type { Context } from '../../context';
-import { registerGiftContext } from '../gifts/contexts';
 import { addDrivers } from './drivers';
 import { addDriving } from './driving';
 import { addLines } from './lines';
@@ -19,7 +18,7 @@ export function transport(context: Context): void {
   addOffers(context);
   addLines(context);
   context.personalData.push(transportData(context));
-  registerGiftContext(context, 'trip', {
+  context.giftContexts.set('trip', {
     async check(db, id, { fromId, toId }) {
       const { riderId, driverId } = await findTrip(db, id);
       if (![fromId, toId].every((userId) => userId === riderId || userId === driverId))

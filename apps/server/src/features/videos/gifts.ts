@@ -3,7 +3,6 @@ import { invalid, notFound } from '@lcs/contracts/refusal';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { mapPage, paginate } from '../../platform/database/queries';
-import { registerGiftContext } from '../gifts/contexts';
 import { IS_LISTED, toVideo, videosSeenBy } from './reading';
 
 const EARNED = sql<number>`coalesce((select earned from video_earnings
@@ -13,7 +12,7 @@ const EARNED = sql<number>`coalesce((select earned from video_earnings
 export function addGifts(context: Context): void {
   const { http, db } = context;
 
-  registerGiftContext(context, 'video', {
+  context.giftContexts.set('video', {
     async check(reader, videoId, { toId }) {
       const { authorId } = await reader
         .selectFrom('videos')
