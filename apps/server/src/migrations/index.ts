@@ -20,6 +20,7 @@ import ambulance from './019_ambulance';
 import worship from './020_worship';
 import privacy from './021_privacy';
 import operations from './022_operations';
+import endedProjects from './023_ended_projects';
 
 /** Run in the order of their names. Once released, a migration never changes: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -45,4 +46,5 @@ export const MIGRATIONS: Record<string, string> = {
   '020_worship': worship,
   '021_privacy': privacy,
   '022_operations': operations,
+  '023_ended_projects': endedProjects,
 };
