@@ -21,6 +21,7 @@ import worship from './020_worship';
 import privacy from './021_privacy';
 import operations from './022_operations';
 import endedProjects from './023_ended_projects';
+import sessionDevices from './024_session_devices';
 
 /** Run in the order of their names. Once released, a migration never changes: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -47,4 +48,5 @@ export const MIGRATIONS: Record<string, string> = {
   '021_privacy': privacy,
   '022_operations': operations,
   '023_ended_projects': endedProjects,
+  '024_session_devices': sessionDevices,
 };

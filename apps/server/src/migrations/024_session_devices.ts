@@ -1,0 +1,3 @@
+export default /* sql */ `
+alter table sessions add column device_hash text;
+`;
