@@ -58,8 +58,8 @@ test('acceptance 3: 40 out of 10 is refused and nothing changes', async ({ citiz
   const page = await openApp(a, '/wallet/transfer');
   await confirmTransfer(page, b, '40');
   await pinBoxes(page).fill(PIN);
-  await expect(sheet(page).getByRole('alert')).toHaveText('رصيدك غير كافٍ.');
-  await button(page, 'إغلاق').click();
+  await expect(page.getByRole('alert')).toHaveText('رصيدك غير كافٍ.');
+  await expect(sheet(page)).toBeHidden();
   await expect(page.getByRole('textbox', { name: 'المبلغ' })).toHaveValue('40');
   expect([await balanceOf(a), await balanceOf(b)]).toEqual([dinars(10), 0]);
 });

@@ -1,3 +1,4 @@
+import { keyOf, queryClient } from '@lcs/client/queries';
 import { walletRoutes } from '@lcs/contracts/api/wallet';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
@@ -48,6 +49,8 @@ it('saves the key before sending, and sends once however often it is tapped', as
   await Promise.all([submitPayment(PIN), submitPayment(PIN)]);
   expect(await taps).toEqual(['paid', undefined]);
   expect(onDisk).toEqual([true]);
+  const receiptKey = keyOf(walletRoutes.receipt, { params: { id: 'paid' } });
+  expect(queryClient.getQueryData(receiptKey)).toEqual({ id: 'paid' });
   expect(pendingPaymentOf('a')).toBeUndefined();
 });
 
@@ -62,14 +65,18 @@ it('sends nothing offline, or when the key cannot be saved', async () => {
   expect(server).not.toHaveBeenCalled();
 });
 
-it('keeps a refusal in the sheet, and hands a bad field back to the form', async () => {
-  const paid = open().catch((refusal) => refusal.details);
-  refuse({ code: 'limit_exceeded' });
-  await expect(submitPayment(PIN)).rejects.toMatchObject({ code: 'limit_exceeded' });
+it.each([
+  [{ code: 'limit_exceeded', remaining: 5 }, { remaining: 5 }],
+  [{ code: 'invalid', field: 'amount' }, { field: 'amount' }],
+])('keeps a wrong PIN in the sheet, and hands %j back to the form', async (refusal, details) => {
+  const paid = open().catch((error) => error.details);
+  refuse({ code: 'wrong_pin' });
+  await expect(submitPayment(PIN)).rejects.toMatchObject({ code: 'wrong_pin' });
   expect(usePaymentSheet.getState().isOpen).toBe(true);
-  refuse({ code: 'invalid', field: 'amount' });
+  refuse(refusal);
   await submitPayment(PIN);
-  expect(await paid).toEqual({ field: 'amount' });
+  expect(await paid).toEqual(details);
+  expect(usePaymentSheet.getState().isOpen).toBe(false);
 });
 
 it('checks after a server fault, and asks for the PIN again only once the key is void', async () => {

@@ -1,7 +1,8 @@
 import { call, type InputArgs } from '@lcs/client/call';
-import { refresh } from '@lcs/client/queries';
+import { keyOf, queryClient, refresh } from '@lcs/client/queries';
 import { walletRoutes, type Transaction } from '@lcs/contracts/api/wallet';
 import type { PinFields } from '@lcs/contracts/fields';
+import type { RefusalCode } from '@lcs/contracts/messages/index';
 import { isRefusal, Refusal } from '@lcs/contracts/refusal';
 import type { InputOf, Route } from '@lcs/contracts/route';
 import { onlineManager } from '@tanstack/react-query';
@@ -40,7 +41,7 @@ interface PaymentSheet {
 
 interface Caller {
   userId: string;
-  send: (key: string, pin: PinFields) => Promise<unknown>;
+  send: (key: string, pin: PinFields) => Promise<{ id: string }>;
   resolve: (transactionId: string | undefined) => void;
   reject: (refusal: Refusal) => void;
 }
@@ -68,9 +69,15 @@ function signedInId(): string | undefined {
   return useAccount.getState().user?.id;
 }
 
+/** So that the receipt opens even if the network drops right after the payment. */
+function keepReceipt(receipt: Transaction): void {
+  queryClient.setQueryData(keyOf(walletRoutes.receipt, { params: { id: receipt.id } }), receipt);
+}
+
 /**
  * Asks the user to confirm a payment with their PIN, and sends it once. Resolves to the
- * transaction's id, or to undefined if they backed out. Rejects only with an `invalid` refusal.
+ * transaction's id, or to undefined if they backed out. Rejects, with the sheet closed, with any
+ * refusal that another PIN would not cure.
  */
 export function requestPayment<R extends Route & { isPayment: true }>(
   route: R,
@@ -84,9 +91,12 @@ export function requestPayment<R extends Route & { isPayment: true }>(
     showChecking(earlier);
     return Promise.resolve(undefined);
   }
-  const send: Caller['send'] = (key, pin) => {
+  const send: Caller['send'] = async (key, pin) => {
     const body = { ...(input as { body?: object }).body, ...pin };
-    return call(route, ...([{ ...input, body, key }] as unknown as InputArgs<R, object>));
+    const args = [{ ...input, body, key }] as unknown as InputArgs<R, object>;
+    const reply = await call(route, ...args);
+    if (route.reply === walletRoutes.receipt.reply) keepReceipt(reply as Transaction);
+    return reply as { id: string };
   };
   return new Promise((resolve, reject) => {
     caller = { userId, send, resolve, reject };
@@ -108,28 +118,44 @@ function isFinal(error: unknown): error is Refusal {
   return isRefusal(error) && error.status < 500;
 }
 
+/** These leave the sheet open for another try. */
+const RETRY_REFUSALS: RefusalCode[] = [
+  'payment_not_saved',
+  'wrong_pin',
+  'frozen',
+  'pin_not_set',
+  'pin_required',
+  'pin_proof_void',
+];
+
+function isWorthAnotherTry({ code, details }: Refusal): boolean {
+  return RETRY_REFUSALS.includes(code) || details.field === 'pin';
+}
+
 /** Sends the open payment. Rejects with what the PIN prompt should show. */
 export async function submitPayment(pin: PinFields): Promise<void> {
   const { summary, isSending } = usePaymentSheet.getState();
   if (!caller || !summary || isSending || pendingPaymentOf(caller.userId)) return;
   if (!onlineManager.isOnline()) throw new Refusal('payment_offline');
-  const { userId, send } = caller;
+  const asker = caller;
+  const { userId, send } = asker;
   const payment = { userId, key: randomUUID(), title: summary.title, amount: summary.amount };
 
   usePaymentSheet.setState({ isSending: true, stage: { name: 'confirm', wasVoided: false } });
   try {
     await rememberPayment(payment).catch(() => Promise.reject(new Refusal('payment_not_saved')));
-    const { id } = (await send(payment.key, pin)) as { id: string };
+    const { id } = await send(payment.key, pin);
     // With nobody waiting, the key stays: settling it fetches the receipt to show.
-    if (!caller) return;
+    if (caller !== asker) return;
     forgetPayment(payment);
     void refresh('/wallet');
     release()?.resolve(id);
   } catch (error) {
-    if (!caller) return;
+    if (caller !== asker) return;
     if (!isFinal(error)) return show({ name: 'checking' });
     forgetPayment(payment);
-    if (error.code !== 'invalid' || error.details.field === 'pin') throw error;
+    if (isWorthAnotherTry(error)) throw error;
+    void refresh('/wallet');
     release()?.reject(error);
   } finally {
     usePaymentSheet.setState({ isSending: false });
@@ -142,6 +168,7 @@ export async function settlePayment(payment: PendingPayment): Promise<void> {
   const reply = await call(walletRoutes.settle, { params: { key } }).catch(() => undefined);
   if (!reply || userId !== signedInId() || pendingPaymentOf(userId)?.key !== key) return;
   const { transaction } = reply;
+  if (transaction) keepReceipt(transaction);
   forgetPayment(payment);
   void refresh('/wallet');
   if (!caller) show({ name: 'settled', transaction }, { title, amount });

@@ -5,42 +5,21 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { requestPayment } from '../../api/wallet/payment';
 import { useWallet } from '../../api/wallet/wallet';
-import { Banner } from '../../components/common/Banner';
 import { Card, Fact } from '../../components/common/Card';
-import { useMe } from '../../context/session';
-import { useOpenLink } from '../../hooks/useOpenLink';
-import { FreezeBanner } from '../security/FreezeBanner';
 import { usePrivateMoney } from './hiddenAmounts';
 import { RecipientAndAmount } from './RecipientAndAmount';
 import type { RecipientParams } from './RecipientPicker';
+import { SpendingWarnings } from './SpendingWarnings';
 import { formatAddress, leftToday } from './wallet.model';
 
-/** It warns and never blocks: these figures may be stale, and the server decides. */
 function WhatCanBeSent({ amount }: { amount: number }): ReactNode {
   const { t } = useTranslation();
-  const openLink = useOpenLink();
   const money = usePrivateMoney();
-  const isVerified = useMe().kycStatus === 'verified';
   const { data: wallet } = useWallet();
   if (!wallet) return null;
-  const isShort = amount > wallet.balance;
-  const raiseLimit = {
-    label: t('wallet.raiseLimit'),
-    onPress: () => openLink('/wallet/verification'),
-  };
   return (
     <>
-      {wallet.freezes[0] && <FreezeBanner reason={wallet.freezes[0]} />}
-      <Banner
-        tone="amber"
-        text={isShort && t('wallet.overBalance')}
-        action={{ label: t('wallet.actions.topup'), onPress: () => openLink('/wallet/topup') }}
-      />
-      <Banner
-        tone="amber"
-        text={!isShort && amount > leftToday(wallet) && t('wallet.overLimit')}
-        action={isVerified ? undefined : raiseLimit}
-      />
+      <SpendingWarnings amount={amount} />
       <Card>
         <Fact label={t('wallet.balance')} value={money(wallet.balance)} />
         <Fact label={t('wallet.leftToday')} value={money(leftToday(wallet))} />

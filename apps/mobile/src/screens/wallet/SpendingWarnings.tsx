@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWallet } from '../../api/wallet/wallet';
+import { Banner } from '../../components/common/Banner';
+import { useMe } from '../../context/session';
+import { useOpenLink } from '../../hooks/useOpenLink';
+import { FreezeBanner } from '../security/FreezeBanner';
+import { leftToday } from './wallet.model';
+
+interface Props {
+  /** In dirhams, from the main balance. */
+  amount: number;
+  /** Called before opening another screen: the moment to close a sheet. */
+  onLeave?: () => void;
+}
+
+/** Why a payment would be refused. It never blocks: these figures may be stale, and the server decides. */
+export function SpendingWarnings({ amount, onLeave }: Props): ReactNode {
+  const { t } = useTranslation();
+  const openLink = useOpenLink();
+  const isVerified = useMe().kycStatus === 'verified';
+  const { data: wallet } = useWallet();
+  if (!wallet) return null;
+  const isShort = amount > wallet.balance;
+  const leaveFor = (path: string) => (): void => {
+    onLeave?.();
+    openLink(path);
+  };
+  const raiseLimit = { label: t('wallet.raiseLimit'), onPress: leaveFor('/wallet/verification') };
+  return (
+    <>
+      {wallet.freezes[0] && <FreezeBanner reason={wallet.freezes[0]} />}
+      <Banner
+        tone="amber"
+        text={isShort && t('wallet.overBalance')}
+        action={{ label: t('wallet.actions.topup'), onPress: leaveFor('/wallet/topup') }}
+      />
+      <Banner
+        tone="amber"
+        text={!isShort && amount > leftToday(wallet) && t('wallet.overLimit')}
+        action={isVerified ? undefined : raiseLimit}
+      />
+    </>
+  );
+}
