@@ -33,7 +33,7 @@ export class Sessions {
     });
   }
 
-  async create(db: Db, userId: string, deviceName = ''): Promise<string> {
+  async create(db: Db, userId: string, deviceName = '', deviceHash?: string): Promise<string> {
     const token = randomBytes(32).toString('base64url');
     const now = this.clock.now();
     await db
@@ -43,6 +43,7 @@ export class Sessions {
         userId,
         tokenHash: hashToken(token),
         deviceName,
+        deviceHash,
         createdAt: now,
         lastSeenAt: now,
       })

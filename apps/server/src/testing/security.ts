@@ -29,8 +29,12 @@ export async function askToVerify(
   return waiting;
 }
 
-export async function verifiedCitizen(world: World, nationalNumber: string): Promise<Actor> {
-  const citizen = await world.citizen({ balance: 100_000 });
+export async function verifiedCitizen(
+  world: World,
+  nationalNumber: string,
+  name?: string,
+): Promise<Actor> {
+  const citizen = await world.citizen({ balance: 100_000, name });
   const { id } = await askToVerify(world, citizen, nationalNumber);
   await world.operator.call(verificationRoutes.approve, { params: { id } });
   return citizen;

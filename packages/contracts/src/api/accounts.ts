@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { cityId, code, day, email, empty, id, moment, phone, pin, text } from '../fields';
 import { route } from '../route';
+import { cleanName } from '../rules/typedInput';
 
 export const INTERESTS = [
   'sports',
@@ -36,10 +37,24 @@ export const user = z.object({
 });
 export type User = z.infer<typeof user>;
 
+/** What staff compare with the document. */
+export const IDENTITY_FIELDS = ['name', 'birthDate'] as const;
+
+/** A verified badge beside a name that could still change would vouch for anyone. */
+export function isIdentityLocked(
+  account: Pick<User, 'kycStatus' | (typeof IDENTITY_FIELDS)[number]>,
+  field: (typeof IDENTITY_FIELDS)[number],
+): boolean {
+  return account.kycStatus !== 'none' && Boolean(account[field]);
+}
+
+export const MAX_DEVICE_NAME = 80;
+export const EARLIEST_BIRTH_DATE = '1900-01-01';
+
 export const profile = z.object({
-  name: text(60),
+  name: z.string().overwrite(cleanName).pipe(text(60)),
   city: cityId,
-  birthDate: day,
+  birthDate: day.refine((date) => date >= EARLIEST_BIRTH_DATE),
   interests: z.array(text(30)).max(20),
 });
 
@@ -72,7 +87,7 @@ export const accountRoutes = {
       code,
       linkId: id.optional(),
       pin: pin.optional().describe('Needed to link an e-mail to an account that has a PIN.'),
-      deviceName: text(80).optional(),
+      deviceName: text(MAX_DEVICE_NAME).optional(),
     }),
     reply: z.union([z.object({ token: z.string(), user }), z.object({ linkId: id })]),
   }),
@@ -87,7 +102,7 @@ export const accountRoutes = {
   updateMe: route({
     method: 'PATCH',
     path: '/me',
-    summary: 'Change my profile',
+    summary: 'Change my profile. The name and birth date are fixed once sent for verification',
     body: profile.partial(),
     reply: user,
   }),

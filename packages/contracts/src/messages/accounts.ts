@@ -33,6 +33,11 @@ export const accountsMessages = {
       en: 'This e-mail belongs to another account.',
       ar: 'هذا البريد مرتبط بحساب آخر.',
     },
+    email_link_expired: {
+      status: 400,
+      en: 'Your e-mail was confirmed too long ago. Go on without it, and link it later in Settings.',
+      ar: 'انتهت مهلة ربط بريدك. تابع من دونه، واربطه لاحقًا من الإعدادات.',
+    },
     national_number_taken: {
       status: 409,
       en: 'Another account is already verified with this national number.',
@@ -46,6 +51,10 @@ export const accountsMessages = {
   },
   causes: {
     pins_differ: { en: 'The two PINs are not the same.', ar: 'الرمزان غير متطابقين.' },
+    identity_locked: {
+      en: 'Your name and date of birth cannot change once they are sent for verification.',
+      ar: 'لا يمكن تغيير الاسم وتاريخ الميلاد بعد إرسالهما للتوثيق.',
+    },
     phone_unchanged: {
       en: 'The account already has this number.',
       ar: 'هذا هو رقم الحساب الحالي.',
@@ -110,6 +119,10 @@ export const accountsMessages = {
     verification_rejected: {
       en: 'We could not verify your account: {{reason}}',
       ar: 'تعذّر توثيق حسابك: {{reason}}',
+    },
+    account_closing: {
+      en: 'Your profile was deleted. The account stays open only for you to cash out.',
+      ar: 'حُذف ملفك الشخصي، ويبقى الحساب مفتوحًا لتسحب رصيدك فقط.',
     },
     new_sign_in: {
       en: 'Your account was opened on another device. If it was not you, end that session.',

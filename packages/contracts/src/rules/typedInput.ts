@@ -1,4 +1,4 @@
-const INVISIBLE_MARKS = /[\u061C\u200B-\u200F\u202A-\u202E\u2066-\u2069\uFEFF]/g;
+const INVISIBLE_MARKS = /[\u061C\u200B-\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
 const EASTERN_DIGITS = /[\u0660-\u0669\u06F0-\u06F9]/g;
 const VOWEL_MARKS_AND_TATWEEL = /[\p{Mn}\u0640]/gu;
 
@@ -13,6 +13,11 @@ function toLatinDigits(text: string): string {
 /** A phone, code, PIN, IBAN or amount as Latin digits, with no spaces or direction marks. */
 export function cleanTyped(text: string): string {
   return toLatinDigits(text.replace(INVISIBLE_MARKS, '')).replace(/\s/g, '');
+}
+
+/** A name on one line, without the marks that could blank it or turn the text around it. */
+export function cleanName(text: string): string {
+  return text.replace(INVISIBLE_MARKS, '').replace(/\s+/g, ' ').trim();
 }
 
 /** Text reduced so that the spellings people treat as one word compare equal. */

@@ -2,9 +2,11 @@ import { accountRoutes } from '@lcs/contracts/api/accounts';
 import { contactRoutes } from '@lcs/contracts/api/contact';
 import { securityRoutes } from '@lcs/contracts/api/security';
 import { sessionRoutes } from '@lcs/contracts/api/sessions';
+import { verificationRoutes } from '@lcs/contracts/api/verification';
 import { SOCKET_SIGNED_OUT } from '@lcs/contracts/route';
+import { MINUTE_MS } from '@lcs/contracts/rules/calendar';
 import { expect, it } from 'vitest';
-import { CODE, signInAgain } from '../../testing/security';
+import { askToVerify, CODE, signInAgain } from '../../testing/security';
 import { outcome, PIN, sharedWorld, type Actor } from '../../testing/world';
 
 const world = sharedWorld();
@@ -39,6 +41,19 @@ it('lets the owner end the session whose guesses locked the PIN, and not the rev
   expect(await end(thief, ownerId, PIN)).toMatchObject({ code: 'frozen' });
   expect(await sessionsOf(owner)).toMatchObject([{ frozeWallet: true }, { frozeWallet: false }]);
   expect(await end(owner, thiefId)).toEqual({ code: 'ok' });
+});
+
+it("does not let a PIN reset revive a lock that has passed, to end the owner's session", async () => {
+  const owner = await world.citizen();
+  const ownerId = await sessionIdOf(owner);
+  for (let tries = 0; tries < 5; tries++)
+    await outcome(owner.call(sessionRoutes.endOthers, { body: { pin: '905172' } }));
+  await world.advance(30 * MINUTE_MS);
+  const simHolder = await signInAgain(world, owner.user.phone);
+  const sent = await simHolder.call(securityRoutes.requestResetCode);
+  await simHolder.call(securityRoutes.resetPin, { body: { ...sent, code: CODE, pin: '736204' } });
+  expect(await end(simHolder, ownerId)).toMatchObject({ code: 'frozen', reason: 'reset_hold' });
+  expect(await owner.call(securityRoutes.cancelReset)).toEqual({});
 });
 
 it('moves an account to a new number, leaving the old one with nothing', async () => {
@@ -85,4 +100,30 @@ it('sends a reset code after a stranger has used up the sign-in codes', async ()
   for (let sent = 0; sent < 5; sent++) await ask();
   expect(await ask()).toMatchObject({ code: 'rate_limited' });
   expect(await actor.call(securityRoutes.requestResetCode)).toHaveProperty('id');
+});
+
+it('keeps a name on one line, and refuses an invisible one or an impossible birth date', async () => {
+  const actor = await world.citizen();
+  const save = (body: object) => actor.call(accountRoutes.updateMe, { body });
+  expect((await save({ name: '\u202E سالم\n  علي\u200F' })).name).toBe('سالم علي');
+  expect(await outcome(save({ name: '\u200F \u200B' }))).toMatchObject({ field: 'name' });
+  for (const birthDate of ['1094-03-12', '2999-01-01'])
+    expect(await outcome(save({ birthDate }))).toMatchObject({ field: 'birthDate' });
+});
+
+it('fixes the name and birth date while they are in review or verified', async () => {
+  const actor = await world.citizen();
+  const save = (body: object) => outcome(actor.call(accountRoutes.updateMe, { body }));
+  const [name, locked] = ['مصرف ليبيا المركزي', { cause: 'identity_locked' }];
+  const params = await askToVerify(world, actor, '119900000077');
+  expect(await save({ name })).toMatchObject(locked);
+  await world.operator.call(verificationRoutes.reject, { params, body: { reason: 'الاسم' } });
+  expect(await save({ name: 'سالم علي سالم' })).toEqual({ code: 'ok' });
+
+  await world.operator.call(verificationRoutes.approve, {
+    params: await askToVerify(world, actor, '119900000077'),
+  });
+  expect(await save({ name })).toMatchObject(locked);
+  expect(await save({ birthDate: '1980-01-01' })).toMatchObject(locked);
+  expect(await save({ name: 'سالم علي سالم', city: 'benghazi' })).toEqual({ code: 'ok' });
 });

@@ -1,12 +1,6 @@
-import type { Db } from '../../platform/database/tables';
 import type { PersonalData } from '../../platform/registries';
+import { forgetDevices } from './devices';
 import { findUser } from './users';
-
-/** Call `sessions.refresh` once this has committed. */
-export async function forgetDevices(trx: Db, userId: string): Promise<void> {
-  await trx.deleteFrom('sessions').where('userId', '=', userId).execute();
-  await trx.deleteFrom('knownDevices').where('userId', '=', userId).execute();
-}
 
 /** The row stays, anonymised by the deletion itself, because the ledger refers to it. */
 export const accountData: PersonalData = {

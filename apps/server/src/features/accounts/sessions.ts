@@ -2,8 +2,9 @@ import { sessionRoutes } from '@lcs/contracts/api/sessions';
 import { notFound } from '@lcs/contracts/refusal';
 import type { Context } from '../../context';
 import { mapPage, paginate } from '../../platform/database/queries';
-import { pinLockOf } from '../security/freezes';
+import { guessingLockOf } from '../security/freezes';
 import { checkPinIfSet, readWallet } from '../security/pin';
+import { forgetSignedOutDevices } from './devices';
 
 /**
  * The session whose guesses locked the PIN. It can be ended without one, or a thief could stay
@@ -11,12 +12,32 @@ import { checkPinIfSet, readWallet } from '../security/pin';
  */
 async function guessingSession(context: Context, userId: string): Promise<string | null> {
   const wallet = await readWallet(context, userId);
-  const isLocked = wallet.pinFreezes > 0 && pinLockOf(wallet, context.clock);
-  return isLocked ? wallet.frozenBySessionId : null;
+  return guessingLockOf(wallet, context.clock) ? wallet.frozenBySessionId : null;
+}
+
+/** Ends that session, or all but that one, and says how many ended. */
+async function endSessions(
+  { db, sessions }: Context,
+  userId: string,
+  match: '=' | '!=',
+  sessionId: string,
+): Promise<number> {
+  const ended = await db.transaction().execute(async (trx) => {
+    const rows = await trx
+      .deleteFrom('sessions')
+      .where('userId', '=', userId)
+      .where('id', match, sessionId)
+      .returning('id')
+      .execute();
+    await forgetSignedOutDevices(trx, userId);
+    return rows.length;
+  });
+  await sessions.refresh(userId);
+  return ended;
 }
 
 export function addSessions(context: Context): void {
-  const { http, db, sessions } = context;
+  const { http, db } = context;
 
   http.handle(sessionRoutes.list, async ({ viewer, query }) => {
     const guessingId = await guessingSession(context, viewer.id);
@@ -34,23 +55,13 @@ export function addSessions(context: Context): void {
   http.handle(sessionRoutes.end, async ({ viewer, params, body }) => {
     const endsFreely = [viewer.sessionId, await guessingSession(context, viewer.id)];
     if (!endsFreely.includes(params.id)) await checkPinIfSet(context, viewer, body);
-    await db
-      .deleteFrom('sessions')
-      .where((eb) => eb.and({ id: params.id, userId: viewer.id }))
-      .returning('id')
-      .executeTakeFirstOrThrow(notFound);
-    await sessions.refresh(viewer.id);
+    if ((await endSessions(context, viewer.id, '=', params.id)) === 0) throw notFound();
     return {};
   });
 
   http.handle(sessionRoutes.endOthers, async ({ viewer, body }) => {
     await checkPinIfSet(context, viewer, body);
-    await db
-      .deleteFrom('sessions')
-      .where('userId', '=', viewer.id)
-      .where('id', '!=', viewer.sessionId)
-      .execute();
-    await sessions.refresh(viewer.id);
+    await endSessions(context, viewer.id, '!=', viewer.sessionId);
     return {};
   });
 }

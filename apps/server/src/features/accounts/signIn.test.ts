@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { accountRoutes } from '@lcs/contracts/api/accounts';
+import { noticeRoutes } from '@lcs/contracts/api/notices';
 import { securityRoutes } from '@lcs/contracts/api/security';
+import { sessionRoutes } from '@lcs/contracts/api/sessions';
 import { walletRoutes } from '@lcs/contracts/api/wallet';
 import { SOCKET_SIGNED_OUT } from '@lcs/contracts/route';
 import { MINUTE_MS } from '@lcs/contracts/rules/calendar';
@@ -70,8 +72,27 @@ it('lets the owner in from a known device while a stranger has used up the codes
   expect(await outcome(signIn(owner))).toEqual({ code: 'ok' });
 });
 
-it('links a new e-mail through a phone, with the PIN once one is set', async () => {
-  const { user } = await world.citizen();
+it('takes its own counts from a device whose session was ended', async () => {
+  const phone = world.newPhone();
+  const [own, stolen] = [randomUUID(), randomUUID()].map((deviceId) => ({ phone, deviceId }));
+  await signIn(stolen);
+  await world.withToken((await signIn(own)).token).call(sessionRoutes.endOthers, { body: {} });
+  await tally(Array.from({ length: 5 }, () => request({ phone })));
+  expect(await outcome(request(stolen))).toMatchObject({ code: 'rate_limited' });
+  expect(await outcome(request(own))).toEqual({ code: 'ok' });
+});
+
+it('says that an e-mail link has expired, and lets the same code in without it', async () => {
+  const { linkId } = await signIn({ email: 'slow@example.com' });
+  await world.advance(10 * MINUTE_MS);
+  const { id } = await request({ phone: world.newPhone() });
+  expect(await outcome(verify(id, { linkId }))).toMatchObject({ code: 'email_link_expired' });
+  expect((await verify(id)).user.email).toBeNull();
+});
+
+it('links a new e-mail through a phone, with the PIN once one is set, and says so', async () => {
+  const owner = await world.citizen();
+  const { user } = owner;
   const { linkId } = await signIn({ email: ' Salem@Example.com ' });
   const { id } = await request({ phone: user.phone });
   expect(await outcome(verify(id, { linkId }))).toMatchObject({ code: 'pin_required' });
@@ -80,6 +101,7 @@ it('links a new e-mail through a phone, with the PIN once one is set', async () 
     triesLeft: 4,
   });
   await verify(id, { linkId, pin: PIN });
+  expect((await owner.call(noticeRoutes.list)).items.at(-1).kind).toBe('email_linked');
   expect((await signIn({ email: 'salem@example.com' })).user.id).toBe(user.id);
 });
 

@@ -9,6 +9,8 @@ import { keyedHash } from '../../platform/secrets';
 import { notify } from '../notices/notify';
 import { checkPinIfSet } from '../security/pin';
 import { CODE_LIFE_MS, redeemCode, sendCode, type CodeRow } from './codes';
+import { setContact } from './contact';
+import { isKnownDevice, rememberDevice } from './devices';
 import { toAccount, userForPhone, type UserRow } from './users';
 
 const PURPOSE = 'sign-in';
@@ -22,39 +24,16 @@ function isEmail(destination: string): boolean {
   return destination.includes('@');
 }
 
-async function isKnownDevice(db: Db, destination: string, deviceHash: string): Promise<boolean> {
-  const known = await db
-    .selectFrom('knownDevices')
-    .innerJoin('users', 'users.id', 'userId')
-    .select('userId')
-    .where(isEmail(destination) ? 'email' : 'phone', '=', destination)
-    .where('deviceHash', '=', deviceHash)
-    .executeTakeFirst();
-  return known !== undefined;
-}
-
-async function linkEmail(
-  { clock }: Context,
-  trx: Db,
-  userId: string,
-  linkId: string,
-): Promise<UserRow> {
-  const link = await trx
+/** The e-mail address that an earlier step proved. It can be claimed once. */
+async function claimEmail({ clock }: Context, trx: Db, linkId: string): Promise<string> {
+  const { destination } = await trx
     .updateTable('codes')
     .set({ linkId: null })
     .where('linkId', '=', linkId)
     .where('usedAt', '>', fromNow(clock, -CODE_LIFE_MS))
-    .where(({ not, exists, selectFrom }) =>
-      not(exists(selectFrom('users').select('id').whereRef('email', '=', 'destination'))),
-    )
     .returning('destination')
-    .executeTakeFirstOrThrow(() => new Refusal('wrong_code'));
-  return trx
-    .updateTable('users')
-    .set({ email: link.destination })
-    .where('id', '=', userId)
-    .returningAll()
-    .executeTakeFirstOrThrow();
+    .executeTakeFirstOrThrow(() => new Refusal('email_link_expired'));
+  return destination;
 }
 
 async function openSession(
@@ -77,14 +56,10 @@ async function openSession(
       kind: 'new_sign_in',
       link: '/settings/sessions',
     });
-  if (code.deviceHash) {
-    await trx
-      .insertInto('knownDevices')
-      .values({ userId: user.id, deviceHash: code.deviceHash })
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
-  }
-  return { token: await context.sessions.create(trx, user.id, deviceName), user: toAccount(user) };
+  const deviceHash = code.deviceHash ?? undefined;
+  if (deviceHash) await rememberDevice(trx, user.id, deviceHash);
+  const token = await context.sessions.create(trx, user.id, deviceName, deviceHash);
+  return { token, user: toAccount(user) };
 }
 
 async function signInByEmail(
@@ -122,7 +97,8 @@ function verify(context: Context, body: Verification, pinCheckedFor?: string): P
         .where('userId', '=', user.id)
         .executeTakeFirstOrThrow();
       if (pinHash && pinCheckedFor !== user.id) throw new PinNeeded(user.id);
-      user = await linkEmail(context, trx, user.id, body.linkId);
+      const email = await claimEmail(context, trx, body.linkId);
+      user = await setContact(context, trx, user.id, 'email', email);
     }
     return openSession(context, trx, user, code, body.deviceName);
   });
@@ -137,7 +113,8 @@ export function addSignIn(context: Context): void {
       const destination = body.phone ?? body.email ?? '';
       const deviceHash = body.deviceId && keyedHash(config, 'device', body.deviceId);
       const isKnown =
-        deviceHash !== undefined && (await isKnownDevice(db, destination, deviceHash));
+        deviceHash !== undefined &&
+        (await isKnownDevice(db, body.phone ? 'phone' : 'email', destination, deviceHash));
       return {
         id: await sendCode(context, {
           purpose: PURPOSE,

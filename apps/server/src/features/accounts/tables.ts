@@ -27,6 +27,7 @@ declare module '../../platform/database/tables' {
       userId: string;
       tokenHash: string;
       deviceName: string;
+      deviceHash: string | null;
       createdAt: Date;
       lastSeenAt: Date;
     };

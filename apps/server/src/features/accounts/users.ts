@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import type { User } from '@lcs/contracts/api/accounts';
 import type { Person } from '@lcs/contracts/fields';
 import { notFound, Refusal } from '@lcs/contracts/refusal';
-import { BANNED_UNTIL } from '@lcs/contracts/rules/moderation';
+import { BANNED_UNTIL, isBan } from '@lcs/contracts/rules/moderation';
 import { withCheckDigit } from '@lcs/contracts/rules/walletNumber';
 import { sql, type RawBuilder, type Selectable, type SqlBool } from 'kysely';
 import { account, openAccounts } from '../../ledger/accounts';
@@ -77,7 +77,7 @@ export async function assertNotBlocked(db: Db, oneId: string, otherId: string): 
 /** Call before publishing anything. The wallet, SOS and the Qur'an never ask. */
 export async function assertMayPost(clock: Clock, db: Db, userId: string): Promise<void> {
   const { suspendedUntil } = await findUser(db, userId);
-  if (suspendedUntil && suspendedUntil >= BANNED_UNTIL) throw new Refusal('banned');
+  if (isBan(suspendedUntil)) throw new Refusal('banned');
   if (suspendedUntil && suspendedUntil > clock.now()) {
     throw new Refusal('suspended', { until: suspendedUntil.toISOString() });
   }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { accountRoutes } from '@lcs/contracts/api/accounts';
 import { cashOutRoutes } from '@lcs/contracts/api/cashouts';
 import { giftRoutes } from '@lcs/contracts/api/gifts';
+import { noticeRoutes } from '@lcs/contracts/api/notices';
 import { oversightRoutes } from '@lcs/contracts/api/oversight';
 import { pollRoutes } from '@lcs/contracts/api/polls';
 import { LATE_MONEY_DAYS, privacyRoutes } from '@lcs/contracts/api/privacy';
@@ -51,6 +52,7 @@ it('lets an account with money cash out both balances with no minimum, and do no
   await other.call(giftRoutes.send, { body: giving });
   await send(other, owner, 1);
   expect(await leave(owner)).toBe('closing');
+  expect((await owner.call(noticeRoutes.list)).items[0].kind).toBe('account_closing');
 
   const back = await signInAgain(world, owner.user.phone);
   expect(back.user).toMatchObject({ id: owner.user.id, status: 'closing', name: '' });

@@ -3,6 +3,7 @@ import { DAY_MS } from '@lcs/contracts/rules/calendar';
 import type { Context } from '../../context';
 import { fromNow } from '../../platform/clock';
 import type { Db } from '../../platform/database/tables';
+import { notify } from '../notices/notify';
 import { checkPinIfSet } from '../security/pin';
 import { advance, anonymise } from './closing';
 
@@ -28,7 +29,11 @@ export function addDeletion(context: Context): void {
     await checkPinIfSet(context, viewer, body);
     const { status } = await db.transaction().execute(async (trx) => {
       await begin(context, trx, viewer.id);
-      return advance(context, trx, viewer.id);
+      const reached = await advance(context, trx, viewer.id);
+      // The account's other phones would otherwise meet only refusals.
+      if (reached.status === 'closing')
+        await notify(context, trx, { userId: viewer.id, kind: 'account_closing' });
+      return reached;
     });
     await sessions.refresh(viewer.id);
     return { status };

@@ -16,8 +16,15 @@ import { writeArchive } from './archive';
 
 const BUILD: Queue<{ userId: string; id: string }> = { name: 'build-export', timeLimitSec: 1800 };
 
+const REQUEST_LIMIT = { limit: { max: 10, perSec: 3600 } };
+const SWEEP_EVERY_SEC = 600;
+
 function folderOf(config: Config, userId: string): string {
   return join(config.dataDir, 'exports', userId);
+}
+
+function fileOf(config: Config, { userId, id }: { userId: string; id: string }): string {
+  return join(folderOf(config, userId), `${id}.zip`);
 }
 
 async function dropExport({ config }: Context, db: Db, userId: string): Promise<void> {
@@ -30,7 +37,7 @@ async function build(
   { userId, id }: { userId: string; id: string },
 ): Promise<void> {
   const { db, config } = context;
-  const path = join(folderOf(config, userId), `${id}.zip`);
+  const path = fileOf(config, { userId, id });
   const isWanted = await db
     .selectFrom('dataExports')
     .select('id')
@@ -96,7 +103,7 @@ export function addExports(context: Context): void {
       });
       return row;
     },
-    { limit: { max: 10, perSec: 3600 } },
+    REQUEST_LIMIT,
   );
 
   http.handle(privacyRoutes.latestExport, async ({ viewer }) => ({
@@ -113,13 +120,20 @@ export function addExports(context: Context): void {
   });
 
   jobs.work(BUILD, (job) => build(context, job));
-  jobs.sweep('old exports', 600, async () => {
+  jobs.sweep('old exports', SWEEP_EVERY_SEC, async () => {
     const expired = await db
       .selectFrom('dataExports')
-      .select('userId')
+      .select(['userId', 'id'])
       .where('expiresAt', '<=', clock.now())
       .execute();
-    for (const { userId } of expired) await dropExport(context, db, userId);
+    // By id, since its owner may have asked for another meanwhile.
+    for (const old of expired) {
+      await rm(fileOf(config, old), { force: true });
+      await db
+        .deleteFrom('dataExports')
+        .where((eb) => eb.and(old))
+        .execute();
+    }
   });
 
   personalData.push({

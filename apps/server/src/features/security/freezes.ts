@@ -24,13 +24,18 @@ export function isResetDue({ resetHeldUntil }: WalletRow, clock: Clock): boolean
   return resetHeldUntil !== null && resetHeldUntil <= clock.now();
 }
 
-/** Why no PIN may be checked now, if so. */
-export function pinLockOf(wallet: WalletRow, clock: Clock): Freeze<PinLock> | undefined {
-  if (wallet.resetHeldUntil) return { reason: 'reset_hold', until: wallet.resetHeldUntil };
+/** The lock that wrong PINs have put on the wallet, while it lasts. */
+export function guessingLockOf(wallet: WalletRow, clock: Clock): Freeze<PinLock> | undefined {
   if (wallet.pinFreezes >= PIN_MAX_FREEZES) return { reason: 'needs_reset' };
   if (wallet.frozenUntil && wallet.frozenUntil > clock.now())
     return { reason: 'wrong_pins', until: wallet.frozenUntil };
   return undefined;
+}
+
+/** Why no PIN may be checked now, if so. */
+export function pinLockOf(wallet: WalletRow, clock: Clock): Freeze<PinLock> | undefined {
+  if (wallet.resetHeldUntil) return { reason: 'reset_hold', until: wallet.resetHeldUntil };
+  return guessingLockOf(wallet, clock);
 }
 
 /** All that stops a payment, those that do not end by themselves first. */

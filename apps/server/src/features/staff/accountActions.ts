@@ -5,7 +5,7 @@ import { audit, type StaffAction } from '../../platform/audit';
 import type { Db } from '../../platform/database/tables';
 import { staffRefresh } from '../../platform/realtime/frames';
 import { setContact } from '../accounts/contact';
-import { forgetDevices } from '../accounts/personalData';
+import { forgetDevices } from '../accounts/devices';
 import { findUser, type UserRow } from '../accounts/users';
 import { announce } from '../security/freezes';
 import { cancelReset } from '../security/reset';

@@ -70,10 +70,8 @@ describe('verification', () => {
 });
 
 it('finds a user by any identifier, or by a name however it is spelled', async () => {
-  const actor = await verifiedCitizen(world, '219900000005');
-  const { id, phone, walletNumber } = await actor.call(accountRoutes.updateMe, {
-    body: { name: 'فاطمة أحمد' },
-  });
+  const actor = await verifiedCitizen(world, '219900000005', 'فاطمة أحمد');
+  const { id, phone, walletNumber } = actor.user;
   const find = async (q: string) =>
     (await world.operator.call(oversightRoutes.users, { query: { q } })).items.map((one) => one.id);
   for (const q of [id, phone.replace('+218', '0'), walletNumber, '219900000005', 'احمد فاطمه'])
