@@ -3,6 +3,7 @@ import { Refusal, refusalBody, type RefusalDetails } from '@lcs/contracts/refusa
 import { fillPath, type InputOf, type ReplyOf, type Route } from '@lcs/contracts/route';
 import { create, isAxiosError, type AxiosRequestConfig } from 'axios';
 import { connection } from './connection';
+import { noteServerDate } from './serverClock';
 
 const TIMEOUT_MS = 20_000;
 
@@ -38,7 +39,7 @@ export async function call<R extends Route>(
   };
   const { token, origin } = connection;
   try {
-    const { data } = await http.request<ReplyOf<R>>({
+    const { data, headers } = await http.request<ReplyOf<R>>({
       method: route.method,
       url: `${origin}${fillPath(route.path, params)}`,
       params: query,
@@ -50,7 +51,10 @@ export async function call<R extends Route>(
         ...config?.headers,
       },
     });
-    if (typeof data === 'object' || config?.responseType) return data;
+    if (typeof data === 'object' || config?.responseType) {
+      noteServerDate(headers.date);
+      return data;
+    }
   } catch (error) {
     const refusal = toRefusal(error);
     if (refusal.code === 'signed_out' && token && token === connection.token)

@@ -4,7 +4,9 @@ import { formatAmount } from '@lcs/contracts/rules/money';
 import { isolateLtr } from '@lcs/contracts/rules/typedInput';
 import dayjs from 'dayjs';
 import 'dayjs/locale/ar-ly';
+import { joinIsolated } from './bidi';
 import { currentLanguage, inLanguage } from './language';
+import { serverNow } from './serverClock';
 
 type Moment = string | number | Date;
 
@@ -38,8 +40,8 @@ export function formatTime(moment: Moment): string {
 /** "Today", "Yesterday" or the date. */
 export function formatDay(moment: Moment): string {
   const day = libyanDay(new Date(moment));
-  if (day === libyanDay(new Date())) return inLanguage({ en: 'Today', ar: 'اليوم' });
-  if (day === libyanDay(new Date(Date.now() - DAY_MS)))
+  if (day === libyanDay(new Date(serverNow()))) return inLanguage({ en: 'Today', ar: 'اليوم' });
+  if (day === libyanDay(new Date(serverNow() - DAY_MS)))
     return inLanguage({ en: 'Yesterday', ar: 'أمس' });
   return formatDate(moment);
 }
@@ -65,8 +67,13 @@ export function personName({ name }: { name: string }): string {
 
 /** A dot-separated line, leaving out what is missing. */
 export function metaLine(...parts: (string | false | null | undefined)[]): string {
-  const present = parts.filter(Boolean);
-  // Marks keep an Arabic name in an English line from pulling its neighbours round.
-  const isMixed = currentLanguage() === 'en' && /\p{Script=Arabic}/u.test(present.join(''));
-  return present.map((part) => (isMixed ? `\u200E${part}\u200E` : part)).join(' · ');
+  return joinIsolated(
+    parts.filter((part): part is string => Boolean(part)),
+    ' · ',
+  );
+}
+
+/** `You: …`, where either side may be in either script. */
+export function labelled(label: string, text: string): string {
+  return joinIsolated([label, text], ': ');
 }

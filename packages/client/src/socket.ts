@@ -5,7 +5,7 @@ import {
   type ServerEvent,
 } from '@lcs/contracts/route';
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import type { z } from 'zod';
 import { connection } from './connection';
 import { queryClient } from './queries';
@@ -29,6 +29,21 @@ function listen(event: string, listener: Listener): () => void {
   const set = listeners.get(event) ?? new Set();
   listeners.set(event, set.add(listener));
   return () => void set.delete(listener);
+}
+
+/** Not a frame: this module's own word that the link came up or went down. */
+const LINK_CHANGED = 'link changed';
+
+function setSender(next: typeof send): void {
+  send = next;
+  listeners.get(LINK_CHANGED)?.forEach((listener) => listener(undefined as never));
+}
+
+const watchLink = (onChange: () => void): (() => void) => listen(LINK_CHANGED, onChange);
+
+/** Whether events are arriving: true from the server's greeting until the link drops. */
+export function useIsLive(): boolean {
+  return useSyncExternalStore(watchLink, () => send !== undefined);
 }
 
 export function onEvent<Data extends z.ZodType>(
@@ -68,7 +83,8 @@ export function keepSocketOpen(token: string): () => void {
     hangUp = () => {
       clearInterval(heartbeat);
       socket.onmessage = socket.onclose = null;
-      send = hangUp = undefined;
+      hangUp = undefined;
+      setSender(undefined);
       // Android cannot close a socket that is still opening.
       socket.onopen = () => socket.close();
       socket.close();
@@ -86,8 +102,8 @@ export function keepSocketOpen(token: string): () => void {
 
   function catchUp(socket: WebSocket): void {
     failures = 0;
-    send = (frame) => socket.send(JSON.stringify(frame));
-    for (const topic of topicUsers.keys()) send({ event: 'subscribe', data: { topic } });
+    setSender((frame) => socket.send(JSON.stringify(frame)));
+    for (const topic of topicUsers.keys()) send?.({ event: 'subscribe', data: { topic } });
     void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
   }
 

@@ -7,6 +7,7 @@ import {
 } from '@lcs/contracts/messages/phrase';
 import { isRefusal } from '@lcs/contracts/refusal';
 import { initReactI18next } from 'react-i18next';
+import { isolate } from './bidi';
 import { formatMoney, formatWhen, personName } from './format';
 import { i18n } from './language';
 
@@ -93,8 +94,8 @@ export function startTranslations(strings: Strings, language: Language): void {
       LANGUAGES.map((each) => [each, { translation: resourcesOf(all, each) }]),
     ),
     initAsync: false,
-    // React escapes what it draws.
-    interpolation: { escapeValue: false },
+    // React escapes markup itself. What a filled-in value can still upset is the direction.
+    interpolation: { escape: isolate },
   });
   const { formatter } = i18n.services;
   formatter?.add('money', (amount: number) => formatMoney(amount));

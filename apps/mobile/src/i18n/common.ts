@@ -31,6 +31,10 @@ export const common = {
   more: { en: 'More', ar: 'المزيد' },
   noMatches: { en: 'Nothing matches', ar: 'لا نتائج مطابقة' },
   noMatchesHelp: { en: 'Try other words or another filter.', ar: 'جرّب كلمات أخرى أو غيّر التصفية.' },
+  notRefreshed: {
+    en: 'Could not refresh. Last updated: {{time}}',
+    ar: 'تعذّر التحديث. آخر تحديث: {{time}}',
+  },
   offline: {
     en: 'No connection. Last updated: {{time}}',
     ar: 'لا يوجد اتصال. آخر تحديث: {{time}}',

@@ -25,7 +25,7 @@ export interface Theme {
   scheme: Scheme;
   isRtl: boolean;
   colors: Palette;
-  type: Record<TextVariant, TextStyle>;
+  type: Record<TextVariant, { fontSize: number; fontFamily: string; lineHeight: number }>;
   /** `textAlign` for the edge where lines begin. */
   textStart: 'left' | 'right';
 }

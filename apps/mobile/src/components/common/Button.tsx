@@ -116,7 +116,7 @@ const useStyles = makeStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: SPACE.sm,
   },
-  compact: { minHeight: SIZE.target, paddingHorizontal: SPACE.md },
+  compact: { minHeight: SIZE.target, minWidth: SIZE.target, paddingHorizontal: SPACE.md },
   label: { flexShrink: 1 },
   primary: { backgroundColor: colors.accentFill },
   secondary: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.outline },

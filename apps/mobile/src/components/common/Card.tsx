@@ -55,7 +55,9 @@ export function Fact({
   const styles = useStyles();
   return (
     <View style={[styles.fact, total && styles.total]}>
-      <Text variant={total ? 'rowTitle' : 'caption'}>{label}</Text>
+      <Text variant={total ? 'rowTitle' : 'caption'} style={styles.shrinks}>
+        {label}
+      </Text>
       {typeof value === 'object' ? (
         value
       ) : (
@@ -63,7 +65,7 @@ export function Fact({
           selectable
           variant={total ? 'amount' : 'label'}
           ink={total ? 'accent' : 'strong'}
-          style={styles.value}
+          style={styles.shrinks}
         >
           {value}
         </Text>
@@ -90,7 +92,7 @@ const useStyles = makeStyles(({ colors }) => ({
     alignItems: 'center',
     columnGap: SPACE.md,
   },
-  value: { flexShrink: 1 },
+  shrinks: { flexShrink: 1 },
   total: {
     backgroundColor: wash(colors.tones.accent),
     borderRadius: RADIUS.control,

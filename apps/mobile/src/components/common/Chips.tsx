@@ -37,7 +37,7 @@ export function Chip({
     >
       <View style={[styles.chip, selected && styles.selected]}>
         {icon && <Icon glyph={icon} ink="accent" size={16} />}
-        <Text variant="label" ink={ink} numberOfLines={1} style={styles.label}>
+        <Text variant="label" ink={ink} numberOfLines={2} style={styles.label}>
           {label}
         </Text>
       </View>
@@ -54,7 +54,7 @@ interface ChipsProps<Value> {
 export function radioChips<Value>({ options, value, onChange }: ChipsProps<Value>): ReactNode {
   return options.map((option) => (
     <Chip
-      key={option.label}
+      key={String(option.value)}
       role="radio"
       label={option.label}
       selected={option.value === value}
@@ -88,16 +88,18 @@ const useStyles = makeStyles(({ colors }) => ({
     minHeight: SIZE.target,
     minWidth: SIZE.target,
     maxWidth: '100%',
+    flexShrink: 1,
     justifyContent: 'center',
   },
   chip: {
     minHeight: 36,
     paddingHorizontal: 14,
+    paddingVertical: 2,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    borderRadius: RADIUS.pill,
+    borderRadius: RADIUS.sheet,
     borderWidth: 1,
     borderColor: colors.outline,
     backgroundColor: colors.card,

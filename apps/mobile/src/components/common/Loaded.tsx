@@ -2,6 +2,7 @@ import { formatWhen } from '@lcs/client/format';
 import { useIsOnline } from '@lcs/client/queries';
 import { isRefusal } from '@lcs/contracts/refusal';
 import type { UseQueryResult } from '@tanstack/react-query';
+import RefreshCwOff from 'lucide-react-native/icons/refresh-cw-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,8 +27,10 @@ export function OfflineStrip({ query }: { query: Read<unknown> }): ReactNode {
   return (
     <Banner
       tone="amber"
-      icon={WifiOff}
-      text={t('common.offline', { time: formatWhen(query.dataUpdatedAt) })}
+      icon={isOnline ? RefreshCwOff : WifiOff}
+      text={t(isOnline ? 'common.notRefreshed' : 'common.offline', {
+        time: formatWhen(query.dataUpdatedAt),
+      })}
       action={{ label: t('common.retry'), onPress: () => query.refetch() }}
     />
   );

@@ -34,7 +34,13 @@ export function CountBadge({ count }: { count: number }): ReactNode {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  pill: { paddingHorizontal: 10, paddingVertical: 2, borderRadius: RADIUS.pill, flexShrink: 1 },
+  pill: {
+    paddingHorizontal: 10,
+    paddingVertical: 2,
+    borderRadius: RADIUS.card,
+    flexShrink: 1,
+    maxWidth: '100%',
+  },
   count: {
     minWidth: 20,
     minHeight: 20,

@@ -1,12 +1,15 @@
+import { directionOf } from '@lcs/client/bidi';
 import type { Tone } from '@lcs/client/tokens';
-import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { Children, type ReactNode } from 'react';
+import { Text as NativeText, useWindowDimensions, type TextProps } from 'react-native';
 import { lineHeightOf, useTheme, type TextVariant, type Theme } from '../../theme/theme';
+import { largestSizeFor, MAX_TEXT_SCALE } from './text.model';
+import { useOtherScript } from './useOtherScript';
 
 export type Ink = Tone | 'strong' | 'body' | 'muted' | 'onAccent' | 'onDanger';
 
 export function inkColor({ colors }: Theme, ink: Ink): string {
-  return { ...colors, ...colors.tones }[ink];
+  return ink in colors.tones ? colors.tones[ink as Tone] : colors[ink as Exclude<Ink, Tone>];
 }
 
 const DEFAULT_INK: Partial<Record<TextVariant, Ink>> = { body: 'body', caption: 'muted' };
@@ -17,30 +20,41 @@ interface Props extends TextProps {
   variant?: TextVariant;
   ink?: Ink;
   centered?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
+/** Reads in the direction of its own words, and shrinks rather than break inside an amount. */
 export function Text({
   variant = 'body',
   ink = DEFAULT_INK[variant] ?? 'strong',
   centered,
-  style,
-  ...rest
+  maxFontSizeMultiplier = MAX_TEXT_SCALE,
+  ...props
 }: Props): ReactNode {
   const theme = useTheme();
-  // People write in Arabic whatever the app's language, and English lines would cut off its dots.
-  const isArabic = typeof rest.children === 'string' && ARABIC_LETTER.test(rest.children);
+  const type = theme.type[variant];
+  const words = Children.toArray(props.children)
+    .filter((child) => typeof child === 'string')
+    .join('');
+  const direction = directionOf(words);
+  const isOpposite = !centered && direction === (theme.isRtl ? 'ltr' : 'rtl');
+  const { style: placement, ...adjusted } = useOtherScript(isOpposite, props);
+  const room = largestSizeFor(words, useWindowDimensions().width) / type.fontSize;
   const own = {
-    ...(isArabic && { lineHeight: lineHeightOf(variant, 'ar') }),
+    // People write in Arabic whatever the app's language, and English lines would cut off its dots.
+    ...(ARABIC_LETTER.test(words) && { lineHeight: lineHeightOf(variant, 'ar') }),
+    ...(room < 1 && { fontSize: Math.floor(type.fontSize * room) }),
     color: inkColor(theme, ink),
     textAlign: centered ? ('center' as const) : theme.textStart,
+    writingDirection: direction,
   };
-  const isHeading = variant === 'title' || variant === 'heading';
   return (
     <NativeText
-      role={isHeading ? 'heading' : undefined}
-      maxFontSizeMultiplier={2}
-      style={[theme.type[variant], own, style]}
-      {...rest}
+      role={variant === 'title' || variant === 'heading' ? 'heading' : undefined}
+      maxFontSizeMultiplier={Math.max(1, Math.min(maxFontSizeMultiplier, room))}
+      {...props}
+      {...adjusted}
+      style={[type, own, placement, props.style]}
     />
   );
 }

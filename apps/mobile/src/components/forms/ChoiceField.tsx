@@ -36,7 +36,7 @@ export function MultiChoiceField<Value>({
       <Row wrap gap="none" style={WRAPPED}>
         {options.map((option) => (
           <Chip
-            key={option.label}
+            key={String(option.value)}
             role="checkbox"
             label={option.label}
             selected={value.includes(option.value)}

@@ -49,7 +49,7 @@ export function PickerSheet<Value>({
         <RowGroup>
           {shown.map((option) => (
             <ListRow
-              key={option.label}
+              key={String(option.value)}
               title={option.label}
               trailing={option.value === value && <Icon glyph={Check} ink="accent" />}
               onPress={() => choose(option.value)}

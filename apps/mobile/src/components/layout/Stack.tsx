@@ -1,6 +1,6 @@
 import { SPACE } from '@lcs/client/tokens';
-import type { ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { Children, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 
 interface Props extends ViewProps {
   gap?: keyof typeof SPACE | 'none';
@@ -34,3 +34,42 @@ export function Row({
     />
   );
 }
+
+/** The least room that words need beside something else, at the normal text size. */
+const LEAST_WORDS_WIDTH = 96;
+
+/** Words with something at their end, which drops beneath them when the two no longer fit. */
+export function SplitRow({
+  end,
+  children,
+  leastWidth = LEAST_WORDS_WIDTH,
+  style,
+  ...rest
+}: Omit<Props, 'gap'> & { end?: ReactNode; leastWidth?: number }): ReactNode {
+  const flexBasis = leastWidth * useWindowDimensions().fontScale;
+  return (
+    <Row wrap gap="none" style={[styles.split, style]} {...rest}>
+      <View style={[styles.words, { flexBasis }]}>{children}</View>
+      {end ? <View style={styles.end}>{end}</View> : null}
+    </Row>
+  );
+}
+
+/** Buttons that share a line, and stack when their labels no longer fit. */
+export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Row wrap style={styles.buttons}>
+      {Children.map(Children.toArray(children), (button) => (
+        <View style={styles.button}>{button}</View>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  split: { columnGap: SPACE.sm, alignContent: 'center' },
+  words: { flexGrow: 1, flexShrink: 1 },
+  end: { alignItems: 'flex-end', gap: SPACE.xs, maxWidth: '100%', marginStart: 'auto' },
+  buttons: { alignItems: 'stretch' },
+  button: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+});

@@ -2,11 +2,15 @@ import { SIZE, SPACE } from '@lcs/client/tokens';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useGoBack } from '../../hooks/useGoBack';
 import { Button, IconButton } from '../common/Button';
 import { Text } from '../common/Text';
-import { Row, Stack } from './Stack';
+import { Row, SplitRow } from './Stack';
+
+/** Titles are large already. Doubled, one word would not fit a small phone. */
+const MAX_TITLE_SCALE = 1.4;
+const LEAST_TITLE_WIDTH = 120;
 
 export function BackButton(): ReactNode {
   const { t } = useTranslation();
@@ -19,7 +23,13 @@ export function TopBar({ title, actions }: { title: string; actions?: ReactNode 
   return (
     <Row style={styles.bar}>
       <BackButton />
-      <Text variant="heading" centered numberOfLines={2} style={styles.fill}>
+      <Text
+        variant="heading"
+        centered
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_TITLE_SCALE}
+        style={styles.fill}
+      >
         {title}
       </Text>
       <Row style={styles.actions}>{actions}</Row>
@@ -38,15 +48,12 @@ export function PageTitle({
   actions?: ReactNode;
 }): ReactNode {
   return (
-    <Row>
-      <Stack gap="none" fill>
-        <Text variant="title" numberOfLines={2}>
-          {title}
-        </Text>
-        {caption !== undefined && <Text variant="caption">{caption}</Text>}
-      </Stack>
-      {actions}
-    </Row>
+    <SplitRow leastWidth={LEAST_TITLE_WIDTH} end={actions && <Row>{actions}</Row>}>
+      <Text variant="title" numberOfLines={2} maxFontSizeMultiplier={MAX_TITLE_SCALE}>
+        {title}
+      </Text>
+      {caption !== undefined && <Text variant="caption">{caption}</Text>}
+    </SplitRow>
   );
 }
 
@@ -58,12 +65,13 @@ export function SectionTitle({
   action?: { label: string; onPress: () => void };
 }): ReactNode {
   return (
-    <View style={styles.section}>
-      <Text variant="heading" style={styles.fill}>
-        {title}
-      </Text>
-      {action && <Button kind="quiet" compact style={styles.link} {...action} />}
-    </View>
+    <SplitRow
+      style={styles.section}
+      leastWidth={LEAST_TITLE_WIDTH}
+      end={action && <Button kind="quiet" compact style={styles.link} {...action} />}
+    >
+      <Text variant="heading">{title}</Text>
+    </SplitRow>
   );
 }
 
@@ -71,6 +79,6 @@ const styles = StyleSheet.create({
   bar: { paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.sm },
   fill: { flex: 1 },
   actions: { minWidth: SIZE.target, justifyContent: 'flex-end' },
-  section: { flexDirection: 'row', alignItems: 'center', marginTop: SPACE.section - SPACE.md },
+  section: { marginTop: SPACE.section - SPACE.md },
   link: { marginVertical: -SPACE.sm, marginEnd: -SPACE.md },
 });

@@ -7,7 +7,10 @@ import { useOpenLink } from '../../hooks/useOpenLink';
 import { Avatar } from '../common/Avatar';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
-import { Row, Stack } from '../layout/Stack';
+import { Row, SplitRow, Stack } from '../layout/Stack';
+
+/** An avatar and a short name. */
+const LEAST_WIDTH = 130;
 
 interface Props {
   author: Person;
@@ -21,7 +24,7 @@ export function AuthorLine({ author, meta, children }: Props): ReactNode {
   const openLink = useOpenLink();
   const name = personName(author);
   return (
-    <Row>
+    <SplitRow leastWidth={LEAST_WIDTH} end={<Row>{children}</Row>}>
       <Touchable onPress={() => openLink(`/people/${author.id}`)} style={styles.opener}>
         <Row>
           <Avatar name={name} size={36} />
@@ -33,11 +36,10 @@ export function AuthorLine({ author, meta, children }: Props): ReactNode {
           </Stack>
         </Row>
       </Touchable>
-      {children}
-    </Row>
+    </SplitRow>
   );
 }
 
 const styles = StyleSheet.create({
-  opener: { flex: 1, minHeight: SIZE.target, justifyContent: 'center' },
+  opener: { minHeight: SIZE.target, justifyContent: 'center' },
 });

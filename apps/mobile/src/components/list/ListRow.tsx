@@ -2,11 +2,12 @@ import { RADIUS, SPACE, type Tone } from '@lcs/client/tokens';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { Switch, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { makeStyles, useTheme } from '../../theme/theme';
 import { Icon, IconSquare, type Glyph } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
-import { Row, Stack } from '../layout/Stack';
+import { Row, SplitRow } from '../layout/Stack';
 
 export interface RowProps {
   title: string;
@@ -42,25 +43,24 @@ export function ListRow({
   children,
 }: RowProps): ReactNode {
   const styles = useStyles();
+  const linesEach = useIsLargeText() ? 2 : 1;
   const content = (
     <>
       <Row gap="md">
         {leading ?? (icon && <IconSquare glyph={icon} tone={tone} />)}
-        <Stack gap="none" fill>
-          <Text variant="rowTitle" numberOfLines={titleLines || undefined}>
+        <SplitRow fill end={trailing}>
+          <Text variant="rowTitle" numberOfLines={titleLines * linesEach || undefined}>
             {title}
           </Text>
           {meta ? (
-            <Text variant="caption" numberOfLines={metaLines}>
+            <Text variant="caption" numberOfLines={metaLines * linesEach}>
               {meta}
             </Text>
           ) : null}
           {detail}
-        </Stack>
-        {trailing === undefined ? (
-          onPress && !detail && <Icon glyph={ChevronRight} directional size={18} />
-        ) : (
-          <View style={styles.trailing}>{trailing}</View>
+        </SplitRow>
+        {trailing === undefined && onPress && !detail && (
+          <Icon glyph={ChevronRight} directional size={18} />
         )}
       </Row>
       {children}
@@ -116,7 +116,6 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingVertical: SPACE.md,
     gap: SPACE.sm,
   },
-  trailing: { alignItems: 'flex-end', gap: SPACE.xs, maxWidth: '45%' },
   card: {
     backgroundColor: colors.card,
     borderRadius: RADIUS.card,

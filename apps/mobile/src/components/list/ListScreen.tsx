@@ -17,6 +17,8 @@ interface Props<Item> extends Omit<FrameProps, 'children'> {
   /** Rows are recycled: keep no state in them that belongs to one item. */
   renderItem: (item: Item) => ReactNode;
   empty: PlacardProps;
+  /** The outline of the rows while they load, where they are not row cards. */
+  skeleton?: ReactNode;
   /** A title, search box and chips. It slides away with the rows. */
   header?: ReactNode;
   /** Puts a date heading above each day's first row. */
@@ -30,6 +32,7 @@ export function ListScreen<Item extends { id: string }>({
   query,
   renderItem,
   empty,
+  skeleton = <RowsSkeleton />,
   header,
   momentOf,
   add,
@@ -64,7 +67,7 @@ export function ListScreen<Item extends { id: string }>({
           </Stack>
         }
         ListEmptyComponent={
-          <Loaded query={query} skeleton={<RowsSkeleton />}>
+          <Loaded query={query} skeleton={skeleton}>
             {() => <Placard {...empty} />}
           </Loaded>
         }

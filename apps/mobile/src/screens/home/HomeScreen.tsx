@@ -1,6 +1,6 @@
 import { formatDate } from '@lcs/client/format';
 import { queryClient } from '@lcs/client/queries';
-import { useNow } from '@lcs/client/useNow';
+import { useServerNow } from '@lcs/client/useNow';
 import { MINUTE_MS } from '@lcs/contracts/rules/calendar';
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
@@ -28,7 +28,7 @@ export function HomeScreen(): ReactNode {
   const openLink = useOpenLink();
   const { name } = useMe();
   const unread = useUnreadNotices();
-  const now = useNow(MINUTE_MS);
+  const now = useServerNow(MINUTE_MS);
   return (
     <Screen glow onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
       <Row spread>

@@ -9,12 +9,13 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import Vote from 'lucide-react-native/icons/vote';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useUnreadChats } from '../../api/chats/rooms';
 import { IconSquare, type Glyph } from '../../components/common/Icon';
 import { CountBadge } from '../../components/common/Pill';
 import { Text } from '../../components/common/Text';
 import { Touchable } from '../../components/common/Touchable';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { makeStyles } from '../../theme/theme';
 
@@ -29,15 +30,12 @@ const SECTIONS = [
   { name: 'Adhkar', path: '/adhkar', icon: Sunrise, tone: 'accent' },
 ] as const satisfies { name: string; path: string; icon: Glyph; tone: Tone }[];
 
-/** Four labels no longer fit across once text is enlarged this much. */
-const LARGE_TEXT = 1.3;
-
 export function SectionGrid(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const openLink = useOpenLink();
   const unreadChats = useUnreadChats();
-  const flexBasis = useWindowDimensions().fontScale >= LARGE_TEXT ? '40%' : '21%';
+  const flexBasis = useIsLargeText() ? '40%' : '21%';
   return (
     <View style={styles.grid}>
       {SECTIONS.map(({ name, path, icon, tone }) => (
