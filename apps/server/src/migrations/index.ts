@@ -22,6 +22,7 @@ import privacy from './021_privacy';
 import operations from './022_operations';
 import endedProjects from './023_ended_projects';
 import sessionDevices from './024_session_devices';
+import postRetries from './025_post_retries';
 
 /** Run in the order of their names. Once released, a migration never changes: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -49,4 +50,5 @@ export const MIGRATIONS: Record<string, string> = {
   '022_operations': operations,
   '023_ended_projects': endedProjects,
   '024_session_devices': sessionDevices,
+  '025_post_retries': postRetries,
 };

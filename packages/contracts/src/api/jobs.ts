@@ -14,7 +14,7 @@ import {
   typedAmount,
 } from '../fields';
 import { route } from '../route';
-import { post, postText } from './posts';
+import { clientId, post, postText } from './posts';
 
 export const jobKind = z.enum(['need', 'offer']);
 export type JobKind = z.infer<typeof jobKind>;
@@ -85,7 +85,7 @@ export const jobRoutes = {
     path: '/jobs',
     summary: 'Post a staffing need or offer a service',
     body: jobFields
-      .extend({ salaryMin: amount.nullish(), salaryMax: amount.nullish() })
+      .extend({ salaryMin: amount.nullish(), salaryMax: amount.nullish(), clientId })
       .check(salaryInOrder),
     reply: jobPost,
   }),

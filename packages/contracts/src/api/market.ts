@@ -15,7 +15,7 @@ import {
 } from '../fields';
 import { route } from '../route';
 import { discountPercent } from '../rules/discount';
-import { MAX_DESCRIPTION_LENGTH, post, postText } from './posts';
+import { clientId, MAX_DESCRIPTION_LENGTH, post, postText } from './posts';
 
 export const MAX_LISTING_PHOTOS = 6;
 
@@ -45,7 +45,7 @@ export const listing = post.extend({
   originalPrice: money.nullable(),
   discountPercent: z.int().nullable(),
   photos: z.array(z.string()).describe('URLs, in the order that the seller gave.'),
-  thumbnailUrl: z.string().nullable(),
+  thumbnails: z.array(z.string()).describe('The same photos, small.'),
   status: z.enum(['active', 'sold', 'removed']),
 });
 export type Listing = z.infer<typeof listing>;
@@ -97,6 +97,7 @@ export const marketRoutes = {
         price: amount,
         originalPrice: amount.nullish(),
         photos: z.array(id).max(MAX_LISTING_PHOTOS).default([]),
+        clientId,
       })
       .check(discountIsReal),
     reply: listing,

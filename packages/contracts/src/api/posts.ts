@@ -11,6 +11,10 @@ export const postText = z.object({
   description: text(MAX_DESCRIPTION_LENGTH),
 });
 
+export const clientId = id
+  .optional()
+  .describe('Sending the same one again, as after a lost reply, returns the first post.');
+
 export const post = z.object({
   id,
   title: z.string(),

@@ -32,9 +32,9 @@ export function useListingAction<R extends Route>(route: R): Action<R> {
   return useAction(route, [LISTINGS]);
 }
 
-export async function publishListing(draft: ListingDraft): Promise<Listing> {
+export async function publishListing(draft: ListingDraft, clientId: string): Promise<Listing> {
   const photos = await uploadFiles('listing', draft.photos);
-  const listing = await call(marketRoutes.create, { body: { ...draft, photos } });
+  const listing = await call(marketRoutes.create, { body: { ...draft, photos, clientId } });
   void refresh(LISTINGS);
   return listing;
 }

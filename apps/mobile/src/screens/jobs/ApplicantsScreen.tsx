@@ -30,7 +30,8 @@ function ApplicantCard({ application }: { application: Application }): ReactNode
           value,
           label: t(`jobs.decisions.${value}`),
         }))}
-        value={status}
+        // On a slow network the tap shows before the list is read again.
+        value={(!decide.isError && decide.variables?.body.status) || status}
         onChange={(next) =>
           next !== 'sent' &&
           decide.mutate({ params: { id }, body: { status: next } }, { onError: toastError })
@@ -50,7 +51,9 @@ export function ApplicantsScreen({ route }: StaticScreenProps<{ id: string }>): 
       title={t('jobs.applicants')}
       query={applicants}
       header={jobTitle !== undefined && <Text variant="rowTitle">{jobTitle}</Text>}
-      renderItem={(application) => <ApplicantCard application={application} />}
+      renderItem={(application) => (
+        <ApplicantCard key={application.id + application.status} application={application} />
+      )}
       empty={{ icon: Users, title: t('jobs.noApplicants'), help: t('jobs.noApplicantsHelp') }}
     />
   );

@@ -6,7 +6,8 @@ import {
   type JobKind,
   type JobSector,
 } from '@lcs/contracts/api/jobs';
-import type { ReactNode } from 'react';
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useJobAction } from '../../api/jobs/jobs';
 import { AmountField } from '../../components/forms/AmountField';
@@ -23,6 +24,7 @@ export function NewJobScreen(): ReactNode {
   const { t } = useTranslation();
   const create = useJobAction(jobRoutes.create);
   const showPublished = useShowPublished('JobDetail');
+  const [clientId] = useState(() => randomUUID());
   const form = useDraftForm('job', {
     schema: jobForm,
     initial: {
@@ -34,7 +36,7 @@ export function NewJobScreen(): ReactNode {
       salaryMin: '',
       salaryMax: '',
     },
-    onSubmit: (body) => create.mutateAsync({ body }).then(showPublished),
+    onSubmit: (body) => create.mutateAsync({ body: { ...body, clientId } }).then(showPublished),
   });
   const { kind } = form.values;
   return (

@@ -1,4 +1,5 @@
 import { RADIUS, SIZE } from '@lcs/client/tokens';
+import type { Listing } from '@lcs/contracts/api/market';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Touchable } from '../../components/common/Touchable';
@@ -7,7 +8,7 @@ import { Photo } from '../../components/media/Photo';
 import { makeStyles } from '../../theme/theme';
 
 /** One photo in full, over a row that chooses it. */
-export function Gallery({ photos }: { photos: string[] }): ReactNode {
+export function Gallery({ photos, thumbnails }: Pick<Listing, 'photos' | 'thumbnails'>): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const [chosen, setChosen] = useState(0);
@@ -20,9 +21,9 @@ export function Gallery({ photos }: { photos: string[] }): ReactNode {
       <Photo url={url} label={labelOf(chosen)} contentFit="contain" style={styles.photo} />
       {photos.length > 1 && (
         <Row wrap gap="xs" role="radiogroup" aria-label={t('market.photos')}>
-          {photos.map((each, index) => (
+          {thumbnails.map((each, index) => (
             <Touchable
-              key={each}
+              key={index}
               role="radio"
               aria-label={labelOf(index)}
               aria-checked={index === chosen}

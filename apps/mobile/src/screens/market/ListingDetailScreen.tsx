@@ -50,7 +50,7 @@ export function ListingDetailScreen({ route }: StaticScreenProps<{ id: string }>
         author: listing.seller,
         authorRole: t('market.seller'),
         status: listingStatus(listing),
-        cover: <Gallery key={listing.id} photos={listing.photos} />,
+        cover: <Gallery key={listing.id} {...listing} />,
         facts: (
           <Card>
             <Fact total label={t('market.price')} value={formatMoney(listing.price)} />

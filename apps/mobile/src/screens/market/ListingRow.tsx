@@ -29,7 +29,7 @@ export function Discount({ listing }: { listing: Listing }): ReactNode {
       <Text variant="caption" aria-label={t('market.was', { originalPrice })} style={styles.struck}>
         {formatMoney(originalPrice)}
       </Text>
-      <Pill tone="green" label={t('market.percentOff', { percent })} />
+      {percent !== 0 && <Pill tone="green" label={t('market.percentOff', { percent })} />}
     </>
   );
 }
@@ -37,7 +37,7 @@ export function Discount({ listing }: { listing: Listing }): ReactNode {
 export function ListingRow({ listing, isMine }: { listing: Listing; isMine?: boolean }): ReactNode {
   const { t } = useTranslation();
   const openLink = useOpenLink();
-  const { thumbnailUrl } = listing;
+  const [thumbnailUrl] = listing.thumbnails;
   return (
     <RowCard
       leading={

@@ -7,7 +7,8 @@ import {
   type ListingCondition,
 } from '@lcs/contracts/api/market';
 import { discountPercent } from '@lcs/contracts/rules/discount';
-import type { ReactNode } from 'react';
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { publishListing } from '../../api/market/market';
 import { AmountField } from '../../components/forms/AmountField';
@@ -27,6 +28,7 @@ const prices = listingForm.shape;
 export function NewListingScreen(): ReactNode {
   const { t } = useTranslation();
   const showPublished = useShowPublished('ListingDetail');
+  const [clientId] = useState(() => randomUUID());
   const form = useDraftForm('listing', {
     schema: listingForm,
     unsaved: ['photos'],
@@ -40,7 +42,7 @@ export function NewListingScreen(): ReactNode {
       originalPrice: '',
       city: useBrowsedCity(),
     },
-    onSubmit: (draft) => publishListing(draft).then(showPublished),
+    onSubmit: (draft) => publishListing(draft, clientId).then(showPublished),
   });
   const price = prices.price.safeParse(form.values.price).data;
   const percent =

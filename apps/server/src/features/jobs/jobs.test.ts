@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { accountRoutes } from '@lcs/contracts/api/accounts';
 import { jobRoutes } from '@lcs/contracts/api/jobs';
 import { noticeRoutes } from '@lcs/contracts/api/notices';
@@ -49,6 +50,14 @@ test('a salary range must be in order, and only a need labels its owner a busine
   expect((await owner.call(accountRoutes.me)).role).toBe('citizen');
   await post(owner);
   expect((await owner.call(accountRoutes.me)).role).toBe('business');
+});
+
+test("a post sent again after a lost reply is one post, and never someone else's", async () => {
+  const [owner, other] = await people();
+  const again = { clientId: randomUUID() };
+  const [first, second] = await Promise.all([post(owner, again), post(owner, again)]);
+  expect(second).toEqual(first);
+  expect((await post(other, again)).ownerId).toBe(other.user.id);
 });
 
 test('applying three times at once makes one application and one chat message', async () => {

@@ -60,7 +60,15 @@ export function addJobPosts(context: Context): void {
   http.handle(
     jobRoutes.create,
     async ({ viewer, body }) => {
-      const draft = { targetType: 'job', authorId: viewer.id, text: body } as const;
+      const { clientId = null } = body;
+      const findSent = (trx: Db): Promise<{ id: string } | undefined> =>
+        trx
+          .selectFrom('jobPosts')
+          .select('id')
+          .where('ownerId', '=', viewer.id)
+          .where('clientId', '=', clientId)
+          .executeTakeFirst();
+      const draft = { targetType: 'job', authorId: viewer.id, text: body, findSent } as const;
       const id = await publishPost(context, draft, async (trx, post) => {
         await trx
           .insertInto('jobPosts')

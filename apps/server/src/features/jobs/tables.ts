@@ -6,6 +6,7 @@ declare module '../../platform/database/tables' {
   interface Tables {
     jobPosts: PostColumns &
       Pick<JobPost, 'ownerId' | 'kind' | 'sector' | 'city' | 'salaryMin' | 'salaryMax'> & {
+        clientId: string | null;
         status: Generated<JobPost['status']>;
       };
     applications: Pick<Application, 'id' | 'jobId' | 'applicantId' | 'message'> & {

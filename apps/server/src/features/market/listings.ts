@@ -5,7 +5,7 @@ import { discountPercent } from '@lcs/contracts/rules/discount';
 import type { Selectable } from 'kysely';
 import type { Context } from '../../context';
 import { mapPage, matchesSearch, paginate } from '../../platform/database/queries';
-import type { Tables } from '../../platform/database/tables';
+import type { Db, Tables } from '../../platform/database/tables';
 import type { WithDates } from '../../platform/http/handler';
 import { findUser, personIn } from '../accounts/users';
 import { liveFor, visibleTo } from '../content/content';
@@ -27,13 +27,12 @@ export function addListings(context: Context): void {
     // Only its seller is ever sent a listing that is not live.
     const urlOf = (id: string, name: string): string =>
       row.visibility === 'live' ? publicUrl(id, name) : signedUrl(context, id, name);
-    const [cover] = row.photos;
     return {
       ...row,
       status: row.visibility === 'removed' ? 'removed' : row.status,
       discountPercent: discountPercent(row.price, row.originalPrice),
       photos: row.photos.map((id) => urlOf(id, PHOTO_FILE)),
-      thumbnailUrl: cover ? urlOf(cover, THUMBNAIL_FILE) : null,
+      thumbnails: row.photos.map((id) => urlOf(id, THUMBNAIL_FILE)),
     };
   }
 
@@ -88,7 +87,15 @@ export function addListings(context: Context): void {
   http.handle(
     marketRoutes.create,
     async ({ viewer, body }) => {
-      const draft = { targetType: 'listing', authorId: viewer.id, text: body } as const;
+      const { clientId = null } = body;
+      const findSent = (trx: Db): Promise<{ id: string } | undefined> =>
+        trx
+          .selectFrom('listings')
+          .select('id')
+          .where('sellerId', '=', viewer.id)
+          .where('clientId', '=', clientId)
+          .executeTakeFirst();
+      const draft = { targetType: 'listing', authorId: viewer.id, text: body, findSent } as const;
       const id = await publishPost(context, draft, async (trx, post) => {
         await attachMedia(trx, {
           ownerId: viewer.id,

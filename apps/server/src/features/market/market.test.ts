@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { marketRoutes } from '@lcs/contracts/api/market';
 import { expect, test } from 'vitest';
 import { samplePhoto } from '../../testing/photo';
@@ -70,10 +71,17 @@ test("photos are the seller's own, six at most, each used once and kept in order
   expect(photos).toEqual([expect.stringContaining(second), expect.stringContaining(first)]);
 });
 
+test('a listing sent again after a lost reply is the first one, though its photos are used', async () => {
+  const seller = await world.citizen();
+  const again = { clientId: randomUUID(), photos: [await upload(seller)] };
+  expect(await sell(seller, again)).toEqual(await sell(seller, again));
+});
+
 test('only the seller marks a listing sold or takes it down', async () => {
   const [seller, other] = [await world.citizen(), await world.citizen()];
-  const { id, thumbnailUrl } = await sell(seller, { photos: [await upload(seller)] });
+  const { id, thumbnails } = await sell(seller, { photos: [await upload(seller)] });
   const params = { id };
+  expect(await statusOf(thumbnails[0])).toBe(200);
   expect((await outcome(other.call(marketRoutes.markSold, { params }))).code).toBe('forbidden');
   expect((await outcome(other.call(marketRoutes.remove, { params }))).code).toBe('forbidden');
 
@@ -84,7 +92,7 @@ test('only the seller marks a listing sold or takes it down', async () => {
   await seller.call(marketRoutes.remove, { params });
   await moderate(world, 'listing', id, 'live');
   expect((await outcome(other.call(marketRoutes.one, { params }))).code).toBe('not_found');
-  expect(await statusOf(thumbnailUrl)).toBe(404);
+  expect(await statusOf(thumbnails[0])).toBe(404);
   expect(
     await world.context.reportables.get('listing')?.describe(world.context.db, id),
   ).toMatchObject({ text: SOFA.title });

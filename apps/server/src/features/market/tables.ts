@@ -6,6 +6,7 @@ declare module '../../platform/database/tables' {
   interface Tables {
     listings: PostColumns &
       Pick<Listing, 'sellerId' | 'city' | 'category' | 'condition' | 'price' | 'originalPrice'> & {
+        clientId: string | null;
         /** Media ids. */
         photos: string[];
         /** `removed` is the seller's own doing; an operator's is in `visibility`. */
