@@ -6,6 +6,7 @@ import { useSessionStage } from '../context/session';
 import { useRootSheetScheme } from '../hooks/useDarkSheets';
 import { ForcedScheme } from '../theme/theme';
 import { AccountLive } from './live/AccountLive';
+import { AmbulanceLive } from './live/AmbulanceLive';
 import { CommunityLive } from './live/CommunityLive';
 import { FundingLive } from './live/FundingLive';
 import { MobilityLive } from './live/MobilityLive';
@@ -32,6 +33,7 @@ export function AppShell({ children }: { children: ReactNode }): ReactNode {
               <WalletLive />
               <SecurityLive />
               <FundingLive />
+              <AmbulanceLive />
             </>
           )}
           {stage === 'signedIn' && (

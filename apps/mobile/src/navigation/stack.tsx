@@ -14,7 +14,7 @@ import { AppShell } from './AppShell';
 import { commerceScreens } from './routes/commerce';
 import { communityScreens } from './routes/community';
 import { fundingScreens } from './routes/funding';
-import { mobilityScreens } from './routes/mobility';
+import { ambulanceScreens, mobilityScreens } from './routes/mobility';
 import { moderationScreens } from './routes/moderation';
 import { securityScreens } from './routes/security';
 import { closingScreens, settingsScreens } from './routes/settings';
@@ -69,13 +69,14 @@ export const RootStack = createNativeStackNavigator({
         ...settingsScreens,
       },
     },
-    // An account that is closing can still take its money out.
+    // An account that is closing can still take its money out, and call an ambulance.
     Money: {
       if: during('signedIn', 'closing'),
       screens: {
         ...walletScreens,
         ...securityScreens,
         ...fundingScreens,
+        ...ambulanceScreens,
         Notices: { screen: NoticesScreen, linking: 'notices' },
       },
     },

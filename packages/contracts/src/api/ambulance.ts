@@ -7,6 +7,8 @@ import { latitude, longitude } from './trips';
 export const BUNDLED_EMERGENCY_NUMBERS = ['1412', '1515', '193'];
 /** With no operator on it after this long, the app says to call. */
 export const CALL_NOW_AFTER_SEC = 60;
+export const MAX_ADDRESS_LENGTH = 300;
+export const MAX_NOTE_LENGTH = 500;
 
 export const OPEN_AMBULANCE_STATUSES = ['sent', 'dispatched', 'arrived'] as const;
 
@@ -35,8 +37,8 @@ export type DispatchCase = z.infer<typeof dispatchCase>;
 export const ambulanceDetails = z.object({
   lat: latitude.optional(),
   lng: longitude.optional(),
-  address: text(300).optional(),
-  note: text(500, 0).optional(),
+  address: text(MAX_ADDRESS_LENGTH).optional(),
+  note: text(MAX_NOTE_LENGTH, 0).optional(),
 });
 
 export const ambulanceRoutes = {

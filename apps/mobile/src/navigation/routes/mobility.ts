@@ -12,5 +12,6 @@ export const mobilityScreens = {
   Driver: { screen: DriverScreen, linking: 'transport/driver' },
   Vehicle: { screen: VehicleScreen, linking: 'transport/driver/vehicle' },
   SeatPrices: { screen: SeatPricesScreen, linking: 'transport/driver/prices' },
-  Ambulance: { screen: AmbulanceScreen, linking: 'ambulance' },
 };
+
+export const ambulanceScreens = { Ambulance: { screen: AmbulanceScreen, linking: 'ambulance' } };

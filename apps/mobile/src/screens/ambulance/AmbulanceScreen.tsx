@@ -1,69 +1,41 @@
-import { useSchemaForm } from '@lcs/client/form';
+import { formatTime, metaLine } from '@lcs/client/format';
 import { useIsOnline } from '@lcs/client/queries';
-import { errorText } from '@lcs/client/translations';
+import { STATUSES } from '@lcs/client/statuses';
 import { useNow } from '@lcs/client/useNow';
-import { ambulanceDetails, CALL_NOW_AFTER_SEC, isOpenRequest } from '@lcs/contracts/api/ambulance';
+import {
+  CALL_NOW_AFTER_SEC,
+  isOpenRequest,
+  type AmbulanceRequest,
+} from '@lcs/contracts/api/ambulance';
+import { HOUR_MS, SECOND_MS } from '@lcs/contracts/rules/calendar';
 import { useMutation } from '@tanstack/react-query';
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Ambulance from 'lucide-react-native/icons/ambulance';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  cancelSos,
-  sendRequest,
-  startSos,
-  useLatestRequest,
-  useSosAttempt,
-} from '../../api/ambulance/sos';
+import { cancelSos, useLatestRequest, useSosAttempt } from '../../api/ambulance/sos';
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
 import { toastError } from '../../components/common/toasts';
-import { SubmitButton } from '../../components/forms/SubmitButton';
-import { TextField } from '../../components/forms/TextField';
 import { Screen } from '../../components/layout/Screen';
+import { RowCard } from '../../components/list/ListRow';
 import { EmergencyCalls } from './EmergencyCalls';
-import { NoteForm, RequestStatus } from './OpenRequest';
+import { RequestDetails } from './RequestDetails';
 
 /** A finished request stays on show this long, so that its ending is seen. */
-const RECENT_MS = 3 * 3_600_000;
+const RECENT_MS = 3 * HOUR_MS;
+const CANCEL_HEIGHT = 64;
 
-function AddressForm(): ReactNode {
+function RequestStatus({ request }: { request: AmbulanceRequest }): ReactNode {
   const { t } = useTranslation();
-  const { stage, error } = useSosAttempt();
-  const form = useSchemaForm({
-    schema: ambulanceDetails.required({ address: true }),
-    initial: { address: '', note: '' },
-    onSubmit: (body) =>
-      sendRequest(body).then(() => useSosAttempt.setState({ stage: 'idle' }, true)),
-  });
+  const { status, lat, address, createdAt } = request;
   return (
-    <>
-      {stage === 'failed' && (
-        <Banner
-          tone="red"
-          text={`${t('ambulance.notSent')} ${errorText(error)}`}
-          action={{ label: t('common.retry'), onPress: startSos }}
-        />
-      )}
-      {stage === 'idle' && (
-        <Button
-          kind="danger"
-          icon={LocateFixed}
-          label={t('ambulance.sendPosition')}
-          onPress={startSos}
-        />
-      )}
-      {stage !== 'idle' && stage !== 'failed' && (
-        <Banner tone="amber" text={t(`ambulance.attempt.${stage}`)} />
-      )}
-      <TextField
-        label={t('ambulance.address')}
-        hint={t('ambulance.addressHint')}
-        {...form.field('address')}
-      />
-      <TextField label={t('ambulance.note')} {...form.field('note')} />
-      <SubmitButton form={form} label={t('ambulance.sendAddress')} />
-    </>
+    <RowCard
+      icon={Ambulance}
+      tone={STATUSES[status].tone}
+      title={t(`ambulance.states.${status}`)}
+      meta={metaLine(formatTime(createdAt), lat !== null && t('ambulance.positionSent'), address)}
+    />
   );
 }
 
@@ -74,7 +46,7 @@ export function AmbulanceScreen(): ReactNode {
   const latest = useLatestRequest();
   const open = latest && isOpenRequest(latest) ? latest : undefined;
   const ageMs = useNow() - Date.parse(latest?.createdAt ?? '');
-  const isUnanswered = open?.status === 'sent' && ageMs >= CALL_NOW_AFTER_SEC * 1000;
+  const isUnanswered = open?.status === 'sent' && ageMs >= CALL_NOW_AFTER_SEC * SECOND_MS;
   const cancel = useMutation({ mutationFn: () => cancelSos(open?.id), onError: toastError });
   const canCancel = isOnline && (open || stage === 'locating' || stage === 'sending');
 
@@ -88,7 +60,7 @@ export function AmbulanceScreen(): ReactNode {
             label={t('ambulance.cancel')}
             busy={cancel.isPending}
             onPress={cancel.mutate}
-            style={{ minHeight: 64 }}
+            style={{ minHeight: CANCEL_HEIGHT }}
           />
         )
       }
@@ -99,7 +71,7 @@ export function AmbulanceScreen(): ReactNode {
       )}
       <Banner tone="red" text={isUnanswered && t('ambulance.callNow')} />
       <EmergencyCalls urgent={!isOnline || isUnanswered} />
-      {isOnline && (open ? <NoteForm key={open.id} request={open} /> : <AddressForm />)}
+      <RequestDetails open={open} isOnline={isOnline} />
     </Screen>
   );
 }

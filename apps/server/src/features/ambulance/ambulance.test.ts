@@ -35,6 +35,12 @@ it('keeps one open request a person, however often they tap', async () => {
   ]);
 });
 
+it('keeps the note of an open request when a later tap has none', async () => {
+  const citizen = await world.citizen();
+  await sos(citizen, { ...here, note: 'نزيف' });
+  expect(await sos(citizen, { address: 'قرب الجامع', note: '' })).toMatchObject({ note: 'نزيف' });
+});
+
 it('reaches the board live, is dispatched once, and reports back', async () => {
   const citizen = await world.citizen();
   const [board, phone] = [await world.socket(world.operator), await world.socket(citizen)];

@@ -88,7 +88,9 @@ function addCalls(context: Context): void {
         status: 'sent',
         createdAt: clock.now(),
       };
-      return save(context, trx, open ?? fresh, details);
+      const row = open ?? fresh;
+      // Asking again with the note left empty must not wipe what the dispatcher has.
+      return save(context, trx, row, { ...details, note: details.note || row.note });
     });
   });
 

@@ -1,6 +1,10 @@
+import { queryClient } from '@lcs/client/queries';
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Location from 'expo-location';
-import { answerCalls } from '../../testing/render';
-import { cancelSos, startSos, useSosAttempt } from './sos';
+import { cancelSos, startSos, useSosAttempt } from '../../api/ambulance/sos';
+import { answerCalls, renderInApp } from '../../testing/render';
+import { AmbulanceScreen } from './AmbulanceScreen';
 
 jest.mock('expo-location', () => ({
   Accuracy: { High: 4 },
@@ -10,12 +14,19 @@ jest.mock('expo-location', () => ({
 }));
 
 const at = (latitude) => ({ coords: { latitude, longitude: 13 } });
+const sent = { id: 'r1', status: 'sent', lat: 32.2, address: null, note: '' };
 let calls;
+let lastBody;
 let gpsAnswers;
 
 beforeEach(() => {
   calls = [];
-  const note = ({ method, data }) => calls.push([method, JSON.parse(data).lat]) && { id: 'r1' };
+  queryClient.clear();
+  const note = ({ method, data }) => {
+    lastBody = JSON.parse(data);
+    calls.push([method, lastBody.lat]);
+    return { ...sent, createdAt: new Date().toISOString() };
+  };
   answerCalls({ 'POST /ambulance': note, 'PATCH /ambulance/r1': note });
   Location.getCurrentPositionAsync.mockReturnValue(
     new Promise((resolve) => (gpsAnswers = resolve)),
@@ -49,4 +60,20 @@ it('asks for an address when location is denied', async () => {
   Location.requestForegroundPermissionsAsync.mockResolvedValueOnce({ granted: false });
   await startSos();
   expect([useSosAttempt.getState().stage, calls]).toEqual(['noPosition', []]);
+});
+
+it('keeps a half-typed address when the network drops and GPS answers, and adds it', async () => {
+  const done = startSos();
+  renderInApp(<AmbulanceScreen />);
+  fireEvent.changeText(screen.getByLabelText('Address'), 'Third floor');
+  act(() => onlineManager.setOnline(false));
+  act(() => onlineManager.setOnline(true));
+  await act(async () => {
+    gpsAnswers(at(32.2));
+    await done;
+  });
+  // The list of requests is never answered here, so the reply alone shows this.
+  await screen.findByText('Your request was sent');
+  await act(async () => fireEvent.press(screen.getByLabelText('Send these details')));
+  expect(lastBody).toEqual({ address: 'Third floor' });
 });
