@@ -43,6 +43,7 @@ test('acceptance 8: a driver is active on registering and goes online, then driv
   await press(driver, 'ابدأ الرحلة');
   await expect(shown(rider, 'الرحلة جارية')).toBeVisible();
   await press(driver, 'أنهِ الرحلة');
+  await press(driver.getByRole('dialog'), 'أنهِ الرحلة');
   await expect(shown(rider, 'اكتملت')).toBeVisible();
 });
 

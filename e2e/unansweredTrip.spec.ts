@@ -13,4 +13,6 @@ test('acceptance 9: with no driver online, the trip is cancelled and the rider i
   await page.getByRole('button', { name: 'اطلب الرحلة' }).click();
   await expect(shown(page, 'لم يقبل أي سائق الرحلة')).toBeVisible();
   await expect(shown(page, /^أُلغيت$/)).toBeVisible();
+  await page.getByRole('button', { name: 'اطلب رحلة أخرى' }).click();
+  await expect(page.getByRole('textbox', { name: 'نقطة الانطلاق' })).toHaveValue('32.88, 13.19');
 });

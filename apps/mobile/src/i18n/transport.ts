@@ -36,12 +36,22 @@ export const transport = {
   estimate: { en: 'Estimated fare', ar: 'الأجرة التقديرية' },
   estimateFor: { en: 'Estimate for {{distance}}', ar: 'الأجرة التقديرية ({{distance}})' },
   cash: {
-    en: 'You pay the driver in cash. Nothing leaves your wallet.',
-    ar: 'تُدفع الأجرة نقدًا للسائق، ولا يُخصم شيء من المحفظة.',
+    rider: {
+      en: 'You pay the driver in cash. Nothing leaves your wallet.',
+      ar: 'تُدفع الأجرة نقدًا للسائق، ولا يُخصم شيء من المحفظة.',
+    },
+    driver: { en: 'The rider pays you in cash.', ar: 'يدفع لك الراكب الأجرة نقدًا.' },
+  },
+  looksLike: {
+    city: { en: 'Both points are in one city.', ar: 'النقطتان في مدينة واحدة.' },
+    intercity: {
+      en: 'These points are in two cities.',
+      ar: 'النقطتان في مدينتين مختلفتين.',
+    },
   },
   noOffers: {
-    en: 'No driver is online for this journey: {{journey}}.',
-    ar: 'لا يوجد سائق متاح الآن {{journey}}.',
+    en: 'No driver is free for this journey now.',
+    ar: 'لا يوجد سائق متاح لهذه الرحلة الآن.',
   },
   offerHints: {
     public: { en: 'The price of one seat.', ar: 'السعر لمقعد واحد.' },
@@ -66,10 +76,27 @@ export const transport = {
       en: 'No driver took this trip in time. You can ask again.',
       ar: 'لم يقبل أي سائق الرحلة في الوقت المحدد. يمكنك الطلب من جديد.',
     },
+    me: { en: 'You cancelled this trip.', ar: 'ألغيت هذه الرحلة.' },
     rider: { en: 'The rider cancelled this trip.', ar: 'ألغى الراكب هذه الرحلة.' },
     driver: { en: 'The driver cancelled this trip.', ar: 'ألغى السائق هذه الرحلة.' },
   },
   cancel: { en: 'Cancel the trip', ar: 'إلغاء الرحلة' },
+  cancelWarnings: {
+    unanswered: { en: 'We will stop looking for a driver.', ar: 'سنتوقف عن البحث عن سائق.' },
+    rider: { en: 'We will tell the driver.', ar: 'سنبلغ السائق بالإلغاء.' },
+    driver: { en: 'We will tell the rider.', ar: 'سنبلغ الراكب بالإلغاء.' },
+  },
+  afterwards: {
+    rider: { en: 'Request another ride', ar: 'اطلب رحلة أخرى' },
+    driver: { en: 'Back to requests', ar: 'العودة إلى الطلبات' },
+  },
+  chatAs: {
+    rider: { en: 'Message the driver', ar: 'راسل السائق' },
+    driver: { en: 'Message the rider', ar: 'راسل الراكب' },
+  },
+  rider: { en: 'Rider', ar: 'الراكب' },
+  goToPickup: { en: 'Go to the pickup', ar: 'توجّه إلى الراكب' },
+  collect: { en: 'Collect {{fare}} in cash from the rider.', ar: 'استلم من الراكب {{fare}} نقدًا.' },
   gift: { en: 'Send a gift', ar: 'أرسل هدية' },
   accept: { en: 'Accept', ar: 'قبول' },
   start: { en: 'Start the trip', ar: 'ابدأ الرحلة' },
@@ -104,6 +131,10 @@ export const transport = {
   },
   licence: { en: 'Driving licence', ar: 'رخصة القيادة' },
   licenceHint: { en: 'Only staff can see it.', ar: 'لا يطّلع عليها إلا الموظفون.' },
+  licenceKept: {
+    en: 'Your licence is on file. Add one only to replace it.',
+    ar: 'رخصتك محفوظة لدينا. أضف صورة فقط إن أردت استبدالها.',
+  },
   pickFile: { en: 'Or choose a PDF', ar: 'أو اختر ملف PDF' },
   removeFile: { en: 'Remove {{name}}', ar: 'إزالة {{name}}' },
   online: { en: 'Take requests', ar: 'استقبال الطلبات' },

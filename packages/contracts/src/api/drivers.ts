@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { amount, cityId, empty, id, money, pageOf, pageQuery, person, text } from '../fields';
 import { route, serverEvent } from '../route';
-import { latitude, longitude, trip, VEHICLE_TYPES } from './trips';
+import { latitude, longitude, trip, TRIP_MODES, VEHICLE_TYPES } from './trips';
 
 export const DRIVER_SILENCE_SEC = 90;
 export const MAX_SEATS = 60;
@@ -51,7 +51,7 @@ export const driverRoutes = {
       plate: text(20, 3),
       seats: z.int().min(1).max(MAX_SEATS),
       vehicleType: z.enum(VEHICLE_TYPES),
-      licencePhoto: id,
+      licencePhoto: id.optional().describe('Needed the first time.'),
     }),
     reply: driver,
   }),
@@ -92,8 +92,12 @@ export const driverRoutes = {
   offers: route({
     method: 'GET',
     path: '/seat-offers',
-    summary: "Online drivers' seat prices between two cities",
-    query: pageQuery.extend({ from: cityId, to: cityId }),
+    summary: 'The seat prices between two cities of drivers who are online and have room',
+    query: pageQuery.extend({
+      from: cityId,
+      to: cityId,
+      mode: z.enum(TRIP_MODES).default('public'),
+    }),
     reply: pageOf(seatOffer),
   }),
 };

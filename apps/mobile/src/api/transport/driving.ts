@@ -5,7 +5,6 @@ import {
   refresh,
   useAction,
   usePages,
-  useRecord,
   type Action,
   type PagedQuery,
 } from '@lcs/client/queries';
@@ -18,20 +17,38 @@ import {
 import { isRefusal } from '@lcs/contracts/refusal';
 import type { InputOf } from '@lcs/contracts/route';
 import type { Point } from '@lcs/contracts/rules/geography';
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { currentPosition } from '../../services/location';
 import { savedStore } from '../../storage/savedStore';
 import { uploadFile } from '../media/upload';
 
-/** Whether the driver wants requests. The server's `online` also needs a recent word from the phone. */
-export const useDriving = savedStore('user', 'driving', { isOn: false });
+const REQUESTS_EVERY_MS = 20_000;
 
-export function useDriver(): UseQueryResult<Driver> {
-  return useRecord(driverRoutes.me);
+/**
+ * `isOn` is whether the driver wants requests; the server's `online` also needs a recent word from
+ * the phone. `hasDriven` outlasts the `driver` label, which posting a job replaces.
+ */
+export const useDriving = savedStore('user', 'driving', { isOn: false, hasDriven: false });
+
+/** Null for someone who has not registered: an answer to keep, where a failure would be dropped. */
+export function useDriver(): UseQueryResult<Driver | null> {
+  return useQuery({
+    queryKey: keyOf(driverRoutes.me),
+    queryFn: () =>
+      call(driverRoutes.me).catch((error: unknown) =>
+        isRefusal(error, 'not_found') ? null : Promise.reject(error),
+      ),
+    meta: { persist: true },
+  });
 }
 
 export function useRideRequests(): PagedQuery<RideRequest> {
   // The driver moves too, which brings other requests into range with no event.
-  return usePages(driverRoutes.requests, {}, { persist: false, refetchInterval: 20_000 });
+  return usePages(
+    driverRoutes.requests,
+    {},
+    { persist: false, refetchInterval: REQUESTS_EVERY_MS },
+  );
 }
 
 export function useMyOffers(): PagedQuery<SeatOffer> {
@@ -53,13 +70,10 @@ function showDriver(driver: Driver): void {
 
 export async function registerDriver(
   vehicle: Pick<Driver, 'plate' | 'seats' | 'vehicleType'>,
-  licenceUri: string,
+  licenceUri?: string,
 ): Promise<void> {
-  showDriver(
-    await call(driverRoutes.register, {
-      body: { ...vehicle, licencePhoto: await uploadFile('licence', licenceUri) },
-    }),
-  );
+  const licencePhoto = licenceUri && (await uploadFile('licence', licenceUri));
+  showDriver(await call(driverRoutes.register, { body: { ...vehicle, licencePhoto } }));
 }
 
 export async function reportDriver(online: boolean, position?: Point): Promise<void> {
@@ -75,7 +89,15 @@ export async function reportDriver(online: boolean, position?: Point): Promise<v
 
 export async function setDriving(isOn: boolean): Promise<void> {
   // Off takes effect even with no network: the server stops hearing from the phone.
-  if (!isOn) useDriving.setState({ isOn });
-  await reportDriver(isOn);
-  useDriving.setState({ isOn });
+  if (!isOn) {
+    useDriving.setState({ isOn });
+    return reportDriver(false).catch(() => undefined);
+  }
+  await reportDriver(true);
+  useDriving.setState({ isOn, hasDriven: true });
+  // Refusing location is allowed: the screen then says what it costs.
+  const position = await currentPosition().catch(() => undefined);
+  if (!position || !useDriving.getState().isOn) return;
+  await reportDriver(true, position);
+  await refresh(driverRoutes.requests.path);
 }

@@ -10,6 +10,7 @@ import {
 import { driverRoutes, type SeatOffer } from '@lcs/contracts/api/drivers';
 import { lineRoutes, type PublicLine } from '@lcs/contracts/api/lines';
 import { tripRoutes, type Trip } from '@lcs/contracts/api/trips';
+import { MAX_PAGE_SIZE } from '@lcs/contracts/fields';
 import type { InputOf } from '@lcs/contracts/route';
 import type { CityId } from '@lcs/contracts/rules/cities';
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
@@ -25,8 +26,16 @@ export function useActiveTrips(as: 'rider' | 'driver', enabled = true): Trip[] {
   return usePages(tripRoutes.list, { query: { as, only: 'active' } }, { enabled }).data ?? [];
 }
 
-export function useSeatOffers(cities: { from: CityId; to: CityId }): PagedQuery<SeatOffer> {
-  return usePages(driverRoutes.offers, { query: { ...cities, limit: 50 } }, { persist: false });
+export function useSeatOffers(journey: {
+  from: CityId;
+  to: CityId;
+  mode: Trip['mode'];
+}): PagedQuery<SeatOffer> {
+  return usePages(
+    driverRoutes.offers,
+    { query: { ...journey, limit: MAX_PAGE_SIZE } },
+    { persist: false },
+  );
 }
 
 export function useLines(city: CityId): PagedQuery<PublicLine> {
@@ -38,13 +47,13 @@ export function showTrip(trip: Trip): Trip {
   const key = keyOf(tripRoutes.one, { params: { id: trip.id } });
   const hasMovedOn = queryClient.getQueryData<Trip>(key)?.status !== trip.status;
   queryClient.setQueryData(key, trip);
-  if (hasMovedOn) void refresh(tripRoutes.list.path);
+  if (hasMovedOn) void refresh(tripRoutes.list.path, driverRoutes.requests.path);
   return trip;
 }
 
 export function requestTrip(body: InputOf<typeof tripRoutes.request>['body']): Promise<Trip> {
-  return call(tripRoutes.request, { body }).then(showTrip, async (error: unknown) => {
-    await refresh(tripRoutes.list.path, driverRoutes.offers.path);
+  return call(tripRoutes.request, { body }).then(showTrip, (error: unknown) => {
+    void refresh(tripRoutes.list.path, driverRoutes.offers.path);
     throw error;
   });
 }

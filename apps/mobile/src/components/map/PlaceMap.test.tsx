@@ -1,16 +1,20 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { renderInApp } from '../../testing/render';
 import { PlaceMap } from './PlaceMap';
-import { fitViewport, projection } from './sketch.model';
+import { fitViewport, placeTapped, projection } from './sketch.model';
 
 jest.mock('expo-constants', () => ({ expoConfig: { extra: { hasMapsKey: true } } }));
 jest.mock('react-native-maps', () => ({
   __esModule: true,
-  default: require('react-native').View,
+  default: function MockMap({ ref, ...props }) {
+    require('react').useImperativeHandle(ref, () => ({ animateToRegion: mockAnimate }));
+    return require('react').createElement(require('react-native').View, props);
+  },
   Marker: () => null,
   Polyline: () => null,
 }));
 
+const mockAnimate = jest.fn();
 const tripoli = { lat: 32.88, lng: 13.19 };
 
 it("picks on Google's map, and falls back to the drawn one when no tiles come", () => {
@@ -31,4 +35,19 @@ it('turns a tap back into the place that was drawn there', () => {
   const { toPixels, toPoint } = projection(fitViewport([tripoli]), 360);
   const place = toPoint(...toPixels({ lat: 32.85, lng: 13.25 }));
   expect([place.lat, place.lng]).toEqual([expect.closeTo(32.85), expect.closeTo(13.25)]);
+});
+
+it("moves Google's map to a pin only when the pin lands out of sight", () => {
+  const mapWith = (point) => <PlaceMap pins={[{ ...point, tone: 'red' }]} around={[tripoli]} />;
+  render(mapWith(tripoli));
+  screen.rerender(mapWith({ lat: 32.87, lng: 13.2 }));
+  expect(mockAnimate).not.toHaveBeenCalled();
+  screen.rerender(mapWith({ lat: 32.1, lng: 20.07 }));
+  expect(mockAnimate.mock.calls).toMatchObject([[{ latitude: 32.1, longitude: 20.07 }]]);
+});
+
+it('takes a tap beside a city as that city, but only on a wide view', () => {
+  const tapNorthOfTripoli = (span) => placeTapped({ ...tripoli, span }, 360, [], 180, 110);
+  expect(tapNorthOfTripoli(10)).toMatchObject({ id: 'tripoli' });
+  expect(tapNorthOfTripoli(0.24)).toEqual({ lat: expect.closeTo(32.89), lng: 13.19 });
 });

@@ -1,6 +1,6 @@
 import { inLanguage } from '@lcs/client/language';
 import { RADIUS, SPACE, wash } from '@lcs/client/tokens';
-import { LIBYA_BORDER } from '@lcs/contracts/rules/geography';
+import { LIBYA_BORDER, type Point } from '@lcs/contracts/rules/geography';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
@@ -15,10 +15,12 @@ import {
   fitViewport,
   LABEL,
   MAP_HEIGHT,
+  placeTapped,
   projection,
   SPANS,
   type MapProps,
 } from './sketch.model';
+import { useMovedPin } from './useMovedPin';
 
 const ZOOM_STEP = 2.5;
 const PIN_RADIUS = 7;
@@ -30,9 +32,15 @@ export function SketchMap({ pins, around, joined, onPick }: MapProps): ReactNode
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
   const [view, setView] = useState(() => fitViewport(around));
-  const { toPixels, toPoint } = projection(view, width);
+  const [focus, setFocus] = useState<Point>();
+  const { toPixels } = projection(view, width);
+  useMovedPin(pins, (pin) => {
+    const [x, y] = toPixels(pin);
+    setFocus(pin);
+    if (x < 0 || x > width || y < 0 || y > MAP_HEIGHT) setView(fitViewport(pins));
+  });
   const zoom = (by: number): void => {
-    const { lat, lng } = pins.at(-1) ?? view;
+    const { lat, lng } = focus ?? view;
     setView({ lat, lng, span: Math.min(SPANS.max, Math.max(SPANS.min, view.span * by)) });
   };
 
@@ -69,7 +77,7 @@ export function SketchMap({ pins, around, joined, onPick }: MapProps): ReactNode
         aria-label={t('transport.map')}
         onStartShouldSetResponder={() => onPick !== undefined}
         onResponderRelease={({ nativeEvent }) =>
-          onPick?.(toPoint(nativeEvent.locationX, nativeEvent.locationY))
+          onPick?.(placeTapped(view, width, pins, nativeEvent.locationX, nativeEvent.locationY))
         }
       >
         <Svg width={width} height={MAP_HEIGHT} pointerEvents="none">

@@ -81,3 +81,22 @@ export function citiesWithRoom(
     return { city, x, y };
   });
 }
+
+/** From this span up a fingertip covers several towns, and some sea. */
+const TOO_WIDE_TO_AIM = 2;
+const FINGERTIP = 22;
+
+/** Where a tap points. On a wide view, a tap by a named city means that city. */
+export function placeTapped(
+  view: Viewport,
+  width: number,
+  pins: Pin[],
+  x: number,
+  y: number,
+): Point {
+  const { toPixels, toPoint } = projection(view, width);
+  const named = view.span >= TOO_WIDE_TO_AIM ? citiesWithRoom(toPixels, pins, width) : [];
+  const gapTo = (spot: { x: number; y: number }): number => Math.hypot(spot.x - x, spot.y - y);
+  const [nearest] = named.sort((one, other) => gapTo(one) - gapTo(other));
+  return nearest && gapTo(nearest) <= FINGERTIP ? nearest.city : toPoint(x, y);
+}

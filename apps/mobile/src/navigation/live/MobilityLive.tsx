@@ -1,6 +1,5 @@
 import { refresh } from '@lcs/client/queries';
 import { useServerEvent } from '@lcs/client/socket';
-import { ambulanceRoutes, ambulanceUpdated } from '@lcs/contracts/api/ambulance';
 import { driverRoutes, rideRequestsChanged } from '@lcs/contracts/api/drivers';
 import { tripUpdated } from '@lcs/contracts/api/trips';
 import type { Point } from '@lcs/contracts/rules/geography';
@@ -9,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 import { reportDriver, useDriving } from '../../api/transport/driving';
 import { showTrip, useActiveTrips } from '../../api/transport/trips';
+import { StayAwake } from '../../components/common/StayAwake';
 import { useMe } from '../../context/session';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { positionIfAllowed } from '../../services/location';
@@ -39,12 +39,11 @@ function keepReporting(online: boolean, everyMs: number): () => void {
 export function MobilityLive(): ReactNode {
   const { t } = useTranslation();
   const openLink = useOpenLink();
-  const { isOn } = useDriving();
+  const { isOn, hasDriven } = useDriving();
   const isDriver = useMe().role === 'driver';
-  const isOnTrip = useActiveTrips('driver', isOn || isDriver).length > 0;
+  const isOnTrip = useActiveTrips('driver', isOn || hasDriven || isDriver).length > 0;
 
   useServerEvent(tripUpdated, showTrip);
-  useServerEvent(ambulanceUpdated, () => void refresh(ambulanceRoutes.list.path));
   useServerEvent(rideRequestsChanged, ({ isOpen }) => {
     void refresh(driverRoutes.requests.path);
     if (isOpen) toast(t('transport.newRequest'), { onPress: () => openLink('/transport/driver') });
@@ -56,5 +55,6 @@ export function MobilityLive(): ReactNode {
         : undefined,
     [isOn, isOnTrip],
   );
-  return null;
+  // A phone that sleeps stops reporting, and its driver goes offline.
+  return (isOn || isOnTrip) && <StayAwake />;
 }

@@ -16,36 +16,36 @@ import { useDraftForm } from '../../hooks/useDraftForm';
 import { pickPdf } from '../../services/documents';
 
 const { body } = driverRoutes.register;
-const SCHEMA = body
-  .extend({
-    seats: typedCount.pipe(body.shape.seats),
-    licencePhoto: z.array(z.string()),
-    file: z.object({ uri: z.string() }).optional(),
-  })
-  .refine(({ licencePhoto, file }) => file ?? licencePhoto[0], {
-    path: ['licencePhoto'],
-    message: 'required',
-  });
+const VEHICLE = body.extend({
+  seats: typedCount.pipe(body.shape.seats),
+  licencePhoto: z.array(z.string()),
+  file: z.object({ uri: z.string() }).optional(),
+});
+const WITH_LICENCE = VEHICLE.refine(({ licencePhoto, file }) => file ?? licencePhoto[0], {
+  path: ['licencePhoto'],
+  message: 'required',
+});
+const USUAL_SEATS = 4;
 
 export function DriverForm({
   driver,
   onSaved,
 }: {
-  driver?: Driver;
+  driver?: Driver | null;
   onSaved?: () => void;
 }): ReactNode {
   const { t } = useTranslation();
   const form = useDraftForm('driver', {
-    schema: SCHEMA,
+    schema: driver ? VEHICLE : WITH_LICENCE,
     initial: {
       plate: driver?.plate ?? '',
-      seats: String(driver?.seats ?? 4),
+      seats: String(driver?.seats ?? USUAL_SEATS),
       vehicleType: driver?.vehicleType ?? 'car',
       licencePhoto: [] as string[],
       file: undefined as { uri: string; name: string } | undefined,
     },
     unsaved: ['licencePhoto', 'file'],
-    onSubmit: ({ licencePhoto: [photo = ''], file, ...vehicle }) =>
+    onSubmit: ({ licencePhoto: [photo], file, ...vehicle }) =>
       registerDriver(vehicle, file?.uri ?? photo).then(onSaved),
   });
   const file = form.field('file');
@@ -53,6 +53,7 @@ export function DriverForm({
     <>
       <TextField
         label={t('transport.plate')}
+        leftToRight
         autoCapitalize="characters"
         {...form.field('plate')}
       />
@@ -70,7 +71,7 @@ export function DriverForm({
       {!file.value && (
         <PhotoField
           label={t('transport.licence')}
-          hint={t('transport.licenceHint')}
+          hint={t(driver ? 'transport.licenceKept' : 'transport.licenceHint')}
           {...form.field('licencePhoto')}
         />
       )}

@@ -1,15 +1,16 @@
 import { metaLine } from '@lcs/client/format';
+import { errorText } from '@lcs/client/translations';
 import type { Driver } from '@lcs/contracts/api/drivers';
-import { isRefusal, Refusal } from '@lcs/contracts/refusal';
+import { Refusal } from '@lcs/contracts/refusal';
 import { isolateLtr } from '@lcs/contracts/rules/typedInput';
 import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
 import CarFront from 'lucide-react-native/icons/car-front';
 import Radio from 'lucide-react-native/icons/radio';
 import Tags from 'lucide-react-native/icons/tags';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { errorText } from '@lcs/client/translations';
-import { reportDriver, setDriving, useDriver, useDriving } from '../../api/transport/driving';
+import { setDriving, useDriver, useDriving } from '../../api/transport/driving';
 import { useActiveTrips } from '../../api/transport/trips';
 import { Banner } from '../../components/common/Banner';
 import { RowGroup } from '../../components/common/Card';
@@ -21,22 +22,15 @@ import { toastError } from '../../components/common/toasts';
 import { Screen } from '../../components/layout/Screen';
 import { ListRow, SwitchRow } from '../../components/list/ListRow';
 import { useGoBack } from '../../hooks/useGoBack';
-import { currentPosition } from '../../services/location';
 import { DriverForm } from './DriverForm';
 import { RideRequests } from './RideRequests';
 import { TripCard } from './TripCard';
-
-async function toggleDriving(isOn: boolean): Promise<void> {
-  await setDriving(isOn);
-  // Refusing location is allowed: the screen then says what it costs.
-  const position = isOn && (await currentPosition().catch(() => undefined));
-  if (position && useDriving.getState().isOn) await reportDriver(true, position);
-}
 
 function DriverDesk({ driver }: { driver: Driver }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isOn } = useDriving();
+  const toggle = useMutation({ mutationFn: setDriving, onError: toastError });
   const trips = useActiveTrips('driver');
   return (
     <>
@@ -48,8 +42,8 @@ function DriverDesk({ driver }: { driver: Driver }): ReactNode {
             tone="green"
             title={t('transport.online')}
             meta={t('transport.onlineHelp')}
-            value={isOn}
-            onChange={(next) => void toggleDriving(next).catch(toastError)}
+            value={toggle.isPending ? toggle.variables : isOn}
+            onChange={toggle.mutate}
           />
         )}
         <ListRow
@@ -70,9 +64,12 @@ function DriverDesk({ driver }: { driver: Driver }): ReactNode {
           onPress={() => navigation.navigate('SeatPrices')}
         />
       </RowGroup>
-      <Banner tone="amber" text={isOn && driver.lat === null && t('transport.noPosition')} />
+      <Banner
+        tone="amber"
+        text={isOn && !toggle.isPending && driver.lat === null && t('transport.noPosition')}
+      />
       {trips.map((trip) => (
-        <TripCard key={trip.id} trip={trip} />
+        <TripCard key={trip.id} trip={trip} side="driver" />
       ))}
       {isOn && <RideRequests driver={driver} />}
       {!isOn && driver.active && trips.length === 0 && (
@@ -87,22 +84,23 @@ function DriverDesk({ driver }: { driver: Driver }): ReactNode {
   );
 }
 
+function Registration(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Text>{t('transport.registerHelp')}</Text>
+      <DriverForm />
+    </>
+  );
+}
+
 export function DriverScreen(): ReactNode {
   const { t } = useTranslation();
-  const query = useDriver();
-  // The error is cleared while the read is tried again, which must not take the form away.
-  const isNew =
-    !query.data && (isRefusal(query.error, 'not_found') || (query.isFetching && query.isFetched));
   return (
     <Screen title={t('transport.driverMode')}>
-      {isNew ? (
-        <>
-          <Text>{t('transport.registerHelp')}</Text>
-          <DriverForm />
-        </>
-      ) : (
-        <Loaded query={query}>{(driver) => <DriverDesk driver={driver} />}</Loaded>
-      )}
+      <Loaded query={useDriver()}>
+        {(driver) => (driver ? <DriverDesk driver={driver} /> : <Registration />)}
+      </Loaded>
     </Screen>
   );
 }

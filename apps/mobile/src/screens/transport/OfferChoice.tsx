@@ -3,47 +3,68 @@ import { cityName, formatMoney, metaLine, personName } from '@lcs/client/format'
 import type { Trip } from '@lcs/contracts/api/trips';
 import type { CityId } from '@lcs/contracts/rules/cities';
 import { intercityFare } from '@lcs/contracts/rules/geography';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useSeatOffers } from '../../api/transport/trips';
 import { Banner } from '../../components/common/Banner';
+import { RowGroup } from '../../components/common/Card';
+import { Icon } from '../../components/common/Icon';
 import { Loaded } from '../../components/common/Loaded';
-import { ChoiceField } from '../../components/forms/ChoiceField';
+import { Touchable } from '../../components/common/Touchable';
+import { Field } from '../../components/forms/Field';
+import { ListRow } from '../../components/list/ListRow';
 
-export function OfferChoice({
-  from,
-  to,
-  mode,
-  ...binding
-}: Binding<string | undefined> & { from: CityId; to: CityId; mode: Trip['mode'] }): ReactNode {
+interface Props extends Binding<string | undefined> {
+  from: CityId;
+  to: CityId;
+  mode: Trip['mode'];
+}
+
+/** The drivers between two cities, cheapest first. */
+export function OfferChoice({ from, to, mode, value, onChange, error }: Props): ReactNode {
   const { t } = useTranslation();
-  const query = useSeatOffers({ from, to });
+  const query = useSeatOffers({ from, to, mode });
   const journey = t('transport.fromTo', { from: cityName(from), to: cityName(to) });
+  const offers = (query.data ?? [])
+    .map((offer) => ({ ...offer, fare: intercityFare(offer, mode) }))
+    .sort((one, other) => one.fare - other.fare);
+  const rows = offers.map(({ id, fare, driver, vehicleType, seats }) => (
+    <Touchable key={id} role="radio" aria-checked={id === value} onPress={() => onChange(id)}>
+      <ListRow
+        leading={id === value ? <Icon glyph={CircleCheck} ink="accent" /> : <Icon glyph={Circle} />}
+        title={formatMoney(fare)}
+        meta={metaLine(
+          t(`transport.vehicles.${vehicleType}`),
+          t('transport.seatCount', { count: seats }),
+          personName(driver),
+        )}
+      />
+    </Touchable>
+  ));
   return (
-    <Loaded query={query}>
-      {(offers) =>
-        offers.length === 0 ? (
-          <Banner
-            tone="amber"
-            text={t('transport.noOffers', { journey })}
-            action={{ label: t('common.retry'), onPress: () => query.refetch() }}
-          />
-        ) : (
-          <ChoiceField<string | undefined>
-            label={journey}
-            hint={t(`transport.offerHints.${mode}`)}
-            options={offers.map((offer) => ({
-              value: offer.id,
-              label: metaLine(
-                formatMoney(intercityFare(offer, mode)),
-                personName(offer.driver),
-                t(`transport.vehicles.${offer.vehicleType}`),
-              ),
-            }))}
-            {...binding}
-          />
-        )
-      }
-    </Loaded>
+    <Field
+      label={journey}
+      hint={rows.length > 0 ? t(`transport.offerHints.${mode}`) : undefined}
+      error={error}
+    >
+      <Loaded query={query}>
+        {() =>
+          rows.length === 0 ? (
+            <Banner
+              tone="amber"
+              text={t('transport.noOffers')}
+              action={{ label: t('common.retry'), onPress: () => query.refetch() }}
+            />
+          ) : (
+            <View role="radiogroup" aria-label={journey}>
+              <RowGroup>{rows}</RowGroup>
+            </View>
+          )
+        }
+      </Loaded>
+    </Field>
   );
 }

@@ -1,4 +1,4 @@
-import { useSchemaForm } from '@lcs/client/form';
+import { useSchemaForm, type Form } from '@lcs/client/form';
 import { TRIP_KINDS, TRIP_MODES, tripRoutes, type Trip } from '@lcs/contracts/api/trips';
 import { typed } from '@lcs/contracts/fields';
 import { CITY_BY_ID } from '@lcs/contracts/rules/cities';
@@ -11,9 +11,10 @@ import {
 } from '@lcs/contracts/rules/geography';
 import { useNavigation } from '@react-navigation/native';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { requestTrip } from '../../api/transport/trips';
+import { Banner } from '../../components/common/Banner';
 import { IconButton } from '../../components/common/Button';
 import { Fact } from '../../components/common/Card';
 import { FilterChips } from '../../components/common/Chips';
@@ -27,6 +28,7 @@ import { PlaceMap } from '../../components/map/PlaceMap';
 import { useBrowsedCity } from '../../context/session';
 import { currentPosition } from '../../services/location';
 import { OfferChoice } from './OfferChoice';
+import { kindFor, pointIn } from './ride.model';
 import { distanceText, fareText, pinsOf } from './tripText';
 
 type End = 'pickup' | 'dropoff';
@@ -37,29 +39,47 @@ const SCHEMA = tripRoutes.request.body.extend({
 });
 const MOST_OF_LIBYA = [CITY_BY_ID.tripoli, CITY_BY_ID.tobruk, CITY_BY_ID.sabha];
 
-function pointIn(text: string): Point | undefined {
-  const parsed = parsePoint(text);
-  return parsed.ok ? parsed.value : undefined;
-}
+const BLANK = {
+  kind: 'city' as Trip['kind'],
+  mode: 'private' as Trip['mode'],
+  pickup: '',
+  dropoff: '',
+  offerId: undefined as string | undefined,
+};
 
-export function RideForm({ title, links }: { title: string; links: ReactNode }): ReactNode {
-  const { t } = useTranslation();
+type RideFields = Form<typeof BLANK>;
+
+/** The points stay until the trip starts, so one that nobody takes can be asked for again. */
+export function useRideForm(active: Trip | undefined): RideFields {
   const navigation = useNavigation();
-  const city = useBrowsedCity();
-  const [placing, setPlacing] = useState<End>('pickup');
   const form = useSchemaForm({
     schema: SCHEMA,
-    initial: {
-      kind: 'city' as Trip['kind'],
-      mode: 'private' as Trip['mode'],
-      pickup: '',
-      dropoff: '',
-      offerId: undefined as string | undefined,
-    },
+    initial: BLANK,
     onSubmit: async (body) => navigation.navigate('Trip', { id: (await requestTrip(body)).id }),
   });
+  const hasStarted = active?.status === 'started';
+  const clear = useEffectEvent(() => form.reset(BLANK));
+  useEffect(() => {
+    if (hasStarted) clear();
+  }, [hasStarted]);
+  return form;
+}
+
+interface Props {
+  title: string;
+  links: ReactNode;
+  form: RideFields;
+}
+
+export function RideForm({ title, links, form }: Props): ReactNode {
+  const { t } = useTranslation();
+  const city = useBrowsedCity();
+  const [placing, setPlacing] = useState<End>('pickup');
   const { kind, mode } = form.values;
   const [pickup, dropoff] = [pointIn(form.values.pickup), pointIn(form.values.dropoff)];
+  const pins = pinsOf({ pickup, dropoff });
+  const fittingKind = (pickup && dropoff && kindFor(pickup, dropoff)) ?? kind;
+  const wholeArea = kind === 'city' ? [CITY_BY_ID[city]] : MOST_OF_LIBYA;
 
   function place(end: End, point: Point): void {
     form.field(end).onChange(formatPoint(point));
@@ -108,8 +128,8 @@ export function RideForm({ title, links }: { title: string; links: ReactNode }):
       />
       <PlaceMap
         key={`${kind}${city}`}
-        around={kind === 'city' ? [CITY_BY_ID[city]] : MOST_OF_LIBYA}
-        pins={pinsOf({ pickup, dropoff })}
+        around={kind === 'city' && pins.length > 0 ? pins : wholeArea}
+        pins={pins}
         onPick={(point) => place(placing, point)}
       />
       <FilterChips
@@ -119,6 +139,14 @@ export function RideForm({ title, links }: { title: string; links: ReactNode }):
         }))}
         value={placing}
         onChange={setPlacing}
+      />
+      <Banner
+        tone="amber"
+        text={fittingKind !== kind && t(`transport.looksLike.${fittingKind}`)}
+        action={{
+          label: t(`transport.kinds.${fittingKind}`),
+          onPress: () => form.field('kind').onChange(fittingKind),
+        }}
       />
       {endField('pickup')}
       {endField('dropoff')}
@@ -135,7 +163,7 @@ export function RideForm({ title, links }: { title: string; links: ReactNode }):
           {...form.field('offerId')}
         />
       )}
-      <Text variant="caption">{t('transport.cash')}</Text>
+      <Text variant="caption">{t('transport.cash.rider')}</Text>
     </Screen>
   );
 }

@@ -7,13 +7,14 @@ import { useActiveTrips } from '../../api/transport/trips';
 import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/layout/Screen';
 import { Row } from '../../components/layout/Stack';
-import { RideForm } from './RideForm';
+import { RideForm, useRideForm } from './RideForm';
 import { TripCard } from './TripCard';
 
 export function TransportScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [active] = useActiveTrips('rider');
+  const form = useRideForm(active);
   const title = t('home.sections.Transport');
   const links = (
     <Row>
@@ -35,11 +36,11 @@ export function TransportScreen(): ReactNode {
       />
     </Row>
   );
-  if (!active) return <RideForm title={title} links={links} />;
+  if (!active) return <RideForm title={title} links={links} form={form} />;
   return (
     <Screen title={title}>
       {links}
-      <TripCard trip={active} />
+      <TripCard trip={active} side="rider" />
     </Screen>
   );
 }

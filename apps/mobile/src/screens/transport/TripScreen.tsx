@@ -1,6 +1,7 @@
 import { formatDuration, metaLine, personName } from '@lcs/client/format';
 import { useNow } from '@lcs/client/useNow';
 import { isActiveTrip, type Trip } from '@lcs/contracts/api/trips';
+import { SECOND_MS } from '@lcs/contracts/rules/calendar';
 import { formatPoint } from '@lcs/contracts/rules/geography';
 import { isolateLtr } from '@lcs/contracts/rules/typedInput';
 import type { StaticScreenProps } from '@react-navigation/native';
@@ -9,20 +10,20 @@ import Route from 'lucide-react-native/icons/route';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openGiftSheet } from '../../api/gifts/giftSheet';
-import { useTrip, useTripStep } from '../../api/transport/trips';
+import { useTrip } from '../../api/transport/trips';
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
 import { Card, Fact } from '../../components/common/Card';
-import { confirm } from '../../components/common/confirm';
-import { Loaded } from '../../components/common/Loaded';
-import { StatusTag } from '../../components/common/Pill';
+import { Loaded, usableData } from '../../components/common/Loaded';
 import { ReportButton } from '../../components/common/ReportButton';
 import { Text } from '../../components/common/Text';
 import { Screen } from '../../components/layout/Screen';
-import { Row } from '../../components/layout/Stack';
 import { PersonRow } from '../../components/list/PersonRow';
 import { PlaceMap } from '../../components/map/PlaceMap';
+import { ChatButton } from '../../components/post/ChatButton';
 import { useMe } from '../../context/session';
+import { TripStatus, type Side } from './TripCard';
+import { TripSteps } from './TripSteps';
 import { fareText, journeyText, pinsOf } from './tripText';
 
 function Searching({ until }: { until: string }): ReactNode {
@@ -30,57 +31,41 @@ function Searching({ until }: { until: string }): ReactNode {
   return (
     <Banner
       text={t('transport.searching', {
-        time: formatDuration((Date.parse(until) - useNow()) / 1000),
+        time: formatDuration((Date.parse(until) - useNow()) / SECOND_MS),
       })}
     />
   );
 }
 
-function TripSteps({ trip, isDriver }: { trip: Trip; isDriver: boolean }): ReactNode {
-  const { t } = useTranslation();
-  const step = useTripStep(trip.id);
-  const next = trip.status === 'accepted' ? 'start' : 'end';
-  const cancel = async (): Promise<void> => {
-    const label = t('transport.cancel');
-    if (await confirm({ title: label, action: label, danger: true })) step.mutate('cancel');
-  };
-  return (
-    <>
-      {isDriver && (
-        <Button
-          label={t(`transport.${next}`)}
-          busy={step.isPending}
-          onPress={() => step.mutate(next)}
-        />
-      )}
-      <Button kind="caution" label={t('transport.cancel')} onPress={cancel} />
-    </>
-  );
-}
-
-function TripDetails({ trip, isDriver }: { trip: Trip; isDriver: boolean }): ReactNode {
+function TripDetails({ trip, side }: { trip: Trip; side: Side }): ReactNode {
   const { t } = useTranslation();
   const { id, status, cancelledBy, pickup, dropoff, driver, driverPosition } = trip;
-  const other = isDriver ? trip.rider : driver;
+  const other = side === 'driver' ? trip.rider : driver;
   const vehicle =
-    !isDriver && driver
+    side === 'rider' && driver
       ? metaLine(t(`transport.vehicles.${driver.vehicleType}`), isolateLtr(driver.plate))
       : undefined;
   const pins = pinsOf({ pickup, dropoff, driver: driverPosition });
   return (
     <>
-      <Row>
-        <StatusTag status={status} label={t(`transport.statuses.${status}`)} />
-      </Row>
+      <TripStatus trip={trip} side={side} />
       {status === 'requested' && <Searching until={trip.expiresAt} />}
-      <Banner tone="amber" text={cancelledBy && t(`transport.cancelledBy.${cancelledBy}`)} />
-      <PlaceMap key={pins.length} around={pins} pins={pins} />
-      {other && <PersonRow person={other} meta={vehicle} />}
+      <Banner
+        tone="amber"
+        text={
+          cancelledBy && t(`transport.cancelledBy.${cancelledBy === side ? 'me' : cancelledBy}`)
+        }
+      />
+      <PlaceMap around={pins} pins={pins} />
+      {other && <PersonRow person={other} meta={vehicle ?? t('transport.rider')} />}
+      {other && isActiveTrip(trip) && (
+        <ChatButton kind="secondary" userId={other.id} label={t(`transport.chatAs.${side}`)} />
+      )}
       <Card icon={Route} title={journeyText(trip)}>
         <Fact label={t('transport.pickup')} value={isolateLtr(formatPoint(pickup))} />
         <Fact label={t('transport.dropoff')} value={isolateLtr(formatPoint(dropoff))} />
         <Fact total label={t('transport.estimate')} value={fareText(trip.fareEstimate)} />
-        <Text variant="caption">{t('transport.cash')}</Text>
+        <Text variant="caption">{t(`transport.cash.${side}`)}</Text>
       </Card>
       {other && (
         <Button
@@ -99,8 +84,9 @@ function TripDetails({ trip, isDriver }: { trip: Trip; isDriver: boolean }): Rea
 export function TripScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
   const { t } = useTranslation();
   const query = useTrip(route.params.id);
-  const trip = query.data;
+  const trip = usableData(query);
   const isDriver = trip?.driverId === useMe().id;
+  const side = isDriver ? 'driver' : 'rider';
   const report = isDriver ? (
     <ReportButton targetType="profile" targetId={trip.riderId} />
   ) : (
@@ -110,9 +96,9 @@ export function TripScreen({ route }: StaticScreenProps<{ id: string }>): ReactN
     <Screen
       title={t('transport.trip')}
       actions={report}
-      footer={trip && isActiveTrip(trip) && <TripSteps trip={trip} isDriver={isDriver} />}
+      footer={trip && <TripSteps trip={trip} side={side} />}
     >
-      <Loaded query={query}>{(loaded) => <TripDetails trip={loaded} isDriver={isDriver} />}</Loaded>
+      <Loaded query={query}>{(loaded) => <TripDetails trip={loaded} side={side} />}</Loaded>
     </Screen>
   );
 }

@@ -1,6 +1,9 @@
 import { DRIVER_SILENCE_SEC, driverRoutes, type Driver } from '@lcs/contracts/api/drivers';
-import { notFound, Refusal } from '@lcs/contracts/refusal';
+import { invalid, notFound, Refusal } from '@lcs/contracts/refusal';
+import type { BodyOf } from '@lcs/contracts/route';
+import { SECOND_MS } from '@lcs/contracts/rules/calendar';
 import { CITY_BY_ID } from '@lcs/contracts/rules/cities';
+import type { Point } from '@lcs/contracts/rules/geography';
 import type { Selectable } from 'kysely';
 import type { Context } from '../../context';
 import { fromNow } from '../../platform/clock';
@@ -9,16 +12,21 @@ import { findUser, labelUser } from '../accounts/users';
 import { attachMedia, deleteMedia } from '../media/attachments';
 import { signedUrl } from '../media/files';
 import { assertInLibya } from './border';
+import { cancelTrip } from './rides';
 import { announceTrip, HAS_DRIVER_ON_IT } from './tripRecords';
 
 type DriverRow = Selectable<Tables['drivers']>;
+
+function isOnline({ clock }: Context, { onlineUntil }: DriverRow): boolean {
+  return onlineUntil !== null && onlineUntil > clock.now();
+}
 
 function toDriver(context: Context, row: DriverRow): Driver {
   return {
     ...row,
     ...(!row.isLocated && { lat: null, lng: null }),
     licencePhoto: signedUrl(context, row.licenceId, row.licenceName),
-    online: row.onlineUntil !== null && row.onlineUntil > context.clock.now(),
+    online: isOnline(context, row),
   };
 }
 
@@ -26,79 +34,98 @@ function driverRow(db: Db, userId: string) {
   return db.selectFrom('drivers').selectAll().where('userId', '=', userId);
 }
 
+function tripsDrivenBy(db: Db, userId: string) {
+  return db.selectFrom('trips').select('id').where('driverId', '=', userId).where(HAS_DRIVER_ON_IT);
+}
+
+async function register(
+  { clock }: Context,
+  trx: Db,
+  userId: string,
+  { licencePhoto, ...vehicle }: BodyOf<typeof driverRoutes.register>,
+): Promise<DriverRow> {
+  const before = await driverRow(trx, userId).forUpdate().executeTakeFirst();
+  let licence = before && { id: before.licenceId, name: before.licenceName };
+  if (licencePhoto && licencePhoto !== licence?.id) {
+    if (licence) await deleteMedia(clock, trx, [licence.id]);
+    [licence] = await attachMedia(trx, {
+      ownerId: userId,
+      purpose: 'licence',
+      ids: [licencePhoto],
+      field: 'licencePhoto',
+    });
+  }
+  if (!licence) throw invalid('licencePhoto', 'required');
+  await labelUser(trx, userId, 'driver');
+  // `active` is left alone, so registering again cannot undo a deactivation.
+  const details = { ...vehicle, licenceId: licence.id, licenceName: licence.name };
+  return trx
+    .insertInto('drivers')
+    .values({ userId, ...details })
+    .onConflict((conflict) => conflict.column('userId').doUpdateSet(details))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+async function report(
+  context: Context,
+  trx: Db,
+  userId: string,
+  online: boolean,
+  position?: Point,
+): Promise<DriverRow> {
+  const before = await driverRow(trx, userId).forUpdate().executeTakeFirstOrThrow(notFound);
+  if (online && !before.active) throw new Refusal('driver_inactive');
+  const trips = await tripsDrivenBy(trx, userId).execute();
+  // Where an earlier shift ended, often at home, says nothing of where the driver is now.
+  const isSameShift = trips.length > 0 || (online && isOnline(context, before));
+  const known = position ?? (isSameShift && before.isLocated ? before : undefined);
+  // With no position, a driver still gets the requests around their city's centre.
+  const { lat, lng } = known ?? CITY_BY_ID[(await findUser(trx, userId)).city ?? 'tripoli'];
+  const row = await trx
+    .updateTable('drivers')
+    .set({
+      onlineUntil: online ? fromNow(context.clock, DRIVER_SILENCE_SEC * SECOND_MS) : null,
+      lat,
+      lng,
+      isLocated: known !== undefined,
+    })
+    .where('userId', '=', userId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  if (position) for (const { id } of trips) await announceTrip(context, trx, id);
+  return row;
+}
+
+/** Riders still waiting for this driver are told; those aboard finish their trip. */
+async function deactivate(context: Context, trx: Db, userId: string): Promise<void> {
+  await trx
+    .updateTable('drivers')
+    .set({ active: false, onlineUntil: null })
+    .where('userId', '=', userId)
+    .execute();
+  const awaited = tripsDrivenBy(trx, userId).where('status', '=', 'accepted').forUpdate();
+  for (const { id } of await awaited.execute()) await cancelTrip(context, trx, id, 'driver');
+}
+
 export function addDrivers(context: Context): void {
-  const { http, db, clock } = context;
+  const { http, db } = context;
+  const change = async (write: (trx: Db) => Promise<DriverRow>): Promise<Driver> =>
+    toDriver(context, await db.transaction().execute(write));
 
   http.handle(driverRoutes.me, async ({ viewer }) =>
     toDriver(context, await driverRow(db, viewer.id).executeTakeFirstOrThrow(notFound)),
   );
 
-  http.handle(
-    driverRoutes.register,
-    ({ viewer: { id: userId }, body: { licencePhoto, ...vehicle } }) =>
-      db.transaction().execute(async (trx) => {
-        const before = await driverRow(trx, userId).forUpdate().executeTakeFirst();
-        let licenceName = before?.licenceName ?? '';
-        if (before?.licenceId !== licencePhoto) {
-          const [licence] = await attachMedia(trx, {
-            ownerId: userId,
-            purpose: 'licence',
-            ids: [licencePhoto],
-            field: 'licencePhoto',
-          });
-          licenceName = licence?.name ?? '';
-          if (before) await deleteMedia(clock, trx, [before.licenceId]);
-        }
-        // `active` is left alone, so registering again cannot undo a deactivation.
-        const details = { ...vehicle, licenceId: licencePhoto, licenceName };
-        const row = await trx
-          .insertInto('drivers')
-          .values({ userId, ...details })
-          .onConflict((conflict) => conflict.column('userId').doUpdateSet(details))
-          .returningAll()
-          .executeTakeFirstOrThrow();
-        await labelUser(trx, userId, 'driver');
-        return toDriver(context, row);
-      }),
+  http.handle(driverRoutes.register, ({ viewer, body }) =>
+    change((trx) => register(context, trx, viewer.id, body)),
   );
 
-  http.handle(
-    driverRoutes.report,
-    async ({ viewer: { id: userId }, body: { online, lat, lng } }) => {
-      const position = lat !== undefined && lng !== undefined ? { lat, lng } : undefined;
-      if (position) assertInLibya('lat', position);
-      return db.transaction().execute(async (trx) => {
-        const before = await driverRow(trx, userId).forUpdate().executeTakeFirstOrThrow(notFound);
-        if (online && !before.active) throw new Refusal('driver_inactive');
-        // With no position, a driver still gets the requests around their city's centre.
-        const near =
-          position ??
-          (before.isLocated ? before : CITY_BY_ID[(await findUser(trx, userId)).city ?? 'tripoli']);
-        const row = await trx
-          .updateTable('drivers')
-          .set({
-            onlineUntil: online ? fromNow(clock, DRIVER_SILENCE_SEC * 1000) : null,
-            lat: near.lat,
-            lng: near.lng,
-            isLocated: before.isLocated || position !== undefined,
-          })
-          .where('userId', '=', userId)
-          .returningAll()
-          .executeTakeFirstOrThrow();
-        if (position) {
-          for (const { id } of await trx
-            .selectFrom('trips')
-            .select('id')
-            .where('driverId', '=', userId)
-            .where(HAS_DRIVER_ON_IT)
-            .execute()) {
-            await announceTrip(context, trx, id);
-          }
-        }
-        return toDriver(context, row);
-      });
-    },
-  );
+  http.handle(driverRoutes.report, ({ viewer, body: { online, lat, lng } }) => {
+    const position = lat !== undefined && lng !== undefined ? { lat, lng } : undefined;
+    if (position) assertInLibya('lat', position);
+    return change((trx) => report(context, trx, viewer.id, online, position));
+  });
 
   context.reportables.set('driver', {
     isPerson: true,
@@ -114,11 +141,8 @@ export function addDrivers(context: Context): void {
       );
     },
     async setVisibility(trx, userId, visibility) {
-      await trx
-        .updateTable('drivers')
-        .set({ active: visibility === 'live', onlineUntil: null })
-        .where('userId', '=', userId)
-        .execute();
+      if (visibility !== 'live') return deactivate(context, trx, userId);
+      await trx.updateTable('drivers').set({ active: true }).where('userId', '=', userId).execute();
     },
   });
 }

@@ -1,33 +1,18 @@
 import { driverRoutes } from '@lcs/contracts/api/drivers';
 import { tripRoutes } from '@lcs/contracts/api/trips';
 import { notFound, Refusal } from '@lcs/contracts/refusal';
-import type { Point } from '@lcs/contracts/rules/geography';
 import type { Context } from '../../context';
-import { mapPage, paginate } from '../../platform/database/queries';
+import { paginate } from '../../platform/database/queries';
 import type { Db } from '../../platform/database/tables';
 import { notify } from '../notices/notify';
-import {
-  announceTrip,
-  HAS_DRIVER_ON_IT,
-  IS_REQUESTED,
-  REACHES_DRIVER,
-  tellNearbyDrivers,
-  type TripRecord,
-} from './tripRecords';
-
-/** Cells of about 500 m. */
-const CELLS_PER_DEGREE = 200;
-
-function blurred({ lat, lng }: Point): Point {
-  const round = (degrees: number): number =>
-    Math.round(degrees * CELLS_PER_DEGREE) / CELLS_PER_DEGREE;
-  return { lat: round(lat), lng: round(lng) };
-}
+import { blurred, FITS_VEHICLE, REACHES_DRIVER, tellNearbyDrivers } from './reach';
+import { announceTrip, findTrip, IS_REQUESTED, type TripRecord } from './tripRecords';
 
 function openRequests({ clock }: Context, db: Db, driverId: string) {
   return db
     .selectFrom(['trips', 'drivers'])
-    .select(['trips.id', 'kind', 'mode', 'pickup', 'dropoff', 'fareEstimate', 'expiresAt'])
+    .select(['trips.id', 'kind', 'mode', 'fareEstimate', 'expiresAt'])
+    .select([blurred('pickup').as('pickup'), blurred('dropoff').as('dropoff')])
     .where('drivers.userId', '=', driverId)
     .where('onlineUntil', '>', clock.now())
     .where(IS_REQUESTED)
@@ -48,25 +33,21 @@ async function accept(
     .where('userId', '=', driverId)
     .forUpdate()
     .executeTakeFirstOrThrow(() => new Refusal('forbidden'));
+  const taken = await trx
+    .selectFrom('trips')
+    .select('id')
+    .where((eb) => eb.and({ id, driverId, status: 'accepted' }))
+    .executeTakeFirst();
+  if (taken) return findTrip(trx, id);
   if (!driver.active) throw new Refusal('driver_inactive');
   if (!driver.onlineUntil || driver.onlineUntil <= context.clock.now())
     throw new Refusal('driver_offline');
-  const request = await openRequests(context, trx, driverId)
+  const { fits } = await openRequests(context, trx, driverId)
+    .select(FITS_VEHICLE.as('fits'))
     .where('trips.id', '=', id)
     .forUpdate('trips')
     .executeTakeFirstOrThrow(() => new Refusal('trip_taken'));
-
-  const aboard = await trx
-    .selectFrom('trips')
-    .select('mode')
-    .where('driverId', '=', driverId)
-    .where(HAS_DRIVER_ON_IT)
-    .execute();
-  const seatsNeeded = [...aboard, request].reduce(
-    (sum, { mode }) => sum + (mode === 'private' ? driver.seats : 1),
-    0,
-  );
-  if (seatsNeeded > driver.seats) throw new Refusal('vehicle_full');
+  if (!fits) throw new Refusal('vehicle_full');
 
   await trx
     .updateTable('trips')
@@ -85,18 +66,12 @@ async function accept(
   return trip;
 }
 
+/** Each step may be sent again, as it is when its reply is lost. */
 export function addDriving(context: Context): void {
   const { http, db } = context;
 
   http.handle(driverRoutes.requests, async ({ viewer, query }) =>
-    mapPage(
-      await paginate(openRequests(context, db, viewer.id), query, 'trips.id', 'asc'),
-      (request) => ({
-        ...request,
-        pickup: blurred(request.pickup),
-        dropoff: blurred(request.dropoff),
-      }),
-    ),
+    paginate(openRequests(context, db, viewer.id).where(FITS_VEHICLE), query, 'trips.id', 'asc'),
   );
 
   http.handle(tripRoutes.accept, ({ viewer, params }) =>
@@ -116,6 +91,7 @@ export function addDriving(context: Context): void {
           .where((eb) => eb.and({ id, driverId: viewer.id }))
           .forUpdate()
           .executeTakeFirstOrThrow(notFound);
+        if (status === to) return findTrip(trx, id);
         if (status !== from) throw new Refusal('conflict');
         await trx.updateTable('trips').set({ status: to }).where('id', '=', id).execute();
         return announceTrip(context, trx, id);

@@ -1,12 +1,14 @@
 import { driverRoutes, type SeatOffer } from '@lcs/contracts/api/drivers';
+import type { Trip } from '@lcs/contracts/api/trips';
 import { invalid, notFound, Refusal } from '@lcs/contracts/refusal';
 import type { CityId } from '@lcs/contracts/rules/cities';
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Context } from '../../context';
 import { paginate } from '../../platform/database/queries';
 import type { Db, Tables } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { notBlocked, personIn } from '../accounts/users';
+import { hasRoomFor } from './reach';
 
 type Offers = SelectQueryBuilder<Tables, 'seatOffers' | 'drivers', SeatOffer>;
 
@@ -33,12 +35,12 @@ function offers(db: Db): Offers {
 export function offersBetween(
   { db, clock }: Context,
   riderId: string,
-  from: CityId,
-  to: CityId,
+  { from, to, mode }: { from: CityId; to: CityId; mode: Trip['mode'] },
 ): Offers {
   return offers(db)
     .where((eb) => eb.and(inOrder(from, to)))
     .where('onlineUntil', '>', clock.now())
+    .where(hasRoomFor(sql.val(mode)))
     .where('driverId', '!=', riderId)
     .where(notBlocked(riderId, 'seatOffers.driverId'));
 }
@@ -47,7 +49,7 @@ export function addOffers(context: Context): void {
   const { http, db } = context;
 
   http.handle(driverRoutes.offers, ({ viewer, query }) =>
-    paginate(offersBetween(context, viewer.id, query.from, query.to), query),
+    paginate(offersBetween(context, viewer.id, query), query),
   );
   http.handle(driverRoutes.myOffers, ({ viewer, query }) =>
     paginate(offers(db).where('driverId', '=', viewer.id), query),

@@ -15,12 +15,12 @@ import { newId } from '../../platform/ids';
 import { notify } from '../notices/notify';
 import { assertInLibya } from './border';
 import { offersBetween } from './offers';
+import { tellNearbyDrivers } from './reach';
 import {
   announceTrip,
   findTrip,
   IS_ACTIVE,
   IS_REQUESTED,
-  tellNearbyDrivers,
   tripRecords,
   type TripRecord,
 } from './tripRecords';
@@ -38,7 +38,8 @@ async function quote(
   if (kilometresBetween(pickup, dropoff) < SHORTEST_TRIP_KM) throw invalid('dropoff', 'same_place');
   if (kind === 'city') return { fareEstimate: cityFare(pickup, dropoff) };
 
-  const offers = offersBetween(context, riderId, nearestCity(pickup).id, nearestCity(dropoff).id);
+  const journey = { from: nearestCity(pickup).id, to: nearestCity(dropoff).id, mode };
+  const offers = offersBetween(context, riderId, journey);
   const offer = offerId && (await offers.where('seatOffers.id', '=', offerId).executeTakeFirst());
   if (!offer) throw invalid('offerId', 'offer_needed');
   return { fareEstimate: intercityFare(offer, mode), askedDriverId: offer.driver.id };
@@ -148,6 +149,7 @@ export function addRides(context: Context): void {
         .forUpdate()
         .executeTakeFirstOrThrow(notFound);
       if (![trip.riderId, trip.driverId].includes(viewer.id)) throw notFound();
+      if (trip.status === 'cancelled') return findTrip(trx, trip.id);
       if (!isActiveTrip(trip)) throw new Refusal('conflict');
       return cancelTrip(context, trx, trip.id, trip.riderId === viewer.id ? 'rider' : 'driver');
     }),

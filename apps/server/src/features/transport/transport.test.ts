@@ -122,6 +122,7 @@ it('seats public riders until the vehicle is full, and gives a private one all o
   const codes = [];
   for (const trip of trips) codes.push((await outcome(on(driver, 'accept', trip))).code);
   expect(codes).toEqual(['ok', 'vehicle_full', 'ok', 'vehicle_full']);
+  expect((await driver.call(driverRoutes.requests)).items).toEqual([]);
 });
 
 it('prices an intercity trip by the chosen offer, and asks only that driver', async () => {
@@ -144,6 +145,47 @@ it('prices an intercity trip by the chosen offer, and asks only that driver', as
   expect(trip.fareEstimate).toBe(dinars(30));
   expect(await tally([on(other, 'accept', trip)])).toEqual({ trip_taken: 1 });
   expect(await on(driver, 'accept', trip)).toMatchObject({ status: 'accepted' });
+
+  const offered = async (mode) =>
+    (await other.call(driverRoutes.offers, { query: { from: 'tripoli', to: 'misrata', mode } }))
+      .items.length;
+  expect([await offered('public'), await offered('private')]).toEqual([1, 0]);
+});
+
+it('answers a step that is sent again with the trip, and tells the other party once', async () => {
+  const [rider, driver] = [await world.citizen(), await onlineDriver()];
+  const twice = (actor, step, trip) => tally([on(actor, step, trip), on(actor, step, trip)]);
+  const trip = await ask(rider);
+  for (const step of ['accept', 'start', 'end'])
+    expect(await twice(driver, step, trip)).toEqual({ ok: 2 });
+  expect(await twice(rider, 'cancel', trip)).toEqual({ conflict: 2 });
+  expect(await twice(rider, 'cancel', await ask(rider))).toEqual({ ok: 2 });
+  expect((await rider.call(noticeRoutes.list)).items).toMatchObject([{ kind: 'trip_accepted' }]);
+});
+
+it('measures its range to the rounded pickup, so its edge gives nothing away', async () => {
+  // 14.9 km from the pickup, and just over 15 from its rounding.
+  const driver = await onlineDriver({ lat: 32.7, lng: 13.2013 });
+  await ask(await world.citizen(), { pickup: { lat: 32.834, lng: 13.2013 } });
+  expect((await driver.call(driverRoutes.requests)).items).toEqual([]);
+});
+
+it("keeps a driver's position through a shift, and never shows it in the next", async () => {
+  const driver = await onlineDriver(dropoff);
+  expect(await report(driver)).toMatchObject(dropoff);
+  await world.advance(90_000);
+  expect(await report(driver)).toMatchObject({ online: true, lat: null });
+  const trip = await ask(await world.citizen());
+  expect(await on(driver, 'accept', trip)).toMatchObject({ driverPosition: null });
+});
+
+it('needs a licence to register, and keeps it when the vehicle changes', async () => {
+  const driver = await world.citizen();
+  const change = () =>
+    driver.call(driverRoutes.register, { body: { plate: '8-77', seats: 7, vehicleType: 'van' } });
+  expect(await outcome(change())).toMatchObject({ field: 'licencePhoto', cause: 'required' });
+  const { licencePhoto } = await register(driver);
+  expect(await change()).toMatchObject({ seats: 7, licencePhoto });
 });
 
 it('counts a driver silent for 90 seconds as offline', async () => {
@@ -155,11 +197,13 @@ it('counts a driver silent for 90 seconds as offline', async () => {
 });
 
 it('keeps a deactivated driver off the road, even after registering again', async () => {
-  const driver = await onlineDriver();
+  const [rider, driver] = [await world.citizen(), await onlineDriver()];
+  const trip = await on(driver, 'accept', await ask(rider));
   await world.operator.call(
     { method: 'POST', path: `/staff/moderation/driver/${driver.user.id}` },
     { body: { decision: 'remove', reason: 'قيادة متهورة' } },
   );
+  expect(await on(rider, 'one', trip)).toMatchObject({ status: 'cancelled' });
   expect(await register(driver)).toMatchObject({ active: false, online: false });
   expect(await outcome(report(driver))).toMatchObject({ code: 'driver_inactive' });
 });
