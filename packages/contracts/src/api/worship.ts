@@ -3,7 +3,7 @@ import { day, typedMoment } from '../fields';
 import { route } from '../route';
 
 export const QURAN_PAGES = 604;
-const MAX_ADHKAR = 80;
+export const MAX_ADHKAR = 80;
 
 const page = z.int().min(1).max(QURAN_PAGES);
 const pages = z.array(page).max(QURAN_PAGES);
@@ -30,7 +30,7 @@ export const worshipRoutes = {
   syncAdhkar: route({
     method: 'PATCH',
     path: '/adhkar/state',
-    summary: "Merge a device's counters for a day, keeping the higher of each",
+    summary: "Merge a device's counters for today, keeping the higher of each",
     body: z.object({
       date: day,
       counts: counts.refine((all) => Object.keys(all).length <= MAX_ADHKAR),

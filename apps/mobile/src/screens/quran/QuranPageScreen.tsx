@@ -15,6 +15,7 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { noteRead, setBookmark, useReaderSize, useReading } from '../../api/worship/reading';
 import { IconButton } from '../../components/common/Button';
+import { StayAwake } from '../../components/common/StayAwake';
 import { Text } from '../../components/common/Text';
 import { Frame } from '../../components/layout/Screen';
 import { Row, Stack } from '../../components/layout/Stack';
@@ -91,7 +92,7 @@ function Reader({ mushaf, page, ayah }: Params & { mushaf: Mushaf }): ReactNode 
 
   return (
     <Frame
-      title={surahNameOn(mushaf, page)}
+      title={surahNameOn(mushaf, page, ayah)}
       footer={controls}
       actions={
         <IconButton
@@ -103,6 +104,7 @@ function Reader({ mushaf, page, ayah }: Params & { mushaf: Mushaf }): ReactNode 
         />
       }
     >
+      <StayAwake />
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <View collapsable={false} style={{ flex: 1 }}>
           <MushafPage key={page} mushaf={mushaf} page={page} sought={ayah} />

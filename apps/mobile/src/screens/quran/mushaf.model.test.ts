@@ -1,4 +1,5 @@
 import { clampPage, findPlaces, passagesOn } from './mushaf.model';
+import { surahNameOn } from './surahName';
 
 // Placeholder words: scripture is never typed into the code.
 const mushaf = {
@@ -61,4 +62,17 @@ it('heads a surah where it opens, with the basmala except for the ninth', () => 
 
 it('keeps a page from a link inside the book', () => {
   expect(['0', '700', 'x', '50'].map(clampPage)).toEqual([1, 604, 1, 50]);
+});
+
+it('puts a whole name first, and reads a name of letters spelled out', () => {
+  const surahs = ['الحِجر', 'الحج', 'يسٓ'].map((ar) => ({ ar, en: 'x', firstPage: 1 }));
+  const found = (typed) => findPlaces({ surahs }, typed).map(({ number }) => number);
+  expect(['الحج', 'سورة ياسين', 'سورة'].map(found)).toEqual([[2, 1], [3], [1, 2, 3]]);
+});
+
+it('names a page after the surah that was sought on it', () => {
+  expect([surahNameOn(mushaf, 1), surahNameOn(mushaf, 1, '2:1')]).toEqual([
+    'Al-Fātiḥah',
+    'Al-Baqarah',
+  ]);
 });

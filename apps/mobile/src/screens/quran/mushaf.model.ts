@@ -55,30 +55,39 @@ export interface Place extends Surah {
   ayah?: number;
 }
 
+/** Surahs whose names are letters, as people also spell them out. */
+const SPELLED_OUT = new Map([
+  ['ياسين', 'يس'],
+  ['yaseen', 'yasin'],
+  ['صاد', 'ص'],
+  ['قاف', 'ق'],
+]);
+
 function nameKey(name: string): string {
   return foldForSearch(name)
-    .replace(/^(سوره|surah?) /, '')
+    .replace(/^(سوره|surah?|surat)( |$)/, '')
     .replace(/[^a-zء-ي]/g, '');
 }
 
 /**
  * The surahs that a search names. It takes a name or a number, then an ayah's number after a space
- * or a colon. A lone number past the last surah is an ayah, in every surah that has one.
+ * or a colon. A lone number past the last surah is an ayah, in every surah that has one. A whole
+ * name comes before the longer names that hold it.
  */
 export function findPlaces(mushaf: Mushaf, typed: string): Place[] {
   const text = foldForSearch(typed);
-  const name = nameKey(text.replace(/(^| )(ايه|الايه|ayah?)( |$)/, ' ').trim());
+  const typedName = nameKey(text.replace(/(^| )(ايه|الايه|ayah?)( |$)/, ' ').trim());
+  const name = SPELLED_OUT.get(typedName) ?? typedName;
+  const keysOf = ({ ar, en }: Surah): string[] => [nameKey(ar), nameKey(en)];
   const numbers = (text.match(/\d+/g) ?? []).map(Number);
   const isAyahAlone =
     /^(ايه|الايه|ayah?) \d+$/.test(text) || (numbers[0] ?? 0) > mushaf.surahs.length;
   const [wanted, ayah] = name || isAyahAlone ? [undefined, numbers[0]] : numbers;
 
-  return mushaf.surahs.flatMap((surah, index) => {
+  const places = mushaf.surahs.flatMap((surah, index) => {
     const number = index + 1;
     const isNamed =
-      wanted === undefined
-        ? nameKey(surah.ar).includes(name) || nameKey(surah.en).includes(name)
-        : wanted === number;
+      wanted === undefined ? keysOf(surah).some((key) => key.includes(name)) : wanted === number;
     if (!isNamed || (ayah !== undefined && (ayah < 1 || ayah > surah.ayahCount))) return [];
     const page = ayah
       ? mushaf.pages.findIndex(({ ayahs }) => ayahs.some(([s, a]) => s === number && a === ayah)) +
@@ -86,4 +95,6 @@ export function findPlaces(mushaf: Mushaf, typed: string): Place[] {
       : surah.firstPage;
     return [{ ...surah, id: String(number), number, page, ayah }];
   });
+  const exact = places.filter((place) => keysOf(place).includes(name));
+  return [...exact, ...places.filter((place) => !exact.includes(place))];
 }

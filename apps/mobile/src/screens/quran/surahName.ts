@@ -1,8 +1,11 @@
 import { inLanguage } from '@lcs/client/language';
 import type { Mushaf } from './mushaf.model';
 
-/** The name of the surah that a page begins in. */
-export function surahNameOn({ pages, surahs }: Mushaf, page: number): string {
-  const surah = surahs[(pages[page - 1]?.ayahs[0]?.[0] ?? 0) - 1];
+/** The surah of the `surah:ayah` that was sought, or else the one that the page begins in. */
+export function surahNameOn({ pages, surahs }: Mushaf, page: number, sought?: string): string {
+  const ayahs = pages[page - 1]?.ayahs ?? [];
+  const [number = 0] =
+    ayahs.find(([surah, ayah]) => sought === `${surah}:${ayah}`) ?? ayahs[0] ?? [];
+  const surah = surahs[number - 1];
   return surah ? inLanguage(surah) : '';
 }

@@ -1,65 +1,88 @@
-import { worshipRoutes } from '@lcs/contracts/api/worship';
-import { difference, mergeWith, union } from 'es-toolkit';
+import { MAX_ADHKAR, worshipRoutes, type QuranProgress } from '@lcs/contracts/api/worship';
+import type { BodyOf } from '@lcs/contracts/route';
+import { libyanDay } from '@lcs/contracts/rules/calendar';
+import { difference, union } from 'es-toolkit';
 import type { Context } from '../../context';
 import { asJson, lockName } from '../../platform/database/queries';
+import type { Db } from '../../platform/database/tables';
 
 const SYNC_LIMIT = { limit: { max: 60, perSec: 60 } };
 
-export function worship({ http, db, clock, personalData }: Context): void {
-  http.handle(
-    worshipRoutes.syncQuran,
-    ({ viewer: { id: userId }, body: { read, marked, unmarked } }) =>
-      db.transaction().execute(async (trx) => {
-        await lockName(trx, `worship:${userId}`);
-        const stored = await trx
-          .selectFrom('quranProgress')
-          .selectAll()
-          .where('userId', '=', userId)
-          .executeTakeFirst();
-        // A phone whose clock runs ahead must not outrank every later reading.
-        const readAt = read && new Date(Math.min(Date.parse(read.at), clock.now().getTime()));
-        const isLater = readAt && (!stored?.readAt || readAt >= stored.readAt);
-        const next = {
-          bookmarks: difference(union(stored?.bookmarks ?? [], marked), unmarked).sort(
-            (a, b) => a - b,
-          ),
-          ...(isLater && { lastPage: read?.page, readAt }),
-        };
-        return trx
-          .insertInto('quranProgress')
-          .values({ userId, ...next })
-          .onConflict((conflict) => conflict.column('userId').doUpdateSet(next))
-          .returningAll()
-          .executeTakeFirstOrThrow();
-      }),
-    SYNC_LIMIT,
-  );
+type Counts = Record<string, number>;
+
+async function mergeReading(
+  { clock }: Context,
+  trx: Db,
+  userId: string,
+  { read, marked, unmarked }: BodyOf<typeof worshipRoutes.syncQuran>,
+): Promise<QuranProgress> {
+  const stored = await trx
+    .selectFrom('quranProgress')
+    .selectAll()
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  // A phone whose clock runs ahead must not outrank every later reading.
+  const readAt = read && new Date(Math.min(Date.parse(read.at), clock.now().getTime()));
+  const isLater = readAt && (!stored?.readAt || readAt >= stored.readAt);
+  const next = {
+    bookmarks: difference(union(stored?.bookmarks ?? [], marked), unmarked).sort((a, b) => a - b),
+    ...(isLater && { lastPage: read?.page, readAt }),
+  };
+  return trx
+    .insertInto('quranProgress')
+    .values({ userId, ...next })
+    .onConflict((conflict) => conflict.column('userId').doUpdateSet(next))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+function higherOfEach(kept: Counts, sent: Counts): Counts {
+  const merged = new Map(Object.entries(kept));
+  for (const [id, count] of Object.entries(sent))
+    merged.set(id, Math.max(count, merged.get(id) ?? 0));
+  return Object.fromEntries([...merged].slice(0, MAX_ADHKAR));
+}
+
+async function mergeCounters(
+  { clock }: Context,
+  trx: Db,
+  userId: string,
+  sent: BodyOf<typeof worshipRoutes.syncAdhkar>,
+): Promise<typeof sent> {
+  const { date } = sent;
+  // A phone with the wrong date keeps its own counts, and must not wipe today's.
+  if (date !== libyanDay(clock.now())) return sent;
+  const stored = await trx
+    .selectFrom('adhkarStates')
+    .select('counts')
+    .where((eb) => eb.and({ userId, date }))
+    .executeTakeFirst();
+  const counts = higherOfEach(stored?.counts ?? {}, sent.counts);
+  const next = { date, counts: asJson(counts) };
+  await trx
+    .insertInto('adhkarStates')
+    .values({ userId, ...next })
+    .onConflict((conflict) => conflict.column('userId').doUpdateSet(next))
+    .execute();
+  return { date, counts };
+}
+
+export function worship(context: Context): void {
+  const { http, db, personalData } = context;
+  const inTurn = <Merged>(userId: string, merge: (trx: Db) => Promise<Merged>): Promise<Merged> =>
+    db.transaction().execute(async (trx) => {
+      await lockName(trx, `worship:${userId}`);
+      return merge(trx);
+    });
 
   http.handle(
+    worshipRoutes.syncQuran,
+    ({ viewer: { id }, body }) => inTurn(id, (trx) => mergeReading(context, trx, id, body)),
+    SYNC_LIMIT,
+  );
+  http.handle(
     worshipRoutes.syncAdhkar,
-    ({ viewer: { id: userId }, body }) =>
-      db.transaction().execute(async (trx) => {
-        await lockName(trx, `worship:${userId}`);
-        const stored = await trx
-          .selectFrom('adhkarStates')
-          .select('counts')
-          .where('userId', '=', userId)
-          .where('date', '=', body.date)
-          .executeTakeFirst();
-        const counts = mergeWith(
-          body.counts,
-          stored?.counts ?? {},
-          (sent: number | undefined, kept: number) =>
-            sent === undefined ? kept : Math.max(sent, kept),
-        );
-        const next = { date: body.date, counts: asJson(counts) };
-        await trx
-          .insertInto('adhkarStates')
-          .values({ userId, ...next })
-          .onConflict((conflict) => conflict.column('userId').doUpdateSet(next))
-          .execute();
-        return { date: body.date, counts };
-      }),
+    ({ viewer: { id }, body }) => inTurn(id, (trx) => mergeCounters(context, trx, id, body)),
     SYNC_LIMIT,
   );
 

@@ -1,4 +1,5 @@
-import { worshipRoutes } from '@lcs/contracts/api/worship';
+import { MAX_ADHKAR, worshipRoutes } from '@lcs/contracts/api/worship';
+import { DAY_MS } from '@lcs/contracts/rules/calendar';
 import { expect, it } from 'vitest';
 import { sharedWorld } from '../../testing/world';
 
@@ -23,5 +24,10 @@ it('keeps the higher of each counter, and starts again on a new day', async () =
     (await reader.call(worshipRoutes.syncAdhkar, { body: { date, counts } })).counts;
   await sync('2027-03-01', { a: 3, b: 1 });
   expect(await sync('2027-03-01', { a: 1, c: 2 })).toEqual({ a: 3, b: 1, c: 2 });
+  expect(await sync('2020-01-01', { a: 9 })).toEqual({ a: 9 });
+  expect(await sync('2027-03-01', {})).toEqual({ a: 3, b: 1, c: 2 });
+  const many = Object.fromEntries(Array.from({ length: MAX_ADHKAR }, (_, index) => [index, 1]));
+  expect(Object.keys(await sync('2027-03-01', many))).toHaveLength(MAX_ADHKAR);
+  await world.advance(DAY_MS);
   expect(await sync('2027-03-02', {})).toEqual({});
 });
