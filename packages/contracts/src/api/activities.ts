@@ -29,12 +29,20 @@ export const groupEvent = z.object({
 });
 export type GroupEvent = z.infer<typeof groupEvent>;
 
+/** The cursor is `RANK_ID`, so it keeps its place when its row is deleted or changes rank. */
+const rankedPageQuery = pageQuery.extend({
+  cursor: z
+    .string()
+    .regex(/^\d{1,14}_[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/)
+    .optional(),
+});
+
 export const activityRoutes = {
   groups: route({
     method: 'GET',
     path: '/groups',
     summary: "Groups that I joined, then a city's groups of my interests, then its others",
-    query: pageQuery.extend({ city: cityId.optional(), interest: interest.optional() }),
+    query: rankedPageQuery.extend({ city: cityId.optional(), interest: interest.optional() }),
     reply: pageOf(group),
   }),
   createGroup: route({
@@ -67,7 +75,7 @@ export const activityRoutes = {
     method: 'GET',
     path: '/groups/:id/events',
     summary: "A group's coming events, soonest first",
-    query: pageQuery,
+    query: rankedPageQuery,
     reply: pageOf(groupEvent),
   }),
   createEvent: route({

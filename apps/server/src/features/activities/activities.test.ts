@@ -50,6 +50,25 @@ it("lists my groups, then my interests' in the city, then the rest, across pages
   expect(sports.items.map(({ name }) => name)).toEqual(['sports 2', 'sports 1']);
 });
 
+it('goes on from a page whose last group or event has since been deleted', async () => {
+  const founder = await world.citizen();
+  const { id } = await found(founder, 'first', 'arts', 'ghat');
+  const second = await found(founder, 'second', 'arts', 'ghat');
+  const groups = (query = {}) =>
+    founder.call(activityRoutes.groups, { query: { city: 'ghat', limit: 1, ...query } });
+  const afterGroup = (await groups()).nextCursor;
+  await founder.call(activityRoutes.removeGroup, { params: { id: second.id } });
+  expect((await groups({ cursor: afterGroup })).items).toMatchObject([{ name: 'first' }]);
+
+  const sooner = await plan(founder, id, 'sooner', 1);
+  await plan(founder, id, 'later', 2);
+  const events = (query = {}) =>
+    founder.call(activityRoutes.events, { params: { id }, query: { limit: 1, ...query } });
+  const afterEvent = (await events()).nextCursor;
+  await founder.call(activityRoutes.removeEvent, { params: { id: sooner.id } });
+  expect((await events({ cursor: afterEvent })).items).toMatchObject([{ title: 'later' }]);
+});
+
 it('counts a member once, and opens the room to members only', async () => {
   const [founder, guest] = [await world.citizen(), await world.citizen()];
   const params = { id: (await found(founder, 'مرسم')).id };

@@ -1,4 +1,4 @@
-import { activityRoutes } from '@lcs/contracts/api/activities';
+import { activityRoutes, type GroupEvent } from '@lcs/contracts/api/activities';
 import { invalid, Refusal } from '@lcs/contracts/refusal';
 import { HOUR_MS } from '@lcs/contracts/rules/calendar';
 import { sql } from 'kysely';
@@ -10,11 +10,16 @@ import { assertMayPost, personIn } from '../accounts/users';
 import { visibleTo } from '../content/content';
 import { delayDeletion, deleteOwnPost } from '../content/deletion';
 import { screenText } from '../moderation/screening';
+import { fromCursor, toCursor } from './cursors';
 import { findGroup } from './groups';
 
 /** Someone who is running late still needs the place. */
 const LISTED_AFTER_START_MS = 3 * HOUR_MS;
 const CREATE_LIMIT = { max: 20, perSec: 3600 };
+
+export function eventText({ title, place }: Pick<GroupEvent, 'title' | 'place'>): string {
+  return `${title}\n${place}`;
+}
 
 export function handleEvents(context: Context): void {
   const { http, db, clock } = context;
@@ -28,13 +33,17 @@ export function handleEvents(context: Context): void {
       .where('groupId', '=', params.id)
       .where('startsAt', '>', fromNow(clock, -LISTED_AFTER_START_MS))
       .where(visibleTo(viewer.id, 'events', 'authorId'))
-      .$if(cursor !== undefined, (rest) =>
-        rest.where(
-          sql<boolean>`(starts_at, id) > (select starts_at, id from events where id = ${cursor})`,
-        ),
-      )
       .orderBy('startsAt');
-    return paginate(coming, { limit }, 'id', 'asc');
+    const after = fromCursor(cursor);
+    const rest = after
+      ? coming.where(sql<boolean>`(starts_at, id) > (${new Date(after.rank)}, ${after.id})`)
+      : coming;
+    const { items, nextCursor } = await paginate(rest, { limit }, 'id', 'asc');
+    const last = nextCursor ? items.at(-1) : undefined;
+    return {
+      items,
+      nextCursor: last ? toCursor({ rank: last.startsAt.getTime(), id: last.id }) : null,
+    };
   });
 
   http.handle(activityRoutes.removeEvent, ({ viewer, params }) =>
@@ -69,7 +78,7 @@ export function handleEvents(context: Context): void {
           targetType: 'event',
           targetId: event.id,
           authorId: viewer.id,
-          text: `${event.title}\n${event.place}`,
+          text: eventText(event),
         });
         return event;
       }),

@@ -15,11 +15,16 @@ import { createGroupRoom, isMember, joinRoom, leaveRoom } from '../chats/rooms';
 import { visibleTo } from '../content/content';
 import { deleteOwnPost } from '../content/deletion';
 import { screenText } from '../moderation/screening';
+import { fromCursor, toCursor, type Place } from './cursors';
 
 const CREATE_LIMIT = { max: 10, perSec: 3600 };
 const JOIN_LIMIT = { max: 60, perSec: 3600 };
 
 type GroupRow = WithDates<Group>;
+
+export function groupText({ name, description }: Pick<Group, 'name' | 'description'>): string {
+  return `${name}\n${description}`.trim();
+}
 
 function groupsSeenBy(db: Db, viewerId: string): SelectQueryBuilder<Tables, 'groups', GroupRow> {
   const joined = isMember(viewerId, 'groups.id');
@@ -39,7 +44,7 @@ export function findGroup(db: Db, viewerId: string, id: string): Promise<GroupRo
   return groupsSeenBy(db, viewerId).where('id', '=', id).executeTakeFirstOrThrow(notFound);
 }
 
-/** Pages through three bands in turn, each newest first. The cursor's group says which is next. */
+/** Pages through three bands in turn, each newest first. */
 async function listGroups(
   db: Db,
   viewerId: string,
@@ -56,23 +61,19 @@ async function listGroups(
   const byLiking = partition(interest ? [interest] : INTERESTS, (each) => interests.includes(each));
   const bands = [all.where(joined), ...byLiking.map(among)];
 
-  const last = cursor && (await seen.where('id', '=', cursor).executeTakeFirst());
-  const bandOf = (group: GroupRow): number =>
-    [group.isMember, interests.includes(group.interest), true].indexOf(true);
-  // A cursor whose group has gone resumes in the last band, which repeats nothing.
-  const start = last ? bandOf(last) : cursor ? bands.length - 1 : 0;
-
-  const found: GroupRow[] = [];
-  for (const [step, band] of bands.slice(start).entries()) {
-    if (found.length > limit) break;
+  const after = fromCursor(cursor);
+  const found: (GroupRow & Place)[] = [];
+  for (const [rank, band] of bands.entries()) {
+    if (found.length > limit || rank < (after?.rank ?? 0)) continue;
     const page = await paginate(band, {
-      cursor: step === 0 ? cursor : undefined,
+      cursor: rank === after?.rank ? after.id : undefined,
       limit: limit + 1,
     });
-    found.push(...page.items);
+    found.push(...page.items.map((group) => ({ ...group, rank })));
   }
   const items = found.slice(0, limit);
-  return { items, nextCursor: found.length > limit ? (items.at(-1)?.id ?? null) : null };
+  const last = items.at(-1);
+  return { items, nextCursor: last && found.length > limit ? toCursor(last) : null };
 }
 
 export function handleGroups(context: Context): void {
@@ -97,7 +98,7 @@ export function handleGroups(context: Context): void {
           targetType: 'group',
           targetId: id,
           authorId: viewer.id,
-          text: `${body.name}\n${body.description}`,
+          text: groupText(body),
         });
         return findGroup(trx, viewer.id, id);
       }),

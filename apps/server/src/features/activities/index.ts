@@ -1,7 +1,7 @@
 import type { Context } from '../../context';
 import { registerContent } from '../content/content';
-import { handleEvents } from './events';
-import { handleGroups } from './groups';
+import { eventText, handleEvents } from './events';
+import { groupText, handleGroups } from './groups';
 
 export function activities(context: Context): void {
   handleGroups(context);
@@ -11,14 +11,14 @@ export function activities(context: Context): void {
     targetType: 'group',
     table: 'groups',
     author: 'ownerId',
-    text: (row) => `${row.name}\n${row.description}`,
+    text: groupText,
     link: (row) => `/activities/${row.id}`,
   });
   const events = registerContent(context, {
     targetType: 'event',
     table: 'events',
     author: 'authorId',
-    text: (row) => `${row.title}\n${row.place}`,
+    text: eventText,
     link: (row) => `/activities/${row.groupId}`,
   });
 
