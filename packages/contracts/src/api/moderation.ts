@@ -128,7 +128,7 @@ export const moderationRoutes = {
   log: route({
     method: 'GET',
     path: '/staff/moderation/decisions',
-    summary: 'Every decision, newest first',
+    summary: "Every decision about other people's content, newest first",
     query: pageQuery,
     reply: pageOf(loggedDecision),
   }),

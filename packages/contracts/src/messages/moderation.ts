@@ -28,7 +28,7 @@ export const GROUND_NAMES = {
   misleading: { en: 'False information', ar: 'معلومات مضللة' },
   privacy: { en: 'Breach of privacy', ar: 'انتهاك الخصوصية' },
   other: { en: 'Something else', ar: 'سبب آخر' },
-  same_file: { en: 'File removed before', ar: 'ملف أُزيل سابقًا' },
+  same_file: { en: 'File taken down before', ar: 'ملف حُجب سابقًا' },
   word_list: { en: 'Word list', ar: 'قائمة الكلمات' },
 } satisfies Record<Ground, Phrase>;
 

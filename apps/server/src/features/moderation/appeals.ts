@@ -9,7 +9,7 @@ import type { Db, Tables } from '../../platform/database/tables';
 import { notify } from '../notices/notify';
 import { DECISIONS_LINK, lockCase, refreshConsole } from './cases';
 import { applyRuling } from './decide';
-import { partiesTo, selectDecisions } from './decisions';
+import { notPartyTo, partiesTo, selectDecisions } from './decisions';
 
 type DecisionRow = Selectable<Tables['moderationDecisions']>;
 
@@ -64,7 +64,7 @@ export function addAppeals(context: Context): void {
 
   http.handle(moderationRoutes.appeals, ({ viewer, query }) =>
     paginate(
-      selectDecisions(db).where('appealStatus', '=', 'open').where('d.authorId', '!=', viewer.id),
+      selectDecisions(db).where('appealStatus', '=', 'open').where(notPartyTo('c', viewer.id)),
       query,
       'd.id',
       'asc',

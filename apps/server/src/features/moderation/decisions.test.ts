@@ -130,6 +130,17 @@ describe('appeals', () => {
     expect((await world.operator.call(moderationRoutes.appeals)).items).toEqual([]);
   });
 
+  it('leaves an appeal out of the list of the operator who reported the post', async () => {
+    const author = await world.citizen();
+    const post = await desk.comment(author);
+    await desk.report(world.secondOperator, post);
+    const removal = await desk.decide(post, 'remove');
+    await appeal(author, removal);
+    expect((await world.secondOperator.call(moderationRoutes.appeals)).items).toEqual([]);
+    expect(await codeOf(answer(world.secondOperator, removal, 'remove'))).toBe('own_case');
+    await answer(world.operator, removal, 'restore');
+  });
+
   it('restores the post and lifts the strike when granted, or when the removal is reversed', async () => {
     const author = await world.citizen();
     const [one, other] = [await strike(author), await strike(author)];

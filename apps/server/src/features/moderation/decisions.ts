@@ -2,7 +2,7 @@ import { moderationRoutes, type LoggedDecision } from '@lcs/contracts/api/modera
 import { reportRoutes, type Target } from '@lcs/contracts/api/reports';
 import { MAX_PAGE_SIZE } from '@lcs/contracts/fields';
 import { notFound, Refusal } from '@lcs/contracts/refusal';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Context } from '../../context';
 import { audit } from '../../platform/audit';
 import { paginate } from '../../platform/database/queries';
@@ -48,6 +48,12 @@ export async function partiesTo(
   return report ? [authorId, report.reporterId] : [authorId];
 }
 
+/** Keeps from an operator's list the cases, under that table name, that they may not decide. */
+export function notPartyTo(cases: string, operatorId: string): RawBuilder<boolean> {
+  return sql<boolean>`(${sql.ref(`${cases}.authorId`)} != ${operatorId} and not exists (
+    select from reports where case_id = ${sql.ref(`${cases}.id`)} and reporter_id = ${operatorId}))`;
+}
+
 async function caseToDecide(context: Context, trx: Db, target: Target): Promise<CaseRow> {
   const known = await lockCase(trx, target);
   const summary = await describeTarget(context, trx, target);
@@ -80,7 +86,10 @@ export function addDecisions(context: Context): void {
     });
   });
 
-  http.handle(moderationRoutes.log, ({ query }) => paginate(selectDecisions(db), query, 'd.id'));
+  // Like any author, an operator learns neither who decided about them nor of dismissed reports.
+  http.handle(moderationRoutes.log, ({ viewer, query }) =>
+    paginate(selectDecisions(db).where('d.authorId', '!=', viewer.id), query, 'd.id'),
+  );
 
   http.handle(reportRoutes.decisions, ({ viewer, query }) =>
     paginate(

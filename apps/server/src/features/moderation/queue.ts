@@ -10,7 +10,7 @@ import type { Db, Tables } from '../../platform/database/tables';
 import type { WithDates } from '../../platform/http/handler';
 import { findUser, personIn } from '../accounts/users';
 import { describeTarget, refreshConsole, type CaseRow } from './cases';
-import { selectDecisions } from './decisions';
+import { notPartyTo, selectDecisions } from './decisions';
 import { evidenceOf } from './evidence';
 import { reportStatus } from './reports';
 import { standingOf } from './standing';
@@ -88,8 +88,7 @@ export function addQueue(context: Context): void {
   http.handle(moderationRoutes.queue, async ({ viewer, query }) => {
     let open = selectCases(context, viewer.id)
       .where('openedAt', 'is not', null)
-      .where('authorId', '!=', viewer.id).where(sql<boolean>`not exists (select from reports
-        where case_id = moderation_cases.id and reporter_id = ${viewer.id})`);
+      .where(notPartyTo('moderationCases', viewer.id));
     if (query.targetType) open = open.where('targetType', '=', query.targetType);
     const { items, nextCursor } = await paginate(open, query, 'queueKey', 'asc');
     return { items, nextCursor: nextCursor && (items.at(-1)?.queueKey ?? null) };

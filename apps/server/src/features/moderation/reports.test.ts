@@ -185,6 +185,8 @@ describe('the queue', () => {
       expect((await outcome(desk.decide(post, 'restore'))).code).toBe('own_case');
       await desk.decide(post, 'restore', { by: world.secondOperator });
     }
+    const { items } = await world.operator.call(moderationRoutes.log);
+    expect(items.map(({ targetId }) => targetId)).not.toContain(own.targetId);
   });
 });
 
@@ -208,6 +210,15 @@ describe('screening', () => {
 
     await desk.decide(original, 'restore');
     expect((await desk.video(second, clip)).status).toBe('live');
+  });
+
+  it('holds a hidden file that its author deletes and posts again', async () => {
+    const author = await world.citizen();
+    const clip = await desk.newClip();
+    const original = await desk.video(author, clip);
+    await desk.crowdReport(3, original);
+    await author.call(videoRoutes.remove, { params: { id: original.id } });
+    expect((await desk.video(author, clip)).status).toBe('hidden');
   });
 
   it('queues captions and comments that hold a listed word, and leaves them up', async () => {

@@ -35,19 +35,24 @@ export async function screenText(
   });
 }
 
-/** True when this very file stands removed: a case is then open, and the caller hides the post. */
+/**
+ * True when this very file stands removed, or is hidden and posted again by the same author: a case
+ * is then open, and the caller hides the post.
+ */
 export async function holdIfRemovedBefore(
   context: Context,
   trx: Db,
   post: Post & { sha256: string },
 ): Promise<boolean> {
-  const removed = await trx
+  const earlier = await trx
     .selectFrom('moderationCases')
     .select('id')
     .where('checksums', '@>', sql<string[]>`array[${post.sha256}]::text[]`)
-    .where('visibility', '=', 'removed')
+    .where(({ or, and }) =>
+      or([and({ visibility: 'removed' }), and({ visibility: 'hidden', authorId: post.authorId })]),
+    )
     .executeTakeFirst();
-  if (!removed) return false;
+  if (!earlier) return false;
 
   const item = await caseForPost(context, trx, post);
   if (item.visibility !== 'live') return true;

@@ -6,10 +6,11 @@ const PREFIXES = ['', 'و', 'ف'].flatMap((joiner) =>
 );
 const SHORTEST_STEM = 3;
 
-/** The folded words of a text. A letter stretched to three or more counts as one. */
+/** The folded words of a text, without invisible characters. A letter stretched to three or more counts as one. */
 export function wordsOf(text: string): string[] {
   return (
     foldForSearch(text)
+      .replace(/\p{Cf}/gu, '')
       .replace(/(\p{L})\1{2,}/gu, '$1')
       .match(/[\p{L}\p{N}]+/gu) ?? []
   );
