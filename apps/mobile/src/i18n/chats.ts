@@ -22,6 +22,12 @@ export const chats = {
   write: { en: 'Write a message', ar: 'اكتب رسالة' },
   you: { en: 'You', ar: 'أنت' },
   pending: { en: 'Pending', ar: 'بانتظار الإرسال' },
+  refused: { en: 'Not sent', ar: 'لم تُرسل' },
+  unreachable: {
+    en: 'Messages can no longer be sent in this chat.',
+    ar: 'لم يعد إرسال الرسائل ممكنًا في هذه المحادثة.',
+  },
+  copy: { en: 'Copy text', ar: 'نسخ النص' },
   notSent: { en: 'Not sent. {{reason}}', ar: 'لم تُرسل. {{reason}}' },
   newMessage: { en: 'New message from {{name}}', ar: 'رسالة جديدة من {{name}}' },
   profile: { en: 'View profile', ar: 'عرض الملف الشخصي' },

@@ -25,6 +25,9 @@ export const room = z.object({
   topic: interest.nullable(),
   name: z.string().nullable().describe("A group's name."),
   other: person.nullable().describe('Who a private chat is with.'),
+  isReachable: z
+    .boolean()
+    .describe('False in a private chat after a block, or once the other account is deleted.'),
   unread: z.int().describe(`Up to ${MAX_UNREAD_COUNT}; 0 in a public room that I never opened.`),
   lastMessage: message.nullable(),
 });

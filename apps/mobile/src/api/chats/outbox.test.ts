@@ -1,10 +1,11 @@
+import { i18n } from '@lcs/client/language';
 import { keyOf, queryClient } from '@lcs/client/queries';
 import { chatRoutes } from '@lcs/contracts/api/chats';
 import { onlineManager } from '@tanstack/react-query';
-import { toLines } from '../../screens/chats/chats.model';
+import { roomPreview, toLines } from '../../screens/chats/chats.model';
 import { answerCalls } from '../../testing/render';
-import { addToHistory } from './history';
-import { flushOutbox, queueMessage, retryMessage, useOutbox } from './outbox';
+import { addToHistory, forgetOlderPages } from './history';
+import { discardMessage, flushOutbox, queueMessage, retryMessage, useOutbox } from './outbox';
 
 const SEND = 'POST /rooms/r/messages';
 const me = { id: 'me', name: 'Salma' };
@@ -76,6 +77,40 @@ it('waits on a photo while the server is out of reach, but not on one that canno
   serve(undefined, { 'GET /health': () => ({}) });
   await flushOutbox();
   expect(queue()).toMatchObject([{ photoUri: 'file:///gone.jpg', failure: expect.any(String) }]);
+});
+
+it('lets other rooms go on while one waits', async () => {
+  writeOffline({ roomId: 'stuck', text: 'a' }, { text: 'b' });
+  serve();
+  await flushOutbox();
+  expect(queue()).toMatchObject([{ roomId: 'stuck' }]);
+  discardMessage(queue()[0].clientId);
+  await jest.runOnlyPendingTimersAsync();
+});
+
+it('shows in the list of chats that a message was not sent', async () => {
+  writeOffline({ text: 'a' }, { text: 'b' });
+  const preview = () => roomPreview(i18n.t, { id: 'r', lastMessage: stored('0') }, queue(), me.id);
+  expect(preview()).toMatchObject({ lead: 'Pending', content: 'b' });
+  serve((_, count) => count === 1 && { code: 'blocked' });
+  await flushOutbox();
+  expect(preview()).toEqual({ lead: 'Not sent', content: 'a', isRefused: true });
+  discardMessage(queue()[0].clientId);
+  expect(preview()).toEqual({ lead: 'You', content: '0' });
+});
+
+it("keeps a busy room's first page small, and loses no message by it", () => {
+  const queryKey = keyOf(chatRoutes.messages, { params: { id: 'r' } });
+  const pages = () => queryClient.getQueryData(queryKey).pages;
+  queryClient.setQueryData(queryKey, { pages: [{ items: [], nextCursor: '099' }], pageParams: [] });
+  const ids = Array.from({ length: 120 }, (_, index) => String(100 + index));
+  for (const id of ids) addToHistory(stored(id));
+  expect(pages().flatMap(({ items }) => items.map(({ id }) => id))).toEqual(ids.reverse());
+  expect(pages().map(({ nextCursor }) => nextCursor)).toEqual(['170', '099']);
+
+  forgetOlderPages('r');
+  expect(pages().map(({ items }) => items.length)).toEqual([50]);
+  queryClient.removeQueries({ queryKey });
 });
 
 it('keeps a message that arrives while its history is being fetched', async () => {

@@ -1,14 +1,17 @@
 import { call } from '@lcs/client/call';
+import { i18n } from '@lcs/client/language';
 import { errorText } from '@lcs/client/translations';
 import { chatRoutes } from '@lcs/contracts/api/chats';
 import { systemRoutes } from '@lcs/contracts/api/system';
-import { isRefusal } from '@lcs/contracts/refusal';
+import { isRefusal, type Refusal } from '@lcs/contracts/refusal';
 import { SECOND_MS } from '@lcs/contracts/rules/calendar';
 import { onlineManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
+import { toast } from 'sonner-native';
 import { savedStore } from '../../storage/savedStore';
 import { uploadFile } from '../media/upload';
 import { addToHistory } from './history';
+import { isWatching } from './rooms';
 
 const RETRY_SEC = 5;
 const TOO_MANY_REQUESTS = 429;
@@ -39,59 +42,78 @@ export function discardMessage(clientId: string): void {
   }));
 }
 
-async function deliver({
-  clientId,
-  roomId,
-  text,
-  photoUri,
-  mediaId,
-}: QueuedMessage): Promise<void> {
-  if (!photoUri || mediaId) {
-    const body = { clientId, text, mediaId };
-    addToHistory(await call(chatRoutes.send, { params: { id: roomId }, body }));
-    return discardMessage(clientId);
-  }
+/** True for a failure that says nothing against the message, and that waiting may cure. */
+function isPassing(error: unknown): error is Refusal {
+  return isRefusal(error) && error.status >= TOO_MANY_REQUESTS;
+}
+
+function refuse({ clientId, roomId }: QueuedMessage, error: unknown): void {
+  const failure = errorText(error);
+  amend(clientId, { failure });
+  if (!isWatching(roomId) && !isRefusal(error, 'signed_out'))
+    toast.error(i18n.t('chats.notSent', { reason: failure }), { id: roomId });
+}
+
+async function uploadPhoto(message: QueuedMessage, photoUri: string): Promise<void> {
   try {
-    amend(clientId, { mediaId: await uploadFile('chat', photoUri) });
+    amend(message.clientId, { mediaId: await uploadFile('chat', photoUri) });
   } catch (error) {
+    if (!isRefusal(error, 'unreachable')) throw error;
     // A photo that the phone has lost looks like a dead network, and must not block the queue.
     await call(systemRoutes.health);
-    amend(clientId, { failure: errorText(error) });
+    refuse(message, error);
   }
 }
 
-let isFlushing = false;
-let retry: ReturnType<typeof setTimeout> | undefined;
+async function deliver(message: QueuedMessage): Promise<void> {
+  const { clientId, roomId, text, photoUri, mediaId } = message;
+  if (photoUri && !mediaId) return uploadPhoto(message, photoUri);
+  const body = { clientId, text, mediaId };
+  addToHistory(await call(chatRoutes.send, { params: { id: roomId }, body }));
+  discardMessage(clientId);
+}
 
-/** Sends the queue one message at a time, so that they arrive in the order they were written. */
-export async function flushOutbox(): Promise<void> {
-  if (isFlushing) return;
-  isFlushing = true;
-  clearTimeout(retry);
+const flushingRooms = new Set<string>();
+const retries = new Map<string, ReturnType<typeof setTimeout>>();
+
+/** Sends one message at a time, so that they arrive in the order they were written. */
+async function flushRoom(roomId: string): Promise<void> {
+  if (flushingRooms.has(roomId)) return;
+  flushingRooms.add(roomId);
+  clearTimeout(retries.get(roomId));
   const next = (): QueuedMessage | undefined =>
-    useOutbox.getState().queue.find(({ failure }) => !failure);
+    useOutbox.getState().queue.find((each) => each.roomId === roomId && !each.failure);
   for (let message = next(); message && onlineManager.isOnline(); message = next()) {
     try {
       await deliver(message);
     } catch (error) {
-      if (isRefusal(error) && error.status >= TOO_MANY_REQUESTS) {
-        const waitSec = Number(error.details.retryAfterSec ?? RETRY_SEC);
-        retry = setTimeout(() => void flushOutbox(), waitSec * SECOND_MS);
+      if (isPassing(error)) {
+        const waitMs = Number(error.details.retryAfterSec ?? RETRY_SEC) * SECOND_MS;
+        retries.set(
+          roomId,
+          setTimeout(() => void flushRoom(roomId), waitMs),
+        );
         break;
       }
-      amend(message.clientId, { failure: errorText(error) });
+      refuse(message, error);
     }
   }
-  isFlushing = false;
+  flushingRooms.delete(roomId);
+}
+
+/** Each room goes by itself, so that a slow photo in one holds up no other. */
+export async function flushOutbox(): Promise<void> {
+  await Promise.all(useOutbox.getState().queue.map(({ roomId }) => flushRoom(roomId)));
 }
 
 export function queueMessage(content: Pick<QueuedMessage, 'roomId' | 'text' | 'photoUri'>): void {
   const message = { ...content, clientId: randomUUID(), createdAt: new Date().toISOString() };
   useOutbox.setState(({ queue }) => ({ queue: [...queue, message] }));
-  void flushOutbox();
+  void flushRoom(content.roomId);
 }
 
+/** Its photo goes up again, since the server keeps an unsent one only for a while. */
 export function retryMessage(clientId: string): void {
-  amend(clientId, { failure: undefined });
+  amend(clientId, { failure: undefined, mediaId: undefined });
   void flushOutbox();
 }

@@ -13,7 +13,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { focusManager, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { useBrowsedCity } from '../../context/session';
-import { refetchHistory, refreshInbox } from './history';
+import { forgetOlderPages, refetchHistory, refreshInbox } from './history';
 
 /** An image's signed URL lasts at least 10 minutes. */
 const RENEW_IMAGES_MS = 9 * MINUTE_MS;
@@ -45,28 +45,34 @@ export function usePrivateRoom(userId: string): UseQueryResult<Room> {
   return useRecord(chatRoutes.openPrivate, { body: { userId } });
 }
 
-function useReadMark({ id, type }: Room, newestId: string | undefined): void {
+function useIsInView(): boolean {
   const isAppActive = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
-  const isInView = useIsFocused() && isAppActive;
+  return useIsFocused() && isAppActive;
+}
+
+function useReadMark({ id, other }: Room, messages: Message[], isInView: boolean): void {
   const markRead = useEffectEvent(() => {
-    if (!newestId) return;
+    const upTo = messages[0]?.id;
     // Offline, they simply stay unread until the next visit.
-    call(chatRoutes.markRead, { params: { id }, body: { upTo: newestId } }).then(
-      refreshInbox,
-      () => undefined,
-    );
+    if (upTo)
+      call(chatRoutes.markRead, { params: { id }, body: { upTo } }).then(
+        refreshInbox,
+        () => undefined,
+      );
   });
 
   // A shared room is marked on entering and leaving, or each message would cost a call per listener.
-  const progress = type === 'private' ? newestId : newestId !== undefined;
+  const progress = other
+    ? messages.find(({ sender }) => sender.id === other.id)?.id
+    : messages.length > 0;
   useEffect(() => {
-    if (isInView) markRead();
+    if (isInView && progress) markRead();
   }, [isInView, progress]);
   useEffect(() => {
     if (!isInView) return undefined;
     watchedRoomId = id;
     return () => {
-      watchedRoomId = undefined;
+      if (watchedRoomId === id) watchedRoomId = undefined;
       markRead();
     };
   }, [isInView, id]);
@@ -74,19 +80,26 @@ function useReadMark({ id, type }: Room, newestId: string | undefined): void {
 
 /** A room's history, newest first, kept live and marked as read while it is on screen. */
 export function useMessages(room: Room): PagedQuery<Message> {
-  const isPrivate = room.type === 'private';
-  const history = usePages(chatRoutes.messages, { params: { id: room.id } });
+  const { id, type } = room;
+  const isInView = useIsInView();
+  const history = usePages(chatRoutes.messages, { params: { id } });
+  const messages = history.data ?? [];
+  useEffect(() => () => forgetOlderPages(id), [id]);
+
+  const hasImages = messages.some(({ image }) => image);
   // Not `refetchInterval`, which would start again with every arriving message.
   useEffect(() => {
-    if (!isPrivate) return undefined;
-    const timer = setInterval(() => void refetchHistory(room.id), RENEW_IMAGES_MS);
+    if (!hasImages) return undefined;
+    const timer = setInterval(() => void refetchHistory(id), RENEW_IMAGES_MS);
     return () => clearInterval(timer);
-  }, [isPrivate, room.id]);
-  useTopic(isPrivate ? undefined : roomTopic(room.id));
-  // Covers what was said between the first fetch and the start of listening.
+  }, [hasImages, id]);
+
+  // Beneath another screen, a busy room would go on costing data.
+  useTopic(isInView && type !== 'private' ? roomTopic(id) : undefined);
+  // Covers what was said before the start of listening.
   useServerEvent(topicHeard, ({ topic }) => {
-    if (topic === roomTopic(room.id)) void refetchHistory(room.id);
+    if (topic === roomTopic(id)) void refetchHistory(id);
   });
-  useReadMark(room, history.data?.[0]?.id);
+  useReadMark(room, messages, isInView);
   return history;
 }

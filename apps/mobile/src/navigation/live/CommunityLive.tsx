@@ -1,6 +1,7 @@
 import { personName } from '@lcs/client/format';
 import { onConnected, useServerEvent } from '@lcs/client/socket';
 import { messageArrived, roomChanged } from '@lcs/contracts/api/chats';
+import { onlineManager } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
@@ -35,7 +36,11 @@ export function CommunityLive(): ReactNode {
   });
   useEffect(() => {
     void flushOutbox();
-    return onConnected(() => void flushOutbox());
+    // Some networks pass calls but no socket.
+    const stops = [onConnected, onlineManager.subscribe].map((listen) =>
+      listen(() => void flushOutbox()),
+    );
+    return () => stops.forEach((stop) => stop());
   }, []);
   return null;
 }

@@ -1,4 +1,5 @@
 import { formatDate, formatDay, formatTime } from '@lcs/client/format';
+import { SPACE } from '@lcs/client/tokens';
 import type { Room } from '@lcs/contracts/api/chats';
 import Hash from 'lucide-react-native/icons/hash';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -6,6 +7,8 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useOutbox } from '../../api/chats/outbox';
 import { useMyRooms, usePublicRooms } from '../../api/chats/rooms';
 import { Avatar } from '../../components/common/Avatar';
 import { radioChips } from '../../components/common/Chips';
@@ -24,9 +27,32 @@ function timeOrDate(moment: string): string {
   return isToday ? formatTime(moment) : formatDate(moment, 'D MMM');
 }
 
+function PreviewLine({ room }: { room: Room }): ReactNode {
+  const { t } = useTranslation();
+  const queue = useOutbox((outbox) => outbox.queue);
+  const { lead, content, isRefused } = roomPreview(t, room, queue, useMe().id);
+  const ink = isRefused ? 'red' : room.unread > 0 ? 'body' : 'muted';
+  return (
+    <Row gap="none">
+      {lead !== undefined && (
+        <>
+          <Text variant="caption" ink={ink} numberOfLines={1} style={styles.lead}>
+            {lead}
+          </Text>
+          <Text variant="caption" ink={ink} style={styles.colon}>
+            :
+          </Text>
+        </>
+      )}
+      <Text variant="caption" ink={ink} numberOfLines={1} style={styles.content}>
+        {content}
+      </Text>
+    </Row>
+  );
+}
+
 function RoomRow({ room }: { room: Room }): ReactNode {
   const { t } = useTranslation();
-  const me = useMe();
   const openLink = useOpenLink();
   const { id, other, city, topic, lastMessage, unread } = room;
   const title = roomTitle(t, room);
@@ -43,8 +69,7 @@ function RoomRow({ room }: { room: Room }): ReactNode {
       tone={city ? 'accent' : topic ? 'blue' : 'purple'}
       title={title}
       titleLines={1}
-      meta={roomPreview(t, room, me.id)}
-      metaLines={1}
+      detail={<PreviewLine room={room} />}
       trailing={status ?? undefined}
       onPress={() => openLink(`/chats/${id}`)}
     />
@@ -82,3 +107,9 @@ export function ChatsScreen(): ReactNode {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  lead: { maxWidth: '50%' },
+  colon: { marginEnd: SPACE.xs },
+  content: { flexShrink: 1 },
+});

@@ -10,6 +10,7 @@ import { Sheet, type SheetProps } from '../../components/common/Sheet';
 import { Text } from '../../components/common/Text';
 import { Photo } from '../../components/media/Photo';
 import { useOpenLink } from '../../hooks/useOpenLink';
+import { copyText } from '../../services/clipboard';
 import type { Line } from './chats.model';
 
 type Props = { line: Line } & Pick<SheetProps, 'visible' | 'onClose'>;
@@ -19,7 +20,7 @@ export function MessageSheet({ line, visible, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const openLink = useOpenLink();
   const height = useWindowDimensions().height / 2;
-  const { id, sender, text, image, failure, isMine } = line;
+  const { id, sender, text, image, failure, isMine, isQueued } = line;
 
   const action = (label: string, kind: ButtonProps['kind'], act: () => void): ReactNode => (
     <Button
@@ -47,9 +48,10 @@ export function MessageSheet({ line, visible, onClose }: Props): ReactNode {
         <>
           <Banner tone="red" text={failure} />
           {action(t('common.retry'), 'primary', () => retryMessage(id))}
-          {action(t('common.delete'), 'caution', () => discardMessage(id))}
         </>
       )}
+      {text !== '' && action(t('chats.copy'), 'secondary', () => void copyText(text))}
+      {isQueued && action(t('common.delete'), 'caution', () => discardMessage(id))}
       {!isMine && (
         <>
           {action(t('chats.profile'), 'secondary', () => openLink(`/people/${sender.id}`))}

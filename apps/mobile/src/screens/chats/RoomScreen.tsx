@@ -1,6 +1,7 @@
 import { personName } from '@lcs/client/format';
 import { MAX_MESSAGE_LENGTH, type Room } from '@lcs/contracts/api/chats';
 import type { StaticScreenProps } from '@react-navigation/native';
+import Ban from 'lucide-react-native/icons/ban';
 import Gift from 'lucide-react-native/icons/gift';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UsersRound from 'lucide-react-native/icons/users-round';
@@ -9,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { queueMessage } from '../../api/chats/outbox';
 import { useRoom } from '../../api/chats/rooms';
 import { openGiftSheet } from '../../api/gifts/giftSheet';
+import { Banner } from '../../components/common/Banner';
 import { IconButton } from '../../components/common/Button';
 import { Loaded, usableData } from '../../components/common/Loaded';
 import { Composer } from '../../components/forms/Composer';
@@ -18,7 +20,7 @@ import { roomTitle } from './chats.model';
 import { MessageList } from './MessageList';
 import { PhotoButton } from './PhotoButton';
 
-function RoomActions({ room: { id, type, other } }: { room: Room }): ReactNode {
+function RoomActions({ room: { id, type, other, isReachable } }: { room: Room }): ReactNode {
   const { t } = useTranslation();
   const openLink = useOpenLink();
   if (type === 'group')
@@ -33,11 +35,13 @@ function RoomActions({ room: { id, type, other } }: { room: Room }): ReactNode {
   const giftTarget = { toId: other.id, name: personName(other), context: `chat:${id}` };
   return (
     <>
-      <IconButton
-        glyph={Gift}
-        label={t('chats.sendGift')}
-        onPress={() => openGiftSheet(giftTarget)}
-      />
+      {isReachable && (
+        <IconButton
+          glyph={Gift}
+          label={t('chats.sendGift')}
+          onPress={() => openGiftSheet(giftTarget)}
+        />
+      )}
       <IconButton
         glyph={UserRound}
         label={t('chats.profile')}
@@ -73,7 +77,13 @@ export function RoomScreen({ route }: StaticScreenProps<{ id: string }>): ReactN
       key={room.id}
       title={roomTitle(t, room)}
       actions={<RoomActions room={room} />}
-      footer={composer}
+      footer={
+        room.isReachable ? (
+          composer
+        ) : (
+          <Banner tone="grey" icon={Ban} text={t('chats.unreachable')} />
+        )
+      }
     >
       <MessageList room={room} />
     </Frame>

@@ -7,6 +7,8 @@ import type { QueuedMessage } from '../../api/chats/outbox';
 
 /** One bubble: a stored message, or one still in the outbox. */
 export interface Line extends Pick<Message, 'id' | 'sender' | 'text' | 'image' | 'giftId'> {
+  /** Stays the same when a queued message is stored. */
+  key: string;
   createdAt: string;
   isMine: boolean;
   isQueued: boolean;
@@ -23,6 +25,7 @@ export function toLines(history: Message[], queue: QueuedMessage[], me: Person):
     .filter(({ clientId }) => !delivered.has(clientId))
     .map(({ clientId, text, photoUri, createdAt, failure }) => ({
       id: clientId,
+      clientId,
       sender: me,
       text,
       image: photoUri ? { url: photoUri, thumbnailUrl: photoUri } : null,
@@ -37,7 +40,8 @@ export function toLines(history: Message[], queue: QueuedMessage[], me: Person):
   return all.map((line, index) => {
     const startsDay = days[index] !== days[index + 1];
     const startsRun = startsDay || all[index + 1]?.sender.id !== line.sender.id;
-    return { ...line, isMine: line.sender.id === me.id, startsDay, startsRun };
+    const isMine = line.sender.id === me.id;
+    return { ...line, key: (isMine && line.clientId) || line.id, isMine, startsDay, startsRun };
   });
 }
 
@@ -47,10 +51,33 @@ export function roomTitle(t: TFunction, { other, city, topic, name }: Room): str
   return topic ? t(`auth.interests.${topic}`) : (name ?? '');
 }
 
-export function roomPreview(t: TFunction, { type, lastMessage }: Room, myId: string): string {
-  if (!lastMessage) return t('chats.noMessages');
+/** The two parts are drawn apart, since each may run in its own direction. */
+export interface Preview {
+  lead?: string;
+  content: string;
+  isRefused?: boolean;
+}
+
+/** A room's last message or, before that, whatever waits for it in the outbox. */
+export function roomPreview(
+  t: TFunction,
+  { id, type, lastMessage }: Room,
+  queue: QueuedMessage[],
+  myId: string,
+): Preview {
+  const inOneLine = (text: string, giftId?: string | null): string =>
+    text.replace(/\s+/g, ' ') || t(giftId ? 'chats.gift' : 'chats.photo');
+
+  const unsent = queue.filter(({ roomId }) => roomId === id);
+  const waiting = unsent.find(({ failure }) => failure) ?? unsent.at(-1);
+  if (waiting) {
+    const isRefused = waiting.failure !== undefined;
+    const lead = t(isRefused ? 'chats.refused' : 'chats.pending');
+    return { lead, content: inOneLine(waiting.text), isRefused };
+  }
+  if (!lastMessage) return { content: t('chats.noMessages') };
   const { sender, text, giftId } = lastMessage;
-  const content = text.replace(/\s+/g, ' ') || t(giftId ? 'chats.gift' : 'chats.photo');
-  if (sender.id === myId) return `${t('chats.you')}: ${content}`;
-  return type === 'private' ? content : `${personName(sender)}: ${content}`;
+  const content = inOneLine(text, giftId);
+  if (sender.id === myId) return { lead: t('chats.you'), content };
+  return type === 'private' ? { content } : { lead: personName(sender), content };
 }

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { chatRoutes, MAX_MESSAGE_LENGTH, roomTopic } from '@lcs/contracts/api/chats';
 import { giftRoutes } from '@lcs/contracts/api/gifts';
+import { peopleRoutes } from '@lcs/contracts/api/people';
+import { privacyRoutes } from '@lcs/contracts/api/privacy';
 import { reportRoutes } from '@lcs/contracts/api/reports';
 import { DAY_MS, MINUTE_MS } from '@lcs/contracts/rules/calendar';
 import { CITY_IDS, type CityId } from '@lcs/contracts/rules/cities';
@@ -21,11 +23,10 @@ const open = (actor: Actor, other: Actor) =>
   actor.call(chatRoutes.openPrivate, { body: { userId: other.user.id } });
 const report = (actor: Actor, targetId: string) =>
   actor.call(reportRoutes.create, { body: { targetType: 'message', targetId, reason: 'abuse' } });
-const block = (blocker: Actor, blocked: Actor) =>
-  world.context.db
-    .insertInto('blocks')
-    .values({ blockerId: blocker.user.id, blockedId: blocked.user.id, createdAt: world.now })
-    .execute();
+const block = (blocker: Actor, { user }: Actor) =>
+  blocker.call(peopleRoutes.block, { params: { id: user.id } });
+const isReachable = async (actor: Actor, id: string) =>
+  (await actor.call(chatRoutes.room, { params: { id } })).isReachable;
 
 async function privateChat(balance = 0) {
   const [one, other] = [await world.citizen({ balance }), await world.citizen({ name: 'هدى' })];
@@ -151,7 +152,9 @@ describe('a private chat', () => {
   it('passes nothing after a block, but keeps its history', async () => {
     const { one, other, id } = await privateChat();
     await say(one, id, 'قبل');
+    expect(await isReachable(one, id)).toBe(true);
     await block(other, one);
+    expect([await isReachable(one, id), await isReachable(other, id)]).toEqual([false, false]);
     for (const attempt of [
       () => say(one, id, 'بعد'),
       () => say(other, id, 'بعد'),
@@ -167,12 +170,12 @@ describe('a private chat', () => {
     await say(one, id, 'يُمحى');
     const { db, personalData } = world.context;
     const records = personalData.find(({ section }) => section === 'messages')!;
-    await records.hide!(db, one.user.id);
+    await one.call(privacyRoutes.deleteMe, { body: { pin: PIN } });
     expect(await texts(other, id)).toEqual(['يبقى']);
     await records.erase!(db, one.user.id);
     expect(await records.export(db, one.user.id)).toEqual([]);
     expect((await other.call(chatRoutes.mine)).items).toMatchObject([
-      { id, other: { id: one.user.id } },
+      { id, other: { id: one.user.id }, isReachable: false },
     ]);
   });
 });

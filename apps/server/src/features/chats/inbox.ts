@@ -43,16 +43,20 @@ async function describeRooms(
   if (ids.length === 0) return [];
   const { db } = context;
   const newest = messagesSeenBy(db, viewerId).where(inThisRoom).orderBy('id', 'desc').limit(1);
+  // From the pair, which outlasts the membership of someone whose account was erased.
+  const peer = sql`unnest(string_to_array(pair, ' ')::uuid[]) as peer_id where peer_id != ${viewerId}`;
   const rooms = await db
     .selectFrom('rooms')
     .selectAll()
     .select([
       unreadCount(db, viewerId).as('unread'),
       newest.clearSelect().select('id').as('lastMessageId'),
-      // From the pair, which outlasts the membership of someone whose account was erased.
-      sql<Room['other']>`(select ${personIn('peerId')}
-        from unnest(string_to_array(pair, ' ')::uuid[]) as peer_id
-        where peer_id != ${viewerId})`.as('other'),
+      sql<Room['other']>`(select ${personIn('peerId')} from ${peer})`.as('other'),
+      sql<boolean>`not exists (select from ${peer}
+        and ((select status from users where id = peer_id) != 'active' or exists (select from blocks
+          where (blocker_id, blocked_id) in ((peer_id, ${viewerId}), (${viewerId}, peer_id)))))`.as(
+        'isReachable',
+      ),
     ])
     .where('id', 'in', ids)
     .orderBy(sql`array_position(${ids}::uuid[], id)`)
