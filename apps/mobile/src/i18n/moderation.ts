@@ -30,6 +30,7 @@ export const moderation = {
     banned: { en: 'Your account is banned from posting', ar: 'حسابك محظور من النشر' },
   },
   strikes: { en: 'Strikes: {{strikes}} of {{most}}', ar: 'المخالفات: {{strikes}} من {{most}}' },
+  strikesPast: { en: 'Strikes: {{strikes}}', ar: 'المخالفات: {{strikes}}' },
   strikeRule: {
     en: '{{strikes}} removals within {{window}} days pause your posting for {{days}} days. A reversed removal does not count.',
     ar: '{{strikes}} مخالفات خلال {{window}} يومًا توقف النشر {{days}} أيام. لا تُحتسب المخالفة إذا أُلغي قرارها.',

@@ -48,6 +48,7 @@ export const polls = {
       other: '{{count}} إجابة',
     },
   },
+  manyAnswers: { en: '{{least}} answers or more', ar: '{{least}} إجابة أو أكثر' },
   writeAnswer: { en: 'Write an answer', ar: 'اكتب إجابة' },
   noAnswers: { en: 'No answers yet', ar: 'لا إجابات بعد' },
   noAnswersHelp: { en: 'If you know, share it.', ar: 'إن كنت تعرف الجواب فشاركنا به.' },

@@ -1,17 +1,17 @@
 import { call } from '@lcs/client/call';
 import {
+  keyOf,
+  queryClient,
   refresh,
-  useAction,
   useListedRecord,
   usePages,
-  type Action,
   type PagedQuery,
 } from '@lcs/client/queries';
 import type { Interest } from '@lcs/contracts/api/accounts';
 import { activityRoutes, type Group, type GroupEvent } from '@lcs/contracts/api/activities';
 import { chatRoutes } from '@lcs/contracts/api/chats';
 import type { BodyOf } from '@lcs/contracts/route';
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { useBrowsedCity } from '../../context/session';
 
 const GROUPS_AND_ROOMS = [activityRoutes.groups.path, chatRoutes.mine.path];
@@ -28,17 +28,22 @@ export function useEvents(id: string): PagedQuery<GroupEvent> {
   return usePages(activityRoutes.events, { params: { id } });
 }
 
-export function useJoinGroup(): Action<typeof activityRoutes.join> {
-  return useAction(activityRoutes.join, GROUPS_AND_ROOMS);
+function keepGroup(group: Group): void {
+  queryClient.setQueryData(keyOf(activityRoutes.group, { params: { id: group.id } }), group);
+  void refresh(...GROUPS_AND_ROOMS);
 }
 
-export function useLeaveGroup(): Action<typeof activityRoutes.leave> {
-  return useAction(activityRoutes.leave, GROUPS_AND_ROOMS);
+export function useMembership(id: string): UseMutationResult<Group, Error, 'join' | 'leave'> {
+  return useMutation({
+    mutationFn: (change) => call(activityRoutes[change], { params: { id } }),
+    onSuccess: keepGroup,
+    onError: () => void refresh(...GROUPS_AND_ROOMS),
+  });
 }
 
 export async function createGroup(body: BodyOf<typeof activityRoutes.createGroup>): Promise<Group> {
   const group = await call(activityRoutes.createGroup, { body });
-  void refresh(...GROUPS_AND_ROOMS);
+  keepGroup(group);
   return group;
 }
 

@@ -1,10 +1,22 @@
 import { call } from '@lcs/client/call';
-import { refresh, useListedRecord, usePages, type PagedQuery } from '@lcs/client/queries';
+import {
+  keyOf,
+  queryClient,
+  refresh,
+  useListedRecord,
+  usePages,
+  type PagedQuery,
+} from '@lcs/client/queries';
 import { pollRoutes, type Answer, type Poll, type PollKind } from '@lcs/contracts/api/polls';
 import type { BodyOf } from '@lcs/contracts/route';
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 
 const refreshPolls = (): Promise<void> => refresh(pollRoutes.list.path);
+
+function keepPoll(poll: Poll): void {
+  queryClient.setQueryData(keyOf(pollRoutes.poll, { params: { id: poll.id } }), poll);
+  void refreshPolls();
+}
 
 export function usePolls(kind: PollKind | undefined): PagedQuery<Poll> {
   return usePages(pollRoutes.list, { query: { kind } });
@@ -18,17 +30,18 @@ export function useAnswers(id: string): PagedQuery<Answer> {
   return usePages(pollRoutes.answers, { params: { id } });
 }
 
-/** Stays busy until the results are in. A refused vote fetches them too. */
+/** A refused vote stays busy until the poll is read again, since its results may now be shown. */
 export function useVote(id: string): UseMutationResult<Poll, Error, number> {
   return useMutation({
     mutationFn: (optionIndex) => call(pollRoutes.vote, { params: { id }, body: { optionIndex } }),
-    onSettled: refreshPolls,
+    onSuccess: keepPoll,
+    onError: refreshPolls,
   });
 }
 
 export async function createPoll(body: BodyOf<typeof pollRoutes.create>): Promise<Poll> {
   const poll = await call(pollRoutes.create, { body });
-  void refreshPolls();
+  keepPoll(poll);
   return poll;
 }
 

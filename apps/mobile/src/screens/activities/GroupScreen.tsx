@@ -11,8 +11,7 @@ import {
   deleteGroup,
   useEvents,
   useGroup,
-  useJoinGroup,
-  useLeaveGroup,
+  useMembership,
 } from '../../api/activities/groups';
 import { Button } from '../../components/common/Button';
 import { confirm } from '../../components/common/confirm';
@@ -64,8 +63,7 @@ function EventCard({ event }: { event: GroupEvent }): ReactNode {
 function Membership({ group: { id, name, isMember } }: { group: Group }): ReactNode {
   const { t } = useTranslation();
   const openLink = useOpenLink();
-  const joining = useJoinGroup();
-  const leaving = useLeaveGroup();
+  const membership = useMembership(id);
 
   async function leave(): Promise<void> {
     const agreed = await confirm({
@@ -74,15 +72,15 @@ function Membership({ group: { id, name, isMember } }: { group: Group }): ReactN
       action: t('activities.leave'),
       danger: true,
     });
-    if (agreed) leaving.mutate({ params: { id } }, { onError: toastError });
+    if (agreed) membership.mutate('leave', { onError: toastError });
   }
 
   if (!isMember)
     return (
       <Button
         label={t('activities.join')}
-        busy={joining.isPending}
-        onPress={() => joining.mutate({ params: { id } }, { onError: toastError })}
+        busy={membership.isPending}
+        onPress={() => membership.mutate('join', { onError: toastError })}
       />
     );
   return (
@@ -96,7 +94,7 @@ function Membership({ group: { id, name, isMember } }: { group: Group }): ReactN
       <Button
         kind="secondary"
         label={t('activities.leave')}
-        busy={leaving.isPending}
+        busy={membership.isPending}
         onPress={leave}
       />
     </Row>

@@ -56,7 +56,7 @@ export function ReportSheet(): ReactNode {
   if (!target) return null;
   return (
     <Sheet visible={isOpen} onClose={closeReport} title={t('common.report')}>
-      <ReportForm key={target.targetId} target={target} />
+      <ReportForm key={`${target.targetType}:${target.targetId}`} target={target} />
     </Sheet>
   );
 }

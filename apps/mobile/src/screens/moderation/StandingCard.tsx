@@ -23,7 +23,10 @@ export function StandingCard({ standing }: { standing: Standing }): ReactNode {
   const { strikes, suspendedUntil, isBanned } = standing;
   const level = standingLevel(standing);
   const tone = STANDING_TONES[level];
-  const count = t('moderation.strikes', { strikes, most: STRIKES_TO_SUSPEND });
+  const count = t(strikes > STRIKES_TO_SUSPEND ? 'moderation.strikesPast' : 'moderation.strikes', {
+    strikes,
+    most: STRIKES_TO_SUSPEND,
+  });
   return (
     <Card>
       <Row gap="md">

@@ -17,7 +17,7 @@ import { Text } from '../../components/common/Text';
 import { Touchable } from '../../components/common/Touchable';
 import { Row, Stack } from '../../components/layout/Stack';
 import { makeStyles } from '../../theme/theme';
-import { toResults, totalVotes } from './polls.model';
+import { tallyOf, toResults } from './polls.model';
 
 function Results({ poll }: { poll: Poll }): ReactNode {
   const { t } = useTranslation();
@@ -75,14 +75,14 @@ export function Ballot({ poll }: { poll: Poll }): ReactNode {
       {!votes && (
         <Button
           label={t('polls.vote')}
-          disabled={choice === undefined}
+          disabled={choice === undefined || poll.visibility !== 'live'}
           busy={voting.isPending}
           onPress={() => choice !== undefined && voting.mutate(choice)}
         />
       )}
       <Text variant="caption">
         {metaLine(
-          votes ? t('polls.voteCount', { count: totalVotes(votes) }) : t('polls.oneVote'),
+          tallyOf(t, poll) ?? t('polls.oneVote'),
           closesAt && t(isClosed ? 'polls.closed' : 'polls.closes', { when: formatWhen(closesAt) }),
         )}
       </Text>

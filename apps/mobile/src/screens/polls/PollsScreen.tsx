@@ -10,7 +10,7 @@ import { Pill, StatusTag } from '../../components/common/Pill';
 import { RowCard } from '../../components/list/ListRow';
 import { ListScreen } from '../../components/list/ListScreen';
 import { useOpenLink } from '../../hooks/useOpenLink';
-import { totalVotes } from './polls.model';
+import { tallyOf } from './polls.model';
 
 function PollState({ poll }: { poll: Poll }): ReactNode {
   const { t } = useTranslation();
@@ -24,16 +24,13 @@ function PollRow({ poll }: { poll: Poll }): ReactNode {
   const { t } = useTranslation();
   const openLink = useOpenLink();
   const isQuestion = poll.kind === 'question';
-  const tally = isQuestion
-    ? t('polls.answerCount', { count: poll.answerCount })
-    : poll.votes && t('polls.voteCount', { count: totalVotes(poll.votes) });
   return (
     <RowCard
       icon={isQuestion ? MessageCircleQuestionMark : Vote}
       tone={isQuestion ? 'blue' : 'accent'}
       title={poll.question}
       titleLines={3}
-      meta={metaLine(tally, personName(poll.author))}
+      meta={metaLine(tallyOf(t, poll), personName(poll.author))}
       trailing={<PollState poll={poll} />}
       onPress={() => openLink(`/polls/${poll.id}`)}
     />
