@@ -1,8 +1,10 @@
 import { i18n } from '@lcs/client/language';
+import { noticeText } from '@lcs/client/translations';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import * as SplashScreen from 'expo-splash-screen';
 import { Linking } from 'react-native';
+import { toast } from 'sonner-native';
 import { App } from './App';
 import { usePreferences } from './context/preferences';
 import { forgetSession, rememberUser, signIn } from './context/session';
@@ -180,6 +182,18 @@ it.each([
     if (problems.length > 0) broken.push({ linking, problems });
   }
   expect(broken).toEqual([]);
+});
+
+it("says so when a notice's link names no screen", async () => {
+  await signIn('token', SALMA);
+  const [notice] = sampleReplies({ filled: true })['GET /notices']().items;
+  const items = [{ ...notice, link: '/from-a-later-version' }];
+  await boot({
+    link: 'lcs://app/notices',
+    replies: { 'GET /notices': () => ({ items, nextCursor: null }) },
+  });
+  fireEvent.press(screen.getByText(noticeText(notice)));
+  expect(toast.error).toHaveBeenCalledWith(i18n.t('common.unknownLink'));
 });
 
 it('shows a closing account its own screen', async () => {

@@ -33,6 +33,11 @@ export const queryClient = new QueryClient({
   },
 });
 
+/** Whether a read failed because its record no longer exists, or is no longer ours to see. */
+export function isGone(error: unknown): boolean {
+  return isRefusal(error, 'not_found') || isRefusal(error, 'forbidden');
+}
+
 export interface ReadOptions {
   enabled?: boolean;
   refetchInterval?: number;

@@ -37,7 +37,8 @@ export function useDraftForm<Values extends object, Schema extends z.ZodType>(
   );
   const draft = JSON.stringify(Object.fromEntries(changed));
   useEffect(() => {
-    if (!isSent.current) useDrafts.setState({ [name]: JSON.parse(draft) as object });
+    if (isSent.current) return;
+    useDrafts.setState({ [name]: draft === '{}' ? undefined : (JSON.parse(draft) as object) });
   }, [name, draft]);
   return form;
 }

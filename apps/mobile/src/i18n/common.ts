@@ -53,4 +53,5 @@ export const common = {
   status: { en: 'Status', ar: 'الحالة' },
   takePhoto: { en: 'Camera', ar: 'الكاميرا' },
   title: { en: 'Title', ar: 'العنوان' },
+  unknownLink: { en: 'Update the app to open this.', ar: 'حدّث التطبيق لفتح هذا الرابط.' },
 } satisfies Strings;

@@ -41,7 +41,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               key={route.key}
               role="tab"
               aria-selected={isActive}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => {
+                navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+                navigation.navigate(name);
+              }}
               style={styles.tab}
             >
               <View style={[styles.iconHolder, isActive && styles.active]}>

@@ -33,6 +33,7 @@ function during(...stages: SessionStage[]): () => boolean {
 
 const Tabs = createBottomTabNavigator({
   tabBar: (props) => <TabBar {...props} />,
+  screenLayout: ({ children }) => <ScreenGuard>{children}</ScreenGuard>,
   screenOptions: { headerShown: false },
   screens: {
     Home: { screen: HomeScreen, linking: '' },

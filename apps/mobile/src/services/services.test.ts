@@ -6,6 +6,8 @@ import { reloadAppAsync } from 'expo';
 import { Camera } from 'expo-camera';
 import Constants from 'expo-constants';
 import { getDocumentAsync } from 'expo-document-picker';
+import { Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as Location from 'expo-location';
 import * as Network from 'expo-network';
@@ -18,6 +20,7 @@ import { asAndroid, watchSockets } from '../testing/phone';
 import { answerCalls } from '../testing/render';
 import { applyDirection } from './direction';
 import { pickPdf } from './documents';
+import { eraseLeftovers } from './leftovers';
 import { positionIfAllowed } from './location';
 import { watchNetwork } from './network';
 import { pickPhotos } from './photos';
@@ -27,6 +30,10 @@ jest.mock('expo', () => ({ reloadAppAsync: jest.fn() }));
 jest.mock('expo-camera', () => ({ Camera: { requestCameraPermissionsAsync: jest.fn() } }));
 jest.mock('expo-constants', () => ({ expoConfig: {} }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-file-system', () => ({ Paths: { cache: { list: jest.fn() } } }));
+jest.mock('expo-image', () => ({
+  Image: { clearDiskCache: jest.fn(), clearMemoryCache: jest.fn() },
+}));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
@@ -97,6 +104,22 @@ it("reads a driver's position on a timer without ever raising a dialog", async (
 });
 
 describe('photos and documents', () => {
+  it("erases the user's copies from the cache, and leaves the app's own files", async () => {
+    const erased = [];
+    const own = [
+      'Downloads',
+      'ImageManipulator',
+      'DocumentPicker',
+      'rn_image_picker_lib_temp_1.jpg',
+    ];
+    Paths.cache.list.mockReturnValue(
+      [...own, 'ExponentAsset-1.ttf'].map((name) => ({ name, delete: () => erased.push(name) })),
+    );
+    await eraseLeftovers();
+    expect(erased).toEqual(own);
+    expect(Image.clearDiskCache).toHaveBeenCalled();
+  });
+
   it('shrinks by the long side, never enlarges, and takes no more than were asked for', async () => {
     const sizes = { tall: [3000, 4000], small: [300, 200] };
     ImageManipulator.manipulate.mockImplementation((uri) => {

@@ -28,7 +28,11 @@ export function savedStore<State extends object>(
     } catch {
       // What cannot be read is lost, but the store must go on saving.
     }
-    store.subscribe((state) => void (lastWrite = AsyncStorage.setItem(key, JSON.stringify(state))));
+    store.subscribe((state) => {
+      lastWrite = AsyncStorage.setItem(key, JSON.stringify(state));
+      // A full disk fails only those who wait for `saved()`.
+      lastWrite.catch(() => undefined);
+    });
   };
   loads.push(load());
   if (scope === 'user') userResets.push(() => store.setState(initial, true));

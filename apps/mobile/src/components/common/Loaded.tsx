@@ -1,6 +1,5 @@
 import { formatWhen } from '@lcs/client/format';
-import { useIsOnline } from '@lcs/client/queries';
-import { isRefusal } from '@lcs/contracts/refusal';
+import { isGone, useIsOnline } from '@lcs/client/queries';
 import type { UseQueryResult } from '@tanstack/react-query';
 import RefreshCwOff from 'lucide-react-native/icons/refresh-cw-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -8,15 +7,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from './Banner';
 import { FailedPlacard } from './Placard';
-import { RowsSkeleton } from './Skeleton';
+import { DetailSkeleton } from './Skeleton';
 
 export type Read<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'dataUpdatedAt'> & {
   refetch: () => unknown;
 };
 
-/** The cached reply, unless the server has since said that it is gone or not ours to see. */
+/** The cached reply, unless the server has since withdrawn it. */
 export function usableData<Data>({ data, error }: Read<Data>): Data | undefined {
-  return isRefusal(error, 'not_found') || isRefusal(error, 'forbidden') ? undefined : data;
+  return isGone(error) ? undefined : data;
 }
 
 /** Says how old the cached rows are when they could not be refreshed. */
@@ -45,7 +44,7 @@ interface Props<Data> {
 /** A read's loading, failed and offline states, around what it shows once loaded. */
 export function Loaded<Data>({
   query,
-  skeleton = <RowsSkeleton count={3} />,
+  skeleton = <DetailSkeleton />,
   children,
 }: Props<Data>): ReactNode {
   const data = usableData(query);

@@ -23,11 +23,13 @@ export function StatusTag({ status, label }: { status: Status; label?: string })
   return <Pill tone={STATUSES[status].tone} label={label ?? STATUSES[status][language]} />;
 }
 
+const MOST_COUNTED = 99;
+
 export function CountBadge({ count }: { count: number }): ReactNode {
   return (
     <View style={useStyles().count}>
       <Text variant="small" ink="onAccent" centered maxFontSizeMultiplier={1.2}>
-        {Math.min(count, 99)}
+        {count > MOST_COUNTED ? `${MOST_COUNTED}+` : count}
       </Text>
     </View>
   );

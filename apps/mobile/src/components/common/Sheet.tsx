@@ -6,16 +6,20 @@ import {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import { MOTION_MS, RADIUS, SPACE } from '@lcs/client/tokens';
+import { NavigationContext } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { use, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { onBackKey } from '../../services/backKey';
 import { ForcedScheme, makeStyles, useTheme } from '../../theme/theme';
 import { InSheet } from '../forms/inSheet';
 import { Row } from '../layout/Stack';
 import { IconButton } from './Button';
+import { FaultGuard } from './FaultGuard';
 import { Text } from './Text';
+import { MAX_TITLE_SCALE } from './text.model';
 
 const TALL = ['70%'];
 
@@ -56,18 +60,25 @@ function OpenSheet({
   const sheet = useRef<BottomSheetModal>(null);
   const animation = useBottomSheetTimingConfigs({ duration: MOTION_MS });
   const close = useEffectEvent(onClose);
+  const screen = use(NavigationContext);
+  const [hasAppeared, setAppeared] = useState(false);
+  // The library cannot turn a closing sheet round, so one that is wanted again starts afresh.
+  const [isLeaving, setLeaving] = useState(false);
+  if (!visible && !isLeaving) setLeaving(true);
 
   useEffect(() => {
-    if (!visible) return sheet.current?.dismiss();
+    if (isLeaving) return undefined;
     Keyboard.dismiss();
     sheet.current?.present();
-    if (Platform.OS !== 'android') return undefined;
-    const backButton = BackHandler.addEventListener('hardwareBackPress', () => {
-      close();
-      return true;
-    });
-    return () => backButton.remove();
-  }, [visible]);
+    // A link or a notice can change the screen beneath, and its sheet would be left over the next.
+    const stops = [onBackKey(() => close()), screen?.addListener('blur', () => close())];
+    return () => stops.forEach((stop) => stop?.());
+  }, [isLeaving, screen]);
+
+  // Dismissed before it has appeared, the library's sheet never shows or closes again.
+  useEffect(() => {
+    if (isLeaving && hasAppeared) sheet.current?.dismiss();
+  }, [isLeaving, hasAppeared]);
 
   const content = (
     <View
@@ -79,12 +90,19 @@ function OpenSheet({
     >
       <View style={styles.handle} />
       <Row>
-        <Text variant="heading" style={styles.fill}>
+        <Text
+          variant="heading"
+          numberOfLines={3}
+          maxFontSizeMultiplier={MAX_TITLE_SCALE}
+          style={styles.fill}
+        >
           {title}
         </Text>
         <IconButton bare glyph={X} ink="muted" label={t('common.close')} onPress={onClose} />
       </Row>
-      <InSheet value>{children}</InSheet>
+      <InSheet value>
+        <FaultGuard>{children}</FaultGuard>
+      </InSheet>
     </View>
   );
 
@@ -107,8 +125,9 @@ function OpenSheet({
       backgroundComponent={null}
       handleComponent={null}
       style={styles.sheet}
+      onChange={() => setAppeared(true)}
       onDismiss={() => {
-        if (visible) onClose();
+        if (!isLeaving) onClose();
         onGone();
       }}
     >
@@ -127,9 +146,10 @@ function OpenSheet({
 
 /** A bottom sheet as tall as its content. Closed, it costs nothing. */
 export function Sheet(props: SheetProps): ReactNode {
-  const [isMounted, setMounted] = useState(false);
-  if (props.visible && !isMounted) setMounted(true);
-  return isMounted && <OpenSheet {...props} onGone={() => setMounted(false)} />;
+  const [{ opening, isMounted }, setLife] = useState({ opening: 0, isMounted: false });
+  if (props.visible && !isMounted) setLife({ opening: opening + 1, isMounted: true });
+  const onGone = (): void => setLife({ opening, isMounted: false });
+  return isMounted && <OpenSheet key={opening} {...props} onGone={onGone} />;
 }
 
 const useStyles = makeStyles(({ colors }) => ({

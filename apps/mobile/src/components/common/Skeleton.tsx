@@ -59,9 +59,37 @@ export function RowsSkeleton({ count = 5 }: { count?: number }): ReactNode {
               <Bone width="60%" />
               <Bone width="35%" height={12} />
             </Stack>
+            <Bone width={48} height={18} />
           </Row>
         </Card>
       ))}
+    </Skeleton>
+  );
+}
+
+const FACT_WIDTHS = ['40%', '55%', '30%', '45%'] as const;
+
+/** A detail screen: a pill and a date, a headline card, then labels beside their values. */
+export function DetailSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <Row spread>
+        <Bone width={72} height={24} />
+        <Bone width={96} />
+      </Row>
+      <Card>
+        <Bone width="70%" height={24} />
+        <Bone />
+        <Bone width="45%" />
+      </Card>
+      <Card>
+        {FACT_WIDTHS.map((width) => (
+          <Row key={width} spread>
+            <Bone width="25%" />
+            <Bone width={width} />
+          </Row>
+        ))}
+      </Card>
     </Skeleton>
   );
 }

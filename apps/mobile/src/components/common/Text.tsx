@@ -3,7 +3,7 @@ import type { Tone } from '@lcs/client/tokens';
 import { Children, type ReactNode } from 'react';
 import { Text as NativeText, useWindowDimensions, type TextProps } from 'react-native';
 import { lineHeightOf, useTheme, type TextVariant, type Theme } from '../../theme/theme';
-import { largestSizeFor, MAX_TEXT_SCALE } from './text.model';
+import { largestSizeFor, MAX_TEXT_SCALE, MAX_TITLE_SCALE } from './text.model';
 import { useOtherScript } from './useOtherScript';
 
 export type Ink = Tone | 'strong' | 'body' | 'muted' | 'onAccent' | 'onDanger';
@@ -28,7 +28,7 @@ export function Text({
   variant = 'body',
   ink = DEFAULT_INK[variant] ?? 'strong',
   centered,
-  maxFontSizeMultiplier = MAX_TEXT_SCALE,
+  maxFontSizeMultiplier = variant === 'title' ? MAX_TITLE_SCALE : MAX_TEXT_SCALE,
   ...props
 }: Props): ReactNode {
   const theme = useTheme();

@@ -19,6 +19,7 @@ const useQuestion = create<{ question?: Question; resolve?: (agreed: boolean) =>
 
 /** Asks before something that is hard to undo. `Alert` would do nothing in a browser. */
 export function confirm(question: Question): Promise<boolean> {
+  useQuestion.getState().resolve?.(false);
   return new Promise((resolve) => useQuestion.setState({ question, resolve }));
 }
 

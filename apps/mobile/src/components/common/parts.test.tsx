@@ -1,11 +1,23 @@
+import { BottomSheetModal } from '@gorhom/bottom-sheet';
 import { formatMoney, labelled, metaLine } from '@lcs/client/format';
 import { i18n } from '@lcs/client/language';
 import { Refusal } from '@lcs/contracts/refusal';
+import { NavigationContext } from '@react-navigation/native';
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Dimensions } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { asAndroid } from '../../testing/phone';
 import { renderInApp } from '../../testing/render';
+import { KeyboardSafeView } from '../layout/KeyboardSafeView';
+import { ListRow } from '../list/ListRow';
+import { NextPage } from '../list/NextPage';
+import { useSlidingBar } from '../list/useSlidingBar';
 import { OfflineStrip } from './Loaded';
+import { Sheet } from './Sheet';
 import { Text } from './Text';
+
+afterEach(() => jest.restoreAllMocks());
 
 function shown(text, variant = 'body') {
   renderInApp(<Text variant={variant}>{text}</Text>);
@@ -45,4 +57,103 @@ it('says "No connection" over cached rows only when there is none', () => {
   act(() => onlineManager.setOnline(false));
   expect(screen.getByText(/^No connection/)).toBeVisible();
   act(() => onlineManager.setOnline(true));
+});
+
+it('gives a row more lines once text is enlarged', () => {
+  const linesAt = (fontScale) => {
+    jest.spyOn(Dimensions, 'get').mockReturnValue({ width: 320, height: 640, scale: 2, fontScale });
+    render(<ListRow title="Salma" titleLines={1} />);
+    return screen.getByText('Salma').props.numberOfLines;
+  };
+  expect([linesAt(1), linesAt(2)]).toEqual([1, 2]);
+});
+
+it("offers a list's failed next page again at its foot", () => {
+  const fetchNextPage = jest.fn();
+  const error = new Refusal('unreachable');
+  render(<NextPage query={{ isFetchNextPageError: true, error, fetchNextPage }} />);
+  fireEvent.press(screen.getByText('Retry'));
+  expect(fetchNextPage).toHaveBeenCalled();
+});
+
+it("slides a list's controls away on reading on, and back on scrolling back", () => {
+  const { result } = renderHook(useSlidingBar);
+  act(() => result.current.setHeight(150));
+  const isAwayAt = (y) => {
+    const sizes = { contentSize: { height: 1800 }, layoutMeasurement: { height: 800 } };
+    act(() => result.current.onScroll({ nativeEvent: { contentOffset: { y }, ...sizes } }));
+    return result.current.isAway;
+  };
+  // Near the top, further down, a tremble, a bounce at the end and its rebound, then back up.
+  expect([100, 400, 395, 1080, 1000, 900].map(isAwayAt)).toEqual([
+    false,
+    true,
+    true,
+    true,
+    true,
+    false,
+  ]);
+});
+
+it("keeps a screen above Android's keyboard, even one that opens under it", () => {
+  asAndroid();
+  const keyboard = (event) =>
+    act(() => DeviceEventEmitter.emit(event, { endCoordinates: { height: 300 } }));
+  keyboard('keyboardDidShow');
+  render(
+    <SafeAreaInsetsContext value={{ top: 24, bottom: 48 }}>
+      <KeyboardSafeView testID="page" spare={0} />
+    </SafeAreaInsetsContext>,
+  );
+  expect(screen.getByTestId('page')).toHaveStyle({ paddingBottom: 348 });
+  keyboard('keyboardDidHide');
+  expect(screen.getByTestId('page')).toHaveStyle({ paddingBottom: 0 });
+});
+
+describe('a sheet', () => {
+  const library = () => screen.UNSAFE_getByType(BottomSheetModal);
+  const onClose = jest.fn();
+  const sheet = (visible, children) => (
+    <Sheet visible={visible} title="Gift" onClose={onClose}>
+      {children}
+    </Sheet>
+  );
+  beforeEach(() => onClose.mockClear());
+
+  it('waits to have appeared before it leaves', () => {
+    const dismiss = jest.spyOn(BottomSheetModal.prototype, 'dismiss');
+    render(sheet(true));
+    screen.rerender(sheet(false));
+    expect(dismiss).not.toHaveBeenCalled();
+    act(() => library().props.onChange(0));
+    expect(dismiss).toHaveBeenCalled();
+  });
+
+  it('opens again when it is wanted while still closing', () => {
+    const present = jest.spyOn(BottomSheetModal.prototype, 'present');
+    render(sheet(true));
+    act(() => library().props.onChange(0));
+    screen.rerender(sheet(false));
+    screen.rerender(sheet(true));
+    act(() => library().props.onDismiss());
+    expect(present).toHaveBeenCalledTimes(2);
+    expect(onClose).not.toHaveBeenCalled();
+  });
+
+  it('closes when another screen covers its own', () => {
+    const addListener = jest.fn();
+    render(<NavigationContext value={{ addListener }}>{sheet(true)}</NavigationContext>);
+    const [event, leave] = addListener.mock.lastCall;
+    leave();
+    expect([event, onClose.mock.calls.length]).toEqual(['blur', 1]);
+  });
+
+  it('shows a failure, and leaves the app running, when its content cannot be drawn', () => {
+    jest.spyOn(console, 'error').mockImplementation(() => undefined);
+    function Broken() {
+      throw new Error('Unexpected reply');
+    }
+    render(sheet(true, <Broken />));
+    expect(screen.getByText('This did not load')).toBeVisible();
+  });
 });

@@ -1,6 +1,8 @@
 import { SPACE } from '@lcs/client/tokens';
 
 export const MAX_TEXT_SCALE = 2;
+/** Titles are large already. Doubled, one word would not fit a small phone. */
+export const MAX_TITLE_SCALE = 1.4;
 
 /** Figures and their currency, as `formatMoney` writes them. */
 const AMOUNT = /\u2066[-+\d.\u00A0]+\u2069\u00A0[^\s.,،]+(\.ل)?/g;

@@ -10,7 +10,7 @@ export function toastError(error: unknown): void {
 }
 
 export function Toasts(): ReactNode {
-  const { scheme, colors, type, textStart } = useTheme();
+  const { scheme, colors, type, textStart, isRtl } = useTheme();
   return (
     <Toaster
       theme={scheme}
@@ -27,6 +27,7 @@ export function Toasts(): ReactNode {
           fontWeight: 'normal',
           color: colors.strong,
           textAlign: textStart,
+          writingDirection: isRtl ? 'rtl' : 'ltr',
         },
       }}
     />

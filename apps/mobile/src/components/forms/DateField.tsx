@@ -34,6 +34,7 @@ export function DateField({
     DateTimePickerAndroid.open({
       ...range,
       mode: part,
+      is24Hour: true,
       value: date,
       onValueChange: (_event, picked) => next(picked),
     });

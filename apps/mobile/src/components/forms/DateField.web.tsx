@@ -13,6 +13,9 @@ const INPUTS = {
   datetime: { type: 'datetime-local', pattern: 'YYYY-MM-DDTHH:mm' },
 };
 
+/** With no end, a browser takes years of six digits, which are no dates to anything else. */
+const LAST_MOMENT = '2999-12-31T23:59';
+
 export function DateField({
   mode = 'date',
   value,
@@ -39,7 +42,7 @@ export function DateField({
           type={INPUTS[mode].type}
           value={isMoment ? local(value) : value}
           min={local(min)}
-          max={local(max)}
+          max={local(max ?? (mode === 'time' ? undefined : LAST_MOMENT))}
           onChange={({ target }) =>
             onChange(isMoment && target.value ? new Date(target.value).toISOString() : target.value)
           }

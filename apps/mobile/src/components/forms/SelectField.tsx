@@ -32,12 +32,16 @@ export function PickerSheet<Value>({
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const shown = options.filter(({ label }) => foldForSearch(label).includes(foldForSearch(search)));
-  const choose = (chosen: Value): void => {
+  const close = (): void => {
     sheet.onClose();
+    setSearch('');
+  };
+  const choose = (chosen: Value): void => {
+    close();
     onChange(chosen);
   };
   return (
-    <Sheet {...sheet}>
+    <Sheet {...sheet} onClose={close}>
       {options.length >= SEARCHABLE_FROM && (
         <SearchBox label={t('common.search')} value={search} onChange={setSearch} />
       )}

@@ -1,3 +1,4 @@
+import { directionOf } from '@lcs/client/bidi';
 import type { Binding } from '@lcs/client/form';
 import { SPACE } from '@lcs/client/tokens';
 import Search from 'lucide-react-native/icons/search';
@@ -36,6 +37,8 @@ export function TextBox({
   const styles = useStyles();
   const { colors, isRtl } = useTheme();
   const [focused, setFocused] = useState(false);
+  const typed = leftToRight ? undefined : directionOf(value);
+  const startsAtRight = typed ? typed === 'rtl' : isRtl;
   return (
     <View style={useInputBox({ focused, error })}>
       {icon && <Icon glyph={icon} size={18} />}
@@ -50,7 +53,7 @@ export function TextBox({
         // Unlike text, an input's sides are not swapped in a right-to-left layout.
         style={[
           styles.input,
-          { textAlign: isRtl ? 'right' : 'left' },
+          { textAlign: startsAtRight ? 'right' : 'left' },
           input.multiline && styles.multiline,
           leftToRight && styles.leftToRight,
           style,

@@ -1,11 +1,13 @@
 import { SPACE } from '@lcs/client/tokens';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { use, useRef, useState, type ReactNode } from 'react';
+import { RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../../theme/theme';
 import { Glow } from './Glow';
 import { TopBar } from './headers';
+import { KeyboardSafeView } from './KeyboardSafeView';
+import { TabScrollsToTop } from './TabScrollsToTop';
 
 export interface FrameProps {
   /** Gives the screen a top bar with a back button. Tabs have none. */
@@ -43,20 +45,14 @@ export function Frame({ title, actions, footer, glow, children }: FrameProps): R
   const { top } = useSafeAreaInsets();
   const bottom = useBottomInset();
   return (
-    // Android draws edge to edge, so it no longer resizes the window for the keyboard.
-    <KeyboardAvoidingView
-      behavior="padding"
-      // The keyboard covers the home bar, so a footer's room for that may go beneath it.
-      keyboardVerticalOffset={footer ? -bottom : 0}
-      style={[styles.page, { paddingTop: top }]}
-    >
+    <KeyboardSafeView spare={footer ? bottom : 0} style={[styles.page, { paddingTop: top }]}>
       {glow && <Glow />}
       {title !== undefined && <TopBar title={title} actions={actions} />}
       <View style={styles.body}>{children}</View>
       {footer ? (
         <View style={[styles.footer, { paddingBottom: bottom + SPACE.md }]}>{footer}</View>
       ) : null}
-    </KeyboardAvoidingView>
+    </KeyboardSafeView>
   );
 }
 
@@ -69,9 +65,12 @@ export function Screen({
   const styles = useStyles();
   const bottom = useBottomInset();
   const pull = usePullToRefresh(onRefresh);
+  const scroller = useRef<ScrollView>(null);
   return (
     <Frame {...frame}>
+      <TabScrollsToTop target={scroller} />
       <ScrollView
+        ref={scroller}
         keyboardShouldPersistTaps="handled"
         refreshControl={onRefresh && <RefreshControl {...pull} />}
         contentContainerStyle={[
@@ -87,7 +86,7 @@ export function Screen({
 
 const useStyles = makeStyles(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.page },
-  body: { flex: 1 },
+  body: { flex: 1, overflow: 'hidden' },
   content: { flexGrow: 1, paddingHorizontal: SPACE.gutter, paddingTop: SPACE.md, gap: SPACE.md },
   footer: {
     paddingHorizontal: SPACE.gutter,

@@ -6,10 +6,9 @@ import { StyleSheet } from 'react-native';
 import { useGoBack } from '../../hooks/useGoBack';
 import { Button, IconButton } from '../common/Button';
 import { Text } from '../common/Text';
+import { MAX_TITLE_SCALE } from '../common/text.model';
 import { Row, SplitRow } from './Stack';
 
-/** Titles are large already. Doubled, one word would not fit a small phone. */
-const MAX_TITLE_SCALE = 1.4;
 const LEAST_TITLE_WIDTH = 120;
 
 export function BackButton(): ReactNode {
@@ -49,7 +48,7 @@ export function PageTitle({
 }): ReactNode {
   return (
     <SplitRow leastWidth={LEAST_TITLE_WIDTH} end={actions && <Row>{actions}</Row>}>
-      <Text variant="title" numberOfLines={2} maxFontSizeMultiplier={MAX_TITLE_SCALE}>
+      <Text variant="title" numberOfLines={2}>
         {title}
       </Text>
       {caption !== undefined && <Text variant="caption">{caption}</Text>}

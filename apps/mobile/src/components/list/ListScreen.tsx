@@ -1,9 +1,10 @@
 import { formatDay } from '@lcs/client/format';
 import type { PagedQuery } from '@lcs/client/queries';
 import { SPACE } from '@lcs/client/tokens';
-import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { Loaded, OfflineStrip, usableData } from '../common/Loaded';
 import { Placard, type PlacardProps } from '../common/Placard';
 import { RowsSkeleton } from '../common/Skeleton';
@@ -11,6 +12,13 @@ import { Text } from '../common/Text';
 import { ADD_BUTTON_SIZE, AddButton, type AddButtonProps } from '../layout/AddButton';
 import { Frame, useBottomInset, usePullToRefresh, type FrameProps } from '../layout/Screen';
 import { Stack } from '../layout/Stack';
+import { TabScrollsToTop } from '../layout/TabScrollsToTop';
+import { ControlsBar } from './ControlsBar';
+import { NextPage } from './NextPage';
+import { useSlidingBar } from './useSlidingBar';
+
+// A browser would do it for any scroll, even the one that a search's shorter list causes.
+const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
 
 interface Props<Item> extends Omit<FrameProps, 'children'> {
   query: PagedQuery<Item>;
@@ -19,7 +27,9 @@ interface Props<Item> extends Omit<FrameProps, 'children'> {
   empty: PlacardProps;
   /** The outline of the rows while they load, where they are not row cards. */
   skeleton?: ReactNode;
-  /** A title, search box and chips. It slides away with the rows. */
+  /** A title, search box and chips. They slide away on scrolling down, and return on scrolling up. */
+  controls?: ReactNode;
+  /** Anything else above the rows, such as a card or a form. It scrolls with them. */
   header?: ReactNode;
   /** Puts a date heading above each day's first row. */
   momentOf?: (item: Item) => string;
@@ -33,6 +43,7 @@ export function ListScreen<Item extends { id: string }>({
   renderItem,
   empty,
   skeleton = <RowsSkeleton />,
+  controls,
   header,
   momentOf,
   add,
@@ -42,12 +53,21 @@ export function ListScreen<Item extends { id: string }>({
   const items = usableData(query) ?? [];
   const bottom = useBottomInset() + SPACE.section + (add ? ADD_BUTTON_SIZE : 0);
   const pull = usePullToRefresh(onRefresh ?? query.refetch);
+  const list = useRef<FlashListRef<Item>>(null);
+  const bar = useSlidingBar();
+  // Enlarged, the controls would cover most of a small screen.
+  const slides = !useIsLargeText() && controls !== undefined;
   const dayOf = (item: Item | undefined): string | undefined =>
     item && momentOf && formatDay(momentOf(item));
 
   return (
     <Frame {...frame}>
+      <TabScrollsToTop target={list} />
+      {slides && <ControlsBar bar={bar}>{controls}</ControlsBar>}
       <FlashList
+        ref={list}
+        onScroll={slides ? bar.onScroll : undefined}
+        progressViewOffset={bar.height}
         data={items}
         keyExtractor={(item) => item.id}
         renderItem={({ item, index }) => (
@@ -61,9 +81,16 @@ export function ListScreen<Item extends { id: string }>({
           </Stack>
         )}
         ListHeaderComponent={
-          <Stack style={styles.header}>
+          <Stack
+            style={[
+              styles.header,
+              slides && { paddingTop: bar.height + SPACE.xs, paddingBottom: 0 },
+            ]}
+          >
+            {!slides && controls}
             {header}
             {items.length > 0 && <OfflineStrip query={query} />}
+            {slides && <View />}
           </Stack>
         }
         ListEmptyComponent={
@@ -71,11 +98,12 @@ export function ListScreen<Item extends { id: string }>({
             {() => <Placard {...empty} />}
           </Loaded>
         }
-        ListFooterComponent={query.isFetchingNextPage ? <RowsSkeleton count={1} /> : null}
+        ListFooterComponent={<NextPage query={query} />}
         onEndReached={() => query.hasNextPage && void query.fetchNextPage({ cancelRefetch: false })}
         // Otherwise a row that arrives at the top would be left above the visible part.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode={KEYBOARD_DISMISS_MODE}
         contentContainerStyle={{ paddingHorizontal: SPACE.gutter, paddingBottom: bottom }}
         {...pull}
       />

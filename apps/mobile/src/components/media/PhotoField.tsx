@@ -11,6 +11,7 @@ import { makeStyles } from '../../theme/theme';
 import { IconButton } from '../common/Button';
 import { Icon, type Glyph } from '../common/Icon';
 import { Text } from '../common/Text';
+import { MAX_TITLE_SCALE } from '../common/text.model';
 import { toastError } from '../common/toasts';
 import { Touchable } from '../common/Touchable';
 import { Field, type FieldProps } from '../forms/Field';
@@ -41,11 +42,12 @@ export function PhotoField({
   const adder = (source: PhotoSource, glyph: Glyph, label: string): ReactNode => (
     <Touchable
       aria-label={`${field.label}: ${label}`}
+      disabled={isPicking}
       onPress={() => add(source)}
       style={[styles.tile, styles.adder]}
     >
       <Icon glyph={glyph} ink="accent" size={24} />
-      <Text variant="small" ink="body" centered>
+      <Text variant="small" ink="body" centered maxFontSizeMultiplier={MAX_TITLE_SCALE}>
         {label}
       </Text>
     </Touchable>
@@ -60,6 +62,7 @@ export function PhotoField({
             <View style={styles.remove}>
               <IconButton
                 glyph={X}
+                disabled={isPicking}
                 label={t('common.removePhoto')}
                 onPress={() => onChange(value.filter((each) => each !== uri))}
               />

@@ -38,7 +38,7 @@ export function JobsScreen(): ReactNode {
               help: t('jobs.noneHelp'),
             }
       }
-      header={
+      controls={
         <CityTabHeader
           title={t('home.sections.Jobs')}
           mine={{ label: t('jobs.mine'), path: '/jobs/mine' }}

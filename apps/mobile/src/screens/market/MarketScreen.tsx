@@ -38,7 +38,7 @@ export function MarketScreen(): ReactNode {
               help: t('market.noneHelp'),
             }
       }
-      header={
+      controls={
         <CityTabHeader
           title={t('home.sections.Market')}
           mine={{ label: t('market.mine'), path: '/market/mine' }}

@@ -1,0 +1,2 @@
+/** A browser holds picked files in memory, and its downloads are the user's to keep. */
+export async function eraseLeftovers(): Promise<void> {}
