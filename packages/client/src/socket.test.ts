@@ -51,6 +51,7 @@ beforeEach(() => {
 afterEach(() => {
   stop();
   queryClient.clear();
+  vi.useRealTimers();
 });
 
 it('offers the token as a protocol, and keeps it out of the address', () => {

@@ -1,8 +1,6 @@
 import { tmpdir } from 'node:os';
-import { afterEach, expect, it, vi } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { requireFfmpeg } from './programs';
-
-afterEach(() => vi.unstubAllEnvs());
 
 it('finds ffmpeg, and names it when it is missing', async () => {
   await requireFfmpeg();
