@@ -17,6 +17,7 @@ import { nationalNumber, wallet } from './security';
 import { staffReason } from './staff';
 import { transaction, TRANSACTION_TYPES } from './wallet';
 
+export const USUAL_VOLUME_DAYS = 30;
 export const MAX_VOLUME_DAYS = 90;
 
 export const userFile = z.object({ user, wallet, staffFreezeReason: z.string().nullable() });
@@ -44,7 +45,8 @@ export const oversightRoutes = {
   users: route({
     method: 'GET',
     path: '/staff/users',
-    summary: 'Find users by phone, wallet number, national number, e-mail, id or name',
+    summary:
+      'Find users by phone, wallet number, national number, e-mail, id or name. Exact names come first',
     query: searchQuery,
     reply: pageOf(user),
   }),
@@ -109,7 +111,9 @@ export const oversightRoutes = {
     method: 'GET',
     path: '/staff/finance/volume',
     summary: 'Money moved each day, by type of transaction',
-    query: z.object({ days: z.coerce.number().int().min(1).max(MAX_VOLUME_DAYS).default(30) }),
+    query: z.object({
+      days: z.coerce.number().int().min(1).max(MAX_VOLUME_DAYS).default(USUAL_VOLUME_DAYS),
+    }),
     reply: volume,
   }),
   checkLedger: route({

@@ -6,6 +6,10 @@ import { audit } from '../../platform/audit';
 import { fromNow } from '../../platform/clock';
 import { totpFor } from './totp';
 
+/** A code of the step before or after still passes, for a phone whose clock is a little off. */
+const DRIFT_STEPS = 1;
+const GUESS_LIMIT = { limit: { max: 10, perSec: 3600 } };
+
 export function authenticator({ http, db, clock, config, sessions, personalData }: Context): void {
   http.handle(authenticatorRoutes.powers, () => Promise.resolve({}));
 
@@ -23,7 +27,7 @@ export function authenticator({ http, db, clock, config, sessions, personalData 
         if (!enrolled) throw new Refusal('forbidden');
         const totp = totpFor(config, enrolled.salt);
         const timestamp = clock.now().getTime();
-        const drift = totp.validate({ token: body.code, timestamp, window: 1 });
+        const drift = totp.validate({ token: body.code, timestamp, window: DRIFT_STEPS });
         const lastStep = totp.counter({ timestamp }) + (drift ?? 0);
         // A code works once, so one seen over a shoulder is already spent.
         if (drift === null || lastStep <= enrolled.lastStep) throw new Refusal('wrong_code');
@@ -48,22 +52,16 @@ export function authenticator({ http, db, clock, config, sessions, personalData 
       await sessions.refresh(viewer.id);
       return { staffUntil };
     },
-    { limit: { max: 10, perSec: 3600 } },
+    GUESS_LIMIT,
   );
 
   personalData.push({
     section: 'authenticator',
     tables: { authenticators: 'erased' },
-    export: async (reader, userId) => ({
-      isEnrolled:
-        (
-          await reader
-            .selectFrom('authenticators')
-            .select('userId')
-            .where('userId', '=', userId)
-            .execute()
-        ).length > 0,
-    }),
+    async export(reader, userId) {
+      const keys = reader.selectFrom('authenticators').select('userId');
+      return { isEnrolled: Boolean(await keys.where('userId', '=', userId).executeTakeFirst()) };
+    },
     hide: async (trx, userId) =>
       void (await trx.deleteFrom('authenticators').where('userId', '=', userId).execute()),
   });

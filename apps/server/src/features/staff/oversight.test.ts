@@ -83,6 +83,23 @@ it('finds a user by any identifier, or by a name however it is spelled', async (
   expect(await outcome(actor.call(oversightRoutes.users))).toMatchObject({ code: 'forbidden' });
 });
 
+it('lists exact names before similar ones, with no repeat or gap at any page size', async () => {
+  const ids: string[] = [];
+  for (const name of ['هدى الككلي', 'الككلي هدى', 'هدي الككلى', 'هدى فرج الككلي'])
+    ids.push((await world.citizen({ name })).user.id);
+  for (const limit of [1, 2, 3, 4]) {
+    const found: string[] = [];
+    let cursor: string | undefined;
+    do {
+      const query = { q: 'هدى الككلي', limit, cursor };
+      const { items, nextCursor } = await world.operator.call(oversightRoutes.users, { query });
+      found.push(...items.map(({ id }) => id));
+      cursor = nextCursor ?? undefined;
+    } while (cursor);
+    expect(found).toEqual([ids[2], ids[0], ids[3], ids[1]]);
+  }
+});
+
 it('keeps a staff freeze until staff lift it, and logs both', async () => {
   const actor = await world.citizen({ balance: 5000 });
   const params = { id: actor.user.id };
