@@ -11,12 +11,19 @@ export function Button({
   kind = 'primary',
   icon: Icon,
   busy,
-  disabled,
+  onClick,
   children,
   ...rest
 }: ButtonProps): ReactNode {
   return (
-    <button type="button" className={`button ${kind}`} disabled={disabled || busy} {...rest}>
+    <button
+      type="button"
+      className={`button ${kind}`}
+      // Not `disabled`, which would drop the keyboard's focus.
+      aria-disabled={busy}
+      onClick={busy ? undefined : onClick}
+      {...rest}
+    >
       {busy ? (
         <LoaderCircle size={18} className="spin" aria-hidden />
       ) : (

@@ -1,31 +1,66 @@
 import { X } from 'lucide-react';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode, type SyntheticEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
+import { Banner } from './states';
 
-function open(dialog: HTMLDialogElement | null): void {
-  dialog?.showModal();
-  dialog?.querySelector<HTMLElement>('input, textarea, select')?.focus();
+function open(dialog: HTMLDialogElement): () => void {
+  dialog.showModal();
+  dialog.querySelector<HTMLElement>('input, textarea, select')?.focus();
+  // Closing it, and not just removing it, gives the focus back to the button that opened it.
+  return () => dialog.close();
+}
+
+interface Props {
+  title: string;
+  /** Closing then asks first. */
+  hasTyping: boolean;
+  onClose: () => void;
+  children: ReactNode;
 }
 
 /** Open for as long as it is mounted. */
-export function Dialog({
-  title,
-  onClose,
-  children,
-}: {
-  title: string;
-  onClose: () => void;
-  children: ReactNode;
-}): ReactNode {
+export function Dialog({ title, hasTyping, onClose, children }: Props): ReactNode {
   const { t } = useTranslation();
+  const [isAsking, setAsking] = useState(false);
+
+  function leave(event: SyntheticEvent): void {
+    if (!hasTyping || isAsking) return onClose();
+    event.preventDefault();
+    setAsking(true);
+  }
+
   return (
-    <dialog ref={open} className="card" aria-label={title} onClose={onClose}>
+    <dialog
+      ref={open}
+      className="card"
+      aria-label={title}
+      onCancel={leave}
+      onClose={onClose}
+      onInput={() => setAsking(false)}
+    >
       <div className="stack">
-        <header className="row spread">
+        <header>
           <h2>{title}</h2>
-          <Button kind="secondary" icon={X} aria-label={t('common.close')} onClick={onClose} />
+          <Button kind="secondary" icon={X} aria-label={t('common.close')} onClick={leave} />
         </header>
+        {isAsking && (
+          <Banner
+            tone="amber"
+            action={
+              <>
+                <Button kind="secondary" autoFocus onClick={() => setAsking(false)}>
+                  {t('common.keepEditing')}
+                </Button>
+                <Button kind="secondary" onClick={onClose}>
+                  {t('common.discard')}
+                </Button>
+              </>
+            }
+          >
+            {t('common.askToDiscard')}
+          </Banner>
+        )}
         {children}
       </div>
     </dialog>

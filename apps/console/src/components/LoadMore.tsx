@@ -3,8 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
 
+export type Paging = Pick<
+  PagedQuery<unknown>,
+  'hasNextPage' | 'isFetchingNextPage' | 'fetchNextPage'
+>;
+
 /** Fetches a list's next page, while there is one. */
-export function LoadMore<Item>({ query }: { query: PagedQuery<Item> }): ReactNode {
+export function LoadMore({ query }: { query: Paging }): ReactNode {
   const { t } = useTranslation();
   if (!query.hasNextPage) return null;
   return (

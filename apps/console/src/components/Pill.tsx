@@ -1,6 +1,7 @@
 import { useLanguage } from '@lcs/client/language';
 import { STATUSES, type Status } from '@lcs/client/statuses';
 import type { Tone } from '@lcs/client/tokens';
+import { isolateLtr } from '@lcs/contracts/rules/typedInput';
 import type { ReactNode } from 'react';
 
 export function Pill({ tone, children }: { tone: Tone; children: ReactNode }): ReactNode {
@@ -16,12 +17,13 @@ export function StatusTag({ status, label }: { status: Status; label?: string })
   return <Pill tone={STATUSES[status].tone}>{label ?? STATUSES[status][language]}</Pill>;
 }
 
-/** For a page's `Badge`: how many cases wait, from the first page of its queue. */
+/** For a page's `Badge`: how many cases wait, from the first pages of its queues. */
 export function WaitingCount({
-  query,
+  queues,
 }: {
-  query: { data?: unknown[]; hasNextPage: boolean };
+  queues: { data?: unknown[]; hasNextPage: boolean }[];
 }): ReactNode {
-  const count = query.data?.length ?? 0;
-  return count > 0 && <Pill tone="accent">{query.hasNextPage ? `${count}+` : count}</Pill>;
+  const count = queues.reduce((sum, { data = [] }) => sum + data.length, 0);
+  const hasMore = queues.some((queue) => queue.hasNextPage);
+  return count > 0 && <Pill tone="accent">{isolateLtr(`${count}${hasMore ? '+' : ''}`)}</Pill>;
 }

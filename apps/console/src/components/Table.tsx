@@ -1,14 +1,14 @@
-import type { PagedQuery } from '@lcs/client/queries';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LoadMore } from './LoadMore';
-import { Empty, Loaded } from './states';
+import { LoadMore, type Paging } from './LoadMore';
+import { Empty, Loaded, NothingWaiting, type Read } from './states';
 
 interface Props<Item> {
-  query: PagedQuery<Item>;
+  query: Read<Item[]> & Paging;
   /** Each heading, and what a row shows under it. */
   columns: [heading: string, cell: (item: Item) => ReactNode][];
   actions?: (item: Item) => ReactNode;
+  /** Without it, the list is a queue. */
   empty?: string;
 }
 
@@ -26,9 +26,11 @@ export function Table<Item extends { id: string }>({
         <thead>
           <tr>
             {columns.map(([heading]) => (
-              <th key={heading}>{heading}</th>
+              <th key={heading} scope="col">
+                {heading}
+              </th>
             ))}
-            {actions && <th>{t('common.actions')}</th>}
+            {actions && <th scope="col">{t('common.actions')}</th>}
           </tr>
         </thead>
         <tbody>
@@ -50,13 +52,10 @@ export function Table<Item extends { id: string }>({
       </table>
     </div>
   );
+  const nothing = empty ? <Empty>{empty}</Empty> : <NothingWaiting />;
   return (
     <>
-      <Loaded query={query}>
-        {(items) =>
-          items.length > 0 ? table(items) : <Empty>{empty ?? t('common.nothingWaiting')}</Empty>
-        }
-      </Loaded>
+      <Loaded query={query}>{(items) => (items.length > 0 ? table(items) : nothing)}</Loaded>
       <LoadMore query={query} />
     </>
   );

@@ -1,5 +1,8 @@
 import type { Binding, Form } from '@lcs/client/form';
-import { useId, type ComponentProps, type ReactNode } from 'react';
+import type { Search } from '@lcs/client/useSearch';
+import { searchQuery } from '@lcs/contracts/fields';
+import { ChevronDown } from 'lucide-react';
+import { useEffect, useId, useRef, useState, type ComponentProps, type ReactNode } from 'react';
 import { Button, type ButtonProps } from './Button';
 import { Banner } from './states';
 
@@ -47,21 +50,33 @@ export function TextField({
   multiline,
   ...input
 }: TextFieldProps): ReactNode {
+  const isNumber = input.type === 'tel' || input.inputMode !== undefined;
+  const wordsDirection = value ? 'auto' : undefined;
   const shared = {
     value,
-    dir: value ? 'auto' : undefined,
+    dir: isNumber ? 'ltr' : wordsDirection,
     onChange: (event: { target: { value: string } }) => onChange(event.target.value),
   };
   return (
     <Field label={label} hint={hint} error={error}>
       {(wiring) =>
         multiline ? (
-          <textarea rows={3} autoFocus={input.autoFocus} {...wiring} {...shared} />
+          <textarea rows={3} {...wiring} {...shared} />
         ) : (
-          <input {...wiring} {...shared} {...input} />
+          <input autoComplete="off" {...wiring} {...shared} {...input} />
         )
       }
     </Field>
+  );
+}
+
+export function SearchField({
+  search: { value, onChange },
+  ...field
+}: Labelled & { search: Search; autoFocus?: boolean }): ReactNode {
+  const maxLength = searchQuery.shape.q.unwrap().maxLength ?? undefined;
+  return (
+    <TextField type="search" maxLength={maxLength} value={value} onChange={onChange} {...field} />
   );
 }
 
@@ -75,20 +90,23 @@ export function SelectField<Value>({
   return (
     <Field {...field}>
       {(wiring) => (
-        <select
-          {...wiring}
-          value={chosen}
-          onChange={({ target }) =>
-            onChange((options[Number(target.value)] as Option<Value>).value)
-          }
-        >
-          {chosen < 0 && <option value={-1} disabled />}
-          {options.map(({ label }, index) => (
-            <option key={label} value={index}>
-              {label}
-            </option>
-          ))}
-        </select>
+        <div className="select">
+          <select
+            {...wiring}
+            value={chosen}
+            onChange={({ target }) =>
+              onChange((options[Number(target.value)] as Option<Value>).value)
+            }
+          >
+            {chosen < 0 && <option value={-1} disabled />}
+            {options.map(({ label }, index) => (
+              <option key={label} value={index}>
+                {label}
+              </option>
+            ))}
+          </select>
+          <ChevronDown size={18} aria-hidden />
+        </div>
       )}
     </Field>
   );
@@ -111,7 +129,7 @@ export function FilterChips<Value>({
   options,
   value,
   onChange,
-}: Binding<Value> & { options: Option<Value>[] }): ReactNode {
+}: Binding<Value> & { options: (Option<Value> & { badge?: ReactNode })[] }): ReactNode {
   return (
     <div className="row">
       {options.map((option) => (
@@ -123,6 +141,7 @@ export function FilterChips<Value>({
           onClick={() => onChange(option.value)}
         >
           {option.label}
+          {option.badge}
         </button>
       ))}
     </div>
@@ -139,13 +158,22 @@ interface FormBodyProps {
 }
 
 export function FormBody({ form, submit, kind, extra, children }: FormBodyProps): ReactNode {
+  const element = useRef<HTMLFormElement>(null);
+  const [attempts, setAttempts] = useState(0);
+  // In a long form on a phone, the field at fault may be out of sight.
+  useEffect(() => {
+    if (attempts > 0 && !form.isSubmitting)
+      element.current?.querySelector<HTMLElement>('[aria-invalid=true]')?.focus();
+  }, [attempts, form.isSubmitting]);
   return (
     <form
+      ref={element}
       className="stack"
       noValidate
       onSubmit={(event) => {
         event.preventDefault();
         form.submit();
+        setAttempts(attempts + 1);
       }}
     >
       {children}

@@ -1,65 +1,126 @@
 import type { Tone } from '@lcs/client/tokens';
 import { errorText } from '@lcs/client/translations';
-import type { UseQueryResult } from '@tanstack/react-query';
-import { Inbox } from 'lucide-react';
-import type { ReactNode } from 'react';
+import { CircleAlert, Inbox, WifiOff, type LucideIcon } from 'lucide-react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLinkState } from '../shell/link';
 import { Button } from './Button';
+
+interface BannerProps extends Pick<ComponentProps<'div'>, 'role' | 'children'> {
+  tone?: Tone;
+  icon?: LucideIcon;
+  action?: ReactNode;
+}
 
 export function Banner({
   tone = 'blue',
+  icon: Icon,
+  action,
   children,
-}: {
-  tone?: Tone;
-  children: ReactNode;
-}): ReactNode {
+  ...rest
+}: BannerProps): ReactNode {
   return (
     <div
       className="banner"
       role={tone === 'red' ? 'alert' : 'status'}
       style={{ color: `var(--${tone})` }}
+      {...rest}
     >
-      {children}
+      <p>
+        {Icon && <Icon size={20} aria-hidden />}
+        <span>{children}</span>
+      </p>
+      {action}
     </div>
   );
 }
 
 export function Loading(): ReactNode {
   const { t } = useTranslation();
-  return <div className="card skeleton" role="progressbar" aria-label={t('common.loading')} />;
+  return (
+    <div className="card stack skeleton" role="progressbar" aria-label={t('common.loading')}>
+      <div />
+      <div />
+      <div />
+    </div>
+  );
 }
 
-export function Empty({ children }: { children: ReactNode }): ReactNode {
+export function Empty({
+  icon: Icon = Inbox,
+  children,
+}: {
+  icon?: LucideIcon;
+  children: ReactNode;
+}): ReactNode {
   return (
     <div className="card empty">
-      <Inbox size={38} aria-hidden />
+      <Icon size={38} aria-hidden />
       {children}
     </div>
   );
 }
 
-interface Props<Data> {
-  query: Pick<UseQueryResult<Data>, 'data' | 'error'> & { refetch: () => unknown };
-  children: (data: Data) => ReactNode;
+/** An empty queue, which is only good news while new cases can arrive. */
+export function NothingWaiting(): ReactNode {
+  const { t } = useTranslation();
+  return useLinkState() === 'live' ? (
+    <Empty>{t('common.nothingWaiting')}</Empty>
+  ) : (
+    <Empty icon={WifiOff}>{t('common.nothingHeard')}</Empty>
+  );
+}
+
+function RetryButton({ onRetry }: { onRetry: () => unknown }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Button kind="secondary" onClick={() => onRetry()}>
+      {t('common.retry')}
+    </Button>
+  );
+}
+
+export function Failed({
+  onRetry,
+  children,
+}: {
+  onRetry: () => unknown;
+  children: string;
+}): ReactNode {
+  return (
+    <Empty icon={CircleAlert}>
+      <p role="alert">{children}</p>
+      <RetryButton onRetry={onRetry} />
+    </Empty>
+  );
+}
+
+export interface Read<Data> {
+  data: Data | undefined;
+  error: Error | null;
+  refetch: () => unknown;
 }
 
 /** A read's loading and failed states, around what it shows once loaded. */
 export function Loaded<Data>({
   query: { data, error, refetch },
   children,
-}: Props<Data>): ReactNode {
-  const { t } = useTranslation();
+}: {
+  query: Read<Data>;
+  children: (data: Data) => ReactNode;
+}): ReactNode {
+  const isCutOff = useLinkState() === 'cutOff';
+  if (data === undefined)
+    return error ? <Failed onRetry={refetch}>{errorText(error)}</Failed> : <Loading />;
   return (
     <>
-      {error && (
-        <Banner tone="red">
+      {/* While cut off, the warning above every page says the same. */}
+      {error && !isCutOff && (
+        <Banner tone="red" action={<RetryButton onRetry={refetch} />}>
           {errorText(error)}
-          <Button kind="secondary" onClick={() => refetch()}>
-            {t('common.retry')}
-          </Button>
         </Banner>
       )}
-      {data === undefined ? !error && <Loading /> : children(data)}
+      {children(data)}
     </>
   );
 }

@@ -13,7 +13,7 @@ export const commerce = {
     en: 'Shares: {{sold}} of {{total}}, at {{price, money}}',
     ar: 'الأسهم: {{sold}} من {{total}}، بسعر {{price, money}}',
   },
-  closesAt: { en: 'Closing date', ar: 'موعد الإغلاق' },
+  closes: { en: 'Closing: {{closesAt, when}}', ar: 'الإغلاق: {{closesAt, when}}' },
   queues: {
     draft: { en: 'To review', ar: 'بانتظار المراجعة' },
     funded: { en: 'To release', ar: 'بانتظار الصرف' },

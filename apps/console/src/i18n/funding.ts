@@ -20,6 +20,14 @@ export const funding = {
       en: 'Copy it from the bank’s statement. The user declared {{amount, money}}.',
       ar: 'انقله من كشف المصرف. صرّح المستخدم بمبلغ {{amount, money}}.',
     },
+    more: {
+      en: 'You are crediting {{amount, money}}, which is {{difference, money}} more than declared.',
+      ar: 'ستضيف {{amount, money}}، وهو أكثر من المصرّح به بمقدار {{difference, money}}.',
+    },
+    less: {
+      en: 'You are crediting {{amount, money}}, which is {{difference, money}} less than declared.',
+      ar: 'ستضيف {{amount, money}}، وهو أقل من المصرّح به بمقدار {{difference, money}}.',
+    },
     bankRefHint: { en: 'Each reference works once.', ar: 'يُقبل كل مرجع مرة واحدة.' },
     thresholds: {
       en: 'A second operator must approve past {{toOneUser, money}} a day to one user, or {{byOneOperator, money}} a day from one operator.',
@@ -44,12 +52,22 @@ export const funding = {
     giftBalance: { en: 'From the gift balance', ar: 'من رصيد الهدايا' },
     balance: { en: 'From the main balance', ar: 'من الرصيد الأساسي' },
     until: { en: 'Until {{expiresAt, when}}', ar: 'حتى {{expiresAt, when}}' },
+    approves: {
+      bank: {
+        en: 'Next, have the bank send it, and record the transfer under Approved.',
+        ar: 'بعد الموافقة اطلب من المصرف إرسال المبلغ، ثم سجّل الحوالة في «تمت الموافقة».',
+      },
+      cash: {
+        en: 'The user gets a pickup code, to show when they collect the cash.',
+        ar: 'يصل إلى المستخدم رمز يقدّمه عند استلام المبلغ.',
+      },
+    },
     deposit: { en: 'Record the transfer', ar: 'تسجيل الحوالة' },
     depositHint: {
       en: 'From the bank’s confirmation, once it has sent the money.',
       ar: 'من إشعار المصرف، بعد أن يرسل المبلغ.',
     },
-    handOver: { en: 'Pay in cash', ar: 'صرف نقدًا' },
+    handOver: { en: 'Pay in cash', ar: 'الصرف نقدًا' },
     pickupCode: { en: 'Pickup code', ar: 'رمز الاستلام' },
     pickupHint: {
       en: 'Ask the customer for it. Hand the cash over only once it is accepted.',
@@ -63,6 +81,7 @@ export const funding = {
   },
   gifts: {
     title: { en: 'Gift catalogue', ar: 'قائمة الهدايا' },
+    add: { en: 'Add a gift', ar: 'إضافة هدية' },
     none: { en: 'No gifts yet. Add the first.', ar: 'لا هدايا بعد. أضف أول هدية.' },
     price: { en: 'Price', ar: 'السعر' },
     typedPrice: { en: 'Price (LYD)', ar: 'السعر (د.ل)' },
@@ -95,6 +114,7 @@ export const funding = {
   },
   partners: {
     title: { en: 'Banks and agents', ar: 'المصارف والوكلاء' },
+    add: { en: 'Add a bank or agent', ar: 'إضافة مصرف أو وكيل' },
     none: {
       en: 'No partners yet, so users have nowhere to pay in. Add the first.',
       ar: 'لا شركاء بعد، فلا يجد المستخدمون أين يودعون. أضف أول شريك.',

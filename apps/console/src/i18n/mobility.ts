@@ -2,18 +2,36 @@ import type { Strings } from '@lcs/client/translations';
 
 export const mobility = {
   dispatch: { en: 'Ambulance', ar: 'غرفة الإسعاف' },
-  waited: { en: 'Waiting for', ar: 'مدة الانتظار' },
+  progress: { en: 'Status and wait', ar: 'الحالة والمدة' },
+  caller: { en: 'Caller', ar: 'صاحب الطلب' },
   place: { en: 'Place and note', ar: 'المكان والملاحظة' },
   near: { en: 'near {{city}}', ar: 'قرب {{city}}' },
   untaken: { en: 'Needs an ambulance', ar: 'ينتظر الإسعاف' },
+  untakenCount: {
+    en: { one: 'Someone needs an ambulance.', other: '{{count}} people need an ambulance.' },
+    ar: {
+      zero: 'لا طلبات إسعاف.',
+      one: 'طلب إسعاف ينتظر.',
+      two: 'طلبا إسعاف ينتظران.',
+      few: '{{count}} طلبات إسعاف تنتظر.',
+      many: '{{count}} طلب إسعاف ينتظر.',
+      other: '{{count}} طلب إسعاف ينتظر.',
+    },
+  },
+  openBoard: { en: 'Open the board', ar: 'افتح الغرفة' },
   dispatched: { en: 'Dispatch', ar: 'أرسل الإسعاف' },
   arrived: { en: 'It has arrived', ar: 'وصل الإسعاف' },
   close: { en: 'Close the request', ar: 'أغلق الطلب' },
-  testSound: { en: 'Test the sound', ar: 'جرّب الصوت' },
-  soundHelp: {
-    en: 'After a reload, the browser is silent until you click on the page once.',
-    ar: 'بعد إعادة تحميل الصفحة يبقى المتصفح صامتًا حتى تنقر عليها مرة.',
+  closeUntaken: {
+    en: 'No ambulance has been sent. Speak to the caller before you close this.',
+    ar: 'لم يُرسل إسعاف لهذا الطلب. اتصل بصاحبه قبل إغلاقه.',
   },
+  testSound: { en: 'Test the sound', ar: 'جرّب الصوت' },
+  muted: {
+    en: 'The alarm is silent until you click on the page.',
+    ar: 'التنبيه صامت حتى تنقر على الصفحة.',
+  },
+  soundOn: { en: 'The sound is on.', ar: 'صوت التنبيه يعمل.' },
   lines: { en: 'Public lines', ar: 'خطوط النقل' },
   addLine: { en: 'Add a line', ar: 'إضافة خط' },
   noLines: { en: 'No lines yet.', ar: 'لا خطوط بعد.' },
@@ -22,5 +40,6 @@ export const mobility = {
     en: 'One on each line, in order, like: Martyrs’ Square: 32.895, 13.181',
     ar: 'محطة في كل سطر بالترتيب، مثل: ميدان الشهداء: \u206632.895, 13.181\u2069',
   },
+  unreadStop: { en: 'Could not read “{{unread}}”.', ar: 'تعذّرت قراءة «{{unread}}».' },
   departures: { en: 'Departures', ar: 'أوقات الانطلاق' },
 } satisfies Strings;

@@ -113,7 +113,6 @@ export const moderation = {
   },
 
   item: { en: 'Item', ar: 'العنصر' },
-  unnamedOperator: { en: 'Operator {{tag}}', ar: 'الموظف {{tag}}' },
   operator: { en: 'Operator', ar: 'الموظف' },
   noDecisions: { en: 'No decisions yet.', ar: 'لا قرارات بعد.' },
   removeUnreported: { en: 'Remove an unreported item', ar: 'إزالة عنصر لم يُبلَّغ عنه' },

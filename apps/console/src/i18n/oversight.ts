@@ -5,6 +5,7 @@ export const oversight = {
   birthDate: { en: 'Date of birth', ar: 'تاريخ الميلاد' },
   verification: {
     title: { en: 'Verification', ar: 'التوثيق' },
+    pending: { en: 'Verification pending', ar: 'التوثيق قيد المراجعة' },
     photos: { en: 'Photos', ar: 'الصور' },
     document: { en: 'Document', ar: 'المستند' },
     selfie: { en: 'Selfie', ar: 'صورة الوجه' },
@@ -25,6 +26,7 @@ export const oversight = {
       ar: 'بالاسم أو رقم الهاتف أو رقم المحفظة أو الرقم الوطني أو البريد',
     },
     none: { en: 'No user matches.', ar: 'لا يوجد مستخدم مطابق.' },
+    backToSearch: { en: 'Back to the search', ar: 'رجوع إلى البحث' },
     walletNumber: { en: 'Wallet number', ar: 'رقم المحفظة' },
     email: { en: 'E-mail', ar: 'البريد الإلكتروني' },
     joined: { en: 'Joined', ar: 'تاريخ الانضمام' },

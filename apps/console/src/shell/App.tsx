@@ -1,20 +1,17 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Toaster } from 'sonner';
 import { Router } from 'wouter';
-import { useAppearance } from './appearance';
+import { directionOf, schemeOf, useAppearance } from './appearance';
 import { AuthenticatorGate } from './AuthenticatorGate';
 import { Desk } from './Desk';
-import { useToken } from './session';
+import { useSession } from './session';
 import { SignIn } from './SignIn';
 
 export function App(): ReactNode {
-  const { t } = useTranslation();
-  const token = useToken();
-  const { scheme, language } = useAppearance();
+  const { token } = useSession();
+  const appearance = useAppearance();
   return (
     <Router base="/console">
-      <title>{t('shell.title')}</title>
       {token ? (
         <AuthenticatorGate>
           <Desk token={token} />
@@ -22,7 +19,12 @@ export function App(): ReactNode {
       ) : (
         <SignIn />
       )}
-      <Toaster theme={scheme} dir={language === 'ar' ? 'rtl' : 'ltr'} position="bottom-center" />
+      <Toaster
+        theme={schemeOf(appearance)}
+        dir={directionOf(appearance)}
+        position="bottom-center"
+        toastOptions={{ style: { font: 'inherit' } }}
+      />
     </Router>
   );
 }

@@ -1,88 +1,72 @@
 import { refresh } from '@lcs/client/queries';
 import { keepSocketOpen, useServerEvent } from '@lcs/client/socket';
 import { staffQueueChanged } from '@lcs/contracts/api/staff';
-import { LogOut } from 'lucide-react';
-import { Fragment, Suspense, useEffect, type ReactNode } from 'react';
+import { Suspense, useEffect, useRef, type ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
-import { Link, Redirect, Route, Switch, useLocation } from 'wouter';
+import { Redirect, Route, Switch, useLocation } from 'wouter';
+import { OpenAction } from '../components/ActionDialog';
 import { Button } from '../components/Button';
-import { Loading } from '../components/states';
-import { commercePages } from '../pages/commerce/index';
-import { fundingPages } from '../pages/funding/index';
-import { mobilityPages } from '../pages/mobility/index';
-import { moderationPages } from '../pages/moderation/index';
-import { oversightPages } from '../pages/oversight/index';
-import { walletPages } from '../pages/wallet/index';
-import { AppearanceButtons } from './AppearanceButtons';
-import type { ConsolePage } from './page';
-import { signOut } from './session';
+import { Failed, Loading } from '../components/states';
+import { QUEUES, RECORDS, type ConsolePage } from '../pages/index';
+import { useUntaken } from '../pages/mobility/board';
+import { DISPATCH_PATH, DispatchAlarm } from '../pages/mobility/DispatchAlarm';
+import { LinkWarning } from './LinkWarning';
+import { Sidebar } from './Sidebar';
 
-const PAGES = [
-  ...mobilityPages,
-  ...fundingPages,
-  ...walletPages,
-  ...moderationPages,
-  ...commercePages,
-  ...oversightPages,
-];
-/** Pages with a badge are queues, where cases wait. They come before the records and the lists. */
-const GROUPS = [PAGES.filter(({ Badge }) => Badge), PAGES.filter(({ Badge }) => !Badge)];
-
-/** On a phone the links are one row that scrolls. */
-function keepInView(link: HTMLAnchorElement | null): void {
-  link?.scrollIntoView({ block: 'nearest', inline: 'center' });
-}
-
-function PageLink({ path, title, icon: Icon, Badge }: ConsolePage): ReactNode {
+function OpenPage({ title, Component }: ConsolePage): ReactNode {
   const { t } = useTranslation();
-  const isOpen = useLocation()[0].startsWith(path);
+  const { length: untaken } = useUntaken();
+  const alarm = untaken > 0 ? `(${untaken}) ` : '';
   return (
-    <Link href={path} aria-current={isOpen && 'page'} ref={isOpen ? keepInView : undefined}>
-      <Icon size={20} aria-hidden />
-      <span>{t(title)}</span>
-      {Badge && <Badge />}
-    </Link>
+    <>
+      <title>{`${alarm}${t(title)} · ${t('shell.title')}`}</title>
+      <h1>{t(title)}</h1>
+      {/* A page that breaks, or whose code cannot be fetched, must not take the alarm with it. */}
+      <ErrorBoundary
+        fallback={<Failed onRetry={() => location.reload()}>{t('shell.pageBroke')}</Failed>}
+      >
+        <Suspense fallback={<Loading />}>
+          <Component />
+        </Suspense>
+      </ErrorBoundary>
+    </>
   );
 }
 
 /** The signed-in console: a list of pages beside the open one. */
 export function Desk({ token }: { token: string }): ReactNode {
   const { t } = useTranslation();
+  const [path] = useLocation();
+  const main = useRef<HTMLElement>(null);
+  const focusPage = (): void => main.current?.focus({ preventScroll: true });
   useEffect(() => keepSocketOpen(token), [token]);
-  useServerEvent(staffQueueChanged, ({ path }) => void refresh(path));
+  useServerEvent(staffQueueChanged, (changed) => void refresh(changed.path));
+  useEffect(() => void scrollTo(0, 0), [path]);
 
   return (
     <div className="desk">
-      <nav>
-        <strong className="brand">{t('shell.title')}</strong>
-        {GROUPS.map((pages, index) => (
-          <Fragment key={index}>
-            {index > 0 && <hr />}
-            {pages.map((page) => (
-              <PageLink key={page.path} {...page} />
+      <div className="skip">
+        <Button onClick={focusPage}>{t('shell.skip')}</Button>
+      </div>
+      <Sidebar onChoose={focusPage} />
+      <main ref={main} tabIndex={-1}>
+        <div className="warnings" aria-live="assertive">
+          <LinkWarning />
+          <DispatchAlarm />
+        </div>
+        <div className="stack page">
+          <Switch>
+            {[...QUEUES, ...RECORDS].map((page) => (
+              <Route key={page.path} path={page.path} nest>
+                <OpenPage key={page.path} {...page} />
+              </Route>
             ))}
-          </Fragment>
-        ))}
-        <footer className="stack">
-          <AppearanceButtons />
-          <Button kind="secondary" icon={LogOut} onClick={signOut}>
-            {t('shell.signOut')}
-          </Button>
-        </footer>
-      </nav>
-      <main className="stack">
-        <Switch>
-          {PAGES.map(({ path, title, Component }) => (
-            <Route key={path} path={path} nest>
-              <h1>{t(title)}</h1>
-              <Suspense fallback={<Loading />}>
-                <Component />
-              </Suspense>
-            </Route>
-          ))}
-          {PAGES[0] && <Redirect to={PAGES[0].path} replace />}
-        </Switch>
+            <Redirect to={DISPATCH_PATH} replace />
+          </Switch>
+        </div>
       </main>
+      <OpenAction />
     </div>
   );
 }

@@ -3,40 +3,58 @@ import { useSchemaForm } from '@lcs/client/form';
 import { useRecord } from '@lcs/client/queries';
 import { accountRoutes } from '@lcs/contracts/api/accounts';
 import { systemRoutes } from '@lcs/contracts/api/system';
-import { code, phone } from '@lcs/contracts/fields';
-import { Refusal } from '@lcs/contracts/refusal';
+import { phone } from '@lcs/contracts/fields';
+import { formatPhone } from '@lcs/contracts/rules/phone';
+import { isolateLtr } from '@lcs/contracts/rules/typedInput';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button } from '../components/Button';
 import { FormBody, TextField } from '../components/fields';
 import { Banner } from '../components/states';
-import { AppearanceButtons } from './AppearanceButtons';
-import { setToken } from './session';
+import { CodeForm, DeskClosed, Entrance } from './Entrance';
+import { revoke, setSession, useSession } from './session';
+
+const DEVICE_KEY = 'console/device';
+
+interface Attempt {
+  phone: string;
+  /** Present while its code is awaited. */
+  codeId?: string;
+  isRefused?: boolean;
+}
+
+interface StepProps {
+  attempt: Attempt;
+  onChange: (attempt: Attempt) => void;
+}
 
 function deviceId(): string | undefined {
   // Absent on a plain-http address other than this machine's.
-  const id = localStorage.getItem('console/device') ?? crypto.randomUUID?.();
-  if (id) localStorage.setItem('console/device', id);
+  const id = localStorage.getItem(DEVICE_KEY) ?? crypto.randomUUID?.();
+  if (id) localStorage.setItem(DEVICE_KEY, id);
   return id;
 }
 
-function PhoneStep({ onSent }: { onSent: (id: string) => void }): ReactNode {
+function PhoneStep({ attempt, onChange }: StepProps): ReactNode {
   const { t } = useTranslation();
   const form = useSchemaForm({
     schema: z.object({ phone }),
-    initial: { phone: '' },
-    onSubmit: async (body) =>
-      onSent(
-        (await call(accountRoutes.requestCode, { body: { ...body, deviceId: deviceId() } })).id,
-      ),
+    initial: { phone: attempt.phone },
+    async onSubmit(body) {
+      const { id } = await call(accountRoutes.requestCode, {
+        body: { ...body, deviceId: deviceId() },
+      });
+      onChange({ phone: formatPhone(body.phone), codeId: id });
+    },
   });
   return (
     <FormBody form={form} submit={t('shell.sendCode')}>
+      {attempt.isRefused && <Banner tone="red">{t('shell.notOperator')}</Banner>}
       <TextField
         label={t('common.phone')}
-        dir="ltr"
         type="tel"
+        autoComplete="tel"
         autoFocus
         {...form.field('phone')}
       />
@@ -44,58 +62,50 @@ function PhoneStep({ onSent }: { onSent: (id: string) => void }): ReactNode {
   );
 }
 
-function CodeStep({ id, onBack }: { id: string; onBack: () => void }): ReactNode {
+function CodeStep({ id, attempt, onChange }: StepProps & { id: string }): ReactNode {
   const { t } = useTranslation();
   const { data: health } = useRecord(systemRoutes.health);
-  const form = useSchemaForm({
-    schema: z.object({ code }),
-    initial: { code: '' },
-    async onSubmit(body) {
-      const verified = await call(accountRoutes.verify, {
-        body: { ...body, id, deviceName: 'Console' },
-      });
-      if (!('token' in verified) || verified.user.role !== 'operator')
-        throw new Refusal('forbidden');
-      setToken(verified.token);
-    },
-  });
+
+  async function verify(body: { code: string }): Promise<void> {
+    const verified = await call(accountRoutes.verify, {
+      body: { ...body, id, deviceName: 'Console' },
+    });
+    if ('token' in verified) {
+      if (verified.user.role === 'operator') return setSession({ token: verified.token });
+      revoke(verified.token);
+    }
+    onChange({ phone: attempt.phone, isRefused: true });
+  }
+
   return (
-    <FormBody
-      form={form}
-      submit={t('shell.signIn')}
-      extra={
-        <Button kind="secondary" onClick={onBack}>
-          {t('common.back')}
-        </Button>
-      }
-    >
+    <>
       {health?.standIn && <Banner>{t('shell.standIn')}</Banner>}
-      <TextField
+      <CodeForm
         label={t('shell.code')}
-        dir="ltr"
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        autoFocus
-        {...form.field('code')}
+        hint={t('shell.codeHint', { phone: isolateLtr(attempt.phone) })}
+        onSubmit={verify}
+        extra={
+          <Button kind="secondary" onClick={() => onChange({ phone: attempt.phone })}>
+            {t('common.back')}
+          </Button>
+        }
       />
-    </FormBody>
+    </>
   );
 }
 
 export function SignIn(): ReactNode {
   const { t } = useTranslation();
-  const [codeId, setCodeId] = useState<string>();
+  const { wasEnded } = useSession();
+  const [attempt, setAttempt] = useState<Attempt>({ phone: '' });
   return (
-    <main className="sign-in">
-      <div className="card stack">
-        <h1>{t('shell.title')}</h1>
-        {codeId ? (
-          <CodeStep id={codeId} onBack={() => setCodeId(undefined)} />
-        ) : (
-          <PhoneStep onSent={setCodeId} />
-        )}
-      </div>
-      <AppearanceButtons />
-    </main>
+    <Entrance>
+      {wasEnded && <DeskClosed why={t('shell.sessionEnded')} />}
+      {attempt.codeId ? (
+        <CodeStep id={attempt.codeId} attempt={attempt} onChange={setAttempt} />
+      ) : (
+        <PhoneStep attempt={attempt} onChange={setAttempt} />
+      )}
+    </Entrance>
   );
 }

@@ -1,27 +1,43 @@
 import { call } from '@lcs/client/call';
 import { connection } from '@lcs/client/connection';
-import { queryClient } from '@lcs/client/queries';
-import { accountRoutes } from '@lcs/contracts/api/accounts';
+import { queryClient, useRecord } from '@lcs/client/queries';
+import { accountRoutes, type User } from '@lcs/contracts/api/accounts';
 import { create } from 'zustand';
 
 // The tab's own storage, so that closing it on a shared desk signs out.
 const TOKEN_KEY = 'console/token';
 
-export const useToken = create<string | undefined>(() => undefined);
+interface Session {
+  token?: string;
+  /** The server ended the last session; the operator did not. */
+  wasEnded?: boolean;
+}
 
-export function setToken(token: string | undefined): void {
-  if (token) sessionStorage.setItem(TOKEN_KEY, token);
+export const useSession = create<Session>(() => ({}));
+
+export function setSession(session: Session): void {
+  if (session.token) sessionStorage.setItem(TOKEN_KEY, session.token);
   else sessionStorage.removeItem(TOKEN_KEY);
-  connection.token = token;
+  connection.token = session.token;
   queryClient.clear();
-  useToken.setState(token, true);
+  useSession.setState(session, true);
+}
+
+/** Ends a session on the server, if the server can be reached. */
+export function revoke(token: string | undefined): void {
+  const headers = { Authorization: `Bearer ${token}` };
+  void call(accountRoutes.signOut, {}, { headers }).catch(() => undefined);
 }
 
 export function signOut(): void {
-  void call(accountRoutes.signOut).catch(() => undefined);
-  setToken(undefined);
+  revoke(connection.token);
+  setSession({});
+}
+
+export function useOperator(): User | undefined {
+  return useRecord(accountRoutes.me).data;
 }
 
 connection.origin = location.origin;
-connection.onSignedOut = () => setToken(undefined);
-setToken(sessionStorage.getItem(TOKEN_KEY) ?? undefined);
+connection.onSignedOut = () => setSession({ wasEnded: true });
+setSession({ token: sessionStorage.getItem(TOKEN_KEY) ?? undefined });

@@ -1,11 +1,10 @@
 import { call } from '@lcs/client/call';
 import { personName } from '@lcs/client/format';
 import { staffProjectRoutes as routes, type StaffProject } from '@lcs/contracts/api/projects';
-import { empty } from '@lcs/contracts/fields';
 import { moneyRaised } from '@lcs/contracts/rules/shares';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton, ReasonButton } from '../../components/ActionButton';
+import { ConfirmButton, ReasonButton } from '../../components/ActionButton';
 
 export function ProjectActions({ project }: { project: StaffProject }): ReactNode {
   const { t } = useTranslation();
@@ -24,15 +23,15 @@ export function ProjectActions({ project }: { project: StaffProject }): ReactNod
   return (
     <>
       {status !== 'funding' && (
-        <ActionButton
+        <ConfirmButton
+          key={yes}
           label={labels[yes]}
           summary={t(`commerce.summaries.${yes}`, values)}
-          schema={empty}
-          initial={{}}
           onSubmit={() => call(routes[yes], { params })}
         />
       )}
       <ReasonButton
+        key={no}
         label={labels[no]}
         summary={t(`commerce.summaries.${no}`, values)}
         schema={routes[no].body}

@@ -1,4 +1,3 @@
-import { formatWhen } from '@lcs/client/format';
 import { usePages, type PagedQuery } from '@lcs/client/queries';
 import {
   projectQueue,
@@ -10,9 +9,10 @@ import { fundingGoal, moneyRaised } from '@lcs/contracts/rules/shares';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FilterChips } from '../../components/fields';
+import { UserLink } from '../../components/people';
 import { StatusTag, WaitingCount } from '../../components/Pill';
 import { Table } from '../../components/Table';
-import { UserLink } from '../oversight/parts';
+import { Note, Written } from '../../components/text';
 import { ProjectActions } from './ProjectActions';
 
 function useQueue(queue: ProjectQueue): PagedQuery<StaffProject> {
@@ -20,23 +20,22 @@ function useQueue(queue: ProjectQueue): PagedQuery<StaffProject> {
 }
 
 export function ProjectsBadge(): ReactNode {
-  const queues = [useQueue('draft'), useQueue('funded')];
-  const data = queues.flatMap((queue) => queue.data ?? []);
-  return <WaitingCount query={{ data, hasNextPage: queues.some((queue) => queue.hasNextPage) }} />;
+  return <WaitingCount queues={[useQueue('draft'), useQueue('funded')]} />;
 }
 
-function Proposal({
-  project: { title, description, reason },
-}: {
-  project: StaffProject;
-}): ReactNode {
+/** A proposal under review is read whole. Later, its description only takes up room. */
+function Proposal({ project }: { project: StaffProject }): ReactNode {
+  const { title, description, reason, status } = project;
   return (
-    <div style={{ maxWidth: '26rem', whiteSpace: 'pre-wrap', overflowWrap: 'anywhere' }}>
-      <strong dir="auto">{title}</strong>
-      <div className="muted" dir="auto">
-        {reason ?? description}
-      </div>
-    </div>
+    <>
+      <Written tone="strong">{title}</Written>
+      {status === 'draft' ? (
+        <Written tone="muted">{description}</Written>
+      ) : (
+        <bdi className="muted excerpt">{description}</bdi>
+      )}
+      <Written>{reason}</Written>
+    </>
   );
 }
 
@@ -48,7 +47,8 @@ function Funding({ project }: { project: StaffProject }): ReactNode {
       <div>
         {t('commerce.raised', { raised: moneyRaised(project), goal: fundingGoal(project) })}
       </div>
-      <div className="muted">{t('commerce.shares', { sold, total, price })}</div>
+      <Note>{t('commerce.shares', { sold, total, price })}</Note>
+      <Note>{t('commerce.closes', { closesAt: project.closesAt })}</Note>
     </>
   );
 }
@@ -56,9 +56,11 @@ function Funding({ project }: { project: StaffProject }): ReactNode {
 export function ProjectsPage(): ReactNode {
   const { t } = useTranslation();
   const [queue, setQueue] = useState<ProjectQueue>('draft');
+  const waiting = { draft: useQueue('draft'), funded: useQueue('funded') };
   const options = projectQueue.options.map((value) => ({
     value,
     label: t(`commerce.queues.${value}`),
+    badge: (value === 'draft' || value === 'funded') && <WaitingCount queues={[waiting[value]]} />,
   }));
   return (
     <>
@@ -79,7 +81,6 @@ export function ProjectsPage(): ReactNode {
             ),
           ],
           [t('commerce.funding'), (project) => <Funding project={project} />],
-          [t('commerce.closesAt'), ({ closesAt }) => formatWhen(closesAt)],
           [
             t('common.status'),
             ({ visibility, outcome, status }) => (
@@ -87,7 +88,7 @@ export function ProjectsPage(): ReactNode {
             ),
           ],
         ]}
-        actions={(project) => <ProjectActions project={project} />}
+        actions={queue === 'ended' ? undefined : (project) => <ProjectActions project={project} />}
       />
     </>
   );

@@ -18,7 +18,7 @@ export function AmountField(field: Binding<string> & { label: string; hint?: str
   }));
   return (
     <>
-      <TextField inputMode="decimal" autoComplete="off" {...field} hint={hint} />
+      <TextField inputMode="decimal" {...field} hint={hint} />
       {options && <FilterChips options={options} value={field.value} onChange={field.onChange} />}
     </>
   );

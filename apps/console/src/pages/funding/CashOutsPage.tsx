@@ -6,24 +6,24 @@ import {
   cashOutRoutes as routes,
   type StaffCashOut,
 } from '@lcs/contracts/api/cashouts';
-import { empty } from '@lcs/contracts/fields';
-import { formatIban } from '@lcs/contracts/rules/iban';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton, ReasonButton } from '../../components/ActionButton';
+import { ActionButton, ConfirmButton, ReasonButton } from '../../components/ActionButton';
 import { TextField } from '../../components/fields';
 import { StatusTag, WaitingCount } from '../../components/Pill';
 import { Table } from '../../components/Table';
-import { CaseSummary, Code, customerCell, Note, referenceCell, useQueueFilter } from './queueParts';
+import { Note, Written } from '../../components/text';
+import { CaseSummary, customerCell, Iban, referenceCell, useQueueFilter } from './queueParts';
 
 function Destination({ cashOut }: { cashOut: StaffCashOut }): ReactNode {
   const { t } = useTranslation();
   const { method, iban, accountName, status, expiresAt } = cashOut;
   return (
     <div>
-      {iban ? <Code>{formatIban(iban)}</Code> : t(`funding.cashOuts.${method}`)}
+      {iban ? <Iban iban={iban} /> : t(`funding.cashOuts.${method}`)}
+      <Written tone="muted">{accountName}</Written>
       <Note>
-        {accountName ?? (status === 'approved' && t('funding.cashOuts.until', { expiresAt }))}
+        {status === 'approved' && expiresAt && t('funding.cashOuts.until', { expiresAt })}
       </Note>
     </div>
   );
@@ -51,11 +51,9 @@ function Actions({ cashOut }: { cashOut: StaffCashOut }): ReactNode {
   return (
     <>
       {status === 'requested' && (
-        <ActionButton
+        <ConfirmButton
           label={t('common.approve')}
-          summary={summary()}
-          schema={empty}
-          initial={{}}
+          summary={summary(t(`funding.cashOuts.approves.${method}`))}
           onSubmit={() => call(routes.approve, { params })}
         />
       )}
@@ -71,7 +69,6 @@ function Actions({ cashOut }: { cashOut: StaffCashOut }): ReactNode {
             <TextField
               label={t('funding.bankRef')}
               hint={t('funding.cashOuts.depositHint')}
-              autoComplete="off"
               {...form.field('bankRef')}
             />
           )}
@@ -90,7 +87,6 @@ function Actions({ cashOut }: { cashOut: StaffCashOut }): ReactNode {
               label={t('funding.cashOuts.pickupCode')}
               hint={t('funding.cashOuts.pickupHint')}
               inputMode="numeric"
-              autoComplete="off"
               {...form.field('pickupCode')}
             />
           )}
@@ -104,15 +100,22 @@ function Actions({ cashOut }: { cashOut: StaffCashOut }): ReactNode {
   );
 }
 
+function Count({ status }: Pick<StaffCashOut, 'status'>): ReactNode {
+  return <WaitingCount queues={[usePages(routes.queue, { query: { status } })]} />;
+}
+
 export function CashOutsPage(): ReactNode {
   const { t } = useTranslation();
-  const { query, controls, empty: nothing } = useQueueFilter(CASHOUT_STATUSES);
+  const { query, controls, empty } = useQueueFilter(CASHOUT_STATUSES, {
+    requested: <Count status="requested" />,
+    approved: <Count status="approved" />,
+  });
   return (
     <>
       {controls}
       <Table
         query={usePages(routes.queue, { query })}
-        empty={nothing}
+        empty={empty}
         columns={[
           [t('funding.reference'), referenceCell],
           [t('common.user'), customerCell],
@@ -131,7 +134,7 @@ export function CashOutsPage(): ReactNode {
             ({ status, reason, bankRef }) => (
               <>
                 <StatusTag status={status} />
-                <Note>{reason ?? <Code>{bankRef}</Code>}</Note>
+                <Written tone="muted">{reason ?? bankRef}</Written>
               </>
             ),
           ],
@@ -142,6 +145,6 @@ export function CashOutsPage(): ReactNode {
   );
 }
 
-export function WaitingCashOuts(): ReactNode {
-  return <WaitingCount query={usePages(routes.queue, { query: { status: 'requested' } })} />;
+export function CashOutsBadge(): ReactNode {
+  return <Count status="requested" />;
 }

@@ -13,14 +13,14 @@ import {
 import { typedAmount } from '@lcs/contracts/fields';
 import { amountToTyped } from '@lcs/contracts/rules/money';
 import { cleanTyped } from '@lcs/contracts/rules/typedInput';
-import { Plus } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { ActionButton } from '../../components/ActionButton';
+import { EntryButton } from '../../components/ActionButton';
 import { CheckField, SelectField, TextField } from '../../components/fields';
 import { StatusTag } from '../../components/Pill';
 import { Table } from '../../components/Table';
+import { Written } from '../../components/text';
 import { AmountField } from './AmountField';
 
 const { name, cashable, drawing, isOffered } = giftDraft.shape;
@@ -51,10 +51,9 @@ function GiftButton({ gift }: { gift?: Gift }): ReactNode {
     label: t(`funding.gifts.drawings.${value}`),
   }));
   return (
-    <ActionButton
-      label={t(gift ? 'common.edit' : 'common.add')}
-      kind={gift ? 'secondary' : 'primary'}
-      icon={gift ? undefined : Plus}
+    <EntryButton
+      name={gift && inLanguage(gift.name)}
+      addLabel={t('funding.gifts.add')}
       schema={giftForm}
       initial={{
         ar: gift?.name.ar ?? '',
@@ -75,7 +74,7 @@ function GiftButton({ gift }: { gift?: Gift }): ReactNode {
         <>
           <TextField label={t('funding.nameAr')} {...form.field('ar')} />
           <TextField label={t('funding.nameEn')} {...form.field('en')} />
-          <div className="row">
+          <div className="pictured">
             <Picture drawing={form.values.drawing} />
             <SelectField
               label={t('funding.gifts.drawing')}
@@ -100,7 +99,7 @@ function GiftButton({ gift }: { gift?: Gift }): ReactNode {
           <CheckField label={t('funding.gifts.offered')} {...form.field('isOffered')} />
         </>
       )}
-    </ActionButton>
+    </EntryButton>
   );
 }
 
@@ -118,9 +117,9 @@ export function GiftsPage(): ReactNode {
           [
             t('common.name'),
             (gift) => (
-              <div className="row">
+              <div className="pictured">
                 <Picture drawing={gift.drawing} />
-                <strong>{inLanguage(gift.name)}</strong>
+                <Written tone="strong">{inLanguage(gift.name)}</Written>
               </div>
             ),
           ],

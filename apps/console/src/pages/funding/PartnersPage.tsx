@@ -9,17 +9,17 @@ import {
   partnerRoutes,
   type Partner,
 } from '@lcs/contracts/api/topups';
-import { cityId, empty, optionalTyped } from '@lcs/contracts/fields';
+import { cityId, optionalTyped } from '@lcs/contracts/fields';
 import { CITY_IDS } from '@lcs/contracts/rules/cities';
 import { formatIban } from '@lcs/contracts/rules/iban';
-import { Plus } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { ActionButton } from '../../components/ActionButton';
+import { DeleteButton, EntryButton } from '../../components/ActionButton';
 import { SelectField, TextField } from '../../components/fields';
 import { Table } from '../../components/Table';
-import { Code, Note } from './queueParts';
+import { Written } from '../../components/text';
+import { Iban } from './queueParts';
 
 const { kind, name, directions } = partnerDraft.shape;
 const partnerForm = z
@@ -48,10 +48,9 @@ function PartnerButton({ partner }: { partner?: Partner }): ReactNode {
     ...CITY_IDS.map((value) => ({ value, label: cityName(value) })),
   ];
   return (
-    <ActionButton
-      label={t(partner ? 'common.edit' : 'common.add')}
-      kind={partner ? 'secondary' : 'primary'}
-      icon={partner ? undefined : Plus}
+    <EntryButton
+      name={partner && inLanguage(partner.name)}
+      addLabel={t('funding.partners.add')}
       schema={partnerForm}
       initial={{
         kind: partner?.kind ?? 'agent',
@@ -80,16 +79,25 @@ function PartnerButton({ partner }: { partner?: Partner }): ReactNode {
           </div>
           <TextField label={t('funding.nameAr')} {...form.field('nameAr')} />
           <TextField label={t('funding.nameEn')} {...form.field('nameEn')} />
-          <TextField label={t('funding.partners.directionsAr')} {...form.field('directionsAr')} />
-          <TextField label={t('funding.partners.directionsEn')} {...form.field('directionsEn')} />
+          <TextField
+            multiline
+            label={t('funding.partners.directionsAr')}
+            {...form.field('directionsAr')}
+          />
+          <TextField
+            multiline
+            label={t('funding.partners.directionsEn')}
+            {...form.field('directionsEn')}
+          />
           <TextField
             label={t('funding.iban')}
+            dir="ltr"
             hint={t('funding.partners.ibanHint')}
             {...form.field('iban')}
           />
         </>
       )}
-    </ActionButton>
+    </EntryButton>
   );
 }
 
@@ -108,8 +116,8 @@ export function PartnersPage(): ReactNode {
             t('common.name'),
             (partner) => (
               <>
-                <strong>{inLanguage(partner.name)}</strong>
-                <Note>{inLanguage(partner.directions)}</Note>
+                <Written tone="strong">{inLanguage(partner.name)}</Written>
+                <Written tone="muted">{inLanguage(partner.directions)}</Written>
               </>
             ),
           ],
@@ -118,17 +126,13 @@ export function PartnersPage(): ReactNode {
             t('common.city'),
             ({ city }) => (city ? cityName(city) : t('funding.partners.everywhere')),
           ],
-          [t('funding.iban'), (partner) => <Code>{formatIban(partner.iban ?? '')}</Code>],
+          [t('funding.iban'), (partner) => <Iban iban={partner.iban} />],
         ]}
         actions={(partner) => (
           <>
             <PartnerButton partner={partner} />
-            <ActionButton
-              kind="caution"
-              label={t('common.delete')}
-              summary={inLanguage(partner.name)}
-              schema={empty}
-              initial={{}}
+            <DeleteButton
+              name={inLanguage(partner.name)}
               onSubmit={() => call(partnerRoutes.remove, { params: { id: partner.id } })}
             />
           </>

@@ -2,20 +2,38 @@ import { call } from '@lcs/client/call';
 import { formatMoney } from '@lcs/client/format';
 import { usePages } from '@lcs/client/queries';
 import { TOPUP_STATUSES, topUpRoutes, type StaffTopUp } from '@lcs/contracts/api/topups';
-import { empty, typedAmount } from '@lcs/contracts/fields';
+import { typedAmount } from '@lcs/contracts/fields';
 import { UNCHECKED_TOPUPS } from '@lcs/contracts/rules/funding';
+import { parseAmount } from '@lcs/contracts/rules/money';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner';
-import { ActionButton, ReasonButton } from '../../components/ActionButton';
+import { ActionButton, ConfirmButton, ReasonButton } from '../../components/ActionButton';
 import { TextField } from '../../components/fields';
 import { StatusTag, WaitingCount } from '../../components/Pill';
 import { Banner } from '../../components/states';
 import { Table } from '../../components/Table';
+import { Facts, Note, Written } from '../../components/text';
+import { useOperator } from '../../shell/session';
 import { AmountField } from './AmountField';
-import { CaseSummary, Code, customerCell, Note, referenceCell, useQueueFilter } from './queueParts';
+import { CaseSummary, customerCell, referenceCell, useQueueFilter } from './queueParts';
 
 const creditForm = topUpRoutes.credit.body.extend({ amount: typedAmount });
+
+/** A slip of one digit credits ten times too much, and a top-up cannot be taken back. */
+function Difference({ typed, declared }: { typed: string; declared: number }): ReactNode {
+  const { t } = useTranslation();
+  const arrived = parseAmount(typed);
+  if (!arrived.ok || arrived.value === declared) return null;
+  const key = arrived.value > declared ? 'more' : 'less';
+  return (
+    <Banner tone="amber">
+      {t(`funding.topUps.${key}`, {
+        amount: arrived.value,
+        difference: Math.abs(arrived.value - declared),
+      })}
+    </Banner>
+  );
+}
 
 // The amount starts empty, so that it is read from the bank's statement and not from the user.
 function CreditButton({ topUp }: { topUp: StaffTopUp }): ReactNode {
@@ -29,7 +47,7 @@ function CreditButton({ topUp }: { topUp: StaffTopUp }): ReactNode {
       initial={{ amount: '', bankRef: '' }}
       onSubmit={async (body) => {
         const { status } = await call(topUpRoutes.credit, { params: { id }, body });
-        if (status === 'awaiting_approval') toast.warning(t('funding.topUps.held'));
+        return status === 'awaiting_approval' && t('funding.topUps.held');
       }}
     >
       {(form) => (
@@ -42,9 +60,9 @@ function CreditButton({ topUp }: { topUp: StaffTopUp }): ReactNode {
           <TextField
             label={t('funding.bankRef')}
             hint={t('funding.topUps.bankRefHint')}
-            autoComplete="off"
             {...form.field('bankRef')}
           />
+          <Difference typed={form.values.amount} declared={amount} />
         </>
       )}
     </ActionButton>
@@ -54,25 +72,26 @@ function CreditButton({ topUp }: { topUp: StaffTopUp }): ReactNode {
 function Actions({ topUp }: { topUp: StaffTopUp }): ReactNode {
   const { t } = useTranslation();
   const { id, status, arrivedAmount: amount, bankRef } = topUp;
+  const isMyEntry = useOperator()?.id === topUp.enteredBy;
   if (status === 'credited') return null;
   if (amount === null || bankRef === null) return <CreditButton topUp={topUp} />;
   const summary = (
     <CaseSummary slip={topUp} amount={amount}>
-      <p>
-        {t('funding.bankRef')}: <Code>{bankRef}</Code>
-      </p>
+      <Facts facts={[[t('funding.bankRef'), bankRef]]} />
       <Banner tone="amber">{t('funding.topUps.checkStatement')}</Banner>
     </CaseSummary>
   );
   return (
     <>
-      <ActionButton
-        label={t('common.approve')}
-        summary={summary}
-        schema={empty}
-        initial={{}}
-        onSubmit={() => call(topUpRoutes.approve, { params: { id }, body: { amount, bankRef } })}
-      />
+      {isMyEntry ? (
+        <Note>{t('common.needsColleague')}</Note>
+      ) : (
+        <ConfirmButton
+          label={t('common.approve')}
+          summary={summary}
+          onSubmit={() => call(topUpRoutes.approve, { params: { id }, body: { amount, bankRef } })}
+        />
+      )}
       <ReasonButton
         label={t('funding.topUps.sendBack')}
         summary={summary}
@@ -85,7 +104,9 @@ function Actions({ topUp }: { topUp: StaffTopUp }): ReactNode {
 
 export function TopUpsPage(): ReactNode {
   const { t } = useTranslation();
-  const { query, controls, empty: nothing } = useQueueFilter(TOPUP_STATUSES);
+  const { query, controls, empty } = useQueueFilter(TOPUP_STATUSES, {
+    awaiting_approval: <TopUpsBadge />,
+  });
   const amountCell = ({ amount, arrivedAmount }: StaffTopUp): ReactNode => (
     <>
       <strong>{formatMoney(arrivedAmount ?? amount)}</strong>
@@ -100,7 +121,7 @@ export function TopUpsPage(): ReactNode {
       {controls}
       <Table
         query={usePages(topUpRoutes.queue, { query })}
-        empty={nothing}
+        empty={empty}
         columns={[
           [t('funding.reference'), referenceCell],
           [t('common.user'), customerCell],
@@ -110,9 +131,7 @@ export function TopUpsPage(): ReactNode {
             ({ status, bankRef }) => (
               <>
                 <StatusTag status={status} />
-                <Note>
-                  <Code>{bankRef}</Code>
-                </Note>
+                <Written tone="muted">{bankRef}</Written>
               </>
             ),
           ],
@@ -124,8 +143,10 @@ export function TopUpsPage(): ReactNode {
 }
 
 /** Pending top-ups wait for their owners, so only those needing a second operator count. */
-export function WaitingTopUps(): ReactNode {
+export function TopUpsBadge(): ReactNode {
   return (
-    <WaitingCount query={usePages(topUpRoutes.queue, { query: { status: 'awaiting_approval' } })} />
+    <WaitingCount
+      queues={[usePages(topUpRoutes.queue, { query: { status: 'awaiting_approval' } })]}
+    />
   );
 }

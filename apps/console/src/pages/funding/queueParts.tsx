@@ -3,12 +3,13 @@ import { useLanguage } from '@lcs/client/language';
 import { STATUSES, type Status } from '@lcs/client/statuses';
 import { useSearch } from '@lcs/client/useSearch';
 import type { Customer } from '@lcs/contracts/api/fundingFields';
-import { formatPhone } from '@lcs/contracts/rules/phone';
+import { formatIban } from '@lcs/contracts/rules/iban';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FilterChips, TextField } from '../../components/fields';
+import { FilterChips, SearchField } from '../../components/fields';
+import { UserWithPhone } from '../../components/people';
 import { StatusTag } from '../../components/Pill';
-import { UserLink } from '../oversight/parts';
+import { Code, Note, Written } from '../../components/text';
 
 interface QueueFilter<Value> {
   query: { q?: string; status?: Value };
@@ -19,12 +20,18 @@ interface QueueFilter<Value> {
 /** A queue's search box and status chips. A search looks through every status. */
 export function useQueueFilter<Value extends Status>(
   statuses: readonly Value[],
+  badges: Partial<Record<Value, ReactNode>>,
 ): QueueFilter<Value> {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { q, ...search } = useSearch();
+  const search = useSearch();
+  const { q } = search;
   const [status, setStatus] = useState(statuses[0]);
-  const options = statuses.map((value) => ({ value, label: STATUSES[value][language] }));
+  const options = statuses.map((value) => ({
+    value,
+    label: STATUSES[value][language],
+    badge: badges[value],
+  }));
   const choose = (value: Value | undefined): void => {
     setStatus(value);
     search.onChange('');
@@ -34,23 +41,21 @@ export function useQueueFilter<Value extends Status>(
     empty: q && t('funding.noMatch'),
     controls: (
       <>
-        <TextField type="search" label={t('funding.search')} maxLength={100} {...search} />
+        <SearchField label={t('funding.search')} search={search} />
         <FilterChips options={options} value={q ? undefined : status} onChange={choose} />
       </>
     ),
   };
 }
 
-export function Code({ children }: { children: string | null }): ReactNode {
+export function Iban({ iban }: { iban: string | null }): ReactNode {
   return (
-    <bdi dir="ltr" className="code">
-      {children}
-    </bdi>
+    iban && (
+      <div className="iban">
+        <Code>{formatIban(iban)}</Code>
+      </div>
+    )
   );
-}
-
-export function Note({ children }: { children: ReactNode }): ReactNode {
-  return <div className="muted">{children}</div>;
 }
 
 interface Slip {
@@ -73,11 +78,8 @@ export function referenceCell({ ref, createdAt }: Slip): ReactNode {
 export function customerCell({ customer }: Slip): ReactNode {
   return (
     <>
-      <UserLink person={customer} />{' '}
+      <UserWithPhone person={customer} />
       {customer.kycStatus === 'verified' && <StatusTag status="verified" />}
-      <Note>
-        <Code>{customer.phone && formatPhone(customer.phone)}</Code>
-      </Note>
     </>
   );
 }
@@ -93,17 +95,17 @@ export function CaseSummary({
   children?: ReactNode;
 }): ReactNode {
   return (
-    <div className="stack">
+    <>
       <div className="row spread">
         <div>
-          <strong>{personName(slip.customer)}</strong>
+          <Written tone="strong">{personName(slip.customer)}</Written>
           <Note>
             <Code>{slip.ref}</Code>
           </Note>
         </div>
-        <h2>{formatMoney(amount)}</h2>
+        <strong className="amount">{formatMoney(amount)}</strong>
       </div>
       {children}
-    </div>
+    </>
   );
 }

@@ -1,5 +1,6 @@
+import { call } from '@lcs/client/call';
 import { cityName, formatDuration, personName } from '@lcs/client/format';
-import { useAction, usePages, type PagedQuery } from '@lcs/client/queries';
+import { useAction } from '@lcs/client/queries';
 import { errorText } from '@lcs/client/translations';
 import { useNow } from '@lcs/client/useNow';
 import {
@@ -7,42 +8,33 @@ import {
   CALL_NOW_AFTER_SEC,
   type DispatchCase,
 } from '@lcs/contracts/api/ambulance';
-import { empty, MAX_PAGE_SIZE } from '@lcs/contracts/fields';
+import { SECOND_MS } from '@lcs/contracts/rules/calendar';
 import { formatPoint, nearestCity } from '@lcs/contracts/rules/geography';
-import { formatPhone } from '@lcs/contracts/rules/phone';
-import { Volume2 } from 'lucide-react';
-import { useEffect, type ReactNode } from 'react';
+import { Volume2, VolumeOff } from 'lucide-react';
+import type { MouseEvent, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner';
-import { ActionButton } from '../../components/ActionButton';
+import { ConfirmButton } from '../../components/ActionButton';
 import { Button } from '../../components/Button';
+import { Phone } from '../../components/people';
 import { Pill, StatusTag } from '../../components/Pill';
+import { Banner } from '../../components/states';
 import { Table } from '../../components/Table';
-import { soundAlarm } from './alarm';
+import { Code, Written } from '../../components/text';
+import { playSound, useIsMuted } from '../../shell/sounds';
+import { isUntaken, useBoard } from './board';
 
-const ALARM_EVERY_MS = 15_000;
-
-function useBoard(): PagedQuery<DispatchCase> {
-  return usePages(ambulanceRoutes.board, { query: { limit: MAX_PAGE_SIZE } });
-}
-
-/** Sounds on every page of the console, for each new request and until all are taken. */
-export function DispatchAlarm(): ReactNode {
-  const { data = [], hasNextPage, isFetching, fetchNextPage } = useBoard();
-  const waiting = data.filter(({ status }) => status === 'sent');
-  const newest = waiting.at(-1)?.id;
-  // The newest request is on the last page, and must never go unheard.
-  useEffect(
-    () => void (hasNextPage && !isFetching && fetchNextPage()),
-    [hasNextPage, isFetching, fetchNextPage],
+function Caller({ name, phone }: DispatchCase): ReactNode {
+  return (
+    <>
+      <Written>{personName({ name })}</Written>
+      {phone && (
+        <a href={`tel:${phone}`}>
+          <Phone number={phone} />
+        </a>
+      )}
+    </>
   );
-  useEffect(() => {
-    if (!newest) return undefined;
-    soundAlarm();
-    const timer = setInterval(soundAlarm, ALARM_EVERY_MS);
-    return () => clearInterval(timer);
-  }, [newest]);
-  return newest && <Pill tone="red">{waiting.length}</Pill>;
 }
 
 function Place({ lat, lng, address, note }: DispatchCase): ReactNode {
@@ -51,95 +43,114 @@ function Place({ lat, lng, address, note }: DispatchCase): ReactNode {
     <>
       {lat !== null && lng !== null && (
         <div>
-          <strong dir="ltr">{formatPoint({ lat, lng })}</strong>{' '}
+          <strong>
+            <Code>{formatPoint({ lat, lng })}</Code>
+          </strong>{' '}
           <small>{t('mobility.near', { city: cityName(nearestCity({ lat, lng }).id) })}</small>
         </div>
       )}
-      <strong>{address}</strong>
-      <p>{note}</p>
+      <Written tone="strong">{address}</Written>
+      <Written>{note}</Written>
     </>
   );
 }
 
-function Waited({ createdAt, status }: DispatchCase): ReactNode {
-  const seconds = (useNow() - Date.parse(createdAt)) / 1000;
+function Progress(request: DispatchCase): ReactNode {
+  const { t } = useTranslation();
+  const seconds = (useNow() - Date.parse(request.createdAt)) / SECOND_MS;
+  const isLate = isUntaken(request) && seconds >= CALL_NOW_AFTER_SEC;
   return (
-    <Pill tone={status === 'sent' && seconds >= CALL_NOW_AFTER_SEC ? 'red' : 'grey'}>
-      {formatDuration(seconds)}
-    </Pill>
+    <div className="row">
+      <StatusTag
+        status={request.status}
+        label={isUntaken(request) ? t('mobility.untaken') : undefined}
+      />
+      <Pill tone={isLate ? 'red' : 'grey'}>{formatDuration(seconds)}</Pill>
+    </div>
   );
 }
 
-function Steps({ id, status, name }: DispatchCase): ReactNode {
+function NextStep({ id, status }: { id: string; status: 'dispatched' | 'arrived' }): ReactNode {
   const { t } = useTranslation();
   const advance = useAction(ambulanceRoutes.advance, [ambulanceRoutes.board.path]);
-  const next = status === 'sent' ? 'dispatched' : 'arrived';
+
+  function press({ detail: clicks }: MouseEvent): void {
+    // The rest of a double click would land on whichever step has taken this one's place.
+    if (clicks > 1) return;
+    // Not `onError`, which is dropped once the row has changed: the very case that must be told.
+    advance
+      .mutateAsync({ params: { id }, body: { status } })
+      .catch((error: unknown) => toast.error(errorText(error)));
+  }
+
+  return (
+    <Button
+      kind={status === 'dispatched' ? 'primary' : 'secondary'}
+      busy={advance.isPending}
+      onClick={press}
+    >
+      {t(`mobility.${status}`)}
+    </Button>
+  );
+}
+
+function Steps(request: DispatchCase): ReactNode {
+  const { t } = useTranslation();
+  const { id, status } = request;
+  const next = isUntaken(request) ? 'dispatched' : 'arrived';
   return (
     <>
-      {status !== 'arrived' && (
-        <Button
-          busy={advance.isPending}
-          onClick={() =>
-            advance.mutate(
-              { params: { id }, body: { status: next } },
-              { onError: (error) => toast.error(errorText(error)) },
-            )
-          }
-        >
-          {t(`mobility.${next}`)}
-        </Button>
-      )}
-      <ActionButton
+      {status !== 'arrived' && <NextStep key={next} id={id} status={next} />}
+      <ConfirmButton
         kind="secondary"
         label={t('mobility.close')}
-        summary={personName({ name })}
-        schema={empty}
-        initial={{}}
-        onSubmit={() => advance.mutateAsync({ params: { id }, body: { status: 'closed' } })}
+        summary={
+          <>
+            <Written tone="strong">{personName(request)}</Written>
+            {isUntaken(request) && <Banner tone="amber">{t('mobility.closeUntaken')}</Banner>}
+          </>
+        }
+        onSubmit={() =>
+          call(ambulanceRoutes.advance, { params: { id }, body: { status: 'closed' } })
+        }
       />
     </>
   );
 }
 
-export function DispatchPage(): ReactNode {
+function SoundCheck(): ReactNode {
   const { t } = useTranslation();
+  const isMuted = useIsMuted();
   return (
-    <>
-      <div className="row spread">
-        <span className="muted">{t('mobility.soundHelp')}</span>
-        <Button kind="secondary" icon={Volume2} onClick={soundAlarm}>
+    <Banner
+      tone={isMuted ? 'amber' : 'grey'}
+      icon={isMuted ? VolumeOff : Volume2}
+      action={
+        <Button kind="secondary" onClick={() => playSound('ambulance')}>
           {t('mobility.testSound')}
         </Button>
-      </div>
+      }
+    >
+      {t(isMuted ? 'mobility.muted' : 'mobility.soundOn')}
+    </Banner>
+  );
+}
+
+export function DispatchPage(): ReactNode {
+  const { t } = useTranslation();
+  const board = useBoard();
+  const untakenFirst = board.data?.toSorted((a, b) => Number(isUntaken(b)) - Number(isUntaken(a)));
+  return (
+    <>
+      <SoundCheck />
       <Table
-        query={useBoard()}
+        query={{ ...board, data: untakenFirst }}
         columns={[
-          [t('mobility.waited'), (row) => <Waited {...row} />],
-          [
-            t('common.user'),
-            (row) => (
-              <>
-                <div>{personName(row)}</div>
-                {row.phone && (
-                  <a dir="ltr" className="code" href={`tel:${row.phone}`}>
-                    {formatPhone(row.phone)}
-                  </a>
-                )}
-              </>
-            ),
-          ],
-          [t('mobility.place'), (row) => <Place {...row} />],
-          [
-            t('common.status'),
-            ({ status }) => (
-              <StatusTag
-                status={status}
-                label={status === 'sent' ? t('mobility.untaken') : undefined}
-              />
-            ),
-          ],
+          [t('mobility.progress'), (request) => <Progress {...request} />],
+          [t('mobility.caller'), (request) => <Caller {...request} />],
+          [t('mobility.place'), (request) => <Place {...request} />],
         ]}
-        actions={(row) => <Steps {...row} />}
+        actions={(request) => <Steps {...request} />}
       />
     </>
   );

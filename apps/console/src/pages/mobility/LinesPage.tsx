@@ -1,24 +1,37 @@
 import { call } from '@lcs/client/call';
+import type { Binding } from '@lcs/client/form';
 import { cityName } from '@lcs/client/format';
 import { usePages } from '@lcs/client/queries';
 import { lineRoutes, type PublicLine } from '@lcs/contracts/api/lines';
-import { empty } from '@lcs/contracts/fields';
 import { CITY_IDS } from '@lcs/contracts/rules/cities';
-import { Plus } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../components/ActionButton';
+import { DeleteButton, EntryButton } from '../../components/ActionButton';
 import { SelectField, TextField } from '../../components/fields';
 import { Table } from '../../components/Table';
-import { lineForm, toValues } from './line.model';
+import { Written } from '../../components/text';
+import { firstUnreadStop, lineForm, toValues } from './line.model';
+
+function StopsField({ error, ...field }: Binding<string>): ReactNode {
+  const { t } = useTranslation();
+  const unread = error && firstUnreadStop(field.value);
+  return (
+    <TextField
+      multiline
+      label={t('mobility.stops')}
+      hint={t('mobility.stopsHint')}
+      error={unread ? `${t('mobility.unreadStop', { unread })} ${t('mobility.stopsHint')}` : error}
+      {...field}
+    />
+  );
+}
 
 function EditLine({ line }: { line?: PublicLine }): ReactNode {
   const { t } = useTranslation();
   return (
-    <ActionButton
-      kind={line ? 'secondary' : 'primary'}
-      label={t(line ? 'common.edit' : 'mobility.addLine')}
-      icon={line ? undefined : Plus}
+    <EntryButton
+      name={line?.name}
+      addLabel={t('mobility.addLine')}
       schema={lineForm}
       initial={toValues(line)}
       onSubmit={(body) =>
@@ -35,12 +48,7 @@ function EditLine({ line }: { line?: PublicLine }): ReactNode {
             options={CITY_IDS.map((value) => ({ value, label: cityName(value) }))}
             {...form.field('city')}
           />
-          <TextField
-            multiline
-            label={t('mobility.stops')}
-            hint={t('mobility.stopsHint')}
-            {...form.field('stops')}
-          />
+          <StopsField {...form.field('stops')} />
           <TextField
             label={t('mobility.departures')}
             dir="ltr"
@@ -49,7 +57,7 @@ function EditLine({ line }: { line?: PublicLine }): ReactNode {
           />
         </>
       )}
-    </ActionButton>
+    </EntryButton>
   );
 }
 
@@ -64,20 +72,19 @@ export function LinesPage(): ReactNode {
         query={usePages(lineRoutes.list)}
         empty={t('mobility.noLines')}
         columns={[
-          [t('common.name'), ({ name }) => <strong>{name}</strong>],
+          [t('common.name'), ({ name }) => <Written tone="strong">{name}</Written>],
           [t('common.city'), ({ city }) => cityName(city)],
-          [t('mobility.stops'), ({ stops }) => stops.map(({ name }) => name).join(' · ')],
+          [
+            t('mobility.stops'),
+            ({ stops }) => <Written>{stops.map(({ name }) => name).join(' · ')}</Written>,
+          ],
           [t('mobility.departures'), ({ departures }) => departures.join(' · ')],
         ]}
         actions={(line) => (
           <>
             <EditLine line={line} />
-            <ActionButton
-              kind="caution"
-              label={t('common.delete')}
-              summary={line.name}
-              schema={empty}
-              initial={{}}
+            <DeleteButton
+              name={line.name}
               onSubmit={() => call(lineRoutes.remove, { params: { id: line.id } })}
             />
           </>

@@ -1,7 +1,7 @@
 import { lineDraft, type PublicLine } from '@lcs/contracts/api/lines';
 import type { CityId } from '@lcs/contracts/rules/cities';
 import { formatPoint, parsePoint } from '@lcs/contracts/rules/geography';
-import { cleanTyped } from '@lcs/contracts/rules/typedInput';
+import { cleanTyped, isolateLtr } from '@lcs/contracts/rules/typedInput';
 import { z } from 'zod';
 
 export interface LineValues {
@@ -11,26 +11,32 @@ export interface LineValues {
   departures: string;
 }
 
+function linesOf(text: string): string[] {
+  return text.split('\n').filter((line) => line.trim());
+}
+
 /** One stop a line: its name, a colon, then its coordinates. */
-const typedStops = z.string().transform((text, context) =>
-  text
-    .split('\n')
-    .filter((line) => line.trim())
-    .map((line) => {
-      const colon = line.lastIndexOf(':');
-      const point = parsePoint(line.slice(colon + 1));
-      if (point.ok && colon > 0) return { name: line.slice(0, colon), ...point.value };
-      context.addIssue({ code: 'custom', message: 'point_malformed' });
-      return z.NEVER;
-    }),
-);
+function readStop(line: string): PublicLine['stops'][number] | undefined {
+  const colon = line.lastIndexOf(':');
+  const point = parsePoint(line.slice(colon + 1));
+  return point.ok && colon > 0 ? { name: line.slice(0, colon), ...point.value } : undefined;
+}
+
+export function firstUnreadStop(text: string): string | undefined {
+  return linesOf(text).find((line) => !readStop(line));
+}
+
+const typedStops = z
+  .string()
+  .refine((text) => !firstUnreadStop(text), 'point_malformed')
+  .transform((text) => linesOf(text).flatMap((line) => readStop(line) ?? []));
 
 const typedTimes = z.string().transform((text) =>
   text
-    .split(/[\s,،]+/)
+    .split(/[\s,،;·]+/)
     .map(cleanTyped)
     .filter(Boolean)
-    .map((time) => time.padStart(5, '0')),
+    .map((time) => time.replace(/[.٫]/, ':').padStart('00:00'.length, '0')),
 );
 
 export const lineForm = lineDraft.extend({
@@ -43,7 +49,7 @@ export function toValues(line?: PublicLine): LineValues {
     name: line?.name ?? '',
     city: line?.city ?? 'tripoli',
     stops:
-      line?.stops.map((stop) => `${stop.name}: \u2066${formatPoint(stop)}\u2069`).join('\n') ?? '',
+      line?.stops.map((stop) => `${stop.name}: ${isolateLtr(formatPoint(stop))}`).join('\n') ?? '',
     departures: line?.departures.join(', ') ?? '',
   };
 }

@@ -1,11 +1,11 @@
 import { call } from '@lcs/client/call';
 import { formatWhen, personName } from '@lcs/client/format';
-import { usePages, useRecord } from '@lcs/client/queries';
-import { accountRoutes } from '@lcs/contracts/api/accounts';
+import { usePages } from '@lcs/client/queries';
 import { moderationRoutes, type LoggedDecision } from '@lcs/contracts/api/moderation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/states';
+import { useOperator } from '../../shell/session';
 import { CaseView } from './CaseView';
 import { DecidedMeanwhile, RulingForm } from './RulingForm';
 import { Excerpt } from './summaries';
@@ -13,7 +13,7 @@ import { Workbench } from './Workbench';
 
 function OpenAppeal({ appeal, goOn }: { appeal: LoggedDecision; goOn: () => void }): ReactNode {
   const { t } = useTranslation();
-  const me = useRecord(accountRoutes.me).data;
+  const me = useOperator();
   const isMine = me !== undefined && me.id === appeal.operator?.id;
   return (
     <CaseView caseId={appeal.caseId}>
@@ -46,7 +46,7 @@ export function Appeals(): ReactNode {
       row={(appeal) => (
         <>
           <Excerpt item={appeal} />
-          <small>{personName(appeal.author)}</small>
+          <small className="written">{personName(appeal.author)}</small>
           <small>{appeal.appealedAt && formatWhen(appeal.appealedAt)}</small>
         </>
       )}

@@ -2,11 +2,12 @@ import { useRecord } from '@lcs/client/queries';
 import { moderationRoutes, type CaseFile } from '@lcs/contracts/api/moderation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { operatorName } from '../../components/people';
 import { Pill } from '../../components/Pill';
 import { Banner, Loaded } from '../../components/states';
 import { EvidenceView } from './EvidenceView';
 import { AuthorRecord, Decisions, Reports } from './histories';
-import { GroundPills, operatorName } from './summaries';
+import { GroundPills } from './summaries';
 
 function Item({ file }: { file: CaseFile }): ReactNode {
   const { t } = useTranslation();

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'wouter';
 import { Table } from '../../components/Table';
+import { Note, Written } from '../../components/text';
 import { RemoveByLinkButton, ReverseButton } from './actions';
 import { DecidedBy, DecisionPills, Excerpt } from './summaries';
 
@@ -26,14 +27,21 @@ export function DecisionLog(): ReactNode {
                 <Link href={`/cases/${made.caseId}`}>
                   <Excerpt item={made} />
                 </Link>
-                <small>{personName(made.author)}</small>
+                <Written tone="muted">{personName(made.author)}</Written>
               </>
             ),
           ],
           [t('moderation.decision'), (made) => <DecisionPills made={made} />],
-          [t('common.reason'), (made) => <bdi>{made.reason}</bdi>],
-          [t('moderation.operator'), (made) => <DecidedBy made={made} />],
-          [t('common.when'), (made) => formatWhen(made.createdAt)],
+          [t('common.reason'), (made) => <Written>{made.reason}</Written>],
+          [
+            t('moderation.operator'),
+            (made) => (
+              <>
+                <DecidedBy made={made} />
+                <Note>{formatWhen(made.createdAt)}</Note>
+              </>
+            ),
+          ],
         ]}
         actions={(made) => made.isLatest && <ReverseButton made={made} />}
       />

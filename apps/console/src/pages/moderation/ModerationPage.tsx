@@ -14,10 +14,10 @@ import { WordList } from './WordList';
 const TABS = { queue: '/', appeals: '/appeals', log: '/log', words: '/words' } as const;
 
 /** Cases and appeals together. */
-export function QueueCount(): ReactNode {
-  const queues = [usePages(moderationRoutes.queue), usePages(moderationRoutes.appeals)];
-  const data = queues.flatMap((queue): unknown[] => queue.data ?? []);
-  return <WaitingCount query={{ data, hasNextPage: queues.some((queue) => queue.hasNextPage) }} />;
+export function ModerationBadge(): ReactNode {
+  return (
+    <WaitingCount queues={[usePages(moderationRoutes.queue), usePages(moderationRoutes.appeals)]} />
+  );
 }
 
 export function ModerationPage(): ReactNode {
@@ -29,7 +29,7 @@ export function ModerationPage(): ReactNode {
   };
   return (
     <>
-      <nav className="row moderation-tabs" aria-label={t('moderation.title')}>
+      <nav className="row" aria-label={t('moderation.title')}>
         {(Object.keys(TABS) as (keyof typeof TABS)[]).map((tab) => (
           <Link
             key={tab}
@@ -38,7 +38,7 @@ export function ModerationPage(): ReactNode {
             aria-current={location === TABS[tab] && 'page'}
           >
             {t(`moderation.${tab}`)}
-            {(tab === 'queue' || tab === 'appeals') && <WaitingCount query={waiting[tab]} />}
+            {(tab === 'queue' || tab === 'appeals') && <WaitingCount queues={[waiting[tab]]} />}
           </Link>
         ))}
       </nav>

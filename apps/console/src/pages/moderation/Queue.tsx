@@ -12,9 +12,10 @@ import { SECOND_MS } from '@lcs/contracts/rules/calendar';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SelectField } from '../../components/fields';
+import { operatorName } from '../../components/people';
 import { CaseView } from './CaseView';
 import { DecidedMeanwhile, RulingForm, type VerdictWords } from './RulingForm';
-import { Excerpt, GroundPills, operatorName, useTargetOptions } from './summaries';
+import { Excerpt, GroundPills, useTargetOptions } from './summaries';
 import { Workbench } from './Workbench';
 
 function CaseRow({ item }: { item: ModerationCase }): ReactNode {
@@ -43,8 +44,10 @@ function verdictWords({ targetType, visibility }: CaseFile): VerdictWords {
 /** The claim only steers colleagues elsewhere, so a failed one is not worth a message. */
 function useClaim(id: string): void {
   useEffect(() => {
-    const claim = (): void =>
-      void call(moderationRoutes.claim, { params: { id } }).catch(() => undefined);
+    const claim = (): void => {
+      // Nobody is reading a tab that is out of sight.
+      if (!document.hidden) call(moderationRoutes.claim, { params: { id } }).catch(() => undefined);
+    };
     claim();
     const timer = setInterval(claim, (CLAIM_SEC * SECOND_MS) / 2);
     return () => clearInterval(timer);

@@ -34,11 +34,15 @@ interface Props {
 export function DecidedMeanwhile({ goOn }: { goOn: () => void }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Banner tone="amber">
+    <Banner
+      tone="amber"
+      action={
+        <Button kind="secondary" onClick={goOn}>
+          {t('moderation.keys.next')}
+        </Button>
+      }
+    >
       {t('moderation.decidedMeanwhile')}
-      <Button kind="secondary" onClick={goOn}>
-        {t('moderation.keys.next')}
-      </Button>
     </Banner>
   );
 }

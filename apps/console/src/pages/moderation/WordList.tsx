@@ -4,13 +4,12 @@ import { formatWhen } from '@lcs/client/format';
 import { refresh, usePages } from '@lcs/client/queries';
 import { useSearch } from '@lcs/client/useSearch';
 import { moderationRoutes } from '@lcs/contracts/api/moderation';
-import { empty } from '@lcs/contracts/fields';
-import { Trash2 } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../components/ActionButton';
-import { FormBody, TextField } from '../../components/fields';
+import { DeleteButton } from '../../components/ActionButton';
+import { FormBody, SearchField, TextField } from '../../components/fields';
 import { Table } from '../../components/Table';
+import { Written } from '../../components/text';
 
 const BLANK = { word: '' };
 
@@ -40,26 +39,21 @@ function AddWord(): ReactNode {
 
 export function WordList(): ReactNode {
   const { t } = useTranslation();
-  const { q, ...search } = useSearch();
+  const search = useSearch();
   return (
     <>
       <AddWord />
-      <TextField type="search" maxLength={100} label={t('common.search')} {...search} />
+      <SearchField label={t('common.search')} search={search} />
       <Table
-        query={usePages(moderationRoutes.words, { query: { q } })}
+        query={usePages(moderationRoutes.words, { query: { q: search.q } })}
         empty={t('moderation.noWords')}
         columns={[
-          [t('moderation.word'), ({ word }) => <bdi>{word}</bdi>],
+          [t('moderation.word'), ({ word }) => <Written>{word}</Written>],
           [t('common.when'), ({ createdAt }) => formatWhen(createdAt)],
         ]}
         actions={({ id, word }) => (
-          <ActionButton
-            kind="caution"
-            icon={Trash2}
-            label={t('common.delete')}
-            summary={<bdi>{word}</bdi>}
-            schema={empty}
-            initial={{}}
+          <DeleteButton
+            name={word}
             onSubmit={() => call(moderationRoutes.removeWord, { params: { id } })}
           />
         )}

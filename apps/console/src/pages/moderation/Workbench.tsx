@@ -2,7 +2,7 @@ import type { PagedQuery } from '@lcs/client/queries';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LoadMore } from '../../components/LoadMore';
-import { Empty, Loaded } from '../../components/states';
+import { Loaded, NothingWaiting } from '../../components/states';
 import { useShortcut } from './useShortcut';
 
 interface Waiting {
@@ -74,16 +74,14 @@ export function Workbench<Item extends Waiting>({
           <LoadMore query={query} />
         </div>
         {items.length > 1 && (
-          <small className="row">
+          <small className="row shortcuts">
             <kbd>J</kbd> {t('moderation.keys.next')} <kbd>K</kbd> {t('moderation.keys.previous')}
           </small>
         )}
       </div>
       <div className="stack" key={open && turnOf(open)}>
         <Loaded query={query}>
-          {() =>
-            open ? children(open, () => goOn(open)) : <Empty>{t('common.nothingWaiting')}</Empty>
-          }
+          {() => (open ? children(open, () => goOn(open)) : <NothingWaiting />)}
         </Loaded>
       </div>
     </div>

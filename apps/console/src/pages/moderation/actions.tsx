@@ -34,7 +34,7 @@ export function ReverseButton({ made }: { made: LoggedDecision }): ReactNode {
       summary={
         <>
           <Excerpt item={made} />
-          {t(`moderation.reverseEffect.${made.decision}`)}
+          <p>{t(`moderation.reverseEffect.${made.decision}`)}</p>
         </>
       }
       schema={reasonOnly}

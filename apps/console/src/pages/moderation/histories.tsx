@@ -1,10 +1,12 @@
-import { formatDate, formatWhen, personName } from '@lcs/client/format';
+import { formatDate, formatWhen } from '@lcs/client/format';
 import type { CaseFile, LoggedDecision } from '@lcs/contracts/api/moderation';
 import { STRIKES_TO_SUSPEND } from '@lcs/contracts/rules/moderation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'wouter';
+import { UserLink } from '../../components/people';
 import { Pill, StatusTag } from '../../components/Pill';
+import { Written } from '../../components/text';
 import { BanButton } from './actions';
 import { DecidedBy, DecisionPills, Excerpt, GroundPill } from './summaries';
 
@@ -17,7 +19,7 @@ export function Reports({ reports }: Pick<CaseFile, 'reports'>): ReactNode {
         {reports.map(({ id, reporter, reason, note, outcome, upheld, dismissed, ...report }) => (
           <li key={id}>
             <div className="row">
-              <strong dir="auto">{personName(reporter)}</strong>
+              <UserLink person={reporter} />
               <GroundPill ground={reason} />
               {outcome && <Pill tone="grey">{t(`moderation.outcome.${outcome}`)}</Pill>}
               {!report.isCounted && !outcome && (
@@ -53,15 +55,11 @@ export function Decisions({
               <Excerpt item={made} />
             </Link>
           )}
-          <p>
-            <bdi>{made.reason}</bdi>
-          </p>
+          <Written>{made.reason}</Written>
           {!withItems && made.appealAnswer && (
             <>
               <blockquote dir="auto">{made.appealText}</blockquote>
-              <p>
-                <bdi>{made.appealAnswer}</bdi>
-              </p>
+              <Written>{made.appealAnswer}</Written>
             </>
           )}
           <small>
@@ -80,7 +78,7 @@ export function AuthorRecord({ file }: { file: CaseFile }): ReactNode {
     <section className="card stack">
       <h2>{t('moderation.author')}</h2>
       <div className="row">
-        <strong dir="auto">{personName(file.author)}</strong>
+        <UserLink person={file.author} />
         <small>{t('moderation.joined', { date: formatDate(joinedAt) })}</small>
       </div>
       <div className="row">

@@ -1,7 +1,3 @@
-.moderation-tabs a {
-  text-decoration: none;
-}
-.moderation-tabs [aria-current='page'],
 .cases > [aria-current='true'] {
   border-color: var(--accent);
   background: color-mix(in srgb, var(--accent) 12%, transparent);
@@ -14,7 +10,7 @@
   gap: 12px;
 }
 .workbench:not(:has(.cases > *, select)) {
-  grid-template-columns: minmax(0, 1fr);
+  display: block;
 }
 .cases {
   position: relative;
@@ -24,18 +20,13 @@
 }
 .cases > .card {
   display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  overflow-wrap: anywhere;
   gap: 6px;
   padding: 12px;
   outline-offset: -2px;
   text-align: start;
   cursor: pointer;
-}
-.excerpt {
-  display: -webkit-box;
-  overflow: hidden;
-  overflow-wrap: anywhere;
-  -webkit-box-orient: vertical;
-  -webkit-line-clamp: 2;
 }
 
 .case {
@@ -109,6 +100,12 @@
   filter: blur(18px) grayscale(0.6);
 }
 
+@media (hover: none) {
+  .workbench .shortcuts,
+  .case kbd {
+    display: none;
+  }
+}
 @media (width < 1000px) {
   .workbench {
     grid-template-columns: minmax(0, 1fr);

@@ -1,12 +1,11 @@
-import { i18n } from '@lcs/client/language';
 import type { Tone } from '@lcs/client/tokens';
 import { TARGET_TYPES, type TargetType, type Visibility } from '@lcs/contracts/api/content';
 import type { LoggedDecision, ModerationCase } from '@lcs/contracts/api/moderation';
-import type { Person } from '@lcs/contracts/fields';
 import { GRAVITY, type Ground } from '@lcs/contracts/rules/moderation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Option } from '../../components/fields';
+import { operatorName } from '../../components/people';
 import { Pill } from '../../components/Pill';
 
 const VISIBILITY_TONES: Record<Visibility, Tone> = {
@@ -14,11 +13,6 @@ const VISIBILITY_TONES: Record<Visibility, Tone> = {
   hidden: 'purple',
   removed: 'red',
 };
-
-/** An operator who never set up a profile in the app has no name. */
-export function operatorName({ id, name }: Person): string {
-  return name || i18n.t('moderation.unnamedOperator', { tag: id.slice(-4) });
-}
 
 export function useTargetOptions(): Option<TargetType>[] {
   const { t } = useTranslation();
@@ -58,9 +52,9 @@ export function Excerpt({
 }): ReactNode {
   const { t } = useTranslation();
   return (
-    <span className="excerpt">
-      <strong>{t(`moderation.targets.${item.targetType}`)}</strong> ·{' '}
-      <bdi>{item.text || t('moderation.noText')}</bdi>
+    <span>
+      <strong>{t(`moderation.targets.${item.targetType}`)}</strong>
+      <bdi className="excerpt">{item.text || t('moderation.noText')}</bdi>
     </span>
   );
 }

@@ -10,9 +10,10 @@ import { useTranslation } from 'react-i18next';
 import { Link, useSearchParams } from 'wouter';
 import { Button } from '../../components/Button';
 import { SelectField } from '../../components/fields';
+import { operatorName, UserLink } from '../../components/people';
 import { Table } from '../../components/Table';
+import { Code, Written } from '../../components/text';
 import { ACTION_NAMES, ANSWER_NAMES, DETAIL_NAMES, UNSHOWN_DETAILS } from './auditNames';
-import { UserLink } from './parts';
 
 /** The end of an id is its random part. */
 const SHOWN_ID_LENGTH = 8;
@@ -32,9 +33,7 @@ function detailValue(name: string, value: unknown): ReactNode {
   if (typeof value === 'number' && MONEY_DETAILS.includes(name)) return formatMoney(value);
   if (typeof value === 'object')
     return Object.entries(value ?? {}).map(([language, wording]) => (
-      <div key={language} dir="auto">
-        {String(wording)}
-      </div>
+      <Written key={language}>{String(wording)}</Written>
     ));
   if (typeof value === 'boolean') return nameIn(ANSWER_NAMES, String(value));
   const text = String(value);
@@ -50,7 +49,7 @@ function Details({ action, targetId, details }: AuditEntry): ReactNode {
     .map(([name, value]) => (
       <div key={name}>
         <span className="muted">{nameIn(DETAIL_NAMES, name)}: </span>
-        <bdi>{detailValue(name, value)}</bdi>
+        <bdi className="written">{detailValue(name, value)}</bdi>
       </div>
     ));
 }
@@ -67,7 +66,7 @@ export function AuditPage(): ReactNode {
   return (
     <>
       <p className="muted">{t('oversight.audit.help')}</p>
-      <div className="row" style={{ alignItems: 'end' }}>
+      <div className="row filters">
         <SelectField
           label={t('oversight.audit.action')}
           options={[{ value: '', label: t('common.all') }, ...options]}
@@ -91,7 +90,7 @@ export function AuditPage(): ReactNode {
             t('oversight.audit.operator'),
             ({ operator }) => (
               <Link href={`/?operatorId=${operator.id}`}>
-                {operator.name || shortId(operator.id)}
+                <bdi className="written">{operatorName(operator)}</bdi>
               </Link>
             ),
           ],
@@ -103,7 +102,7 @@ export function AuditPage(): ReactNode {
                 href={`/?targetId=${encodeURIComponent(entry.targetId)}`}
                 title={entry.targetId}
               >
-                <bdi>{shortId(entry.targetId)}</bdi>
+                <Code>{shortId(entry.targetId)}</Code>
               </Link>
             ),
           ],

@@ -1,18 +1,19 @@
 import { currency, formatMoney } from '@lcs/client/format';
 import { useRecord } from '@lcs/client/queries';
 import { errorText } from '@lcs/client/translations';
-import { MAX_VOLUME_DAYS, oversightRoutes } from '@lcs/contracts/api/oversight';
+import { MAX_VOLUME_DAYS, oversightRoutes, USUAL_VOLUME_DAYS } from '@lcs/contracts/api/oversight';
 import { Scale } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { FilterChips } from '../../components/fields';
 import { Banner, Empty, Loaded } from '../../components/states';
-import { Figure } from './parts';
+import { Figures } from '../../components/text';
 import { VolumeChart } from './VolumeChart';
 
 const HOLDINGS = ['deposits', 'wallets', 'heldCashOuts', 'escrow', 'revenue'] as const;
-const RANGES = [7, 30, MAX_VOLUME_DAYS];
+const WEEK_DAYS = 7;
+const RANGES = [WEEK_DAYS, USUAL_VOLUME_DAYS, MAX_VOLUME_DAYS];
 
 /** Runs only when asked, since it reads the whole ledger. */
 function LedgerCheck(): ReactNode {
@@ -42,20 +43,17 @@ function LedgerCheck(): ReactNode {
 
 export function FinancePage(): ReactNode {
   const { t } = useTranslation();
-  const [days, setDays] = useState(30);
+  const [days, setDays] = useState(USUAL_VOLUME_DAYS);
   return (
     <>
       <Loaded query={useRecord(oversightRoutes.holdings)}>
         {(holdings) => (
-          <div className="figures">
-            {HOLDINGS.map((name) => (
-              <Figure
-                key={name}
-                label={t(`oversight.finance.${name}`)}
-                value={formatMoney(holdings[name])}
-              />
-            ))}
-          </div>
+          <Figures
+            figures={HOLDINGS.map((name) => [
+              t(`oversight.finance.${name}`),
+              formatMoney(holdings[name]),
+            ])}
+          />
         )}
       </Loaded>
       <LedgerCheck />

@@ -38,7 +38,6 @@ export function UserActions({ user, staffFreezeReason }: UserFile): ReactNode {
               <TextField type="tel" label={t('oversight.users.newPhone')} {...field('phone')} />
               <TextField
                 inputMode="numeric"
-                autoComplete="off"
                 label={t('oversight.nationalNumber')}
                 {...field('nationalNumber')}
               />

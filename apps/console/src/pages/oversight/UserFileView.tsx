@@ -3,15 +3,14 @@ import { inLanguage } from '@lcs/client/language';
 import { usePages, useRecord } from '@lcs/client/queries';
 import { oversightRoutes, type UserFile } from '@lcs/contracts/api/oversight';
 import { TRANSACTION_NAMES, TRANSACTION_STATUS_NAMES } from '@lcs/contracts/messages/transactions';
-import { formatPhone } from '@lcs/contracts/rules/phone';
-import { isolateLtr } from '@lcs/contracts/rules/typedInput';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'wouter';
+import { Phone, UserLink, VerificationTag } from '../../components/people';
 import { StatusTag } from '../../components/Pill';
 import { Banner, Loaded } from '../../components/states';
 import { Table } from '../../components/Table';
-import { Facts, Figure, UserLink } from './parts';
+import { Code, Facts, Figures } from '../../components/text';
 import { UserActions } from './UserActions';
 
 const FIGURES = ['balance', 'giftBalance', 'spentToday', 'dailyLimit'] as const;
@@ -24,9 +23,9 @@ function Summary(file: UserFile): ReactNode {
       <section className="card stack">
         <div className="row spread">
           <div className="row">
-            <h2>{personName(user)}</h2>
+            <h2 className="written">{personName(user)}</h2>
             <StatusTag status={user.status} />
-            <StatusTag status={user.kycStatus} />
+            <VerificationTag kycStatus={user.kycStatus} />
           </div>
           {user.status !== 'deleted' && <UserActions {...file} />}
         </div>
@@ -37,7 +36,7 @@ function Summary(file: UserFile): ReactNode {
         ))}
         <Facts
           facts={[
-            [t('common.phone'), user.phone && isolateLtr(formatPhone(user.phone))],
+            [t('common.phone'), user.phone && <Phone key="phone" number={user.phone} />],
             [t('oversight.users.walletNumber'), user.walletNumber],
             [t('oversight.users.email'), user.email],
             [t('common.city'), user.city && cityName(user.city)],
@@ -46,34 +45,20 @@ function Summary(file: UserFile): ReactNode {
           ]}
         />
       </section>
-      <div className="figures">
-        {FIGURES.map((name) => (
-          <Figure
-            key={name}
-            label={t(`oversight.users.${name}`)}
-            value={formatMoney(wallet[name])}
-          />
-        ))}
-      </div>
+      <Figures
+        figures={FIGURES.map((name) => [t(`oversight.users.${name}`), formatMoney(wallet[name])])}
+      />
     </>
   );
 }
 
-export function UserFileView({ id }: { id: string }): ReactNode {
+function History({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
-  const params = { id };
   return (
     <>
-      <div className="row spread">
-        <Link href="/">{t('common.back')}</Link>
-        <Link href={`~/console/audit?targetId=${id}`}>{t('oversight.users.staffActions')}</Link>
-      </div>
-      <Loaded query={useRecord(oversightRoutes.user, { params })}>
-        {(file) => <Summary {...file} />}
-      </Loaded>
       <h2>{t('oversight.users.history')}</h2>
       <Table
-        query={usePages(oversightRoutes.history, { params })}
+        query={usePages(oversightRoutes.history, { params: { id } })}
         empty={t('oversight.users.noHistory')}
         columns={[
           [t('common.when'), ({ createdAt }) => formatWhen(createdAt)],
@@ -89,9 +74,31 @@ export function UserFileView({ id }: { id: string }): ReactNode {
               <StatusTag status={status} label={inLanguage(TRANSACTION_STATUS_NAMES[status])} />
             ),
           ],
-          [t('oversight.users.reference'), ({ ref }) => <bdi>{ref}</bdi>],
+          [t('oversight.users.reference'), ({ ref }) => <Code>{ref}</Code>],
         ]}
       />
+    </>
+  );
+}
+
+export function UserFileView({ id }: { id: string }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <div className="row spread">
+        <Link href="/" className="button secondary">
+          {t('oversight.users.backToSearch')}
+        </Link>
+        <Link href={`~/console/audit?targetId=${id}`}>{t('oversight.users.staffActions')}</Link>
+      </div>
+      <Loaded query={useRecord(oversightRoutes.user, { params: { id } })}>
+        {(file) => (
+          <>
+            <Summary {...file} />
+            <History id={id} />
+          </>
+        )}
+      </Loaded>
     </>
   );
 }

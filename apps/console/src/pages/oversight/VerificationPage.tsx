@@ -10,15 +10,15 @@ import {
   type VerificationCase,
   type VerificationStatus,
 } from '@lcs/contracts/api/verification';
-import { empty } from '@lcs/contracts/fields';
 import { MINUTE_MS } from '@lcs/contracts/rules/calendar';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton, ReasonButton } from '../../components/ActionButton';
+import { ConfirmButton, ReasonButton } from '../../components/ActionButton';
 import { FilterChips } from '../../components/fields';
+import { UserLink } from '../../components/people';
 import { Pill, WaitingCount } from '../../components/Pill';
 import { Table } from '../../components/Table';
-import { Facts, UserLink } from './parts';
+import { Facts, Written } from '../../components/text';
 
 /** Sooner than the photos' signed URLs run out. */
 const REFETCH_MS = 5 * MINUTE_MS;
@@ -28,14 +28,14 @@ function useCases(status: VerificationStatus): PagedQuery<VerificationCase> {
 }
 
 export function VerificationBadge(): ReactNode {
-  return <WaitingCount query={useCases('pending')} />;
+  return <WaitingCount queues={[useCases('pending')]} />;
 }
 
 /** Each opens at full size in a tab of its own. */
-function Photos({ item, size }: { item: VerificationCase; size: number }): ReactNode {
+function Photos({ item }: { item: VerificationCase }): ReactNode {
   const { t } = useTranslation();
   return (
-    <div className="row">
+    <div className="photos">
       {(['document', 'selfie'] as const).map((kind) => {
         const url = item[`${kind}Url`];
         return (
@@ -44,10 +44,7 @@ function Photos({ item, size }: { item: VerificationCase; size: number }): React
               <img
                 src={absoluteUrl(url)}
                 alt={t(`oversight.verification.${kind}`)}
-                width={size}
-                height={size}
                 loading="lazy"
-                style={{ objectFit: 'contain', borderRadius: 12, background: 'var(--raised)' }}
               />
             </a>
           )
@@ -62,8 +59,8 @@ function Decisions({ item }: { item: VerificationCase }): ReactNode {
   const params = { id: item.id };
   const name = personName(item.user);
   const summary = (
-    <div className="stack">
-      <Photos item={item} size={228} />
+    <>
+      <Photos item={item} />
       <Facts
         facts={[
           [t('common.name'), name],
@@ -72,16 +69,14 @@ function Decisions({ item }: { item: VerificationCase }): ReactNode {
         ]}
       />
       <p>{t('oversight.verification.approve')}</p>
-    </div>
+    </>
   );
   return (
     <>
       {!item.isNumberTaken && (
-        <ActionButton
+        <ConfirmButton
           label={t('common.approve')}
           summary={summary}
-          schema={empty}
-          initial={{}}
           onSubmit={() => call(verificationRoutes.approve, { params })}
         />
       )}
@@ -123,8 +118,8 @@ export function VerificationPage(): ReactNode {
             ),
           ],
           status === 'rejected'
-            ? [t('common.reason'), ({ reason }) => <bdi>{reason}</bdi>]
-            : [t('oversight.verification.photos'), (item) => <Photos item={item} size={64} />],
+            ? [t('common.reason'), ({ reason }) => <Written>{reason}</Written>]
+            : [t('oversight.verification.photos'), (item) => <Photos item={item} />],
           [t('common.when'), ({ createdAt }) => formatWhen(createdAt)],
         ]}
         actions={status === 'pending' ? (item) => <Decisions item={item} /> : undefined}

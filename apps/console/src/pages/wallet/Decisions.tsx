@@ -3,16 +3,21 @@ import { personName } from '@lcs/client/format';
 import { mistakeRoutes, type MistakeCase } from '@lcs/contracts/api/mistakes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton, ReasonButton } from '../../components/ActionButton';
+import { ConfirmButton, ReasonButton } from '../../components/ActionButton';
+import { Note } from '../../components/text';
+import { useOperator } from '../../shell/session';
 
 export function Decisions({ item }: { item: MistakeCase }): ReactNode {
   const { t } = useTranslation();
   const { id, status, amount, sender, recipient, isAwaitingRecipient } = item;
+  const operatorId = useOperator()?.id;
+  const hasMyApproval = operatorId !== undefined && item.firstOperator?.id === operatorId;
   const step = status === 'contested' ? 'approve' : 'reverse';
   return (
     <>
-      {!isAwaitingRecipient && (
-        <ActionButton
+      {hasMyApproval && <Note>{t('common.needsColleague')}</Note>}
+      {!isAwaitingRecipient && !hasMyApproval && (
+        <ConfirmButton
           // A dialog opened to approve must not become the one that moves the money.
           key={step}
           label={t(`wallet.${step}`)}
@@ -21,8 +26,6 @@ export function Decisions({ item }: { item: MistakeCase }): ReactNode {
             from: personName(recipient),
             to: personName(sender),
           })}
-          schema={mistakeRoutes.reverse.body}
-          initial={{}}
           onSubmit={(body) => call(mistakeRoutes.reverse, { params: { id }, body })}
         />
       )}

@@ -1,4 +1,4 @@
-import { formatMoney, formatWhen, metaLine, personName } from '@lcs/client/format';
+import { formatMoney, formatWhen } from '@lcs/client/format';
 import { inLanguage } from '@lcs/client/language';
 import { usePages, type PagedQuery } from '@lcs/client/queries';
 import {
@@ -7,14 +7,13 @@ import {
   mistakeRoutes,
   type MistakeCase,
 } from '@lcs/contracts/api/mistakes';
-import { formatPhone } from '@lcs/contracts/rules/phone';
-import { isolateLtr } from '@lcs/contracts/rules/typedInput';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Link } from 'wouter';
 import { FilterChips } from '../../components/fields';
+import { operatorName, UserWithPhone } from '../../components/people';
 import { Pill, StatusTag, WaitingCount } from '../../components/Pill';
 import { Table } from '../../components/Table';
+import { Code, Note, Written } from '../../components/text';
 import { Decisions } from './Decisions';
 
 const VIEWS = ['undecided', 'decided'] as const;
@@ -25,16 +24,7 @@ function useCases(view: View): PagedQuery<MistakeCase> {
 }
 
 export function MistakesBadge(): ReactNode {
-  return <WaitingCount query={useCases('undecided')} />;
-}
-
-function Party({ id, name, phone }: MistakeCase['sender']): ReactNode {
-  return (
-    <div>
-      <Link href={`~/console/users/${id}`}>{personName({ name })}</Link>
-      <div className="muted">{phone && isolateLtr(formatPhone(phone))}</div>
-    </div>
-  );
+  return <WaitingCount queues={[useCases('undecided')]} />;
 }
 
 function TransferCell({
@@ -45,8 +35,10 @@ function TransferCell({
   return (
     <>
       <strong>{formatMoney(amount)}</strong>
-      <div className="muted">{reference}</div>
-      <div className="muted">{formatWhen(sentAt)}</div>
+      <Note>
+        <Code>{reference}</Code>
+      </Note>
+      <Note>{formatWhen(sentAt)}</Note>
     </>
   );
 }
@@ -54,9 +46,9 @@ function TransferCell({
 function SenderCell({ item }: { item: MistakeCase }): ReactNode {
   return (
     <>
-      <Party {...item.sender} />
+      <UserWithPhone person={item.sender} />
       <div>{inLanguage(MISTAKE_KINDS[item.kind])}</div>
-      <bdi className="muted">{item.explanation}</bdi>
+      <Written tone="muted">{item.explanation}</Written>
     </>
   );
 }
@@ -65,8 +57,8 @@ function RecipientCell({ item }: { item: MistakeCase }): ReactNode {
   const { t } = useTranslation();
   return (
     <>
-      <Party {...item.recipient} />
-      <bdi>{item.objection ?? t('wallet.noAnswer')}</bdi>
+      <UserWithPhone person={item.recipient} />
+      <Written>{item.objection ?? t('wallet.noAnswer')}</Written>
       {isUndecided(item) && (
         <div className="muted">
           {t('wallet.balance', { amount: item.recipientBalance })}{' '}
@@ -80,15 +72,12 @@ function RecipientCell({ item }: { item: MistakeCase }): ReactNode {
 function StatusCell({ item }: { item: MistakeCase }): ReactNode {
   const { t } = useTranslation();
   const { status, isAwaitingRecipient, objectUntil, firstOperator, dismissalReason } = item;
-  const remarks = [
-    isAwaitingRecipient && t('wallet.until', { until: objectUntil }),
-    firstOperator && t('wallet.approvedBy', { name: personName(firstOperator) }),
-    dismissalReason,
-  ];
   return (
     <>
       <StatusTag status={status} />
-      <div className="muted">{metaLine(...remarks)}</div>
+      <Note>{isAwaitingRecipient && t('wallet.until', { until: objectUntil })}</Note>
+      <Note>{firstOperator && t('wallet.approvedBy', { name: operatorName(firstOperator) })}</Note>
+      <Written tone="muted">{dismissalReason}</Written>
     </>
   );
 }
