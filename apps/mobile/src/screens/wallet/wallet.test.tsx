@@ -22,6 +22,7 @@ jest.mock('expo-camera', () => ({
 }));
 jest.mock('expo-file-system', () => ({
   Paths: {},
+  Directory: jest.fn(() => ({ create: jest.fn() })),
   File: Object.assign(jest.fn(), { downloadFileAsync: jest.fn() }),
 }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
