@@ -3,6 +3,8 @@ import { queryClient } from '@lcs/client/queries';
 import { accountRoutes } from '@lcs/contracts/api/accounts';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
+import { Platform } from 'react-native';
+import { verifyCode } from '../api/accounts/signIn';
 import { restoreQueryCache } from '../storage/queryCache';
 import { savedStore, savedStoresLoaded } from '../storage/savedStore';
 import { answerCalls } from '../testing/render';
@@ -48,6 +50,22 @@ it("never shows one user's data to the next, even with no sign-out between", asy
   await signIn('huda-token', { id: 'huda', name: 'Huda' });
   expect(queryClient.getQueryData(['/wallet'])).toBeUndefined();
   expect(await SecureStore.getItemAsync('token')).toBe('huda-token');
+});
+
+it.each([
+  ['samsung', 'SM-A125F', 'samsung SM-A125F'],
+  ['Infinix', 'Infinix X688B', 'Infinix X688B'],
+  ['', '', undefined],
+])('names an Android phone of brand "%s" and model "%s"', async (Brand, Model, name) => {
+  const stubs = [
+    jest.replaceProperty(Platform, 'OS', 'android'),
+    jest.spyOn(Platform, 'constants', 'get').mockReturnValue({ Brand, Model }),
+  ];
+  answerCalls({ 'POST /auth/verify': ({ data }) => ({ linkId: JSON.parse(data).deviceName }) });
+  const sent = verifyCode({ id: 'id', code: '000000' });
+  stubs[0].restore();
+  stubs[1].mockRestore();
+  expect(await sent).toBe(name);
 });
 
 it('goes on saving a store whose file could not be read', async () => {

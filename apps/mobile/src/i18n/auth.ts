@@ -26,10 +26,14 @@ export const auth = {
     en: 'Linking an e-mail to this account needs its PIN.',
     ar: 'ربط البريد بهذا الحساب يحتاج إلى رمزه السري.',
   },
+  withoutEmail: { en: 'Sign in without linking the e-mail', ar: 'الدخول دون ربط البريد' },
   signIn: { en: 'Sign in', ar: 'دخول' },
   resend: { en: 'Send a new code', ar: 'أرسل رمزًا جديدًا' },
   resendIn: { en: 'You can ask for a new code in {{time}}', ar: 'يمكنك طلب رمز جديد بعد {{time}}' },
-  resent: { en: 'A new code is on its way.', ar: 'أرسلنا رمزًا جديدًا.' },
+  resent: {
+    en: 'A new code is on its way. Enter the newest one.',
+    ar: 'أرسلنا رمزًا جديدًا. أدخل أحدث رمز يصلك.',
+  },
   standIn: {
     en: 'Local demo: no code is sent. Enter 000000.',
     ar: 'نسخة تجريبية محلية: لا يُرسل أي رمز. أدخل 000000.',

@@ -17,6 +17,10 @@ export const security = {
   pinSaved: { en: 'Your PIN is set.', ar: 'تم حفظ رمزك السري.' },
   forgotPin: { en: 'Forgot your PIN?', ar: 'نسيت رمزك السري؟' },
   useFingerprint: { en: 'Use fingerprint or face', ar: 'استخدم بصمة الإصبع أو الوجه' },
+  fingerprintStaysOff: {
+    en: 'Fingerprint or face is off. Type your PIN to pay.',
+    ar: 'لم تُفعَّل البصمة. اكتب رمزك السري عند الدفع.',
+  },
   fingerprintPrompt: { en: 'Confirm that it is you', ar: 'أكّد هويتك' },
   frozen: {
     wrong_pins: {
@@ -85,13 +89,16 @@ export const security = {
     },
     action: { en: 'Freeze now', ar: 'جمّد الآن' },
     lift: { en: 'Lift the freeze', ar: 'رفع التجميد' },
+    liftQuestion: { en: 'Is your account safe again?', ar: 'هل عاد حسابك آمنًا؟' },
     liftHelp: {
-      en: 'Lift it once you are sure that nobody else can get in. We send a code to your phone first.',
+      en: 'Lift the freeze once you are sure that nobody else can get in. We send a code to your phone first.',
       ar: 'ارفع التجميد حين تتأكد أن لا أحد غيرك يصل إلى حسابك. نرسل أولًا رمز تحقق إلى هاتفك.',
     },
   },
   phone: {
     title: { en: 'Change my number', ar: 'تغيير رقم الهاتف' },
+    current: { en: 'Current number', ar: 'الرقم الحالي' },
+    edit: { en: 'Correct the number', ar: 'تعديل الرقم' },
     label: { en: 'New mobile number', ar: 'رقم الهاتف الجديد' },
     help: {
       en: 'Your balance, wallet number and everything else stay. The old number will no longer open this account or receive its transfers.',
@@ -105,13 +112,15 @@ export const security = {
       ar: 'طريقة ثانية للدخول حين لا تصلك الرسائل النصية.',
     },
     none: { en: 'Not linked', ar: 'غير مربوط' },
-    replaces: {
-      en: 'A new address takes the place of {{email}}.',
-      ar: 'يحلّ البريد الجديد محلّ {{email}}.',
+    current: { en: 'Linked now', ar: 'البريد الحالي' },
+    label: { en: 'Another e-mail in its place', ar: 'بريد جديد يحلّ محلّه' },
+    edit: { en: 'Correct the address', ar: 'تعديل البريد' },
+    removeHelp: {
+      en: 'You will sign in with your mobile number only.',
+      ar: 'سيكون دخولك برقم هاتفك فقط.',
     },
     remove: { en: 'Remove the e-mail', ar: 'إزالة البريد' },
   },
-  otherDestination: { en: 'Send it somewhere else', ar: 'تعديل وجهة الرمز' },
   sessions: {
     title: { en: 'Signed-in devices', ar: 'الأجهزة والجلسات' },
     help: {
@@ -133,7 +142,15 @@ export const security = {
       ar: 'سيُسجَّل الخروج فورًا من: {{device}}.',
     },
     endOthers: { en: 'End all other sessions', ar: 'إنهاء كل الجلسات الأخرى' },
-    ended: { en: 'Signed out there.', ar: 'تم تسجيل الخروج هناك.' },
+    endOthersHelp: {
+      en: 'Every device but this one will be signed out at once.',
+      ar: 'سيُسجَّل الخروج فورًا من كل الأجهزة إلا هذا الجهاز.',
+    },
+    ended: { en: 'The session has ended.', ar: 'أُنهيت الجلسة.' },
+    othersEnded: {
+      en: 'Only this device is signed in now.',
+      ar: 'حسابك مفتوح الآن على هذا الجهاز فقط.',
+    },
   },
   verification: {
     title: { en: 'Verification', ar: 'توثيق الحساب' },
@@ -142,10 +159,15 @@ export const security = {
     limitAfter: { en: 'Once verified', ar: 'بعد التوثيق' },
     nationalNumber: { en: 'National number', ar: 'الرقم الوطني' },
     nationalNumberHint: { en: '12 digits', ar: '12 رقمًا' },
+    mustMatch: {
+      en: 'These must match your document. They cannot change once you send it.',
+      ar: 'يجب أن يطابق الاسم وتاريخ الميلاد مستندك، ولا يمكن تغييرهما بعد الإرسال.',
+    },
+    editProfile: { en: 'Correct them', ar: 'تعديل البيانات' },
     document: { en: 'ID card or passport', ar: 'البطاقة الشخصية أو جواز السفر' },
     documentHint: {
-      en: 'The whole page, with no glare. Its name must match your profile: {{name}}.',
-      ar: 'الصفحة كاملة وبلا انعكاس ضوء. يجب أن يطابق الاسم ملفك: {{name}}.',
+      en: 'The whole page, with no glare.',
+      ar: 'الصفحة كاملة وبلا انعكاس ضوء.',
     },
     selfie: { en: 'Selfie', ar: 'صورة لوجهك' },
     selfieHint: { en: 'Your whole face, in good light.', ar: 'الوجه كاملًا وفي إضاءة جيدة.' },

@@ -15,7 +15,10 @@ export const settings = {
   },
   notifications: { en: 'Notifications', ar: 'الإشعارات والتذكيرات' },
   toasts: { en: 'Pop-up notices', ar: 'الإشعارات المنبثقة' },
-  toastsHelp: { en: 'Notices always reach your inbox.', ar: 'تصل الإشعارات إلى صندوقك في كل حال.' },
+  toastsHelp: {
+    en: 'Security alerts always pop up, and every notice reaches your inbox.',
+    ar: 'تظهر تنبيهات الأمان دائمًا، وتصل كل الإشعارات إلى صندوقك.',
+  },
   dataSaver: { en: 'Data saver', ar: 'توفير البيانات' },
   dataSaverHelp: { en: 'Videos play at a lower quality.', ar: 'يُعرض الفيديو بجودة أقل.' },
   about: { en: 'About', ar: 'حول' },
@@ -42,6 +45,7 @@ export const settings = {
     ar: 'ملف مضغوط يضم كل ما نحتفظ به عنك. لا يستطيع تنزيله غيرك.',
   },
   requestExport: { en: 'Prepare a copy', ar: 'جهّز نسخة' },
+  requestExportAgain: { en: 'Prepare a new copy', ar: 'جهّز نسخة جديدة' },
   exportWorking: {
     en: 'We are preparing it, and will tell you when it is ready.',
     ar: 'نجهّز نسختك الآن، وسنخبرك حين تكتمل.',
@@ -57,12 +61,19 @@ export const settings = {
     en: 'Your name and content disappear at once. Your messages, photos and videos are erased within 30 days. Payment records stay, as the law requires. If you have money here, you can still sign in to cash it out.',
     ar: 'يختفي اسمك ومحتواك فورًا، وتُمحى رسائلك وصورك ومقاطعك خلال 30 يومًا. تبقى سجلات المدفوعات كما يقتضي القانون. إن كان لك رصيد فيمكنك الدخول لسحبه.',
   },
-  deleteWarning: { en: 'This cannot be undone.', ar: 'لا يمكن التراجع عن هذا الإجراء.' },
-  deleted: { en: 'Your profile has been deleted.', ar: 'تم حذف ملفك الشخصي.' },
+  deleteWarning: {
+    en: 'Your profile, posts, videos and messages go for good. This cannot be undone.',
+    ar: 'يُحذف ملفك ومنشوراتك ومقاطعك ورسائلك نهائيًا، ولا يمكن التراجع عن ذلك.',
+  },
+  deleted: { en: 'Your account has been deleted.', ar: 'تم حذف حسابك.' },
   closing: { en: 'Your account is closing', ar: 'حسابك قيد الإغلاق' },
   closingHelp: {
     en: 'Cash out what is left, with no minimum. The account closes once nothing of yours remains.',
     ar: 'اسحب ما تبقّى لك، بلا حد أدنى. يُغلق الحساب حين لا يبقى لك فيه شيء.',
+  },
+  closingWaits: {
+    en: 'There is nothing to cash out now. The account closes by itself once any cash-out, shares, top-up or reported transfer is settled.',
+    ar: 'لا رصيد لديك للسحب الآن. يُغلق الحساب تلقائيًا بعد تسوية ما بقي معلّقًا من سحب أو أسهم أو شحن أو بلاغ عن تحويل.',
   },
   credits: { en: 'Credits', ar: 'المصادر والتراخيص' },
   sources: {

@@ -1,8 +1,10 @@
 import { call } from '@lcs/client/call';
+import { i18n } from '@lcs/client/language';
 import { queryClient, refresh, useRecord } from '@lcs/client/queries';
 import { privacyRoutes, type DataExport } from '@lcs/contracts/api/privacy';
 import type { PinFields } from '@lcs/contracts/fields';
-import { forgetSession } from '../../context/session';
+import { toast } from 'sonner-native';
+import { forgetSession, rememberUser, useAccount } from '../../context/session';
 import { shareDownload } from '../../services/share';
 
 export function useLatestExport(): DataExport | undefined {
@@ -24,6 +26,12 @@ export function downloadExport(): Promise<void> {
 
 export async function deleteAccount(body: PinFields): Promise<void> {
   const { status } = await call(privacyRoutes.deleteMe, { body });
-  // Resetting drops the cached content, and the account's new status leads to cashing out.
-  await (status === 'deleted' ? forgetSession() : queryClient.resetQueries());
+  if (status === 'deleted') {
+    toast(i18n.t('settings.deleted'));
+    return forgetSession();
+  }
+  const { user } = useAccount.getState();
+  if (user) rememberUser({ ...user, status });
+  // Drops the cached content.
+  void queryClient.resetQueries();
 }

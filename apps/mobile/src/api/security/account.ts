@@ -6,8 +6,9 @@ import { sessionRoutes, type Session } from '@lcs/contracts/api/sessions';
 import type { PinFields } from '@lcs/contracts/fields';
 import { rememberUser } from '../../context/session';
 import type { Destination } from '../accounts/signIn';
+import { refreshAndRethrow } from './pin';
 
-export type CodeAnswer = PinFields & { id: string; code: string };
+type CodeAnswer = PinFields & { id: string; code: string };
 
 function remember(user: User): void {
   rememberUser(user);
@@ -22,7 +23,7 @@ export function requestContactCode(body: Destination): Promise<{ id: string }> {
 
 export async function confirmContact(destination: Destination, body: CodeAnswer): Promise<void> {
   const route = 'phone' in destination ? contactRoutes.changePhone : contactRoutes.linkEmail;
-  remember(await call(route, { body }));
+  remember(await call(route, { body }).catch(refreshAndRethrow));
 }
 
 export async function removeEmail(body: PinFields): Promise<void> {

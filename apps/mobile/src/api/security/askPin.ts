@@ -1,11 +1,13 @@
 import type { PinFields } from '@lcs/contracts/fields';
 import { isRefusal } from '@lcs/contracts/refusal';
 import { create } from 'zustand';
+import { confirm } from '../../components/common/confirm';
 import { toastError } from '../../components/common/toasts';
 import { cachedWallet, refreshWallet } from './pin';
 
 export interface PinRequest {
   title: string;
+  /** What will happen. With no PIN to ask for, the user is asked to agree to it instead. */
   message?: string;
   run: (fields: PinFields) => Promise<unknown>;
 }
@@ -24,7 +26,10 @@ export function closePinRequest(isDone: boolean): void {
  * failure itself, and resolves to whether the action was done.
  */
 export async function askPin(request: PinRequest): Promise<boolean> {
-  if (!cachedWallet()?.hasPin) {
+  const wallet = cachedWallet();
+  if (!wallet?.hasPin) {
+    const { title, message } = request;
+    if (wallet && message && !(await confirm({ title, message, action: title }))) return false;
     try {
       await request.run({});
       return true;

@@ -1,6 +1,8 @@
 import { call } from '@lcs/client/call';
+import { i18n } from '@lcs/client/language';
 import { securityRoutes } from '@lcs/contracts/api/security';
 import { Refusal } from '@lcs/contracts/refusal';
+import { toast } from 'sonner-native';
 import { onSignOut } from '../../context/session';
 import { biometrics } from '../../services/biometrics';
 import { savedStore } from '../../storage/savedStore';
@@ -10,12 +12,14 @@ export const useFingerprint = savedStore('user', 'fingerprint', { isOn: false })
 
 onSignOut(() => biometrics.forget());
 
-/** Stays off when the user dismisses the phone's prompt. */
-export async function turnFingerprintOn(pin: string, prompt: string): Promise<void> {
+const prompt = (): string => i18n.t('security.fingerprintPrompt');
+
+/** Stays off, and says so, when the phone's prompt is dismissed or its keystore fails. */
+export async function turnFingerprintOn(pin: string): Promise<void> {
   const { pinProof } = await call(securityRoutes.pinProof, { body: { pin } });
-  await biometrics.keep(pinProof, prompt).then(
+  await biometrics.keep(pinProof, prompt()).then(
     () => useFingerprint.setState({ isOn: true }),
-    () => undefined,
+    () => toast(i18n.t('security.fingerprintStaysOff')),
   );
 }
 
@@ -25,15 +29,15 @@ export async function turnFingerprintOff(): Promise<void> {
 }
 
 /** The keyed hash that stands in for the PIN, or nothing when the phone's check was not passed. */
-export async function revealPinProof(prompt: string): Promise<string | undefined> {
-  const pinProof = await biometrics.reveal(prompt).catch(() => undefined);
+export async function revealPinProof(): Promise<string | undefined> {
+  const pinProof = await biometrics.reveal(prompt()).catch(() => undefined);
   if (pinProof === null) throw new Refusal('pin_proof_void');
   return pinProof;
 }
 
 /** A new PIN voids the kept hash, so a phone that had one trades it for another. */
-export async function renewFingerprint(pin: string, prompt: string): Promise<void> {
+export async function renewFingerprint(pin: string): Promise<void> {
   if (!useFingerprint.getState().isOn) return;
   await turnFingerprintOff();
-  await turnFingerprintOn(pin, prompt).catch(() => undefined);
+  await turnFingerprintOn(pin).catch(() => undefined);
 }

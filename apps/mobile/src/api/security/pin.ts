@@ -18,9 +18,18 @@ type Body<Name extends 'setPin' | 'resetPin' | 'unfreeze'> = InputOf<
   (typeof securityRoutes)[Name]
 >['body'];
 
-/** A refusal can outdate the wallet too: the PIN froze, or another phone got there first. */
+/**
+ * A refusal can outdate the wallet too: the PIN froze, or another phone got there first. It is not
+ * kept waiting for the new reading, which on a lost network takes as long again.
+ */
+export function refreshAndRethrow(error: unknown): never {
+  void refreshWallet();
+  throw error;
+}
+
 async function changeWallet(change: Promise<unknown>): Promise<void> {
-  await change.finally(refreshWallet);
+  await change.catch(refreshAndRethrow);
+  await refreshWallet();
 }
 
 export function savePin(body: Body<'setPin'>): Promise<void> {

@@ -2,9 +2,9 @@ import type { Binding } from '@lcs/client/form';
 import { RADIUS, SPACE } from '@lcs/client/tokens';
 import { PIN_LENGTH } from '@lcs/contracts/rules/pin';
 import { cleanTyped } from '@lcs/contracts/rules/typedInput';
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { makeStyles, useTheme } from '../../theme/theme';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import { flowing, makeStyles, useTheme } from '../../theme/theme';
 import { Text } from '../common/Text';
 import { Field, type FieldProps } from './Field';
 import { Input } from './Input';
@@ -12,8 +12,17 @@ import { Input } from './Input';
 interface Props extends Binding<string>, FieldProps {
   /** A PIN shows dots and is never offered by autofill. */
   secret?: boolean;
+  /** Takes the keyboard whenever this turns true, so that a form can move from row to row. */
   autoFocus?: boolean;
   onFilled?: (digits: string) => void;
+}
+
+/** A digit typed into full boxes, or a whole code pasted, starts them again. */
+function digitsAfter(value: string, text: string): string {
+  const typed = cleanTyped(text).replace(/\D/g, '');
+  const added = typed.startsWith(value) ? typed.slice(value.length) : '';
+  const startsAgain = added !== '' && (value.length === PIN_LENGTH || added.length >= PIN_LENGTH);
+  return (startsAgain ? added : typed).slice(0, PIN_LENGTH);
 }
 
 /** Six boxes drawn over one real input, so that paste and SMS autofill work. */
@@ -28,9 +37,13 @@ export function DigitBoxes({
   const styles = useStyles();
   const { isRtl } = useTheme();
   const [focused, setFocused] = useState(false);
+  const input = useRef<TextInput>(null);
+  useEffect(() => {
+    if (autoFocus) input.current?.focus();
+  }, [autoFocus]);
 
   function change(text: string): void {
-    const digits = cleanTyped(text).replace(/\D/g, '').slice(0, PIN_LENGTH);
+    const digits = digitsAfter(value, text);
     onChange(digits);
     if (digits.length === PIN_LENGTH && digits !== value) onFilled?.(digits);
   }
@@ -56,6 +69,7 @@ export function DigitBoxes({
           ))}
         </View>
         <Input
+          ref={input}
           aria-label={field.label}
           value={value}
           onChangeText={change}
@@ -89,5 +103,5 @@ const useStyles = makeStyles(({ colors }) => ({
   active: { borderColor: colors.tones.accent, borderWidth: 2 },
   faulty: { borderColor: colors.tones.red },
   // iOS sends no touches to a view that is more transparent than this.
-  input: { opacity: 0.02, color: 'transparent', fontSize: 16 },
+  input: { opacity: 0.02, color: 'transparent', fontSize: 16, ...flowing('ltr') },
 }));

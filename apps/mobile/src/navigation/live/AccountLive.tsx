@@ -3,6 +3,7 @@ import { keepSocketOpen } from '@lcs/client/socket';
 import { noticeText } from '@lcs/client/translations';
 import { accountRoutes } from '@lcs/contracts/api/accounts';
 import type { Notice } from '@lcs/contracts/api/notices';
+import { accountsMessages } from '@lcs/contracts/messages/accounts';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { toast } from 'sonner-native';
 import { usePreferences } from '../../context/preferences';
@@ -19,7 +20,8 @@ export function AccountLive(): ReactNode {
   const announce = useEffectEvent((notice: Notice) => {
     const { link } = notice;
     void refresh('/notices', '/me');
-    if (usePreferences.getState().showsToasts)
+    // A warning that someone is in the account must not be switched off with the likes.
+    if (usePreferences.getState().showsToasts || notice.kind in accountsMessages.notices)
       toast(noticeText(notice), { onPress: () => link && openLink(link) });
   });
 

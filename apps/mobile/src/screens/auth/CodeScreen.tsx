@@ -1,52 +1,58 @@
-import { useSchemaForm } from '@lcs/client/form';
 import { isRefusal } from '@lcs/contracts/refusal';
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { addressOf, requestCode, verifyCode, type Destination } from '../../api/accounts/signIn';
-import { DigitBoxes } from '../../components/forms/DigitBoxes';
-import { SubmitButton } from '../../components/forms/SubmitButton';
+import { Button } from '../../components/common/Button';
+import { toastError } from '../../components/common/toasts';
 import { Screen } from '../../components/layout/Screen';
-import { CODE_ALONE, CodeField, SendCodeButton, useCodeSending } from '../security/codeSteps';
+import { CodeAndPinForm } from '../security/CodeAndPinForm';
+import { SendCodeButton, useCodeSending } from '../security/SendCodeButton';
+
+/** After these the code is right and unspent: only the linking of the e-mail stands in the way. */
+const LINK_REFUSALS = ['pin_required', 'email_link_expired', 'email_taken', 'frozen'] as const;
 
 export function CodeScreen({
   route,
 }: StaticScreenProps<{ id: string; destination: Destination; linkId?: string }>): ReactNode {
-  const { id, destination, linkId } = route.params;
+  const { destination, linkId } = route.params;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const sending = useCodeSending(() => requestCode(destination), id);
+  const sending = useCodeSending(() => requestCode(destination), route.params.id);
+  const id = sending.id ?? route.params.id;
   const [needsPin, setNeedsPin] = useState(false);
+  const [rightCode, setRightCode] = useState<{ id: string; code: string }>();
+  const withoutEmail = useMutation({ mutationFn: verifyCode, onError: toastError });
 
-  const form = useSchemaForm({
-    schema: CODE_ALONE,
-    initial: { code: '', pin: '' },
-    async onSubmit(typed) {
-      try {
-        const emailLink = await verifyCode({ ...typed, id: sending.id ?? id, linkId });
-        if (emailLink) navigation.dispatch(StackActions.popTo('SignIn', { linkId: emailLink }));
-      } catch (error) {
-        if (isRefusal(error, 'pin_required') && !needsPin) return setNeedsPin(true);
-        if (isRefusal(error, 'wrong_code')) form.reset({ code: '', pin: '' });
-        throw error;
-      }
-    },
-  });
+  async function verify({ code, pin }: { code: string; pin?: string }): Promise<void> {
+    try {
+      const emailLink = await verifyCode({ id, code, pin, linkId });
+      if (emailLink) navigation.dispatch(StackActions.popTo('SignIn', { linkId: emailLink }));
+    } catch (error) {
+      if (LINK_REFUSALS.some((refusal) => isRefusal(error, refusal))) setRightCode({ id, code });
+      if (!isRefusal(error, 'pin_required')) throw error;
+      setNeedsPin(true);
+    }
+  }
 
   return (
     <Screen glow title={t('auth.codeTitle')}>
-      <CodeField sentTo={addressOf(destination)} onFilled={form.submit} {...form.field('code')} />
-      {needsPin && (
-        <DigitBoxes
-          label={t('auth.pin')}
-          hint={t('auth.pinToLink')}
-          secret
-          autoFocus
-          onFilled={form.submit}
-          {...form.field('pin')}
+      <CodeAndPinForm
+        sentTo={addressOf(destination)}
+        needsPin={needsPin}
+        pinHint={t('auth.pinToLink')}
+        action={t('auth.signIn')}
+        onSubmit={verify}
+      />
+      {rightCode && (
+        <Button
+          kind="secondary"
+          label={t('auth.withoutEmail')}
+          busy={withoutEmail.isPending}
+          onPress={() => withoutEmail.mutate(rightCode)}
         />
       )}
-      <SubmitButton form={form} label={t('auth.signIn')} />
       <SendCodeButton sending={sending} />
     </Screen>
   );

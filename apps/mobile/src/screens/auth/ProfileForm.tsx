@@ -1,5 +1,12 @@
 import { useSchemaForm } from '@lcs/client/form';
-import { INTERESTS, profile } from '@lcs/contracts/api/accounts';
+import { causeText } from '@lcs/client/translations';
+import {
+  EARLIEST_BIRTH_DATE,
+  IDENTITY_FIELDS,
+  INTERESTS,
+  isIdentityLocked,
+  profile,
+} from '@lcs/contracts/api/accounts';
 import type { CityId } from '@lcs/contracts/rules/cities';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
@@ -11,14 +18,17 @@ import { DateField } from '../../components/forms/DateField';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { TextField } from '../../components/forms/TextField';
 import { useMe } from '../../context/session';
+import { IdentityCard } from '../verification/IdentityCard';
 
 const A_LIKELY_BIRTH_DATE = new Date(2000, 0, 1);
+const WITHOUT_IDENTITY = profile.omit({ name: true, birthDate: true });
 
 export function ProfileForm({ onSaved }: { onSaved?: () => void }): ReactNode {
   const { t } = useTranslation();
   const me = useMe();
+  const isLocked = IDENTITY_FIELDS.every((field) => isIdentityLocked(me, field));
   const form = useSchemaForm({
-    schema: profile,
+    schema: isLocked ? WITHOUT_IDENTITY : profile,
     initial: {
       name: me.name,
       city: (me.city ?? '') as CityId | '',
@@ -30,19 +40,27 @@ export function ProfileForm({ onSaved }: { onSaved?: () => void }): ReactNode {
   const interests = INTERESTS.map((value) => ({ value, label: t(`auth.interests.${value}`) }));
   return (
     <>
-      <TextField
-        label={t('auth.name')}
-        icon={UserRound}
-        autoComplete="name"
-        {...form.field('name')}
-      />
+      {isLocked ? (
+        <IdentityCard note={causeText('identity_locked')} />
+      ) : (
+        <>
+          <TextField
+            label={t('auth.name')}
+            icon={UserRound}
+            autoComplete="name"
+            autoCapitalize="words"
+            {...form.field('name')}
+          />
+          <DateField
+            label={t('auth.birthDate')}
+            min={new Date(EARLIEST_BIRTH_DATE)}
+            max={new Date()}
+            startAt={A_LIKELY_BIRTH_DATE}
+            {...form.field('birthDate')}
+          />
+        </>
+      )}
       <CityField {...form.field('city')} />
-      <DateField
-        label={t('auth.birthDate')}
-        max={new Date()}
-        startAt={A_LIKELY_BIRTH_DATE}
-        {...form.field('birthDate')}
-      />
       <MultiChoiceField<string>
         label={t('auth.interestsLabel')}
         options={interests}

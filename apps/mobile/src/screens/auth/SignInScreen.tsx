@@ -1,30 +1,22 @@
-import { useSchemaForm } from '@lcs/client/form';
 import { useLanguage } from '@lcs/client/language';
 import { SPACE } from '@lcs/client/tokens';
-import { email, phone } from '@lcs/contracts/fields';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Languages from 'lucide-react-native/icons/languages';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
-import { requestCode } from '../../api/accounts/signIn';
+import { requestCode, type Destination } from '../../api/accounts/signIn';
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
 import { Chip } from '../../components/common/Chips';
-import { EmailField } from '../../components/forms/EmailField';
-import { PhoneField } from '../../components/forms/PhoneField';
-import { SubmitButton } from '../../components/forms/SubmitButton';
 import { PageTitle } from '../../components/layout/headers';
 import { Screen } from '../../components/layout/Screen';
 import { Row, Stack } from '../../components/layout/Stack';
 import { changeLanguage, LANGUAGE_NAMES } from '../../services/language';
 import { EmergencyCalls } from '../ambulance/EmergencyCalls';
+import { AddressForm } from './AddressForm';
 import { Emblem } from './Emblem';
-
-const BY_PHONE = z.object({ phone });
-const BY_EMAIL = z.object({ email });
 
 export function SignInScreen({
   route,
@@ -35,12 +27,11 @@ export function SignInScreen({
   const linkId = route.params?.linkId;
   const [prefersEmail, setPrefersEmail] = useState(false);
   const byEmail = prefersEmail && !linkId;
-  const form = useSchemaForm({
-    schema: byEmail ? BY_EMAIL : BY_PHONE,
-    initial: { phone: '', email: '' },
-    onSubmit: async (destination) =>
-      navigation.navigate('Code', { ...(await requestCode(destination)), destination, linkId }),
-  });
+  const channel = byEmail ? 'email' : 'phone';
+
+  async function sendCode(destination: Destination): Promise<void> {
+    navigation.navigate('Code', { ...(await requestCode(destination)), destination, linkId });
+  }
 
   return (
     <Screen glow>
@@ -55,20 +46,12 @@ export function SignInScreen({
       <PageTitle title={t('auth.welcome')} caption={t('auth.tagline')} />
       <Stack style={{ flexGrow: 1, marginTop: SPACE.md }}>
         <Banner tone="green" text={linkId && t('auth.linkPhone')} />
-        {byEmail ? (
-          <EmailField
-            label={t('auth.email')}
-            onSubmitEditing={form.submit}
-            {...form.field('email')}
-          />
-        ) : (
-          <PhoneField
-            label={t('auth.phone')}
-            onSubmitEditing={form.submit}
-            {...form.field('phone')}
-          />
-        )}
-        <SubmitButton form={form} label={t('auth.sendCode')} />
+        <AddressForm
+          key={channel}
+          channel={channel}
+          label={t(`auth.${channel}`)}
+          onSubmit={sendCode}
+        />
         {!linkId && (
           <Button
             kind="quiet"

@@ -1,6 +1,4 @@
-import { useSchemaForm } from '@lcs/client/form';
 import { pin } from '@lcs/contracts/fields';
-import { isRefusal } from '@lcs/contracts/refusal';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { renewFingerprint } from '../../api/security/fingerprint';
@@ -9,31 +7,28 @@ import { useWallet } from '../../api/wallet/wallet';
 import { DigitBoxes } from '../../components/forms/DigitBoxes';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { Screen } from '../../components/layout/Screen';
-import { NEW_PIN, NewPinFields, NO_NEW_PIN } from './NewPinFields';
+import { NEW_PIN, NEW_PIN_ROWS, NewPinFields } from './NewPinFields';
 import { PinGate } from './PinGate';
 import { SetPinForm } from './SetPinForm';
 import { useBackToHub } from './useBackToHub';
+import { useDigitsForm } from './useDigitsForm';
 
 const SCHEMA = NEW_PIN.safeExtend({ currentPin: pin });
 
 function ChangePinForm({ onDone }: { onDone: () => void }): ReactNode {
   const { t } = useTranslation();
-  const form = useSchemaForm({
+  const form = useDigitsForm({
     schema: SCHEMA,
-    initial: { currentPin: '', ...NO_NEW_PIN },
+    rows: ['currentPin', ...NEW_PIN_ROWS],
     async onSubmit(typed) {
-      await savePin({ pin: typed.pin, currentPin: typed.currentPin }).catch((error: unknown) => {
-        // So that a second tap does not spend another try on the same PIN.
-        if (isRefusal(error, 'wrong_pin')) form.reset({ ...typed, currentPin: '' });
-        throw error;
-      });
-      await renewFingerprint(typed.pin, t('security.fingerprintPrompt'));
+      await savePin({ pin: typed.pin, currentPin: typed.currentPin });
+      await renewFingerprint(typed.pin);
       onDone();
     },
   });
   return (
     <>
-      <DigitBoxes label={t('security.currentPin')} secret autoFocus {...form.field('currentPin')} />
+      <DigitBoxes label={t('security.currentPin')} secret {...form.row('currentPin')} />
       <NewPinFields form={form} />
       <SubmitButton form={form} label={t('security.savePin')} />
     </>

@@ -4,6 +4,7 @@ import * as SecureStore from 'expo-secure-store';
 import { turnFingerprintOn, useFingerprint } from '../../api/security/fingerprint';
 import { forgetSession } from '../../context/session';
 import { answerCalls, renderInApp } from '../../testing/render';
+import { CodeAndPinForm } from './CodeAndPinForm';
 import { blockingFreeze, secondsLeft } from './pin.view';
 import { PinPrompt } from './PinPrompt';
 
@@ -49,8 +50,35 @@ it('sets a PIN first, then shows the tries left and the countdown', async () => 
   expect(screen.queryByLabelText('Wallet PIN')).toBeNull();
 });
 
+it('empties only the refused row, and sends again once it is retyped', async () => {
+  const onSubmit = jest.fn().mockRejectedValueOnce(new Refusal('wrong_code'));
+  renderInApp(<CodeAndPinForm sentTo="+218912345678" needsPin action="Go" onSubmit={onSubmit} />);
+  const turnOf = (label) => screen.getByLabelText(label).props.autoFocus;
+  await type('Code', '111111');
+  expect([turnOf('Code'), turnOf('Wallet PIN')]).toEqual([false, true]);
+  await type('Wallet PIN', '482913');
+  await screen.findByText('This code is wrong or has expired.');
+  expect(turnOf('Code')).toBe(true);
+  await type('Code', '00');
+  expect(screen.queryByRole('alert')).toBeNull();
+  await type('Code', '00654321');
+  expect(onSubmit.mock.calls.map(([{ code, pin }]) => [code, pin])).toEqual([
+    ['111111', '482913'],
+    ['654321', '482913'],
+  ]);
+});
+
+it('starts a PIN again when a digit is typed over a refused one', async () => {
+  wallet = { ...OPEN, hasPin: false };
+  renderInApp(<PinPrompt onSubmit={jest.fn()} />);
+  await screen.findByLabelText('New PIN');
+  await type('New PIN', '123456');
+  await type('New PIN', '1234564');
+  expect(screen.getByLabelText('New PIN').props.value).toBe('4');
+});
+
 it('keeps only the keyed hash, behind the fingerprint, and pays with it', async () => {
-  await turnFingerprintOn('482913', 'Confirm');
+  await turnFingerprintOn('482913');
   expect(keystore.setItemAsync.mock.calls).toEqual([['pinProof', 'proof', GUARDED]]);
   keystore.getItemAsync.mockResolvedValue('proof');
   const onSubmit = jest.fn().mockResolvedValue(undefined);
@@ -72,7 +100,7 @@ it('falls back to typing once a new finger has voided the kept hash', async () =
 
 it("stays off when the phone's prompt is dismissed, and forgets the hash on sign-out", async () => {
   keystore.setItemAsync.mockRejectedValue(new Error('User canceled'));
-  await turnFingerprintOn('482913', 'Confirm');
+  await turnFingerprintOn('482913');
   expect(useFingerprint.getState().isOn).toBe(false);
   await forgetSession();
   expect(keystore.deleteItemAsync).toHaveBeenCalledWith('pinProof', GUARDED);

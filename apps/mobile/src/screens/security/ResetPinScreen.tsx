@@ -1,4 +1,3 @@
-import { useSchemaForm } from '@lcs/client/form';
 import { nationalNumber } from '@lcs/contracts/api/security';
 import { code, optionalTyped } from '@lcs/contracts/fields';
 import { HOUR_MS, SECOND_MS } from '@lcs/contracts/rules/calendar';
@@ -12,9 +11,11 @@ import { SubmitButton } from '../../components/forms/SubmitButton';
 import { Screen } from '../../components/layout/Screen';
 import { useMe } from '../../context/session';
 import { NationalNumberField } from '../verification/NationalNumberField';
-import { CodeField, SendCodeButton, useCodeSending } from './codeSteps';
-import { NEW_PIN, NewPinFields, NO_NEW_PIN } from './NewPinFields';
+import { CodeField } from './CodeField';
+import { NEW_PIN, NEW_PIN_ROWS, NewPinFields } from './NewPinFields';
+import { SendCodeButton, useCodeSending } from './SendCodeButton';
 import { useBackToHub } from './useBackToHub';
+import { useDigitsForm } from './useDigitsForm';
 
 const HOLD_SEC = (PIN_RESET_HOLD_HOURS * HOUR_MS) / SECOND_MS;
 const SCHEMA = NEW_PIN.safeExtend({ code, nationalNumber: optionalTyped(nationalNumber) });
@@ -23,18 +24,19 @@ function ResetForm({ codeId }: { codeId: string }): ReactNode {
   const { t } = useTranslation();
   const { phone, kycStatus } = useMe();
   const backToHub = useBackToHub();
-  const form = useSchemaForm({
+  const isVerified = kycStatus === 'verified';
+  const form = useDigitsForm({
     schema: SCHEMA,
-    initial: { code: '', nationalNumber: '', ...NO_NEW_PIN },
+    rows: isVerified ? ['nationalNumber', 'code', ...NEW_PIN_ROWS] : ['code', ...NEW_PIN_ROWS],
     onSubmit: ({ repeated: _repeated, ...body }) =>
       resetPin({ ...body, id: codeId }).then(backToHub),
   });
   return (
     <>
-      <CodeField sentTo={phone} {...form.field('code')} />
-      {kycStatus === 'verified' && <NationalNumberField {...form.field('nationalNumber')} />}
+      {isVerified && <NationalNumberField {...form.row('nationalNumber')} />}
+      <CodeField sentTo={phone} {...form.row('code')} />
       <NewPinFields form={form} />
-      <SubmitButton form={form} isLong label={t('security.reset.title')} />
+      <SubmitButton form={form} label={t('security.reset.title')} />
     </>
   );
 }

@@ -41,7 +41,7 @@ function WalletRows({ wallet: { hasPin, freezes } }: { wallet: Wallet }): ReactN
     return askPin({
       title: t('security.fingerprint'),
       message: t('security.fingerprintWarning'),
-      run: ({ pin = '' }) => turnFingerprintOn(pin, t('security.fingerprintPrompt')),
+      run: ({ pin = '' }) => turnFingerprintOn(pin),
     });
   }
 

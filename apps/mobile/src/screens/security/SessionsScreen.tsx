@@ -4,6 +4,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
+import { BROWSER } from '../../api/accounts/signIn';
 import { endSessions, useSessions } from '../../api/security/account';
 import { askPin } from '../../api/security/askPin';
 import { Banner } from '../../components/common/Banner';
@@ -13,9 +14,6 @@ import { Text } from '../../components/common/Text';
 import { toastError } from '../../components/common/toasts';
 import { RowCard } from '../../components/list/ListRow';
 import { ListScreen } from '../../components/list/ListScreen';
-
-/** What the app calls itself when it signs in from a browser. */
-const BROWSER = 'Web';
 
 function SessionCard({ session }: { session: Session }): ReactNode {
   const { t } = useTranslation();
@@ -60,8 +58,14 @@ export function SessionsScreen(): ReactNode {
   const hasOthers = sessions.data?.some(({ isCurrent }) => !isCurrent);
 
   async function endOthers(): Promise<void> {
-    if (await askPin({ title: t('security.sessions.endOthers'), run: endSessions }))
-      toast.success(t('security.sessions.ended'));
+    if (
+      await askPin({
+        title: t('security.sessions.endOthers'),
+        message: t('security.sessions.endOthersHelp'),
+        run: endSessions,
+      })
+    )
+      toast.success(t('security.sessions.othersEnded'));
   }
 
   return (

@@ -1,4 +1,3 @@
-import { useSchemaForm } from '@lcs/client/form';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
@@ -6,14 +5,15 @@ import { savePin } from '../../api/security/pin';
 import { Text } from '../../components/common/Text';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { Stack } from '../../components/layout/Stack';
-import { NEW_PIN, NewPinFields, NO_NEW_PIN } from './NewPinFields';
+import { NEW_PIN, NEW_PIN_ROWS, NewPinFields } from './NewPinFields';
+import { useDigitsForm } from './useDigitsForm';
 
 /** Sets a wallet's first PIN. */
 export function SetPinForm({ onDone }: { onDone?: () => void }): ReactNode {
   const { t } = useTranslation();
-  const form = useSchemaForm({
+  const form = useDigitsForm({
     schema: NEW_PIN,
-    initial: NO_NEW_PIN,
+    rows: [...NEW_PIN_ROWS],
     async onSubmit({ pin }) {
       await savePin({ pin });
       toast.success(t('security.pinSaved'));
@@ -23,7 +23,7 @@ export function SetPinForm({ onDone }: { onDone?: () => void }): ReactNode {
   return (
     <Stack>
       <Text>{t('security.setPinHelp')}</Text>
-      <NewPinFields form={form} autoFocus />
+      <NewPinFields form={form} />
       <SubmitButton form={form} label={t('security.savePin')} />
     </Stack>
   );

@@ -1,11 +1,13 @@
+import Snowflake from 'lucide-react-native/icons/snowflake';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { requestUnfreezeCode, unfreezeWallet } from '../../api/security/pin';
-import { Text } from '../../components/common/Text';
+import { Placard } from '../../components/common/Placard';
 import { Screen } from '../../components/layout/Screen';
 import { useMe } from '../../context/session';
-import { CodeAndPinForm, SendCodeButton, useCodeSending } from './codeSteps';
+import { CodeAndPinForm } from './CodeAndPinForm';
 import { PinGate } from './PinGate';
+import { SendCodeButton, useCodeSending } from './SendCodeButton';
 import { useBackToHub } from './useBackToHub';
 
 export function UnfreezeScreen(): ReactNode {
@@ -13,21 +15,25 @@ export function UnfreezeScreen(): ReactNode {
   const { phone } = useMe();
   const backToHub = useBackToHub();
   const sending = useCodeSending(requestUnfreezeCode);
+  const { id } = sending;
   return (
     <Screen title={t('security.freeze.lift')}>
       <PinGate>
         {({ hasPin }) => (
           <>
-            {sending.id ? (
+            {id ? (
               <CodeAndPinForm
-                codeId={sending.id}
                 sentTo={phone}
-                hasPin={hasPin}
+                needsPin={hasPin}
                 action={t('security.freeze.lift')}
-                onSubmit={(answer) => unfreezeWallet(answer).then(backToHub)}
+                onSubmit={(typed) => unfreezeWallet({ ...typed, id }).then(backToHub)}
               />
             ) : (
-              <Text>{t('security.freeze.liftHelp')}</Text>
+              <Placard
+                icon={Snowflake}
+                title={t('security.freeze.liftQuestion')}
+                help={t('security.freeze.liftHelp')}
+              />
             )}
             <SendCodeButton sending={sending} />
           </>

@@ -1,114 +1,118 @@
-import { useSchemaForm } from '@lcs/client/form';
-import { contactRoutes } from '@lcs/contracts/api/contact';
+import { formatPhone } from '@lcs/contracts/rules/phone';
 import { isolateLtr } from '@lcs/contracts/rules/typedInput';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { addressOf, type Destination } from '../../api/accounts/signIn';
 import { confirmContact, removeEmail, requestContactCode } from '../../api/security/account';
 import { askPin } from '../../api/security/askPin';
-import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
+import { Card, Fact } from '../../components/common/Card';
 import { Text } from '../../components/common/Text';
-import { EmailField } from '../../components/forms/EmailField';
-import { PhoneField } from '../../components/forms/PhoneField';
-import { SubmitButton } from '../../components/forms/SubmitButton';
 import { Screen } from '../../components/layout/Screen';
 import { useMe } from '../../context/session';
-import { CodeAndPinForm, SendCodeButton, useCodeSending } from './codeSteps';
+import { AddressForm, type Channel } from '../auth/AddressForm';
+import { CodeAndPinForm } from './CodeAndPinForm';
 import { PinGate } from './PinGate';
+import { SendCodeButton, useCodeSending } from './SendCodeButton';
 import { useBackToHub } from './useBackToHub';
 
-interface Sent {
+interface ConfirmProps {
+  channel: Channel;
   destination: Destination;
-  id: string;
+  firstId: string;
+  onEdit: () => void;
 }
 
-async function send(destination: Destination): Promise<Sent> {
-  return { destination, ...(await requestContactCode(destination)) };
-}
-
-function ConfirmContact({ destination, id, onBack }: Sent & { onBack: () => void }): ReactNode {
+function ConfirmContact({ channel, destination, firstId, onEdit }: ConfirmProps): ReactNode {
   const { t } = useTranslation();
   const backToHub = useBackToHub();
-  const sending = useCodeSending(() => requestContactCode(destination), id);
+  const sending = useCodeSending(() => requestContactCode(destination), firstId);
+  const id = sending.id ?? firstId;
   return (
     <PinGate>
       {({ hasPin }) => (
         <>
           <CodeAndPinForm
-            codeId={sending.id ?? id}
             sentTo={addressOf(destination)}
-            hasPin={hasPin}
+            needsPin={hasPin}
             action={t('common.confirm')}
-            onSubmit={(answer) => confirmContact(destination, answer).then(backToHub)}
+            onSubmit={(typed) => confirmContact(destination, { ...typed, id }).then(backToHub)}
           />
           <SendCodeButton sending={sending} />
-          <Button kind="quiet" label={t('security.otherDestination')} onPress={onBack} />
+          <Button kind="quiet" label={t(`security.${channel}.edit`)} onPress={onEdit} />
         </>
       )}
     </PinGate>
   );
 }
 
-export function ChangePhoneScreen(): ReactNode {
+/** Asks for the new number or address, above `children`, then for its code and the PIN. */
+function ContactScreen({
+  channel,
+  children,
+}: {
+  channel: Channel;
+  children?: ReactNode;
+}): ReactNode {
   const { t } = useTranslation();
-  const [sent, setSent] = useState<Sent>();
-  const form = useSchemaForm({
-    schema: contactRoutes.requestPhoneCode.body,
-    initial: { phone: '' },
-    onSubmit: (destination) => send(destination).then(setSent),
-  });
+  const current = useMe()[channel];
+  const [sent, setSent] = useState<{ destination: Destination; id?: string }>();
+
+  async function send(destination: Destination): Promise<void> {
+    setSent({ destination, ...(await requestContactCode(destination)) });
+  }
+
   return (
-    <Screen title={t('security.phone.title')}>
-      {sent ? (
-        <ConfirmContact {...sent} onBack={() => setSent(undefined)} />
+    <Screen title={t(`security.${channel}.title`)}>
+      {sent?.id ? (
+        <ConfirmContact
+          channel={channel}
+          destination={sent.destination}
+          firstId={sent.id}
+          onEdit={() => setSent({ destination: sent.destination })}
+        />
       ) : (
         <>
-          <Text>{t('security.phone.help')}</Text>
-          <PhoneField
-            label={t('security.phone.label')}
-            onSubmitEditing={form.submit}
-            {...form.field('phone')}
+          <Text>{t(`security.${channel}.help`)}</Text>
+          {current && (
+            <Card>
+              <Fact
+                label={t(`security.${channel}.current`)}
+                value={isolateLtr(formatPhone(current))}
+              />
+            </Card>
+          )}
+          <AddressForm
+            channel={channel}
+            label={t(current ? `security.${channel}.label` : 'auth.email')}
+            initial={sent && formatPhone(addressOf(sent.destination))}
+            onSubmit={send}
           />
-          <SubmitButton form={form} label={t('auth.sendCode')} />
+          {children}
         </>
       )}
     </Screen>
   );
 }
 
+export function ChangePhoneScreen(): ReactNode {
+  return <ContactScreen channel="phone" />;
+}
+
 export function LinkEmailScreen(): ReactNode {
   const { t } = useTranslation();
   const { email } = useMe();
   const backToHub = useBackToHub();
-  const [sent, setSent] = useState<Sent>();
-  const form = useSchemaForm({
-    schema: contactRoutes.requestEmailCode.body,
-    initial: { email: '' },
-    onSubmit: (destination) => send(destination).then(setSent),
-  });
+  const title = t('security.email.remove');
 
   async function remove(): Promise<void> {
-    if (await askPin({ title: t('security.email.remove'), run: removeEmail })) backToHub();
+    if (await askPin({ title, message: t('security.email.removeHelp'), run: removeEmail }))
+      backToHub();
   }
 
   return (
-    <Screen title={t('security.email.title')}>
-      {sent ? (
-        <ConfirmContact {...sent} onBack={() => setSent(undefined)} />
-      ) : (
-        <>
-          <Text>{t('security.email.help')}</Text>
-          <Banner text={email && t('security.email.replaces', { email: isolateLtr(email) })} />
-          <EmailField
-            label={t('auth.email')}
-            onSubmitEditing={form.submit}
-            {...form.field('email')}
-          />
-          <SubmitButton form={form} label={t('auth.sendCode')} />
-          {email && <Button kind="caution" label={t('security.email.remove')} onPress={remove} />}
-        </>
-      )}
-    </Screen>
+    <ContactScreen channel="email">
+      {email && <Button kind="caution" label={title} onPress={remove} />}
+    </ContactScreen>
   );
 }

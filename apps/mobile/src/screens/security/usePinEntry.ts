@@ -2,7 +2,6 @@ import { errorText } from '@lcs/client/translations';
 import type { PinFields } from '@lcs/contracts/fields';
 import { isRefusal } from '@lcs/contracts/refusal';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { revealPinProof, turnFingerprintOff } from '../../api/security/fingerprint';
 import { cachedWallet, refreshWallet } from '../../api/security/pin';
 
@@ -19,7 +18,6 @@ interface PinEntry {
 
 /** One try at a time, typed or by fingerprint, and what came of the last. */
 export function usePinEntry(onSubmit: (fields: PinFields) => Promise<void>): PinEntry {
-  const { t } = useTranslation();
   const [pin, setPin] = useState('');
   const [error, setError] = useState<unknown>();
   const [isBusy, setBusy] = useState(false);
@@ -58,7 +56,7 @@ export function usePinEntry(onSubmit: (fields: PinFields) => Promise<void>): Pin
     sendTyped: (digits) => attempt(() => onSubmit({ pin: digits })),
     sendFingerprint: () =>
       attempt(async () => {
-        const pinProof = await revealPinProof(t('security.fingerprintPrompt'));
+        const pinProof = await revealPinProof();
         if (pinProof) await onSubmit({ pinProof });
       }),
   };

@@ -1,8 +1,10 @@
 import { refresh } from '@lcs/client/queries';
+import Bell from 'lucide-react-native/icons/bell';
 import History from 'lucide-react-native/icons/history';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
 import { RowGroup } from '../../components/common/Card';
 import { PageTitle } from '../../components/layout/headers';
@@ -22,9 +24,16 @@ export function ClosingScreen(): ReactNode {
     <Screen glow onRefresh={() => refresh('/wallet')}>
       <PageTitle title={t('settings.closing')} caption={t('settings.closingHelp')} />
       <Balances>
-        {() => (
-          <Button label={t('funding.cashOut.title')} onPress={() => openLink('/wallet/cashout')} />
-        )}
+        {({ balance, giftBalance }) =>
+          balance + giftBalance > 0 ? (
+            <Button
+              label={t('funding.cashOut.title')}
+              onPress={() => openLink('/wallet/cashout')}
+            />
+          ) : (
+            <Banner text={t('settings.closingWaits')} />
+          )
+        }
       </Balances>
       <OfflineBlock />
       <RowGroup>
@@ -33,6 +42,12 @@ export function ClosingScreen(): ReactNode {
           tone="purple"
           title={t('funding.cashOut.mine')}
           onPress={() => openLink('/wallet/cashouts')}
+        />
+        <ListRow
+          icon={Bell}
+          tone="pink"
+          title={t('home.notices')}
+          onPress={() => openLink('/notices')}
         />
         <ListRow
           icon={ShieldCheck}

@@ -6,7 +6,6 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 import {
   deleteAccount,
   downloadExport,
@@ -43,11 +42,13 @@ function ExportCard(): ReactNode {
           </Text>
         </>
       )}
-      <Button
-        kind="secondary"
-        label={t('settings.requestExport')}
-        onPress={() => askPin({ title: t('settings.export'), run: requestExport })}
-      />
+      {latest?.status !== 'processing' && (
+        <Button
+          kind="secondary"
+          label={t(latest ? 'settings.requestExportAgain' : 'settings.requestExport')}
+          onPress={() => askPin({ title: t('settings.export'), run: requestExport })}
+        />
+      )}
     </Card>
   );
 }
@@ -61,7 +62,7 @@ export function PrivacyScreen(): ReactNode {
       !(await confirm({ title, message: t('settings.deleteWarning'), action: title, danger: true }))
     )
       return;
-    if (await askPin({ title, run: deleteAccount })) toast(t('settings.deleted'));
+    await askPin({ title, run: deleteAccount });
   }
 
   return (

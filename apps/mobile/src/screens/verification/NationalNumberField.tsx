@@ -5,7 +5,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '../../components/forms/TextField';
 
-export function NationalNumberField({ onChange, ...field }: Binding<string>): ReactNode {
+export function NationalNumberField({
+  onChange,
+  ...field
+}: Binding<string> & { autoFocus?: boolean }): ReactNode {
   const { t } = useTranslation();
   return (
     <TextField
@@ -15,7 +18,7 @@ export function NationalNumberField({ onChange, ...field }: Binding<string>): Re
       leftToRight
       inputMode="numeric"
       autoComplete="off"
-      onChange={(text) => onChange(cleanTyped(text))}
+      onChange={(text) => onChange(cleanTyped(text).replace(/\D/g, ''))}
       {...field}
     />
   );

@@ -3,6 +3,7 @@ import { formatMoney } from '@lcs/client/format';
 import { nationalNumber } from '@lcs/contracts/api/security';
 import type { Verification } from '@lcs/contracts/api/verification';
 import { DAILY_LIMIT } from '@lcs/contracts/rules/money';
+import { useNavigation } from '@react-navigation/native';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Lock from 'lucide-react-native/icons/lock';
@@ -11,13 +12,14 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { sendVerification, useVerification } from '../../api/security/verification';
 import { Banner } from '../../components/common/Banner';
+import { Button } from '../../components/common/Button';
 import { Card, Fact } from '../../components/common/Card';
 import { Loaded } from '../../components/common/Loaded';
 import { Placard } from '../../components/common/Placard';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { Screen } from '../../components/layout/Screen';
 import { PhotoField } from '../../components/media/PhotoField';
-import { useMe } from '../../context/session';
+import { IdentityCard } from './IdentityCard';
 import { NationalNumberField } from './NationalNumberField';
 
 const onePhoto = z
@@ -29,7 +31,7 @@ const SCHEMA = z.object({ nationalNumber, document: onePhoto, selfie: onePhoto }
 /** Keeps no draft: a national number does not belong in the phone's plain storage. */
 function RequestForm({ reason }: Pick<Verification, 'reason'>): ReactNode {
   const { t } = useTranslation();
-  const { name } = useMe();
+  const navigation = useNavigation();
   const form = useSchemaForm({
     schema: SCHEMA,
     initial: { nationalNumber: '', document: [] as string[], selfie: [] as string[] },
@@ -49,10 +51,18 @@ function RequestForm({ reason }: Pick<Verification, 'reason'>): ReactNode {
           value={formatMoney(DAILY_LIMIT.verified)}
         />
       </Card>
+      <IdentityCard note={t('security.verification.mustMatch')}>
+        <Button
+          kind="secondary"
+          compact
+          label={t('security.verification.editProfile')}
+          onPress={() => navigation.navigate('EditProfile')}
+        />
+      </IdentityCard>
       <NationalNumberField {...form.field('nationalNumber')} />
       <PhotoField
         label={t('security.verification.document')}
-        hint={t('security.verification.documentHint', { name })}
+        hint={t('security.verification.documentHint')}
         {...form.field('document')}
       />
       <PhotoField
