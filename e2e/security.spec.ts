@@ -59,8 +59,8 @@ test('the PIN is changed, then lifts a freeze that the owner set', async ({ citi
   await type(page, 'New PIN', NEW_PIN);
   await type(page, 'Repeat the PIN', NEW_PIN);
   await expect(shown(page, 'Wrong PIN. Tries left: 4.')).toBeVisible();
-  await type(page, 'Current PIN', PIN);
-  await press(page, 'Save PIN');
+  await expect(page.getByLabel('Current PIN')).toBeFocused();
+  await page.keyboard.type(PIN);
 
   await press(page, 'Freeze my wallet');
   await press(page, 'Freeze now');

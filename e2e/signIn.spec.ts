@@ -1,3 +1,6 @@
+import { accountRoutes } from '@lcs/contracts/api/accounts';
+import { signInAs } from './support/people';
+import { httpClient } from './support/standIn';
 import { expect, newPhone, shown, test } from './support/test';
 
 async function askForCode(page, phone) {
@@ -45,15 +48,22 @@ test('a landline, a lost connection, a wrong code and too many tries each say so
   await expect(page.getByRole('alert')).toContainText('15 دقيقة');
 });
 
-test('a new e-mail address goes on to a phone, then to the profile', async ({ openApp }) => {
-  const page = await openApp();
+test("a new e-mail address goes on to a phone, and a link cannot slip in another's", async ({
+  origin,
+  openApp,
+}) => {
+  const [guest, phone, email] = [httpClient(origin), newPhone(), `${Date.now()}@example.com`];
+  const sent = await guest.call(accountRoutes.requestCode, { body: { email: `other${email}` } });
+  const { linkId } = await guest.call(accountRoutes.verify, { body: { ...sent, code: '000000' } });
+  const page = await openApp(undefined, `/sign-in?linkId=${linkId}`);
   await page.getByRole('button', { name: 'الدخول بالبريد الإلكتروني' }).click();
-  await page.getByLabel('البريد الإلكتروني').fill(`${Date.now()}@example.com`);
+  await page.getByLabel('البريد الإلكتروني').fill(email);
   await page.getByRole('button', { name: 'أرسل الرمز' }).click();
   await enterCode(page, '000000');
-  await askForCode(page, newPhone());
+  await askForCode(page, phone);
   await enterCode(page, '000000');
   await expect(shown(page, 'عرّفنا بنفسك')).toBeVisible();
+  expect((await signInAs(origin, phone)).user.email).toBe(email);
 });
 
 test('the console lets in an operator and turns a citizen away', async ({ openConsole }) => {

@@ -61,11 +61,13 @@ it.each([
     jest.replaceProperty(Platform, 'OS', 'android'),
     jest.spyOn(Platform, 'constants', 'get').mockReturnValue({ Brand, Model }),
   ];
-  answerCalls({ 'POST /auth/verify': ({ data }) => ({ linkId: JSON.parse(data).deviceName }) });
+  const verify = jest.fn(() => ({ token: 'token', user: { id: 'salma' } }));
+  answerCalls({ 'POST /auth/verify': verify });
   const sent = verifyCode({ id: 'id', code: '000000' });
   stubs[0].restore();
   stubs[1].mockRestore();
-  expect(await sent).toBe(name);
+  await sent;
+  expect(JSON.parse(verify.mock.calls[0][0].data).deviceName).toBe(name);
 });
 
 it('goes on saving a store whose file could not be read', async () => {

@@ -10,6 +10,7 @@ export const auth = {
   email: { en: 'E-mail', ar: 'البريد الإلكتروني' },
   useEmail: { en: 'Use e-mail instead', ar: 'الدخول بالبريد الإلكتروني' },
   usePhone: { en: 'Use a mobile number instead', ar: 'الدخول برقم الهاتف' },
+  otherEmail: { en: 'Use another e-mail', ar: 'الدخول ببريد آخر' },
   sendCode: { en: 'Send the code', ar: 'أرسل الرمز' },
   linkPhone: {
     en: 'Your e-mail is confirmed. Every account also needs a Libyan mobile number.',

@@ -2,12 +2,22 @@ import { call } from '@lcs/client/call';
 import { useRecord } from '@lcs/client/queries';
 import { accountRoutes, MAX_DEVICE_NAME } from '@lcs/contracts/api/accounts';
 import { systemRoutes } from '@lcs/contracts/api/system';
-import type { InputOf } from '@lcs/contracts/route';
 import { Platform } from 'react-native';
+import { create } from 'zustand';
 import { usePreferences } from '../../context/preferences';
 import { signIn } from '../../context/session';
 
 export type Destination = { phone: string } | { email: string };
+
+/**
+ * The proof of a new e-mail address, until a phone claims it. It must never be a screen's parameter:
+ * a link could then attach its sender's address to the account of whoever opened it.
+ */
+export const useEmailLink = create<{ linkId?: string }>(() => ({}));
+
+export function dropEmailLink(): void {
+  useEmailLink.setState({ linkId: undefined });
+}
 
 export function addressOf(destination: Destination): string {
   return 'phone' in destination ? destination.phone : destination.email;
@@ -30,16 +40,21 @@ function deviceName(): string | undefined {
   return (hasBrand ? model : `${brand} ${model}`).slice(0, MAX_DEVICE_NAME).trim() || undefined;
 }
 
-/** Signs in, or returns the id that links a new e-mail address to a phone. */
-export async function verifyCode(
-  body: InputOf<typeof accountRoutes.verify>['body'],
-): Promise<string | undefined> {
-  const verified = await call(accountRoutes.verify, {
-    body: { ...body, deviceName: deviceName() },
-  });
-  if ('linkId' in verified) return verified.linkId;
+/** Signs in, unless the code proved a new e-mail address, which has yet to be given a phone. */
+export async function verifyCode(answer: {
+  id: string;
+  code: string;
+  pin?: string;
+}): Promise<'signedIn' | 'needsPhone'> {
+  const body = { ...answer, ...useEmailLink.getState(), deviceName: deviceName() };
+  const verified = await call(accountRoutes.verify, { body });
+  if ('linkId' in verified) {
+    useEmailLink.setState(verified);
+    return 'needsPhone';
+  }
   await signIn(verified.token, verified.user);
-  return undefined;
+  dropEmailLink();
+  return 'signedIn';
 }
 
 export function useIsStandIn(): boolean {

@@ -1,9 +1,15 @@
 import { isRefusal } from '@lcs/contracts/refusal';
-import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { addressOf, requestCode, verifyCode, type Destination } from '../../api/accounts/signIn';
+import {
+  addressOf,
+  dropEmailLink,
+  requestCode,
+  verifyCode,
+  type Destination,
+} from '../../api/accounts/signIn';
 import { Button } from '../../components/common/Button';
 import { toastError } from '../../components/common/toasts';
 import { Screen } from '../../components/layout/Screen';
@@ -15,20 +21,23 @@ const LINK_REFUSALS = ['pin_required', 'email_link_expired', 'email_taken', 'fro
 
 export function CodeScreen({
   route,
-}: StaticScreenProps<{ id: string; destination: Destination; linkId?: string }>): ReactNode {
-  const { destination, linkId } = route.params;
+}: StaticScreenProps<{ id: string; destination: Destination }>): ReactNode {
+  const { destination } = route.params;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const sending = useCodeSending(() => requestCode(destination), route.params.id);
   const id = sending.id ?? route.params.id;
   const [needsPin, setNeedsPin] = useState(false);
   const [rightCode, setRightCode] = useState<{ id: string; code: string }>();
-  const withoutEmail = useMutation({ mutationFn: verifyCode, onError: toastError });
+  const withoutEmail = useMutation({
+    mutationFn: verifyCode,
+    onMutate: dropEmailLink,
+    onError: toastError,
+  });
 
   async function verify({ code, pin }: { code: string; pin?: string }): Promise<void> {
     try {
-      const emailLink = await verifyCode({ id, code, pin, linkId });
-      if (emailLink) navigation.dispatch(StackActions.popTo('SignIn', { linkId: emailLink }));
+      if ((await verifyCode({ id, code, pin })) === 'needsPhone') navigation.goBack();
     } catch (error) {
       if (LINK_REFUSALS.some((refusal) => isRefusal(error, refusal))) setRightCode({ id, code });
       if (!isRefusal(error, 'pin_required')) throw error;

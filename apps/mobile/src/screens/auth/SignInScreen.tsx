@@ -1,12 +1,17 @@
 import { useLanguage } from '@lcs/client/language';
 import { SPACE } from '@lcs/client/tokens';
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Languages from 'lucide-react-native/icons/languages';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { requestCode, type Destination } from '../../api/accounts/signIn';
+import {
+  dropEmailLink,
+  requestCode,
+  useEmailLink,
+  type Destination,
+} from '../../api/accounts/signIn';
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
 import { Chip } from '../../components/common/Chips';
@@ -18,19 +23,17 @@ import { EmergencyCalls } from '../ambulance/EmergencyCalls';
 import { AddressForm } from './AddressForm';
 import { Emblem } from './Emblem';
 
-export function SignInScreen({
-  route,
-}: StaticScreenProps<{ linkId?: string } | undefined>): ReactNode {
+export function SignInScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const otherLanguage = useLanguage() === 'ar' ? 'en' : 'ar';
-  const linkId = route.params?.linkId;
+  const { linkId } = useEmailLink();
   const [prefersEmail, setPrefersEmail] = useState(false);
   const byEmail = prefersEmail && !linkId;
   const channel = byEmail ? 'email' : 'phone';
 
   async function sendCode(destination: Destination): Promise<void> {
-    navigation.navigate('Code', { ...(await requestCode(destination)), destination, linkId });
+    navigation.navigate('Code', { ...(await requestCode(destination)), destination });
   }
 
   return (
@@ -52,13 +55,11 @@ export function SignInScreen({
           label={t(`auth.${channel}`)}
           onSubmit={sendCode}
         />
-        {!linkId && (
-          <Button
-            kind="quiet"
-            label={t(byEmail ? 'auth.usePhone' : 'auth.useEmail')}
-            onPress={() => setPrefersEmail(!byEmail)}
-          />
-        )}
+        <Button
+          kind="quiet"
+          label={t(linkId ? 'auth.otherEmail' : byEmail ? 'auth.usePhone' : 'auth.useEmail')}
+          onPress={linkId ? dropEmailLink : () => setPrefersEmail(!byEmail)}
+        />
       </Stack>
       <Row>
         <Button

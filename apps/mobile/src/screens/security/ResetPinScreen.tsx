@@ -36,7 +36,7 @@ function ResetForm({ codeId }: { codeId: string }): ReactNode {
       {isVerified && <NationalNumberField {...form.row('nationalNumber')} />}
       <CodeField sentTo={phone} {...form.row('code')} />
       <NewPinFields form={form} />
-      <SubmitButton form={form} label={t('security.reset.title')} />
+      <SubmitButton form={form} isLong={isVerified} label={t('security.reset.title')} />
     </>
   );
 }

@@ -71,7 +71,8 @@ function WalletRows({ wallet: { hasPin, freezes } }: { wallet: Wallet }): ReactN
           onChange={(isOn) => void (isOn ? offerFingerprint() : turnFingerprintOff())}
         />
       )}
-      {hasPin && (
+      {/* Another reset would only start the wait again. */}
+      {hasPin && !freezes.includes('reset_hold') && (
         <ListRow
           icon={KeyRound}
           title={t('security.forgotPin')}
