@@ -4,6 +4,7 @@ import { Button } from '../../components/common/Button';
 import { PageTitle } from '../../components/layout/headers';
 import { Screen } from '../../components/layout/Screen';
 import { signOut } from '../../context/session';
+import { EmergencyCalls } from '../ambulance/EmergencyCalls';
 import { ProfileForm } from './ProfileForm';
 
 export function ProfileSetupScreen(): ReactNode {
@@ -13,6 +14,7 @@ export function ProfileSetupScreen(): ReactNode {
       <PageTitle title={t('auth.profileTitle')} caption={t('auth.profileHelp')} />
       <ProfileForm />
       <Button kind="quiet" label={t('auth.otherAccount')} onPress={signOut} />
+      <EmergencyCalls />
     </Screen>
   );
 }

@@ -15,9 +15,10 @@ import {
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
 import { Chip } from '../../components/common/Chips';
+import { Text } from '../../components/common/Text';
 import { PageTitle } from '../../components/layout/headers';
 import { Screen } from '../../components/layout/Screen';
-import { Row, Stack } from '../../components/layout/Stack';
+import { ButtonRow, Row, Stack } from '../../components/layout/Stack';
 import { changeLanguage, LANGUAGE_NAMES } from '../../services/language';
 import { EmergencyCalls } from '../ambulance/EmergencyCalls';
 import { AddressForm } from './AddressForm';
@@ -46,7 +47,12 @@ export function SignInScreen(): ReactNode {
           onPress={() => void changeLanguage(otherLanguage)}
         />
       </Row>
-      <PageTitle title={t('auth.welcome')} caption={t('auth.tagline')} />
+      <Stack gap="none">
+        <Text variant="label" ink="accent">
+          {t('common.appName')}
+        </Text>
+        <PageTitle title={t('auth.welcome')} caption={t('auth.tagline')} />
+      </Stack>
       <Stack style={{ flexGrow: 1, marginTop: SPACE.md }}>
         <Banner tone="green" text={linkId && t('auth.linkPhone')} />
         <AddressForm
@@ -61,22 +67,20 @@ export function SignInScreen(): ReactNode {
           onPress={linkId ? dropEmailLink : () => setPrefersEmail(!byEmail)}
         />
       </Stack>
-      <Row>
+      <ButtonRow>
         <Button
           kind="secondary"
           icon={BookOpen}
           label={t('home.sections.Quran')}
-          style={{ flex: 1 }}
           onPress={() => navigation.navigate('Quran')}
         />
         <Button
           kind="secondary"
           icon={Sunrise}
           label={t('home.sections.Adhkar')}
-          style={{ flex: 1 }}
           onPress={() => navigation.navigate('Adhkar')}
         />
-      </Row>
+      </ButtonRow>
       <EmergencyCalls />
     </Screen>
   );

@@ -31,6 +31,7 @@ export function FreezeBanner({ reason, action }: Props): ReactNode {
     <Banner
       tone="amber"
       icon={Snowflake}
+      silent={reason === 'wrong_pins'}
       text={t(`security.frozen.${reason}`, { time })}
       action={action}
     />

@@ -2,12 +2,10 @@ import type { Wallet } from '@lcs/contracts/api/security';
 import { formatPhone } from '@lcs/contracts/rules/phone';
 import { isolateLtr } from '@lcs/contracts/rules/typedInput';
 import { useNavigation } from '@react-navigation/native';
-import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Mail from 'lucide-react-native/icons/mail';
-import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import type { ReactNode } from 'react';
@@ -23,13 +21,14 @@ import { useWallet } from '../../api/wallet/wallet';
 import { RowGroup } from '../../components/common/Card';
 import { confirm } from '../../components/common/confirm';
 import { Loaded } from '../../components/common/Loaded';
-import { StatusTag } from '../../components/common/Pill';
+import { RowsSkeleton } from '../../components/common/Skeleton';
 import { toastError } from '../../components/common/toasts';
 import { SectionTitle } from '../../components/layout/headers';
 import { Screen } from '../../components/layout/Screen';
 import { ListRow, SwitchRow } from '../../components/list/ListRow';
 import { useMe } from '../../context/session';
 import { biometrics } from '../../services/biometrics';
+import { SessionsRow, VerificationRow } from './accountRows';
 import { WalletGuard } from './WalletGuard';
 
 function WalletRows({ wallet: { hasPin, freezes } }: { wallet: Wallet }): ReactNode {
@@ -95,25 +94,13 @@ function WalletRows({ wallet: { hasPin, freezes } }: { wallet: Wallet }): ReactN
 function AccountRows(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { phone, email, kycStatus, status } = useMe();
+  const { phone, email, status } = useMe();
   const isActive = status === 'active';
   return (
     <RowGroup>
-      <ListRow
-        icon={MonitorSmartphone}
-        tone="blue"
-        title={t('security.sessions.title')}
-        onPress={() => navigation.navigate('Sessions')}
-      />
+      <SessionsRow />
       {isActive && [
-        <ListRow
-          key="verification"
-          icon={BadgeCheck}
-          tone="blue"
-          title={t('security.verification.title')}
-          trailing={<StatusTag status={kycStatus} />}
-          onPress={() => navigation.navigate('Verification')}
-        />,
+        <VerificationRow key="verification" />,
         <ListRow
           key="phone"
           icon={Smartphone}
@@ -140,7 +127,7 @@ export function SecurityHubScreen(): ReactNode {
   const query = useWallet();
   return (
     <Screen title={t('security.title')} onRefresh={query.refetch}>
-      <Loaded query={query}>
+      <Loaded query={query} skeleton={<RowsSkeleton count={3} />}>
         {(wallet) => (
           <>
             <WalletGuard wallet={wallet} />

@@ -42,6 +42,7 @@ function SessionCard({ session }: { session: Session }): ReactNode {
       tone={isCurrent ? 'green' : 'grey'}
       title={device}
       meta={isCurrent ? since : `${since}\n${seen}`}
+      metaLines={0}
       trailing={isCurrent && <Pill tone="green" label={t('security.sessions.current')} />}
     >
       <Banner tone="amber" text={frozeWallet && t('security.sessions.frozeWallet')} />

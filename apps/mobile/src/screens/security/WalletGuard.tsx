@@ -53,6 +53,7 @@ export function WalletGuard({ wallet }: { wallet: Wallet }): ReactNode {
       tone={hasPin ? 'green' : 'amber'}
       title={t(hasPin ? 'security.protected' : 'security.unprotected')}
       meta={t('security.neverShare')}
+      metaLines={0}
     >
       <Banner
         tone="amber"

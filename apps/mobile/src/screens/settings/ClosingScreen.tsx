@@ -11,7 +11,7 @@ import { PageTitle } from '../../components/layout/headers';
 import { Screen } from '../../components/layout/Screen';
 import { ListRow } from '../../components/list/ListRow';
 import { useOpenLink } from '../../hooks/useOpenLink';
-import { EmergencyCalls } from '../ambulance/EmergencyCalls';
+import { SosButton } from '../ambulance/SosButton';
 import { Balances } from '../wallet/Balances';
 import { OfflineBlock } from '../wallet/OfflineBlock';
 import { SignOutButton } from './SignOutButton';
@@ -36,6 +36,7 @@ export function ClosingScreen(): ReactNode {
         }
       </Balances>
       <OfflineBlock />
+      <SosButton />
       <RowGroup>
         <ListRow
           icon={History}
@@ -57,7 +58,6 @@ export function ClosingScreen(): ReactNode {
         />
       </RowGroup>
       <SignOutButton />
-      <EmergencyCalls />
     </Screen>
   );
 }

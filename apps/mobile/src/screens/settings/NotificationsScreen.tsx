@@ -18,6 +18,7 @@ export function NotificationsScreen(): ReactNode {
           icon={Bell}
           title={t('settings.toasts')}
           meta={t('settings.toastsHelp')}
+          metaLines={0}
           value={showsToasts}
           onChange={(isOn) => usePreferences.setState({ showsToasts: isOn })}
         />

@@ -3,14 +3,12 @@ import { LANGUAGES } from '@lcs/contracts/messages/phrase';
 import { formatPhone } from '@lcs/contracts/rules/phone';
 import { isolateLtr } from '@lcs/contracts/rules/typedInput';
 import Constants from 'expo-constants';
-import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
 import FileLock from 'lucide-react-native/icons/file-lock';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Info from 'lucide-react-native/icons/info';
 import Languages from 'lucide-react-native/icons/languages';
-import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import Scale from 'lucide-react-native/icons/scale';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
@@ -18,7 +16,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/common/Avatar';
 import { RowGroup } from '../../components/common/Card';
-import { StatusTag } from '../../components/common/Pill';
 import { Text } from '../../components/common/Text';
 import { PickerSheet } from '../../components/forms/SelectField';
 import { SectionTitle } from '../../components/layout/headers';
@@ -28,6 +25,7 @@ import { usePreferences } from '../../context/preferences';
 import { useMe } from '../../context/session';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { changeLanguage, LANGUAGE_NAMES } from '../../services/language';
+import { SessionsRow, VerificationRow } from '../security/accountRows';
 import { SignOutButton } from './SignOutButton';
 
 const SCHEMES = ['system', 'light', 'dark'] as const;
@@ -62,19 +60,8 @@ export function SettingsScreen(): ReactNode {
           title={t('security.title')}
           onPress={to('/settings/security')}
         />
-        <ListRow
-          icon={MonitorSmartphone}
-          tone="blue"
-          title={t('security.sessions.title')}
-          onPress={to('/settings/sessions')}
-        />
-        <ListRow
-          icon={BadgeCheck}
-          tone="teal"
-          title={t('security.verification.title')}
-          trailing={<StatusTag status={me.kycStatus} />}
-          onPress={to('/wallet/verification')}
-        />
+        <SessionsRow />
+        <VerificationRow />
         <ListRow
           icon={Ban}
           tone="red"
