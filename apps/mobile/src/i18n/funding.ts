@@ -1,7 +1,7 @@
 import type { Strings } from '@lcs/client/translations';
 
 const partners = {
-  title: { en: 'Banks and agents', ar: 'المصارف والوكلاء المعتمدون' },
+  title: { en: 'Banks and agents', ar: 'المصارف والوكلاء' },
   help: { en: 'Addresses, hours and account numbers', ar: 'العناوين والمواعيد وأرقام الحسابات' },
   bank: { en: 'Bank', ar: 'مصرف' },
   agent: { en: 'Agent', ar: 'وكيل' },
@@ -32,7 +32,7 @@ const topUp = {
   noneHelp: { en: 'Enter an amount above to start.', ar: 'أدخل مبلغًا في الأعلى لتبدأ.' },
   reference: { en: 'Deposit reference', ar: 'الرقم المرجعي للإيداع' },
   instructions: {
-    en: 'Show this to the agent, or write it on the deposit slip or in the transfer’s note. It serves one deposit. Keep your receipt.',
+    en: 'Show this to the agent, or write it on the deposit slip or in the transfer’s note. Use it for one deposit only. Keep your receipt.',
     ar: 'أظهر هذا الرقم للوكيل، أو اكتبه في قسيمة الإيداع أو في ملاحظة الحوالة. يصلح لإيداع واحد، واحتفظ بإيصالك.',
   },
   shareText: {
@@ -40,9 +40,8 @@ const topUp = {
     ar: 'لشحن محفظتي في خدمات المواطن، أودع {{amount, money}} بالرقم المرجعي {{ref}}',
   },
   where: { en: 'Where to pay in', ar: 'أين تودع' },
-  asked: { en: 'Amount requested', ar: 'المبلغ المطلوب' },
   differs: {
-    en: 'You asked for {{amount, money}} and {{arrivedAmount, money}} arrived. We add what arrives.',
+    en: 'You asked for {{amount, money}} and {{arrivedAmount, money}} arrived. We credit what arrives.',
     ar: 'طلبت {{amount, money}} ووصلنا {{arrivedAmount, money}}. نضيف إلى رصيدك ما يصل فعلًا.',
   },
   cancelHelp: {
@@ -73,7 +72,7 @@ const topUp = {
 const cashOut = {
   title: { en: 'Cash out', ar: 'سحب الرصيد' },
   mine: { en: 'My cash-outs', ar: 'طلبات السحب' },
-  another: { en: 'A new cash-out', ar: 'طلب سحب جديد' },
+  another: { en: 'New cash-out', ar: 'طلب سحب جديد' },
   none: { en: 'No cash-outs yet', ar: 'لا طلبات سحب بعد' },
   noneHelp: {
     en: 'Each request appears here, with its status.',
@@ -82,7 +81,13 @@ const cashOut = {
   source: { en: 'From', ar: 'السحب من' },
   verify: { en: 'Verify', ar: 'وثّق الآن' },
   minimum: { en: 'At least {{minimum, money}}.', ar: 'الحد الأدنى {{minimum, money}}.' },
-  everything: { en: 'All {{available, money}}', ar: 'الرصيد كله: {{available, money}}' },
+  notYet: {
+    en: 'You can cash out once this balance reaches {{minimum, money}}.',
+    ar: 'يمكنك السحب حين يبلغ هذا الرصيد {{minimum, money}}.',
+  },
+  everything: { en: 'All of it', ar: 'الرصيد كله' },
+  mostToday: { en: 'The most for today', ar: 'أقصى مبلغ اليوم' },
+  noAgent: { en: 'We have no agent in {{city}} yet.', ar: 'ليس لنا وكيل في {{city}} بعد.' },
   method: { en: 'Receive it by', ar: 'طريقة الاستلام' },
   pickupTerms: {
     en: {
@@ -136,7 +141,7 @@ const cashOut = {
   },
   cash: {
     name: { en: 'Cash pickup', ar: 'استلام نقدي' },
-    help: { en: 'From a partner agent', ar: 'من وكيل معتمد' },
+    help: { en: 'From an agent', ar: 'من وكيل معتمد' },
     approved: { en: 'Ready to collect', ar: 'جاهز للاستلام' },
     payOut: { en: 'Collect from an agent', ar: 'الاستلام من الوكيل' },
     payOutHelp: { en: 'Take the code above with you.', ar: 'خذ معك الرمز الظاهر في الأعلى.' },

@@ -32,13 +32,10 @@ export const gifts = {
   },
   another: { en: 'Send another gift', ar: 'أرسل هدية أخرى' },
   giveBack: { en: 'Send a gift back', ar: 'ردّ بهدية' },
-  untilCashOut: {
-    en: 'You can cash out once this reaches {{minimum, money}}.',
-    ar: 'يمكنك السحب حين يبلغ هذا الرصيد {{minimum, money}}.',
-  },
   open: {
     video: { en: 'Open the video', ar: 'افتح الفيديو' },
     chat: { en: 'Open the chat', ar: 'افتح المحادثة' },
+    trip: { en: 'Open the trip', ar: 'افتح الرحلة' },
   },
   received: {
     tab: { en: 'Received', ar: 'المستلَمة' },

@@ -42,14 +42,14 @@ export const projects = {
   closesOn: { en: 'Closes {{date}}', ar: 'يُغلق {{date}}' },
   youBought: { en: 'You bought', ar: 'اكتتابك' },
   shares: {
-    en: { one: '1 share', other: '{{count}} shares' },
+    en: { one: '1 share', other: '{{figures}} shares' },
     ar: {
       zero: 'لا أسهم',
       one: 'سهم واحد',
       two: 'سهمان',
-      few: '{{count}} أسهم',
-      many: '{{count}} سهمًا',
-      other: '{{count}} سهم',
+      few: '{{figures}} أسهم',
+      many: '{{figures}} سهمًا',
+      other: '{{figures}} سهم',
     },
   },
   subscribe: { en: 'Subscribe', ar: 'اكتتب' },

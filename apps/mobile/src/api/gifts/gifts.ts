@@ -1,4 +1,4 @@
-import { usePages, useRecord, type PagedQuery } from '@lcs/client/queries';
+import { useListedRecord, usePages, useRecord, type PagedQuery } from '@lcs/client/queries';
 import { giftRoutes, type Gift, type GiftSend } from '@lcs/contracts/api/gifts';
 import { MAX_PAGE_SIZE } from '@lcs/contracts/fields';
 import type { QueryOf } from '@lcs/contracts/route';
@@ -26,5 +26,5 @@ export function useGiftSends(side: GiftSide): PagedQuery<GiftSend> {
 }
 
 export function useGiftSend(id: string): UseQueryResult<GiftSend> {
-  return useRecord(giftRoutes.sent, { params: { id } });
+  return useListedRecord(giftRoutes.sent, id, giftRoutes.mine);
 }

@@ -6,7 +6,9 @@ import {
   type Action,
   type PagedQuery,
 } from '@lcs/client/queries';
+import { useServerEvent } from '@lcs/client/socket';
 import { projectRoutes, type Holding, type Project } from '@lcs/contracts/api/projects';
+import { walletUpdated } from '@lcs/contracts/api/wallet';
 import type { QueryOf } from '@lcs/contracts/route';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useRefreshOnNotice } from '../posts/useRefreshOnNotice';
@@ -26,6 +28,7 @@ export function useMyProjects(): PagedQuery<Project> {
 }
 
 export function useHoldings(): PagedQuery<Holding> {
+  useServerEvent(walletUpdated, () => void refresh(projectRoutes.holdings.path));
   return usePages(projectRoutes.holdings);
 }
 

@@ -1,4 +1,5 @@
 import type { Form } from '@lcs/client/form';
+import { metaLine } from '@lcs/client/format';
 import { SPACE } from '@lcs/client/tokens';
 import type { SavedIban } from '@lcs/contracts/api/cashouts';
 import { cleanIban, formatIban } from '@lcs/contracts/rules/iban';
@@ -17,20 +18,26 @@ import { Row } from '../../components/layout/Stack';
 import { SwitchRow } from '../../components/list/ListRow';
 import { maskIban } from './cashOut.model';
 
-export interface BankAccountValues {
+interface BankAccountValues {
   iban: string;
   accountName: string;
   saveIban: boolean;
 }
 
-function ForgetButton({ saved }: { saved: SavedIban }): ReactNode {
+function ForgetButton({
+  saved,
+  onForgotten,
+}: {
+  saved: SavedIban;
+  onForgotten: () => void;
+}): ReactNode {
   const { t } = useTranslation();
   const forget = useForgetIban();
   const label = t('funding.cashOut.forgetAccount');
   async function ask(): Promise<void> {
     const message = isolateLtr(formatIban(saved.iban));
     if (await confirm({ title: label, message, action: t('common.delete'), danger: true }))
-      forget.mutate({ params: { id: saved.id } }, { onError: toastError });
+      forget.mutate({ params: { id: saved.id } }, { onSuccess: onForgotten, onError: toastError });
   }
   return <Button kind="quiet" compact label={label} busy={forget.isPending} onPress={ask} />;
 }
@@ -61,7 +68,7 @@ export function BankAccountFields({
               <Chip
                 key={saved.id}
                 role="radio"
-                label={`${isolateLtr(`••${saved.iban.slice(-4)}`)} ${saved.accountName}`}
+                label={metaLine(isolateLtr(`••${saved.iban.slice(-4)}`), saved.accountName)}
                 selected={saved === chosen}
                 onPress={() => choose(saved)}
               />
@@ -89,7 +96,8 @@ export function BankAccountFields({
         {...accountName}
       />
       {chosen ? (
-        <ForgetButton saved={chosen} />
+        // Left in the field, the account would be saved again by the next request.
+        <ForgetButton saved={chosen} onForgotten={() => iban.onChange('')} />
       ) : (
         <RowGroup>
           <SwitchRow

@@ -1,12 +1,11 @@
-import type { CashOut } from '@lcs/contracts/api/cashouts';
-import { formatIban } from '@lcs/contracts/rules/iban';
+import { cashOutRoutes, type CashOut } from '@lcs/contracts/api/cashouts';
 import { isolateLtr } from '@lcs/contracts/rules/typedInput';
 import type { StaticScreenProps } from '@react-navigation/native';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCancelCashOut, useCashOut } from '../../api/cashouts/cashouts';
+import { useRequest } from '../../api/funding/requests';
 import { Banner } from '../../components/common/Banner';
 import { Card, Fact } from '../../components/common/Card';
 import { Loaded } from '../../components/common/Loaded';
@@ -17,12 +16,12 @@ import { CancelRequestButton } from '../topups/CancelRequestButton';
 import { CounterCode } from '../topups/CounterCode';
 import { NearbyPartners } from '../topups/Partners';
 import { RequestSummary } from '../topups/RequestSummary';
-import { cashOutSteps, statusLabel } from './cashOut.model';
+import { ibanFact } from '../topups/topUp.model';
+import { cashOutSteps, isUnderWay, statusLabel } from './cashOut.model';
 import { METHOD_ICONS } from './CashOutRow';
 
 function CashOutDetail({ cashOut }: { cashOut: CashOut }): ReactNode {
   const { t } = useTranslation();
-  const cancel = useCancelCashOut();
   const { id, status, method, iban, accountName, bankRef, pickupCode, expiresAt } = cashOut;
   return (
     <>
@@ -37,9 +36,12 @@ function CashOutDetail({ cashOut }: { cashOut: CashOut }): ReactNode {
       <Card icon={ListChecks} title={t('funding.progress')}>
         <Timeline steps={cashOutSteps(t, cashOut)} />
       </Card>
+      {method === 'cash' && isUnderWay(cashOut) && (
+        <NearbyPartners kind="agent" title={t('funding.cashOut.where')} />
+      )}
       <Card icon={METHOD_ICONS[method]} title={t(`funding.cashOut.${method}.name`)}>
         <Fact label={t('funding.cashOut.source')} value={t(`funding.${cashOut.source}`)} />
-        {iban !== null && <Fact label={t('funding.iban')} value={isolateLtr(formatIban(iban))} />}
+        {iban !== null && <Fact {...ibanFact(t, iban)} />}
         {accountName !== null && (
           <Fact label={t('funding.cashOut.accountName')} value={accountName} />
         )}
@@ -48,9 +50,12 @@ function CashOutDetail({ cashOut }: { cashOut: CashOut }): ReactNode {
           <Fact label={t('funding.cashOut.bankRef')} value={isolateLtr(bankRef)} />
         )}
       </Card>
-      {pickupCode !== null && <NearbyPartners kind="agent" title={t('funding.cashOut.where')} />}
       {status === 'requested' && (
-        <CancelRequestButton id={id} message={t('funding.cashOut.cancelHelp')} action={cancel} />
+        <CancelRequestButton
+          id={id}
+          message={t('funding.cashOut.cancelHelp')}
+          routes={cashOutRoutes}
+        />
       )}
     </>
   );
@@ -58,7 +63,7 @@ function CashOutDetail({ cashOut }: { cashOut: CashOut }): ReactNode {
 
 export function CashOutDetailScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
   const { t } = useTranslation();
-  const query = useCashOut(route.params.id);
+  const query = useRequest(cashOutRoutes, route.params.id);
   return (
     <Screen title={t('funding.cashOut.title')} onRefresh={query.refetch}>
       <Loaded query={query}>{(cashOut) => <CashOutDetail cashOut={cashOut} />}</Loaded>

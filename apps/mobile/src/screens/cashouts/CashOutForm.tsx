@@ -1,5 +1,3 @@
-import { useSchemaForm } from '@lcs/client/form';
-import { formatMoney } from '@lcs/client/format';
 import { useIsOnline } from '@lcs/client/queries';
 import { errorText } from '@lcs/client/translations';
 import {
@@ -10,10 +8,8 @@ import {
 } from '@lcs/contracts/api/cashouts';
 import type { Wallet } from '@lcs/contracts/api/security';
 import { Refusal } from '@lcs/contracts/refusal';
-import { cashOutTerms, PICKUP_DAYS } from '@lcs/contracts/rules/funding';
-import { formatIban } from '@lcs/contracts/rules/iban';
-import { amountToTyped } from '@lcs/contracts/rules/money';
-import { isolateLtr } from '@lcs/contracts/rules/typedInput';
+import { cashOutTerms } from '@lcs/contracts/rules/funding';
+import { amountToTyped, parseAmount } from '@lcs/contracts/rules/money';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import Gift from 'lucide-react-native/icons/gift';
@@ -28,12 +24,16 @@ import { AmountField } from '../../components/forms/AmountField';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { Row, Stack } from '../../components/layout/Stack';
 import { useMe } from '../../context/session';
+import { useDraftForm } from '../../hooks/useDraftForm';
 import { useOpenLink } from '../../hooks/useOpenLink';
+import { ibanFact } from '../topups/topUp.model';
+import { usePrivateMoney } from '../wallet/hiddenAmounts';
 import { OfflineBlock } from '../wallet/OfflineBlock';
-import { FreezeBanner } from '../security/FreezeBanner';
+import { SpendingWarnings } from '../wallet/SpendingWarnings';
 import { BankAccountFields } from './BankAccountFields';
-import { assertCashable, cashOutForm, likelySource } from './cashOut.model';
+import { assertCashable, cashOutForm, isEnough, likelySource, mostToday } from './cashOut.model';
 import { METHOD_ICONS } from './CashOutRow';
+import { PickupTerms } from './PickupTerms';
 import { TileChoice } from './TileChoice';
 
 const SOURCE_ICONS = { giftBalance: Gift, balance: WalletIcon };
@@ -43,7 +43,7 @@ function summaryOf(t: TFunction, body: z.output<typeof cashOutForm>): PaymentSum
   const account =
     body.method === 'bank'
       ? [
-          { label: t('funding.iban'), value: isolateLtr(formatIban(body.iban)) },
+          ibanFact(t, body.iban),
           { label: t('funding.cashOut.accountName'), value: body.accountName },
         ]
       : [];
@@ -60,10 +60,13 @@ export function CashOutForm({ wallet }: { wallet: Wallet }): ReactNode {
   const navigation = useNavigation();
   const openLink = useOpenLink();
   const isOnline = useIsOnline();
+  const money = usePrivateMoney();
   const me = useMe();
   const terms = cashOutTerms(me);
   const { minimum } = terms;
-  const form = useSchemaForm({
+  const form = useDraftForm('cashOut', {
+    // An amount that came back by itself, after a lost reply, would invite a second request.
+    unsaved: ['amount', 'source'],
     schema: cashOutForm,
     initial: {
       source: likelySource(wallet, terms),
@@ -83,18 +86,19 @@ export function CashOutForm({ wallet }: { wallet: Wallet }): ReactNode {
   const amount = form.field('amount');
   const available = wallet[source];
   const needsVerifying = source === 'balance' && !terms.mayUseBalance;
-  const [freeze] = wallet.freezes;
+  const most = mostToday(wallet, source);
+  const typed = parseAmount(amount.value);
+  const spent = source === 'balance' && !needsVerifying && typed.ok ? typed.value : 0;
 
   return (
     <Stack gap="gutter">
-      {freeze && <FreezeBanner reason={freeze} />}
       <TileChoice
         label={t('funding.cashOut.source')}
         options={CASHOUT_SOURCES.map((value) => ({
           value,
           icon: SOURCE_ICONS[value],
           label: t(`funding.${value}`),
-          caption: formatMoney(wallet[value]),
+          caption: money(wallet[value]),
         }))}
         {...form.field('source')}
       />
@@ -106,22 +110,29 @@ export function CashOutForm({ wallet }: { wallet: Wallet }): ReactNode {
           onPress: () => openLink('/wallet/verification'),
         }}
       />
+      <Banner
+        text={!needsVerifying && available < minimum && t('funding.cashOut.notYet', { minimum })}
+      />
       <Stack gap="xs">
         <AmountField
           label={t('common.amount')}
           hint={minimum > 0 ? t('funding.cashOut.minimum', { minimum }) : undefined}
           {...amount}
         />
-        {available > 0 && available >= minimum && (
+        {!needsVerifying && isEnough(most, minimum) && (
           <Row>
             <Chip
-              label={t('funding.cashOut.everything', { available })}
-              selected={amount.value === amountToTyped(available)}
-              onPress={() => amount.onChange(amountToTyped(available))}
+              label={t(
+                most < available ? 'funding.cashOut.mostToday' : 'funding.cashOut.everything',
+              )}
+              selected={amount.value === amountToTyped(most)}
+              onPress={() => amount.onChange(amountToTyped(most))}
             />
           </Row>
         )}
       </Stack>
+      {/* More than the balance is the field's own error, and topping up is no cure for it. */}
+      <SpendingWarnings amount={Math.min(spent, available)} />
       <TileChoice
         label={t('funding.cashOut.method')}
         options={CASHOUT_METHODS.map((value) => ({
@@ -132,11 +143,7 @@ export function CashOutForm({ wallet }: { wallet: Wallet }): ReactNode {
         }))}
         {...form.field('method')}
       />
-      {method === 'bank' ? (
-        <BankAccountFields form={form} />
-      ) : (
-        <Banner text={t('funding.cashOut.pickupTerms', { count: PICKUP_DAYS })} />
-      )}
+      {method === 'bank' ? <BankAccountFields form={form} /> : <PickupTerms />}
       <OfflineBlock />
       <SubmitButton
         form={form}

@@ -50,9 +50,12 @@ export function TileChoice<Value>({ label, options, value, onChange }: Props<Val
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  tiles: { flexDirection: 'row', gap: SPACE.sm },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   tile: {
-    flex: 1,
+    // Two to a line, and one each once a long amount or large text needs it.
+    flexGrow: 1,
+    minWidth: '48%',
+    maxWidth: '100%',
     gap: SPACE.xs,
     padding: SPACE.md,
     borderRadius: RADIUS.control,
@@ -61,5 +64,5 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   chosen: { borderColor: colors.tones.accent, backgroundColor: wash(colors.tones.accent) },
-  label: { flex: 1 },
+  label: { flexShrink: 1 },
 }));

@@ -1,7 +1,14 @@
 import { i18n } from '@lcs/client/language';
 import { errorText } from '@lcs/client/translations';
 import { topUpSteps } from '../topups/topUp.model';
-import { assertCashable, cashOutForm, cashOutSteps, likelySource, maskIban } from './cashOut.model';
+import {
+  assertCashable,
+  cashOutForm,
+  cashOutSteps,
+  likelySource,
+  maskIban,
+  mostToday,
+} from './cashOut.model';
 
 const AT = '2027-03-01T10:00:00Z';
 const states = (steps) => steps.map(({ state }) => state).join(' ');
@@ -9,6 +16,7 @@ const states = (steps) => steps.map(({ state }) => state).join(' ');
 it('groups an IBAN however it is typed, and lets it be erased', () => {
   expect(maskIban('ly٨٣-0020480')).toBe('LY83 0020 480');
   expect(maskIban('8300')).toBe('LY83 00');
+  expect(['L8', 'Y83', 'IBAN LY83'].map(maskIban)).toEqual(['LY8', 'LY83', 'LY83']);
   expect(['LY83 ', 'L', ''].map(maskIban)).toEqual(['LY83', 'L', '']);
 });
 
@@ -39,6 +47,11 @@ it('names the bound that an amount breaks', () => {
   expect([verdict(20_000), verdict(35_500)]).toEqual([undefined, undefined]);
   expect(verdict(19_999)).toMatch(/least.*20/);
   expect(verdict(35_501)).toContain('35.5');
+});
+
+it('offers no more of the main balance than today’s limit allows', () => {
+  const wallet = { balance: 900, giftBalance: 800, dailyLimit: 500, spentToday: 100 };
+  expect([mostToday(wallet, 'balance'), mostToday(wallet, 'giftBalance')]).toEqual([400, 800]);
 });
 
 it('starts from the main balance only when it alone can be used', () => {

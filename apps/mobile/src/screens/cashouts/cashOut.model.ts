@@ -1,6 +1,7 @@
 import { formatWhen } from '@lcs/client/format';
 import { accountName, CASHOUT_SOURCES, type CashOut } from '@lcs/contracts/api/cashouts';
 import { iban } from '@lcs/contracts/api/fundingFields';
+import type { Wallet } from '@lcs/contracts/api/security';
 import { typedAmount } from '@lcs/contracts/fields';
 import { Refusal } from '@lcs/contracts/refusal';
 import { cleanIban, formatIban, IBAN_COUNTRY } from '@lcs/contracts/rules/iban';
@@ -8,8 +9,9 @@ import type { TFunction } from 'i18next';
 import { z } from 'zod';
 import type { TimelineStep } from '../../components/common/Timeline';
 import { doneStep } from '../topups/topUp.model';
+import { leftToday } from '../wallet/wallet.model';
 
-export type Balances = Record<CashOut['source'], number>;
+type Balances = Record<CashOut['source'], number>;
 
 const shared = { amount: typedAmount, source: z.enum(CASHOUT_SOURCES) };
 
@@ -18,9 +20,13 @@ export const cashOutForm = z.discriminatedUnion('method', [
   z.object({ ...shared, method: z.literal('bank'), iban, accountName, saveIban: z.boolean() }),
 ]);
 
-/** Groups an IBAN as it is typed, and adds `LY` for someone who starts with its digits. */
+/** Groups an IBAN as it is typed, and adds the `LY` that a number pad cannot type. */
 export function maskIban(typed: string): string {
-  return formatIban(cleanIban(typed).replace(/^(?=\d)/, IBAN_COUNTRY));
+  return formatIban(cleanIban(typed).replace(/^L?Y?(?=\d)/, IBAN_COUNTRY));
+}
+
+export function isEnough(balance: number, minimum: number): boolean {
+  return balance > 0 && balance >= minimum;
 }
 
 /** The gift balance, unless only the main balance has enough to take out. */
@@ -28,10 +34,16 @@ export function likelySource(
   balances: Balances,
   { minimum, mayUseBalance }: { minimum: number; mayUseBalance: boolean },
 ): CashOut['source'] {
-  const isEnough = (balance: number): boolean => balance > 0 && balance >= minimum;
-  return mayUseBalance && !isEnough(balances.giftBalance) && isEnough(balances.balance)
+  return mayUseBalance &&
+    !isEnough(balances.giftBalance, minimum) &&
+    isEnough(balances.balance, minimum)
     ? 'balance'
     : 'giftBalance';
+}
+
+/** The most that can leave now. Only the main balance counts toward the daily limit. */
+export function mostToday(wallet: Wallet, source: CashOut['source']): number {
+  return source === 'balance' ? Math.min(wallet.balance, leftToday(wallet)) : wallet.giftBalance;
 }
 
 /** Says beside the field what the server would say after the PIN. */

@@ -27,29 +27,27 @@ export function GiftGrid({ gifts, chosenId, onChoose }: Props): ReactNode {
   const columns = Math.min(MOST_COLUMNS, Math.max(1, Math.floor(width / (TILE_WIDTH * fontScale))));
   return (
     <View role="radiogroup" aria-label={t('gifts.choose')} style={styles.grid}>
-      {[...gifts]
-        .sort((one, other) => one.price - other.price)
-        .map(({ id, name, price, drawing }) => (
-          <Touchable
-            key={id}
-            role="radio"
-            aria-checked={id === chosenId}
-            onPress={() => onChoose(id)}
-            style={[
-              styles.tile,
-              { width: `${Math.floor(100 / columns)}%` },
-              id === chosenId && styles.chosen,
-            ]}
-          >
-            <GiftPicture drawing={drawing} size={60} />
-            <Text variant="small" centered numberOfLines={2} style={styles.name}>
-              {inLanguage(name)}
-            </Text>
-            <Text variant="small" ink="accent" centered>
-              {formatMoney(price)}
-            </Text>
-          </Touchable>
-        ))}
+      {gifts.map(({ id, name, price, drawing }) => (
+        <Touchable
+          key={id}
+          role="radio"
+          aria-checked={id === chosenId}
+          onPress={() => onChoose(id)}
+          style={[
+            styles.tile,
+            { width: `${Math.floor(100 / columns)}%` },
+            id === chosenId && styles.chosen,
+          ]}
+        >
+          <GiftPicture drawing={drawing} size={60} />
+          <Text variant="small" centered numberOfLines={2} style={styles.name}>
+            {inLanguage(name)}
+          </Text>
+          <Text variant="small" ink="accent" centered>
+            {formatMoney(price)}
+          </Text>
+        </Touchable>
+      ))}
     </View>
   );
 }

@@ -1,4 +1,3 @@
-import { formatMoney } from '@lcs/client/format';
 import { inLanguage } from '@lcs/client/language';
 import { useIsOnline } from '@lcs/client/queries';
 import { errorText } from '@lcs/client/translations';
@@ -16,7 +15,9 @@ import { Card, Fact } from '../../components/common/Card';
 import { Loaded } from '../../components/common/Loaded';
 import { Placard } from '../../components/common/Placard';
 import { useOpenLink } from '../../hooks/useOpenLink';
+import { usePrivateMoney } from '../wallet/hiddenAmounts';
 import { OfflineBlock } from '../wallet/OfflineBlock';
+import { SpendingWarnings } from '../wallet/SpendingWarnings';
 import { worthOf } from './gift.model';
 import { GiftGrid } from './GiftGrid';
 
@@ -29,32 +30,33 @@ function Checkout({
   target,
   gift,
   onSent,
-  onBackedOut,
-}: Props & { gift: Gift; onBackedOut: () => unknown }): ReactNode {
+  failure,
+  onFailed,
+}: Props & {
+  gift: Gift;
+  failure: string | undefined;
+  onFailed: (refusal: unknown) => void;
+}): ReactNode {
   const { t } = useTranslation();
   const openLink = useOpenLink();
   const isOnline = useIsOnline();
   const balance = useWallet().data?.balance;
-  const [failure, setFailure] = useState<string>();
-  const { id: giftId, price } = gift;
+  const money = usePrivateMoney();
+  const { id: giftId, price, earned } = gift;
   const worth = { label: t('gifts.recipientGets'), value: worthOf(t, gift) };
 
   function send(): void {
     const { toId, context, name } = target;
-    setFailure(undefined);
     requestPayment(
       giftRoutes.send,
-      { body: { giftId, toId, context, price } },
+      { body: { giftId, toId, context, price, earned } },
       {
         title: inLanguage(gift.name),
         amount: price,
         facts: [{ label: t('gifts.to'), value: name }, worth],
         action: t('gifts.send'),
       },
-    ).then(
-      (id) => (id ? onSent(gift) : onBackedOut()),
-      (error: unknown) => setFailure(errorText(error)),
-    );
+    ).then((id) => id && onSent(gift), onFailed);
   }
 
   function topUp(): void {
@@ -67,13 +69,15 @@ function Checkout({
     <>
       <Card>
         <Fact {...worth} />
-        {balance !== undefined && (
-          <Fact label={t('gifts.yourBalance')} value={formatMoney(balance)} />
-        )}
+        {balance !== undefined && <Fact label={t('gifts.yourBalance')} value={money(balance)} />}
       </Card>
       <Banner tone="red" text={failure} />
       <OfflineBlock />
-      <Banner tone="amber" text={isShort && t('gifts.short', { missing: price - balance })} />
+      {isShort ? (
+        <Banner tone="amber" text={t('gifts.short', { missing: price - balance })} />
+      ) : (
+        <SpendingWarnings amount={price} onLeave={closeGiftSheet} />
+      )}
       {isShort ? (
         <Button label={t('funding.topUp.title')} onPress={topUp} />
       ) : (
@@ -91,14 +95,21 @@ function Checkout({
 export function GiftPicker(props: Props): ReactNode {
   const { t } = useTranslation();
   const catalogue = useCatalogue();
-  const [chosenId, setChosenId] = useState<string>();
+  const [{ chosenId, failure }, setChoice] = useState<{ chosenId?: string; failure?: string }>({});
 
-  function offer(gifts: Gift[]): ReactNode {
+  function fail(refusal: unknown): void {
+    setChoice({ chosenId, failure: errorText(refusal) });
+    // The gift may have changed, or been taken off offer.
+    void catalogue.refetch();
+  }
+
+  function offer(offered: Gift[]): ReactNode {
+    const gifts = [...offered].sort((one, other) => one.price - other.price);
     const gift = gifts.find(({ id }) => id === chosenId) ?? gifts[0];
     if (!gift) return <Placard icon={GiftIcon} title={t('gifts.noneOffered')} />;
     return (
       <>
-        <GiftGrid gifts={gifts} chosenId={gift.id} onChoose={setChosenId} />
+        <GiftGrid gifts={gifts} chosenId={gift.id} onChoose={(id) => setChoice({ chosenId: id })} />
         {catalogue.hasNextPage && (
           <Button
             kind="quiet"
@@ -108,8 +119,7 @@ export function GiftPicker(props: Props): ReactNode {
             onPress={() => catalogue.fetchNextPage()}
           />
         )}
-        {/* A changed price is one reason to back out, so the list is read again. */}
-        <Checkout {...props} gift={gift} onBackedOut={() => catalogue.refetch()} />
+        <Checkout {...props} gift={gift} failure={failure} onFailed={fail} />
       </>
     );
   }

@@ -36,7 +36,7 @@ function GiftBalanceCard(): ReactNode {
         {money(giftBalance)}
       </Text>
       {giftBalance < minimum ? (
-        <Text variant="caption">{t('gifts.untilCashOut', { minimum })}</Text>
+        <Text variant="caption">{t('funding.cashOut.notYet', { minimum })}</Text>
       ) : (
         <Button
           icon={Banknote}
@@ -60,6 +60,7 @@ function GiftRow({ sent }: { sent: GiftSend }): ReactNode {
       leading={<GiftArt giftId={sent.giftId} size={48} />}
       title={inLanguage(sent.name)}
       meta={t(isMine ? 'gifts.toName' : 'gifts.fromName', { name })}
+      metaLines={2}
       trailing={
         <>
           {change === 0 ? (

@@ -10,6 +10,7 @@ import { Text } from '../../components/common/Text';
 import { RowCard } from '../../components/list/ListRow';
 import { ListScreen } from '../../components/list/ListScreen';
 import { useOpenLink } from '../../hooks/useOpenLink';
+import { sharesText } from './project.model';
 
 const TONE_OF: Record<Holding['status'], Status> = {
   held: 'funding',
@@ -35,7 +36,7 @@ export function HoldingsScreen(): ReactNode {
         <RowCard
           icon={ChartPie}
           title={projectTitle || t('projects.removedTitle')}
-          meta={metaLine(t('projects.shares', { count: shares }), formatDay(createdAt))}
+          meta={metaLine(sharesText(t, shares), formatDay(createdAt))}
           trailing={
             <>
               <Text variant="amount">{formatMoney(paid)}</Text>

@@ -1,6 +1,7 @@
 import { formatMoney } from '@lcs/client/format';
 import { projectForm } from '@lcs/contracts/api/projects';
-import type { ReactNode } from 'react';
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProposal } from '../../api/projects/projects';
 import { Banner } from '../../components/common/Banner';
@@ -18,10 +19,11 @@ export function NewProjectScreen(): ReactNode {
   const { t } = useTranslation();
   const propose = useProposal();
   const showPublished = useShowPublished('ProjectDetail');
+  const [clientId] = useState(() => randomUUID());
   const form = useDraftForm('project', {
     schema: projectForm,
     initial: { title: '', description: '', sharePrice: '', totalShares: '', closesAt: '' },
-    onSubmit: (body) => propose.mutateAsync({ body }).then(showPublished),
+    onSubmit: (body) => propose.mutateAsync({ body: { ...body, clientId } }).then(showPublished),
   });
   const typed = (name: 'sharePrice' | 'totalShares'): number =>
     projectForm.shape[name].safeParse(form.values[name]).data ?? 0;

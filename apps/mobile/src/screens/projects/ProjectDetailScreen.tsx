@@ -1,5 +1,5 @@
 import { formatMoney, formatWhen } from '@lcs/client/format';
-import { useNow } from '@lcs/client/useNow';
+import { useServerNow } from '@lcs/client/useNow';
 import type { Project } from '@lcs/contracts/api/projects';
 import { MINUTE_MS } from '@lcs/contracts/rules/calendar';
 import { isOpenForSubscription, sharesLeft } from '@lcs/contracts/rules/shares';
@@ -13,6 +13,7 @@ import { Card, Fact } from '../../components/common/Card';
 import { PostScreen } from '../../components/post/PostScreen';
 import { useMe } from '../../context/session';
 import { useOpenLink } from '../../hooks/useOpenLink';
+import { shareFigures, sharesText } from './project.model';
 import { FundingProgress } from './ProjectRow';
 import { SubscribeButton } from './SubscribeButton';
 
@@ -28,12 +29,13 @@ function ProjectFacts({ project }: { project: Project }): ReactNode {
         <FundingProgress project={project} />
         <Fact
           label={t('projects.sharesLeft')}
-          value={t('projects.leftOf', { left: sharesLeft(project), total: project.totalShares })}
+          value={t('projects.leftOf', {
+            left: shareFigures(sharesLeft(project)),
+            total: shareFigures(project.totalShares),
+          })}
         />
         <Fact label={t('projects.closesAt')} value={formatWhen(project.closesAt)} />
-        {myShares > 0 && (
-          <Fact label={t('projects.youBought')} value={t('projects.shares', { count: myShares })} />
-        )}
+        {myShares > 0 && <Fact label={t('projects.youBought')} value={sharesText(t, myShares)} />}
         <Fact total label={t('projects.sharePrice')} value={formatMoney(project.sharePrice)} />
       </Card>
       <Banner
@@ -51,12 +53,17 @@ function ProjectFacts({ project }: { project: Project }): ReactNode {
 
 export function ProjectDetailScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
   const { t } = useTranslation();
-  const now = new Date(useNow(MINUTE_MS));
+  const now = new Date(useServerNow(MINUTE_MS));
+  const query = useProject(route.params.id);
+  const data = query.data && {
+    ...query.data,
+    title: query.data.title || t('projects.removedTitle'),
+  };
   return (
     <PostScreen
       title={t('projects.project')}
       targetType="project"
-      query={useProject(route.params.id)}
+      query={{ ...query, data }}
       partsOf={(project, myId) => ({
         author: project.owner,
         authorRole: t('projects.owner'),

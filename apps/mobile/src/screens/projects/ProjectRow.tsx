@@ -50,7 +50,7 @@ export function ProjectRow({ project }: { project: Project }): ReactNode {
       title={title}
       meta={metaLine(
         t('projects.perShare', { sharePrice }),
-        status === 'funding' && t('projects.closesOn', { date: formatDate(closesAt, 'D MMMM') }),
+        status === 'funding' && t('projects.closesOn', { date: formatDate(closesAt) }),
       )}
       onPress={() => openLink(`/projects/${id}`)}
     >

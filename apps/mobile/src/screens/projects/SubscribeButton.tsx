@@ -1,5 +1,6 @@
 import { useSchemaForm } from '@lcs/client/form';
-import { formatMoney } from '@lcs/client/format';
+import { formatMoney, labelled } from '@lcs/client/format';
+import { useIsOnline } from '@lcs/client/queries';
 import { shareCount, type Project } from '@lcs/contracts/api/projects';
 import { typedCount } from '@lcs/contracts/fields';
 import { Refusal } from '@lcs/contracts/refusal';
@@ -15,12 +16,16 @@ import { toastError } from '../../components/common/toasts';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { TextField } from '../../components/forms/TextField';
 import { useOpenLink } from '../../hooks/useOpenLink';
+import { OfflineBlock } from '../wallet/OfflineBlock';
+import { SpendingWarnings } from '../wallet/SpendingWarnings';
+import { shareFigures } from './project.model';
 
 const order = z.object({ shares: typedCount.pipe(shareCount) });
 
 export function SubscribeButton({ project }: { project: Project }): ReactNode {
   const { t } = useTranslation();
   const openLink = useOpenLink();
+  const isOnline = useIsOnline();
   const [isOpen, setOpen] = useState(false);
   const left = sharesLeft(project);
 
@@ -35,9 +40,12 @@ export function SubscribeButton({ project }: { project: Project }): ReactNode {
         amount: shares * project.sharePrice,
         facts: [
           { label: t('projects.project'), value: project.title },
-          { label: t('projects.shareCount'), value: String(shares) },
+          { label: t('projects.shareCount'), value: shareFigures(shares) },
         ],
-      }).then((receiptId) => receiptId && openLink(`/wallet/receipt/${receiptId}`), toastError);
+      }).then(
+        (receiptId) => receiptId && openLink(`/wallet/receipt/${receiptId}?just=paid`),
+        toastError,
+      );
     },
   });
   const total = (order.safeParse(form.values).data?.shares ?? 0) * project.sharePrice;
@@ -51,11 +59,15 @@ export function SubscribeButton({ project }: { project: Project }): ReactNode {
           selectTextOnFocus
           inputMode="numeric"
           label={t('projects.shareCount')}
-          hint={`${t('projects.sharesLeft')}: ${left}`}
+          hint={labelled(t('projects.sharesLeft'), shareFigures(left))}
+          onSubmitEditing={form.submit}
           {...form.field('shares')}
         />
+        <Fact label={t('projects.sharePrice')} value={formatMoney(project.sharePrice)} />
         <Fact total label={t('projects.total')} value={formatMoney(total)} />
-        <SubmitButton form={form} label={t('common.continue')} />
+        <SpendingWarnings amount={total} onLeave={() => setOpen(false)} />
+        <OfflineBlock />
+        <SubmitButton form={form} label={t('common.continue')} disabled={!isOnline} />
       </Sheet>
     </>
   );

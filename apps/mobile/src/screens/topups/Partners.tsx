@@ -1,8 +1,6 @@
 import { cityName, metaLine } from '@lcs/client/format';
 import { inLanguage } from '@lcs/client/language';
 import type { Partner } from '@lcs/contracts/api/topups';
-import { formatIban } from '@lcs/contracts/rules/iban';
-import { isolateLtr } from '@lcs/contracts/rules/typedInput';
 import Copy from 'lucide-react-native/icons/copy';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Store from 'lucide-react-native/icons/store';
@@ -10,16 +8,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePartners, type PartnerFilter } from '../../api/topups/topups';
 import { Banner } from '../../components/common/Banner';
-import { IconButton } from '../../components/common/Button';
+import { Button } from '../../components/common/Button';
+import { Fact } from '../../components/common/Card';
 import { Loaded } from '../../components/common/Loaded';
 import { RowsSkeleton } from '../../components/common/Skeleton';
 import { Text } from '../../components/common/Text';
 import { SectionTitle } from '../../components/layout/headers';
-import { Row, Stack } from '../../components/layout/Stack';
 import { RowCard } from '../../components/list/ListRow';
 import { useBrowsedCity } from '../../context/session';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { copyText } from '../../services/clipboard';
+import { ibanFact } from './topUp.model';
 
 export function PartnerCard({ partner }: { partner: Partner }): ReactNode {
   const { t } = useTranslation();
@@ -29,6 +28,7 @@ export function PartnerCard({ partner }: { partner: Partner }): ReactNode {
       icon={kind === 'bank' ? Landmark : Store}
       tone={kind === 'bank' ? 'blue' : 'teal'}
       title={inLanguage(partner.name)}
+      titleLines={0}
       meta={metaLine(
         t(`funding.partners.${kind}`),
         city ? cityName(city) : t('funding.partners.everywhere'),
@@ -36,20 +36,23 @@ export function PartnerCard({ partner }: { partner: Partner }): ReactNode {
     >
       <Text>{inLanguage(partner.directions)}</Text>
       {iban !== null && (
-        <Row>
-          <Stack gap="none" fill>
-            <Text variant="caption">{t('funding.iban')}</Text>
-            <Text variant="label">{isolateLtr(formatIban(iban))}</Text>
-          </Stack>
-          <IconButton
-            glyph={Copy}
+        <>
+          <Fact {...ibanFact(t, iban)} />
+          <Button
+            kind="secondary"
+            compact
+            icon={Copy}
             label={t('funding.partners.copyIban')}
             onPress={() => copyText(iban)}
           />
-        </Row>
+        </>
       )}
     </RowCard>
   );
+}
+
+export function partnersPath(kind?: Partner['kind']): string {
+  return kind ? `/wallet/partners?kind=${kind}` : '/wallet/partners';
 }
 
 /** The partners that serve the user's city, with a way to all the others. */
@@ -61,7 +64,7 @@ export function NearbyPartners({
   const openLink = useOpenLink();
   const city = useBrowsedCity();
   const query = usePartners({ kind, city });
-  const seeAll = { label: t('common.seeAll'), onPress: () => openLink('/wallet/partners') };
+  const seeAll = { label: t('common.seeAll'), onPress: () => openLink(partnersPath(kind)) };
   const list = (partners: Partner[]): ReactNode =>
     partners.length > 0 ? (
       partners.map((partner) => <PartnerCard key={partner.id} partner={partner} />)

@@ -1,4 +1,5 @@
-import { PARTNER_KINDS, type Partner } from '@lcs/contracts/api/topups';
+import { PARTNER_KINDS } from '@lcs/contracts/api/topups';
+import type { StaticScreenProps } from '@react-navigation/native';
 import Landmark from 'lucide-react-native/icons/landmark';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,9 +8,11 @@ import { FilterChips } from '../../components/common/Chips';
 import { ListScreen } from '../../components/list/ListScreen';
 import { PartnerCard } from './Partners';
 
-export function PartnersScreen(): ReactNode {
+export function PartnersScreen({
+  route,
+}: StaticScreenProps<{ kind?: string } | undefined>): ReactNode {
   const { t } = useTranslation();
-  const [kind, setKind] = useState<Partner['kind']>();
+  const [kind, setKind] = useState(PARTNER_KINDS.find((each) => each === route.params?.kind));
   const kinds = PARTNER_KINDS.map((value) => ({
     value,
     label: t(`funding.partners.all.${value}`),

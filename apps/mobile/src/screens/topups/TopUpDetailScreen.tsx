@@ -1,5 +1,4 @@
-import { formatMoney } from '@lcs/client/format';
-import type { TopUp } from '@lcs/contracts/api/topups';
+import { topUpRoutes, type TopUp } from '@lcs/contracts/api/topups';
 import { isolateLtr } from '@lcs/contracts/rules/typedInput';
 import type { StaticScreenProps } from '@react-navigation/native';
 import Copy from 'lucide-react-native/icons/copy';
@@ -7,7 +6,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCancelTopUp, useTopUp } from '../../api/topups/topups';
+import { useRequest } from '../../api/funding/requests';
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
 import { Card, Fact } from '../../components/common/Card';
@@ -15,7 +14,7 @@ import { Loaded } from '../../components/common/Loaded';
 import { Text } from '../../components/common/Text';
 import { Timeline } from '../../components/common/Timeline';
 import { Screen } from '../../components/layout/Screen';
-import { Row } from '../../components/layout/Stack';
+import { ButtonRow } from '../../components/layout/Stack';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { copyText } from '../../services/clipboard';
 import { shareText } from '../../services/share';
@@ -25,30 +24,21 @@ import { NearbyPartners } from './Partners';
 import { RequestSummary } from './RequestSummary';
 import { topUpSteps } from './topUp.model';
 
-const HALF = { flex: 1 };
-
 function DepositSlip({ topUp: { ref, amount } }: { topUp: TopUp }): ReactNode {
   const { t } = useTranslation();
   const share = (): Promise<void> => shareText(t('funding.topUp.shareText', { ref, amount }));
   return (
     <Card>
       <CounterCode label={t('funding.topUp.reference')} code={ref} />
-      <Row>
+      <ButtonRow>
         <Button
           kind="secondary"
           icon={Copy}
           label={t('common.copy')}
-          style={HALF}
           onPress={() => copyText(ref)}
         />
-        <Button
-          kind="secondary"
-          icon={Share2}
-          label={t('common.share')}
-          style={HALF}
-          onPress={share}
-        />
-      </Row>
+        <Button kind="secondary" icon={Share2} label={t('common.share')} onPress={share} />
+      </ButtonRow>
       <Text>{t('funding.topUp.instructions')}</Text>
     </Card>
   );
@@ -57,7 +47,6 @@ function DepositSlip({ topUp: { ref, amount } }: { topUp: TopUp }): ReactNode {
 function TopUpDetail({ topUp }: { topUp: TopUp }): ReactNode {
   const { t } = useTranslation();
   const openLink = useOpenLink();
-  const cancel = useCancelTopUp();
   const { id, status, amount, arrivedAmount, transactionId } = topUp;
   const isPending = status === 'pending';
   const differs = arrivedAmount !== null && arrivedAmount !== amount;
@@ -69,19 +58,16 @@ function TopUpDetail({ topUp }: { topUp: TopUp }): ReactNode {
         label={t(`funding.topUp.status.${status}`)}
       />
       {isPending && <DepositSlip topUp={topUp} />}
+      {isPending && <NearbyPartners title={t('funding.topUp.where')} />}
       <Banner text={differs && t('funding.topUp.differs', { amount, arrivedAmount })} />
       <Card icon={ListChecks} title={t('funding.progress')}>
         <Timeline steps={topUpSteps(t, topUp)} />
       </Card>
       {isPending ? (
-        <>
-          <NearbyPartners title={t('funding.topUp.where')} />
-          <CancelRequestButton id={id} message={t('funding.topUp.cancelHelp')} action={cancel} />
-        </>
+        <CancelRequestButton id={id} message={t('funding.topUp.cancelHelp')} routes={topUpRoutes} />
       ) : (
         <Card>
           <Fact label={t('funding.topUp.reference')} value={isolateLtr(topUp.ref)} />
-          <Fact label={t('funding.topUp.asked')} value={formatMoney(amount)} />
         </Card>
       )}
       {transactionId !== null && (
@@ -97,7 +83,7 @@ function TopUpDetail({ topUp }: { topUp: TopUp }): ReactNode {
 
 export function TopUpDetailScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
   const { t } = useTranslation();
-  const query = useTopUp(route.params.id);
+  const query = useRequest(topUpRoutes, route.params.id);
   return (
     <Screen title={t('funding.topUp.title')} onRefresh={query.refetch}>
       <Loaded query={query}>{(topUp) => <TopUpDetail topUp={topUp} />}</Loaded>

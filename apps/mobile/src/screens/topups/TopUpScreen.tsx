@@ -1,5 +1,5 @@
 import { useSchemaForm } from '@lcs/client/form';
-import { formatMoney, formatDay, metaLine } from '@lcs/client/format';
+import { formatDay, metaLine } from '@lcs/client/format';
 import { useIsOnline } from '@lcs/client/queries';
 import type { TopUp } from '@lcs/contracts/api/topups';
 import { typedAmount } from '@lcs/contracts/fields';
@@ -13,7 +13,6 @@ import { Keyboard } from 'react-native';
 import { z } from 'zod';
 import { requestTopUp, useTopUps } from '../../api/topups/topups';
 import { Card } from '../../components/common/Card';
-import { StatusTag } from '../../components/common/Pill';
 import { Text } from '../../components/common/Text';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { SectionTitle } from '../../components/layout/headers';
@@ -22,6 +21,7 @@ import { ListScreen } from '../../components/list/ListScreen';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { OfflineBlock } from '../wallet/OfflineBlock';
 import { PaymentAmountField } from '../wallet/PaymentAmountField';
+import { RequestRow } from './RequestRow';
 
 const USUAL_AMOUNTS = [50, 100, 500].map(dinars);
 const schema = z.object({ amount: typedAmount });
@@ -57,16 +57,15 @@ function TopUpForm(): ReactNode {
 
 function TopUpRow({ topUp }: { topUp: TopUp }): ReactNode {
   const { t } = useTranslation();
-  const openLink = useOpenLink();
   const { id, status } = topUp;
   return (
-    <RowCard
+    <RequestRow
       icon={CirclePlus}
-      tone={status === 'credited' ? 'green' : 'grey'}
-      title={formatMoney(topUp.arrivedAmount ?? topUp.amount)}
+      amount={topUp.arrivedAmount ?? topUp.amount}
       meta={metaLine(formatDay(topUp.createdAt), isolateLtr(topUp.ref))}
-      trailing={<StatusTag status={status} label={t(`funding.topUp.status.${status}`)} />}
-      onPress={() => openLink(`/wallet/topup/${id}`)}
+      status={status}
+      label={t(`funding.topUp.status.${status}`)}
+      path={`/wallet/topup/${id}`}
     />
   );
 }

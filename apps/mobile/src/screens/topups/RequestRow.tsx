@@ -1,0 +1,40 @@
+import { formatMoney } from '@lcs/client/format';
+import { STATUSES, type Status } from '@lcs/client/statuses';
+import { SPACE } from '@lcs/client/tokens';
+import type { ReactNode } from 'react';
+import type { Glyph } from '../../components/common/Icon';
+import { StatusTag } from '../../components/common/Pill';
+import { Text } from '../../components/common/Text';
+import { Row } from '../../components/layout/Stack';
+import { RowCard } from '../../components/list/ListRow';
+import { useOpenLink } from '../../hooks/useOpenLink';
+
+interface Props {
+  icon: Glyph;
+  amount: number;
+  meta: string;
+  status: Status;
+  label?: string;
+  path: string;
+}
+
+/** A top-up or a cash-out in a list. The amount has a line to itself, so it never breaks. */
+export function RequestRow({ icon, amount, meta, path, ...tag }: Props): ReactNode {
+  const openLink = useOpenLink();
+  return (
+    <RowCard
+      icon={icon}
+      tone={STATUSES[tag.status].tone}
+      title={formatMoney(amount)}
+      detail={
+        <Row spread wrap gap="none" style={{ columnGap: SPACE.sm }}>
+          <Text variant="caption" style={{ flexShrink: 1 }}>
+            {meta}
+          </Text>
+          <StatusTag {...tag} />
+        </Row>
+      }
+      onPress={() => openLink(path)}
+    />
+  );
+}
