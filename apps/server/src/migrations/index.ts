@@ -23,6 +23,7 @@ import operations from './022_operations';
 import endedProjects from './023_ended_projects';
 import sessionDevices from './024_session_devices';
 import postRetries from './025_post_retries';
+import proposalRetries from './026_proposal_retries';
 
 /** Run in the order of their names. Once released, a migration never changes: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -51,4 +52,5 @@ export const MIGRATIONS: Record<string, string> = {
   '023_ended_projects': endedProjects,
   '024_session_devices': sessionDevices,
   '025_post_retries': postRetries,
+  '026_proposal_retries': proposalRetries,
 };

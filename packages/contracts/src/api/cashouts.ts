@@ -14,7 +14,8 @@ import {
 } from '../fields';
 import { route, serverEvent } from '../route';
 import { PICKUP_CODE_LENGTH } from '../rules/funding';
-import { bankRef, customer, iban, staffReason } from './fundingFields';
+import { bankRef, customer, iban } from './fundingFields';
+import { staffReason } from './staff';
 
 export const CASHOUT_METHODS = ['bank', 'cash'] as const;
 export const CASHOUT_SOURCES = ['giftBalance', 'balance'] as const;

@@ -10,8 +10,6 @@ export const bankRef = text(80)
   .overwrite((input) => cleanTyped(input).toUpperCase())
   .min(1);
 
-export const staffReason = z.object({ reason: text(300) });
-
 export const phrase = z.object({ ar: z.string(), en: z.string() });
 
 export function typedPhrase(max: number): z.ZodObject<{ ar: z.ZodString; en: z.ZodString }> {

@@ -92,6 +92,7 @@ export const giftRoutes = {
       toId: id,
       context: giftContext,
       price: amount.optional().describe('The price that was shown. Any other is refused.'),
+      earned: money.optional().describe("Likewise, the recipient's share that was shown."),
       ...pinFields,
     }),
     reply: giftSend,

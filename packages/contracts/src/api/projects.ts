@@ -17,7 +17,7 @@ import {
 import { route } from '../route';
 import { MAX_AMOUNT } from '../rules/money';
 import { fundingGoal } from '../rules/shares';
-import { post, postText } from './posts';
+import { clientId, post, postText } from './posts';
 
 const MAX_SHARES = 10_000_000;
 export const shareCount = z.int().min(1).max(MAX_SHARES);
@@ -98,7 +98,9 @@ export const projectRoutes = {
     method: 'POST',
     path: '/projects',
     summary: 'Propose a project for staff to review',
-    body: projectFields.extend({ sharePrice: amount, totalShares: shareCount }).check(goalFits),
+    body: projectFields
+      .extend({ sharePrice: amount, totalShares: shareCount, clientId })
+      .check(goalFits),
     reply: project,
   }),
   subscribe: route({

@@ -11,7 +11,8 @@ import {
   searchQuery,
 } from '../fields';
 import { route, serverEvent } from '../route';
-import { bankRef, customer, iban, phrase, staffReason, typedPhrase } from './fundingFields';
+import { bankRef, customer, iban, phrase, typedPhrase } from './fundingFields';
+import { staffReason } from './staff';
 
 export const TOPUP_STATUSES = ['pending', 'awaiting_approval', 'credited', 'cancelled'] as const;
 

@@ -15,7 +15,7 @@ export const commerceMessages = {
     project_in_review: {
       status: 409,
       en: 'This project was reported. Decide that case first.',
-      ar: 'على هذا المشروع بلاغات. ابتّ فيها أولًا.',
+      ar: 'على هذا المشروع بلاغات. افصل فيها أولًا.',
     },
   },
   causes: {

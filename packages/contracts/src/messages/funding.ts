@@ -35,8 +35,8 @@ export const fundingMessages = {
     },
     gift_changed: {
       status: 409,
-      en: 'This gift has just changed. Check its price and send it again.',
-      ar: 'تغيّرت هذه الهدية للتو. راجع سعرها ثم أرسلها من جديد.',
+      en: 'This gift has just changed. Check its price and value, then send it again.',
+      ar: 'تغيّرت هذه الهدية للتو. راجع سعرها وقيمتها ثم أرسلها من جديد.',
     },
   },
   causes: {

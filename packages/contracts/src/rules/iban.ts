@@ -4,8 +4,12 @@ import { cleanTyped, type Parsed } from './typedInput';
 export const IBAN_COUNTRY = 'LY';
 export const IBAN_LENGTH = 25;
 
+/** Banks print the word IBAN before it, and people paste both. */
 export function cleanIban(typed: string): string {
-  return cleanTyped(typed).replaceAll('-', '').toUpperCase();
+  return cleanTyped(typed)
+    .replaceAll('-', '')
+    .toUpperCase()
+    .replace(/^IBAN:?/, '');
 }
 
 /** A Libyan IBAN with a valid checksum. Its bank code need not be one that we know. */

@@ -118,6 +118,7 @@ describe('asking', () => {
 
   it.each([
     [IBAN, 'ok'],
+    [`IBAN: ${IBAN}`, 'ok'],
     ['\u202Aly٨٣ 0020 4800 0020 1001 2036 ١\u202C', 'ok'],
     ['LY30 9990 0000 0000 0000 0000 1', 'ok'],
     [IBAN.replace('LY83', 'LY84'), 'iban_mistyped'],

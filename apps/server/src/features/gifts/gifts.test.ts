@@ -80,10 +80,10 @@ it('refuses a rate that it could not keep exactly', async () => {
   expect(await tally(drafts)).toEqual({ invalid: 4 });
 });
 
-it('keeps the price and rate of a sent gift, and never charges an unseen price', async () => {
+it('keeps the price and rate of a sent gift, and never sends on unseen terms', async () => {
   const [a, b] = await pair();
   const gift = await add({ price: dinars(10) });
-  const sent = await give(a, b, gift, { price: gift.price });
+  const sent = await give(a, b, gift, { price: gift.price, earned: gift.earned });
   const change = (body) =>
     world.operator.call(giftRoutes.change, { params: gift, body: { ...gift, ...body } });
   await change({ price: dinars(20), cashRate: 0.5 });
@@ -91,6 +91,13 @@ it('keeps the price and rate of a sent gift, and never charges an unseen price',
   expect(await outcome(give(a, b, gift, { price: gift.price }))).toMatchObject({
     code: 'gift_changed',
   });
+
+  await change({ cashRate: 0.5 });
+  expect(await outcome(give(a, b, gift, { price: gift.price, earned: gift.earned }))).toMatchObject(
+    {
+      code: 'gift_changed',
+    },
+  );
 
   await change({ isOffered: false });
   expect(await outcome(give(a, b, gift))).toMatchObject({ code: 'not_found' });

@@ -1,6 +1,6 @@
 import { giftRoutes, type GiftSend } from '@lcs/contracts/api/gifts';
 import { invalid, notFound, Refusal } from '@lcs/contracts/refusal';
-import { RATE_SCALE } from '@lcs/contracts/rules/gifts';
+import { giftShare, RATE_SCALE } from '@lcs/contracts/rules/gifts';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { paginate } from '../../platform/database/queries';
@@ -12,6 +12,7 @@ import { pay } from '../wallet/pay';
 import { findGift } from './catalogue';
 import { findGiftPlace } from './contexts';
 import { giftPosting } from './posting';
+import type { GiftRow } from './tables';
 
 async function assertMayReceive(db: Db, fromId: string, toId: string): Promise<void> {
   if (fromId === toId) throw invalid('toId', 'gift_to_self');
@@ -22,6 +23,13 @@ async function assertMayReceive(db: Db, fromId: string, toId: string): Promise<v
     .where('status', '=', 'active')
     .executeTakeFirstOrThrow(notFound);
   await assertNotBlocked(db, fromId, toId);
+}
+
+function assertAsShown(gift: GiftRow, shown: { price?: number; earned?: number }): void {
+  if (!gift.isOffered) throw notFound();
+  const share = giftShare(gift.price, gift.rate);
+  const { price = gift.price, earned = share } = shown;
+  if (price !== gift.price || earned !== share) throw new Refusal('gift_changed');
 }
 
 export function addGiftSends(context: Context): void {
@@ -46,15 +54,14 @@ export function addGiftSends(context: Context): void {
       .executeTakeFirstOrThrow(notFound);
 
   http.handle(giftRoutes.send, async (call) => {
-    const { giftId, toId, price } = call.body;
+    const { giftId, toId } = call.body;
     const place = findGiftPlace(context, call.body.context);
     let ownId: string | undefined;
     const { id } = await pay(context, call, async (sender) => {
       await assertMayReceive(db, sender.id, toId);
       await place.hooks?.check(db, place.id, { fromId: sender.id, toId });
       const gift = await findGift(db, giftId);
-      if (!gift.isOffered) throw notFound();
-      if (price !== undefined && price !== gift.price) throw new Refusal('gift_changed');
+      assertAsShown(gift, call.body);
       ownId = newId();
       return giftPosting({ id: ownId, gift, sender, toId, place });
     });

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { projectRoutes, staffProjectRoutes as staff } from '@lcs/contracts/api/projects';
 import { walletRoutes } from '@lcs/contracts/api/wallet';
+import { Refusal } from '@lcs/contracts/refusal';
 import { DAY_MS } from '@lcs/contracts/rules/calendar';
 import { dinars, MAX_AMOUNT } from '@lcs/contracts/rules/money';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { account } from '../../ledger/accounts';
 import { block, idsOf, moderate, personalData } from '../../testing/posts';
 import { outcome, PIN, sharedWorld, tally, type Actor } from '../../testing/world';
@@ -78,6 +79,14 @@ test('a refused proposal gives its owner the reason, and stays private', async (
   });
   expect(await codeOf(read(id, other))).toBe('not_found');
   expect(await codeOf(world.operator.call(staff.approve, { params: { id } }))).toBe('conflict');
+});
+
+test('a proposal sent again after a lost reply is the same proposal', async () => {
+  const [owner, other] = [await world.citizen(), await world.citizen()];
+  const again = { clientId: randomUUID() };
+  const [first, second] = await Promise.all([propose(owner, again), propose(owner, again)]);
+  expect(second).toEqual(first);
+  expect((await propose(other, again)).ownerId).toBe(other.user.id);
 });
 
 test('a past closing date and an impossible goal are refused', async () => {
@@ -215,6 +224,18 @@ test.each<[string, string, (setup: Setup) => unknown]>([
   expect((await other.call(projectRoutes.holdings)).items).toMatchObject([
     { status: 'refunded', shares: 2 },
   ]);
+});
+
+test('a cancellation stands when its refunds cannot be paid at once', async () => {
+  const { buyer, params } = await funding(2);
+  const { ledger, log } = world.context;
+  const logged = vi.spyOn(log, 'error').mockImplementation(() => undefined);
+  const full = vi.spyOn(ledger, 'post').mockRejectedValue(new Refusal('unavailable'));
+  const cancelled = await codeOf(world.operator.call(staff.cancel, { params, body: because }));
+  for (const spy of [full, logged]) spy.mockRestore();
+  expect(cancelled).toBe('ok');
+  await world.advance(1);
+  expect(await balanceOf(buyer)).toBe(START);
 });
 
 test('refunds that a crash left unpaid are paid after the restart', async () => {

@@ -3,6 +3,7 @@ import { invalid, notFound } from '@lcs/contracts/refusal';
 import type { Context } from '../../context';
 import { account, openAccounts } from '../../ledger/accounts';
 import { matchesSearch, paginate } from '../../platform/database/queries';
+import type { Db } from '../../platform/database/tables';
 import { areBlocked } from '../accounts/users';
 import { liveFor } from '../content/content';
 import { POSTING_LIMIT, publishPost } from '../content/posts';
@@ -40,7 +41,13 @@ export function addProposals(context: Context): void {
     async ({ viewer, body }) => {
       const closesAt = new Date(body.closesAt);
       if (closesAt <= clock.now()) throw invalid('closesAt', 'must_be_future');
-      const draft = { targetType: 'project', authorId: viewer.id, text: body } as const;
+      const findSent = (trx: Db): Promise<{ id: string } | undefined> =>
+        trx
+          .selectFrom('projects')
+          .select('id')
+          .where((eb) => eb('ownerId', '=', viewer.id).and('clientId', '=', body.clientId ?? null))
+          .executeTakeFirst();
+      const draft = { targetType: 'project', authorId: viewer.id, text: body, findSent } as const;
       const id = await publishPost(context, draft, async (trx, post) => {
         await trx
           .insertInto('projects')

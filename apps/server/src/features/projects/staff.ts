@@ -48,7 +48,7 @@ async function takeCase(
 }
 
 export function addStaffProjects(context: Context): void {
-  const { http, db } = context;
+  const { http, db, log } = context;
 
   http.handle(staffProjectRoutes.list, ({ viewer, query }) => {
     const { queue } = query;
@@ -87,8 +87,8 @@ export function addStaffProjects(context: Context): void {
           });
           await endProject(context, trx, project, outcome, reason);
         });
-        // Only a head start: the sweep pays whatever this leaves.
-        await payRefunds(context);
+        // Only a head start: the decision stands, and the sweep pays whatever this leaves.
+        await payRefunds(context).catch((err: unknown) => log.error({ err }, 'A refund failed'));
         return findProject(db, viewer.id, id);
       },
     );

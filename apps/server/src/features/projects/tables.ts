@@ -9,6 +9,7 @@ declare module '../../platform/database/tables' {
         soldShares: Generated<number>;
         status: Generated<Project['status']>;
         closesAt: Date;
+        clientId: string | null;
       };
     holdings: Pick<Holding, 'id' | 'projectId' | 'userId' | 'shares' | 'paid'> & {
       status: Generated<Holding['status']>;
