@@ -34,6 +34,10 @@ export const projects = {
   progress: { en: '{{percent}}% of {{goal}}', ar: '{{percent}}% من {{goal}}' },
   goal: { en: 'Funding goal', ar: 'التمويل المطلوب' },
   sharePrice: { en: 'Share price', ar: 'سعر السهم' },
+  priceOverLimit: {
+    en: 'A buyer can spend {{unverified, money}} a day, or {{verified, money}} once verified. More shares at a lower price reach more people.',
+    ar: 'حدّ المشتري اليومي {{unverified, money}}، أو {{verified, money}} بعد التوثيق. أسهم أكثر بسعر أقل تناسب عددًا أكبر من الناس.',
+  },
   perShare: { en: '{{sharePrice, money}} a share', ar: 'السهم {{sharePrice, money}}' },
   shareCount: { en: 'Number of shares', ar: 'عدد الأسهم' },
   sharesLeft: { en: 'Shares left', ar: 'الأسهم المتبقية' },
@@ -72,7 +76,7 @@ export const projects = {
       ar: 'تراجع الإدارة هذا المقترح، ويُفتح الاكتتاب فور الموافقة عليه.',
     },
     funding: {
-      en: 'Share money waits in escrow, and is refunded in full if the project is not funded in time. No return is guaranteed.',
+      en: 'Share money waits in escrow, and is refunded in full if the project is not funded in time. Profit is not guaranteed.',
       ar: 'تبقى أموال الأسهم في حساب ضمان، وتُعاد كاملة إن لم يكتمل التمويل في موعده. الأرباح غير مضمونة.',
     },
     funded: {
@@ -80,6 +84,10 @@ export const projects = {
       ar: 'بيعت كل الأسهم، ويبقى المال في حساب الضمان حتى تصرفه الإدارة.',
     },
     released: { en: 'The money was released to the owner.', ar: 'صُرف التمويل لصاحب المشروع.' },
+    hidden: {
+      en: 'Staff are reviewing a report about this project. Until then no shares are sold, and the money stays in escrow.',
+      ar: 'تراجع الإدارة بلاغًا عن هذا المشروع. حتى ذلك الحين يتوقف الاكتتاب ويبقى المال في حساب الضمان.',
+    },
     closed: { en: 'This project has closed.', ar: 'أُغلق هذا المشروع.' },
     rejected: { en: 'Not approved: {{reason}}', ar: 'لم تتم الموافقة: {{reason}}' },
     cancelled: {

@@ -2,6 +2,8 @@ import { GIFT_DRAWINGS } from '@lcs/contracts/api/gifts';
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Path } from 'react-native-svg';
+import { submitPayment } from '../../api/wallet/payment';
+import { signIn } from '../../context/session';
 import { answerCalls, renderInApp } from '../../testing/render';
 import { GiftPicker } from './GiftPicker';
 
@@ -13,16 +15,18 @@ const items = GIFT_DRAWINGS.map((drawing, index) => ({
   earned: index * 700,
 }));
 
+const wallet = { balance: 2000, dailyLimit: 5000, spentToday: 0, freezes: [] };
+const target = { toId: 'huda', name: 'Huda', context: 'profile' };
+
+beforeEach(() => signIn('token', { id: 'salem' }));
 afterEach(() => onlineManager.setOnline(true));
 
 it('draws every gift natively, and offers only what can be paid for now', async () => {
   answerCalls({
     'GET /gifts': () => ({ items, nextCursor: null }),
-    'GET /wallet': () => ({ balance: 2000 }),
+    'GET /wallet': () => wallet,
   });
-  renderInApp(
-    <GiftPicker target={{ toId: 'huda', name: 'Huda', context: 'profile' }} onSent={jest.fn()} />,
-  );
+  renderInApp(<GiftPicker target={target} onSent={jest.fn()} />);
   await screen.findByText('Your balance');
   const tiles = screen.getAllByRole('radio');
   expect(tiles.filter((tile) => tile.findAllByType(Path).length > 0)).toHaveLength(items.length);
@@ -36,4 +40,21 @@ it('draws every gift natively, and offers only what can be paid for now', async 
   expect(screen.getByRole('button', { name: /^Send for/ })).toBeEnabled();
   act(() => onlineManager.setOnline(false));
   expect(screen.getByRole('button', { name: /^Send for/ })).toBeDisabled();
+});
+
+it('shows the new price of a gift that changed on the way', async () => {
+  let [offered] = items;
+  answerCalls({
+    'GET /gifts': () => ({ items: [offered], nextCursor: null }),
+    'GET /wallet': () => wallet,
+    'POST /gifts'() {
+      offered = { ...offered, price: 1500 };
+      return Promise.reject({ code: 'gift_changed' });
+    },
+  });
+  renderInApp(<GiftPicker target={target} onSent={jest.fn()} />);
+  fireEvent.press(await screen.findByRole('button', { name: /^Send for \W*1\W*LYD/ }));
+  await act(() => submitPayment({ pin: '482913' }));
+  expect(await screen.findByRole('button', { name: /^Send for \W*1\.5/ })).toBeEnabled();
+  expect(screen.getByText(/This gift has just changed/)).toBeTruthy();
 });

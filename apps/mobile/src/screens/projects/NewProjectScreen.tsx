@@ -1,5 +1,6 @@
 import { formatMoney } from '@lcs/client/format';
 import { projectForm } from '@lcs/contracts/api/projects';
+import { DAILY_LIMIT } from '@lcs/contracts/rules/money';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -39,6 +40,13 @@ export function NewProjectScreen(): ReactNode {
         descriptionHint={t('projects.descriptionHint')}
       />
       <AmountField label={t('projects.sharePrice')} {...form.field('sharePrice')} />
+      <Banner
+        tone="amber"
+        text={
+          typed('sharePrice') > DAILY_LIMIT.unverified &&
+          t('projects.priceOverLimit', { ...DAILY_LIMIT })
+        }
+      />
       <TextField
         leftToRight
         inputMode="numeric"

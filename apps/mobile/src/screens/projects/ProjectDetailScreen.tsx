@@ -22,26 +22,32 @@ function ProjectFacts({ project }: { project: Project }): ReactNode {
   const openLink = useOpenLink();
   const me = useMe();
   const { status, outcome, reason, myShares } = project;
+  const isClosed = status === 'closed';
+  const stage = outcome ?? (project.visibility === 'live' ? status : project.visibility);
   const mustVerify = project.ownerId === me.id && !outcome && me.kycStatus === 'none';
   return (
     <>
+      <Banner
+        tone={isClosed || stage === 'hidden' ? 'amber' : 'blue'}
+        text={t(`projects.stages.${stage}`, { reason })}
+      />
       <Card title={t('projects.funding')} icon={Sprout}>
         <FundingProgress project={project} />
-        <Fact
-          label={t('projects.sharesLeft')}
-          value={t('projects.leftOf', {
-            left: shareFigures(sharesLeft(project)),
-            total: shareFigures(project.totalShares),
-          })}
-        />
-        <Fact label={t('projects.closesAt')} value={formatWhen(project.closesAt)} />
+        {!isClosed && (
+          <>
+            <Fact
+              label={t('projects.sharesLeft')}
+              value={t('projects.leftOf', {
+                left: shareFigures(sharesLeft(project)),
+                total: shareFigures(project.totalShares),
+              })}
+            />
+            <Fact label={t('projects.closesAt')} value={formatWhen(project.closesAt)} />
+          </>
+        )}
         {myShares > 0 && <Fact label={t('projects.youBought')} value={sharesText(t, myShares)} />}
         <Fact total label={t('projects.sharePrice')} value={formatMoney(project.sharePrice)} />
       </Card>
-      <Banner
-        tone={status === 'closed' ? 'amber' : 'blue'}
-        text={t(`projects.stages.${outcome ?? status}`, { reason })}
-      />
       <Banner
         tone="amber"
         text={mustVerify && t('projects.verifyFirst')}
