@@ -1,5 +1,6 @@
 import { closeSync, existsSync, mkdirSync, openSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
+import { buildLocalCommand } from './lib/command.mjs';
 import { ensurePrograms } from './lib/programs.mjs';
 import { prepareScripture } from './lib/scripture.mjs';
 import { installPackages } from './lib/setup.mjs';
@@ -20,43 +21,44 @@ const playwrightCounts = ({ stats }) => ({
   skipped: stats.skipped,
 });
 
-// Most steps keep only one core busy, so the two lanes run side by side.
-const LANES = [
-  [
-    { name: 'Formatting', command: ['prettier', '--check', '--cache', '.'] },
-    { name: 'Lint', command: ['eslint', '--max-warnings', '0', '.'] },
-    { name: 'Types', command: ['npm', 'run', '--silent', 'typecheck'] },
-    {
-      name: 'Server and shared rules',
-      command: [
-        'vitest',
-        'run',
-        '--reporter=default',
-        '--reporter=json',
-        `--outputFile=${reportOf('vitest')}`,
-      ],
-      count: jestCounts,
-    },
-    {
-      name: 'Phone app',
-      command: ['jest', '--json', `--outputFile=${reportOf('jest')}`],
-      cwd: 'apps/mobile',
-      count: jestCounts,
-    },
-  ],
-  [
-    { name: 'Web build', command: ['node', 'scripts/build.mjs'] },
-    {
-      name: 'Android and iOS bundles, and sizes',
-      command: ['node', '--import', 'tsx', 'bench/sizes.ts'],
-    },
-    {
-      name: 'Browser',
-      command: ['playwright', 'test', '--reporter=list,json'],
-      env: { PLAYWRIGHT_JSON_OUTPUT_NAME: reportOf('playwright') },
-      count: playwrightCounts,
-    },
-  ],
+// Most steps keep only one core busy, so two run at once.
+const LANES = 2;
+
+// The longest come first, so that the lanes end together.
+const STEPS = [
+  { name: 'Web build', command: ['node', 'scripts/build.mjs'] },
+  {
+    name: 'Server and shared rules',
+    command: [
+      'vitest',
+      'run',
+      '--reporter=default',
+      '--reporter=json',
+      `--outputFile=${reportOf('vitest')}`,
+    ],
+    count: jestCounts,
+  },
+  {
+    name: 'Browser',
+    after: 'Web build',
+    command: ['playwright', 'test', '--reporter=list,json'],
+    env: { PLAYWRIGHT_JSON_OUTPUT_NAME: reportOf('playwright') },
+    count: playwrightCounts,
+  },
+  {
+    name: 'Android and iOS bundles, and sizes',
+    after: 'Web build',
+    command: ['node', '--import', 'tsx', 'bench/sizes.ts'],
+  },
+  {
+    name: 'Phone app',
+    command: ['jest', '--json', `--outputFile=${reportOf('jest')}`],
+    cwd: 'apps/mobile',
+    count: jestCounts,
+  },
+  { name: 'Lint', command: ['eslint', '--max-warnings', '0', '.'] },
+  { name: 'Types', command: ['npm', 'run', '--silent', 'typecheck'] },
+  { name: 'Formatting', command: ['prettier', '--check', '--cache', '.'] },
 ];
 
 /** Runs one step, and prints its output whole once it ends. */
@@ -83,18 +85,25 @@ async function runStep({ name, command: [program, ...args], count, ...options })
 await installPackages();
 await ensurePrograms('ffmpeg', 'postgresql', 'chromium');
 await prepareScripture();
+await buildLocalCommand();
 rmSync(SCRATCH, { recursive: true, force: true });
 mkdirSync(SCRATCH, { recursive: true });
 // Without this, Ctrl-C would end one step and start the next.
 for (const signal of ['SIGINT', 'SIGTERM'])
   process.once(signal, () => setImmediate(process.exit, 1));
 
-const results = [];
-await Promise.all(
-  LANES.map(async (steps) => {
-    for (const step of steps) results.push(await runStep(step));
-  }),
-);
+const { default: pLimit } = await import('p-limit');
+const inLane = pLimit(LANES);
+const runs = new Map();
+for (const { after, ...step } of STEPS)
+  runs.set(
+    step.name,
+    inLane(async () => {
+      await runs.get(after);
+      return runStep(step);
+    }),
+  );
+const results = await Promise.all(runs.values());
 
 const [passed, failed, skipped] = Object.keys(NO_TESTS).map((kind) =>
   results.reduce((sum, result) => sum + result[kind], 0),

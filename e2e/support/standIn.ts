@@ -2,11 +2,12 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fillPath } from '@lcs/contracts/route';
+import { LOCAL_COMMAND } from '../../scripts/lib/command.mjs';
 
 /** Runs the real server, as `npm start` does, on a free port and with nothing kept. */
 export function startStandIn(flags = ['--empty'], env = {}) {
-  const demo = ['apps/server/src/cli/main.ts', 'demo', '--memory', '--web', 'dist/web'];
-  return startCommand(process.execPath, ['--import', 'tsx', ...demo, ...flags], { env });
+  const demo = [LOCAL_COMMAND, 'demo', '--memory', '--web', 'dist/web'];
+  return startCommand(process.execPath, [...demo, ...flags], { env });
 }
 
 /** Resolves once the command says that its server is ready. */

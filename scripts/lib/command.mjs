@@ -29,13 +29,14 @@ const require = requireFrom(import.meta.url);`,
   });
 }
 
-/** The command for `npm start`, which starts in half the time that the sources take to load. */
+// In a folder of its own, where it finds no web app unless it is given one.
+const LOCAL_FOLDER = 'dist/server';
+export const LOCAL_COMMAND = join(ROOT, LOCAL_FOLDER, 'lcs.mjs');
+
+/** The command for `npm start` and the tests. It starts in half the time that the sources take. */
 export async function buildLocalCommand() {
-  // In a folder of its own, where it finds no web app unless it is given one.
-  const folder = 'dist/server';
-  const file = join(ROOT, folder, 'lcs.mjs');
-  await whenChanged(['package-lock.json', 'packages', 'apps/server'], folder, () =>
-    buildCommand(file),
+  await whenChanged(['package-lock.json', 'packages', 'apps/server'], LOCAL_FOLDER, () =>
+    buildCommand(LOCAL_COMMAND),
   );
-  return file;
+  return LOCAL_COMMAND;
 }

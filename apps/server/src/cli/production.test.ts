@@ -21,7 +21,7 @@ import { createDatabase } from '../testing/cluster';
 import { outcome } from '../testing/world';
 
 const run = promisify(execFile);
-const LCS = ['--import', 'tsx', 'apps/server/src/cli/main.ts'];
+const LCS = inject('command');
 const newDatabase = () => createDatabase(inject('clusterFolder'), randomUUID());
 const folder = mkdtempSync(join(tmpdir(), 'lcs-production-'));
 let carriers, env, server, guest;
@@ -103,7 +103,7 @@ it('says so when the carrier refuses the link', async () => {
 });
 
 it('gives an operator powers only with an authenticator code, which works once', async () => {
-  const { stdout } = await run(process.execPath, [...LCS, 'operator', 'add', '091 300 0003'], {
+  const { stdout } = await run(process.execPath, [LCS, 'operator', 'add', '091 300 0003'], {
     env,
   });
   const code = new TOTP({ secret: Secret.fromBase32(stdout.match(/secret=(\w+)/)[1]) }).generate();
@@ -146,7 +146,7 @@ it('serves over TLS with security headers, keeps metrics on their own port, and 
   const METRICS_PORT = String(probe.address().port);
   await once(probe.close(), 'close');
 
-  const child = spawn(process.execPath, [...LCS, 'serve'], {
+  const child = spawn(process.execPath, [LCS, 'serve'], {
     env: { ...env, TLS_PROXY: '', TLS_CERT_FILE: cert, TLS_KEY_FILE: key, METRICS_PORT },
     stdio: ['ignore', 'pipe', 'inherit'],
   });

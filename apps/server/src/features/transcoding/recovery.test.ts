@@ -1,9 +1,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { readdirSync } from 'node:fs';
-import { fileURLToPath } from 'node:url';
 import { videoRoutes } from '@lcs/contracts/api/videos';
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, inject, it, onTestFinished } from 'vitest';
 import { renderClip } from '../../demo/clips';
 import { sharedWorld } from '../../testing/world';
 import { mediaFolder } from '../media/files';
@@ -26,8 +25,7 @@ async function postUnworked() {
 
 function startProcess() {
   const { databaseUrl, dataDir } = world.context.config;
-  const main = fileURLToPath(new URL('../../cli/main.ts', import.meta.url));
-  const child = spawn(process.execPath, ['--import', 'tsx', main, 'demo', '--empty'], {
+  const child = spawn(process.execPath, [inject('command'), 'demo', '--empty'], {
     env: { ...process.env, PORT: '0', DATABASE_URL: databaseUrl, DATA_DIR: dataDir },
     stdio: 'ignore',
   });
