@@ -88,7 +88,13 @@ describe('the OpenAPI document', () => {
       ),
     );
     expect(Object.keys(document.components.schemas)).toEqual(
-      expect.arrayContaining([...events.map(({ name }) => name), 'ready', 'pong', 'clientFrame']),
+      expect.arrayContaining([
+        ...events.map(({ name }) => name),
+        'ready',
+        'pong',
+        'subscribed',
+        'clientFrame',
+      ]),
     );
   });
 

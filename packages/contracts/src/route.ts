@@ -80,6 +80,11 @@ export const socketPong = serverEvent({
   summary: 'The answer to `ping`',
   data: z.object({}),
 });
+export const topicHeard = serverEvent({
+  name: 'subscribed',
+  summary: "A topic's events will arrive from now on",
+  data: z.object({ topic: z.string() }),
+});
 
 export const clientFrame = z.discriminatedUnion('event', [
   z.object({ event: z.literal('ping') }),

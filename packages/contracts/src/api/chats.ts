@@ -109,9 +109,3 @@ export const roomChanged = serverEvent({
   summary: "A room's messages changed in a way that needs them fetched again",
   data: z.object({ roomId: id }),
 });
-
-export const topicHeard = serverEvent({
-  name: 'subscribed',
-  summary: "A topic's events will arrive from now on",
-  data: z.object({ topic: z.string() }),
-});

@@ -1,13 +1,8 @@
 import { call } from '@lcs/client/call';
 import { useListedRecord, usePages, useRecord, type PagedQuery } from '@lcs/client/queries';
 import { useServerEvent, useTopic } from '@lcs/client/socket';
-import {
-  chatRoutes,
-  roomTopic,
-  topicHeard,
-  type Message,
-  type Room,
-} from '@lcs/contracts/api/chats';
+import { chatRoutes, roomTopic, type Message, type Room } from '@lcs/contracts/api/chats';
+import { topicHeard } from '@lcs/contracts/route';
 import { MINUTE_MS } from '@lcs/contracts/rules/calendar';
 import { useIsFocused } from '@react-navigation/native';
 import { focusManager, type UseQueryResult } from '@tanstack/react-query';

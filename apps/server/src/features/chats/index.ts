@@ -1,10 +1,4 @@
-import {
-  chatRoutes,
-  messageArrived,
-  ROOM_TOPIC,
-  roomChanged,
-  topicHeard,
-} from '@lcs/contracts/api/chats';
+import { chatRoutes, messageArrived, ROOM_TOPIC, roomChanged } from '@lcs/contracts/api/chats';
 import { id } from '@lcs/contracts/fields';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
@@ -23,7 +17,7 @@ export function chats(context: Context): void {
   registerChatRecords(context);
   showGiftsInChats(context);
 
-  hub.describe(messageArrived, roomChanged, topicHeard);
+  hub.describe(messageArrived, roomChanged);
   hub.allowTopic(
     ROOM_TOPIC,
     async (viewer, roomId) =>

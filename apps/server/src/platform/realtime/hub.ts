@@ -3,6 +3,7 @@ import {
   SOCKET_SIGNED_OUT,
   socketPong,
   socketReady,
+  topicHeard,
   type ServerEvent,
 } from '@lcs/contracts/route';
 import type { Logger } from 'pino';
@@ -30,10 +31,14 @@ interface Client {
   isAlive: boolean;
 }
 
+function answer(socket: WebSocket, { name }: ServerEvent, data: object = {}): void {
+  socket.send(JSON.stringify({ event: name, data }));
+}
+
 /** This process's sockets, grouped by the channels they hear. */
 export class Hub {
   /** Every event that the server sends, for the API reference. */
-  readonly events: ServerEvent[] = [socketReady, socketPong];
+  readonly events: ServerEvent[] = [socketReady, socketPong, topicHeard];
   private readonly clients = new Set<Client>();
   private readonly channels = new Map<string, Set<Client>>();
   private readonly guards = new Map<string, TopicGuard>();
@@ -83,7 +88,7 @@ export class Hub {
       client.channels.forEach((channel) => this.leave(client, channel));
       this.clients.delete(client);
     });
-    socket.send(JSON.stringify({ event: socketReady.name, data: {} }));
+    answer(socket, socketReady);
   }
 
   stop(): void {
@@ -92,8 +97,7 @@ export class Hub {
 
   private async read(client: Client, data: RawData): Promise<void> {
     const frame = clientFrame.parse(JSON.parse(data.toString()));
-    if (frame.event === 'ping')
-      return client.socket.send(JSON.stringify({ event: socketPong.name, data: {} }));
+    if (frame.event === 'ping') return answer(client.socket, socketPong);
     const { topic } = frame.data;
     const [kind = '', id = ''] = topic.split(':');
     const guard = this.guards.get(kind);
@@ -103,7 +107,7 @@ export class Hub {
       return;
     if (!this.clients.has(client)) return;
     this.join(client, topic);
-    client.socket.send(JSON.stringify({ event: 'subscribed', data: { topic } }));
+    answer(client.socket, topicHeard, { topic });
   }
 
   private deliver(channel: string, frame: object, except: string[] = []): void {
