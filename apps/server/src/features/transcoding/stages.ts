@@ -9,7 +9,7 @@ import { LOW, planFor, type Plan, type Rendition } from './plan';
 import { probe, type Clip } from './probe';
 import type { VideoJob } from './queue';
 import { writeRendition } from './renditions';
-import { writeFrameStrip, writePoster, type StripSource } from './stills';
+import { writeFrameStrip, writePoster } from './stills';
 import type { Stage } from './tables';
 
 const SCRATCH_PREFIX = '.work-';
@@ -40,41 +40,41 @@ async function inScratch<Result>(
   }
 }
 
+/** Only the small size is cheap enough to read in full. An uploader can choose the keyframes. */
+function drawStrip({ clip, folder, options }: Work, from: Rendition): Promise<void> {
+  const video = { ...from, path: join(folder, from.quality.name), durationSec: clip.durationSec };
+  const read = from.quality === LOW ? 'every frame' : 'keyframes';
+  const unhurried = { ...options, niceness: NICENESS.background };
+  return inScratch(folder, (scratch) =>
+    writeFrameStrip(video, join(scratch, FRAMES_FILE), read, unhurried),
+  );
+}
+
 async function goLive(context: Context, videoId: string, work: Work): Promise<void> {
   const { clip, first, folder, options } = work;
   const { durationSec } = clip;
   const placeholder = await inScratch(folder, async (scratch) => {
-    const path = join(scratch, first.quality.name);
-    const writeStrip = (from: StripSource): Promise<void> =>
-      writeFrameStrip(from, join(scratch, FRAMES_FILE), 'keyframes', options);
-    const video = writeRendition(clip, first, path, options);
-    // A copy has the upload's own frames, so its strip need not wait for it.
-    const strip = first.isCopy
-      ? writeStrip(clip)
-      : video.then(() => writeStrip({ ...first, path, durationSec }));
+    const video = writeRendition(clip, first, join(scratch, first.quality.name), options);
     const poster = writePoster(clip, join(scratch, POSTER_FILE), options);
-    // None may outlive the scratch folder when another fails.
-    await Promise.allSettled([video, strip, poster]);
-    await Promise.all([video, strip]);
+    // Neither may outlive the scratch folder when the other fails.
+    await Promise.allSettled([video, poster]);
+    await video;
     return poster;
   });
   await publishVideo(context, videoId, { durationSec, placeholder, renditions: [fileOf(first)] });
+  // It takes longer than a copy does, and only operators look at it.
+  await drawStrip(work, first);
 }
 
 async function complete(context: Context, videoId: string, work: Work): Promise<void> {
   const { clip, first, second, folder, options } = work;
-  if (second) {
-    await inScratch(folder, (scratch) =>
-      writeRendition(clip, second, join(scratch, second.quality.name), options),
-    );
-    const both = first.quality === LOW ? [first, second] : [second, first];
-    await setRenditions(context, videoId, both.map(fileOf));
-  }
-  // The first strip showed only keyframes, and an uploader can choose those.
-  const small = { ...clip, path: join(folder, LOW.name) };
+  if (!second) return;
   await inScratch(folder, (scratch) =>
-    writeFrameStrip(small, join(scratch, FRAMES_FILE), 'every frame', options),
+    writeRendition(clip, second, join(scratch, second.quality.name), options),
   );
+  const both = first.quality === LOW ? [first, second] : [second, first];
+  await setRenditions(context, videoId, both.map(fileOf));
+  if (second.quality === LOW) await drawStrip(work, second);
 }
 
 /** Does one stage, and resolves to the next. Doing a stage twice is harmless. */
@@ -93,7 +93,7 @@ export async function runStage(
   if (stage === 'complete') return void (await complete(context, videoId, work));
   if (stage === 'inspect' && !work.first.isCopy) return 'encode';
   await goLive(context, videoId, work);
-  return 'complete';
+  return work.second && 'complete';
 }
 
 /** Removes the upload, with whatever location it held, and what a killed run left behind. */

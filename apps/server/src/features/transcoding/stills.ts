@@ -53,11 +53,9 @@ export async function writePoster(clip: Clip, path: string, options: RunOptions)
   return `data:image/webp;base64,${placeholder.toString('base64')}`;
 }
 
-export type StripSource = Size & { path: string; durationSec: number };
-
 /** Frames from across a playable file, in a row. Reading only keyframes is many times quicker. */
 export async function writeFrameStrip(
-  video: StripSource,
+  video: Size & { path: string; durationSec: number },
   path: string,
   read: 'keyframes' | 'every frame',
   options: RunOptions,

@@ -1,23 +1,30 @@
 import { execFile } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { writeFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { promisify } from 'node:util';
 import { videoRoutes } from '@lcs/contracts/api/videos';
 import sharp from 'sharp';
-import { describe, expect, it, vi } from 'vitest';
-import { makeClip, renderClip } from '../../demo/clips';
+import { beforeAll, describe, expect, it, vi } from 'vitest';
+import { renderClip } from '../../demo/clips';
 import { samplePhoto } from '../../testing/photo';
 import { sharedWorld } from '../../testing/world';
 import { FRAMES_FILE, mediaFolder, POSTER_FILE, SOURCE_FILE } from '../media/files';
 
 const world = sharedWorld();
+const authors = {};
+beforeAll(async () => {
+  // One person may not post all of these in a row.
+  for (const fate of ['live', 'failed']) authors[fate] = await world.citizen();
+});
 
 const H264 = '-c:v libx264 -preset ultrafast -pix_fmt yuv420p';
 const TONE = '-f lavfi -i sine=d=1';
 const picture = (size = '64x64', more = 'r=5:d=1') => `-f lavfi -i testsrc2=s=${size}:${more}`;
 /** Red on the left and blue on the right. */
-const halves = (width, height) =>
-  `-f lavfi -i color=0xc03030:s=${width}x${height}:r=4:d=1,drawbox=x=iw/2:c=0x3050b0:t=fill`;
+const halves = (width, height, rate = 4) =>
+  `-f lavfi -i color=0xc03030:s=${width}x${height}:r=${rate}:d=1,drawbox=x=iw/2:c=0x3050b0:t=fill`;
 const RED = [0xc0, 0x30, 0x30];
 const BLUE = [0x30, 0x50, 0xb0];
 
@@ -27,9 +34,8 @@ async function output(program, args) {
 }
 
 /** Posts the file, and waits until nothing is left to do for it. */
-async function post(bytes) {
+async function post(bytes, author = authors.live) {
   const { db, config } = world.context;
-  const author = await world.citizen();
   const { id: mediaId } = await author.upload('video', await bytes);
   const { id } = await author.call(videoRoutes.create, { body: { mediaId, caption: '' } });
   const folder = mediaFolder(config, mediaId);
@@ -44,13 +50,15 @@ async function post(bytes) {
   return { ...video, folder, files, sizes };
 }
 
+async function onDisk(bytes) {
+  const path = join(world.context.config.dataDir, `${randomUUID()}.mp4`);
+  await writeFile(path, await bytes);
+  return path;
+}
+
 /** A second pass, since ffmpeg writes some tags only when it copies. */
 async function retag(bytes, args) {
-  const author = await world.citizen();
-  const { id } = await author.upload('video', await bytes);
-  return renderClip(
-    `-i ${join(mediaFolder(world.context.config, id), SOURCE_FILE)} -c copy ${args}`,
-  );
+  return renderClip(`-i ${await onDisk(bytes)} -c copy ${args}`);
 }
 
 async function streamsOf(file) {
@@ -68,7 +76,7 @@ async function expectCorners(file, expected) {
 
 describe.concurrent('a clip goes live', () => {
   it('as it is when it conforms, with 360p, stills and nothing else kept', async () => {
-    const clip = await makeClip({ seconds: 1, width: 720, height: 1280 });
+    const clip = await renderClip(`${picture('720x1280', 'r=2:d=1')} ${TONE} ${H264}`);
     const { status, sizes, files, folder, placeholder, durationSec } = await post(clip);
     expect([status, sizes, durationSec]).toEqual(['live', ['360x640', '720x1280'], 1]);
     const [low, high] = files.map((file) => readFileSync(file));
@@ -83,7 +91,7 @@ describe.concurrent('a clip goes live', () => {
 
   it('upright, poster too, from 1920×1080 with a 90° flag', async () => {
     const clip = retag(
-      renderClip(`${halves(1920, 1080)} ${H264} -colorspace smpte170m`),
+      renderClip(`${halves(1920, 1080, 2)} ${H264} -colorspace smpte170m`),
       '-metadata:s:v rotate=90',
     );
     const { sizes, files, folder } = await post(clip);
@@ -101,8 +109,8 @@ describe.concurrent('a clip goes live', () => {
     async (curve) => {
       const toHdr = `format=gbrpf32le,zscale=tin=bt709:pin=bt709:min=gbr:t=${curve}:p=bt2020:m=bt2020nc:r=tv:npl=203`;
       const { files, folder } = await post(
-        renderClip(`${halves(128, 128)} -vf ${toHdr},format=yuv420p10le -c:v libx265
-        -x265-params log-level=none -color_trc ${curve} -color_primaries bt2020 -colorspace bt2020nc`),
+        renderClip(`${halves(64, 64, 2)} -vf ${toHdr},format=yuv420p10le -c:v libx265
+        -preset ultrafast -x265-params log-level=none -color_trc ${curve} -color_primaries bt2020 -colorspace bt2020nc`),
       );
       expect(await streamsOf(files[0])).toMatchObject([
         { codec_name: 'h264', pix_fmt: 'yuv420p', color_transfer: 'bt709', color_space: 'bt709' },
@@ -122,16 +130,14 @@ describe.concurrent('a clip goes live', () => {
     await expectCorners(files[0], [RED, BLUE]);
   });
 
-  it('in the same shape from 321×241, and from stretched pixels', async () => {
+  it('in the same shape from 321×241', async () => {
     const odd = renderClip(`${picture()} -vf scale=321:241,setsar=1 -pix_fmt yuv444p`);
-    const stretched = renderClip(`${picture()} -vf setsar=2 ${H264}`);
     expect((await post(odd)).sizes).toEqual(['320x240']);
-    expect((await post(stretched)).sizes).toEqual(['128x64']);
   });
 
-  it('with no sound track', async () => {
-    const { status, files } = await post(renderClip(`${picture()} ${H264}`));
-    expect([status, (await streamsOf(files[0])).length]).toEqual(['live', 1]);
+  it('with no sound track, in the same shape from stretched pixels', async () => {
+    const { status, sizes, files } = await post(renderClip(`${picture()} -vf setsar=2 ${H264}`));
+    expect([status, sizes, (await streamsOf(files[0])).length]).toEqual(['live', ['128x64'], 1]);
   });
 
   it('at 30 frames a second with plain sound, from slow motion with 5.1', async () => {
@@ -192,11 +198,9 @@ describe.concurrent('a file fails with a reason', () => {
     const whole = await renderClip(`${picture('160x120', 'r=10:d=3')} ${args}`, name);
     return whole.subarray(0, whole.length / 2);
   };
-  const playlistOfAnotherUpload = async () => {
-    const { files } = await post(renderClip(`${picture()} ${H264}`));
-    return Buffer.from(
-      `#EXTM3U\n#EXT-X-TARGETDURATION:1\n#EXTINF:1,\n${files[0]}\n#EXT-X-ENDLIST\n`,
-    );
+  const playlistOfAnotherFile = async () => {
+    const file = await onDisk(renderClip(`${picture()} ${H264}`));
+    return Buffer.from(`#EXTM3U\n#EXT-X-TARGETDURATION:1\n#EXTINF:1,\n${file}\n#EXT-X-ENDLIST\n`);
   };
 
   it.each([
@@ -211,14 +215,22 @@ describe.concurrent('a file fails with a reason', () => {
     ['text', 'unreadable', () => Buffer.from('This is not a video.\n'.repeat(99))],
     ['nothing', 'unreadable', () => Buffer.alloc(0)],
     ['a photo', 'unreadable', samplePhoto],
-    ['a playlist', 'unreadable', playlistOfAnotherUpload],
+    ['a playlist', 'unreadable', playlistOfAnotherFile],
     ['sound alone', 'no_picture', () => renderClip(TONE)],
     [
       'a picture larger than 8K',
       'too_detailed',
-      () => renderClip(`-f lavfi -i color=s=6000x6000:r=1:d=1 -c:v mjpeg`, 'clip.mov'),
+      () =>
+        renderClip(
+          `-f lavfi -i color=s=16x16:r=1:d=1,format=yuvj420p,pad=6000:6000 -c:v mjpeg -huffman 0`,
+          'clip.mov',
+        ),
     ],
   ])('%s: %s', async (_name, failure, make) => {
-    expect(await post(make())).toMatchObject({ status: 'failed', failure, url: null });
+    expect(await post(make(), authors.failed)).toMatchObject({
+      status: 'failed',
+      failure,
+      url: null,
+    });
   });
 });
