@@ -22,11 +22,9 @@ export function media(context: Context): void {
       .where('id', '=', id)
       .where('deletedAt', 'is', null)
       .executeTakeFirst();
-    if (
-      !row ||
-      name === SOURCE_FILE ||
-      !(row.isPublic || isSigned(context, publicUrl(id, name), query))
-    )
+    // Some disks ignore case.
+    const isSource = name.toLowerCase() === SOURCE_FILE;
+    if (!row || isSource || !(row.isPublic || isSigned(context, publicUrl(id, name), query)))
       throw notFound();
     // Caches must ask each time, so that a hidden file stops showing on the next request.
     return reply

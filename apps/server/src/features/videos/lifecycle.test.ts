@@ -19,8 +19,8 @@ function report(reporter: Actor, targetId: string) {
   });
 }
 
-async function hideByReports(id: string) {
-  for (let count = 0; count < 3; count++) await report(await world.citizen(), id);
+async function reportBy(people: number, id: string) {
+  for (let count = 0; count < people; count++) await report(await world.citizen(), id);
 }
 
 function decide(targetId: string, decision: 'restore' | 'remove') {
@@ -82,7 +82,7 @@ test('three people report a video whose URLs were saved: the URLs are refused', 
   const { id, url, posterUrl } = await postedVideo(world, author);
   const newer = await postedVideo(world, author);
   const feed = await openFeed(viewer);
-  await hideByReports(id);
+  await reportBy(3, id);
 
   expect([await statusOf(url), await statusOf(posterUrl)]).toEqual([404, 404]);
   expect(await outcome(read(viewer, id))).toMatchObject({ code: 'not_found' });
@@ -123,23 +123,27 @@ test('only its author changes or deletes a video, which is then refused and drop
   await expect.poll(() => feed.received('video.gone')).toEqual([{ ids: [id] }]);
 });
 
-test('a video deleted under review keeps its files for 30 days, and no decision brings it back', async () => {
-  const author = await world.citizen();
-  const { id, url } = await postedVideo(world, author);
-  await hideByReports(id);
-  await author.call(videoRoutes.remove, { params: { id } });
-  await decide(id, 'restore');
-  expect(await statusOf(url)).toBe(404);
+test.each([1, 3])(
+  'a video deleted after %i reports keeps its files for 30 days, and no decision brings it back',
+  async (reports) => {
+    const author = await world.citizen();
+    const { id, url } = await postedVideo(world, author);
+    await reportBy(reports, id);
+    await author.call(videoRoutes.remove, { params: { id } });
+    expect(await statusOf(url)).toBe(404);
+    await decide(id, 'restore');
+    expect(await statusOf(url)).toBe(404);
 
-  const files = () =>
-    world.context.db
-      .selectFrom('media')
-      .select('id')
-      .where('ownerId', '=', author.user.id)
-      .where('deletedAt', 'is', null)
-      .execute();
-  await world.advance(29 * DAY_MS);
-  expect(await files()).toHaveLength(1);
-  await world.advance(2 * DAY_MS);
-  expect(await files()).toEqual([]);
-});
+    const files = () =>
+      world.context.db
+        .selectFrom('media')
+        .select('id')
+        .where('ownerId', '=', author.user.id)
+        .where('deletedAt', 'is', null)
+        .execute();
+    await world.advance(29 * DAY_MS);
+    expect(await files()).toHaveLength(1);
+    await world.advance(2 * DAY_MS);
+    expect(await files()).toEqual([]);
+  },
+);

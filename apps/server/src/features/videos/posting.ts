@@ -6,7 +6,8 @@ import { lockName, searchText } from '../../platform/database/queries';
 import type { Db } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { assertMayPost, findUser } from '../accounts/users';
-import { attachMedia, deleteMedia } from '../media/attachments';
+import { attachMedia, deleteMedia, setMediaPublic } from '../media/attachments';
+import { findCase } from '../moderation/cases';
 import { screenText } from '../moderation/screening';
 import { startTranscoding } from '../transcoding/queue';
 import { dropFromFeeds } from './lifecycle';
@@ -84,14 +85,16 @@ export function addPosting(context: Context): void {
 
   http.handle(videoRoutes.remove, ({ viewer, params: { id } }) =>
     db.transaction().execute(async (trx) => {
-      const { mediaId, isListed, status } = await lockOwnVideo(trx, viewer.id, id);
+      const { mediaId, isListed } = await lockOwnVideo(trx, viewer.id, id);
       await trx
         .updateTable('videos')
         .set({ deletedAt: clock.now() })
         .where('id', '=', id)
         .execute();
-      // The files of a video under review are already private, and the operator still needs them.
-      if (status !== 'hidden') await deleteMedia(clock, trx, [mediaId]);
+      const review = await findCase(trx, { targetType: 'video', targetId: id });
+      // Else deleting a reported video would leave its operator nothing to judge.
+      if (review?.openedAt) await setMediaPublic(trx, [mediaId], false);
+      else await deleteMedia(clock, trx, [mediaId]);
       if (isListed) await dropFromFeeds(context, trx, [id]);
       return {};
     }),
