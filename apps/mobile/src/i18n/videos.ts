@@ -74,6 +74,8 @@ export const videos = {
   },
   gone: { en: 'This video is no longer available', ar: 'هذا الفيديو لم يعد متاحًا' },
   watchOthers: { en: 'Watch the latest', ar: 'شاهد الأحدث' },
+  allSeen: { en: 'You have seen them all', ar: 'شاهدت كل الفيديوهات هنا' },
+  fromNewest: { en: 'Start from the newest', ar: 'ابدأ من الأحدث' },
   none: { en: 'No videos yet', ar: 'لا فيديوهات بعد' },
   noneInCity: { en: 'No videos from {{city}} yet', ar: 'لا فيديوهات من {{city}} بعد' },
   noneHelp: { en: 'Be the first to share something useful.', ar: 'كن أول من يشارك شيئًا نافعًا.' },

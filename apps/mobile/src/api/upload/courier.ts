@@ -17,7 +17,9 @@ import { abandonUpload } from './resumable';
 
 const FIRST_PAUSE_MS = 1000;
 const LONGEST_PAUSE_MS = 15_000;
-/** These may pass by themselves. A lost connection is tried for ever; these, a few times. */
+/** Tried again for as long as it takes. */
+const OUTAGES: RefusalCode[] = ['unreachable', 'unavailable'];
+/** These may pass by themselves, and are tried a few times. */
 const PASSING_FAULTS: RefusalCode[] = ['server_error', 'conflict', 'rate_limited'];
 const MAX_PASSING_FAULTS = 4;
 
@@ -69,7 +71,7 @@ async function carry(id: string, signal: AbortSignal, events: CourierEvents): Pr
       if (code === 'signed_out') return connection.onSignedOut();
       if (useActivity.getState().fraction > fractionBefore) pauseMs = FIRST_PAUSE_MS;
       const mayPass =
-        code === 'unreachable' || (PASSING_FAULTS.includes(code) && ++faults < MAX_PASSING_FAULTS);
+        OUTAGES.includes(code) || (PASSING_FAULTS.includes(code) && ++faults < MAX_PASSING_FAULTS);
       if (!mayPass) {
         updateOutgoing(id, { failure: { code, details } });
         return events.onFailed(refusal);

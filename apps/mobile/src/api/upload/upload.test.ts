@@ -155,6 +155,10 @@ it.each([
   ['a lost connection', afterFirstPart('drop')],
   ['a connection that goes silent', afterFirstPart('silence')],
   ['a proxy that cannot reach the server', () => server.held > 0 && { status: 502 }],
+  [
+    'a server whose database is down',
+    afterFirstPart({ status: 503, code: 'unavailable', message: '' }),
+  ],
 ])('waits out %s and a restart, and sends no byte twice', async (_name, fault) => {
   server.fault = fault;
   await post();

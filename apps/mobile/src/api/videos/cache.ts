@@ -3,13 +3,14 @@ import { queryClient, refresh } from '@lcs/client/queries';
 import { videoRoutes, type Video } from '@lcs/contracts/api/videos';
 import type { Page } from '@lcs/contracts/fields';
 import { isRefusal } from '@lcs/contracts/refusal';
+import type { Route } from '@lcs/contracts/route';
 import type { InfiniteData } from '@tanstack/react-query';
 
 export type VideoPages = InfiniteData<Page<Video>, string | undefined>;
 
-/** Edits every cached feed in place, so that an open one keeps its order and its age. */
-function editFeeds(edit: (videos: Video[]) => Video[]): void {
-  const feeds = queryClient.getQueryCache().findAll({ queryKey: [videoRoutes.feed.path] });
+/** Edits a route's cached lists in place, so that an open one keeps its order and its age. */
+function editLists({ path }: Route, edit: (videos: Video[]) => Video[]): void {
+  const feeds = queryClient.getQueryCache().findAll({ queryKey: [path] });
   for (const feed of feeds) {
     const data = feed.state.data as VideoPages | undefined;
     const pages = data?.pages.map((page) => ({ ...page, items: edit(page.items) }));
@@ -18,11 +19,14 @@ function editFeeds(edit: (videos: Video[]) => Video[]): void {
 }
 
 export function patchVideo(id: string, change: Partial<Video>): void {
-  editFeeds((videos) => videos.map((video) => (video.id === id ? { ...video, ...change } : video)));
+  for (const route of [videoRoutes.feed, videoRoutes.mine])
+    editLists(route, (videos) =>
+      videos.map((video) => (video.id === id ? { ...video, ...change } : video)),
+    );
 }
 
 export function dropVideos(isGone: (video: Video) => boolean): void {
-  editFeeds((videos) => videos.filter((video) => !isGone(video)));
+  editLists(videoRoutes.feed, (videos) => videos.filter((video) => !isGone(video)));
 }
 
 /** Lists and creator pages refetch. An open full-screen feed does not. */

@@ -21,6 +21,8 @@ const PAGE_SIZE = 12;
 const FRESH_MS = MINUTE_MS;
 
 export type FeedFilter = Omit<FeedQuery, 'cursor' | 'limit'>;
+/** What the full-screen feed goes through: live videos, or one's own in every status. */
+export type Playlist = FeedFilter | 'mine';
 
 function inputOf(filter: FeedFilter): { query: Partial<FeedQuery> } {
   return { query: { ...filter, limit: PAGE_SIZE } };
@@ -41,8 +43,10 @@ export function useMyVideos(): PagedQuery<OwnVideo> {
   return usePages(videoRoutes.mine);
 }
 
-function listToOpenWith(filter: FeedFilter, startId?: string): VideoPages | undefined {
-  const list = queryClient.getQueryState<VideoPages>(keyOf(videoRoutes.feed, inputOf(filter)));
+function listToOpenWith(playlist: Playlist, startId?: string): VideoPages | undefined {
+  const list = queryClient.getQueryState<VideoPages>(
+    playlist === 'mine' ? keyOf(videoRoutes.mine) : keyOf(videoRoutes.feed, inputOf(playlist)),
+  );
   if (!list?.data) return undefined;
   const isUsable = startId
     ? list.data.pages.some(({ items }) => items.some(({ id }) => id === startId))
@@ -52,12 +56,14 @@ function listToOpenWith(filter: FeedFilter, startId?: string): VideoPages | unde
 }
 
 async function readPage(
-  filter: FeedFilter,
+  playlist: Playlist,
   cursor?: string,
   startId?: string,
 ): Promise<Page<Video>> {
   const [page, first] = await Promise.all([
-    call(videoRoutes.feed, { query: { ...inputOf(filter).query, cursor } }),
+    playlist === 'mine'
+      ? call(videoRoutes.mine, { query: { cursor } })
+      : call(videoRoutes.feed, { query: { ...inputOf(playlist).query, cursor } }),
     startId && !cursor ? call(videoRoutes.one, { params: { id: startId } }) : undefined,
   ]);
   return first ? { ...page, items: [first, ...page.items] } : page;
@@ -73,15 +79,15 @@ function withoutRepeats({ pages }: VideoPages): Video[] {
  * The videos of one visit to the full-screen feed. It has a cache entry of its own that never
  * refetches, since new videos at the top would move the one being watched.
  */
-export function useReel(filter: FeedFilter, startId?: string): PagedQuery<Video> {
+export function useReel(playlist: Playlist, startId?: string): PagedQuery<Video> {
   const visit = useId();
   useDroppedVideos();
   return useInfiniteQuery({
-    queryKey: [videoRoutes.feed.path, filter, startId, visit],
-    queryFn: ({ pageParam }) => readPage(filter, pageParam, startId),
+    queryKey: [videoRoutes.feed.path, playlist, startId, visit],
+    queryFn: ({ pageParam }) => readPage(playlist, pageParam, startId),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
-    initialData: () => listToOpenWith(filter, startId),
+    initialData: () => listToOpenWith(playlist, startId),
     select: withoutRepeats,
     staleTime: 'static',
     gcTime: 0,

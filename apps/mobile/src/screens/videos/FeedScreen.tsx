@@ -11,7 +11,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { refreshVideoLists } from '../../api/videos/cache';
-import type { FeedFilter } from '../../api/videos/feeds';
+import type { Playlist } from '../../api/videos/feeds';
 import { Banner } from '../../components/common/Banner';
 import type { PlacardProps } from '../../components/common/Placard';
 import { useBrowsedCity } from '../../context/session';
@@ -24,7 +24,14 @@ import { Reel } from './feed/Reel';
 import { STAGE_COLOR } from './Shade';
 
 /** A video, and the list that it was opened from, which the feed goes on with. */
-type Link = { id: string; authorId?: string; q?: string; topic?: string; show?: string };
+type Link = { id: string } & Partial<Record<'authorId' | 'q' | 'topic' | 'list' | 'show', string>>;
+
+/** Undefined for the main feed, which has its tabs. */
+function playlistOf({ list, authorId, q, topic }: Link): Playlist | undefined {
+  if (list === 'mine') return list;
+  const filter = { authorId, q, topic: videoTopic.safeParse(topic).data };
+  return Object.values(filter).some(Boolean) ? filter : undefined;
+}
 
 function Feed({ link }: { link?: Link }): ReactNode {
   const { t } = useTranslation();
@@ -41,13 +48,9 @@ function Feed({ link }: { link?: Link }): ReactNode {
   const { tab, number } = visit;
   const start = number === 0 ? link : undefined;
 
-  const list = {
-    authorId: link?.authorId,
-    q: link?.q,
-    topic: videoTopic.safeParse(link?.topic).data,
-  };
-  const filters: Record<FeedTab, FeedFilter> = {
-    latest: list,
+  const linkedList = link && playlistOf(link);
+  const playlists: Record<FeedTab, Playlist> = {
+    latest: linkedList ?? {},
     city: { city },
     following: { from: 'following' },
   };
@@ -79,13 +82,13 @@ function Feed({ link }: { link?: Link }): ReactNode {
       {isFocused && <StatusBar style="light" />}
       <Reel
         key={number}
-        filter={filters[tab]}
+        playlist={playlists[tab]}
         startId={start?.id}
         opensComments={start?.show === 'comments'}
         empty={empty}
         onRefresh={() => open(tab)}
       />
-      <FeedHeader tab={Object.values(list).some(Boolean) ? undefined : tab} onTab={open}>
+      <FeedHeader tab={linkedList ? undefined : tab} onTab={open}>
         {!isOnline && (
           <View style={styles.banner}>
             <Banner tone="amber" icon={WifiOff} text={t('videos.offline')} />

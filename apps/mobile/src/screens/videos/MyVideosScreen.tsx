@@ -29,7 +29,6 @@ import { UploadProgress } from '../upload/UploadProgress';
 import { Poster } from './Poster';
 import { useCountText } from './useCountText';
 import { VideoMenu } from './VideoMenu';
-import { pathWith } from './videos.model';
 import { VideoStatusTag } from './VideoStatusTag';
 
 function Figure({
@@ -70,14 +69,10 @@ function MyVideo({ video, onMenu }: { video: OwnVideo; onMenu: () => void }): Re
   const styles = useStyles();
   const openLink = useOpenLink();
   const countText = useCountText();
-  const { id, authorId } = video;
   return (
     <Card style={styles.card}>
       <Row gap="xs" style={styles.top}>
-        <Touchable
-          onPress={() => openLink(pathWith(`/videos/${id}`, { authorId }))}
-          style={styles.opener}
-        >
+        <Touchable onPress={() => openLink(`/videos/${video.id}?list=mine`)} style={styles.opener}>
           <View style={styles.still}>
             <Icon glyph={Clapperboard} />
             <Poster video={video} />

@@ -1,22 +1,17 @@
 import { useIsOnline, type PagedQuery } from '@lcs/client/queries';
 import type { Video } from '@lcs/contracts/api/videos';
 import { useIsFocused } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { FlashList } from '@shopify/flash-list';
 import { focusManager } from '@tanstack/react-query';
-import {
-  useEffect,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  useState,
-  useSyncExternalStore,
-  type ReactNode,
-} from 'react';
+import { useEffect, useMemo, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { recheckVideo } from '../../../api/videos/cache';
 import { usePreferences } from '../../../context/preferences';
-import { placeIn, type Place, type Size } from '../videos.model';
+import type { Size } from '../videos.model';
+import { LastPage } from './LastPage';
+import { PageFrame } from './PageFrame';
 import type { VideoActions } from './Rail';
+import { usePlace } from './usePlace';
 import { VideoPage, type Standing } from './VideoPage';
 
 /** The next page is asked for with this many videos still to watch. */
@@ -33,53 +28,36 @@ interface Props {
 }
 
 function Pages({
-  reel: { hasNextPage, fetchNextPage },
-  videos: all,
+  reel,
+  videos,
   startId,
   actions,
   onRefresh,
   size,
   onWatch,
 }: Props & { size: Size; onWatch: (videoId: string | undefined) => void }): ReactNode {
-  const list = useRef<FlashListRef<Video>>(null);
+  const { hasNextPage, fetchNextPage, dataUpdatedAt } = reel;
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const isAppOpen = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
   const dataSaver = usePreferences((preferences) => preferences.dataSaver);
-
-  // The list begins at its first video: FlashList would only estimate the offset of a later one.
-  const [skipped] = useState(() => all.slice(0, placeIn(all, { id: startId, index: 0 }).index));
-  const videos = useMemo(() => {
-    const rest = all.filter((video) => !skipped.some(({ id }) => id === video.id));
-    return rest.length > 0 ? rest : all.slice(-1);
-  }, [all, skipped]);
-
-  const [place, setPlace] = useState<Place & { shifts: number }>({
-    id: videos[0]?.id,
-    index: 0,
-    shifts: 0,
-  });
-  const { id, index } = placeIn(videos, place);
-  if (id !== place.id || index !== place.index) setPlace({ id, index, shifts: place.shifts + 1 });
   const [settledId, setSettledId] = useState<string>();
 
-  const realigned = useRef(0);
-  useLayoutEffect(() => {
-    if (realigned.current === place.shifts) return;
-    realigned.current = place.shifts;
-    list.current?.scrollToOffset({ offset: place.index * size.height, animated: false });
-  }, [place, size.height]);
+  // The last page's id changes as videos arrive, so that the first of them takes its place.
+  const pages = useMemo(() => [...videos, { id: `after ${videos.at(-1)?.id}` }], [videos]);
+  const { id, index, list, hasArrived, onScroll } = usePlace(pages, startId, size.height);
+  const videoId = videos[index]?.id;
 
   useEffect(() => onWatch(id), [id, onWatch]);
   useEffect(() => {
     if (isOnline && hasNextPage && videos.length - index <= VIDEOS_IN_HAND)
       void fetchNextPage({ cancelRefetch: false });
-  }, [isOnline, hasNextPage, fetchNextPage, videos.length, index]);
+  }, [isOnline, hasNextPage, fetchNextPage, dataUpdatedAt, videos.length, index]);
   useEffect(() => {
-    if (!id || !isFocused) return undefined;
-    const timer = setTimeout(() => void recheckVideo(id), RECHECK_MS);
+    if (!videoId || !isFocused) return undefined;
+    const timer = setTimeout(() => void recheckVideo(videoId), RECHECK_MS);
     return () => clearTimeout(timer);
-  }, [id, isFocused]);
+  }, [videoId, isFocused]);
 
   function standingOf(position: number): Standing {
     if (position === index) return 'active';
@@ -90,26 +68,28 @@ function Pages({
   return (
     <FlashList
       ref={list}
-      data={videos}
-      keyExtractor={(video) => video.id}
+      data={pages}
+      keyExtractor={(page) => page.id}
       renderItem={({ item, index: position }) => (
-        <VideoPage
-          key={item.id}
-          video={item}
-          size={size}
-          standing={standingOf(position)}
-          holdsPlayers={isFocused}
-          mayPlay={isAppOpen}
-          actions={actions}
-          onSettled={setSettledId}
-        />
+        <PageFrame height={size.height} isActive={position === index}>
+          {'url' in item ? (
+            <VideoPage
+              key={item.id}
+              video={item}
+              size={size}
+              standing={standingOf(position)}
+              holdsPlayers={isFocused}
+              mayPlay={isAppOpen}
+              actions={actions}
+              onSettled={setSettledId}
+            />
+          ) : (
+            <LastPage reel={reel} onRefresh={onRefresh} />
+          )}
+        </PageFrame>
       )}
-      onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
-        const reached = Math.round(contentOffset.y / size.height);
-        const video = videos[reached];
-        if (video && reached !== index && layoutMeasurement.height > 0)
-          setPlace({ ...place, id: video.id, index: reached });
-      }}
+      style={hasArrived ? undefined : styles.unseen}
+      onScroll={onScroll}
       scrollEventThrottle={16}
       pagingEnabled
       decelerationRate="fast"
@@ -147,4 +127,4 @@ export function Pager(props: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({ fill: { flex: 1 }, unseen: { opacity: 0 } });

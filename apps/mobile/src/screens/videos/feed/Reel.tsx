@@ -1,21 +1,19 @@
-import { useIsOnline } from '@lcs/client/queries';
 import { isRefusal } from '@lcs/contracts/refusal';
 import { useIsFocused } from '@react-navigation/native';
 import VideoOff from 'lucide-react-native/icons/video-off';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useReel, type FeedFilter } from '../../../api/videos/feeds';
+import { useReel, type Playlist } from '../../../api/videos/feeds';
 import { FailedPlacard, Placard, type PlacardProps } from '../../../components/common/Placard';
-import { Bone, Skeleton } from '../../../components/common/Skeleton';
-import { SPACE } from '@lcs/client/tokens';
 import { CommentsSheet } from '../comments/CommentsSheet';
 import { VideoMenu } from '../VideoMenu';
+import { PageSkeleton } from './LastPage';
 import { Pager } from './Pager';
 import type { VideoActions } from './Rail';
 
 interface Props {
-  filter: FeedFilter;
+  playlist: Playlist;
   startId: string | undefined;
   opensComments: boolean;
   empty: PlacardProps;
@@ -28,12 +26,11 @@ interface OpenSheet {
 }
 
 /** One visit to one feed: its videos, its states and the sheets that they open. */
-export function Reel({ filter, startId, opensComments, empty, onRefresh }: Props): ReactNode {
+export function Reel({ playlist, startId, opensComments, empty, onRefresh }: Props): ReactNode {
   const { t } = useTranslation();
-  const reel = useReel(filter, startId);
-  const { data: videos, error, hasNextPage, fetchNextPage } = reel;
+  const reel = useReel(playlist, startId);
+  const { data: videos, error, hasNextPage } = reel;
   const isFocused = useIsFocused();
-  const isOnline = useIsOnline();
   const [sheet, setSheet] = useState<OpenSheet>(
     opensComments ? { videoId: startId, kind: 'comments' } : {},
   );
@@ -45,12 +42,7 @@ export function Reel({ filter, startId, opensComments, empty, onRefresh }: Props
     [],
   );
 
-  const isDrained = videos?.length === 0 && hasNextPage;
-  useEffect(() => {
-    if (isDrained && isOnline) void fetchNextPage();
-  }, [isDrained, isOnline, fetchNextPage]);
-
-  if (videos?.length) {
+  if (videos && (videos.length > 0 || hasNextPage)) {
     const video = videos.find(({ id }) => id === sheet.videoId);
     const kind = isFocused && sheet.kind;
     const close = (): void => setSheet(({ videoId }) => ({ videoId }));
@@ -62,16 +54,7 @@ export function Reel({ filter, startId, opensComments, empty, onRefresh }: Props
       </>
     );
   }
-  if (!error && (!videos || isDrained))
-    return (
-      <View style={styles.bones}>
-        <Skeleton>
-          <Bone width="45%" height={34} />
-          <Bone width="75%" />
-          <Bone width="35%" />
-        </Skeleton>
-      </View>
-    );
+  if (!error && !videos) return <PageSkeleton />;
   return (
     <View style={styles.centre}>
       {isRefusal(error, 'not_found') ? (
@@ -92,10 +75,4 @@ export function Reel({ filter, startId, opensComments, empty, onRefresh }: Props
 
 const styles = StyleSheet.create({
   centre: { flex: 1, justifyContent: 'center' },
-  bones: {
-    flex: 1,
-    justifyContent: 'flex-end',
-    padding: SPACE.gutter,
-    paddingBottom: SPACE.section,
-  },
 });

@@ -5,7 +5,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { memo, useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Placard } from '../../../components/common/Placard';
 import { Clip } from '../player/Clip';
 import { Poster } from '../Poster';
@@ -16,11 +16,6 @@ import type { VideoActions } from './Rail';
 
 /** A `near` page keeps a clip that it already has; a `preloading` one may fetch it. */
 export type Standing = 'active' | 'preloading' | 'near' | 'far';
-
-// A browser pages by these, where a phone needs only `pagingEnabled`.
-const SNAP = Platform.select({
-  web: { scrollSnapAlign: 'start', scrollSnapStop: 'always' },
-}) as ViewStyle;
 
 interface Props {
   video: Video;
@@ -68,24 +63,23 @@ export const VideoPage = memo(function VideoPage({
   const isDrawn = useDeferredValue(standing !== 'far') || isActive;
   const fit = fitOf(video, size);
   return (
-    <View
-      role="article"
-      aria-hidden={!isActive}
-      style={[{ height: size.height }, styles.page, SNAP]}
-    >
+    <>
       <Poster video={video} fit={fit} isDeferred={!wasWanted} />
       {hasClip ? (
-        <Clip key={video.status} {...{ video, fit, isActive, mayPlay, onSettled }} />
+        <Clip
+          key={video.status}
+          {...{ video, fit, isActive, mayPlay, onSettled }}
+          onHold={() => actions.showMenu(video.id)}
+        />
       ) : (
         isDrawn && <Shade />
       )}
       {video.url === null && <Unplayable video={video} />}
       {isDrawn && <Overlay video={video} actions={actions} />}
-    </View>
+    </>
   );
 });
 
 const styles = StyleSheet.create({
-  page: { overflow: 'hidden' },
   centre: { flex: 1, justifyContent: 'center' },
 });

@@ -4,7 +4,7 @@ import { VideoView } from 'expo-video';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Play from 'lucide-react-native/icons/play';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { recheckVideo } from '../../../api/videos/cache';
@@ -25,6 +25,8 @@ import { useClipPlayer } from './useClipPlayer';
 const WATCHED_MS = 2000;
 /** A shorter wait would only make the spinner flash. */
 const SPINNER_DELAY_MS = 400;
+/** Opening a neighbour's decoder would hold up the first moving frames. */
+const HEAD_START_MS = 200;
 
 interface Props {
   video: Video;
@@ -34,6 +36,7 @@ interface Props {
   mayPlay: boolean;
   /** It has a picture, or never will: its neighbours may now use the connection. */
   onSettled: (videoId: string) => void;
+  onHold: () => void;
 }
 
 interface Attempt {
@@ -67,6 +70,7 @@ function Playing({
   isActive,
   mayPlay,
   onSettled,
+  onHold,
   attempt: { url, startSec, isSmallest },
   retry,
 }: Props & { attempt: Attempt; retry: () => void }): ReactNode {
@@ -102,10 +106,16 @@ function Playing({
     noteLink('stalled');
     retry();
   });
+  useAfter(HEAD_START_MS, isActive && phase !== 'loading', () => onSettled(video.id));
   useEffect(() => {
-    if (isActive && phase !== 'loading') onSettled(video.id);
     if (isActive && phase === 'failed') void recheckVideo(video.id);
-  }, [isActive, phase, video.id, onSettled]);
+  }, [isActive, phase, video.id]);
+  // A clip that failed out of sight or offline gets another try by itself.
+  const hasChance = isActive && isOnline;
+  const onChance = useEffectEvent(() => phase === 'failed' && retry());
+  useEffect(() => {
+    if (hasChance) onChance();
+  }, [hasChance]);
 
   return (
     <>
@@ -129,6 +139,7 @@ function Playing({
         label={t(isPaused ? 'videos.play' : 'videos.pause')}
         onTap={() => setPaused((was) => !was)}
         onDoubleTap={video.status === 'live' ? () => setLiked(video, true) : undefined}
+        onHold={onHold}
       />
       {phase === 'failed' ? (
         <View style={[styles.centre, styles.dimmed]}>

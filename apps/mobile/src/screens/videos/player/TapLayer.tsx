@@ -1,3 +1,4 @@
+import { MOTION_MS } from '@lcs/client/tokens';
 import Heart from 'lucide-react-native/icons/heart';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
@@ -8,7 +9,6 @@ import Animated, {
   withSequence,
   withTiming,
 } from 'react-native-reanimated';
-import { MOTION_MS } from '@lcs/client/tokens';
 import { Icon } from '../../../components/common/Icon';
 
 const DOUBLE_TAP_MS = 250;
@@ -17,10 +17,11 @@ interface Props {
   label: string;
   onTap: () => void;
   onDoubleTap: (() => void) | undefined;
+  onHold: () => void;
 }
 
 /** Covers the picture. A double tap raises a heart, and further quick taps never pause. */
-export function TapLayer({ label, onTap, onDoubleTap }: Props): ReactNode {
+export function TapLayer({ label, onTap, onDoubleTap, onHold }: Props): ReactNode {
   const waiting = useRef<ReturnType<typeof setTimeout>>(undefined);
   const burst = useSharedValue(0);
   const heart = useAnimatedStyle(() => ({
@@ -50,7 +51,13 @@ export function TapLayer({ label, onTap, onDoubleTap }: Props): ReactNode {
   }
 
   return (
-    <Pressable role="button" aria-label={label} onPress={onPress} style={styles.layer}>
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={onPress}
+      onLongPress={onHold}
+      style={styles.layer}
+    >
       <Animated.View style={heart}>
         <Icon glyph={Heart} ink="accent" size={110} filled />
       </Animated.View>
