@@ -53,15 +53,16 @@ test('ten swipes, then another screen: only the visible clip plays, then none', 
   const [author, viewer] = [await citizen({ name: 'Amal' }), await citizen()];
   const videos = await postVideos(
     author,
-    Array.from({ length: 11 }, (_, index) => `Lesson ${index}.`),
+    Array.from({ length: 10 }, (_, index) => `Lesson ${index}.`),
   );
   const page = await openApp(viewer, `/creators/${author.user.id}`, ENGLISH);
-  await page.getByRole('button', { name: 'Lesson 0.' }).click();
-  await expectOnScreen(page, videos[0]);
+  await page.getByRole('button', { name: 'Lesson 5.' }).click();
+  await expectOnScreen(page, videos[5]);
 
-  for (const video of videos.slice(1)) {
-    await swipe(page);
-    await expectOnScreen(page, video);
+  let at = 5;
+  for (const direction of [-1, -1, -1, 1, 1, 1, 1, 1, 1, 1]) {
+    await swipe(page, direction);
+    await expectOnScreen(page, videos[(at += direction)]);
     expect(await page.locator('video').count()).toBeLessThanOrEqual(3);
   }
 
@@ -69,7 +70,13 @@ test('ten swipes, then another screen: only the visible clip plays, then none', 
   await expect(shown(page, 'You have not posted yet')).toBeVisible();
   await expect(page.locator('video')).toHaveCount(0);
   await button(page, 'Back').click();
-  await expectOnScreen(page, videos[10]);
+  await expectOnScreen(page, videos[at]);
+
+  await swipe(page);
+  await expect(page.getByRole('article')).toContainText('You have seen them all');
+  await expect.poll(() => playing(page)).toEqual([]);
+  await button(page, 'Start from the newest').click();
+  await expectOnScreen(page, videos[0]);
 });
 
 test('a video that is taken down leaves an open feed, and the one being watched stays put', async ({
@@ -98,7 +105,7 @@ test('a like, a comment, a reply and a gift reach the creator', async ({ citizen
     await citizen({ name: 'Amal' }),
     await citizen({ name: 'Sami', balance: dinars(50) }),
   ];
-  const [video] = await postVideos(author, ['Grafting an olive tree']);
+  const [newer, video] = await postVideos(author, ['Pruning', 'Grafting an olive tree']);
   const page = await openApp(fan, `/videos/${video.id}`, ENGLISH);
   await expectOnScreen(page, video);
 
@@ -139,4 +146,8 @@ test('a like, a comment, a reply and a gift reach the creator', async ({ citizen
   const studio = await openApp(author, '/videos/mine', ENGLISH);
   for (const figure of ['Likes: 1', 'Comments: 2', /Gift earnings: \D*7\D*LYD/])
     await expect(studio.getByRole('group', { name: figure })).toBeVisible();
+  await shown(studio, video.caption).click();
+  await expectOnScreen(studio, video);
+  await swipe(studio, -1);
+  await expectOnScreen(studio, newer);
 });

@@ -17,7 +17,7 @@ export function Bone({
   height = 14,
 }: {
   width?: DimensionValue;
-  height?: number;
+  height?: DimensionValue;
 }): ReactNode {
   return (
     <View

@@ -16,6 +16,7 @@ import { Avatar } from '../../components/common/Avatar';
 import { Button, IconButton } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { Loaded, usableData } from '../../components/common/Loaded';
+import { RowsSkeleton } from '../../components/common/Skeleton';
 import { Text } from '../../components/common/Text';
 import { Screen } from '../../components/layout/Screen';
 import { Row, Stack } from '../../components/layout/Stack';
@@ -115,7 +116,7 @@ export function CreatorScreen({ route }: StaticScreenProps<{ id: string }>): Rea
           onPress={() => openLink(`/people/${id}`)}
         />
       }
-      header={creator && <CreatorCard creator={creator} />}
+      header={creator ? <CreatorCard creator={creator} /> : <RowsSkeleton count={1} />}
       empty={{ icon: Clapperboard, title: t('videos.none') }}
       onRefresh={refreshVideoLists}
     />

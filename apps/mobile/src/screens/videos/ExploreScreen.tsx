@@ -18,7 +18,7 @@ export function ExploreScreen(): ReactNode {
     <VideoGrid
       title={t('videos.explore')}
       filter={{ q, topic }}
-      header={
+      controls={
         <>
           <SearchBox label={t('videos.search')} {...search} />
           <FilterChips

@@ -18,6 +18,8 @@ import { pathWith } from './videos.model';
 
 export type ListFilter = Pick<FeedFilter, 'authorId' | 'q' | 'topic'>;
 
+export const TILE_SHAPE = { aspectRatio: 0.62 };
+
 interface Props {
   video: Video;
   /** The list that it is in, which the feed goes on with. */
@@ -56,7 +58,7 @@ export function VideoTile({ video, filter, style }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   tile: {
-    aspectRatio: 0.62,
+    ...TILE_SHAPE,
     justifyContent: 'flex-end',
     borderRadius: RADIUS.control,
     overflow: 'hidden',

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { usePreferences } from '../../context/preferences';
 import { renderInApp } from '../../testing/render';
 import { Clip } from './player/Clip';
-import { usePlayback } from './player/players';
+import { useCue, usePlayback } from './player/players';
 import { doubtAfter, FIRST_DOUBT, PATIENCE_MS, PROBE } from './player/quality.model';
 import { fitOf, inRowsOf, pathWith, placeIn, shortCount } from './videos.model';
 
@@ -23,7 +23,10 @@ jest.mock('expo-video', () => ({
     async replaceAsync(source) {
       Object.assign(this, { uri: source?.uri, currentTime: 0 });
     },
-    addListener: () => ({ remove: () => undefined }),
+    addListener(_event, listener) {
+      this.report = listener;
+      return { remove: () => undefined };
+    },
   })),
 }));
 
@@ -82,6 +85,30 @@ describe('on a phone', () => {
     expect(playing()).toEqual([]);
     await show([]);
     expect(players().map(({ uri }) => uri)).toEqual([undefined, undefined, undefined]);
+  });
+
+  test('a swipe starts its clip before anything is drawn, and a swipe back stops it', async () => {
+    const show = openClips();
+    await show([1, 2], 1);
+    const uris = () => playing().map(({ uri }) => uri);
+    useCue.setState({ pageId: '2' });
+    expect(uris()).toContain('/2/360');
+    useCue.setState({ pageId: '1' });
+    expect(uris()).toEqual(['/1/360']);
+  });
+
+  test('a clip that failed while it waited is tried again when it is reached', async () => {
+    const show = openClips();
+    await show([1, 2], 1);
+    act(() =>
+      players()
+        .find(({ uri }) => uri === '/2/360')
+        .report({ status: 'error' }),
+    );
+    await show([1, 2], 2);
+    await pass(1);
+    expect(screen.getAllByRole('slider')).toHaveLength(1);
+    expect(playing()).toMatchObject([{ uri: '/2/360' }]);
   });
 
   test('a quick load earns the large rendition, and a stall gives it up where it had got to', async () => {

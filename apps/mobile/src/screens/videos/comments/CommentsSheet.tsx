@@ -10,6 +10,7 @@ import { Loaded, OfflineStrip } from '../../../components/common/Loaded';
 import { Placard } from '../../../components/common/Placard';
 import { Sheet } from '../../../components/common/Sheet';
 import { RowsSkeleton } from '../../../components/common/Skeleton';
+import { NextPage } from '../../../components/list/NextPage';
 import { useOpenLink } from '../../../hooks/useOpenLink';
 import { CommentBox } from './CommentBox';
 import { Thread, type ThreadActions } from './Thread';
@@ -49,7 +50,7 @@ function Comments({
         )}
         ListHeaderComponent={comments.data?.length ? <OfflineStrip query={comments} /> : null}
         ListEmptyComponent={
-          <Loaded query={comments}>
+          <Loaded query={comments} skeleton={<RowsSkeleton count={3} />}>
             {() => (
               <Placard
                 icon={MessageCircle}
@@ -59,7 +60,7 @@ function Comments({
             )}
           </Loaded>
         }
-        ListFooterComponent={comments.isFetchingNextPage ? <RowsSkeleton count={1} /> : null}
+        ListFooterComponent={<NextPage query={comments} />}
         onEndReached={() =>
           comments.hasNextPage && void comments.fetchNextPage({ cancelRefetch: false })
         }

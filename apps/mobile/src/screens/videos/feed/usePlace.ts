@@ -8,6 +8,7 @@ import {
   type RefObject,
 } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import { useCue } from '../player/players';
 import { placeIn, type Place } from '../videos.model';
 
 const JUMP_RETRY_MS = 30;
@@ -47,12 +48,19 @@ export function usePlace<Page extends { id: string }>(
     return () => clearInterval(timer);
   }, [hasArrived]);
 
+  // Scroll events can outrun drawing, so `index` may be behind them.
+  const lastReached = useRef(index);
+  useLayoutEffect(() => void (lastReached.current = index), [index]);
   const onScroll: Paging<Page>['onScroll'] = ({ nativeEvent }) => {
     const reached = Math.round(nativeEvent.contentOffset.y / pageHeight);
+    const page = pages[reached];
     // A browser scrolls a covered screen back to its top.
-    if (nativeEvent.layoutMeasurement.height === 0 || !pages[reached]) return;
-    if (!hasArrived) setArrived(reached === index);
-    else if (reached !== index) setPlace({ id: pages[reached].id, index: reached });
+    if (!page || nativeEvent.layoutMeasurement.height === 0) return;
+    if (!hasArrived) return setArrived(reached === index);
+    if (reached === lastReached.current) return;
+    lastReached.current = reached;
+    useCue.setState({ pageId: page.id });
+    setPlace({ id: page.id, index: reached });
   };
   return { id, index, list, hasArrived, onScroll };
 }

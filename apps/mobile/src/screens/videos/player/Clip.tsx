@@ -85,6 +85,7 @@ function Playing({
 
   const shouldPlay = isActive && mayPlay && !isPaused;
   const { player, view, phase, onFirstFrame } = useClipPlayer({
+    videoId: video.id,
     url,
     isActive,
     shouldPlay,

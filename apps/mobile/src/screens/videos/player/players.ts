@@ -16,6 +16,9 @@ export function noteLink(event: LinkEvent): void {
   usePlayback.setState(({ doubt }) => ({ doubt: doubtAfter(doubt, event) }));
 }
 
+/** The page that a swipe has just reached. Its clip starts on this, without waiting to be drawn. */
+export const useCue = create<{ pageId?: string }>(() => ({}));
+
 // Only the visible clip and its two neighbours hold a player, so no more than three are ever made.
 const idle: VideoPlayer[] = [];
 

@@ -1,7 +1,19 @@
 import type { VideoPlayer, VideoView } from 'expo-video';
-import { useEffect, useRef, useState, type RefObject } from 'react';
-import { borrowPlayer, loadInto, returnPlayer, seek, tunePlayer, usePlayback } from './players';
+import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
+import {
+  borrowPlayer,
+  loadInto,
+  returnPlayer,
+  seek,
+  tunePlayer,
+  useCue,
+  usePlayback,
+} from './players';
 import { cleanUpFor, startPlaying } from './surface';
+import { useAfter } from './useAfter';
+
+/** By then a clip that was swiped away has left the screen, and the next one is moving. */
+const REWIND_MS = 400;
 
 export interface ClipPlayer {
   /** Undefined until it holds this clip, so that no frame of its last one can show. */
@@ -12,6 +24,7 @@ export interface ClipPlayer {
 }
 
 interface Wish {
+  videoId: string;
   url: string;
   isActive: boolean;
   shouldPlay: boolean;
@@ -19,7 +32,7 @@ interface Wish {
 }
 
 /** Holds one of the three players while mounted. Remount it for another URL. */
-export function useClipPlayer({ url, isActive, shouldPlay, startSec }: Wish): ClipPlayer {
+export function useClipPlayer({ videoId, url, isActive, shouldPlay, startSec }: Wish): ClipPlayer {
   const view = useRef<VideoView>(null);
   const [player, setPlayer] = useState<VideoPlayer>();
   const [hasFrame, setHasFrame] = useState(false);
@@ -53,13 +66,17 @@ export function useClipPlayer({ url, isActive, shouldPlay, startSec }: Wish): Cl
 
   useEffect(() => player && tunePlayer(player, { isActive, isMuted }), [player, isActive, isMuted]);
 
+  const setPlaying = useEffectEvent((isPlaying: boolean) => {
+    if (player && isPlaying) startPlaying(player, view.current).catch(() => setFailed(true));
+    else player?.pause();
+  });
+  useEffect(() => setPlaying(shouldPlay), [player, shouldPlay, isActive]);
   useEffect(() => {
-    if (!player) return;
-    if (shouldPlay) startPlaying(player, view.current).catch(() => setFailed(true));
-    else player.pause();
-    // Swiping back to a clip starts it again.
-    if (!isActive && player.currentTime > 0) seek(player, 0);
-  }, [player, shouldPlay, isActive]);
+    if (!isActive) return useCue.subscribe(({ pageId }) => setPlaying(pageId === videoId));
+    return undefined;
+  }, [videoId, isActive]);
+  // Swiping back to a clip starts it again.
+  useAfter(REWIND_MS, !isActive, () => player && player.currentTime > 0 && seek(player, 0));
 
   const isWaiting = !hasFrame || isStarved;
   return {
