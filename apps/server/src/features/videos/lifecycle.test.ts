@@ -1,7 +1,8 @@
+import { randomInt } from 'node:crypto';
 import { noticeRoutes } from '@lcs/contracts/api/notices';
 import { reportRoutes } from '@lcs/contracts/api/reports';
 import { moderationRoutes } from '@lcs/contracts/api/moderation';
-import { FEED_TOPIC, videoRoutes } from '@lcs/contracts/api/videos';
+import { FEED_TOPIC, MAX_CAPTION_LENGTH, videoRoutes } from '@lcs/contracts/api/videos';
 import { DAY_MS } from '@lcs/contracts/rules/calendar';
 import { expect, test } from 'vitest';
 import { finishProcessing, postedVideo, waitingVideo } from '../../testing/videos';
@@ -48,6 +49,18 @@ test('an upload is posted once, and only by its uploader', async () => {
   expect(first).toMatchObject({ id: again.id, caption: 'درس', topic: 'other', url: null });
   expect(await outcome(post(other))).toMatchObject({ code: 'invalid', field: 'mediaId' });
   expect(await outcome(read(other, first.id))).toMatchObject({ code: 'not_found' });
+});
+
+test('a caption that grows when it is folded for search still goes live', async () => {
+  await world.context.jobs.stop();
+  const author = await world.citizen();
+  const { id: mediaId } = await author.upload('video', Buffer.from('never looked at'));
+  const spelledOut = () => String.fromCharCode(randomInt(0x3300, 0x3357));
+  const caption = Array.from({ length: MAX_CAPTION_LENGTH }, spelledOut).join('');
+  const { id } = await author.call(videoRoutes.create, { body: { mediaId, caption } });
+  await finishProcessing(world, id);
+  expect(await read(author, id)).toMatchObject({ status: 'live', caption });
+  await world.restart();
 });
 
 test('a video goes live once, its author hears it, and a late failure changes nothing', async () => {

@@ -14,6 +14,8 @@ import { dropFromFeeds } from './lifecycle';
 import { findVideo, lockVideo, toVideo, type VideoRow } from './reading';
 
 const POSTS = { max: 30, perSec: 600 };
+/** Folding spells out signs such as ﷺ, and the result must fit an index entry. */
+const MAX_SEARCHED_LENGTH = 800;
 
 async function lockOwnVideo(trx: Db, userId: string, videoId: string): Promise<VideoRow> {
   const video = await lockVideo(trx, videoId);
@@ -49,7 +51,7 @@ async function postVideo(
       authorId,
       mediaId,
       caption,
-      search: searchText(caption),
+      search: searchText(caption).slice(0, MAX_SEARCHED_LENGTH),
       topic,
       city,
       allowsComments,

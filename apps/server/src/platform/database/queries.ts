@@ -57,8 +57,11 @@ export function matchesSearch(
   const folded = foldForSearch(typed);
   if (!folded) return sql`true`;
   const tests = folded.split(' ').map((word) => {
-    const likes = patternsOf(word).map((pattern) => sql`${sql.ref(column)} like ${pattern}`);
-    return sql`(${sql.join(likes, sql` or `)})`;
+    const text = sql.ref(column);
+    // `like` can use the index, but `strpos` rejects a row three times as fast. The planner runs
+    // the cheaper-looking test first, and `concat` makes the two look alike.
+    const likes = patternsOf(word).map((pattern) => sql`${text} like concat(${pattern}::text)`);
+    return sql`strpos(${text}, ${word}) <> 0 and (${sql.join(likes, sql` or `)})`;
   });
   const matches = sql<SqlBool>`(${sql.join(tests, sql` and `)})`;
   if (LETTER_OR_DIGIT.test(folded)) return matches;
