@@ -232,7 +232,7 @@ export class FullLife {
     await her.call(driverRoutes.report, { body: { online: true, ...HOME } });
     const cities = { from: 'tripoli', to: 'benghazi' } as const;
     await her.call(driverRoutes.setOffer, { body: { ...cities, price: dinars(80) } });
-    const ride = { kind: 'city', mode: 'private', dropoff: { lat: 32.85, lng: 13.2 } } as const;
+    const ride = { kind: 'city', mode: 'public', dropoff: { lat: 32.85, lng: 13.2 } } as const;
     const driven = await friend.call(tripRoutes.request, {
       body: { ...ride, pickup: { lat: 32.88, lng: 13.19 } },
     });
