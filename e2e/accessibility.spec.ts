@@ -1,7 +1,17 @@
 import AxeBuilder from '@axe-core/playwright';
+import { chatRoutes } from '@lcs/contracts/api/chats';
+import { jobRoutes } from '@lcs/contracts/api/jobs';
+import { marketRoutes } from '@lcs/contracts/api/market';
+import { pollRoutes } from '@lcs/contracts/api/polls';
+import { projectRoutes } from '@lcs/contracts/api/projects';
 import { walletRoutes } from '@lcs/contracts/api/wallet';
-import { dinars } from '@lcs/contracts/rules/money';
-import { expect, PIN, test } from './support/test';
+import { signInAs } from './support/people';
+import { expect, test } from './support/test';
+
+// With the demo content, so that lists and queues have rows to check.
+test.use({ standIn: { flags: [] } });
+
+const [SALMA, OMAR] = ['+218910000011', '+218910000012'];
 
 const APP_PATHS = [
   '/',
@@ -25,12 +35,20 @@ const APP_PATHS = [
   '/settings',
   '/settings/security',
 ];
+const DETAILS = {
+  '/wallet/receipt': walletRoutes.history,
+  '/jobs': jobRoutes.list,
+  '/market': marketRoutes.list,
+  '/projects': projectRoutes.list,
+  '/polls': pollRoutes.list,
+  '/chats': chatRoutes.mine,
+};
 const BLOCKING = ['serious', 'critical'];
 
-/** The screens are in English, since axe skips most Arabic text when it measures contrast. */
+/** Most screens are checked in English, since axe skips most Arabic text when it measures contrast. */
 async function expectNoFaults(page) {
   await expect(page.getByRole('button').first()).toBeVisible();
-  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+  await expect(page.getByRole('progressbar', { name: /Loading|التحميل/ })).toHaveCount(0);
   // Loading axe costs more than running it, so each page loads it once.
   const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined;
   // Legacy mode checks in place; the default opens a second page for every check.
@@ -57,27 +75,39 @@ async function visit(page, path) {
   }, path);
 }
 
-test("the app's main screens have no serious fault, half in each theme", async ({
-  citizen,
-  openApp,
-}) => {
-  const [me, friend] = [await citizen({ balance: dinars(100) }), await citizen()];
-  const to = friend.user.walletNumber;
-  const { id } = await me.call(walletRoutes.transfer, {
-    body: { to, amount: dinars(5), pin: PIN },
-  });
-  const page = await openApp(me, '/', { language: 'en', reducedMotion: 'reduce' });
-  const paths = [...APP_PATHS, `/wallet/receipt/${id}`, `/wallet/transfer?to=${to}`];
+async function expectNoFaultsAlong(page, paths) {
   for (const [index, path] of paths.entries()) {
     await page.emulateMedia({ colorScheme: index % 2 ? 'light' : 'dark' });
     await visit(page, `/app${path}`);
     await expectNoFaults(page);
   }
+}
+
+test("the app's main screens have no serious fault, half in each theme", async ({
+  origin,
+  openApp,
+}) => {
+  const [me, friend] = [await signInAs(origin, SALMA), await signInAs(origin, OMAR)];
+  const paths = [...APP_PATHS];
+  for (const [path, list] of Object.entries(DETAILS)) {
+    const { items } = await me.call(list, { query: { city: 'tripoli' } });
+    paths.push(`${path}/${items[0].id}`);
+  }
+  paths.push(`/wallet/transfer?to=${friend.user.walletNumber}`);
+
+  const page = await openApp(me, '/', { language: 'en', reducedMotion: 'reduce' });
+  await expectNoFaultsAlong(page, paths);
 
   await page.getByRole('textbox', { name: 'Amount' }).fill('5');
   await page.getByRole('button', { name: 'Continue' }).click();
   await expect(page.getByRole('textbox', { name: 'Wallet PIN' })).toBeInViewport();
   await expectNoFaults(page);
+});
+
+test('the tabs and the feed have none in Arabic on a small phone', async ({ origin, openApp }) => {
+  const options = { viewport: { width: 320, height: 568 }, reducedMotion: 'reduce' };
+  const page = await openApp(await signInAs(origin, SALMA), '/', options);
+  await expectNoFaultsAlong(page, ['/', '/jobs', '/market', '/wallet', '/videos']);
 });
 
 test('neither sign-in screen has a serious fault', async ({ openApp, openConsole }) => {
