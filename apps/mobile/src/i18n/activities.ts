@@ -27,7 +27,7 @@ export const activities = {
   join: { en: 'Join', ar: 'انضم' },
   joined: { en: 'Joined', ar: 'عضو' },
   leave: { en: 'Leave', ar: 'غادر' },
-  leaveTitle: { en: 'Leave {{name}}?', ar: 'هل تغادر «{{name}}»؟' },
+  leaveTitle: { en: 'Leave this group?', ar: 'هل تغادر هذه المجموعة؟' },
   leaveHelp: {
     en: 'You will no longer see its room. You can join again at any time.',
     ar: 'لن ترى غرفتها بعد المغادرة، ويمكنك الانضمام من جديد متى شئت.',

@@ -39,6 +39,6 @@ export const chats = {
   },
   gift: { en: 'Gift', ar: 'هدية' },
   sendGift: { en: 'Send a gift', ar: 'أرسل هدية' },
-  giftSent: { en: 'You sent a gift', ar: 'أرسلتَ هدية' },
+  giftSent: { en: 'You sent a gift', ar: 'هدية منك' },
   giftReceived: { en: 'A gift for you', ar: 'هدية لك' },
 } satisfies Strings;

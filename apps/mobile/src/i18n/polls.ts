@@ -24,7 +24,10 @@ export const polls = {
   vote: { en: 'Vote', ar: 'صوّت' },
   voted: { en: 'Voted', ar: 'تم التصويت' },
   yourVote: { en: 'Your vote', ar: 'اختيارك' },
-  oneVote: { en: 'One vote each; results show after it', ar: 'لك صوت واحد، وبعده تظهر النتائج' },
+  oneVote: {
+    en: 'You have one vote. Results show after it',
+    ar: 'لك صوت واحد، وبعده تظهر النتائج',
+  },
   voteCount: {
     en: { one: '1 vote', other: '{{count}} votes' },
     ar: {

@@ -91,12 +91,12 @@ it('lets other rooms go on while one waits', async () => {
 it('shows in the list of chats that a message was not sent', async () => {
   writeOffline({ text: 'a' }, { text: 'b' });
   const preview = () => roomPreview(i18n.t, { id: 'r', lastMessage: stored('0') }, queue(), me.id);
-  expect(preview()).toMatchObject({ lead: 'Pending', content: 'b' });
+  expect(preview()).toMatchObject({ text: 'Pending: b' });
   serve((_, count) => count === 1 && { code: 'blocked' });
   await flushOutbox();
-  expect(preview()).toEqual({ lead: 'Not sent', content: 'a', isRefused: true });
+  expect(preview()).toEqual({ text: 'Not sent: a', isRefused: true });
   discardMessage(queue()[0].clientId);
-  expect(preview()).toEqual({ lead: 'You', content: '0' });
+  expect(preview()).toEqual({ text: 'You: 0' });
 });
 
 it("keeps a busy room's first page small, and loses no message by it", () => {

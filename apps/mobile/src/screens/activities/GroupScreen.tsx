@@ -21,7 +21,7 @@ import { Text } from '../../components/common/Text';
 import { toastError } from '../../components/common/toasts';
 import { SectionTitle } from '../../components/layout/headers';
 import { Screen } from '../../components/layout/Screen';
-import { Row } from '../../components/layout/Stack';
+import { Row, Stack } from '../../components/layout/Stack';
 import { ListScreen } from '../../components/list/ListScreen';
 import { PostCard } from '../../components/list/PostCard';
 import { useLeaveDeleted } from '../../components/post/useLeaveDeleted';
@@ -34,9 +34,9 @@ function EventCard({ event }: { event: GroupEvent }): ReactNode {
   const detail = (glyph: Glyph, text: string): ReactNode => (
     <Row>
       <Icon glyph={glyph} ink="accent" size={18} />
-      <Text selectable style={{ flex: 1 }}>
-        {text}
-      </Text>
+      <Stack fill>
+        <Text selectable>{text}</Text>
+      </Stack>
     </Row>
   );
   return (
@@ -60,14 +60,14 @@ function EventCard({ event }: { event: GroupEvent }): ReactNode {
   );
 }
 
-function Membership({ group: { id, name, isMember } }: { group: Group }): ReactNode {
+function Membership({ group: { id, isMember } }: { group: Group }): ReactNode {
   const { t } = useTranslation();
   const openLink = useOpenLink();
   const membership = useMembership(id);
 
   async function leave(): Promise<void> {
     const agreed = await confirm({
-      title: t('activities.leaveTitle', { name }),
+      title: t('activities.leaveTitle'),
       message: t('activities.leaveHelp'),
       action: t('activities.leave'),
       danger: true,

@@ -39,7 +39,7 @@ export function GroupsScreen(): ReactNode {
     <ListScreen
       title={t('home.sections.Activities')}
       query={useGroups(interest)}
-      header={
+      controls={
         <FilterChips options={options} value={interest} onChange={setInterest}>
           <CitySwitch />
         </FilterChips>

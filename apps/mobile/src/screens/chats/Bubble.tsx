@@ -15,6 +15,8 @@ import type { Line } from './chats.model';
 
 const PHOTO_EDGE = 190;
 const GIFT_SIZE = 72;
+/** A message of many line breaks must not fill the room. Its sheet shows all of it. */
+const MAX_LINES = 30;
 
 interface Props {
   line: Line;
@@ -62,7 +64,11 @@ export function Bubble({ line, showsSender, onPress }: Props): ReactNode {
             <Text variant="label">{t(isMine ? 'chats.giftSent' : 'chats.giftReceived')}</Text>
           </View>
         )}
-        {text !== '' && <Text ink="strong">{text}</Text>}
+        {text !== '' && (
+          <Text ink="strong" numberOfLines={MAX_LINES}>
+            {text}
+          </Text>
+        )}
         <Progress line={line} />
       </Touchable>
     </View>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { usePrivateRoom } from '../../api/chats/rooms';
 import { Loaded } from '../../components/common/Loaded';
 import { Screen } from '../../components/layout/Screen';
+import { ChatSkeleton } from './ChatSkeleton';
 
 /** Finds the private chat with a person, and gives way to it. */
 export function ChatWithScreen({ route }: StaticScreenProps<{ userId: string }>): ReactNode {
@@ -16,7 +17,9 @@ export function ChatWithScreen({ route }: StaticScreenProps<{ userId: string }>)
   }, [id, navigation]);
   return (
     <Screen title={t('home.sections.Chats')}>
-      <Loaded query={room}>{() => null}</Loaded>
+      <Loaded query={room} skeleton={<ChatSkeleton />}>
+        {() => null}
+      </Loaded>
     </Screen>
   );
 }

@@ -1,5 +1,4 @@
 import { formatDate, formatDay, formatTime } from '@lcs/client/format';
-import { SPACE } from '@lcs/client/tokens';
 import type { Room } from '@lcs/contracts/api/chats';
 import Hash from 'lucide-react-native/icons/hash';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -7,7 +6,6 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useOutbox } from '../../api/chats/outbox';
 import { useMyRooms, usePublicRooms } from '../../api/chats/rooms';
 import { Avatar } from '../../components/common/Avatar';
@@ -30,24 +28,12 @@ function timeOrDate(moment: string): string {
 function PreviewLine({ room }: { room: Room }): ReactNode {
   const { t } = useTranslation();
   const queue = useOutbox((outbox) => outbox.queue);
-  const { lead, content, isRefused } = roomPreview(t, room, queue, useMe().id);
+  const { text, isRefused } = roomPreview(t, room, queue, useMe().id);
   const ink = isRefused ? 'red' : room.unread > 0 ? 'body' : 'muted';
   return (
-    <Row gap="none">
-      {lead !== undefined && (
-        <>
-          <Text variant="caption" ink={ink} numberOfLines={1} style={styles.lead}>
-            {lead}
-          </Text>
-          <Text variant="caption" ink={ink} style={styles.colon}>
-            :
-          </Text>
-        </>
-      )}
-      <Text variant="caption" ink={ink} numberOfLines={1} style={styles.content}>
-        {content}
-      </Text>
-    </Row>
+    <Text variant="caption" ink={ink} numberOfLines={1}>
+      {text}
+    </Text>
   );
 }
 
@@ -89,7 +75,7 @@ export function ChatsScreen(): ReactNode {
     <ListScreen
       title={t('home.sections.Chats')}
       query={showsPublic ? publicRooms : mine}
-      header={
+      controls={
         <Row spread wrap>
           <Row role="radiogroup">
             {radioChips({ options: views, value: showsPublic, onChange: setShowsPublic })}
@@ -107,9 +93,3 @@ export function ChatsScreen(): ReactNode {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  lead: { maxWidth: '50%' },
-  colon: { marginEnd: SPACE.xs },
-  content: { flexShrink: 1 },
-});

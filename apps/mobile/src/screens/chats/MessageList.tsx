@@ -3,14 +3,16 @@ import type { Room } from '@lcs/contracts/api/chats';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useOutbox } from '../../api/chats/outbox';
 import { useMessages } from '../../api/chats/rooms';
 import { Loaded, usableData } from '../../components/common/Loaded';
 import { Placard } from '../../components/common/Placard';
+import { NextPage } from '../../components/list/NextPage';
 import { useMe } from '../../context/session';
 import { Bubble } from './Bubble';
 import { toLines, type Line } from './chats.model';
+import { ChatSkeleton } from './ChatSkeleton';
 import { MessageSheet } from './MessageSheet';
 
 /** Someone reading further up than this is not moved by a new message. */
@@ -41,7 +43,7 @@ export function MessageList({ room }: { room: Room }): ReactNode {
   return (
     <>
       <View style={styles.gutter}>
-        <Loaded query={history} skeleton={lines.length > 0 ? null : undefined}>
+        <Loaded query={history} skeleton={lines.length === 0 && <ChatSkeleton />}>
           {() => lines.length === 0 && empty}
         </Loaded>
       </View>
@@ -60,9 +62,7 @@ export function MessageList({ room }: { room: Room }): ReactNode {
         onEndReached={() =>
           history.hasNextPage && void history.fetchNextPage({ cancelRefetch: false })
         }
-        ListFooterComponent={
-          history.isFetchingNextPage ? <ActivityIndicator aria-label={t('common.loading')} /> : null
-        }
+        ListFooterComponent={<NextPage query={history} />}
         maintainVisibleContentPosition={KEEP_PLACE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.gutter, styles.lines]}

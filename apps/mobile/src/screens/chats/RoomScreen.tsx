@@ -17,6 +17,7 @@ import { Composer } from '../../components/forms/Composer';
 import { Frame, Screen } from '../../components/layout/Screen';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { roomTitle } from './chats.model';
+import { ChatSkeleton } from './ChatSkeleton';
 import { MessageList } from './MessageList';
 import { PhotoButton } from './PhotoButton';
 
@@ -58,7 +59,9 @@ export function RoomScreen({ route }: StaticScreenProps<{ id: string }>): ReactN
   if (!room)
     return (
       <Screen title={t('home.sections.Chats')}>
-        <Loaded query={query}>{() => null}</Loaded>
+        <Loaded query={query} skeleton={<ChatSkeleton />}>
+          {() => null}
+        </Loaded>
       </Screen>
     );
 

@@ -1,4 +1,4 @@
-import { cityName, personName } from '@lcs/client/format';
+import { cityName, labelled, personName } from '@lcs/client/format';
 import type { Message, Room } from '@lcs/contracts/api/chats';
 import type { Person } from '@lcs/contracts/fields';
 import { libyanDay } from '@lcs/contracts/rules/calendar';
@@ -51,11 +51,9 @@ export function roomTitle(t: TFunction, { other, city, topic, name }: Room): str
   return topic ? t(`auth.interests.${topic}`) : (name ?? '');
 }
 
-/** The two parts are drawn apart, since each may run in its own direction. */
-export interface Preview {
-  lead?: string;
-  content: string;
-  isRefused?: boolean;
+/** Two words, since many first names are compounds such as عبد الرحمن. */
+function shortName(person: Person): string {
+  return person.name ? person.name.split(/\s+/, 2).join(' ') : personName(person);
 }
 
 /** A room's last message or, before that, whatever waits for it in the outbox. */
@@ -64,7 +62,7 @@ export function roomPreview(
   { id, type, lastMessage }: Room,
   queue: QueuedMessage[],
   myId: string,
-): Preview {
+): { text: string; isRefused?: boolean } {
   const inOneLine = (text: string, giftId?: string | null): string =>
     text.replace(/\s+/g, ' ') || t(giftId ? 'chats.gift' : 'chats.photo');
 
@@ -73,11 +71,11 @@ export function roomPreview(
   if (waiting) {
     const isRefused = waiting.failure !== undefined;
     const lead = t(isRefused ? 'chats.refused' : 'chats.pending');
-    return { lead, content: inOneLine(waiting.text), isRefused };
+    return { text: labelled(lead, inOneLine(waiting.text)), isRefused };
   }
-  if (!lastMessage) return { content: t('chats.noMessages') };
+  if (!lastMessage) return { text: t('chats.noMessages') };
   const { sender, text, giftId } = lastMessage;
   const content = inOneLine(text, giftId);
-  if (sender.id === myId) return { lead: t('chats.you'), content };
-  return type === 'private' ? { content } : { lead: personName(sender), content };
+  if (sender.id === myId) return { text: labelled(t('chats.you'), content) };
+  return { text: type === 'private' ? content : labelled(shortName(sender), content) };
 }

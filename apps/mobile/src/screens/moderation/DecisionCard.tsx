@@ -7,7 +7,7 @@ import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { Pill } from '../../components/common/Pill';
 import { Text } from '../../components/common/Text';
-import { Row, Stack } from '../../components/layout/Stack';
+import { SplitRow, Stack } from '../../components/layout/Stack';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { canAppeal, OUTCOME_TONES, outcomeOf } from './decisions.view';
 
@@ -33,21 +33,20 @@ export function DecisionCard({
   const outcome = outcomeOf(made);
   return (
     <Card>
-      <Row>
-        <Stack gap="none" fill>
-          <Text variant="rowTitle" numberOfLines={2}>
-            {text || t(`moderation.targets.${made.targetType}`)}
-          </Text>
-          <Text variant="caption">
-            {metaLine(
-              text && t(`moderation.targets.${made.targetType}`),
-              formatTime(made.createdAt),
-              made.isStrike && !made.reversedAt && t('moderation.countsAsStrike'),
-            )}
-          </Text>
-        </Stack>
-        <Pill tone={OUTCOME_TONES[outcome]} label={t(`moderation.outcome.${outcome}`)} />
-      </Row>
+      <SplitRow
+        end={<Pill tone={OUTCOME_TONES[outcome]} label={t(`moderation.outcome.${outcome}`)} />}
+      >
+        <Text variant="rowTitle" numberOfLines={2}>
+          {text || t(`moderation.targets.${made.targetType}`)}
+        </Text>
+        <Text variant="caption">
+          {metaLine(
+            text && t(`moderation.targets.${made.targetType}`),
+            formatTime(made.createdAt),
+            made.isStrike && !made.reversedAt && t('moderation.countsAsStrike'),
+          )}
+        </Text>
+      </SplitRow>
       <Passage
         label={t('moderation.reason')}
         text={made.reason || noticeText({ kind: 'number_banned', params: {} })}

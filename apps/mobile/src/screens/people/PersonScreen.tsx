@@ -6,7 +6,6 @@ import Ban from 'lucide-react-native/icons/ban';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import Flag from 'lucide-react-native/icons/flag';
 import Gift from 'lucide-react-native/icons/gift';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -22,8 +21,9 @@ import { Loaded } from '../../components/common/Loaded';
 import { StatusTag } from '../../components/common/Pill';
 import { Text } from '../../components/common/Text';
 import { Screen } from '../../components/layout/Screen';
-import { Row, Stack } from '../../components/layout/Stack';
+import { ButtonRow, Stack } from '../../components/layout/Stack';
 import { ListRow } from '../../components/list/ListRow';
+import { ChatButton } from '../../components/post/ChatButton';
 import { useMe } from '../../context/session';
 import { useOpenLink } from '../../hooks/useOpenLink';
 
@@ -49,7 +49,7 @@ function Identity({ person }: { person: PublicProfile }): ReactNode {
 function Profile({ person }: { person: PublicProfile }): ReactNode {
   const { t } = useTranslation();
   const openLink = useOpenLink();
-  const { id, name, isBlocked, isReachable } = person;
+  const { id, isBlocked, isReachable } = person;
   const isMe = useMe().id === id;
   return (
     <>
@@ -61,21 +61,17 @@ function Profile({ person }: { person: PublicProfile }): ReactNode {
         text={!isReachable && t(isBlocked ? 'people.youBlocked' : 'people.unreachable')}
       />
       {isReachable && !isMe && (
-        <Row>
-          <Button
-            icon={MessageCircle}
-            label={t('people.message')}
-            style={styles.half}
-            onPress={() => openLink(`/chats/with/${id}`)}
-          />
+        <ButtonRow>
+          <ChatButton userId={id} label={t('people.message')} />
           <Button
             kind="secondary"
             icon={Gift}
             label={t('people.gift')}
-            style={styles.half}
-            onPress={() => openGiftSheet({ toId: id, name, context: 'profile' })}
+            onPress={() =>
+              openGiftSheet({ toId: id, name: personName(person), context: 'profile' })
+            }
           />
-        </Row>
+        </ButtonRow>
       )}
       {isReachable && (
         <RowGroup>
@@ -118,5 +114,4 @@ export function PersonScreen({ route }: StaticScreenProps<{ id: string }>): Reac
 
 const styles = StyleSheet.create({
   identity: { alignItems: 'center', paddingVertical: SPACE.md },
-  half: { flex: 1 },
 });

@@ -15,22 +15,24 @@ import { Pill } from '../../components/common/Pill';
 import { ProgressBar } from '../../components/common/ProgressBar';
 import { Text } from '../../components/common/Text';
 import { Touchable } from '../../components/common/Touchable';
-import { Row, Stack } from '../../components/layout/Stack';
+import { Row, SplitRow, Stack } from '../../components/layout/Stack';
 import { makeStyles } from '../../theme/theme';
 import { tallyOf, toResults } from './polls.model';
 
 function Results({ poll }: { poll: Poll }): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   return toResults(poll).map(({ option, percent, isMine }) => (
     <Stack key={option} gap="xs">
-      <Row>
-        <Text ink="strong" style={styles.label}>
-          {option}
-        </Text>
-        {isMine && <Pill tone="accent" label={t('polls.yourVote')} />}
-        <Text variant="amount">{isolateLtr(`${percent}%`)}</Text>
-      </Row>
+      <SplitRow
+        end={
+          <Row>
+            {isMine && <Pill tone="accent" label={t('polls.yourVote')} />}
+            <Text variant="amount">{isolateLtr(`${percent}%`)}</Text>
+          </Row>
+        }
+      >
+        <Text ink="strong">{option}</Text>
+      </SplitRow>
       <ProgressBar label={option} fraction={percent / 100} tone={isMine ? 'accent' : 'blue'} />
     </Stack>
   ));
@@ -55,9 +57,9 @@ export function Ballot({ poll }: { poll: Poll }): ReactNode {
         style={[styles.option, isChosen && styles.chosen]}
       >
         <Icon glyph={isChosen ? CircleDot : Circle} ink={isChosen ? 'accent' : 'muted'} />
-        <Text ink="strong" style={styles.label}>
-          {option}
-        </Text>
+        <Stack fill>
+          <Text ink="strong">{option}</Text>
+        </Stack>
       </Touchable>
     );
   });
@@ -91,7 +93,6 @@ export function Ballot({ poll }: { poll: Poll }): ReactNode {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  label: { flex: 1 },
   option: {
     minHeight: SIZE.control,
     flexDirection: 'row',

@@ -31,6 +31,7 @@ function PollRow({ poll }: { poll: Poll }): ReactNode {
       title={poll.question}
       titleLines={3}
       meta={metaLine(tallyOf(t, poll), personName(poll.author))}
+      metaLines={1}
       trailing={<PollState poll={poll} />}
       onPress={() => openLink(`/polls/${poll.id}`)}
     />
@@ -46,7 +47,7 @@ export function PollsScreen(): ReactNode {
     <ListScreen
       title={t('polls.title')}
       query={usePolls(kind)}
-      header={
+      controls={
         <FilterChips
           value={kind}
           onChange={setKind}
