@@ -24,6 +24,7 @@ import endedProjects from './023_ended_projects';
 import sessionDevices from './024_session_devices';
 import postRetries from './025_post_retries';
 import proposalRetries from './026_proposal_retries';
+import communityRetries from './027_community_retries';
 
 /** Run in the order of their names. Once released, a migration never changes: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -53,4 +54,5 @@ export const MIGRATIONS: Record<string, string> = {
   '024_session_devices': sessionDevices,
   '025_post_retries': postRetries,
   '026_proposal_retries': proposalRetries,
+  '027_community_retries': communityRetries,
 };

@@ -3,6 +3,7 @@ import { cityId, empty, id, moment, pageOf, pageQuery, person, text, typedMoment
 import { route } from '../route';
 import { interest } from './accounts';
 import { visibility } from './content';
+import { clientId } from './posts';
 
 export const group = z.object({
   id: id.describe("Also the id of the group's room."),
@@ -54,6 +55,7 @@ export const activityRoutes = {
       interest,
       city: cityId,
       description: text(500, 0).default(''),
+      clientId,
     }),
     reply: group,
   }),
@@ -82,7 +84,7 @@ export const activityRoutes = {
     method: 'POST',
     path: '/groups/:id/events',
     summary: 'Add an event to a group that I joined',
-    body: z.object({ title: text(100), startsAt: typedMoment, place: text(120) }),
+    body: z.object({ title: text(100), startsAt: typedMoment, place: text(120), clientId }),
     reply: groupEvent,
   }),
   removeEvent: route({

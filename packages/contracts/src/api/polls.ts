@@ -4,6 +4,7 @@ import { route } from '../route';
 import { foldForSearch } from '../rules/typedInput';
 import { visibility } from './content';
 import { MAX_UNREAD_COUNT } from './notices';
+import { clientId } from './posts';
 
 export const MIN_POLL_OPTIONS = 2;
 export const MAX_POLL_OPTIONS = 6;
@@ -42,13 +43,14 @@ export type Answer = z.infer<typeof answer>;
 
 const question = text(300);
 
-export const newQuestion = z.object({
+const newQuestion = z.object({
   kind: z.literal('question'),
   question,
   closesAt: typedMoment.nullish(),
+  clientId,
 });
 
-export const newPoll = z.object({
+const newPoll = z.object({
   kind: z.literal('poll'),
   question,
   options: z
@@ -57,6 +59,7 @@ export const newPoll = z.object({
     .max(MAX_POLL_OPTIONS)
     .refine((all) => new Set(all.map(foldForSearch)).size === all.length, 'options_repeat'),
   closesAt: typedMoment,
+  clientId,
 });
 
 export const pollRoutes = {
@@ -99,7 +102,7 @@ export const pollRoutes = {
     method: 'POST',
     path: '/polls/:id/answers',
     summary: 'Answer a question',
-    body: z.object({ text: text(MAX_ANSWER_LENGTH) }),
+    body: z.object({ text: text(MAX_ANSWER_LENGTH), clientId }),
     reply: answer,
   }),
   removeAnswer: route({

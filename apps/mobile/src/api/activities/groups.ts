@@ -13,6 +13,7 @@ import { chatRoutes } from '@lcs/contracts/api/chats';
 import type { BodyOf } from '@lcs/contracts/route';
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { useBrowsedCity } from '../../context/session';
+import { sendOnce } from '../sendOnce';
 
 const GROUPS_AND_ROOMS = [activityRoutes.groups.path, chatRoutes.mine.path];
 
@@ -42,7 +43,9 @@ export function useMembership(id: string): UseMutationResult<Group, Error, 'join
 }
 
 export async function createGroup(body: BodyOf<typeof activityRoutes.createGroup>): Promise<Group> {
-  const group = await call(activityRoutes.createGroup, { body });
+  const group = await sendOnce(body, (clientId) =>
+    call(activityRoutes.createGroup, { body: { ...body, clientId } }),
+  );
   keepGroup(group);
   return group;
 }
@@ -51,7 +54,9 @@ export async function createEvent(
   id: string,
   body: BodyOf<typeof activityRoutes.createEvent>,
 ): Promise<void> {
-  await call(activityRoutes.createEvent, { params: { id }, body });
+  await sendOnce([id, body], (clientId) =>
+    call(activityRoutes.createEvent, { params: { id }, body: { ...body, clientId } }),
+  );
   void refresh(activityRoutes.events.path);
 }
 

@@ -10,6 +10,7 @@ import {
 import { pollRoutes, type Answer, type Poll, type PollKind } from '@lcs/contracts/api/polls';
 import type { BodyOf } from '@lcs/contracts/route';
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { sendOnce } from '../sendOnce';
 
 const refreshPolls = (): Promise<void> => refresh(pollRoutes.list.path);
 
@@ -40,13 +41,17 @@ export function useVote(id: string): UseMutationResult<Poll, Error, number> {
 }
 
 export async function createPoll(body: BodyOf<typeof pollRoutes.create>): Promise<Poll> {
-  const poll = await call(pollRoutes.create, { body });
+  const poll = await sendOnce(body, (clientId) =>
+    call(pollRoutes.create, { body: { ...body, clientId } }),
+  );
   keepPoll(poll);
   return poll;
 }
 
 export async function postAnswer(id: string, text: string): Promise<void> {
-  await call(pollRoutes.answer, { params: { id }, body: { text } });
+  await sendOnce([id, text], (clientId) =>
+    call(pollRoutes.answer, { params: { id }, body: { text, clientId } }),
+  );
   void refreshPolls();
 }
 

@@ -8,8 +8,8 @@ import {
   type Comment,
   type NewComment,
 } from '@lcs/contracts/api/comments';
-import { randomUUID } from 'expo-crypto';
 import { useEffect, useRef } from 'react';
+import { sendOnce } from '../sendOnce';
 import { patchVideo, recheckVideo } from './cache';
 
 /** On a busy video, others' comments are fetched in batches this far apart. */
@@ -42,18 +42,13 @@ export function useLiveComments(videoId: string): void {
   useEffect(() => () => clearTimeout(batch.current), []);
 }
 
-/** The comment whose reply has not come. Sent again unchanged, it keeps its id and posts once. */
-let unanswered: { content: string; clientId: string } | undefined;
-
 export async function sendComment(
   videoId: string,
   words: Omit<NewComment, 'clientId'>,
 ): Promise<Comment> {
-  const content = JSON.stringify([videoId, words]);
-  if (unanswered?.content !== content) unanswered = { content, clientId: randomUUID() };
-  const body = { ...words, clientId: unanswered.clientId };
-  const comment = await call(commentRoutes.create, { params: { id: videoId }, body });
-  unanswered = undefined;
+  const comment = await sendOnce([videoId, words], (clientId) =>
+    call(commentRoutes.create, { params: { id: videoId }, body: { ...words, clientId } }),
+  );
   await Promise.all([refreshComments(), recheckVideo(videoId)]);
   return comment;
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { accountRoutes, type Interest } from '@lcs/contracts/api/accounts';
 import { activityRoutes } from '@lcs/contracts/api/activities';
 import { chatRoutes } from '@lcs/contracts/api/chats';
@@ -67,6 +68,22 @@ it('goes on from a page whose last group or event has since been deleted', async
   const afterEvent = (await events()).nextCursor;
   await founder.call(activityRoutes.removeEvent, { params: { id: sooner.id } });
   expect((await events({ cursor: afterEvent })).items).toMatchObject([{ title: 'later' }]);
+});
+
+it('makes one group and one event when each is sent twice', async () => {
+  const founder = await world.citizen();
+  const clientId = randomUUID();
+  const body = { name: 'مرة', interest: 'arts', city: 'hun', clientId } as const;
+  const [group] = await Promise.all(
+    [1, 2].map(() => founder.call(activityRoutes.createGroup, { body })),
+  );
+  expect((await founder.call(chatRoutes.mine)).items).toHaveLength(1);
+  const params = { id: group!.id };
+  const event = { title: 'لقاء', place: 'هون', startsAt: '2030-01-01T10:00:00Z', clientId };
+  await Promise.all(
+    [1, 2].map(() => founder.call(activityRoutes.createEvent, { params, body: event })),
+  );
+  expect((await founder.call(activityRoutes.events, { params })).items).toHaveLength(1);
 });
 
 it('counts a member once, and opens the room to members only', async () => {

@@ -1,15 +1,16 @@
 import { activityRoutes, type GroupEvent } from '@lcs/contracts/api/activities';
-import { invalid, Refusal } from '@lcs/contracts/refusal';
+import { invalid, notFound, Refusal } from '@lcs/contracts/refusal';
 import { HOUR_MS } from '@lcs/contracts/rules/calendar';
-import { sql } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Context } from '../../context';
 import { fromNow } from '../../platform/clock';
 import { paginate } from '../../platform/database/queries';
-import { newId } from '../../platform/ids';
-import { assertMayPost, personIn } from '../accounts/users';
+import type { Db, Tables } from '../../platform/database/tables';
+import type { WithDates } from '../../platform/http/handler';
+import { personIn } from '../accounts/users';
 import { visibleTo } from '../content/content';
 import { delayDeletion, deleteOwnPost } from '../content/deletion';
-import { screenText } from '../moderation/screening';
+import { publish, sentBefore } from '../content/posts';
 import { fromCursor, toCursor } from './cursors';
 import { findGroup } from './groups';
 
@@ -21,15 +22,16 @@ export function eventText({ title, place }: Pick<GroupEvent, 'title' | 'place'>)
   return `${title}\n${place}`;
 }
 
+function selectEvents(db: Db): SelectQueryBuilder<Tables, 'events', WithDates<GroupEvent>> {
+  return db.selectFrom('events').selectAll().select(personIn('events.authorId').as('author'));
+}
+
 export function handleEvents(context: Context): void {
   const { http, db, clock } = context;
 
   http.handle(activityRoutes.events, async ({ viewer, params, query: { cursor, limit } }) => {
     await findGroup(db, viewer.id, params.id);
-    const coming = db
-      .selectFrom('events')
-      .selectAll()
-      .select(personIn('events.authorId').as('author'))
+    const coming = selectEvents(db)
       .where('groupId', '=', params.id)
       .where('startsAt', '>', fromNow(clock, -LISTED_AFTER_START_MS))
       .where(visibleTo(viewer.id, 'events', 'authorId'))
@@ -42,7 +44,7 @@ export function handleEvents(context: Context): void {
     const last = nextCursor ? items.at(-1) : undefined;
     return {
       items,
-      nextCursor: last ? toCursor({ rank: last.startsAt.getTime(), id: last.id }) : null,
+      nextCursor: last ? toCursor({ rank: new Date(last.startsAt).getTime(), id: last.id }) : null,
     };
   });
 
@@ -52,36 +54,23 @@ export function handleEvents(context: Context): void {
 
   http.handle(
     activityRoutes.createEvent,
-    ({ viewer, params, body }) =>
-      db.transaction().execute(async (trx) => {
-        await delayDeletion(trx, 'groups', params.id);
-        const group = await findGroup(trx, viewer.id, params.id);
+    async ({ viewer: { id: authorId }, params: { id: groupId }, body }) => {
+      const findSent = sentBefore('events', authorId, body.clientId);
+      const draft = { targetType: 'event', authorId, text: eventText(body), findSent } as const;
+      const id = await publish(context, draft, async (trx, row) => {
+        await delayDeletion(trx, 'groups', groupId);
+        const group = await findGroup(trx, authorId, groupId);
         if (!group.isMember) throw new Refusal('members_only');
         if (group.visibility !== 'live') throw new Refusal('closed');
         const startsAt = new Date(body.startsAt);
         if (startsAt <= clock.now()) throw invalid('startsAt', 'must_be_future');
-        await assertMayPost(clock, trx, viewer.id);
-        const event = await trx
+        await trx
           .insertInto('events')
-          .values({
-            ...body,
-            id: newId(),
-            groupId: group.id,
-            authorId: viewer.id,
-            startsAt,
-            createdAt: clock.now(),
-          })
-          .returningAll()
-          .returning(personIn('events.authorId').as('author'))
-          .executeTakeFirstOrThrow();
-        await screenText(context, trx, {
-          targetType: 'event',
-          targetId: event.id,
-          authorId: viewer.id,
-          text: eventText(event),
-        });
-        return event;
-      }),
+          .values({ ...body, ...row, groupId, authorId, startsAt })
+          .execute();
+      });
+      return selectEvents(db).where('id', '=', id).executeTakeFirstOrThrow(notFound);
+    },
     { limit: CREATE_LIMIT },
   );
 }

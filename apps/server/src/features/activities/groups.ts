@@ -9,12 +9,11 @@ import type { Context } from '../../context';
 import { paginate } from '../../platform/database/queries';
 import type { Db, Tables } from '../../platform/database/tables';
 import type { WithDates } from '../../platform/http/handler';
-import { newId } from '../../platform/ids';
-import { assertMayPost, findUser, personIn } from '../accounts/users';
+import { findUser, personIn } from '../accounts/users';
 import { createGroupRoom, isMember, joinRoom, leaveRoom } from '../chats/rooms';
 import { visibleTo } from '../content/content';
 import { deleteOwnPost } from '../content/deletion';
-import { screenText } from '../moderation/screening';
+import { publish, sentBefore } from '../content/posts';
 import { fromCursor, toCursor, type Place } from './cursors';
 
 const CREATE_LIMIT = { max: 10, perSec: 3600 };
@@ -77,31 +76,26 @@ async function listGroups(
 }
 
 export function handleGroups(context: Context): void {
-  const { http, db, clock } = context;
+  const { http, db } = context;
 
   http.handle(activityRoutes.groups, ({ viewer, query }) => listGroups(db, viewer.id, query));
   http.handle(activityRoutes.group, ({ viewer, params }) => findGroup(db, viewer.id, params.id));
 
   http.handle(
     activityRoutes.createGroup,
-    ({ viewer, body }) =>
-      db.transaction().execute(async (trx) => {
-        await assertMayPost(clock, trx, viewer.id);
-        const id = newId();
-        await createGroupRoom(trx, id, body.name);
+    async ({ viewer: { id: authorId }, body }) => {
+      const findSent = sentBefore('groups', authorId, body.clientId);
+      const draft = { targetType: 'group', authorId, text: groupText(body), findSent } as const;
+      const id = await publish(context, draft, async (trx, row) => {
+        await createGroupRoom(trx, row.id, body.name);
         await trx
           .insertInto('groups')
-          .values({ ...body, id, ownerId: viewer.id, createdAt: clock.now() })
+          .values({ ...body, ...row, ownerId: authorId })
           .execute();
-        await joinRoom(trx, id, viewer.id);
-        await screenText(context, trx, {
-          targetType: 'group',
-          targetId: id,
-          authorId: viewer.id,
-          text: groupText(body),
-        });
-        return findGroup(trx, viewer.id, id);
-      }),
+        await joinRoom(trx, row.id, authorId);
+      });
+      return findGroup(db, authorId, id);
+    },
     { limit: CREATE_LIMIT },
   );
 

@@ -14,6 +14,7 @@ declare module '../../platform/database/tables' {
       description: string;
       /** Kept by a trigger on `roomMembers`. */
       memberCount: Generated<number>;
+      clientId: string | null;
       visibility: Generated<Visibility>;
       createdAt: Date;
     };
@@ -24,6 +25,7 @@ declare module '../../platform/database/tables' {
       title: string;
       startsAt: Date;
       place: string;
+      clientId: string | null;
       visibility: Generated<Visibility>;
       createdAt: Date;
     };

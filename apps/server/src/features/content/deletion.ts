@@ -1,20 +1,12 @@
 import { notFound } from '@lcs/contracts/refusal';
 import { sql } from 'kysely';
 import type { Db } from '../../platform/database/tables';
-
-const AUTHOR_COLUMNS = {
-  polls: 'authorId',
-  answers: 'authorId',
-  groups: 'ownerId',
-  events: 'authorId',
-} as const;
-
-type Deletable = keyof typeof AUTHOR_COLUMNS;
+import { AUTHOR_COLUMNS, type Authored } from './authors';
 
 /** Someone else's post answers `not_found`. A case about the post keeps its own copy of the words. */
 export async function deleteOwnPost(
   db: Db,
-  table: Deletable,
+  table: Authored,
   id: string,
   authorId: string,
 ): Promise<Record<string, never>> {
@@ -28,6 +20,6 @@ export async function deleteOwnPost(
 }
 
 /** Makes a deletion wait for this transaction, which is about to add a row that refers to the post. */
-export async function delayDeletion(trx: Db, table: Deletable, id: string): Promise<void> {
+export async function delayDeletion(trx: Db, table: Authored, id: string): Promise<void> {
   await trx.selectFrom(table).select('id').where('id', '=', id).forKeyShare().execute();
 }

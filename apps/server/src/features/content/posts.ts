@@ -1,6 +1,6 @@
 import type { TargetType, Visibility } from '@lcs/contracts/api/content';
 import type { Post } from '@lcs/contracts/api/posts';
-import type { Generated } from 'kysely';
+import { sql, type Generated } from 'kysely';
 import type { Context } from '../../context';
 import { lockName, searchText } from '../../platform/database/queries';
 import type { Db } from '../../platform/database/tables';
@@ -8,13 +8,17 @@ import type { RouteOptions } from '../../platform/http/handler';
 import { newId } from '../../platform/ids';
 import { assertMayPost } from '../accounts/users';
 import { screenText } from '../moderation/screening';
+import { AUTHOR_COLUMNS, type Authored } from './authors';
 
 type PostText = Pick<Post, 'title' | 'description'>;
 
-interface NewPost extends PostText {
+interface NewRow {
   id: string;
-  search: string;
   createdAt: Date;
+}
+
+interface NewPost extends NewRow, PostText {
+  search: string;
 }
 
 /** The columns that job posts, listings and projects share. */
@@ -22,12 +26,14 @@ export interface PostColumns extends NewPost {
   visibility: Generated<Visibility>;
 }
 
-interface Draft {
+type FindSent = (trx: Db) => Promise<{ id: string } | undefined>;
+
+interface Draft<Text> {
   targetType: TargetType;
   authorId: string;
-  text: PostText;
+  text: Text;
   /** Finds the post that an earlier try of this same draft made. */
-  findSent?: (trx: Db) => Promise<{ id: string } | undefined>;
+  findSent?: FindSent;
 }
 
 export const POSTING_LIMIT: RouteOptions = { limit: { max: 120, perSec: 3600 } };
@@ -36,23 +42,47 @@ export function wordsOf({ title, description }: PostText): string {
   return `${title}\n${description}`.trim();
 }
 
-/** Checks the author, then stores a post with `insert` and screens its words. Returns its id. */
-export async function publishPost(
+/** A draft's `findSent`, for a table whose `clientId` is unique per author. */
+export function sentBefore(table: Authored, authorId: string, clientId?: string): FindSent {
+  return async (trx) =>
+    clientId === undefined
+      ? undefined
+      : trx
+          .selectFrom(table)
+          .select('id')
+          .where(sql.ref(AUTHOR_COLUMNS[table]), '=', authorId)
+          .where('clientId', '=', clientId)
+          .executeTakeFirst();
+}
+
+/** Checks the author, then stores something with `insert` and screens its words. Returns its id. */
+export function publish(
   context: Context,
-  { targetType, authorId, text, findSent }: Draft,
-  insert: (trx: Db, post: NewPost) => Promise<unknown>,
+  { targetType, authorId, text, findSent }: Draft<string>,
+  insert: (trx: Db, row: NewRow) => Promise<unknown>,
 ): Promise<string> {
   const { db, clock } = context;
-  const { title, description } = text;
-  const id = newId();
   return db.transaction().execute(async (trx) => {
     await lockName(trx, `posting:${authorId}`);
     const sent = await findSent?.(trx);
     if (sent) return sent.id;
     await assertMayPost(clock, trx, authorId);
-    const search = searchText(title, description);
-    await insert(trx, { id, title, description, search, createdAt: clock.now() });
-    await screenText(context, trx, { targetType, targetId: id, authorId, text: wordsOf(text) });
+    const id = newId();
+    await insert(trx, { id, createdAt: clock.now() });
+    await screenText(context, trx, { targetType, targetId: id, authorId, text });
     return id;
   });
+}
+
+/** `publish` for what has a title and a description, and can be searched by them. */
+export function publishPost(
+  context: Context,
+  draft: Draft<PostText>,
+  insert: (trx: Db, post: NewPost) => Promise<unknown>,
+): Promise<string> {
+  const { title, description } = draft.text;
+  const words = { title, description, search: searchText(title, description) };
+  return publish(context, { ...draft, text: wordsOf(words) }, (trx, row) =>
+    insert(trx, { ...row, ...words }),
+  );
 }

@@ -7,7 +7,7 @@ import type { Db, Tables } from '../../platform/database/tables';
 import type { WithDates } from '../../platform/http/handler';
 import { labelUser, personIn } from '../accounts/users';
 import { liveFor, visibleTo } from '../content/content';
-import { POSTING_LIMIT, publishPost } from '../content/posts';
+import { POSTING_LIMIT, publishPost, sentBefore } from '../content/posts';
 
 type Job = WithDates<JobPost>;
 
@@ -60,14 +60,7 @@ export function addJobPosts(context: Context): void {
   http.handle(
     jobRoutes.create,
     async ({ viewer, body }) => {
-      const { clientId = null } = body;
-      const findSent = (trx: Db): Promise<{ id: string } | undefined> =>
-        trx
-          .selectFrom('jobPosts')
-          .select('id')
-          .where('ownerId', '=', viewer.id)
-          .where('clientId', '=', clientId)
-          .executeTakeFirst();
+      const findSent = sentBefore('jobPosts', viewer.id, body.clientId);
       const draft = { targetType: 'job', authorId: viewer.id, text: body, findSent } as const;
       const id = await publishPost(context, draft, async (trx, post) => {
         await trx

@@ -9,7 +9,7 @@ import type { Db, Tables } from '../../platform/database/tables';
 import type { WithDates } from '../../platform/http/handler';
 import { findUser, personIn } from '../accounts/users';
 import { liveFor, visibleTo } from '../content/content';
-import { POSTING_LIMIT, publishPost } from '../content/posts';
+import { POSTING_LIMIT, publishPost, sentBefore } from '../content/posts';
 import { attachMedia, setMediaPublic } from '../media/attachments';
 import { PHOTO_FILE, publicUrl, signedUrl, THUMBNAIL_FILE } from '../media/files';
 
@@ -87,14 +87,7 @@ export function addListings(context: Context): void {
   http.handle(
     marketRoutes.create,
     async ({ viewer, body }) => {
-      const { clientId = null } = body;
-      const findSent = (trx: Db): Promise<{ id: string } | undefined> =>
-        trx
-          .selectFrom('listings')
-          .select('id')
-          .where('sellerId', '=', viewer.id)
-          .where('clientId', '=', clientId)
-          .executeTakeFirst();
+      const findSent = sentBefore('listings', viewer.id, body.clientId);
       const draft = { targetType: 'listing', authorId: viewer.id, text: body, findSent } as const;
       const id = await publishPost(context, draft, async (trx, post) => {
         await attachMedia(trx, {

@@ -1,26 +1,29 @@
-import { pollRoutes } from '@lcs/contracts/api/polls';
+import { pollRoutes, type Answer } from '@lcs/contracts/api/polls';
 import { notFound } from '@lcs/contracts/refusal';
+import type { SelectQueryBuilder } from 'kysely';
 import type { Context } from '../../context';
 import { paginate } from '../../platform/database/queries';
-import { newId } from '../../platform/ids';
-import { assertMayPost, personIn } from '../accounts/users';
+import type { Db, Tables } from '../../platform/database/tables';
+import type { WithDates } from '../../platform/http/handler';
+import { findUser, personIn } from '../accounts/users';
 import { visibleTo } from '../content/content';
 import { delayDeletion, deleteOwnPost } from '../content/deletion';
-import { screenText } from '../moderation/screening';
+import { publish, sentBefore } from '../content/posts';
 import { notify } from '../notices/notify';
 import { assertOpen, findPoll } from './polls';
 
 const ANSWER_LIMIT = { max: 20, perSec: 600 };
+
+function selectAnswers(db: Db): SelectQueryBuilder<Tables, 'answers', WithDates<Answer>> {
+  return db.selectFrom('answers').selectAll().select(personIn('answers.authorId').as('author'));
+}
 
 export function handleAnswers(context: Context): void {
   const { http, db, clock } = context;
 
   http.handle(pollRoutes.answers, async ({ viewer, params, query }) => {
     await findPoll(clock, db, viewer.id, params.id);
-    const answers = db
-      .selectFrom('answers')
-      .selectAll()
-      .select(personIn('answers.authorId').as('author'))
+    const answers = selectAnswers(db)
       .where('pollId', '=', params.id)
       .where(visibleTo(viewer.id, 'answers', 'authorId'));
     return paginate(answers, query);
@@ -32,34 +35,28 @@ export function handleAnswers(context: Context): void {
 
   http.handle(
     pollRoutes.answer,
-    ({ viewer: { id: authorId }, params, body: { text } }) =>
-      db.transaction().execute(async (trx) => {
-        await delayDeletion(trx, 'polls', params.id);
-        const question = await findPoll(clock, trx, authorId, params.id);
+    async ({ viewer: { id: authorId }, params: { id: pollId }, body }) => {
+      const findSent = sentBefore('answers', authorId, body.clientId);
+      const draft = { targetType: 'answer', authorId, text: body.text, findSent } as const;
+      const id = await publish(context, draft, async (trx, row) => {
+        await delayDeletion(trx, 'polls', pollId);
+        const question = await findPoll(clock, trx, authorId, pollId);
         if (question.kind !== 'question') throw notFound();
         assertOpen(question);
-        await assertMayPost(clock, trx, authorId);
-        const answer = await trx
+        await trx
           .insertInto('answers')
-          .values({ id: newId(), pollId: question.id, authorId, text, createdAt: clock.now() })
-          .returningAll()
-          .returning(personIn('answers.authorId').as('author'))
-          .executeTakeFirstOrThrow();
-        await screenText(context, trx, {
-          targetType: 'answer',
-          targetId: answer.id,
-          authorId,
-          text,
+          .values({ ...body, ...row, pollId, authorId })
+          .execute();
+        if (question.authorId === authorId) return;
+        await notify(context, trx, {
+          userId: question.authorId,
+          kind: 'question_answered',
+          params: { name: (await findUser(trx, authorId)).name, personId: authorId },
+          link: `/polls/${pollId}`,
         });
-        if (question.authorId !== authorId)
-          await notify(context, trx, {
-            userId: question.authorId,
-            kind: 'question_answered',
-            params: { name: answer.author.name, personId: authorId },
-            link: `/polls/${question.id}`,
-          });
-        return answer;
-      }),
+      });
+      return selectAnswers(db).where('id', '=', id).executeTakeFirstOrThrow(notFound);
+    },
     { limit: ANSWER_LIMIT },
   );
 }

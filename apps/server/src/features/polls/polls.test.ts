@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { moderationRoutes } from '@lcs/contracts/api/moderation';
 import { noticeRoutes } from '@lcs/contracts/api/notices';
 import { pollRoutes } from '@lcs/contracts/api/polls';
@@ -88,6 +89,21 @@ it('takes answers to a question, tells its author, and takes no vote', async () 
   expect(await outcome(reply(helper, (await startPoll(asker)).id))).toMatchObject({
     code: 'not_found',
   });
+});
+
+it('makes one question, one answer and one notice when each is sent twice', async () => {
+  const [asker, helper] = [await world.citizen(), await world.citizen()];
+  const clientId = randomUUID();
+  const body = { kind: 'question', question: 'متى؟', clientId } as const;
+  const [first, again] = await Promise.all(
+    [1, 2].map(() => asker.call(pollRoutes.create, { body })),
+  );
+  expect(again?.id).toBe(first?.id);
+  const answer = { params: { id: first!.id }, body: { text: 'غدًا', clientId } };
+  await Promise.all([1, 2].map(() => helper.call(pollRoutes.answer, answer)));
+  expect((await read(asker, first!.id)).answerCount).toBe(1);
+  const notices = (await asker.call(noticeRoutes.list)).items;
+  expect(notices.filter(({ kind }) => kind === 'question_answered')).toHaveLength(1);
 });
 
 it('hides a reported answer, and keeps a question from someone its author blocked', async () => {

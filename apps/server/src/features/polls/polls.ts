@@ -7,11 +7,10 @@ import { badgeCount } from '../../platform/database/counts';
 import { mapPage, paginate } from '../../platform/database/queries';
 import type { Db, Tables } from '../../platform/database/tables';
 import type { WithDates } from '../../platform/http/handler';
-import { newId } from '../../platform/ids';
-import { assertMayPost, personIn } from '../accounts/users';
+import { personIn } from '../accounts/users';
 import { visibleTo } from '../content/content';
 import { delayDeletion, deleteOwnPost } from '../content/deletion';
-import { screenText } from '../moderation/screening';
+import { publish, sentBefore } from '../content/posts';
 
 const CREATE_LIMIT = { max: 20, perSec: 3600 };
 const VOTE_LIMIT = { max: 120, perSec: 60 };
@@ -77,25 +76,21 @@ export function handlePolls(context: Context): void {
 
   http.handle(
     pollRoutes.create,
-    ({ viewer, body }) =>
-      db.transaction().execute(async (trx) => {
-        const closesAt = body.closesAt ? new Date(body.closesAt) : null;
+    async ({ viewer: { id: authorId }, body }) => {
+      const closesAt = body.closesAt ? new Date(body.closesAt) : null;
+      const options = body.kind === 'poll' ? body.options : [];
+      const poll = { ...body, authorId, options, closesAt, votes: options.map(() => 0) };
+      const findSent = sentBefore('polls', authorId, body.clientId);
+      const draft = { targetType: 'poll', authorId, text: pollText(poll), findSent } as const;
+      const id = await publish(context, draft, async (trx, row) => {
         if (closesAt && closesAt <= clock.now()) throw invalid('closesAt', 'must_be_future');
-        await assertMayPost(clock, trx, viewer.id);
-        const options = body.kind === 'poll' ? body.options : [];
-        const poll = { ...body, id: newId(), authorId: viewer.id, options, closesAt };
         await trx
           .insertInto('polls')
-          .values({ ...poll, votes: options.map(() => 0), createdAt: clock.now() })
+          .values({ ...poll, ...row })
           .execute();
-        await screenText(context, trx, {
-          targetType: 'poll',
-          targetId: poll.id,
-          authorId: viewer.id,
-          text: pollText(poll),
-        });
-        return findPoll(clock, trx, viewer.id, poll.id);
-      }),
+      });
+      return findPoll(clock, db, authorId, id);
+    },
     { limit: CREATE_LIMIT },
   );
 

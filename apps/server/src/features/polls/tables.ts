@@ -14,6 +14,7 @@ declare module '../../platform/database/tables' {
       /** A count for each option. It outlives a voter's account, so a result never changes. */
       votes: number[];
       closesAt: Date | null;
+      clientId: string | null;
       visibility: Generated<Visibility>;
       createdAt: Date;
     };
@@ -23,6 +24,7 @@ declare module '../../platform/database/tables' {
       pollId: string;
       authorId: string;
       text: string;
+      clientId: string | null;
       visibility: Generated<Visibility>;
       createdAt: Date;
     };

@@ -3,10 +3,9 @@ import { invalid, notFound } from '@lcs/contracts/refusal';
 import type { Context } from '../../context';
 import { account, openAccounts } from '../../ledger/accounts';
 import { matchesSearch, paginate } from '../../platform/database/queries';
-import type { Db } from '../../platform/database/tables';
 import { areBlocked } from '../accounts/users';
 import { liveFor } from '../content/content';
-import { POSTING_LIMIT, publishPost } from '../content/posts';
+import { POSTING_LIMIT, publishPost, sentBefore } from '../content/posts';
 import { findProject, QUEUE_CHANGED, selectProjects, wasApproved } from './records';
 
 export function addProposals(context: Context): void {
@@ -41,12 +40,7 @@ export function addProposals(context: Context): void {
     async ({ viewer, body }) => {
       const closesAt = new Date(body.closesAt);
       if (closesAt <= clock.now()) throw invalid('closesAt', 'must_be_future');
-      const findSent = (trx: Db): Promise<{ id: string } | undefined> =>
-        trx
-          .selectFrom('projects')
-          .select('id')
-          .where((eb) => eb('ownerId', '=', viewer.id).and('clientId', '=', body.clientId ?? null))
-          .executeTakeFirst();
+      const findSent = sentBefore('projects', viewer.id, body.clientId);
       const draft = { targetType: 'project', authorId: viewer.id, text: body, findSent } as const;
       const id = await publishPost(context, draft, async (trx, post) => {
         await trx
