@@ -57,12 +57,13 @@ test('acceptance 10: with location denied, SOS shows the address field and the c
   await expect(page.getByRole('button', { name: 'اتصل بالرقم 1412' })).toBeVisible();
   await page.getByRole('textbox', { name: 'العنوان' }).fill('طرابلس، شارع النصر');
   await press(page, 'أرسل العنوان');
-  await expect(shown(page, 'أُرسل طلبك')).toBeVisible();
+  await expect(shown(page, 'تم إرسال طلبك')).toBeVisible();
 
   await page.context().setOffline(true);
   await expect(shown(page, 'لا يوجد اتصال بالإنترنت')).toBeVisible();
   await page.context().setOffline(false);
   await press(page, 'إلغاء الطلب');
+  await press(page.getByRole('dialog'), 'إلغاء الطلب');
   await expect(shown(page, 'ألغيت هذا الطلب')).toBeVisible();
 });
 

@@ -5,7 +5,7 @@ export const ambulance = {
   sos: { en: 'Call an ambulance', ar: 'اطلب الإسعاف' },
   sosHelp: { en: 'Free. One tap sends your location.', ar: 'مجانًا. لمسة واحدة ترسل موقعك.' },
   states: {
-    sent: { en: 'Your request was sent', ar: 'أُرسل طلبك' },
+    sent: { en: 'Your request was sent', ar: 'تم إرسال طلبك' },
     dispatched: { en: 'An ambulance is on its way', ar: 'الإسعاف في الطريق إليك' },
     arrived: { en: 'The ambulance has arrived', ar: 'وصلت سيارة الإسعاف' },
     closed: { en: 'This request is closed', ar: 'أُغلق هذا الطلب' },
@@ -32,6 +32,7 @@ export const ambulance = {
   sendDetails: { en: 'Send these details', ar: 'أرسل هذه التفاصيل' },
   detailsSent: { en: 'The dispatcher has your details.', ar: 'وصلت التفاصيل إلى غرفة الإسعاف.' },
   cancel: { en: 'Cancel the request', ar: 'إلغاء الطلب' },
+  cancelWarning: { en: 'No ambulance will come to you.', ar: 'لن تأتيك سيارة إسعاف.' },
   callHeading: { en: 'Emergency numbers', ar: 'أرقام الطوارئ' },
   call: { en: 'Call {{number}}', ar: 'اتصل بالرقم {{number}}' },
   cannotDial: {

@@ -1,7 +1,7 @@
 import { formatTime, metaLine } from '@lcs/client/format';
 import { useIsOnline } from '@lcs/client/queries';
 import { STATUSES } from '@lcs/client/statuses';
-import { useNow } from '@lcs/client/useNow';
+import { useServerNow } from '@lcs/client/useNow';
 import {
   CALL_NOW_AFTER_SEC,
   isOpenRequest,
@@ -16,6 +16,8 @@ import { useTranslation } from 'react-i18next';
 import { cancelSos, useLatestRequest, useSosAttempt } from '../../api/ambulance/sos';
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
+import { confirm } from '../../components/common/confirm';
+import { Text } from '../../components/common/Text';
 import { toastError } from '../../components/common/toasts';
 import { Screen } from '../../components/layout/Screen';
 import { RowCard } from '../../components/list/ListRow';
@@ -34,7 +36,8 @@ function RequestStatus({ request }: { request: AmbulanceRequest }): ReactNode {
       icon={Ambulance}
       tone={STATUSES[status].tone}
       title={t(`ambulance.states.${status}`)}
-      meta={metaLine(formatTime(createdAt), lat !== null && t('ambulance.positionSent'), address)}
+      meta={metaLine(formatTime(createdAt), lat !== null && t('ambulance.positionSent'))}
+      detail={address !== null && <Text variant="caption">{address}</Text>}
     />
   );
 }
@@ -45,10 +48,17 @@ export function AmbulanceScreen(): ReactNode {
   const { stage } = useSosAttempt();
   const latest = useLatestRequest();
   const open = latest && isOpenRequest(latest) ? latest : undefined;
-  const ageMs = useNow() - Date.parse(latest?.createdAt ?? '');
+  const ageMs = useServerNow() - Date.parse(latest?.createdAt ?? '');
   const isUnanswered = open?.status === 'sent' && ageMs >= CALL_NOW_AFTER_SEC * SECOND_MS;
   const cancel = useMutation({ mutationFn: () => cancelSos(open?.id), onError: toastError });
   const canCancel = isOnline && (open || stage === 'locating' || stage === 'sending');
+
+  // The button rides above the keyboard, just where a hurried thumb looks for Send.
+  async function askToCancel(): Promise<void> {
+    const label = t('ambulance.cancel');
+    const question = { title: label, message: t('ambulance.cancelWarning'), action: label };
+    if (!open || (await confirm({ ...question, danger: true }))) cancel.mutate();
+  }
 
   return (
     <Screen
@@ -59,7 +69,7 @@ export function AmbulanceScreen(): ReactNode {
             kind="secondary"
             label={t('ambulance.cancel')}
             busy={cancel.isPending}
-            onPress={cancel.mutate}
+            onPress={askToCancel}
             style={{ minHeight: CANCEL_HEIGHT }}
           />
         )
@@ -70,7 +80,7 @@ export function AmbulanceScreen(): ReactNode {
         <RequestStatus request={latest} />
       )}
       <Banner tone="red" text={isUnanswered && t('ambulance.callNow')} />
-      <EmergencyCalls urgent={!isOnline || isUnanswered} />
+      <EmergencyCalls urgent={!isOnline || isUnanswered || (!open && stage === 'failed')} />
       <RequestDetails open={open} isOnline={isOnline} />
     </Screen>
   );

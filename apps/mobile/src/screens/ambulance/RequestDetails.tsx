@@ -75,6 +75,7 @@ export function RequestDetails({
       <TextField label={t('ambulance.note')} maxLength={MAX_NOTE_LENGTH} {...form.field('note')} />
       <SubmitButton
         form={form}
+        disabled={open && !`${form.values.address}${form.values.note}`.trim()}
         label={t(open ? 'ambulance.sendDetails' : 'ambulance.sendAddress')}
       />
     </>
