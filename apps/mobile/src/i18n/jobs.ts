@@ -83,6 +83,7 @@ export const jobs = {
     ar: 'السلام عليكم، أودّ التقدّم لوظيفة «{{title}}».',
   },
   sendApplication: { en: 'Send application', ar: 'أرسل الطلب' },
+  applied: { en: 'Applied', ar: 'تم التقديم' },
   yourApplication: { en: 'Your application', ar: 'طلبك' },
   applicants: { en: 'Applicants', ar: 'المتقدّمون' },
   newApplicant: { en: 'New', ar: 'طلب جديد' },

@@ -1,4 +1,3 @@
-import { useSchemaForm } from '@lcs/client/form';
 import { jobRoutes, type JobPost } from '@lcs/contracts/api/jobs';
 import Send from 'lucide-react-native/icons/send';
 import { useState, type ReactNode } from 'react';
@@ -8,6 +7,7 @@ import { Button } from '../../components/common/Button';
 import { Sheet } from '../../components/common/Sheet';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { TextField } from '../../components/forms/TextField';
+import { useDraftForm } from '../../hooks/useDraftForm';
 import { useOpenLink } from '../../hooks/useOpenLink';
 
 export function ApplyButton({ job }: { job: JobPost }): ReactNode {
@@ -15,7 +15,7 @@ export function ApplyButton({ job }: { job: JobPost }): ReactNode {
   const openLink = useOpenLink();
   const [isOpen, setOpen] = useState(false);
   const apply = useJobAction(jobRoutes.apply);
-  const form = useSchemaForm({
+  const form = useDraftForm(`application:${job.id}`, {
     schema: jobRoutes.apply.body,
     initial: { message: t('jobs.greeting', { title: job.title }) },
     async onSubmit(body) {

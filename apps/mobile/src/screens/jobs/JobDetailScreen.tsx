@@ -7,12 +7,12 @@ import { useTranslation } from 'react-i18next';
 import { useJob, useJobAction } from '../../api/jobs/jobs';
 import { Button } from '../../components/common/Button';
 import { Card, Fact } from '../../components/common/Card';
-import { StatusTag } from '../../components/common/Pill';
-import { Row } from '../../components/layout/Stack';
+import { ButtonRow } from '../../components/layout/Stack';
 import { ChatButton } from '../../components/post/ChatButton';
 import { ConfirmButton } from '../../components/post/ConfirmButton';
 import { PostScreen } from '../../components/post/PostScreen';
 import { useOpenLink } from '../../hooks/useOpenLink';
+import { ApplicationTag } from './ApplicationTag';
 import { ApplyButton } from './ApplyButton';
 import { jobMove, salaryText } from './jobs.model';
 
@@ -21,24 +21,19 @@ function OwnerButtons({ job: { id, kind, status } }: { job: JobPost }): ReactNod
   const openLink = useOpenLink();
   const close = useJobAction(jobRoutes.close);
   return (
-    <Row>
+    <ButtonRow>
       {kind === 'need' && (
-        <Button
-          style={{ flex: 1 }}
-          label={t('jobs.applicants')}
-          onPress={() => openLink(`/jobs/${id}/applicants`)}
-        />
+        <Button label={t('jobs.applicants')} onPress={() => openLink(`/jobs/${id}/applicants`)} />
       )}
       {status === 'open' && (
         <ConfirmButton
           kind="secondary"
           label={t('jobs.close')}
-          style={{ flex: 1 }}
           warning={t('jobs.closeWarning')}
           onConfirm={() => close.mutateAsync({ params: { id } })}
         />
       )}
-    </Row>
+    </ButtonRow>
   );
 }
 
@@ -58,7 +53,7 @@ export function JobDetailScreen({ route }: StaticScreenProps<{ id: string }>): R
             {job.applicationStatus && (
               <Fact
                 label={t('jobs.yourApplication')}
-                value={<StatusTag status={job.applicationStatus} />}
+                value={<ApplicationTag status={job.applicationStatus} />}
               />
             )}
             <Fact label={t('jobs.sector')} value={t(`jobs.sectors.${job.sector}`)} />

@@ -10,13 +10,13 @@ import { Row } from '../../components/layout/Stack';
 import { RowCard } from '../../components/list/ListRow';
 import { shownStatus } from '../../components/post/PostScreen';
 import { useOpenLink } from '../../hooks/useOpenLink';
+import { ApplicationTag } from './ApplicationTag';
 import { salaryText } from './jobs.model';
 
 export function JobRow({ job, isMine }: { job: JobPost; isMine?: boolean }): ReactNode {
   const { t } = useTranslation();
   const openLink = useOpenLink();
   const isNeed = job.kind === 'need';
-  const status = isMine ? shownStatus(job, job.status) : job.applicationStatus;
   return (
     <RowCard
       icon={isNeed ? Briefcase : Wrench}
@@ -33,7 +33,8 @@ export function JobRow({ job, isMine }: { job: JobPost; isMine?: boolean }): Rea
           <Text variant="label" ink="accent">
             {salaryText(t, job)}
           </Text>
-          {status && <StatusTag status={status} />}
+          {isMine && <StatusTag status={shownStatus(job, job.status)} />}
+          {job.applicationStatus && <ApplicationTag status={job.applicationStatus} />}
         </Row>
       }
     />

@@ -5,10 +5,10 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMyApplications, useMyJobs } from '../../api/jobs/jobs';
 import { FilterChips } from '../../components/common/Chips';
-import { StatusTag } from '../../components/common/Pill';
 import { RowCard } from '../../components/list/ListRow';
 import { ListScreen } from '../../components/list/ListScreen';
 import { useOpenLink } from '../../hooks/useOpenLink';
+import { ApplicationTag } from './ApplicationTag';
 import { JobRow } from './JobRow';
 
 const VIEWS = ['myPosts', 'myApplications'] as const;
@@ -22,7 +22,7 @@ export function MyJobsScreen(): ReactNode {
   const options = VIEWS.map((value) => ({ value, label: t(`jobs.${value}`) }));
   const frame = {
     title: t('jobs.mine'),
-    header: <FilterChips options={options} value={view} onChange={setView} />,
+    controls: <FilterChips options={options} value={view} onChange={setView} />,
   };
   return view === 'myPosts' ? (
     <ListScreen
@@ -41,7 +41,7 @@ export function MyJobsScreen(): ReactNode {
           icon={Send}
           title={jobTitle}
           meta={formatDay(createdAt)}
-          trailing={<StatusTag status={status} />}
+          trailing={<ApplicationTag status={status} />}
           onPress={() => openLink(`/jobs/${jobId}`)}
         />
       )}

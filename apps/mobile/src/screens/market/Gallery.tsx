@@ -1,4 +1,4 @@
-import { RADIUS, SIZE } from '@lcs/client/tokens';
+import { RADIUS } from '@lcs/client/tokens';
 import type { Listing } from '@lcs/contracts/api/market';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +6,9 @@ import { Touchable } from '../../components/common/Touchable';
 import { Row } from '../../components/layout/Stack';
 import { Photo } from '../../components/media/Photo';
 import { makeStyles } from '../../theme/theme';
+
+/** With its ring each is 48 wide, so six fit on the narrowest phone. */
+const THUMBNAIL = 40;
 
 /** One photo in full, over a row that chooses it. */
 export function Gallery({ photos, thumbnails }: Pick<Listing, 'photos' | 'thumbnails'>): ReactNode {
@@ -20,7 +23,7 @@ export function Gallery({ photos, thumbnails }: Pick<Listing, 'photos' | 'thumbn
     <>
       <Photo url={url} label={labelOf(chosen)} contentFit="contain" style={styles.photo} />
       {photos.length > 1 && (
-        <Row wrap gap="xs" role="radiogroup" aria-label={t('market.photos')}>
+        <Row wrap gap="none" role="radiogroup" aria-label={t('market.photos')}>
           {thumbnails.map((each, index) => (
             <Touchable
               key={index}
@@ -43,5 +46,5 @@ const useStyles = makeStyles(({ colors }) => ({
   photo: { width: '100%', aspectRatio: 4 / 3, borderRadius: RADIUS.card },
   choice: { padding: 2, borderWidth: 2, borderColor: 'transparent', borderRadius: RADIUS.card },
   chosen: { borderColor: colors.tones.accent },
-  thumbnail: { width: SIZE.target, height: SIZE.target },
+  thumbnail: { width: THUMBNAIL, height: THUMBNAIL },
 }));

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useListing, useListingAction } from '../../api/market/market';
 import { Card, Fact } from '../../components/common/Card';
-import { Row } from '../../components/layout/Stack';
+import { ButtonRow, Row } from '../../components/layout/Stack';
 import { ChatButton } from '../../components/post/ChatButton';
 import { ConfirmButton } from '../../components/post/ConfirmButton';
 import { PostScreen } from '../../components/post/PostScreen';
@@ -19,11 +19,10 @@ function SellerButtons({ listing: { id, status } }: { listing: Listing }): React
   const remove = useListingAction(marketRoutes.remove);
   const leave = useLeaveDeleted();
   return (
-    <Row>
+    <ButtonRow>
       {status === 'active' && (
         <ConfirmButton
           label={t('market.markSold')}
-          style={{ flex: 1 }}
           warning={t('market.markSoldWarning')}
           onConfirm={() => markSold.mutateAsync({ params: { id } })}
         />
@@ -31,11 +30,10 @@ function SellerButtons({ listing: { id, status } }: { listing: Listing }): React
       <ConfirmButton
         kind="caution"
         label={t('market.remove')}
-        style={{ flex: 1 }}
         warning={t('market.removeWarning')}
         onConfirm={() => remove.mutateAsync({ params: { id } }).then(leave)}
       />
-    </Row>
+    </ButtonRow>
   );
 }
 

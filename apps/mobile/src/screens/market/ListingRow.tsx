@@ -14,7 +14,7 @@ import { Photo } from '../../components/media/Photo';
 import { shownStatus } from '../../components/post/PostScreen';
 import { useOpenLink } from '../../hooks/useOpenLink';
 
-const THUMBNAIL = 84;
+const THUMBNAIL = 72;
 
 export function listingStatus({ status }: Listing): Status {
   return status === 'active' ? 'for_sale' : status;
