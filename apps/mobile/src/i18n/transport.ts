@@ -30,7 +30,7 @@ export const transport = {
     pickup: { en: 'Start from my location', ar: 'انطلق من موقعي' },
     dropoff: { en: 'Go to my location', ar: 'الوجهة هي موقعي' },
   },
-  km: { en: '{{km}} km', ar: '{{km}} كم' },
+  km: { en: '{{km}}\u00A0km', ar: '{{km}}\u00A0كم' },
   fromTo: { en: '{{from}} to {{to}}', ar: 'من {{from}} إلى {{to}}' },
   between: { en: 'Between {{from}} and {{to}}', ar: 'بين {{from}} و{{to}}' },
   estimate: { en: 'Estimated fare', ar: 'الأجرة التقديرية' },

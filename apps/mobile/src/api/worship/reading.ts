@@ -1,4 +1,5 @@
 import { call } from '@lcs/client/call';
+import { serverNow } from '@lcs/client/serverClock';
 import { worshipRoutes, type QuranProgress } from '@lcs/contracts/api/worship';
 import { savedStore } from '../../storage/savedStore';
 
@@ -23,7 +24,10 @@ function withMarks(bookmarks: number[], marks: Record<number, boolean>): number[
 }
 
 export function noteRead(page: number): void {
-  useReading.setState({ lastPage: page, unsentRead: { page, at: new Date().toISOString() } });
+  useReading.setState({
+    lastPage: page,
+    unsentRead: { page, at: new Date(serverNow()).toISOString() },
+  });
 }
 
 export function setBookmark(page: number, isMarked: boolean): void {

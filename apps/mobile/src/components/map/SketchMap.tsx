@@ -150,7 +150,7 @@ const useStyles = makeStyles(({ colors }) => ({
   label: { position: 'absolute', width: '100%' },
   zoom: {
     position: 'absolute',
-    top: SPACE.sm,
+    bottom: SPACE.sm,
     end: SPACE.sm,
     flexDirection: 'row',
     gap: SPACE.xs,

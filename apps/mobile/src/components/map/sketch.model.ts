@@ -24,6 +24,8 @@ export interface Viewport extends Point {
 export const MAP_HEIGHT = 240;
 export const LABEL = { width: 56, height: 20 };
 export const SPANS = { min: 0.02, first: 0.16, max: 18 };
+/** Keeps the outermost pins clear of the edges and the zoom buttons. */
+const ROOM = { tall: 2.2, wide: 1.1 };
 
 export function fitViewport(points: Point[]): Viewport {
   const range = (values: number[]): [middle: number, size: number] => {
@@ -37,7 +39,7 @@ export function fitViewport(points: Point[]): Viewport {
     lng,
     span: Math.min(
       SPANS.max,
-      Math.max(points.length > 1 ? SPANS.min : SPANS.first, height * 1.6, width * 1.1),
+      Math.max(points.length > 1 ? SPANS.min : SPANS.first, height * ROOM.tall, width * ROOM.wide),
     ),
   };
 }

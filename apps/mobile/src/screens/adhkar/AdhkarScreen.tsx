@@ -7,6 +7,7 @@ import { ADHKAR_TIMES } from '../../api/worship/reminders';
 import { useAdhkar, type AdhkarTime } from '../../api/worship/scripture';
 import { FilterChips } from '../../components/common/Chips';
 import { Loaded } from '../../components/common/Loaded';
+import { RowsSkeleton } from '../../components/common/Skeleton';
 import { Text } from '../../components/common/Text';
 import { Screen } from '../../components/layout/Screen';
 import { DhikrCard } from './DhikrCard';
@@ -37,7 +38,11 @@ export function AdhkarScreen(): ReactNode {
       <ReminderSettings time={time} />
       <Text variant="caption">{t('adhkar.tapToCount')}</Text>
       {/* Bundled, so being offline deserves no strip. */}
-      {cards ?? <Loaded query={query}>{() => null}</Loaded>}
+      {cards ?? (
+        <Loaded query={query} skeleton={<RowsSkeleton count={3} />}>
+          {() => null}
+        </Loaded>
+      )}
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { metaLine } from '@lcs/client/format';
+import { useIsOnline } from '@lcs/client/queries';
 import { errorText } from '@lcs/client/translations';
 import type { Driver } from '@lcs/contracts/api/drivers';
 import { Refusal } from '@lcs/contracts/refusal';
@@ -17,6 +18,7 @@ import { RowGroup } from '../../components/common/Card';
 import { Loaded } from '../../components/common/Loaded';
 import { StatusTag } from '../../components/common/Pill';
 import { Placard } from '../../components/common/Placard';
+import { RowsSkeleton } from '../../components/common/Skeleton';
 import { Text } from '../../components/common/Text';
 import { toastError } from '../../components/common/toasts';
 import { Screen } from '../../components/layout/Screen';
@@ -30,6 +32,7 @@ function DriverDesk({ driver }: { driver: Driver }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isOn } = useDriving();
+  const isOnline = useIsOnline();
   const toggle = useMutation({ mutationFn: setDriving, onError: toastError });
   const trips = useActiveTrips('driver');
   return (
@@ -71,7 +74,7 @@ function DriverDesk({ driver }: { driver: Driver }): ReactNode {
       {trips.map((trip) => (
         <TripCard key={trip.id} trip={trip} side="driver" />
       ))}
-      {isOn && <RideRequests driver={driver} />}
+      {isOn && isOnline && <RideRequests driver={driver} />}
       {!isOn && driver.active && trips.length === 0 && (
         <Placard
           icon={Radio}
@@ -98,7 +101,7 @@ export function DriverScreen(): ReactNode {
   const { t } = useTranslation();
   return (
     <Screen title={t('transport.driverMode')}>
-      <Loaded query={useDriver()}>
+      <Loaded query={useDriver()} skeleton={<RowsSkeleton count={3} />}>
         {(driver) => (driver ? <DriverDesk driver={driver} /> : <Registration />)}
       </Loaded>
     </Screen>

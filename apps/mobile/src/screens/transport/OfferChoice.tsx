@@ -13,6 +13,7 @@ import { Banner } from '../../components/common/Banner';
 import { RowGroup } from '../../components/common/Card';
 import { Icon } from '../../components/common/Icon';
 import { Loaded } from '../../components/common/Loaded';
+import { RowsSkeleton } from '../../components/common/Skeleton';
 import { Touchable } from '../../components/common/Touchable';
 import { Field } from '../../components/forms/Field';
 import { ListRow } from '../../components/list/ListRow';
@@ -50,7 +51,7 @@ export function OfferChoice({ from, to, mode, value, onChange, error }: Props): 
       hint={rows.length > 0 ? t(`transport.offerHints.${mode}`) : undefined}
       error={error}
     >
-      <Loaded query={query}>
+      <Loaded query={query} skeleton={<RowsSkeleton count={1} />}>
         {() =>
           rows.length === 0 ? (
             <Banner

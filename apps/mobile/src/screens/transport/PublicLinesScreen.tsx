@@ -1,3 +1,4 @@
+import { metaLine } from '@lcs/client/format';
 import type { PublicLine } from '@lcs/contracts/api/lines';
 import Bus from 'lucide-react-native/icons/bus';
 import { useState, type ReactNode } from 'react';
@@ -41,7 +42,7 @@ export function PublicLinesScreen(): ReactNode {
       <ListScreen
         title={t('transport.lines')}
         query={useLines(useBrowsedCity())}
-        header={
+        controls={
           <Row>
             <CitySwitch />
           </Row>
@@ -52,7 +53,7 @@ export function PublicLinesScreen(): ReactNode {
             icon={Bus}
             tone="amber"
             title={line.name}
-            meta={line.stops.map(({ name }) => name).join(' · ')}
+            meta={metaLine(...line.stops.map(({ name }) => name))}
             onPress={() => setShown({ line, isOpen: true })}
           >
             <Row wrap gap="xs">

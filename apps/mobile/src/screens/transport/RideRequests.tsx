@@ -8,6 +8,7 @@ import { useTripStep } from '../../api/transport/trips';
 import { Button } from '../../components/common/Button';
 import { Loaded } from '../../components/common/Loaded';
 import { Placard } from '../../components/common/Placard';
+import { RowsSkeleton } from '../../components/common/Skeleton';
 import { Text } from '../../components/common/Text';
 import { RowCard } from '../../components/list/ListRow';
 import { distanceText, fareText, journeyText } from './tripText';
@@ -47,7 +48,7 @@ function RequestCard({
 export function RideRequests({ driver }: { driver: Driver }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Loaded query={useRideRequests()}>
+    <Loaded query={useRideRequests()} skeleton={<RowsSkeleton count={1} />}>
       {(requests) =>
         requests.length === 0 ? (
           <Placard

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useActiveTrips } from '../../api/transport/trips';
 import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/layout/Screen';
-import { Row } from '../../components/layout/Stack';
+import { ButtonRow } from '../../components/layout/Stack';
 import { RideForm, useRideForm } from './RideForm';
 import { TripCard } from './TripCard';
 
@@ -17,13 +17,12 @@ export function TransportScreen(): ReactNode {
   const form = useRideForm(active);
   const title = t('home.sections.Transport');
   const links = (
-    <Row>
+    <ButtonRow>
       <Button
         kind="secondary"
         compact
         icon={Bus}
         label={t('transport.lines')}
-        style={{ flex: 1 }}
         onPress={() => navigation.navigate('PublicLines')}
       />
       <Button
@@ -31,10 +30,9 @@ export function TransportScreen(): ReactNode {
         compact
         icon={CarFront}
         label={t('transport.driverMode')}
-        style={{ flex: 1 }}
         onPress={() => navigation.navigate('Driver')}
       />
-    </Row>
+    </ButtonRow>
   );
   if (!active) return <RideForm title={title} links={links} form={form} />;
   return (

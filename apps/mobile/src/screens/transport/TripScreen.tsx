@@ -1,5 +1,5 @@
-import { formatDuration, metaLine, personName } from '@lcs/client/format';
-import { useNow } from '@lcs/client/useNow';
+import { formatDuration, personName } from '@lcs/client/format';
+import { useServerNow } from '@lcs/client/useNow';
 import { isActiveTrip, type Trip } from '@lcs/contracts/api/trips';
 import { SECOND_MS } from '@lcs/contracts/rules/calendar';
 import { formatPoint } from '@lcs/contracts/rules/geography';
@@ -30,8 +30,9 @@ function Searching({ until }: { until: string }): ReactNode {
   const { t } = useTranslation();
   return (
     <Banner
+      silent
       text={t('transport.searching', {
-        time: formatDuration((Date.parse(until) - useNow()) / SECOND_MS),
+        time: formatDuration((Date.parse(until) - useServerNow()) / SECOND_MS),
       })}
     />
   );
@@ -41,10 +42,7 @@ function TripDetails({ trip, side }: { trip: Trip; side: Side }): ReactNode {
   const { t } = useTranslation();
   const { id, status, cancelledBy, pickup, dropoff, driver, driverPosition } = trip;
   const other = side === 'driver' ? trip.rider : driver;
-  const vehicle =
-    side === 'rider' && driver
-      ? metaLine(t(`transport.vehicles.${driver.vehicleType}`), isolateLtr(driver.plate))
-      : undefined;
+  const vehicle = side === 'rider' ? driver : null;
   const pins = pinsOf({ pickup, dropoff, driver: driverPosition });
   return (
     <>
@@ -57,16 +55,31 @@ function TripDetails({ trip, side }: { trip: Trip; side: Side }): ReactNode {
         }
       />
       <PlaceMap around={pins} pins={pins} />
-      {other && <PersonRow person={other} meta={vehicle ?? t('transport.rider')} />}
-      {other && isActiveTrip(trip) && (
-        <ChatButton kind="secondary" userId={other.id} label={t(`transport.chatAs.${side}`)} />
+      {other && (
+        <PersonRow
+          person={other}
+          meta={vehicle ? t(`transport.vehicles.${vehicle.vehicleType}`) : t('transport.rider')}
+        />
       )}
       <Card icon={Route} title={journeyText(trip)}>
+        {vehicle && (
+          <Fact
+            label={t('transport.plate')}
+            value={
+              <Text variant="amount" selectable>
+                {isolateLtr(vehicle.plate)}
+              </Text>
+            }
+          />
+        )}
         <Fact label={t('transport.pickup')} value={isolateLtr(formatPoint(pickup))} />
         <Fact label={t('transport.dropoff')} value={isolateLtr(formatPoint(dropoff))} />
         <Fact total label={t('transport.estimate')} value={fareText(trip.fareEstimate)} />
-        <Text variant="caption">{t(`transport.cash.${side}`)}</Text>
+        {!cancelledBy && <Text variant="caption">{t(`transport.cash.${side}`)}</Text>}
       </Card>
+      {other && isActiveTrip(trip) && (
+        <ChatButton kind="secondary" userId={other.id} label={t(`transport.chatAs.${side}`)} />
+      )}
       {other && (
         <Button
           kind="secondary"
