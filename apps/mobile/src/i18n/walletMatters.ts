@@ -49,7 +49,7 @@ export const mistake = {
     ar: 'سيبقى المبلغ لدى المستلم، ولن تستطيع الإبلاغ عن هذا التحويل مرة أخرى.',
   },
   giveBack: { en: 'Return the money', ar: 'إعادة المبلغ' },
-  object: { en: 'Object', ar: 'اعتراض' },
+  object: { en: 'Object to the report', ar: 'الاعتراض على البلاغ' },
   objectHelp: {
     en: 'The money stays with you while staff review both sides. Reversing it then takes two of them.',
     ar: 'يبقى المبلغ لديك بينما يراجع موظفونا أقوال الطرفين، ولا يُعكس التحويل إلا بموافقة اثنين منهم.',
@@ -108,6 +108,11 @@ export const statement = {
   separatorHelp: {
     en: 'If Excel shows everything in one column, choose the other one.',
     ar: 'إن ظهرت البيانات كلها في عمود واحد، فاختر الفاصل الآخر.',
+  },
+  decimal: { en: 'Decimal mark', ar: 'العلامة العشرية' },
+  decimalHelp: {
+    en: 'If Excel does not add up the amounts, choose the other one.',
+    ar: 'إن لم يجمع Excel المبالغ، فاختر العلامة الأخرى.',
   },
   download: { en: 'Download the statement', ar: 'تنزيل الكشف' },
 } satisfies Strings;

@@ -87,6 +87,7 @@ export const statementQuery = z
     to: day,
     language: z.enum(LANGUAGES).default('ar'),
     separator: z.enum(['comma', 'semicolon']).default('comma'),
+    decimal: z.enum(['point', 'comma']).default('point'),
   })
   .refine(({ from, to }) => from <= to, { path: ['to'], error: 'range_reversed' });
 export type StatementQuery = z.infer<typeof statementQuery>;

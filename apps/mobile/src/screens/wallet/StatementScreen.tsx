@@ -1,5 +1,6 @@
 import { useSchemaForm } from '@lcs/client/form';
 import { useIsOnline } from '@lcs/client/queries';
+import { serverNow } from '@lcs/client/serverClock';
 import { statementQuery } from '@lcs/contracts/api/wallet';
 import { libyanDay } from '@lcs/contracts/rules/calendar';
 import Download from 'lucide-react-native/icons/download';
@@ -15,16 +16,20 @@ import { OfflineBlock } from './OfflineBlock';
 import { statementPeriods } from './wallet.model';
 
 const SEPARATORS = statementQuery.shape.separator.unwrap().options;
+const DECIMAL_EXAMPLES = [
+  { value: 'point', label: '12.5' },
+  { value: 'comma', label: '12,5' },
+];
 
 export function StatementScreen(): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const [now] = useState(() => new Date());
+  const [now] = useState(() => new Date(serverNow()));
   const periods = statementPeriods(libyanDay(now));
   const names = Object.keys(periods) as (keyof typeof periods)[];
   const form = useSchemaForm({
     schema: statementQuery,
-    initial: { ...periods.thisMonth, separator: 'comma' },
+    initial: { ...periods.thisMonth, separator: 'comma', decimal: 'point' },
     onSubmit: shareStatement,
   });
   // In January two periods are the same days, so the chip that was tapped is remembered.
@@ -64,6 +69,12 @@ export function StatementScreen(): ReactNode {
         hint={t('wallet.statement.separatorHelp')}
         options={SEPARATORS.map((value) => ({ value, label: t(`wallet.statement.${value}`) }))}
         {...form.field('separator')}
+      />
+      <ChoiceField
+        label={t('wallet.statement.decimal')}
+        hint={t('wallet.statement.decimalHelp')}
+        options={DECIMAL_EXAMPLES}
+        {...form.field('decimal')}
       />
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { pipeline, Readable } from 'node:stream';
-import { walletRoutes } from '@lcs/contracts/api/wallet';
-import type { Language, Phrase } from '@lcs/contracts/messages/phrase';
+import { walletRoutes, type StatementQuery } from '@lcs/contracts/api/wallet';
+import type { Phrase } from '@lcs/contracts/messages/phrase';
 import { TRANSACTION_NAMES, TRANSACTION_STATUS_NAMES } from '@lcs/contracts/messages/transactions';
 import { libyanDay, TIME_ZONE } from '@lcs/contracts/rules/calendar';
 import { formatAmount } from '@lcs/contracts/rules/money';
@@ -12,6 +12,7 @@ import { firstIdOf } from './periods';
 import { walkReceipts, type Receipt } from './receipts';
 
 const SEPARATORS = { comma: ',', semicolon: ';' };
+const DECIMAL_MARKS = { point: '.', comma: ',' };
 
 const BALANCE_NAMES = {
   balance: { en: 'Main balance', ar: 'الرصيد الأساسي' },
@@ -20,55 +21,67 @@ const BALANCE_NAMES = {
 
 const timeOfDay = new Intl.DateTimeFormat('en-GB', { timeZone: TIME_ZONE, timeStyle: 'medium' });
 
-/**
- * What a person wrote, made so that no spreadsheet runs it as a formula. A sheet that splits on
- * another separator starts a cell in the middle of the text, so those places are guarded too.
- */
-function inert(text: string | null | undefined): string {
-  return (text ?? '').replace(/(^|[,;\t\r\n])(?=[\s"]*[=+\-@＝＋－＠])/g, "$1'");
+/** A sheet that splits on another separator starts cells in the middle of the text too. */
+const FORMULA_START = /(^|[,;\t\r\n])(?=[\s"]*[=+\-@＝＋－＠])/g;
+const LOOKS_LIKE_A_VALUE = /^[^\p{L}']*\p{Nd}|^(true|false)$/iu;
+const INVISIBLE_MARK = '\u200E';
+
+/** What a person wrote, made so that no spreadsheet runs it, or reads `3/4` as a date. */
+function asText(text: string | null | undefined): string {
+  const inert = (text ?? '').replace(FORMULA_START, "$1'");
+  return LOOKS_LIKE_A_VALUE.test(inert) ? `${INVISIBLE_MARK}${inert}` : inert;
 }
 
 /** Ungrouped, so that a spreadsheet can add it up. */
-function plainDinars(amount: number): string {
-  return cleanTyped(formatAmount(amount));
+function asNumber(amount: number, { decimal }: StatementQuery): string {
+  // Where the other mark is the decimal one, 1.125 would be read as 1,125 and 1.1250 is not.
+  const figures = cleanTyped(formatAmount(amount)).replace(/\.\d{3}$/, '$&0');
+  return figures.replace('.', DECIMAL_MARKS[decimal]);
 }
 
-const COLUMNS: [heading: Phrase, cell: (receipt: Receipt, language: Language) => string][] = [
+const COLUMNS: [heading: Phrase, cell: (receipt: Receipt, format: StatementQuery) => string][] = [
   [{ en: 'Date', ar: 'التاريخ' }, ({ createdAt }) => libyanDay(createdAt)],
   [{ en: 'Time', ar: 'الوقت' }, ({ createdAt }) => timeOfDay.format(createdAt)],
   [{ en: 'Reference', ar: 'الرقم المرجعي' }, ({ ref }) => ref],
-  [{ en: 'Type', ar: 'النوع' }, ({ type }, language) => TRANSACTION_NAMES[type][language]],
-  [{ en: 'Name', ar: 'الاسم' }, ({ counterparty }) => inert(counterparty?.name)],
-  [{ en: 'Note', ar: 'الملاحظة' }, ({ note }) => inert(note)],
-  [{ en: 'In (LYD)', ar: 'وارد (د.ل)' }, ({ change }) => (change > 0 ? plainDinars(change) : '')],
-  [{ en: 'Out (LYD)', ar: 'صادر (د.ل)' }, ({ change }) => (change < 0 ? plainDinars(-change) : '')],
+  [{ en: 'Type', ar: 'النوع' }, ({ type }, { language }) => TRANSACTION_NAMES[type][language]],
+  [{ en: 'Name', ar: 'الاسم' }, ({ counterparty }) => asText(counterparty?.name)],
+  [{ en: 'Note', ar: 'الملاحظة' }, ({ note }) => asText(note)],
+  [
+    { en: 'In (LYD)', ar: 'وارد (د.ل)' },
+    ({ change }, format) => (change > 0 ? asNumber(change, format) : ''),
+  ],
+  [
+    { en: 'Out (LYD)', ar: 'صادر (د.ل)' },
+    ({ change }, format) => (change < 0 ? asNumber(-change, format) : ''),
+  ],
   [
     { en: 'Account', ar: 'الحساب' },
-    ({ accountId }, language) =>
+    ({ accountId }, { language }) =>
       BALANCE_NAMES[walletPartOf(accountId)?.field ?? 'balance'][language],
   ],
   [
     { en: 'Balance after (LYD)', ar: 'الرصيد بعد العملية (د.ل)' },
-    ({ balanceAfter }) => plainDinars(balanceAfter),
+    ({ balanceAfter }, format) => asNumber(balanceAfter, format),
   ],
   [
     { en: 'Status', ar: 'الحالة' },
-    ({ status }, language) => TRANSACTION_STATUS_NAMES[status][language],
+    ({ status }, { language }) => TRANSACTION_STATUS_NAMES[status][language],
   ],
 ];
 
 async function* rowsOf(
   receipts: AsyncIterable<Receipt>,
-  language: Language,
+  format: StatementQuery,
 ): AsyncGenerator<string[]> {
-  yield COLUMNS.map(([heading]) => heading[language]);
-  for await (const receipt of receipts) yield COLUMNS.map(([, cell]) => cell(receipt, language));
+  yield COLUMNS.map(([heading]) => heading[format.language]);
+  for await (const receipt of receipts) yield COLUMNS.map(([, cell]) => cell(receipt, format));
 }
 
 export function addStatements({ http, db }: Context): void {
   http.handle(
     walletRoutes.statement,
-    async ({ viewer, query: { from, to, language, separator }, reply }) => {
+    async ({ viewer, query, reply }) => {
+      const { from, to, separator } = query;
       const range = { from: await firstIdOf(db, from), before: await firstIdOf(db, to, 1) };
       const csv = stringify({
         // Without the mark, Excel reads the file in the system's code page and garbles Arabic.
@@ -77,7 +90,7 @@ export function addStatements({ http, db }: Context): void {
         record_delimiter: 'windows',
         quoted_match: /[\r\n]/,
       });
-      const rows = Readable.from(rowsOf(walkReceipts(db, viewer.id, range, 'asc'), language));
+      const rows = Readable.from(rowsOf(walkReceipts(db, viewer.id, range, 'asc'), query));
       // A failure destroys `csv`, which Fastify reports and ends the response on.
       pipeline(rows, csv, () => undefined);
       return reply
