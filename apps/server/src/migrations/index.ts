@@ -25,6 +25,7 @@ import sessionDevices from './024_session_devices';
 import postRetries from './025_post_retries';
 import proposalRetries from './026_proposal_retries';
 import communityRetries from './027_community_retries';
+import historyIndex from './028_history_index';
 
 /** Run in the order of their names. Once released, a migration never changes: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -55,4 +56,5 @@ export const MIGRATIONS: Record<string, string> = {
   '025_post_retries': postRetries,
   '026_proposal_retries': proposalRetries,
   '027_community_retries': communityRetries,
+  '028_history_index': historyIndex,
 };

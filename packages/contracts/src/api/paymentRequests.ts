@@ -8,6 +8,7 @@ export const REQUEST_LIFE_DAYS = 7;
 export const paymentRequest = z.object({
   id,
   isMine: z.boolean().describe('True when the caller is the one asking.'),
+  askerId: id,
   name: z.string().describe("The other person's. The asker sees it masked until it is paid."),
   amount: money,
   note: z.string().nullable(),

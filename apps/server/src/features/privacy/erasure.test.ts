@@ -32,6 +32,7 @@ import {
 import { signInAgain } from '../../testing/security';
 import { postedVideo } from '../../testing/videos';
 import { outcome, PIN, sharedWorld } from '../../testing/world';
+import { indexHistory } from '../wallet/historyIndex';
 
 // One story, in order: she uses everything, exports it, leaves, and thirty days pass.
 
@@ -40,6 +41,8 @@ const NOT_OF_A_CITIZEN = ['authenticators', 'banned_numbers', 'deletions'];
 const KEPT_BY_LAW = [
   'cashouts.account_name',
   'cashouts.iban',
+  'history_index.search_text',
+  'history_index.words',
   'mistakes.explanation',
   'transactions.note',
 ];
@@ -73,6 +76,8 @@ it('finds her in every declared table, so that a new one must join this story', 
   life = new FullLife(world, her, friend, friendsVideo.id);
   await life.live();
   await buildExport(her);
+  const tomorrow = { now: () => new Date(world.now.getTime() + DAY_MS) };
+  for (const { user } of [her, friend]) await indexHistory(world.context.db, tomorrow, user.id);
 
   const filled = (await columnsHolding(world.context, [her.user.id])).map(tableOf);
   expect(difference(declaredTables(world.context), filled).sort()).toEqual(NOT_OF_A_CITIZEN);

@@ -66,5 +66,7 @@ export function addLookUp(context: Context): void {
     staffFreezeReason: (await readWallet(context, params.id)).staffFreezeReason,
   }));
 
-  http.handle(oversightRoutes.history, ({ params, query }) => readHistory(db, params.id, query));
+  http.handle(oversightRoutes.history, ({ params, query }) =>
+    readHistory(context, params.id, query),
+  );
 }

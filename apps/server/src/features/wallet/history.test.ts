@@ -1,4 +1,6 @@
+import { accountRoutes } from '@lcs/contracts/api/accounts';
 import { giftRoutes } from '@lcs/contracts/api/gifts';
+import { privacyRoutes } from '@lcs/contracts/api/privacy';
 import { walletRoutes } from '@lcs/contracts/api/wallet';
 import { DAY_MS, HOUR_MS } from '@lcs/contracts/rules/calendar';
 import { dinars } from '@lcs/contracts/rules/money';
@@ -110,6 +112,39 @@ it('writes a statement that a spreadsheet reads as Arabic and never as a formula
   expect(await statementOf(a, empty)).toMatch(/^\uFEFFDate;Time;[^\n]+\r\n$/);
   const query = { from: '2027-03-02', to: '2027-03-01' };
   expect((await outcome(a.call(walletRoutes.statement, { query }))).cause).toBe('range_reversed');
+});
+
+it('keeps a statement from being misread, as a date or as a thousand times its amount', async () => {
+  const [a, b] = [await world.citizen({ balance: dinars(10) }), await world.citizen()];
+  await send(a, b, 1_125, { note: '3/4' });
+  const day = { from: '2027-03-01', to: '2027-03-01', separator: 'semicolon' };
+  expect(await statementOf(a, day)).toContain(';\u200E3/4;;1.1250;الرصيد الأساسي;8.8750;');
+  expect(await statementOf(a, { ...day, decimal: 'comma' })).toContain(';1,1250;');
+});
+
+it("finds a long history's oldest transactions in one call, once a search has had it indexed", async () => {
+  const a = await world.citizen({ balance: dinars(100) });
+  const b = await world.citizen({ name: 'أُسامة الهادي' });
+  const { ref } = await send(a, b, 12_500, { note: 'إيجار 50% من الشقة' });
+  await Promise.all(Array.from({ length: MAX_SCANNED + 10 }, () => credit(a, 1)));
+  const search = (q, rest = {}) => a.call(walletRoutes.history, { query: { q, ...rest } });
+  await world.advance(HOUR_MS);
+  await send(a, b, 3);
+  await expect.poll(() => search('المستشفى')).toEqual({ items: [], nextCursor: null });
+
+  for (const q of ['الشقه ايجار', 'اسامه شق', '١٢٫٥', ref, '50%'])
+    expect(await changesOf(a, { q })).toEqual([-12_500]);
+  expect(await changesOf(b, { q: 'ايجار' })).toEqual([12_500]);
+  const { items, nextCursor: cursor } = await search('اسامه', { limit: 1 });
+  expect(items).toMatchObject([{ change: -3 }]);
+  expect(await search('اسامه', { cursor })).toMatchObject({ items: [{ ref }], nextCursor: null });
+
+  await b.call(accountRoutes.updateMe, { body: { name: 'مفتاح الزوي' } });
+  expect(await changesOf(a, { q: 'مفتاح' })).toEqual([-3, -12_500]);
+  await b.call(privacyRoutes.deleteMe, { body: { pin: PIN } });
+  const copies = world.context.db.selectFrom('historyIndex').select('name');
+  expect(await copies.where('counterpartyId', '=', b.user.id).execute()).toEqual([{ name: '' }]);
+  await world.advance(-HOUR_MS);
 });
 
 it('cuts months and statements at midnight in Tripoli', async () => {

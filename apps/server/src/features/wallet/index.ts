@@ -2,6 +2,7 @@ import { walletRoutes, walletUpdated } from '@lcs/contracts/api/wallet';
 import type { Context } from '../../context';
 import { walletSummary } from '../security/summary';
 import { addHistory } from './history';
+import { addHistoryIndex } from './historyIndex';
 import { addMistakeQueue } from './mistakeQueue';
 import { addMistakes } from './mistakes';
 import { addMonths } from './months';
@@ -17,6 +18,7 @@ export function wallet(context: Context): void {
   context.http.handle(walletRoutes.wallet, ({ viewer }) => walletSummary(context, viewer.id));
   context.personalData.push(walletData);
   addHistory(context);
+  addHistoryIndex(context);
   addMonths(context);
   addStatements(context);
   addRecipients(context);

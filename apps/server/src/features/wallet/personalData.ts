@@ -46,6 +46,8 @@ export const walletData: PersonalData = {
     paymentKeys: 'kept',
     mistakes: 'kept',
     paymentRequests: 'erased',
+    // The user's own is erased. Other people's repeat the ledger's notes, without the name.
+    historyIndex: 'kept',
   },
   export: exportWallet,
   holdsMoney,
@@ -63,6 +65,7 @@ export const walletData: PersonalData = {
       .execute();
   },
   async erase(trx, userId) {
+    await trx.deleteFrom('historyIndex').where('userId', '=', userId).execute();
     await trx
       .deleteFrom('paymentRequests')
       .where((eb) => eb('askerId', '=', userId).or('payerId', '=', userId))

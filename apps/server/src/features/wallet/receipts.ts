@@ -11,11 +11,18 @@ export type Receipt = Omit<Transaction, 'createdAt'> & {
   balanceAfter: number;
 };
 
-/** Transaction ids: from `from`, up to but not including `before`. A missing end is open. */
+/** Transaction ids. Only `from` is itself included, and a missing end is open. */
 export interface IdRange {
   from?: string;
+  after?: string;
   before?: string;
 }
+
+/** Turns a condition on `transaction_id` into the ids of the next few that are worth reading. */
+export type Narrowing = (
+  condition: RawBuilder<boolean>,
+  firstOnes: RawBuilder<unknown>,
+) => RawBuilder<boolean>;
 
 type Direction = 'asc' | 'desc';
 
@@ -30,9 +37,11 @@ export function receiptLink(transactionId: string): string {
   return `/wallet/receipt/${transactionId}`;
 }
 
-export function within({ from, before }: IdRange): RawBuilder<boolean> {
-  return sql`${from ? sql`transaction_id >= ${from}` : sql`true`}
-    and ${before ? sql`transaction_id < ${before}` : sql`true`}`;
+export function within({ from, after, before }: IdRange): RawBuilder<boolean> {
+  const bounds = Object.entries({ '>=': from, '>': after, '<': before }).flatMap(([test, id]) =>
+    id ? sql`and transaction_id ${sql.raw(test)} ${id}` : [],
+  );
+  return sql`true ${sql.join(bounds, sql` `)}`;
 }
 
 function first(limit: number, direction: Direction): RawBuilder<unknown> {
@@ -62,21 +71,19 @@ async function selectReceipts(
   return rows;
 }
 
-/** Narrows a condition to the next few of a user's transactions of one kind, by that kind's indexes. */
-function ofType(
-  userId: string,
-  type: TransactionType,
-  condition: RawBuilder<boolean>,
-  firstOnes: RawBuilder<unknown>,
-): RawBuilder<boolean> {
-  const sides = ['from_id', 'to_id'].map(
-    // A gift that earns nothing has no entry in its recipient's wallet.
-    (side) => sql`(select transaction_id
-      from (select id as transaction_id from transactions where ${sql.raw(side)} = ${userId} and type = ${type}) t
-      where ${condition} and (select true from entries e where e.transaction_id = t.transaction_id
-        and account_id = any(${walletAccounts(userId)}::text[]) limit 1) ${firstOnes})`,
-  );
-  return sql`transaction_id = any(array(${sql.join(sides, sql` union all `)}))`;
+/** Keeps to one kind, by that kind's indexes. Transfers are most of a history, and have none. */
+export function ofType(userId: string, type?: TransactionType): Narrowing | undefined {
+  if (!type || type === 'transfer') return undefined;
+  return (condition, firstOnes) => {
+    const sides = ['from_id', 'to_id'].map(
+      // A gift that earns nothing has no entry in its recipient's wallet.
+      (side) => sql`(select transaction_id
+        from (select id as transaction_id from transactions where ${sql.raw(side)} = ${userId} and type = ${type}) t
+        where ${condition} and (select true from entries e where e.transaction_id = t.transaction_id
+          and account_id = any(${walletAccounts(userId)}::text[]) limit 1) ${firstOnes})`,
+    );
+    return sql`transaction_id = any(array(${sql.join(sides, sql` union all `)}))`;
+  };
 }
 
 export async function findReceipt(db: Db, userId: string, id: string): Promise<Receipt> {
@@ -87,27 +94,23 @@ export async function findReceipt(db: Db, userId: string, id: string): Promise<R
 
 /**
  * Every receipt in a range, read in steps that grow to a few hundred, so that a page which fills at
- * once reads little and no query or array grows large. `type` is a hint: others may still come.
+ * once reads little and no query or array grows large.
  */
 export async function* walkReceipts(
   db: Db,
   userId: string,
   range: IdRange,
   direction: Direction,
-  { firstStep = WALK_STEP, type }: { firstStep?: number; type?: TransactionType } = {},
+  { firstStep = WALK_STEP, narrow }: { firstStep?: number; narrow?: Narrowing } = {},
 ): AsyncGenerator<Receipt> {
-  const beyond = sql.raw(direction === 'asc' ? '>' : '<');
-  let condition = within(range);
+  let rest = range;
   for (let size = firstStep; ; size = Math.min(size * STEP_GROWTH, WALK_STEP)) {
-    const narrowed =
-      type && type !== 'transfer'
-        ? ofType(userId, type, condition, first(size, direction))
-        : condition;
-    const step = await selectReceipts(db, userId, narrowed, first(size, direction));
+    const [condition, firstOnes] = [within(rest), first(size, direction)];
+    const wanted = narrow?.(condition, firstOnes) ?? condition;
+    const step = await selectReceipts(db, userId, wanted, firstOnes);
     yield* step;
     const last = step[size - 1];
     if (!last) return;
-    const farEnd = direction === 'asc' ? { before: range.before } : { from: range.from };
-    condition = sql`${within(farEnd)} and transaction_id ${beyond} ${last.id}`;
+    rest = direction === 'asc' ? { ...range, after: last.id } : { ...range, before: last.id };
   }
 }

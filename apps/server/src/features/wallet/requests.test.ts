@@ -23,7 +23,10 @@ const codeOf = async (call) => (await outcome(call)).code;
 it('is paid once, and unmasks the payer only then', async () => {
   const { asker, payer, pay } = await asked();
   expect(await boxOf(asker, 'sent')).toMatchObject([{ name: 'عمر الز•••', isMine: true }]);
-  expect(await boxOf(payer, 'received')).toMatchObject([{ name: 'هدى المصراتي' }]);
+  expect(await boxOf(payer, 'received')).toMatchObject([
+    { name: 'هدى المصراتي', askerId: asker.user.id },
+  ]);
+  expect(JSON.stringify(await boxOf(asker, 'sent'))).not.toContain(payer.user.id);
   expect((await payer.call(walletRoutes.waiting)).hasRequests).toBe(true);
   const key = randomUUID();
   const { id } = await pay(payer, key);

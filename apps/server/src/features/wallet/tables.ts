@@ -1,11 +1,11 @@
 import type { Mistake } from '@lcs/contracts/api/mistakes';
 import type { PaymentRequest } from '@lcs/contracts/api/paymentRequests';
+import type { Generated } from 'kysely';
 
 export interface PaymentRequestRow extends Pick<
   PaymentRequest,
-  'id' | 'amount' | 'note' | 'status' | 'transactionId'
+  'id' | 'askerId' | 'amount' | 'note' | 'status' | 'transactionId'
 > {
-  askerId: string;
   payerId: string;
   createdAt: Date;
   expiresAt: Date;
@@ -27,5 +27,14 @@ declare module '../../platform/database/tables' {
   interface Tables {
     paymentRequests: PaymentRequestRow;
     mistakes: MistakeRow;
+    historyIndex: {
+      userId: string;
+      transactionId: string;
+      amount: number;
+      counterpartyId: string | null;
+      name: string;
+      words: string;
+      searchText: Generated<string>;
+    };
   }
 }

@@ -1,0 +1,81 @@
+import { HOUR_MS } from '@lcs/contracts/rules/calendar';
+import { sql } from 'kysely';
+import type { Context } from '../../context';
+import { fromNow, type Clock } from '../../platform/clock';
+import { matchesSearch, unnest } from '../../platform/database/queries';
+import type { Db } from '../../platform/database/tables';
+import type { Queue } from '../../platform/jobs';
+import { noteAndKind, type Search } from './historySearch';
+import { walkReceipts, type Narrowing, type Receipt } from './receipts';
+
+export const INDEX_HISTORY: Queue<{ userId: string }> = {
+  name: 'index-history',
+  timeLimitSec: 600,
+};
+const ROWS_A_STATEMENT = 500;
+
+/** A payment gets its id before it commits, so a lower id can still arrive for a short while. */
+export function isOldEnoughToIndex(clock: Clock, { createdAt }: Receipt): boolean {
+  return createdAt <= fromNow(clock, -HOUR_MS);
+}
+
+/** Every transaction of the user's up to this one is in the index. */
+export async function lastIndexedId(db: Db, userId: string): Promise<string | undefined> {
+  const last = await db
+    .selectFrom('historyIndex')
+    .select('transactionId')
+    .where('userId', '=', userId)
+    .orderBy('transactionId', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return last?.transactionId;
+}
+
+/** No index holds symbols or emoji. */
+export function canUseIndex({ words }: Search): boolean {
+  return words.some((word) => /[\p{L}\p{N}]/u.test(word));
+}
+
+/** Keeps to the indexed transactions that a search may match. */
+export function foundInIndex(userId: string, { words, amounts }: Search, upTo: string): Narrowing {
+  const tests = [
+    matchesSearch('historyIndex', 'searchText', words.join(' ')),
+    ...amounts.map((amount) => sql`amount = ${amount}`),
+  ];
+  return (condition, firstOnes) => sql`transaction_id = any(array(
+    select transaction_id from history_index
+    where user_id = ${userId} and transaction_id <= ${upTo} and ${condition}
+      and (${sql.join(tests, sql` or `)}) ${firstOnes}))`;
+}
+
+async function insertIntoIndex(db: Db, userId: string, receipts: Receipt[]): Promise<void> {
+  const rows = receipts.map((receipt) => ({
+    id: receipt.id,
+    amount: Math.abs(receipt.change),
+    counterpartyId: receipt.counterparty?.id ?? null,
+    words: `${noteAndKind(receipt)} ${receipt.ref.toLowerCase()}`,
+  }));
+  // The lock makes a change of name wait, so that its trigger sees these rows.
+  await sql`
+    insert into history_index (user_id, transaction_id, amount, counterparty_id, words, name)
+    select ${userId}::uuid, found.*,
+      coalesce((select search_name from users where id = counterparty_id for share), '')
+    from ${unnest(rows, { id: 'uuid', amount: 'bigint', counterpartyId: 'uuid', words: 'text' })}
+      as found (transaction_id, amount, counterparty_id, words)
+    on conflict do nothing`.execute(db);
+}
+
+/** Goes on from wherever the user's index has got to. */
+export async function indexHistory(db: Db, clock: Clock, userId: string): Promise<void> {
+  const after = await lastIndexedId(db, userId);
+  const due: Receipt[] = [];
+  for await (const receipt of walkReceipts(db, userId, { after }, 'asc')) {
+    if (!isOldEnoughToIndex(clock, receipt)) break;
+    if (due.push(receipt) === ROWS_A_STATEMENT) await insertIntoIndex(db, userId, due.splice(0));
+  }
+  await insertIntoIndex(db, userId, due);
+}
+
+export function addHistoryIndex({ db, clock, jobs }: Context): void {
+  jobs.work(INDEX_HISTORY, ({ userId }) => indexHistory(db, clock, userId));
+}
