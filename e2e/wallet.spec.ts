@@ -128,7 +128,9 @@ test('a new wallet asks for a PIN, and its QR code and its request both get it p
   await (await chooser).setFiles({ name: 'code.png', mimeType: 'image/png', buffer });
   await expect(shown(payer, 'هدى الم•••')).toBeVisible();
   await button(payer, 'رجوع').click();
-  await expect(payer.getByRole('textbox', { name: 'رقم الهاتف أو المحفظة' })).toBeVisible();
+  await expect(payer.getByRole('textbox', { name: 'رقم الهاتف أو المحفظة' })).toHaveValue(
+    a.user.walletNumber,
+  );
   await button(payer, 'رجوع').click();
 
   await button(asker, 'طلب مبلغ').click();
@@ -162,7 +164,7 @@ test('a mistaken transfer is found, reported, contested and reversed by two oper
   await expect(button(sender, 'سحب البلاغ')).toBeVisible();
 
   const recipient = await openApp(b, `/wallet/receipt/${id}`);
-  await button(recipient, 'اعتراض').click();
+  await button(recipient, 'الاعتراض على البلاغ').click();
   await recipient.getByRole('textbox').fill('إيجار شهرين');
   await button(recipient, 'أرسل الاعتراض').click();
   await expect(shown(sender, 'معترَض عليه')).toBeVisible();

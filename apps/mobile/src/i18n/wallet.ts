@@ -20,10 +20,19 @@ export const wallet = {
     receive: { en: 'Receive', ar: 'استلام' },
     topup: { en: 'Top up', ar: 'شحن' },
     cashout: { en: 'Cash out', ar: 'سحب' },
-    requests: { en: 'Requests', ar: 'الطلبات' },
+    requests: { en: 'Payment requests', ar: 'طلبات الدفع' },
     gifts: { en: 'Gifts', ar: 'الهدايا' },
     statement: { en: 'Statement', ar: 'كشف الحساب' },
-    verification: { en: 'Verify ID', ar: 'التوثيق' },
+    verification: { en: 'Verify your identity', ar: 'توثيق الهوية' },
+  },
+  actionsHelp: {
+    requests: { en: 'Ask for money, or answer a request', ar: 'اطلب مبلغًا، أو ردّ على طلب وصلك' },
+    gifts: { en: 'What you sent and received', ar: 'ما أرسلته وما وصلك' },
+    statement: { en: 'Your transactions as a file for Excel', ar: 'عملياتك في ملف يُفتح في Excel' },
+    verification: {
+      en: 'A verified account has a higher daily limit',
+      ar: 'للحساب الموثّق حدّ يومي أعلى',
+    },
   },
   alerts: {
     checking: {
@@ -43,7 +52,7 @@ export const wallet = {
   },
   history: { en: 'Transactions', ar: 'سجل العمليات' },
   recent: { en: 'Recent transactions', ar: 'آخر العمليات' },
-  searchHint: { en: 'Name, amount or reference', ar: 'اسم أو مبلغ أو رقم مرجعي' },
+  searchHint: { en: 'Name, note, amount or reference', ar: 'اسم أو ملاحظة أو مبلغ أو مرجع' },
   filters: {
     all: { en: 'All', ar: 'الكل' },
     moneyIn: { en: 'Money in', ar: 'الوارد' },
@@ -60,8 +69,7 @@ export const wallet = {
     ar: 'اشحن محفظتك، أو شارك رقمها لتستلم الأموال.',
   },
   topUpNow: { en: 'Top up the wallet', ar: 'اشحن المحفظة' },
-  noRecentMatches: { en: 'Nothing matches so far', ar: 'لا نتائج مطابقة حتى الآن' },
-  searchOlder: { en: 'Search older transactions', ar: 'ابحث في العمليات الأقدم' },
+  searchingOlder: { en: 'Searching older transactions…', ar: 'نبحث في العمليات الأقدم…' },
   kinds: {
     transfer: {
       in: { en: 'Transfer received', ar: 'تحويل وارد' },
@@ -75,6 +83,8 @@ export const wallet = {
   receipt: { en: 'Receipt', ar: 'الإيصال' },
   sent: { en: 'Money sent', ar: 'تم التحويل بنجاح' },
   sendAgain: { en: 'Send again', ar: 'حوّل مرة أخرى' },
+  viewProfile: { en: 'View their profile', ar: 'عرض الملف الشخصي' },
+  copyReference: { en: 'Copy the reference', ar: 'نسخ الرقم المرجعي' },
   from: { en: 'From', ar: 'من' },
   to: { en: 'To', ar: 'إلى' },
   number: { en: 'Number', ar: 'الرقم' },
@@ -115,6 +125,7 @@ export const wallet = {
       en: 'The camera is not available. Allow it in your settings, choose a photo of the code, or type the number.',
       ar: 'الكاميرا غير متاحة. اسمح باستخدامها من الإعدادات، أو اختر صورة للرمز، أو أدخل الرقم.',
     },
+    allow: { en: 'Allow the camera', ar: 'اسمح باستخدام الكاميرا' },
     noCode: { en: 'We found no QR code in this photo.', ar: 'لم نجد رمز QR في هذه الصورة.' },
     notWallet: { en: "This is not a wallet's code.", ar: 'هذا ليس رمز محفظة.' },
   },

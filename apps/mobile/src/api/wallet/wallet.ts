@@ -1,6 +1,14 @@
 import { call } from '@lcs/client/call';
 import { currentLanguage } from '@lcs/client/language';
-import { usePages, useRecord, type PagedQuery } from '@lcs/client/queries';
+import {
+  keyOf,
+  queryClient,
+  useListedRecord,
+  usePages,
+  useRecord,
+  type PagedQuery,
+  type ReadOptions,
+} from '@lcs/client/queries';
 import type { Wallet } from '@lcs/contracts/api/security';
 import {
   walletRoutes,
@@ -9,8 +17,10 @@ import {
   type StatementQuery,
   type Transaction,
 } from '@lcs/contracts/api/wallet';
+import type { Page } from '@lcs/contracts/fields';
 import type { ReplyOf } from '@lcs/contracts/route';
-import type { UseQueryResult } from '@tanstack/react-query';
+import type { InfiniteData, UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
 import { shareDownload } from '../../services/share';
 
 export type HistoryFilter = Pick<HistoryQuery, 'type' | 'direction' | 'q'>;
@@ -19,12 +29,21 @@ export function useWallet(): UseQueryResult<Wallet> {
   return useRecord(walletRoutes.wallet);
 }
 
+/** The server looks only so far back in one call, so this goes on past a page that found nothing. */
 export function useHistory(query: HistoryFilter = {}): PagedQuery<Transaction> {
-  return usePages(walletRoutes.history, { query });
+  const history = usePages(walletRoutes.history, { query });
+  const lookFurther = useEffectEvent(() => {
+    const key = keyOf(walletRoutes.history, { query });
+    const last = queryClient.getQueryData<InfiniteData<Page<Transaction>>>(key)?.pages.at(-1);
+    if (last?.nextCursor && last.items.length === 0)
+      void history.fetchNextPage({ cancelRefetch: false });
+  });
+  useEffect(() => lookFurther(), [history.dataUpdatedAt]);
+  return history;
 }
 
 export function useReceipt(id: string): UseQueryResult<Transaction> {
-  return useRecord(walletRoutes.receipt, { params: { id } });
+  return useListedRecord(walletRoutes.receipt, id, walletRoutes.history);
 }
 
 export function useMonths(): UseQueryResult<ReplyOf<typeof walletRoutes.months>> {
@@ -35,8 +54,8 @@ export function useWaiting(): ReplyOf<typeof walletRoutes.waiting> | undefined {
   return useRecord(walletRoutes.waiting).data;
 }
 
-export function useRecentRecipients(): RecentRecipient[] {
-  return useRecord(walletRoutes.recentRecipients).data?.items ?? [];
+export function useRecentRecipients(options?: ReadOptions): RecentRecipient[] {
+  return useRecord(walletRoutes.recentRecipients, undefined, options).data?.items ?? [];
 }
 
 export interface Recipient {
@@ -51,8 +70,8 @@ export async function lookUpRecipient(address: string): Promise<Recipient> {
   return { address, name: maskedName, isVerified };
 }
 
-export function shareStatement({ from, to, separator }: StatementQuery): Promise<void> {
-  const query = new URLSearchParams({ from, to, separator, language: currentLanguage() });
+export function shareStatement({ from, to, ...format }: StatementQuery): Promise<void> {
+  const query = new URLSearchParams({ from, to, ...format, language: currentLanguage() });
   return shareDownload({
     url: `${walletRoutes.statement.path}?${query.toString()}`,
     fileName: `statement-${from}-${to}.csv`,

@@ -3,11 +3,10 @@ import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useWallet } from '../../api/wallet/wallet';
 import { Button } from '../../components/common/Button';
 import { OfflineStrip } from '../../components/common/Loaded';
-import { Row } from '../../components/layout/Stack';
+import { ButtonRow } from '../../components/layout/Stack';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { Balances } from './Balances';
 import { WalletAlerts } from './WalletAlerts';
@@ -20,10 +19,9 @@ export function BalanceCard(): ReactNode {
     <>
       <Balances>
         {({ balance }) => (
-          <Row>
+          <ButtonRow>
             <Button
               compact
-              style={styles.action}
               icon={balance > 0 ? ArrowUpRight : CirclePlus}
               label={t(balance > 0 ? 'wallet.actions.transfer' : 'wallet.actions.topup')}
               onPress={() => openLink(balance > 0 ? '/wallet/transfer' : '/wallet/topup')}
@@ -31,12 +29,11 @@ export function BalanceCard(): ReactNode {
             <Button
               compact
               kind="secondary"
-              style={styles.action}
               icon={QrCode}
               label={t('wallet.actions.receive')}
               onPress={() => openLink('/wallet/receive')}
             />
-          </Row>
+          </ButtonRow>
         )}
       </Balances>
       <OfflineStrip query={useWallet()} />
@@ -44,5 +41,3 @@ export function BalanceCard(): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({ action: { flex: 1 } });

@@ -15,7 +15,6 @@ import { Text } from '../../components/common/Text';
 import { CardGlow } from '../../components/layout/Glow';
 import { Row, Stack } from '../../components/layout/Stack';
 import { makeStyles } from '../../theme/theme';
-import { amountVariant } from './BigAmount';
 import { toggleAmounts, useAmountsHidden, usePrivateMoney } from './hiddenAmounts';
 
 function Figures({ wallet }: { wallet: Wallet }): ReactNode {
@@ -23,7 +22,6 @@ function Figures({ wallet }: { wallet: Wallet }): ReactNode {
   const styles = useStyles();
   const { isHidden } = useAmountsHidden();
   const money = usePrivateMoney();
-  const balance = money(wallet.balance);
   return (
     <Stack gap="none">
       <Row spread style={styles.labelRow}>
@@ -36,8 +34,8 @@ function Figures({ wallet }: { wallet: Wallet }): ReactNode {
           onPress={toggleAmounts}
         />
       </Row>
-      <Text testID="balance" variant={amountVariant(balance)} role="none">
-        {balance}
+      <Text testID="balance" variant="display" role="none">
+        {money(wallet.balance)}
       </Text>
       <Row wrap>
         <Icon glyph={Gift} ink="pink" size={16} />

@@ -17,11 +17,6 @@ export function spellAmount(t: TFunction, amount: number): string {
   return parts.dinars === 0 ? fraction : t('wallet.both', { whole, fraction });
 }
 
-/** Longer figures take a smaller size, so that they stay on one line of a small phone. */
-export function amountVariant(text: string): 'display' | 'title' {
-  return text.length > 15 ? 'title' : 'display';
-}
-
 /** An amount in large figures, spelled out beneath. */
 export function BigAmount({
   amount,
@@ -33,11 +28,10 @@ export function BigAmount({
   ink?: Ink;
 }): ReactNode {
   const { t } = useTranslation();
-  const figures = formatMoney(amount, { signed });
   return (
     <Stack gap="none">
-      <Text variant={amountVariant(figures)} role="none" ink={ink} centered>
-        {figures}
+      <Text variant="display" role="none" ink={ink} centered>
+        {formatMoney(amount, { signed })}
       </Text>
       <Text variant="caption" centered>
         {spellAmount(t, amount)}

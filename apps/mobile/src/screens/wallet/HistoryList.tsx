@@ -24,8 +24,14 @@ const FILTERS = {
 } satisfies Record<string, HistoryFilter>;
 type FilterName = keyof typeof FILTERS;
 
+interface Props extends FrameProps {
+  q?: string;
+  /** `controls` come back on scrolling up, so they must be short. */
+  place: 'header' | 'controls';
+}
+
 /** The history by day, under its filters. Children go above them. */
-export function HistoryList({ q, children, ...frame }: FrameProps & { q?: string }): ReactNode {
+export function HistoryList({ q, place, children, ...frame }: Props): ReactNode {
   const { t } = useTranslation();
   const openLink = useOpenLink();
   const [filter, setFilter] = useState<FilterName>('all');
@@ -37,19 +43,22 @@ export function HistoryList({ q, children, ...frame }: FrameProps & { q?: string
     help: t('wallet.noHistoryHelp'),
     action: { label: t('wallet.topUpNow'), onPress: () => openLink('/wallet/topup') },
   };
-  // On a long history, the server looks only so far back at a time.
-  const noMatches: PlacardProps = {
-    icon: Search,
-    title: t(history.hasNextPage ? 'wallet.noRecentMatches' : 'common.noMatches'),
-    help: t('common.noMatchesHelp'),
-    action: history.hasNextPage
-      ? {
-          label: t('wallet.searchOlder'),
-          busy: history.isFetchingNextPage,
-          onPress: () => history.fetchNextPage(),
-        }
-      : undefined,
-  };
+  const noMatches: PlacardProps = history.hasNextPage
+    ? { icon: Search, title: t('wallet.searchingOlder') }
+    : { icon: Search, title: t('common.noMatches'), help: t('common.noMatchesHelp') };
+  const top = (
+    <>
+      {children}
+      <FilterChips
+        value={filter}
+        onChange={setFilter}
+        options={(Object.keys(FILTERS) as FilterName[]).map((value) => ({
+          value,
+          label: t(`wallet.filters.${value}`),
+        }))}
+      />
+    </>
+  );
 
   return (
     <ListScreen
@@ -59,19 +68,7 @@ export function HistoryList({ q, children, ...frame }: FrameProps & { q?: string
       momentOf={({ createdAt }) => createdAt}
       renderItem={(each) => <TransactionRow transaction={each} when={formatTime(each.createdAt)} />}
       empty={filter === 'all' && !q ? nothingYet : noMatches}
-      header={
-        <>
-          {children}
-          <FilterChips
-            value={filter}
-            onChange={setFilter}
-            options={(Object.keys(FILTERS) as FilterName[]).map((value) => ({
-              value,
-              label: t(`wallet.filters.${value}`),
-            }))}
-          />
-        </>
-      }
+      {...{ [place]: top }}
     />
   );
 }

@@ -18,6 +18,7 @@ export function HistoryScreen({
   return (
     <HistoryList
       title={t('wallet.history')}
+      place="controls"
       q={q}
       actions={
         <IconButton

@@ -15,6 +15,7 @@ import { Text } from '../../components/common/Text';
 import { toastError } from '../../components/common/toasts';
 import { RowCard } from '../../components/list/ListRow';
 import { useOpenLink } from '../../hooks/useOpenLink';
+import { receiptPath } from './wallet.model';
 
 function WithdrawButton({ transactionId }: { transactionId: string }): ReactNode {
   const { t } = useTranslation();
@@ -50,7 +51,7 @@ export function MistakeCard({ transfer }: { transfer: Transaction }): ReactNode 
   const openLink = useOpenLink();
   const { mistake, mayObject } = useMistake(transfer.id).data ?? {};
   const isSender = transfer.change < 0;
-  const path = `/wallet/receipt/${transfer.id}`;
+  const path = receiptPath(transfer.id);
 
   if (mistake === null && isSender)
     return (
@@ -93,7 +94,7 @@ export function MistakeCard({ transfer }: { transfer: Transaction }): ReactNode 
         <Button
           kind="secondary"
           label={t('wallet.mistake.viewReturn')}
-          onPress={() => openLink(`/wallet/receipt/${reversalId}`)}
+          onPress={() => openLink(receiptPath(reversalId))}
         />
       )}
     </Card>

@@ -1,10 +1,12 @@
 import { formatDate, metaLine } from '@lcs/client/format';
 import { RADIUS, SIZE, SPACE, wash } from '@lcs/client/tokens';
+import type { MonthTotals } from '@lcs/contracts/api/wallet';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useMonths } from '../../api/wallet/wallet';
 import { Card } from '../../components/common/Card';
+import { Loaded } from '../../components/common/Loaded';
 import { Text } from '../../components/common/Text';
 import { Touchable } from '../../components/common/Touchable';
 import { Row, Stack } from '../../components/layout/Stack';
@@ -12,23 +14,21 @@ import { makeStyles } from '../../theme/theme';
 import { usePrivateMoney } from './hiddenAmounts';
 import { busiestAmount } from './wallet.model';
 
-const BAR_HEIGHT = 48;
+const BAR_HEIGHT = 120;
 const SERIES = ['moneyIn', 'moneyOut'] as const;
 
 function monthName(month: string, pattern: string): string {
   return formatDate(`${month}-15`, pattern);
 }
 
-/** Money in and out by month. Tapping a month shows its figures. */
-export function MonthsChart(): ReactNode {
+function Chart({ months }: { months: MonthTotals[] }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const money = usePrivateMoney();
-  const months = useMonths().data?.items ?? [];
   const [chosen, choose] = useState<string>();
   const shown = months.find(({ month }) => month === chosen) ?? months.at(-1);
   const busiest = busiestAmount(months);
-  if (!shown || busiest === 0) return null;
+  if (!shown) return null;
   return (
     <Card>
       <Row wrap>
@@ -86,6 +86,11 @@ export function MonthsChart(): ReactNode {
   );
 }
 
+/** Money in and out by month. Tapping a month shows its figures. */
+export function MonthsChart(): ReactNode {
+  return <Loaded query={useMonths()}>{({ items }) => <Chart months={items} />}</Loaded>;
+}
+
 const useStyles = makeStyles(({ colors }) => ({
   total: { flexGrow: 1, minWidth: '45%' },
   plot: { margin: -SPACE.sm, marginTop: -SPACE.xs },
@@ -99,7 +104,7 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   chosen: { backgroundColor: wash(colors.tones.accent) },
   bars: { height: BAR_HEIGHT, flexDirection: 'row', alignItems: 'flex-end', gap: 3 },
-  bar: { width: 10, minHeight: 3, borderRadius: 3, backgroundColor: colors.outline },
+  bar: { width: 14, minHeight: 3, borderRadius: 3, backgroundColor: colors.outline },
   dot: { width: 8, height: 8, borderRadius: RADIUS.pill },
   moneyIn: { backgroundColor: colors.tones.green },
   moneyOut: { backgroundColor: colors.tones.accent },

@@ -6,6 +6,9 @@ import { AmountField, maskAmount } from '../../components/forms/AmountField';
 import type { TextFieldProps } from '../../components/forms/TextField';
 import { makeStyles } from '../../theme/theme';
 
+/** The figures are large already, and none of them may scroll out of sight. */
+const MAX_FIGURES_SCALE = 1.1;
+
 /** The amount of a payment in large figures, over the usual amounts, which take one tap. */
 export function PaymentAmountField({
   usual,
@@ -13,7 +16,11 @@ export function PaymentAmountField({
 }: TextFieldProps & { usual: number[] }): ReactNode {
   return (
     <>
-      <AmountField style={useStyles().figures} {...field} />
+      <AmountField
+        style={useStyles().figures}
+        maxFontSizeMultiplier={MAX_FIGURES_SCALE}
+        {...field}
+      />
       <FilterChips
         value={maskAmount(field.value)}
         onChange={field.onChange}

@@ -20,6 +20,7 @@ import { useOpenLink } from '../../hooks/useOpenLink';
 import { PinPrompt } from '../security/PinPrompt';
 import { BigAmount } from './BigAmount';
 import { OfflineBlock } from './OfflineBlock';
+import { receiptPath } from './wallet.model';
 
 function Confirm({
   summary: { facts = [], action },
@@ -78,7 +79,7 @@ function Settled({ transaction }: { transaction: Transaction | null }): ReactNod
     );
   const openReceipt = (): void => {
     closePayment();
-    openLink(`/wallet/receipt/${transaction.id}`);
+    openLink(receiptPath(transaction.id));
   };
   return (
     <Placard

@@ -1,57 +1,112 @@
-import { RADIUS, SPACE } from '@lcs/client/tokens';
+import { RADIUS, SPACE, type Tone } from '@lcs/client/tokens';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Banknote from 'lucide-react-native/icons/banknote';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Gift from 'lucide-react-native/icons/gift';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import QrCode from 'lucide-react-native/icons/qr-code';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card } from '../../components/common/Card';
-import { IconSquare } from '../../components/common/Icon';
+import { Card, RowGroup } from '../../components/common/Card';
+import { IconSquare, type Glyph } from '../../components/common/Icon';
+import { Sheet } from '../../components/common/Sheet';
 import { Text } from '../../components/common/Text';
 import { Touchable } from '../../components/common/Touchable';
+import { ListRow } from '../../components/list/ListRow';
 import { useOpenLink } from '../../hooks/useOpenLink';
 
-/** Each name is also the action's path under `/wallet`. */
-const ACTIONS = [
-  { name: 'transfer', glyph: ArrowUpRight, tone: 'accent' },
-  { name: 'receive', glyph: QrCode, tone: 'green' },
-  { name: 'topup', glyph: CirclePlus, tone: 'blue' },
-  { name: 'cashout', glyph: Banknote, tone: 'purple' },
-  { name: 'requests', glyph: HandCoins, tone: 'amber' },
-  { name: 'gifts', glyph: Gift, tone: 'pink' },
-  { name: 'statement', glyph: FileSpreadsheet, tone: 'teal' },
-  { name: 'verification', glyph: BadgeCheck, tone: 'blue' },
+// Each name is also the action's path under `/wallet`.
+const EVERYDAY = [
+  { name: 'transfer', icon: ArrowUpRight, tone: 'accent' },
+  { name: 'receive', icon: QrCode, tone: 'green' },
+  { name: 'topup', icon: CirclePlus, tone: 'blue' },
+  { name: 'cashout', icon: Banknote, tone: 'purple' },
+] as const;
+const OCCASIONAL = [
+  { name: 'requests', icon: HandCoins, tone: 'amber' },
+  { name: 'gifts', icon: Gift, tone: 'pink' },
+  { name: 'statement', icon: FileSpreadsheet, tone: 'teal' },
+  { name: 'verification', icon: BadgeCheck, tone: 'blue' },
 ] as const;
 
+interface TileProps {
+  label: string;
+  icon: Glyph;
+  tone: Tone;
+  onPress: () => void;
+}
+
+function Tile({ label, icon, tone, onPress }: TileProps): ReactNode {
+  return (
+    <Touchable onPress={onPress} style={styles.tile}>
+      <IconSquare glyph={icon} tone={tone} />
+      <Text variant="small" ink="body" centered>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** One row, so that the history starts on the first screen. The rest open from its last tile. */
 export function QuickActions(): ReactNode {
   const { t } = useTranslation();
   const openLink = useOpenLink();
+  const [showsMore, setShowsMore] = useState(false);
+
+  function open(name: string): void {
+    setShowsMore(false);
+    openLink(`/wallet/${name}`);
+  }
+
   return (
-    <Card style={styles.grid}>
-      {ACTIONS.map(({ name, ...icon }) => (
-        <Touchable key={name} onPress={() => openLink(`/wallet/${name}`)} style={styles.action}>
-          <IconSquare {...icon} />
-          <Text variant="small" ink="body" centered maxFontSizeMultiplier={1.4}>
-            {t(`wallet.actions.${name}`)}
-          </Text>
-        </Touchable>
-      ))}
-    </Card>
+    <>
+      <Card style={styles.tiles}>
+        {EVERYDAY.map(({ name, ...look }) => (
+          <Tile
+            key={name}
+            {...look}
+            label={t(`wallet.actions.${name}`)}
+            onPress={() => open(name)}
+          />
+        ))}
+        <Tile
+          icon={Ellipsis}
+          tone="grey"
+          label={t('common.more')}
+          onPress={() => setShowsMore(true)}
+        />
+      </Card>
+      <Sheet visible={showsMore} title={t('common.more')} onClose={() => setShowsMore(false)}>
+        <RowGroup>
+          {OCCASIONAL.map(({ name, ...look }) => (
+            <ListRow
+              key={name}
+              {...look}
+              title={t(`wallet.actions.${name}`)}
+              meta={t(`wallet.actionsHelp.${name}`)}
+              onPress={() => open(name)}
+            />
+          ))}
+        </RowGroup>
+      </Sheet>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, padding: SPACE.xs },
-  action: {
-    width: '25%',
+  // Large text wraps the tiles onto a second row.
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, padding: SPACE.xs },
+  tile: {
+    flexGrow: 1,
+    minWidth: '19%',
     alignItems: 'center',
     gap: SPACE.xs,
     paddingVertical: SPACE.sm,
+    paddingHorizontal: 2,
     borderRadius: RADIUS.control,
   },
 });

@@ -1,6 +1,5 @@
 import { personName } from '@lcs/client/format';
 import { RADIUS, SPACE } from '@lcs/client/tokens';
-import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Share from 'lucide-react-native/icons/share-2';
@@ -8,15 +7,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import { toast } from 'sonner-native';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { Text } from '../../components/common/Text';
 import { toastError } from '../../components/common/toasts';
 import { Screen } from '../../components/layout/Screen';
-import { Row, Stack } from '../../components/layout/Stack';
+import { ButtonRow, Stack } from '../../components/layout/Stack';
 import { useMe } from '../../context/session';
 import { useOpenLink } from '../../hooks/useOpenLink';
+import { copyText } from '../../services/clipboard';
 import { shareText } from '../../services/share';
 import { formatAddress, walletCode } from './wallet.model';
 
@@ -28,8 +27,6 @@ export function ReceiveScreen(): ReactNode {
   const openLink = useOpenLink();
   const me = useMe();
   const number = formatAddress(me.walletNumber);
-  const copy = (): Promise<unknown> =>
-    setStringAsync(me.walletNumber).then(() => toast.success(t('common.copied')), toastError);
   return (
     <Screen
       title={t('wallet.receive.title')}
@@ -56,24 +53,22 @@ export function ReceiveScreen(): ReactNode {
             {number}
           </Text>
         </Stack>
-        <Row>
+        <ButtonRow>
           <Button
             kind="secondary"
-            style={styles.action}
             icon={Copy}
             label={t('common.copy')}
-            onPress={copy}
+            onPress={() => copyText(me.walletNumber).catch(toastError)}
           />
           <Button
             kind="secondary"
-            style={styles.action}
             icon={Share}
             label={t('common.share')}
             onPress={() =>
               shareText(t('wallet.receive.message', { name: me.name, number })).catch(toastError)
             }
           />
-        </Row>
+        </ButtonRow>
       </Card>
       <Text variant="caption" centered>
         {t('wallet.receive.help')}
@@ -84,5 +79,4 @@ export function ReceiveScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   code: { alignSelf: 'center', borderRadius: RADIUS.card, overflow: 'hidden' },
-  action: { flex: 1 },
 });

@@ -4,7 +4,6 @@ import { useIsOnline } from '@lcs/client/queries';
 import { MAX_NOTE_LENGTH, transferDetails } from '@lcs/contracts/api/wallet';
 import { typedAmount } from '@lcs/contracts/fields';
 import { dinars, parseAmount } from '@lcs/contracts/rules/money';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
@@ -18,6 +17,7 @@ import { RowCard } from '../../components/list/ListRow';
 import { OfflineBlock } from './OfflineBlock';
 import { PaymentAmountField } from './PaymentAmountField';
 import { RecipientPicker, type RecipientParams } from './RecipientPicker';
+import { useStepBack } from './useStepBack';
 import { formatAddress } from './wallet.model';
 
 const USUAL_AMOUNTS = [10, 20, 50, 100].map(dinars);
@@ -35,10 +35,11 @@ interface Props {
 /** Whom, then how much and why. Going back changes the person and keeps what was typed. */
 export function RecipientAndAmount({ title, action, params, advice, onSubmit }: Props): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const isOnline = useIsOnline();
   const [recipient, setRecipient] = useState<Recipient>();
-  const [startWith, setStartWith] = useState(params);
+  const [startWith, setStartWith] = useState<(RecipientParams & { previous?: string }) | undefined>(
+    params,
+  );
   const form = useSchemaForm({
     schema: amountAndNote,
     initial: { amount: '', note: '' },
@@ -46,13 +47,10 @@ export function RecipientAndAmount({ title, action, params, advice, onSubmit }: 
   });
 
   function changeRecipient(): void {
-    setStartWith(undefined);
+    setStartWith({ previous: recipient?.address });
     setRecipient(undefined);
   }
-  usePreventRemove(recipient !== undefined, ({ data }) => {
-    if (['GO_BACK', 'POP'].includes(data.action.type)) changeRecipient();
-    else navigation.dispatch(data.action);
-  });
+  useStepBack(recipient !== undefined, changeRecipient);
 
   if (!recipient) return <RecipientPicker {...startWith} title={title} onPick={setRecipient} />;
   const amountField = form.field('amount');

@@ -8,13 +8,13 @@ import { lookUpRecipient, useRecentRecipients, type Recipient } from '../../api/
 import { Avatar } from '../../components/common/Avatar';
 import { Button } from '../../components/common/Button';
 import { RowGroup } from '../../components/common/Card';
-import { SubmitButton } from '../../components/forms/SubmitButton';
 import { TextField } from '../../components/forms/TextField';
 import { SectionTitle } from '../../components/layout/headers';
 import { Screen } from '../../components/layout/Screen';
 import { ListRow } from '../../components/list/ListRow';
 import { OfflineBlock } from './OfflineBlock';
 import { Scanner } from './Scanner';
+import { useStepBack } from './useStepBack';
 import { formatAddress } from './wallet.model';
 
 export type RecipientParams = {
@@ -25,24 +25,28 @@ export type RecipientParams = {
 
 interface Props extends RecipientParams {
   title: string;
+  /** The address last picked, ready to have a digit corrected. */
+  previous?: string;
   onPick: (recipient: Recipient) => void;
 }
 
-export function RecipientPicker({ title, to = '', by, onPick }: Props): ReactNode {
+export function RecipientPicker({ title, to, by, previous = '', onPick }: Props): ReactNode {
   const { t } = useTranslation();
   const recent = useRecentRecipients();
   const [isScanning, setScanning] = useState(by === 'scan');
   const form = useSchemaForm({
     schema: walletRoutes.lookUp.body,
-    initial: { to },
+    initial: { to: to ?? previous },
     onSubmit: async (body) => onPick(await lookUpRecipient(body.to)),
   });
   const lookUpLinked = useEffectEvent(() => to && form.submit());
   useEffect(() => void lookUpLinked(), []);
+  useStepBack(isScanning && by !== 'scan', () => setScanning(false));
+  const address = form.field('to');
 
-  function lookUpScanned(address: string): void {
+  function lookUpScanned(scanned: string): void {
     setScanning(false);
-    form.field('to').onChange(address);
+    address.onChange(scanned);
     form.submit();
   }
 
@@ -54,7 +58,12 @@ export function RecipientPicker({ title, to = '', by, onPick }: Props): ReactNod
       </Screen>
     );
   return (
-    <Screen title={title} footer={<SubmitButton form={form} label={t('common.continue')} />}>
+    <Screen
+      title={title}
+      footer={
+        <Button label={t('common.continue')} busy={form.isSubmitting} onPress={form.submit} />
+      }
+    >
       <OfflineBlock />
       <TextField
         leftToRight
@@ -64,7 +73,8 @@ export function RecipientPicker({ title, to = '', by, onPick }: Props): ReactNod
         autoComplete="off"
         maxLength={40}
         onSubmitEditing={form.submit}
-        {...form.field('to')}
+        {...address}
+        error={address.error ?? form.error}
       />
       <Button
         kind="secondary"

@@ -2,22 +2,23 @@ import { formatMoney, formatTime, formatWhen, personName } from '@lcs/client/for
 import { paymentRequestRoutes, type PaymentRequest } from '@lcs/contracts/api/paymentRequests';
 import { CommonActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
+import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { requestPayment } from '../../api/wallet/payment';
 import { closeRequest, usePaymentRequests, type RequestBox } from '../../api/wallet/requests';
 import { Avatar } from '../../components/common/Avatar';
-import { Button } from '../../components/common/Button';
+import { Button, IconButton } from '../../components/common/Button';
 import { FilterChips } from '../../components/common/Chips';
 import { confirm } from '../../components/common/confirm';
 import { StatusTag } from '../../components/common/Pill';
 import { Text } from '../../components/common/Text';
 import { toastError } from '../../components/common/toasts';
-import { Row } from '../../components/layout/Stack';
+import { ButtonRow, Row } from '../../components/layout/Stack';
 import { RowCard } from '../../components/list/ListRow';
 import { ListScreen } from '../../components/list/ListScreen';
 import { useOpenLink } from '../../hooks/useOpenLink';
+import { receiptPath } from './wallet.model';
 
 const BOXES: RequestBox[] = ['received', 'sent'];
 
@@ -38,7 +39,7 @@ function Answers({ request }: { request: PaymentRequest }): ReactNode {
       { params: { id }, body: {} },
       { title: t('wallet.requests.payTitle'), amount, facts, action: t('wallet.requests.pay') },
     );
-    if (paidId) openLink(`/wallet/receipt/${paidId}?just=paid`);
+    if (paidId) openLink(`${receiptPath(paidId)}?just=paid`);
   }
 
   async function close(): Promise<void> {
@@ -49,11 +50,10 @@ function Answers({ request }: { request: PaymentRequest }): ReactNode {
   return (
     <>
       <Text variant="caption">{t('wallet.requests.until', { when: formatWhen(expiresAt) })}</Text>
-      <Row>
+      <ButtonRow>
         {!isMine && (
           <Button
             compact
-            style={styles.answer}
             label={t('wallet.requests.pay')}
             onPress={() => pay().catch(toastError)}
           />
@@ -61,24 +61,33 @@ function Answers({ request }: { request: PaymentRequest }): ReactNode {
         <Button
           compact
           kind="secondary"
-          style={styles.answer}
           label={closing}
           onPress={() => close().catch(toastError)}
         />
-      </Row>
+      </ButtonRow>
     </>
   );
 }
 
 function RequestCard({ request }: { request: PaymentRequest }): ReactNode {
+  const { t } = useTranslation();
   const openLink = useOpenLink();
-  const { name, amount, note, status, transactionId, createdAt } = request;
+  const { name, askerId, isMine, amount, note, status, transactionId, createdAt } = request;
+  // Anyone with the number can ask, so the payer can see who did, and block them there.
+  const profileButton = !isMine && !transactionId && name !== '' && (
+    <IconButton
+      glyph={UserRound}
+      label={t('wallet.viewProfile')}
+      onPress={() => openLink(`/people/${askerId}`)}
+    />
+  );
   return (
     <RowCard
       leading={<Avatar name={name} />}
       title={personName(request)}
       meta={formatTime(createdAt)}
-      onPress={transactionId ? () => openLink(`/wallet/receipt/${transactionId}`) : undefined}
+      trailing={profileButton || undefined}
+      onPress={transactionId ? () => openLink(receiptPath(transactionId)) : undefined}
     >
       <Row spread wrap>
         <Text variant="heading" role="none">
@@ -111,7 +120,7 @@ export function RequestsScreen({
         title: t('wallet.requests.none'),
         help: t(`wallet.requests.noneHelp.${box}`),
       }}
-      header={
+      controls={
         <FilterChips
           value={box}
           onChange={(next) => navigation.dispatch(CommonActions.setParams({ box: next }))}
@@ -121,5 +130,3 @@ export function RequestsScreen({
     />
   );
 }
-
-const styles = StyleSheet.create({ answer: { flex: 1 } });

@@ -1,5 +1,7 @@
 import { RADIUS } from '@lcs/client/tokens';
 import { errorText } from '@lcs/client/translations';
+import CameraIcon from 'lucide-react-native/icons/camera';
+import CameraOff from 'lucide-react-native/icons/camera-off';
 import ImageIcon from 'lucide-react-native/icons/image';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +9,8 @@ import { View } from 'react-native';
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
 import { Text } from '../../components/common/Text';
+import { toastError } from '../../components/common/toasts';
+import { reconsiderCamera } from '../../services/camera';
 import { pickPhotos } from '../../services/photos';
 import { QrCamera, readQrInPhoto } from '../../services/qr';
 import { makeStyles } from '../../theme/theme';
@@ -26,6 +30,7 @@ export function Scanner({ onFound }: { onFound: (address: string) => void }): Re
   }
 
   async function readPhoto(): Promise<void> {
+    setFault(undefined);
     try {
       const [uri] = await pickPhotos('library');
       if (uri) accept(await readQrInPhoto(uri));
@@ -47,7 +52,14 @@ export function Scanner({ onFound }: { onFound: (address: string) => void }): Re
           </Text>
         </>
       ) : (
-        <Banner tone="amber" text={t('wallet.scan.noCamera')} />
+        <>
+          <Banner tone="amber" icon={CameraOff} text={t('wallet.scan.noCamera')} />
+          <Button
+            icon={CameraIcon}
+            label={t('wallet.scan.allow')}
+            onPress={() => reconsiderCamera().then(() => setHasCamera(true), toastError)}
+          />
+        </>
       )}
       <Banner tone="red" text={fault} />
       <Button
@@ -72,6 +84,8 @@ const useStyles = makeStyles(({ colors }) => ({
     inset: '16%',
     borderWidth: 3,
     borderRadius: RADIUS.sheet,
-    borderColor: colors.accentFill,
+    borderColor: '#ffffff',
+    // Dims the picture around the frame.
+    boxShadow: `0 0 0 200px ${colors.scrim}`,
   },
 }));

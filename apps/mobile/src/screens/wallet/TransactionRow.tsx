@@ -17,6 +17,7 @@ import { useOpenLink } from '../../hooks/useOpenLink';
 import { usePrivateMoney } from './hiddenAmounts';
 import { RowAmount } from './RowAmount';
 import { rowTexts, statusOf } from './transaction.model';
+import { receiptPath } from './wallet.model';
 
 type Look = { icon: Glyph; tone: Tone };
 
@@ -40,9 +41,11 @@ interface Props {
   when: string;
   /** Without a card of its own, for a `RowGroup`. */
   bare?: boolean;
+  /** Only names the transaction, and does not open it. */
+  inert?: boolean;
 }
 
-export function TransactionRow({ transaction, when, bare }: Props): ReactNode {
+export function TransactionRow({ transaction, when, bare, inert }: Props): ReactNode {
   const { t } = useTranslation();
   const openLink = useOpenLink();
   const money = usePrivateMoney();
@@ -53,7 +56,8 @@ export function TransactionRow({ transaction, when, bare }: Props): ReactNode {
       {...lookOf(transaction)}
       {...rowTexts(t, transaction)}
       titleLines={1}
-      onPress={() => openLink(`/wallet/receipt/${id}`)}
+      metaLines={1}
+      onPress={inert ? undefined : () => openLink(receiptPath(id))}
       trailing={
         <>
           <RowAmount figures={money(change, { signed: true })} isIn={change > 0} />

@@ -9,6 +9,7 @@ import { useWaiting, useWallet } from '../../api/wallet/wallet';
 import { Banner } from '../../components/common/Banner';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { FreezeBanner } from '../security/FreezeBanner';
+import { receiptPath } from './wallet.model';
 
 /** What the user should know or answer before anything else in the wallet. */
 export function WalletAlerts(): ReactNode {
@@ -33,12 +34,14 @@ export function WalletAlerts(): ReactNode {
           action={{ label: t('wallet.view'), onPress: () => showChecking(pending) }}
         />
       )}
-      <Banner
-        tone="amber"
-        icon={TriangleAlert}
-        text={reportedTransactionId && t('wallet.alerts.mistake')}
-        action={opens(`/wallet/receipt/${reportedTransactionId}`)}
-      />
+      {reportedTransactionId ? (
+        <Banner
+          tone="amber"
+          icon={TriangleAlert}
+          text={t('wallet.alerts.mistake')}
+          action={opens(receiptPath(reportedTransactionId))}
+        />
+      ) : null}
       <Banner
         icon={HandCoins}
         text={hasRequests && t('wallet.alerts.request')}

@@ -1,15 +1,17 @@
 import type { Wallet } from '@lcs/contracts/api/security';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Search from 'lucide-react-native/icons/search';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/common/Button';
 import { Fact } from '../../components/common/Card';
 import { ProgressBar } from '../../components/common/ProgressBar';
+import { Sheet } from '../../components/common/Sheet';
 import { Text } from '../../components/common/Text';
 import { PageTitle } from '../../components/layout/headers';
-import { Row, Stack } from '../../components/layout/Stack';
+import { Row, SplitRow, Stack } from '../../components/layout/Stack';
 import { useMe } from '../../context/session';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { Balances } from './Balances';
@@ -37,12 +39,46 @@ function LimitLeft({ wallet }: { wallet: Wallet }): ReactNode {
   );
 }
 
+function HistoryHeading(): ReactNode {
+  const { t } = useTranslation();
+  const openLink = useOpenLink();
+  const [showsChart, setShowsChart] = useState(false);
+  const buttons = (
+    <Row>
+      <IconButton
+        glyph={ChartColumn}
+        label={t('wallet.chart.title')}
+        onPress={() => setShowsChart(true)}
+      />
+      <IconButton
+        glyph={Search}
+        label={t('common.search')}
+        onPress={() => openLink('/wallet/history?focus=search')}
+      />
+    </Row>
+  );
+  return (
+    <>
+      <SplitRow end={buttons}>
+        <Text variant="heading">{t('wallet.history')}</Text>
+      </SplitRow>
+      <Sheet
+        visible={showsChart}
+        title={t('wallet.chart.title')}
+        onClose={() => setShowsChart(false)}
+      >
+        <MonthsChart />
+      </Sheet>
+    </>
+  );
+}
+
 export function WalletScreen(): ReactNode {
   const { t } = useTranslation();
   const openLink = useOpenLink();
   const { walletNumber } = useMe();
   return (
-    <HistoryList>
+    <HistoryList place="header">
       <PageTitle
         title={t('wallet.title')}
         caption={t('wallet.myNumber', { number: formatAddress(walletNumber) })}
@@ -62,19 +98,11 @@ export function WalletScreen(): ReactNode {
         }
       />
       <Balances>{(wallet) => <LimitLeft wallet={wallet} />}</Balances>
+      <QuickActions />
       <OfflineBlock />
       <FirstPin />
       <WalletAlerts />
-      <QuickActions />
-      <MonthsChart />
-      <Row spread>
-        <Text variant="heading">{t('wallet.history')}</Text>
-        <IconButton
-          glyph={Search}
-          label={t('common.search')}
-          onPress={() => openLink('/wallet/history?focus=search')}
-        />
-      </Row>
+      <HistoryHeading />
     </HistoryList>
   );
 }

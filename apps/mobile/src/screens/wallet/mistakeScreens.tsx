@@ -1,3 +1,4 @@
+import { formatDay } from '@lcs/client/format';
 import { inLanguage } from '@lcs/client/language';
 import {
   MAX_EXPLANATION_LENGTH,
@@ -9,14 +10,24 @@ import { StackActions, useNavigation, type StaticScreenProps } from '@react-navi
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMistakeStep } from '../../api/wallet/mistakes';
+import { useReceipt } from '../../api/wallet/wallet';
 import { Banner } from '../../components/common/Banner';
 import { ChoiceField } from '../../components/forms/ChoiceField';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { TextField } from '../../components/forms/TextField';
 import { Screen } from '../../components/layout/Screen';
 import { useDraftForm } from '../../hooks/useDraftForm';
+import { TransactionRow } from './TransactionRow';
 
 type Props = StaticScreenProps<{ id: string }>;
+
+/** Which transfer this is about. */
+function TheTransfer({ id }: { id: string }): ReactNode {
+  const { data: transfer } = useReceipt(id);
+  return (
+    transfer && <TransactionRow inert transaction={transfer} when={formatDay(transfer.createdAt)} />
+  );
+}
 
 function useBackToReceipt(id: string): () => void {
   const navigation = useNavigation();
@@ -37,6 +48,7 @@ export function ReportMistakeScreen({ route: { params } }: Props): ReactNode {
       title={t('wallet.mistake.title')}
       footer={<SubmitButton form={form} label={t('wallet.mistake.sendReport')} />}
     >
+      <TheTransfer id={params.id} />
       <Banner text={t('wallet.mistake.reportHelp', { hours: OBJECTION_HOURS })} />
       <ChoiceField
         label={t('wallet.mistake.kind')}
@@ -71,6 +83,7 @@ export function ObjectionScreen({ route: { params } }: Props): ReactNode {
       title={t('wallet.mistake.object')}
       footer={<SubmitButton form={form} label={t('wallet.mistake.sendObjection')} />}
     >
+      <TheTransfer id={params.id} />
       <Banner text={t('wallet.mistake.objectHelp')} />
       <TextField
         multiline

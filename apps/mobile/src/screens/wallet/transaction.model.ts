@@ -1,11 +1,15 @@
-import { formatDate, formatMoney, formatTime, metaLine, personName } from '@lcs/client/format';
+import {
+  formatDate,
+  formatMoney,
+  formatTime,
+  labelled,
+  metaLine,
+  personName,
+} from '@lcs/client/format';
 import { inLanguage } from '@lcs/client/language';
 import type { Transaction } from '@lcs/contracts/api/wallet';
 import { TRANSACTION_NAMES, TRANSACTION_STATUS_NAMES } from '@lcs/contracts/messages/transactions';
 import type { TFunction } from 'i18next';
-
-/** As much of a note as fits a row. The receipt has all of it. */
-const NOTE_START = /^(.{24}).{2,}$/u;
 
 export function kindOf(t: TFunction, { type, change }: Transaction): string {
   return type === 'transfer' || type === 'gift'
@@ -22,8 +26,7 @@ export function rowTexts(t: TFunction, transaction: Transaction): { title: strin
   const { counterparty, note } = transaction;
   const kind = kindOf(t, transaction);
   if (!counterparty) return { title: kind };
-  const shortNote = note?.replace(/\s+/g, ' ').replace(NOTE_START, '$1…');
-  return { title: personName(counterparty), meta: shortNote || kind };
+  return { title: personName(counterparty), meta: note?.replace(/\s+/g, ' ') || kind };
 }
 
 export function receiptFacts(
@@ -47,8 +50,8 @@ export function receiptFacts(
 export function receiptText(t: TFunction, transaction: Transaction, myName: string): string {
   return [
     metaLine(t('common.appName'), inLanguage(TRANSACTION_NAMES[transaction.type])),
-    `${t('common.amount')}: ${formatMoney(Math.abs(transaction.change))}`,
-    `${t('common.status')}: ${statusOf(transaction)}`,
-    ...receiptFacts(t, transaction, myName).map(({ label, value }) => `${label}: ${value}`),
+    labelled(t('common.amount'), formatMoney(Math.abs(transaction.change))),
+    labelled(t('common.status'), statusOf(transaction)),
+    ...receiptFacts(t, transaction, myName).map(({ label, value }) => labelled(label, value)),
   ].join('\n');
 }

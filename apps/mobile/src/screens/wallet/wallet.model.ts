@@ -5,6 +5,10 @@ import { formatWalletNumber } from '@lcs/contracts/rules/walletNumber';
 import dayjs from 'dayjs';
 import { LINK_ROOT } from '../../navigation/linkRoot';
 
+export function receiptPath(transactionId: string): string {
+  return `/wallet/receipt/${transactionId}`;
+}
+
 export function transferPath(walletNumber: string): string {
   return `/wallet/transfer?to=${walletNumber}`;
 }
@@ -20,16 +24,17 @@ export function addressInCode(code: string): string | undefined {
 }
 
 export function formatAddress(address: string): string {
-  return isolateLtr(address.startsWith('+') ? formatPhone(address) : formatWalletNumber(address));
+  const grouped = address.startsWith('+') ? formatPhone(address) : formatWalletNumber(address);
+  return isolateLtr(grouped.replaceAll(' ', '\u00A0'));
 }
 
 export function leftToday(wallet: { dailyLimit: number; spentToday: number }): number {
   return Math.max(0, wallet.dailyLimit - wallet.spentToday);
 }
 
-/** The tallest bar of the chart. */
+/** The tallest bar of the chart. Never zero, as the others are divided by it. */
 export function busiestAmount(months: MonthTotals[]): number {
-  return Math.max(0, ...months.flatMap(({ moneyIn, moneyOut }) => [moneyIn, moneyOut]));
+  return Math.max(1, ...months.flatMap(({ moneyIn, moneyOut }) => [moneyIn, moneyOut]));
 }
 
 type DayRange = { from: string; to: string };

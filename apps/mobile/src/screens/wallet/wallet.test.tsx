@@ -2,19 +2,20 @@ import { connection } from '@lcs/client/connection';
 import { i18n } from '@lcs/client/language';
 import { cleanTyped } from '@lcs/contracts/rules/typedInput';
 import { withCheckDigit } from '@lcs/contracts/rules/walletNumber';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { shareStatement } from '../../api/wallet/wallet';
-import { renderInApp } from '../../testing/render';
+import { AppState, Linking, Text } from 'react-native';
+import { shareStatement, useHistory } from '../../api/wallet/wallet';
+import { answerCalls, renderInApp } from '../../testing/render';
 import { spellAmount } from './BigAmount';
 import { Scanner } from './Scanner';
 import { receiptText } from './transaction.model';
 import { statementPeriods, walletCode } from './wallet.model';
 
 jest.mock('expo-camera', () => ({
-  Camera: { requestCameraPermissionsAsync: jest.fn() },
+  Camera: { requestCameraPermissionsAsync: jest.fn(), getCameraPermissionsAsync: jest.fn() },
   CameraView: (props) => {
     const { View } = require('react-native');
     return <View testID="camera" {...props} />;
@@ -74,11 +75,32 @@ it("takes a wallet's code from the phone's camera, and no other code", async () 
   expect(onFound.mock.calls).toEqual([[walletNumber]]);
 });
 
-it('says what else to do when the camera is refused', async () => {
+it('says what else to do when the camera is refused, and scans once settings allow it', async () => {
   Camera.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
   renderInApp(<Scanner onFound={jest.fn()} />);
   expect(await screen.findByText(/The camera is not available/)).toBeTruthy();
   expect(screen.queryByTestId('camera')).toBeNull();
+
+  Camera.getCameraPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: false });
+  AppState.addEventListener.mockClear();
+  fireEvent.press(screen.getByText('Allow the camera'));
+  await waitFor(() => expect(AppState.addEventListener).toHaveBeenCalled());
+  expect(Linking.openSettings).toHaveBeenCalled();
+  Camera.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  AppState.addEventListener.mock.lastCall[1]('active');
+  expect(await screen.findByTestId('camera')).toBeTruthy();
+});
+
+it('searches on through pages that found nothing', async () => {
+  const pages = {
+    start: { items: [], nextCursor: 'older' },
+    older: { items: [], nextCursor: 'oldest' },
+    oldest: { items: [{ id: 'the rent' }], nextCursor: null },
+  };
+  answerCalls({ 'GET /wallet/transactions': ({ params }) => pages[params.cursor ?? 'start'] });
+  const Found = () => <Text>{useHistory({ q: 'rent' }).data?.[0]?.id}</Text>;
+  renderInApp(<Found />);
+  expect(await screen.findByText('the rent')).toBeTruthy();
 });
 
 it('downloads a statement with the token, and shares only a file that arrived', async () => {
