@@ -3,6 +3,7 @@ import type { Strings } from '@lcs/client/translations';
 export const mobility = {
   dispatch: { en: 'Ambulance', ar: 'غرفة الإسعاف' },
   progress: { en: 'Status and wait', ar: 'الحالة والمدة' },
+  ago: { en: '{{seconds, wait}} ago', ar: 'منذ {{seconds, wait}}' },
   caller: { en: 'Caller', ar: 'صاحب الطلب' },
   place: { en: 'Place and note', ar: 'المكان والملاحظة' },
   near: { en: 'near {{city}}', ar: 'قرب {{city}}' },

@@ -33,8 +33,8 @@ function useIsSocketLost(): boolean {
 /** Says, on every page, when what the console shows may be out of date. */
 export function LinkWarning(): ReactNode {
   const { t } = useTranslation();
-  const { isError, isPaused, dataUpdatedAt: heardAt } = useBoard();
-  const isCutOff = !useIsOnline() || isError || isPaused;
+  const { errorUpdatedAt: failedAt, dataUpdatedAt: heardAt, isPaused } = useBoard();
+  const isCutOff = !useIsOnline() || failedAt > heardAt || isPaused;
   const whileAnswered = useIsSocketLost() ? 'polling' : 'live';
   const state: LinkState = isCutOff ? 'cutOff' : whileAnswered;
   useEffect(() => {

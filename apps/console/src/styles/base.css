@@ -28,6 +28,7 @@ strong,
 }
 h1 {
   font-size: 27px;
+  line-height: 1.4;
 }
 h2 {
   font-size: 17px;
@@ -72,6 +73,7 @@ small,
 div > bdi.written:only-child {
   display: inline-block;
   max-width: 100%;
+  unicode-bidi: plaintext;
   vertical-align: top;
 }
 .excerpt {
@@ -96,6 +98,10 @@ div > bdi.written:only-child {
 }
 .row > * {
   max-width: 100%;
+}
+.detail {
+  align-items: baseline;
+  gap: 0 6px;
 }
 .filters {
   align-items: end;

@@ -3,6 +3,7 @@
   min-height: 100dvh;
   padding: 16px;
   gap: 16px;
+  background: radial-gradient(60% 50% at 50% 0, var(--accentOutline), transparent);
   place-content: center;
   grid-template-columns: min(400px, 100%);
 }

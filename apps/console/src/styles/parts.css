@@ -44,7 +44,7 @@
   min-width: 138px;
 }
 .figures dd {
-  font-size: 20px;
+  font-size: clamp(16px, 4vw, 20px);
 }
 
 .photos {

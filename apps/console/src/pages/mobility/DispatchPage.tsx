@@ -1,5 +1,5 @@
 import { call } from '@lcs/client/call';
-import { cityName, formatDuration, personName } from '@lcs/client/format';
+import { cityName, personName } from '@lcs/client/format';
 import { useAction } from '@lcs/client/queries';
 import { errorText } from '@lcs/client/translations';
 import { useNow } from '@lcs/client/useNow';
@@ -8,7 +8,7 @@ import {
   CALL_NOW_AFTER_SEC,
   type DispatchCase,
 } from '@lcs/contracts/api/ambulance';
-import { SECOND_MS } from '@lcs/contracts/rules/calendar';
+import { MINUTE_MS, SECOND_MS } from '@lcs/contracts/rules/calendar';
 import { formatPoint, nearestCity } from '@lcs/contracts/rules/geography';
 import { Volume2, VolumeOff } from 'lucide-react';
 import type { MouseEvent, ReactNode } from 'react';
@@ -57,15 +57,17 @@ function Place({ lat, lng, address, note }: DispatchCase): ReactNode {
 
 function Progress(request: DispatchCase): ReactNode {
   const { t } = useTranslation();
-  const seconds = (useNow() - Date.parse(request.createdAt)) / SECOND_MS;
-  const isLate = isUntaken(request) && seconds >= CALL_NOW_AFTER_SEC;
+  const waitedMs = Math.max(0, useNow() - Date.parse(request.createdAt));
+  const isLate = isUntaken(request) && waitedMs >= CALL_NOW_AFTER_SEC * SECOND_MS;
+  const unitMs = waitedMs < MINUTE_MS ? SECOND_MS : MINUTE_MS;
+  const seconds = (waitedMs - (waitedMs % unitMs)) / SECOND_MS;
   return (
     <div className="row">
       <StatusTag
         status={request.status}
         label={isUntaken(request) ? t('mobility.untaken') : undefined}
       />
-      <Pill tone={isLate ? 'red' : 'grey'}>{formatDuration(seconds)}</Pill>
+      <Pill tone={isLate ? 'red' : 'grey'}>{t('mobility.ago', { seconds })}</Pill>
     </div>
   );
 }

@@ -25,15 +25,18 @@ function FileView({ file, isBlurred }: { file: Evidence; isBlurred: boolean }): 
       </a>
     );
   const still = kind === 'photo' ? url : posterUrl;
+  const picture = still && <img src={still} alt={t('moderation.preview')} />;
+  const revealed =
+    kind === 'video' ? (
+      <Player url={url} posterUrl={posterUrl} />
+    ) : (
+      <a href={url} target="_blank" rel="noreferrer">
+        {picture}
+      </a>
+    );
   return (
     <>
-      <figure>
-        {kind === 'video' && !isBlurred ? (
-          <Player url={url} posterUrl={posterUrl} />
-        ) : (
-          still && <img src={still} alt={t('moderation.preview')} />
-        )}
-      </figure>
+      <figure>{isBlurred ? picture : revealed}</figure>
       {framesUrl && (
         <figure className="frames">
           <img src={framesUrl} alt={t('moderation.frames')} />

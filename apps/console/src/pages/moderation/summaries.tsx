@@ -79,5 +79,9 @@ export function DecisionPills({ made }: { made: LoggedDecision }): ReactNode {
 
 export function DecidedBy({ made }: { made: LoggedDecision }): ReactNode {
   const { t } = useTranslation();
-  return <bdi>{made.operator ? operatorName(made.operator) : t('moderation.inherited')}</bdi>;
+  return (
+    <bdi className="written">
+      {made.operator ? operatorName(made.operator) : t('moderation.inherited')}
+    </bdi>
+  );
 }

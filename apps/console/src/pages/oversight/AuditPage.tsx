@@ -29,17 +29,14 @@ function shortId(id: string): string {
   return id.slice(-SHOWN_ID_LENGTH);
 }
 
-function detailValue(name: string, value: unknown): ReactNode {
+function wordingOf(name: string, value: unknown): string {
   if (typeof value === 'number' && MONEY_DETAILS.includes(name)) return formatMoney(value);
-  if (typeof value === 'object')
-    return Object.entries(value ?? {}).map(([language, wording]) => (
-      <Written key={language}>{String(wording)}</Written>
-    ));
-  if (typeof value === 'boolean') return nameIn(ANSWER_NAMES, String(value));
+  // A name or an address, in both languages.
+  if (typeof value === 'object') return Object.values(value ?? {}).join('\n');
   const text = String(value);
+  if (typeof value === 'boolean') return nameIn(ANSWER_NAMES, text);
   if (name === 'city') return cityName(text as CityId);
-  if (name === 'targetType') return nameIn(TARGET_NAMES, text);
-  return name === 'userId' ? <UserLink person={{ id: text, name: shortId(text) }} /> : text;
+  return name === 'targetType' ? nameIn(TARGET_NAMES, text) : text;
 }
 
 function Details({ action, targetId, details }: AuditEntry): ReactNode {
@@ -47,9 +44,13 @@ function Details({ action, targetId, details }: AuditEntry): ReactNode {
   return Object.entries(all)
     .filter(([name, value]) => !UNSHOWN_DETAILS.includes(name) && value !== null && value !== '')
     .map(([name, value]) => (
-      <div key={name}>
-        <span className="muted">{nameIn(DETAIL_NAMES, name)}: </span>
-        <bdi className="written">{detailValue(name, value)}</bdi>
+      <div key={name} className="row detail">
+        <span className="muted">{nameIn(DETAIL_NAMES, name)}:</span>
+        {name === 'userId' ? (
+          <UserLink person={{ id: String(value), name: shortId(String(value)) }} />
+        ) : (
+          <Written>{wordingOf(name, value)}</Written>
+        )}
       </div>
     ));
 }
