@@ -21,7 +21,11 @@ export function Button({
       className={`button ${kind}`}
       // Not `disabled`, which would drop the keyboard's focus.
       aria-disabled={busy}
-      onClick={busy ? undefined : onClick}
+      onClick={(event) => {
+        // The rest of a double click lands on whichever button has taken the first one's place.
+        if (busy || event.detail > 1) event.preventDefault();
+        else onClick?.(event);
+      }}
       {...rest}
     >
       {busy ? (

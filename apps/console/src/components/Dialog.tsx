@@ -4,9 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
 import { Banner } from './states';
 
+function focusFirstField(dialog: HTMLDialogElement | null): void {
+  dialog?.querySelector<HTMLElement>('input, textarea, select')?.focus();
+}
+
 function open(dialog: HTMLDialogElement): () => void {
   dialog.showModal();
-  dialog.querySelector<HTMLElement>('input, textarea, select')?.focus();
+  focusFirstField(dialog);
   // Closing it, and not just removing it, gives the focus back to the button that opened it.
   return () => dialog.close();
 }
@@ -30,6 +34,11 @@ export function Dialog({ title, hasTyping, onClose, children }: Props): ReactNod
     setAsking(true);
   }
 
+  function stay({ currentTarget }: SyntheticEvent): void {
+    focusFirstField(currentTarget.closest('dialog'));
+    setAsking(false);
+  }
+
   return (
     <dialog
       ref={open}
@@ -48,14 +57,14 @@ export function Dialog({ title, hasTyping, onClose, children }: Props): ReactNod
           <Banner
             tone="amber"
             action={
-              <>
-                <Button kind="secondary" autoFocus onClick={() => setAsking(false)}>
+              <div className="row">
+                <Button kind="secondary" autoFocus onClick={stay}>
                   {t('common.keepEditing')}
                 </Button>
                 <Button kind="secondary" onClick={onClose}>
                   {t('common.discard')}
                 </Button>
-              </>
+              </div>
             }
           >
             {t('common.askToDiscard')}

@@ -41,7 +41,9 @@ export function Facts({ facts }: { facts: [label: string, value: ReactNode][] })
           value && (
             <div key={label}>
               <dt className="muted">{label}</dt>
-              <dd className="strong">{value}</dd>
+              <dd className="strong">
+                <bdi>{value}</bdi>
+              </dd>
             </div>
           ),
       )}

@@ -42,5 +42,9 @@ export const mobility = {
     ar: 'محطة في كل سطر بالترتيب، مثل: ميدان الشهداء: \u206632.895, 13.181\u2069',
   },
   unreadStop: { en: 'Could not read “{{unread}}”.', ar: 'تعذّرت قراءة «{{unread}}».' },
+  departuresHint: {
+    en: 'On the 24-hour clock, like: 07:00, 15:30',
+    ar: 'بنظام 24 ساعة، مثل: \u206607:00, 15:30\u2069',
+  },
   departures: { en: 'Departures', ar: 'أوقات الانطلاق' },
 } satisfies Strings;

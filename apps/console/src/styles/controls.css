@@ -87,7 +87,7 @@
   pointer-events: none;
 }
 .field textarea {
-  min-height: 88px;
+  min-height: 66px;
   resize: vertical;
   field-sizing: content;
 }

@@ -11,7 +11,7 @@ import {
 import { MINUTE_MS, SECOND_MS } from '@lcs/contracts/rules/calendar';
 import { formatPoint, nearestCity } from '@lcs/contracts/rules/geography';
 import { Volume2, VolumeOff } from 'lucide-react';
-import type { MouseEvent, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner';
 import { ConfirmButton } from '../../components/ActionButton';
@@ -76,9 +76,7 @@ function NextStep({ id, status }: { id: string; status: 'dispatched' | 'arrived'
   const { t } = useTranslation();
   const advance = useAction(ambulanceRoutes.advance, [ambulanceRoutes.board.path]);
 
-  function press({ detail: clicks }: MouseEvent): void {
-    // The rest of a double click would land on whichever step has taken this one's place.
-    if (clicks > 1) return;
+  function press(): void {
     // Not `onError`, which is dropped once the row has changed: the very case that must be told.
     advance
       .mutateAsync({ params: { id }, body: { status } })

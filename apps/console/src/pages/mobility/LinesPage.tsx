@@ -51,8 +51,8 @@ function EditLine({ line }: { line?: PublicLine }): ReactNode {
           <StopsField {...form.field('stops')} />
           <TextField
             label={t('mobility.departures')}
-            dir="ltr"
-            placeholder="07:00, 08:30"
+            multiline
+            hint={t('mobility.departuresHint')}
             {...form.field('departures')}
           />
         </>

@@ -3,10 +3,11 @@ import { inLanguage } from '@lcs/client/language';
 import { usePages, useRecord } from '@lcs/client/queries';
 import { oversightRoutes, type UserFile } from '@lcs/contracts/api/oversight';
 import { TRANSACTION_NAMES, TRANSACTION_STATUS_NAMES } from '@lcs/contracts/messages/transactions';
+import { formatPhone } from '@lcs/contracts/rules/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'wouter';
-import { Phone, UserLink, VerificationTag } from '../../components/people';
+import { UserLink, VerificationTag } from '../../components/people';
 import { StatusTag } from '../../components/Pill';
 import { Banner, Loaded } from '../../components/states';
 import { Table } from '../../components/Table';
@@ -36,7 +37,7 @@ function Summary(file: UserFile): ReactNode {
         ))}
         <Facts
           facts={[
-            [t('common.phone'), user.phone && <Phone key="phone" number={user.phone} />],
+            [t('common.phone'), user.phone && formatPhone(user.phone)],
             [t('oversight.users.walletNumber'), user.walletNumber],
             [t('oversight.users.email'), user.email],
             [t('common.city'), user.city && cityName(user.city)],
