@@ -1,5 +1,6 @@
 import type { Tone } from '@lcs/client/tokens';
 import { errorText } from '@lcs/client/translations';
+import { isRefusal } from '@lcs/contracts/refusal';
 import { CircleAlert, Inbox, WifiOff, type LucideIcon } from 'lucide-react';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -84,13 +85,13 @@ export function Failed({
   onRetry,
   children,
 }: {
-  onRetry: () => unknown;
+  onRetry?: () => unknown;
   children: string;
 }): ReactNode {
   return (
     <Empty icon={CircleAlert}>
       <p role="alert">{children}</p>
-      <RetryButton onRetry={onRetry} />
+      {onRetry && <RetryButton onRetry={onRetry} />}
     </Empty>
   );
 }
@@ -111,7 +112,13 @@ export function Loaded<Data>({
 }): ReactNode {
   const isCutOff = useLinkState() === 'cutOff';
   if (data === undefined)
-    return error ? <Failed onRetry={refetch}>{errorText(error)}</Failed> : <Loading />;
+    return error ? (
+      <Failed onRetry={isRefusal(error, 'not_found') ? undefined : refetch}>
+        {errorText(error)}
+      </Failed>
+    ) : (
+      <Loading />
+    );
   return (
     <>
       {/* While cut off, the warning above every page says the same. */}

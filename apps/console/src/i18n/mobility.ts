@@ -22,6 +22,10 @@ export const mobility = {
   openBoard: { en: 'Open the board', ar: 'افتح الغرفة' },
   dispatched: { en: 'Dispatch', ar: 'أرسل الإسعاف' },
   arrived: { en: 'It has arrived', ar: 'وصل الإسعاف' },
+  recorded: {
+    dispatched: { en: 'Dispatched to {{name}}', ar: 'أُرسل الإسعاف إلى {{name}}' },
+    arrived: { en: 'Arrived for {{name}}', ar: 'وصل الإسعاف إلى {{name}}' },
+  },
   close: { en: 'Close the request', ar: 'أغلق الطلب' },
   closeUntaken: {
     en: 'No ambulance has been sent. Speak to the caller before you close this.',

@@ -14,17 +14,17 @@ export const wallet = {
   approvedBy: { en: 'First approval: {{name}}', ar: 'الموافقة الأولى: {{name}}' },
   approve: { en: 'Approve reversal', ar: 'الموافقة على العكس' },
   approveHelp: {
-    en: 'This report is contested, so a second operator must also agree before {{amount, money}} moves.',
-    ar: 'هذا البلاغ معترَض عليه، فلن يتحرك مبلغ {{amount, money}} قبل موافقة موظف ثانٍ.',
+    en: 'This report is contested, so a second operator must also agree before {{amount, money}} goes back to {{sender}}.',
+    ar: 'هذا البلاغ معترَض عليه، فلن يعود مبلغ {{amount, money}} إلى {{sender}} قبل موافقة موظف ثانٍ.',
   },
   reverse: { en: 'Reverse', ar: 'عكس التحويل' },
   reverseHelp: {
-    en: '{{amount, money}} moves from {{from}} back to {{to}}. This cannot be undone.',
-    ar: 'سيُعاد {{amount, money}} من {{from}} إلى {{to}}. لا يمكن التراجع عن ذلك.',
+    en: '{{amount, money}} moves from {{recipient}} back to {{sender}}. This cannot be undone.',
+    ar: 'سيُعاد {{amount, money}} من {{recipient}} إلى {{sender}}. لا يمكن التراجع عن ذلك.',
   },
   dismiss: { en: 'Dismiss', ar: 'رفض البلاغ' },
   dismissHelp: {
-    en: 'The money stays where it is. Both sides will read your reason.',
-    ar: 'يبقى المبلغ مكانه، وسيقرأ الطرفان السبب الذي تكتبه.',
+    en: '{{amount, money}} stays with {{recipient}}. Both sides will read your reason.',
+    ar: 'يبقى مبلغ {{amount, money}} لدى {{recipient}}، وسيقرأ الطرفان السبب الذي تكتبه.',
   },
 } satisfies Strings;

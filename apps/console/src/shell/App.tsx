@@ -7,6 +7,13 @@ import { Desk } from './Desk';
 import { useSession } from './session';
 import { SignIn } from './SignIn';
 
+const TOAST = {
+  borderColor: 'var(--outline)',
+  background: 'var(--raised)',
+  color: 'var(--strong)',
+  font: 'inherit',
+};
+
 export function App(): ReactNode {
   const { token } = useSession();
   const appearance = useAppearance();
@@ -23,7 +30,7 @@ export function App(): ReactNode {
         theme={schemeOf(appearance)}
         dir={directionOf(appearance)}
         position="bottom-center"
-        toastOptions={{ style: { font: 'inherit' } }}
+        toastOptions={{ style: TOAST }}
       />
     </Router>
   );

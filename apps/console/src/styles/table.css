@@ -25,7 +25,7 @@ tbody tr:hover {
   background: color-mix(in srgb, var(--raised) 30%, transparent);
 }
 
-@media (width >= 1150px) {
+@media (width >= 1220px) {
   td:has(.written, .excerpt) {
     min-width: 140px;
   }
@@ -53,7 +53,7 @@ tbody tr:hover {
 }
 
 /* Each row becomes a card, so that its actions stay in view. */
-@media (width < 1150px) {
+@media (width < 1220px) {
   table,
   tbody,
   tr {

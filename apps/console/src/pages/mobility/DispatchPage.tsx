@@ -72,14 +72,22 @@ function Progress(request: DispatchCase): ReactNode {
   );
 }
 
-function NextStep({ id, status }: { id: string; status: 'dispatched' | 'arrived' }): ReactNode {
+function NextStep({
+  request,
+  status,
+}: {
+  request: DispatchCase;
+  status: 'dispatched' | 'arrived';
+}): ReactNode {
   const { t } = useTranslation();
   const advance = useAction(ambulanceRoutes.advance, [ambulanceRoutes.board.path]);
 
   function press(): void {
     // Not `onError`, which is dropped once the row has changed: the very case that must be told.
     advance
-      .mutateAsync({ params: { id }, body: { status } })
+      .mutateAsync({ params: { id: request.id }, body: { status } })
+      // A taken request moves down the board, so this says whose it was.
+      .then(() => toast.success(t(`mobility.recorded.${status}`, { name: personName(request) })))
       .catch((error: unknown) => toast.error(errorText(error)));
   }
 
@@ -100,7 +108,7 @@ function Steps(request: DispatchCase): ReactNode {
   const next = isUntaken(request) ? 'dispatched' : 'arrived';
   return (
     <>
-      {status !== 'arrived' && <NextStep key={next} id={id} status={next} />}
+      {status !== 'arrived' && <NextStep key={next} request={request} status={next} />}
       <ConfirmButton
         kind="secondary"
         label={t('mobility.close')}

@@ -12,6 +12,7 @@ export function Decisions({ item }: { item: MistakeCase }): ReactNode {
   const { id, status, amount, sender, recipient, isAwaitingRecipient } = item;
   const operatorId = useOperator()?.id;
   const hasMyApproval = operatorId !== undefined && item.firstOperator?.id === operatorId;
+  const parties = { amount, sender: personName(sender), recipient: personName(recipient) };
   const step = status === 'contested' ? 'approve' : 'reverse';
   return (
     <>
@@ -21,17 +22,13 @@ export function Decisions({ item }: { item: MistakeCase }): ReactNode {
           // A dialog opened to approve must not become the one that moves the money.
           key={step}
           label={t(`wallet.${step}`)}
-          summary={t(`wallet.${step}Help`, {
-            amount,
-            from: personName(recipient),
-            to: personName(sender),
-          })}
+          summary={t(`wallet.${step}Help`, parties)}
           onSubmit={(body) => call(mistakeRoutes.reverse, { params: { id }, body })}
         />
       )}
       <ReasonButton
         label={t('wallet.dismiss')}
-        summary={t('wallet.dismissHelp')}
+        summary={t('wallet.dismissHelp', parties)}
         schema={mistakeRoutes.dismiss.body}
         onSubmit={(body) => call(mistakeRoutes.dismiss, { params: { id }, body })}
       />
