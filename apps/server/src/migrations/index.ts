@@ -26,6 +26,7 @@ import postRetries from './025_post_retries';
 import proposalRetries from './026_proposal_retries';
 import communityRetries from './027_community_retries';
 import historyIndex from './028_history_index';
+import exactNames from './029_exact_names';
 
 /** Run in the order of their names. Once released, a migration never changes: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -57,4 +58,5 @@ export const MIGRATIONS: Record<string, string> = {
   '026_proposal_retries': proposalRetries,
   '027_community_retries': communityRetries,
   '028_history_index': historyIndex,
+  '029_exact_names': exactNames,
 };
