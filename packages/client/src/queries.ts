@@ -13,7 +13,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useMemo, useSyncExternalStore } from 'react';
+import { useLayoutEffect, useMemo, useSyncExternalStore } from 'react';
 import { call, type InputArgs } from './call';
 
 export const CACHE_LIFE_MS = 7 * DAY_MS;
@@ -118,6 +118,12 @@ export function useListedRecord<R extends Route, List extends Route>(
 ): UseQueryResult<ReplyOf<R>> {
   const input = { params: { id } };
   const [listed] = useMemo(() => listedCopies<ReplyOf<R>>(list, id), [list, id]);
+  // `initialData` is ignored once the record has a copy of its own, however old that is.
+  useLayoutEffect(() => {
+    const key = [route.path, { params: { id } }];
+    if (listed && listed.updatedAt > (queryClient.getQueryState(key)?.dataUpdatedAt ?? 0))
+      queryClient.setQueryData(key, listed.item, { updatedAt: listed.updatedAt });
+  }, [route, id, listed]);
   return useQuery({
     queryKey: [route.path, input],
     queryFn: ({ signal }) => send(route, input, signal),

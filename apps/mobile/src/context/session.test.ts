@@ -1,6 +1,7 @@
 import { call } from '@lcs/client/call';
 import { queryClient } from '@lcs/client/queries';
 import { accountRoutes } from '@lcs/contracts/api/accounts';
+import { Refusal } from '@lcs/contracts/refusal';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
 import { Platform } from 'react-native';
@@ -107,6 +108,16 @@ describe('the reads kept on disk', () => {
       data: { pages: ['first'], pageParams: [null] },
       isInvalidated: true,
     });
+  });
+
+  it('are no more than Android can read back, and none that the server has withdrawn', async () => {
+    for (const path of ['/oldest', '/older', '/newer', '/deleted']) {
+      await read(path, 'ن'.repeat(400_000));
+      await jest.advanceTimersByTimeAsync(3000);
+    }
+    await expect(read('/deleted', Promise.reject(new Refusal('not_found')))).rejects.toThrow();
+    const { queries } = JSON.parse(await onDisk()).clientState;
+    expect(queries.map(({ queryKey: [path] }) => path)).toEqual(['/newer', '/older']);
   });
 
   it('are gone after sign-out, even one that was waiting to be written', async () => {

@@ -1,9 +1,14 @@
+import { call, http } from '@lcs/client/call';
+import { i18n } from '@lcs/client/language';
+import { noteServerDate, serverNow } from '@lcs/client/serverClock';
 import { keepSocketOpen } from '@lcs/client/socket';
 import { MAX_PHOTO_EDGE } from '@lcs/contracts/api/media';
 import { noticeArrived } from '@lcs/contracts/api/notices';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { reloadAppAsync } from 'expo';
 import { Camera } from 'expo-camera';
+import { setStringAsync } from 'expo-clipboard';
 import Constants from 'expo-constants';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Paths } from 'expo-file-system';
@@ -14,12 +19,15 @@ import * as Network from 'expo-network';
 import * as Notifications from 'expo-notifications';
 import { AppState, I18nManager } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import { toast } from 'sonner-native';
 import { uploadFile } from '../api/media/upload';
 import { serverOrigin } from '../config/server';
 import { asAndroid, watchSockets } from '../testing/phone';
 import { answerCalls } from '../testing/render';
+import { copyText } from './clipboard';
 import { applyDirection } from './direction';
 import { pickPdf } from './documents';
+import { changeLanguage } from './language';
 import { eraseLeftovers } from './leftovers';
 import { positionIfAllowed } from './location';
 import { watchNetwork } from './network';
@@ -28,6 +36,8 @@ import { push } from './push';
 
 jest.mock('expo', () => ({ reloadAppAsync: jest.fn() }));
 jest.mock('expo-camera', () => ({ Camera: { requestCameraPermissionsAsync: jest.fn() } }));
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
+jest.mock('expo-font', () => ({ loadAsync: async () => Promise.reject(new Error('No font')) }));
 jest.mock('expo-constants', () => ({ expoConfig: {} }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({ Paths: { cache: { list: jest.fn() } } }));
@@ -80,6 +90,34 @@ it('reloads once to turn right to left, even on a phone that ignores the setting
   await applyDirection('ar');
   expect(forceRTL).toHaveBeenLastCalledWith(true);
   expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+});
+
+it('saves a new language before it reloads, even if its font will not load', async () => {
+  jest.replaceProperty(I18nManager, 'isRTL', true);
+  let saved;
+  reloadAppAsync.mockImplementationOnce(async () => {
+    saved = JSON.parse(await AsyncStorage.getItem('device/preferences'));
+  });
+  await changeLanguage('en');
+  expect([saved.language, i18n.language]).toEqual(['en', 'en']);
+});
+
+it('says "Copied" only once it is', async () => {
+  setStringAsync.mockResolvedValueOnce(false).mockResolvedValueOnce(true);
+  await copyText('K7M2');
+  expect(toast.success).not.toHaveBeenCalled();
+  await copyText('K7M2');
+  expect(toast.success).toHaveBeenCalledWith('Copied');
+});
+
+it("tells the server's time on a phone whose clock is hours out", async () => {
+  const date = 'Mon, 01 Mar 2027 10:00:00 GMT';
+  jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2027-03-01T13:00:00Z'));
+  http.defaults.adapter = async (config) => ({ status: 200, config, headers: { date }, data: {} });
+  await call({ method: 'GET', path: '/health' });
+  expect(serverNow()).toBe(Date.parse(date));
+  noteServerDate(new Date(Date.now() - 2000).toUTCString());
+  expect(serverNow()).toBe(Date.now());
 });
 
 it('asks about the network again when the app comes back', async () => {

@@ -2,7 +2,8 @@ import { useLanguage } from '@lcs/client/language';
 import { PALETTES, type Palette, type Scheme } from '@lcs/client/tokens';
 import type { Language } from '@lcs/contracts/messages/phrase';
 import { createContext, use } from 'react';
-import { Platform, StyleSheet, useColorScheme, type TextStyle } from 'react-native';
+import { Appearance, Platform, StyleSheet, type TextStyle } from 'react-native';
+import { create } from 'zustand';
 import { usePreferences } from '../context/preferences';
 import { fontFamily, type Weight } from './fonts';
 
@@ -75,9 +76,13 @@ export function flowing(
 /** Fixes the scheme for part of the app, as the video feed is always dark. */
 export const ForcedScheme = createContext<Scheme | undefined>(undefined);
 
+// One listener for all: in a browser, `useColorScheme` adds another at each render and misses changes.
+const useIsSystemDark = create(() => Appearance.getColorScheme() === 'dark');
+Appearance.addChangeListener(({ colorScheme }) => useIsSystemDark.setState(colorScheme === 'dark'));
+
 export function useTheme(): Theme {
   const chosen = usePreferences((preferences) => preferences.scheme);
-  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const system = useIsSystemDark() ? 'dark' : 'light';
   const language = useLanguage();
   return THEMES[use(ForcedScheme) ?? (chosen === 'system' ? system : chosen)][language];
 }

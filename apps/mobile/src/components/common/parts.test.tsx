@@ -1,19 +1,24 @@
 import { BottomSheetModal } from '@gorhom/bottom-sheet';
 import { formatMoney, labelled, metaLine } from '@lcs/client/format';
 import { i18n } from '@lcs/client/language';
+import { queryClient, useListedRecord } from '@lcs/client/queries';
 import { Refusal } from '@lcs/contracts/refusal';
 import { NavigationContext } from '@react-navigation/native';
-import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
+import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
+import { act, fireEvent, render, renderHook, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { DeviceEventEmitter, Dimensions } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { forgetSession } from '../../context/session';
 import { asAndroid } from '../../testing/phone';
-import { renderInApp } from '../../testing/render';
+import { answerCalls, renderInApp } from '../../testing/render';
 import { KeyboardSafeView } from '../layout/KeyboardSafeView';
 import { ListRow } from '../list/ListRow';
 import { NextPage } from '../list/NextPage';
 import { useSlidingBar } from '../list/useSlidingBar';
 import { OfflineStrip } from './Loaded';
+import { Photo } from '../media/Photo';
+import { confirm } from './confirm';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
@@ -57,6 +62,33 @@ it('says "No connection" over cached rows only when there is none', () => {
   act(() => onlineManager.setOnline(false));
   expect(screen.getByText(/^No connection/)).toBeVisible();
   act(() => onlineManager.setOnline(true));
+});
+
+it('opens a record offline as its list last saw it, over an older copy of its own', async () => {
+  answerCalls({});
+  const [list, record] = [{ path: '/things' }, { method: 'GET', path: '/things/:id' }];
+  const own = [record.path, { params: { id: 'a' } }];
+  queryClient.setQueryData(own, { id: 'a', status: 'requested' }, { updatedAt: 1 });
+  const pages = [{ items: [{ id: 'a', status: 'ready' }] }];
+  queryClient.setQueryData([list.path, {}], { pages }, { updatedAt: 2 });
+  const wrapper = (props) => <QueryClientProvider client={queryClient} {...props} />;
+  const { result } = renderHook(() => ({ ...useListedRecord(record, 'a', list) }), { wrapper });
+  await waitFor(() => expect(result.current.error).toMatchObject({ code: 'unreachable' }));
+  expect(result.current.data.status).toBe('ready');
+});
+
+it('caches a private picture under its address without the signature', () => {
+  render(<Photo url="https://lcs.test/media/1?signature=a" />);
+  expect(screen.UNSAFE_getByType(Image).props.source).toEqual({
+    uri: 'https://lcs.test/media/1?signature=a',
+    cacheKey: 'https://lcs.test/media/1',
+  });
+});
+
+it('takes a question as declined once another replaces it, or the user is signed out', async () => {
+  const answers = ['Delete?', 'Block?'].map((title) => confirm({ title, action: 'Yes' }));
+  await forgetSession();
+  expect(await Promise.all(answers)).toEqual([false, false]);
 });
 
 it('gives a row more lines once text is enlarged', () => {

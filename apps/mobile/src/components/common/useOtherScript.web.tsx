@@ -28,16 +28,20 @@ export function useOtherScript(
 ): TextProps {
   const { isRtl } = useTheme();
   if (numberOfLines === 1) return (typeof children === 'string' && cutByRun(children)) || {};
-  if (!isOpposite) return { style: styles.bounded };
+  const { flex, flexShrink } = StyleSheet.flatten(style) ?? {};
+  const fitted = [styles.bounded, Boolean(flex ?? flexShrink) && styles.yielding];
+  if (!isOpposite) return { style: fitted };
   // The box hugs the words, so one line stays at the app's edge and a paragraph lines up at its own.
-  const hugging = StyleSheet.flatten(style)?.flex
+  const hugging = flex
     ? [styles.huggingInRow, isRtl ? styles.toRight : styles.toLeft]
-    : [styles.bounded, styles.hugging];
-  return { style: [hugging, { textAlign: isRtl ? 'left' : 'right' }] };
+    : styles.hugging;
+  return { style: [fitted, hugging, { textAlign: isRtl ? 'left' : 'right' }] };
 }
 
 const styles = StyleSheet.create({
   bounded: { maxWidth: '100%' },
+  // A browser would otherwise keep a text as wide as its longest word, such as a pasted address.
+  yielding: { minWidth: 0 },
   hugging: { width: 'max-content' },
   huggingInRow: { maxWidth: 'max-content' },
   toLeft: { marginRight: 'auto' },

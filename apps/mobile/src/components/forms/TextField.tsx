@@ -35,7 +35,7 @@ export function TextBox({
   ...input
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
-  const { colors, isRtl } = useTheme();
+  const { colors, scheme, isRtl } = useTheme();
   const [focused, setFocused] = useState(false);
   const typed = leftToRight ? undefined : directionOf(value);
   const startsAtRight = typed ? typed === 'rtl' : isRtl;
@@ -49,6 +49,7 @@ export function TextBox({
         onChangeText={onChange}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
+        keyboardAppearance={scheme}
         placeholderTextColor={colors.muted}
         // Unlike text, an input's sides are not swapped in a right-to-left layout.
         style={[

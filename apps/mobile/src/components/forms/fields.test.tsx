@@ -1,13 +1,18 @@
+import { BottomSheetModal } from '@gorhom/bottom-sheet';
+import { Refusal } from '@lcs/contracts/refusal';
 import { parseAmount } from '@lcs/contracts/rules/money';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { asAndroid } from '../../testing/phone';
 import { renderInApp } from '../../testing/render';
 import { Sheet } from '../common/Sheet';
 import { AmountField, maskAmount } from './AmountField';
+import { Composer } from './Composer';
 import { DateField } from './DateField';
 import { DigitBoxes } from './DigitBoxes';
 import { maskPhone, PhoneField } from './PhoneField';
+import { SelectField } from './SelectField';
+import { TextField } from './TextField';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
@@ -91,4 +96,34 @@ it("closes only the top sheet on Android's back button", () => {
   );
   expect(pressBack()).toBe(true);
   expect([closeGift.mock.calls.length, closePin.mock.calls.length]).toEqual([0, 1]);
+});
+
+it('starts what is typed at the edge of its own script', () => {
+  renderInApp(<TextField label="Note" value="مرحبًا" onChange={jest.fn()} />);
+  expect(screen.getByLabelText('Note')).toHaveStyle({ textAlign: 'right' });
+});
+
+it('keeps a message that could not be sent, and clears one that was', async () => {
+  const onSend = jest.fn().mockRejectedValueOnce(new Refusal('unreachable'));
+  renderInApp(<Composer draftId="room" label="Message" maxLength={50} onSend={onSend} />);
+  const box = screen.getByLabelText('Message');
+  fireEvent.changeText(box, ' Hello ');
+  fireEvent.press(screen.getByLabelText('Send'));
+  await screen.findByText(new Refusal('unreachable').message);
+  expect(box).toHaveDisplayValue(' Hello ', { normalizer: String });
+  fireEvent.press(screen.getByLabelText('Send'));
+  await waitFor(() => expect(box).toHaveDisplayValue(''));
+  expect(onSend).toHaveBeenLastCalledWith('Hello');
+});
+
+it('offers every option again after a search', () => {
+  const options = [...'abcdefghijkl'].map((value) => ({ value, label: `City ${value}` }));
+  renderInApp(<SelectField label="From" options={options} value="" onChange={jest.fn()} />);
+  fireEvent.press(screen.getByLabelText('From'));
+  fireEvent.changeText(screen.getByLabelText('Search'), 'city b');
+  expect(screen.queryByText('City a')).toBeNull();
+  fireEvent.press(screen.getByText('City b'));
+  act(() => screen.UNSAFE_getByType(BottomSheetModal).props.onDismiss());
+  fireEvent.press(screen.getByLabelText('From'));
+  expect(screen.getByText('City a')).toBeVisible();
 });

@@ -36,7 +36,7 @@ export function Row({
 }
 
 /** The least room that words need beside something else, at the normal text size. */
-const LEAST_WORDS_WIDTH = 96;
+const LEAST_WORDS_WIDTH = 76;
 
 /** Words with something at their end, which drops beneath them when the two no longer fit. */
 export function SplitRow({

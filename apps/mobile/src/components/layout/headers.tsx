@@ -11,7 +11,7 @@ import { Row, SplitRow } from './Stack';
 
 const LEAST_TITLE_WIDTH = 120;
 
-export function BackButton(): ReactNode {
+function BackButton(): ReactNode {
   const { t } = useTranslation();
   const goBack = useGoBack();
   return <IconButton glyph={ChevronLeft} directional label={t('common.back')} onPress={goBack} />;

@@ -41,7 +41,7 @@ export function SectionGrid(): ReactNode {
       {SECTIONS.map(({ name, path, icon, tone }) => (
         <Touchable key={name} onPress={() => openLink(path)} style={[styles.tile, { flexBasis }]}>
           <IconSquare glyph={icon} tone={tone} />
-          <Text variant="small" ink="body" centered>
+          <Text variant="small" ink="body" centered numberOfLines={1} adjustsFontSizeToFit>
             {t(`home.sections.${name}`)}
           </Text>
           {name === 'Chats' && unreadChats > 0 && (
