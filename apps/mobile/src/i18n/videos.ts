@@ -79,6 +79,10 @@ export const videos = {
   none: { en: 'No videos yet', ar: 'لا فيديوهات بعد' },
   noneInCity: { en: 'No videos from {{city}} yet', ar: 'لا فيديوهات من {{city}} بعد' },
   noneHelp: { en: 'Be the first to share something useful.', ar: 'كن أول من يشارك شيئًا نافعًا.' },
+  noneByCreator: {
+    en: 'Videos show here once they are live.',
+    ar: 'تظهر الفيديوهات هنا فور نشرها.',
+  },
   noFollowed: { en: 'Nothing from people you follow', ar: 'لا جديد ممن تتابعهم' },
   noFollowedHelp: {
     en: 'Follow creators you like, and their videos will gather here.',

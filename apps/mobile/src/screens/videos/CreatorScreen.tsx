@@ -31,7 +31,7 @@ function Figure({ count, label }: { count: number; label: string }): ReactNode {
       <Text variant="amount" centered>
         {useCountText()(count)}
       </Text>
-      <Text variant="caption" centered>
+      <Text variant="caption" centered maxFontSizeMultiplier={1.3}>
         {label}
       </Text>
     </Stack>
@@ -50,9 +50,7 @@ function CreatorCard({ creator }: { creator: Creator }): ReactNode {
       <Row gap="md">
         <Avatar name={name} size={64} />
         <Stack gap="none" fill>
-          <Text variant="heading" numberOfLines={2}>
-            {name}
-          </Text>
+          <Text variant="heading">{name}</Text>
           {creator.city && <Text variant="caption">{cityName(creator.city)}</Text>}
         </Stack>
       </Row>
@@ -117,7 +115,7 @@ export function CreatorScreen({ route }: StaticScreenProps<{ id: string }>): Rea
         />
       }
       header={creator ? <CreatorCard creator={creator} /> : <RowsSkeleton count={1} />}
-      empty={{ icon: Clapperboard, title: t('videos.none') }}
+      empty={{ icon: Clapperboard, title: t('videos.none'), help: t('videos.noneByCreator') }}
       onRefresh={refreshVideoLists}
     />
   );

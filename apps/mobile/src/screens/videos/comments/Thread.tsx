@@ -8,7 +8,6 @@ import { openReport } from '../../../api/moderation/reportSheet';
 import { deleteComment, useComments } from '../../../api/videos/comments';
 import { Avatar } from '../../../components/common/Avatar';
 import { confirm } from '../../../components/common/confirm';
-import { Pill } from '../../../components/common/Pill';
 import { Text, type Ink } from '../../../components/common/Text';
 import { toastError } from '../../../components/common/toasts';
 import { Touchable } from '../../../components/common/Touchable';
@@ -68,7 +67,9 @@ function CommentRow({ comment, actions }: { comment: Comment; actions: ThreadAct
             {name}
           </Text>
           {author.id === actions.videoAuthorId && (
-            <Pill tone="accent" label={t('videos.comments.creator')} />
+            <Text variant="small" ink="accent" maxFontSizeMultiplier={1.3} style={styles.badge}>
+              {t('videos.comments.creator')}
+            </Text>
           )}
         </Row>
         {replyTo && (
@@ -109,9 +110,11 @@ function Replies({ head, actions }: { head: Comment; actions: ThreadActions }): 
   const replies = useComments(head.videoId, head.id);
   return (
     <>
-      {replies.data?.map((reply) => (
-        <CommentRow key={reply.id} comment={reply} actions={actions} />
-      ))}
+      <View role="list">
+        {replies.data?.map((reply) => (
+          <CommentRow key={reply.id} comment={reply} actions={actions} />
+        ))}
+      </View>
       {replies.isPending || replies.isFetchingNextPage ? (
         <ActivityIndicator aria-label={t('common.loading')} color={colors.muted} />
       ) : replies.isError ? (
@@ -143,7 +146,7 @@ export function Thread({ head, isOpen, onOpen, actions }: Props): ReactNode {
     <View role="list">
       <CommentRow comment={head} actions={actions} />
       {head.replies > 0 && (
-        <View style={styles.replies}>
+        <View role="listitem" style={styles.replies}>
           {isOpen && <Replies head={head} actions={actions} />}
           <Link
             label={
@@ -164,6 +167,7 @@ const styles = StyleSheet.create({
   row: { alignItems: 'flex-start', paddingTop: SPACE.xs },
   avatar: { width: SIZE.target, height: SIZE.target, alignItems: 'center' },
   name: { flexShrink: 1 },
+  badge: { flexShrink: 0 },
   when: { marginEnd: SPACE.xs },
   links: { marginTop: -SPACE.sm },
   link: {
