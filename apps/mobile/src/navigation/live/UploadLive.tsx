@@ -1,10 +1,10 @@
 import { refresh } from '@lcs/client/queries';
+import { errorText } from '@lcs/client/translations';
 import { videoRoutes } from '@lcs/contracts/api/videos';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 import { startCourier } from '../../api/upload/courier';
-import { toastError } from '../../components/common/toasts';
 
 /** Keeps posted videos uploading, whatever screen is open. */
 export function UploadLive(): ReactNode {
@@ -13,6 +13,12 @@ export function UploadLive(): ReactNode {
     toast.success(t('upload.arrived'));
     void refresh(videoRoutes.mine.path);
   });
-  useEffect(() => startCourier({ onPosted: () => onPosted(), onFailed: toastError }), []);
+  const onFailed = useEffectEvent((error: Error) => {
+    toast.error(t('upload.steps.failed'), { description: errorText(error) });
+  });
+  useEffect(
+    () => startCourier({ onPosted: () => onPosted(), onFailed: (error) => onFailed(error) }),
+    [],
+  );
   return null;
 }

@@ -11,7 +11,13 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { cancelOutgoing, retryOutgoing, useActivity, useOutbox } from '../../api/upload/outbox';
+import {
+  cancelOutgoing,
+  isWaiting,
+  retryOutgoing,
+  useActivity,
+  useOutbox,
+} from '../../api/upload/outbox';
 import { Button, IconButton } from '../../components/common/Button';
 import { RowGroup } from '../../components/common/Card';
 import { confirm } from '../../components/common/confirm';
@@ -80,8 +86,9 @@ function UploadLine({ item, step, fraction }: UploadRow): ReactNode {
 }
 
 /** A compact card for the uploads in flight; nothing when there are none. */
-export function UploadProgress(): ReactNode {
-  const rows = uploadRows(useOutbox().items, useActivity());
+export function UploadProgress({ onlyCurrent }: { onlyCurrent?: boolean }): ReactNode {
+  const { items } = useOutbox();
+  const rows = uploadRows(onlyCurrent ? items.filter(isWaiting).slice(0, 1) : items, useActivity());
   if (rows.length === 0) return null;
   return (
     <RowGroup>

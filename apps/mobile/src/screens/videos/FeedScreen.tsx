@@ -94,7 +94,7 @@ function Feed({ link }: { link?: Link }): ReactNode {
             <Banner tone="amber" icon={WifiOff} text={t('videos.offline')} />
           </View>
         )}
-        <UploadProgress />
+        <UploadProgress onlyCurrent />
       </FeedHeader>
       <FeedFooter />
     </View>

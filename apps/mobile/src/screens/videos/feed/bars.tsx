@@ -9,8 +9,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useOutbox } from '../../../api/upload/outbox';
 import { IconButton } from '../../../components/common/Button';
 import { Icon, type Glyph } from '../../../components/common/Icon';
+import { CountBadge } from '../../../components/common/Pill';
 import { Text } from '../../../components/common/Text';
 import { Touchable } from '../../../components/common/Touchable';
 import { Row } from '../../../components/layout/Stack';
@@ -81,11 +83,23 @@ export function FeedHeader({ tab, onTab, children }: HeaderProps): ReactNode {
   );
 }
 
-function Place({ glyph, label, path }: { glyph: Glyph; label: string; path: string }): ReactNode {
+interface PlaceProps {
+  glyph: Glyph;
+  label: string;
+  path: string;
+  /** How many things there need the user. */
+  waiting?: number;
+}
+
+function Place({ glyph, label, path, waiting = 0 }: PlaceProps): ReactNode {
+  const styles = useStyles();
   const openLink = useOpenLink();
   return (
-    <Touchable onPress={() => openLink(path)} style={useStyles().place}>
-      <Icon glyph={glyph} ink="body" />
+    <Touchable onPress={() => openLink(path)} style={styles.place}>
+      <Row gap="xs">
+        <Icon glyph={glyph} ink="body" />
+        {waiting > 0 && <CountBadge count={waiting} />}
+      </Row>
       <Text variant="small" ink="body" numberOfLines={1} maxFontSizeMultiplier={1.3}>
         {label}
       </Text>
@@ -97,6 +111,7 @@ export function FeedFooter(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const openLink = useOpenLink();
+  const failedUploads = useOutbox(({ items }) => items.filter(({ failure }) => failure).length);
   return (
     <Row style={[styles.footer, { paddingBottom: useSafeAreaInsets().bottom }]}>
       <Place glyph={Search} label={t('videos.explore')} path="/videos/explore" />
@@ -109,7 +124,12 @@ export function FeedFooter(): ReactNode {
           <Icon glyph={Plus} ink="onAccent" size={24} />
         </View>
       </Touchable>
-      <Place glyph={Clapperboard} label={t('videos.mine')} path="/videos/mine" />
+      <Place
+        glyph={Clapperboard}
+        label={t('videos.mine')}
+        path="/videos/mine"
+        waiting={failedUploads}
+      />
     </Row>
   );
 }
