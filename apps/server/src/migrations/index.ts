@@ -27,6 +27,7 @@ import proposalRetries from './026_proposal_retries';
 import communityRetries from './027_community_retries';
 import historyIndex from './028_history_index';
 import exactNames from './029_exact_names';
+import feedCaptions from './030_feed_captions';
 
 /** Run in the order of their names. Once released, a migration never changes: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -59,4 +60,5 @@ export const MIGRATIONS: Record<string, string> = {
   '027_community_retries': communityRetries,
   '028_history_index': historyIndex,
   '029_exact_names': exactNames,
+  '030_feed_captions': feedCaptions,
 };
