@@ -187,8 +187,8 @@ export const security = {
       ar: 'حدّك اليومي {{limit, money}}.',
     },
     rejected: {
-      en: 'Your last request was refused: {{reason}}',
-      ar: 'رُفض طلبك السابق: {{reason}}',
+      en: 'Your last request was refused:\n{{reason}}',
+      ar: 'رُفض طلبك السابق:\n{{reason}}',
     },
   },
 } satisfies Strings;

@@ -31,8 +31,8 @@ export const settings = {
   privacy: { en: 'Privacy and my data', ar: 'الخصوصية وبياناتي' },
   held: { en: 'What we hold', ar: 'ما نحتفظ به' },
   heldText: {
-    en: 'Your profile, payments, messages, photos and videos, and your location during a trip or an ambulance call. It all travels encrypted. Other users never see your number, e-mail, birth date or documents.',
-    ar: 'ملفك الشخصي ومدفوعاتك ورسائلك وصورك ومقاطعك، وموقعك أثناء الرحلة أو طلب الإسعاف. تُنقل كلها مشفّرة. لا يرى المستخدمون الآخرون رقمك أو بريدك أو تاريخ ميلادك أو وثائقك.',
+    en: 'Your profile, payments, messages, photos and videos, any documents you send, and your location during a trip, an ambulance call or a shift as a driver. It all travels encrypted. Other users never see your number, e-mail, birth date or documents.',
+    ar: 'ملفك الشخصي ومدفوعاتك ورسائلك وصورك ومقاطعك وما ترسله من وثائق، وموقعك أثناء الرحلة أو طلب الإسعاف أو عملك سائقًا. تُنقل كلها مشفّرة. لا يرى المستخدمون الآخرون رقمك أو بريدك أو تاريخ ميلادك أو وثائقك.',
   },
   shared: { en: 'Who else gets any of it', ar: 'من يطّلع على شيء منها' },
   sharedText: {
@@ -41,8 +41,8 @@ export const settings = {
   },
   export: { en: 'A copy of my data', ar: 'نسخة من بياناتي' },
   exportText: {
-    en: 'A ZIP file of everything we hold about you. Only you can download it.',
-    ar: 'ملف مضغوط يضم كل ما نحتفظ به عنك. لا يستطيع تنزيله غيرك.',
+    en: 'A ZIP file of everything we hold about you. It can be downloaded only on the device that asked for it.',
+    ar: 'ملف مضغوط يضم كل ما نحتفظ به عنك. لا يمكن تنزيله إلا على الجهاز الذي طلبه.',
   },
   requestExport: { en: 'Prepare a copy', ar: 'جهّز نسخة' },
   requestExportAgain: { en: 'Prepare a new copy', ar: 'جهّز نسخة جديدة' },
@@ -88,14 +88,14 @@ export const settings = {
       title: { en: 'Adhkar', ar: 'الأذكار' },
       text: {
         en: "islam.js (MIT), checked against Seen Arabic's adhkar database (MIT)",
-        ar: 'من islam.js، وقوبلت بقاعدة أذكار Seen Arabic. كلاهما برخصة MIT',
+        ar: 'من islam.js، وقوبلت بقاعدة أذكار Seen\u00A0Arabic. كلاهما برخصة MIT',
       },
     },
     places: {
       title: { en: 'Cities and the border', ar: 'المدن والحدود' },
       text: {
         en: 'GeoNames (CC BY 4.0) and Natural Earth',
-        ar: 'من GeoNames برخصة CC BY 4.0، ومن Natural Earth',
+        ar: 'من GeoNames برخصة CC\u00A0BY\u00A04.0، ومن Natural Earth',
       },
     },
     type: {

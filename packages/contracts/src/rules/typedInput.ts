@@ -1,4 +1,5 @@
 const INVISIBLE_MARKS = /[\u061C\u200B-\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
+const CONTROLS_BUT_SPACES = /(?!\s)\p{Cc}/gu;
 const EASTERN_DIGITS = /[\u0660-\u0669\u06F0-\u06F9]/g;
 const VOWEL_MARKS_AND_TATWEEL = /[\p{Mn}\u0640]/gu;
 
@@ -17,7 +18,11 @@ export function cleanTyped(text: string): string {
 
 /** A name on one line, without the marks that could blank it or turn the text around it. */
 export function cleanName(text: string): string {
-  return text.replace(INVISIBLE_MARKS, '').replace(/\s+/g, ' ').trim();
+  return text
+    .replace(INVISIBLE_MARKS, '')
+    .replace(CONTROLS_BUT_SPACES, '')
+    .replace(/\s+/g, ' ')
+    .trim();
 }
 
 /** Text reduced so that the spellings people treat as one word compare equal. */

@@ -3,12 +3,13 @@ import { i18n } from '@lcs/client/language';
 import { queryClient, refresh, useRecord } from '@lcs/client/queries';
 import { privacyRoutes, type DataExport } from '@lcs/contracts/api/privacy';
 import type { PinFields } from '@lcs/contracts/fields';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { toast } from 'sonner-native';
 import { forgetSession, rememberUser, useAccount } from '../../context/session';
 import { shareDownload } from '../../services/share';
 
-export function useLatestExport(): DataExport | undefined {
-  return useRecord(privacyRoutes.latestExport).data?.export ?? undefined;
+export function useLatestExport(): UseQueryResult<{ export: DataExport | null }> {
+  return useRecord(privacyRoutes.latestExport);
 }
 
 export async function requestExport(body: PinFields): Promise<void> {

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ADHKAR_TIMES } from '../../api/worship/reminders';
 import { RowGroup } from '../../components/common/Card';
+import { SectionTitle } from '../../components/layout/headers';
 import { Screen } from '../../components/layout/Screen';
 import { SwitchRow } from '../../components/list/ListRow';
 import { usePreferences } from '../../context/preferences';
@@ -23,6 +24,7 @@ export function NotificationsScreen(): ReactNode {
           onChange={(isOn) => usePreferences.setState({ showsToasts: isOn })}
         />
       </RowGroup>
+      <SectionTitle title={t('home.sections.Adhkar')} />
       {ADHKAR_TIMES.map((time) => (
         <ReminderSettings key={time} time={time} />
       ))}

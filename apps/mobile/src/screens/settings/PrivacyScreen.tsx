@@ -1,4 +1,6 @@
 import { formatDate } from '@lcs/client/format';
+import { SIZE } from '@lcs/client/tokens';
+import type { DataExport } from '@lcs/contracts/api/privacy';
 import { useMutation } from '@tanstack/react-query';
 import Database from 'lucide-react-native/icons/database';
 import Download from 'lucide-react-native/icons/download';
@@ -17,17 +19,17 @@ import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { confirm } from '../../components/common/confirm';
+import { Loaded } from '../../components/common/Loaded';
+import { Bone, Skeleton } from '../../components/common/Skeleton';
 import { Text } from '../../components/common/Text';
 import { toastError } from '../../components/common/toasts';
 import { Screen } from '../../components/layout/Screen';
 
-function ExportCard(): ReactNode {
+function ExportSteps({ latest }: { latest: DataExport | null }): ReactNode {
   const { t } = useTranslation();
-  const latest = useLatestExport();
   const download = useMutation({ mutationFn: downloadExport, onError: toastError });
   return (
-    <Card icon={Download} title={t('settings.export')}>
-      <Text>{t('settings.exportText')}</Text>
+    <>
       <Banner text={latest?.status === 'processing' && t('settings.exportWorking')} />
       <Banner tone="red" text={latest?.status === 'failed' && t('settings.exportFailed')} />
       {latest?.status === 'ready' && (
@@ -49,12 +51,13 @@ function ExportCard(): ReactNode {
           onPress={() => askPin({ title: t('settings.export'), run: requestExport })}
         />
       )}
-    </Card>
+    </>
   );
 }
 
 export function PrivacyScreen(): ReactNode {
   const { t } = useTranslation();
+  const exportQuery = useLatestExport();
 
   async function askToDelete(): Promise<void> {
     const title = t('settings.delete');
@@ -73,7 +76,19 @@ export function PrivacyScreen(): ReactNode {
       <Card icon={Share2} title={t('settings.shared')}>
         <Text>{t('settings.sharedText')}</Text>
       </Card>
-      <ExportCard />
+      <Card icon={Download} title={t('settings.export')}>
+        <Text>{t('settings.exportText')}</Text>
+        <Loaded
+          query={exportQuery}
+          skeleton={
+            <Skeleton>
+              <Bone height={SIZE.control} />
+            </Skeleton>
+          }
+        >
+          {(reply) => <ExportSteps latest={reply.export} />}
+        </Loaded>
+      </Card>
       <Card icon={UserRoundX} title={t('settings.delete')}>
         <Text>{t('settings.deleteText')}</Text>
         <Button kind="caution" label={t('settings.delete')} onPress={askToDelete} />

@@ -106,7 +106,8 @@ it('keeps a name on one line, and refuses an invisible one or an impossible birt
   const actor = await world.citizen();
   const save = (body: object) => actor.call(accountRoutes.updateMe, { body });
   expect((await save({ name: '\u202E سالم\n  علي\u200F' })).name).toBe('سالم علي');
-  expect(await outcome(save({ name: '\u200F \u200B' }))).toMatchObject({ field: 'name' });
+  for (const name of ['\u200F \u200B', '\u001B\u0007'])
+    expect(await outcome(save({ name }))).toMatchObject({ field: 'name' });
   for (const birthDate of ['1094-03-12', '2999-01-01'])
     expect(await outcome(save({ birthDate }))).toMatchObject({ field: 'birthDate' });
 });

@@ -1,12 +1,18 @@
 import { Refusal } from '@lcs/contracts/refusal';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
+import { toast } from 'sonner-native';
 import { turnFingerprintOn, useFingerprint } from '../../api/security/fingerprint';
+import { usePreferences } from '../../context/preferences';
 import { forgetSession } from '../../context/session';
+import { AccountLive } from '../../navigation/live/AccountLive';
+import { push } from '../../services/push';
 import { answerCalls, renderInApp } from '../../testing/render';
 import { CodeAndPinForm } from './CodeAndPinForm';
 import { blockingFreeze, secondsLeft } from './pin.view';
 import { PinPrompt } from './PinPrompt';
+
+jest.mock('../../services/push', () => ({ push: { onMessage: jest.fn() } }));
 
 const OPEN = { hasPin: true, frozen: false, freezes: [], pinLockSec: null };
 const GUARDED = expect.objectContaining({ requireAuthentication: true });
@@ -110,6 +116,17 @@ it("lets an account be secured under the owner's freeze, but not under the PIN's
   expect(blockingFreeze({ freezes: ['owner'] })).toBe('owner');
   expect(blockingFreeze({ freezes: ['staff', 'owner'] }, true)).toBeUndefined();
   expect(blockingFreeze({ freezes: ['owner', 'wrong_pins'] }, true)).toBe('wrong_pins');
+});
+
+it('pops up a security alert even with pop-up notices off', async () => {
+  usePreferences.setState({ showsToasts: false });
+  renderInApp(<AccountLive />);
+  const [[hear]] = push.onMessage.mock.calls;
+  toast.mockClear();
+  for (const kind of ['export_ready', 'pin_reset_started'])
+    await act(async () => hear({ kind, params: {} }));
+  usePreferences.setState({ showsToasts: true });
+  expect(toast.mock.calls.map(([text]) => text)).toEqual([expect.stringMatching(/cancel it now/)]);
 });
 
 it('counts down from the reply, never below zero or above the wait', () => {
