@@ -3,7 +3,7 @@ import { noticeText } from '@lcs/client/translations';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import * as SplashScreen from 'expo-splash-screen';
-import { Linking } from 'react-native';
+import { Linking, ScrollView } from 'react-native';
 import { toast } from 'sonner-native';
 import { App } from './App';
 import { usePreferences } from './context/preferences';
@@ -194,6 +194,15 @@ it("says so when a notice's link names no screen", async () => {
   });
   fireEvent.press(screen.getByText(noticeText(notice)));
   expect(toast.error).toHaveBeenCalledWith(i18n.t('common.unknownLink'));
+});
+
+it('goes back to the top when the open tab is pressed again', async () => {
+  await signIn('token', SALMA);
+  await boot();
+  const { scrollTo } = screen.UNSAFE_getAllByType(ScrollView)[0].instance;
+  fireEvent.press(screen.getByText(i18n.t('home.sections.Home')));
+  await settle();
+  expect(scrollTo).toHaveBeenCalledWith({ y: 0, animated: true });
 });
 
 it('shows a closing account its own screen', async () => {

@@ -1,11 +1,12 @@
 import { call, http } from '@lcs/client/call';
 import { i18n } from '@lcs/client/language';
 import { noteServerDate, serverNow } from '@lcs/client/serverClock';
-import { keepSocketOpen } from '@lcs/client/socket';
+import { keepSocketOpen, useIsLive } from '@lcs/client/socket';
 import { MAX_PHOTO_EDGE } from '@lcs/contracts/api/media';
 import { noticeArrived } from '@lcs/contracts/api/notices';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, onlineManager } from '@tanstack/react-query';
+import { act, renderHook } from '@testing-library/react-native';
 import { reloadAppAsync } from 'expo';
 import { Camera } from 'expo-camera';
 import { setStringAsync } from 'expo-clipboard';
@@ -118,6 +119,18 @@ it("tells the server's time on a phone whose clock is hours out", async () => {
   expect(serverNow()).toBe(Date.parse(date));
   noteServerDate(new Date(Date.now() - 2000).toUTCString());
   expect(serverNow()).toBe(Date.now());
+});
+
+it("is live only from the server's greeting until the link drops", () => {
+  const sockets = watchSockets();
+  const close = keepSocketOpen('token');
+  const { result } = renderHook(useIsLive);
+  expect(result.current).toBe(false);
+  act(() => sockets[0].hear('ready', {}));
+  expect(result.current).toBe(true);
+  act(() => sockets[0].onclose({ code: 1006 }));
+  expect(result.current).toBe(false);
+  close();
 });
 
 it('asks about the network again when the app comes back', async () => {
