@@ -53,6 +53,7 @@ export const transport = {
     en: 'No driver is free for this journey now.',
     ar: 'لا يوجد سائق متاح لهذه الرحلة الآن.',
   },
+  chooseBelow: { en: 'Scroll down and choose a driver.', ar: 'مرّر إلى الأسفل واختر سائقًا.' },
   offerHints: {
     public: { en: 'The price of one seat.', ar: 'السعر لمقعد واحد.' },
     private: { en: 'The price of every seat in the vehicle.', ar: 'السعر لمقاعد المركبة كلها.' },

@@ -10,6 +10,7 @@ import {
   type Point,
 } from '@lcs/contracts/rules/geography';
 import { useNavigation } from '@react-navigation/native';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -105,6 +106,8 @@ export function RideForm({ title, links, form }: Props): ReactNode {
     />
   );
 
+  // The drivers are listed at the foot of the form, which is out of sight on most phones.
+  const needsOffer = pickup && dropoff && kind === 'intercity' && !form.values.offerId;
   const footer = (
     <>
       {pickup && dropoff && kind === 'city' && (
@@ -114,7 +117,8 @@ export function RideForm({ title, links, form }: Props): ReactNode {
           value={fareText(cityFare(pickup, dropoff))}
         />
       )}
-      <SubmitButton form={form} isLong label={t('transport.request')} />
+      <Banner icon={ArrowDown} text={needsOffer && t('transport.chooseBelow')} />
+      <SubmitButton form={form} isLong={!needsOffer} label={t('transport.request')} />
     </>
   );
 
