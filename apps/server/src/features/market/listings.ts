@@ -5,7 +5,7 @@ import { discountPercent } from '@lcs/contracts/rules/discount';
 import type { Selectable } from 'kysely';
 import type { Context } from '../../context';
 import { mapPage, matchesSearch, paginate } from '../../platform/database/queries';
-import type { Db, Tables } from '../../platform/database/tables';
+import type { Tables } from '../../platform/database/tables';
 import type { WithDates } from '../../platform/http/handler';
 import { findUser, personIn } from '../accounts/users';
 import { liveFor, visibleTo } from '../content/content';
