@@ -127,4 +127,9 @@ it('fixes the name and birth date while they are in review or verified', async (
   expect(await save({ name })).toMatchObject(locked);
   expect(await save({ birthDate: '1980-01-01' })).toMatchObject(locked);
   expect(await save({ name: 'سالم علي سالم', city: 'benghazi' })).toEqual({ code: 'ok' });
+  // The number on the refused request is verified now, but by the same account.
+  const refused = await world.operator.call(verificationRoutes.queue, {
+    query: { status: 'rejected' },
+  });
+  expect(refused.items).toMatchObject([{ isNumberTaken: false }]);
 });

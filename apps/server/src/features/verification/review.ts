@@ -70,7 +70,9 @@ export function addReview(context: Context): void {
       .select(['name', 'birthDate'])
       .select(
         sql<boolean>`exists (select from verifications other where other.status = 'verified'
-          and other.national_number = v.national_number and other.id <> v.id)`.as('isNumberTaken'),
+          and other.national_number = v.national_number and other.user_id <> v.user_id)`.as(
+          'isNumberTaken',
+        ),
       )
       .where('v.status', '=', query.status);
     const page = await paginate(cases, query, 'v.id', query.status === 'pending' ? 'asc' : 'desc');
