@@ -2,6 +2,8 @@ import { queryClient } from '@lcs/client/queries';
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Location from 'expo-location';
+import { Linking } from 'react-native';
+import { toast } from 'sonner-native';
 import { cancelSos, startSos, useSosAttempt } from '../../api/ambulance/sos';
 import { answerCalls, renderInApp } from '../../testing/render';
 import { AmbulanceScreen } from './AmbulanceScreen';
@@ -76,4 +78,13 @@ it('keeps a half-typed address when the network drops and GPS answers, and adds 
   await screen.findByText('Your request was sent');
   await act(async () => fireEvent.press(screen.getByLabelText('Send these details')));
   expect(lastBody).toEqual({ address: 'Third floor' });
+});
+
+it('opens the dialler, and gives the number on a device that cannot call', async () => {
+  const openURL = jest.spyOn(Linking, 'openURL').mockRejectedValueOnce(new Error('No dialler'));
+  renderInApp(<AmbulanceScreen />);
+  await act(async () => fireEvent.press(screen.getByLabelText('Call 1412')));
+  expect(openURL).toHaveBeenCalledWith('tel:1412');
+  expect(toast.error).toHaveBeenCalledWith(expect.stringContaining('Dial 1412'));
+  openURL.mockRestore();
 });

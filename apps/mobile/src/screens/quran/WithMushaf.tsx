@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useMushaf } from '../../api/worship/scripture';
 import { Loaded } from '../../components/common/Loaded';
 import { Placard } from '../../components/common/Placard';
+import { RowsSkeleton } from '../../components/common/Skeleton';
 import { Screen } from '../../components/layout/Screen';
 import type { Mushaf } from './mushaf.model';
 
@@ -14,7 +15,7 @@ export function WithMushaf({ children }: { children: (mushaf: Mushaf) => ReactNo
   if (query.data) return children(query.data);
   return (
     <Screen title={t('quran.title')}>
-      <Loaded query={query}>
+      <Loaded query={query} skeleton={<RowsSkeleton />}>
         {() => <Placard icon={BookOpen} title={t('quran.missing')} help={t('quran.missingHelp')} />}
       </Loaded>
     </Screen>
