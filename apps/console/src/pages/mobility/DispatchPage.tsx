@@ -2,7 +2,7 @@ import { call } from '@lcs/client/call';
 import { cityName, personName } from '@lcs/client/format';
 import { useAction } from '@lcs/client/queries';
 import { errorText } from '@lcs/client/translations';
-import { useNow } from '@lcs/client/useNow';
+import { useServerNow } from '@lcs/client/useNow';
 import {
   ambulanceRoutes,
   CALL_NOW_AFTER_SEC,
@@ -57,7 +57,7 @@ function Place({ lat, lng, address, note }: DispatchCase): ReactNode {
 
 function Progress(request: DispatchCase): ReactNode {
   const { t } = useTranslation();
-  const waitedMs = Math.max(0, useNow() - Date.parse(request.createdAt));
+  const waitedMs = Math.max(0, useServerNow() - Date.parse(request.createdAt));
   const isLate = isUntaken(request) && waitedMs >= CALL_NOW_AFTER_SEC * SECOND_MS;
   const unitMs = waitedMs < MINUTE_MS ? SECOND_MS : MINUTE_MS;
   const seconds = (waitedMs - (waitedMs % unitMs)) / SECOND_MS;
