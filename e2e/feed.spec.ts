@@ -79,15 +79,27 @@ test('ten swipes, then another screen: only the visible clip plays, then none', 
   await expectOnScreen(page, videos[0]);
 });
 
-test('a video that is taken down leaves an open feed, and the one being watched stays put', async ({
+test('a feed goes on after a page that failed, and keeps its place as videos are taken down', async ({
   citizen,
   openApp,
 }) => {
   const [author, viewer] = [await citizen(), await citizen()];
   const [first, second, third] = await postVideos(author, ['First', 'Second', 'Third']);
-  const page = await openApp(viewer, `/videos/${first.id}?authorId=${author.user.id}`, ENGLISH);
+  const page = await openApp(viewer, '/videos/mine', ENGLISH);
+  await expect(shown(page, 'You have not posted yet')).toBeVisible();
+  let isCut = true;
+  await page.route('**/videos?authorId=*', (route) => {
+    const url = route.request().url();
+    if (!url.includes('cursor'))
+      return route.continue({ url: url.replace(/limit=\d+/, 'limit=1') });
+    return isCut ? route.fulfill({ status: 502 }) : route.continue();
+  });
+  await page.goto(`/app/videos/${first.id}?authorId=${author.user.id}`);
   await expectOnScreen(page, first);
   await swipe(page);
+  await expect(button(page, 'Retry')).toBeVisible();
+  isCut = false;
+  await button(page, 'Retry').click();
   await expectOnScreen(page, second);
 
   await author.call(videoRoutes.remove, { params: { id: first.id } });

@@ -1,3 +1,4 @@
+import { labelled } from '@lcs/client/format';
 import { refresh } from '@lcs/client/queries';
 import { errorText } from '@lcs/client/translations';
 import { videoRoutes } from '@lcs/contracts/api/videos';
@@ -14,7 +15,7 @@ export function UploadLive(): ReactNode {
     void refresh(videoRoutes.mine.path);
   });
   const onFailed = useEffectEvent((error: Error) => {
-    toast.error(t('upload.steps.failed'), { description: errorText(error) });
+    toast.error(labelled(t('upload.steps.failed'), errorText(error)));
   });
   useEffect(
     () => startCourier({ onPosted: () => onPosted(), onFailed: (error) => onFailed(error) }),

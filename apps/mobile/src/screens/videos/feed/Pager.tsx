@@ -71,10 +71,10 @@ function Pages({
       data={pages}
       keyExtractor={(page) => page.id}
       renderItem={({ item, index: position }) => (
-        <PageFrame height={size.height} isActive={position === index}>
+        // A browser would follow a recycled frame to its new place.
+        <PageFrame key={item.id} height={size.height} isActive={position === index}>
           {'url' in item ? (
             <VideoPage
-              key={item.id}
               video={item}
               size={size}
               standing={standingOf(position)}
