@@ -23,9 +23,14 @@ export const empty = z.object({});
 // PostgreSQL cannot store NUL, nor half of a surrogate pair inside JSON.
 const STORABLE = /^[^\0\p{Surrogate}]*$/u;
 
-/** What a person wrote, trimmed. */
+/** What a person wrote, trimmed. Invisible marks alone, as a stray paste leaves, count as nothing. */
 export function text(max: number, min = 1): z.ZodString {
-  return z.string().trim().min(min).max(max).regex(STORABLE, 'bad_characters');
+  return z
+    .string()
+    .overwrite((input) => (cleanTyped(input) ? input.trim() : ''))
+    .min(min)
+    .max(max)
+    .regex(STORABLE, 'bad_characters');
 }
 
 /** A field that a rule reads from what was typed, naming the cause when it cannot. */

@@ -1,5 +1,6 @@
 import { SIZE } from '@lcs/client/tokens';
 import { errorText } from '@lcs/client/translations';
+import { cleanTyped } from '@lcs/contracts/rules/typedInput';
 import { useMutation } from '@tanstack/react-query';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import type { ReactNode } from 'react';
@@ -65,7 +66,7 @@ export function Composer({
           directional
           ink="accent"
           label={t('common.send')}
-          disabled={!text.trim() || sending.isPending}
+          disabled={!cleanTyped(text) || sending.isPending}
           onPress={() => sending.mutate(text)}
         />
       </Row>

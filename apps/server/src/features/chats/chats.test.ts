@@ -232,7 +232,7 @@ describe('a public room', () => {
   it('refuses empty and long text, and carries the heaviest text allowed', async () => {
     const writer = await world.citizen();
     const { id } = await cityRoom(writer, 'mizda');
-    for (const text of ['  ', 'ا'.repeat(MAX_MESSAGE_LENGTH + 1)])
+    for (const text of ['  ', '\u200F \u200B', 'ا'.repeat(MAX_MESSAGE_LENGTH + 1)])
       expect(await outcome(say(writer, id, text))).toMatchObject({
         code: 'invalid',
         field: 'text',
