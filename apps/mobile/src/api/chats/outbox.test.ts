@@ -1,11 +1,14 @@
 import { i18n } from '@lcs/client/language';
 import { keyOf, queryClient } from '@lcs/client/queries';
 import { chatRoutes } from '@lcs/contracts/api/chats';
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { act } from '@testing-library/react-native';
+import { createElement } from 'react';
 import { roomPreview, toLines } from '../../screens/chats/chats.model';
-import { answerCalls } from '../../testing/render';
+import { answerCalls, renderInApp } from '../../testing/render';
 import { addToHistory, forgetOlderPages } from './history';
 import { discardMessage, flushOutbox, queueMessage, retryMessage, useOutbox } from './outbox';
+import { isWatching, useMessages } from './rooms';
 
 const SEND = 'POST /rooms/r/messages';
 const me = { id: 'me', name: 'Salma' };
@@ -134,4 +137,30 @@ it('draws a message once when its stored copy arrives before the reply', () => {
     { text: 'b', isQueued: true },
     { text: 'a', isQueued: false, startsDay: true },
   ]);
+});
+
+it('leaves what arrives in the background unread until the app is opened again', async () => {
+  const other = { id: 'other', name: 'Omar' };
+  const marks = [];
+  answerCalls({
+    'GET /rooms/r/messages': () => ({ items: [stored('1', { sender: other })], nextCursor: null }),
+    'POST /rooms/r/read': ({ data }) => ({ count: marks.push(JSON.parse(data).upTo) }),
+  });
+  function Room() {
+    useMessages({ id: 'r', type: 'private', other });
+    return null;
+  }
+  const after = (change) =>
+    act(async () => {
+      change();
+      await jest.advanceTimersByTimeAsync(1);
+    });
+  renderInApp(createElement(Room));
+  await after(() => undefined);
+  await after(() => focusManager.setFocused(false));
+  await after(() => addToHistory(stored('2', { sender: other })));
+  expect([isWatching('r'), marks.at(-1)]).toEqual([false, '1']);
+
+  await after(() => focusManager.setFocused(undefined));
+  expect([isWatching('r'), marks.at(-1)]).toEqual([true, '2']);
 });

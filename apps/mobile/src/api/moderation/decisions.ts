@@ -2,6 +2,7 @@ import { call } from '@lcs/client/call';
 import { refresh, usePages, useRecord, type PagedQuery } from '@lcs/client/queries';
 import { reportRoutes, type Decision } from '@lcs/contracts/api/reports';
 import type { ReplyOf } from '@lcs/contracts/route';
+import type { UseQueryResult } from '@tanstack/react-query';
 
 export type MyStanding = ReplyOf<typeof reportRoutes.standing>;
 
@@ -9,8 +10,8 @@ export function useMyDecisions(): PagedQuery<Decision> {
   return usePages(reportRoutes.decisions);
 }
 
-export function useMyStanding(): MyStanding | undefined {
-  return useRecord(reportRoutes.standing).data;
+export function useMyStanding(): UseQueryResult<MyStanding> {
+  return useRecord(reportRoutes.standing);
 }
 
 /** The standing too, whose path lies beneath the list's. */

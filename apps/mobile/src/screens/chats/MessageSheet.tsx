@@ -1,4 +1,4 @@
-import { formatWhen, personName } from '@lcs/client/format';
+import { formatWhen, metaLine, personName } from '@lcs/client/format';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
@@ -43,7 +43,9 @@ export function MessageSheet({ line, visible, onClose }: Props): ReactNode {
           {text}
         </Text>
       )}
-      <Text variant="caption">{formatWhen(line.createdAt)}</Text>
+      <Text variant="caption">
+        {metaLine(formatWhen(line.createdAt), isQueued && !failure && t('chats.pending'))}
+      </Text>
       {failure !== undefined && (
         <>
           <Banner tone="red" text={failure} />

@@ -12,7 +12,9 @@ import {
   useMyStanding,
   type MyStanding,
 } from '../../api/moderation/decisions';
+import { Loaded } from '../../components/common/Loaded';
 import { Sheet } from '../../components/common/Sheet';
+import { RowsSkeleton } from '../../components/common/Skeleton';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { TextField } from '../../components/forms/TextField';
 import { RowCard } from '../../components/list/ListRow';
@@ -62,25 +64,35 @@ function InReview({ items }: { items: MyStanding['inReview'] }): ReactNode {
   });
 }
 
+function MyRecord(): ReactNode {
+  const query = useMyStanding();
+  // With a cached record, the list's own strip says that it is old.
+  if (!query.data)
+    return (
+      <Loaded query={query} skeleton={<RowsSkeleton count={1} />}>
+        {() => null}
+      </Loaded>
+    );
+  return (
+    <>
+      <StandingCard standing={query.data} />
+      <InReview items={query.data.inReview} />
+    </>
+  );
+}
+
 export function ContentDecisionsScreen(): ReactNode {
   const { t } = useTranslation();
-  const standing = useMyStanding();
+  const decisions = useMyDecisions();
   const [appeal, setAppeal] = useState({ decisionId: '', isOpen: false });
   const close = (): void => setAppeal((current) => ({ ...current, isOpen: false }));
   return (
     <>
       <ListScreen
         title={t('moderation.decisions')}
-        query={useMyDecisions()}
+        query={decisions}
         onRefresh={refreshDecisions}
-        header={
-          standing && (
-            <>
-              <StandingCard standing={standing} />
-              <InReview items={standing.inReview} />
-            </>
-          )
-        }
+        header={decisions.data && <MyRecord />}
         momentOf={(made) => made.createdAt}
         renderItem={(made) => (
           <DecisionCard

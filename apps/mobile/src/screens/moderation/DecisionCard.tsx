@@ -36,7 +36,7 @@ export function DecisionCard({
       <SplitRow
         end={<Pill tone={OUTCOME_TONES[outcome]} label={t(`moderation.outcome.${outcome}`)} />}
       >
-        <Text variant="rowTitle" numberOfLines={2}>
+        <Text variant="rowTitle" numberOfLines={4}>
           {text || t(`moderation.targets.${made.targetType}`)}
         </Text>
         <Text variant="caption">

@@ -1,5 +1,5 @@
 import { cityName, formatDate, metaLine, personName } from '@lcs/client/format';
-import { SPACE } from '@lcs/client/tokens';
+import { SIZE, SPACE } from '@lcs/client/tokens';
 import type { PublicProfile } from '@lcs/contracts/api/people';
 import type { StaticScreenProps } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
@@ -19,6 +19,7 @@ import { Button } from '../../components/common/Button';
 import { RowGroup } from '../../components/common/Card';
 import { Loaded } from '../../components/common/Loaded';
 import { StatusTag } from '../../components/common/Pill';
+import { Bone, Skeleton } from '../../components/common/Skeleton';
 import { Text } from '../../components/common/Text';
 import { Screen } from '../../components/layout/Screen';
 import { ButtonRow, Stack } from '../../components/layout/Stack';
@@ -27,11 +28,27 @@ import { ChatButton } from '../../components/post/ChatButton';
 import { useMe } from '../../context/session';
 import { useOpenLink } from '../../hooks/useOpenLink';
 
+const AVATAR_SIZE = 88;
+
+function ProfileSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <Stack style={styles.identity}>
+        <Bone width={AVATAR_SIZE} height={AVATAR_SIZE} />
+        <Bone width="55%" height={28} />
+        <Bone width="40%" />
+      </Stack>
+      <Bone height={SIZE.control} />
+      <Bone height={2 * SIZE.control} />
+    </Skeleton>
+  );
+}
+
 function Identity({ person }: { person: PublicProfile }): ReactNode {
   const { t } = useTranslation();
   return (
     <Stack gap="sm" style={styles.identity}>
-      <Avatar name={personName(person)} size={88} />
+      <Avatar name={personName(person)} size={AVATAR_SIZE} />
       <Text variant="title" centered>
         {personName(person)}
       </Text>
@@ -107,7 +124,9 @@ export function PersonScreen({ route }: StaticScreenProps<{ id: string }>): Reac
   const profile = usePublicProfile(route.params.id);
   return (
     <Screen title={t('people.profile')} onRefresh={profile.refetch}>
-      <Loaded query={profile}>{(person) => <Profile person={person} />}</Loaded>
+      <Loaded query={profile} skeleton={<ProfileSkeleton />}>
+        {(person) => <Profile person={person} />}
+      </Loaded>
     </Screen>
   );
 }
