@@ -19,7 +19,7 @@ import { makeClip } from '../demo/clips';
 import { findCase } from '../features/moderation/cases';
 import type { Actor, World } from './world';
 
-const TRANSCODING_WAIT = { timeout: 50_000 };
+export const TRANSCODING_WAIT = { timeout: 50_000 };
 
 /** Posts, reports and decisions through the real routes. Comments are the cheap kind of post. */
 export class ModerationDesk {

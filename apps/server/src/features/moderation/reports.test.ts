@@ -5,7 +5,7 @@ import { reportRoutes } from '@lcs/contracts/api/reports';
 import { videoRoutes } from '@lcs/contracts/api/videos';
 import { DAY_MS, MINUTE_MS } from '@lcs/contracts/rules/calendar';
 import { describe, expect, it } from 'vitest';
-import { ModerationDesk } from '../../testing/moderation';
+import { ModerationDesk, TRANSCODING_WAIT } from '../../testing/moderation';
 import { outcome, sharedWorld } from '../../testing/world';
 
 const world = sharedWorld();
@@ -28,7 +28,10 @@ describe('reporting', () => {
     expect(await served(saved)).toEqual([404, 404]);
     expect(await statusOf(author, video)).toBe('hidden');
     expect((await author.call(reportRoutes.standing)).inReview).toHaveLength(1);
-    const [{ url, posterUrl, framesUrl }] = (await desk.file(video)).evidence;
+    const evidence = async () => (await desk.file(video)).evidence[0];
+    // The strip is drawn after the video goes live.
+    await expect.poll(async () => (await evidence()).framesUrl, TRANSCODING_WAIT).not.toBeNull();
+    const { url, posterUrl, framesUrl } = await evidence();
     expect(await served([url, posterUrl, framesUrl])).toEqual([200, 200, 200]);
 
     await desk.decide(video, 'restore');
