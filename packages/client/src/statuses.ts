@@ -52,7 +52,6 @@ export const STATUSES = {
   shortlisted: { tone: 'blue', en: 'Shortlisted', ar: 'مرشَّح' },
   sold: { tone: 'grey', en: 'Sold', ar: 'تم البيع' },
   started: { tone: 'blue', en: 'Under way', ar: 'جارية' },
-  uploading: { tone: 'blue', en: 'Uploading', ar: 'جارٍ الرفع' },
   verified: { tone: 'green', en: 'Verified', ar: 'موثّق' },
 } satisfies Record<string, Phrase & { tone: Tone }>;
 

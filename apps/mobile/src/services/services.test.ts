@@ -18,7 +18,7 @@ import { ImageManipulator } from 'expo-image-manipulator';
 import * as Location from 'expo-location';
 import * as Network from 'expo-network';
 import * as Notifications from 'expo-notifications';
-import { AppState, I18nManager } from 'react-native';
+import { AppState, I18nManager, Share } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { toast } from 'sonner-native';
 import { uploadFile } from '../api/media/upload';
@@ -34,6 +34,7 @@ import { positionIfAllowed } from './location';
 import { watchNetwork } from './network';
 import { pickPhotos } from './photos';
 import { push } from './push';
+import { shareText } from './share';
 
 jest.mock('expo', () => ({ reloadAppAsync: jest.fn() }));
 jest.mock('expo-camera', () => ({ Camera: { requestCameraPermissionsAsync: jest.fn() } }));
@@ -67,6 +68,7 @@ jest.mock('expo-notifications', () => ({
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
 }));
+jest.mock('expo-sharing', () => ({}));
 jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),
   launchImageLibrary: jest.fn(),
@@ -131,6 +133,12 @@ it("is live only from the server's greeting until the link drops", () => {
   act(() => sockets[0].onclose({ code: 1006 }));
   expect(result.current).toBe(false);
   close();
+});
+
+it('hands text to the share sheet, and takes backing out as no failure', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'dismissedAction' });
+  await expect(shareText('K7M2')).resolves.toBeUndefined();
+  expect(share).toHaveBeenCalledWith({ message: 'K7M2' });
 });
 
 it('asks about the network again when the app comes back', async () => {

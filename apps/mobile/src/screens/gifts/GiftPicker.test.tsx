@@ -1,11 +1,19 @@
 import { GIFT_DRAWINGS } from '@lcs/contracts/api/gifts';
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { notificationAsync } from 'expo-haptics';
 import { Path } from 'react-native-svg';
+import { openGiftSheet } from '../../api/gifts/giftSheet';
 import { submitPayment } from '../../api/wallet/payment';
 import { signIn } from '../../context/session';
 import { answerCalls, renderInApp } from '../../testing/render';
 import { GiftPicker } from './GiftPicker';
+import { GiftSheet } from './GiftSheet';
+
+jest.mock('expo-haptics', () => ({
+  notificationAsync: jest.fn(),
+  NotificationFeedbackType: { Success: 'success' },
+}));
 
 const items = GIFT_DRAWINGS.map((drawing, index) => ({
   id: drawing,
@@ -57,4 +65,15 @@ it('shows the new price of a gift that changed on the way', async () => {
   await act(() => submitPayment({ pin: '482913' }));
   expect(await screen.findByRole('button', { name: /^Send for \W*1\.5/ })).toBeEnabled();
   expect(screen.getByText(/This gift has just changed/)).toBeTruthy();
+});
+
+it('celebrates a sent gift, even on a phone that cannot vibrate', async () => {
+  answerCalls({ 'GET /gifts': () => ({ items, nextCursor: null }), 'GET /wallet': () => wallet });
+  notificationAsync.mockRejectedValue(new Error('No vibrator'));
+  openGiftSheet(target);
+  renderInApp(<GiftSheet />);
+  await screen.findByText('Your balance');
+  await act(async () => screen.UNSAFE_getByType(GiftPicker).props.onSent(items[0]));
+  expect(notificationAsync).toHaveBeenCalledWith('success');
+  expect(screen.getByRole('button', { name: 'Done' })).toBeVisible();
 });
