@@ -180,7 +180,9 @@ test('a mistaken transfer is found, reported, contested and reversed by two oper
   }
   await expect(shown(sender, 'عكس موظفونا التحويل')).toBeVisible();
 
-  await sender.goto('/app/wallet/statement');
+  await sender.goto('/app/wallet');
+  await button(sender, 'المزيد').click();
+  await row(sheet(sender), 'كشف الحساب').click();
   const download = sender.waitForEvent('download');
   await button(sender, 'تنزيل الكشف').click();
   expect(await readFile(await (await download).path(), 'utf8')).toMatch(/مبلغ مُعاد.*,40,,.*,100,/);

@@ -52,7 +52,7 @@ export const wallet = {
   },
   history: { en: 'Transactions', ar: 'سجل العمليات' },
   recent: { en: 'Recent transactions', ar: 'آخر العمليات' },
-  searchHint: { en: 'Name, note, amount or reference', ar: 'اسم أو ملاحظة أو مبلغ أو مرجع' },
+  searchHint: { en: 'Name, note or amount', ar: 'اسم أو ملاحظة أو مبلغ' },
   filters: {
     all: { en: 'All', ar: 'الكل' },
     moneyIn: { en: 'Money in', ar: 'الوارد' },

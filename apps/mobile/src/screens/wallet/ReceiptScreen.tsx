@@ -58,8 +58,8 @@ function Receipt({ receipt, isFresh }: { receipt: Transaction; isFresh: boolean 
           <Fact key={fact.label} {...fact} />
         ))}
       </Card>
-      {!isFresh && <ReceiptActions receipt={receipt} />}
       {type === 'transfer' && change < 0 && <MistakeCard transfer={receipt} />}
+      {!isFresh && <ReceiptActions receipt={receipt} />}
     </>
   );
 }

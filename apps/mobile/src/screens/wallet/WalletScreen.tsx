@@ -19,7 +19,6 @@ import { FirstPin } from './FirstPin';
 import { usePrivateMoney } from './hiddenAmounts';
 import { HistoryList } from './HistoryList';
 import { MonthsChart } from './MonthsChart';
-import { OfflineBlock } from './OfflineBlock';
 import { QuickActions } from './QuickActions';
 import { formatAddress, leftToday } from './wallet.model';
 import { WalletAlerts } from './WalletAlerts';
@@ -99,7 +98,6 @@ export function WalletScreen(): ReactNode {
       />
       <Balances>{(wallet) => <LimitLeft wallet={wallet} />}</Balances>
       <QuickActions />
-      <OfflineBlock />
       <FirstPin />
       <WalletAlerts />
       <HistoryHeading />
