@@ -101,7 +101,7 @@ export const wallet = {
     reversal: { en: 'View the original transaction', ar: 'عرض العملية الأصلية' },
   },
   transferTitle: { en: 'Send money', ar: 'تحويل أموال' },
-  confirmTransfer: { en: 'Confirm the transfer', ar: 'تأكيد التحويل' },
+  transferTo: { en: 'Transfer to {{name}}', ar: 'تحويل إلى {{name}}' },
   address: { en: 'Mobile or wallet number', ar: 'رقم الهاتف أو المحفظة' },
   recentRecipients: { en: 'Recent recipients', ar: 'حوّلت إليهم مؤخرًا' },
   verified: { en: 'Verified', ar: 'موثّق' },

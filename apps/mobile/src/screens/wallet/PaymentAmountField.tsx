@@ -1,5 +1,5 @@
 import { formatMoney } from '@lcs/client/format';
-import { amountToTyped } from '@lcs/contracts/rules/money';
+import { amountToTyped, parseAmount } from '@lcs/contracts/rules/money';
 import type { ReactNode } from 'react';
 import { FilterChips } from '../../components/common/Chips';
 import { AmountField, maskAmount } from '../../components/forms/AmountField';
@@ -14,6 +14,9 @@ export function PaymentAmountField({
   usual,
   ...field
 }: TextFieldProps & { usual: number[] }): ReactNode {
+  const typed = parseAmount(field.value);
+  // The field then offers its own two chips, which must not be lost among these.
+  const isAmbiguous = !typed.ok && typed.cause === 'amount_ambiguous';
   return (
     <>
       <AmountField
@@ -21,14 +24,16 @@ export function PaymentAmountField({
         maxFontSizeMultiplier={MAX_FIGURES_SCALE}
         {...field}
       />
-      <FilterChips
-        value={maskAmount(field.value)}
-        onChange={field.onChange}
-        options={usual.map((amount) => ({
-          value: maskAmount(amountToTyped(amount)),
-          label: formatMoney(amount),
-        }))}
-      />
+      {!isAmbiguous && (
+        <FilterChips
+          value={maskAmount(field.value)}
+          onChange={field.onChange}
+          options={usual.map((amount) => ({
+            value: maskAmount(amountToTyped(amount)),
+            label: formatMoney(amount),
+          }))}
+        />
+      )}
     </>
   );
 }

@@ -43,7 +43,6 @@ export function TransferScreen({
       advice={(amount) => <WhatCanBeSent amount={amount} />}
       onSubmit={async (body, recipient) => {
         const facts = [
-          { label: t('wallet.to'), value: personName(recipient) },
           { label: t('wallet.number'), value: formatAddress(recipient.address) },
           ...(body.note ? [{ label: t('wallet.note'), value: body.note }] : []),
         ];
@@ -51,7 +50,7 @@ export function TransferScreen({
           walletRoutes.transfer,
           { body },
           {
-            title: t('wallet.confirmTransfer'),
+            title: t('wallet.transferTo', { name: personName(recipient) }),
             amount: body.amount,
             facts,
             action: t('common.send'),
