@@ -102,8 +102,10 @@ test('a payment is blocked offline, and one whose reply is lost is found after a
   await pinBoxes(page).fill(PIN);
   await expect(sheet(page)).toContainText('نتحقق من عمليتك');
 
+  // The app leaves first, or it could settle the key itself on its way out.
+  await page.goto('/health');
   await page.unroute('**/settle');
-  await page.reload();
+  await page.goto('/app/wallet/transfer');
   await button(page, 'عرض الإيصال').click();
   await expect(shown(page, 'تحويل صادر')).toBeVisible();
   expect([await balanceOf(a), await balanceOf(b)]).toEqual([dinars(60), dinars(40)]);
