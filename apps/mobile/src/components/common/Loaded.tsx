@@ -11,6 +11,7 @@ import { DetailSkeleton } from './Skeleton';
 
 export type Read<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'dataUpdatedAt'> & {
   refetch: () => unknown;
+  isFetchNextPageError?: boolean;
 };
 
 /** The cached reply, unless the server has since withdrawn it. */
@@ -22,7 +23,9 @@ export function usableData<Data>({ data, error }: Read<Data>): Data | undefined 
 export function OfflineStrip({ query }: { query: Read<unknown> }): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  if (usableData(query) === undefined || (isOnline && !query.error)) return null;
+  // A further page's failure shows at the list's foot, and leaves these rows as fresh as they were.
+  const isStale = query.error && !query.isFetchNextPageError;
+  if (usableData(query) === undefined || (isOnline && !isStale)) return null;
   return (
     <Banner
       tone="amber"

@@ -100,10 +100,16 @@ it('gives a row more lines once text is enlarged', () => {
   expect([linesAt(1), linesAt(2)]).toEqual([1, 2]);
 });
 
-it("offers a list's failed next page again at its foot", () => {
+it("offers a list's failed next page again, at its foot only", () => {
   const fetchNextPage = jest.fn();
   const error = new Refusal('unreachable');
-  render(<NextPage query={{ isFetchNextPageError: true, error, fetchNextPage }} />);
+  const query = { data: [], dataUpdatedAt: 1, isFetchNextPageError: true, error, fetchNextPage };
+  render(
+    <>
+      <OfflineStrip query={query} />
+      <NextPage query={query} />
+    </>,
+  );
   fireEvent.press(screen.getByText('Retry'));
   expect(fetchNextPage).toHaveBeenCalled();
 });

@@ -1,5 +1,5 @@
 import type { Binding } from '@lcs/client/form';
-import { RADIUS } from '@lcs/client/tokens';
+import { RADIUS, SIZE } from '@lcs/client/tokens';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import X from 'lucide-react-native/icons/x';
@@ -8,7 +8,6 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { pickPhotos, type PhotoSource } from '../../services/photos';
 import { makeStyles } from '../../theme/theme';
-import { IconButton } from '../common/Button';
 import { Icon, type Glyph } from '../common/Icon';
 import { Text } from '../common/Text';
 import { MAX_TITLE_SCALE } from '../common/text.model';
@@ -59,14 +58,16 @@ export function PhotoField({
         {value.map((uri) => (
           <View key={uri}>
             <Photo url={uri} style={styles.tile} />
-            <View style={styles.remove}>
-              <IconButton
-                glyph={X}
-                disabled={isPicking}
-                label={t('common.removePhoto')}
-                onPress={() => onChange(value.filter((each) => each !== uri))}
-              />
-            </View>
+            <Touchable
+              aria-label={t('common.removePhoto')}
+              disabled={isPicking}
+              onPress={() => onChange(value.filter((each) => each !== uri))}
+              style={styles.remove}
+            >
+              <View style={styles.removeMark}>
+                <Icon glyph={X} ink="strong" size={16} />
+              </View>
+            </Touchable>
           </View>
         ))}
         {value.length < limit && adder('library', Images, t('common.choosePhoto'))}
@@ -88,5 +89,15 @@ const useStyles = makeStyles(({ colors }) => ({
     borderStyle: 'dashed',
     borderColor: colors.muted,
   },
-  remove: { position: 'absolute', top: 0, end: 0 },
+  // The target is a thumb wide; the mark is small, so that it hides little of the photo.
+  remove: {
+    position: 'absolute',
+    top: 0,
+    end: 0,
+    width: SIZE.target,
+    height: SIZE.target,
+    alignItems: 'flex-end',
+    padding: 4,
+  },
+  removeMark: { padding: 4, borderRadius: RADIUS.pill, backgroundColor: colors.card },
 }));
