@@ -110,6 +110,14 @@ test('two operators on one case, a reversal and the word list', async ({
   await expect(second.getByRole('status').filter({ hasText: 'is reading this' })).toBeVisible();
 
   await button(first, 'Ban the account').click();
+  await first.getByLabel('Reason', { exact: true }).fill('Asks people for their PINs');
+  await first.getByLabel('Kind').selectOption({ label: 'Driver account' });
+  await expect(first.getByLabel('Reason', { exact: true })).toBeHidden();
+  await first.getByLabel('Kind').selectOption({ label: 'All' });
+  await first.getByRole('button', { name }).click();
+  await expect(first.getByLabel('Reason', { exact: true })).toHaveValue(
+    'Asks people for their PINs',
+  );
   await button(first, 'Confirm and go to the next').click();
   await expect(second.getByText('Another operator has just decided this case.')).toBeVisible();
   await expect(button(second, 'Ban the account')).toBeHidden();

@@ -19,6 +19,7 @@ function OpenAppeal({ appeal, goOn }: { appeal: LoggedDecision; goOn: () => void
     <CaseView caseId={appeal.caseId}>
       {({ decisions, reports }) => (
         <RulingForm
+          id={appeal.id}
           words={{ remove: isMine ? undefined : 'reject', restore: 'grant' }}
           grounds={reports.map((report) => report.reason)}
           instead={

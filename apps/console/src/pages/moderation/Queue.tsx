@@ -16,7 +16,7 @@ import { operatorName } from '../../components/people';
 import { CaseView } from './CaseView';
 import { DecidedMeanwhile, RulingForm, type VerdictWords } from './RulingForm';
 import { Excerpt, GroundPills, useTargetOptions } from './summaries';
-import { Workbench } from './Workbench';
+import { turnOf, Workbench } from './Workbench';
 
 function CaseRow({ item }: { item: ModerationCase }): ReactNode {
   const { t } = useTranslation();
@@ -61,6 +61,7 @@ function OpenCase({ item, goOn }: { item: ModerationCase; goOn: () => void }): R
     <CaseView caseId={id}>
       {(file) => (
         <RulingForm
+          id={turnOf(item)}
           words={verdictWords(file)}
           grounds={file.grounds}
           instead={file.revision !== revision && <DecidedMeanwhile goOn={goOn} />}

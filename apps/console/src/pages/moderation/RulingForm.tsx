@@ -3,7 +3,7 @@ import { refresh } from '@lcs/client/queries';
 import { MODERATION_PATH, ruling } from '@lcs/contracts/api/moderation';
 import { REPORT_REASONS, verdict, type Verdict } from '@lcs/contracts/api/reports';
 import type { Ground } from '@lcs/contracts/rules/moderation';
-import { useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { flushSync } from 'react-dom';
 import { useHotkeys } from 'react-hotkeys-hook';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +13,7 @@ import { Button } from '../../components/Button';
 import { FormBody, SelectField, TextField } from '../../components/fields';
 import { Banner } from '../../components/states';
 import type { moderation } from '../../i18n/moderation';
+import { useSession } from '../../shell/session';
 import { useShortcut } from './useShortcut';
 
 const KEYS: Record<Verdict, string> = { remove: 'R', restore: 'S' };
@@ -20,7 +21,18 @@ const KEYS: Record<Verdict, string> = { remove: 'R', restore: 'S' };
 /** What each verdict is called here. One with no word is not on offer. */
 export type VerdictWords = Record<Verdict, keyof typeof moderation.verdict | undefined>;
 
+interface Draft {
+  decision: Verdict | undefined;
+  reason: string;
+}
+
+/** Rulings begun and not sent, so that a look at another case or page loses nothing. */
+const drafts = new Map<string, Draft>();
+useSession.subscribe(() => drafts.clear());
+
 interface Props {
+  /** The case or appeal that is ruled on. */
+  id: string;
   words: VerdictWords;
   /** The first that a reporter chose suggests the reason for a removal. */
   grounds: Ground[];
@@ -48,20 +60,32 @@ export function DecidedMeanwhile({ goOn }: { goOn: () => void }): ReactNode {
 }
 
 /** One key chooses the verdict and suggests a reason; Enter confirms it. */
-export function RulingForm({ words, grounds, send, onDone, instead, children }: Props): ReactNode {
+export function RulingForm({
+  id,
+  words,
+  grounds,
+  send,
+  onDone,
+  instead,
+  children,
+}: Props): ReactNode {
   const { t, i18n } = useTranslation();
   const reasonInput = useRef<HTMLInputElement>(null);
   const form = useSchemaForm({
     schema: ruling,
-    initial: { decision: undefined as Verdict | undefined, reason: '' },
+    initial: drafts.get(id) ?? { decision: undefined, reason: '' },
     async onSubmit(body) {
       await send(body);
+      drafts.delete(id);
       toast.success(t('common.done'));
       onDone();
       void refresh(MODERATION_PATH);
     },
   });
   const { decision, reason } = form.values;
+  useEffect(() => {
+    if (decision) drafts.set(id, { decision, reason });
+  }, [id, decision, reason]);
 
   // Authors read Arabic, whichever language the console is in.
   const inArabic = i18n.getFixedT('ar');
@@ -89,7 +113,7 @@ export function RulingForm({ words, grounds, send, onDone, instead, children }: 
       form.reset({ decision: next, reason: isOwnWording ? reason : suggested[next] }),
     );
     reasonInput.current?.focus();
-    reasonInput.current?.select();
+    if (!isOwnWording) reasonInput.current?.select();
   }
   useShortcut(KEYS.remove, () => choose('remove'));
   useShortcut(KEYS.restore, () => choose('restore'));

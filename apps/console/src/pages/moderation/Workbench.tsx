@@ -20,7 +20,7 @@ interface Props<Item> {
 }
 
 /** A case that opens again after a decision is new work. */
-function turnOf({ id, revision }: Waiting): string {
+export function turnOf({ id, revision }: Waiting): string {
   return `${id}:${revision}`;
 }
 
