@@ -5,6 +5,7 @@ import { dinars } from '@lcs/contracts/rules/money';
 import { expect, shown, test } from './support/test';
 
 const ENGLISH = { language: 'en' };
+const SHIFT_ENDED = { status: 403, json: { code: 'authenticator_required', message: '' } };
 const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 
 test('a desk says when it is deaf, hears an SOS with no socket, and stays shut after its shift', async ({
@@ -30,9 +31,7 @@ test('a desk says when it is deaf, hears an SOS with no socket, and stays shut a
   await desk.context().setOffline(true);
   await expect(shown(desk, 'New ambulance requests will not show or sound')).toBeVisible();
   const powers = `**${authenticatorRoutes.powers.path}`;
-  await desk.route(powers, (route) =>
-    route.fulfill({ status: 403, json: { code: 'authenticator_required', message: '' } }),
-  );
+  await desk.route(powers, (route) => route.fulfill(SHIFT_ENDED));
   await desk.context().setOffline(false);
   await expect(shown(desk, 'Your shift has ended')).toBeVisible();
 
@@ -66,6 +65,22 @@ test('a dialog keeps what was typed, and gives the focus back', async ({
 
   await desk.keyboard.press('Enter');
   await desk.keyboard.type('50');
+
+  const powers = `**${authenticatorRoutes.powers.path}`;
+  await desk.route(powers, (route) => route.fulfill(SHIFT_ENDED));
+  await desk.context().setOffline(true);
+  await desk.context().setOffline(false);
+  await expect(desk.getByLabel('Authenticator code')).toBeFocused();
+  await expect(dialog).toBeHidden();
+  await desk.route(`**${authenticatorRoutes.confirm.path}`, async (route) => {
+    await desk.unroute(powers);
+    await route.fulfill({ json: {} });
+  });
+  await desk.keyboard.type('123456');
+  await desk.keyboard.press('Enter');
+  await expect(dialog.getByLabel('Amount that arrived')).toBeFocused();
+  await expect(dialog).not.toContainText('This case has changed');
+
   await desk.keyboard.press('Enter');
   await expect(dialog.getByLabel('Bank reference')).toBeFocused();
   await secondOperator.call(topUpRoutes.credit, {

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner';
 import type { z } from 'zod';
 import { create } from 'zustand';
+import { useSession } from '../shell/session';
 import type { ButtonProps } from './Button';
 import { Dialog } from './Dialog';
 import { FormBody } from './fields';
@@ -29,6 +30,7 @@ interface Opened {
 }
 
 const useOpened = create<Opened>(() => ({}));
+useSession.subscribe(() => useOpened.setState({}, true));
 
 function changeIfOpenedBy(openerId: string, change: Opened): void {
   if (useOpened.getState().openerId === openerId) useOpened.setState(change);
@@ -82,7 +84,11 @@ export function useOpener<Values extends object, Schema extends z.ZodType>(
   action: Action<Values, Schema>,
 ): () => void {
   const openerId = useId();
-  useEffect(() => () => changeIfOpenedBy(openerId, { isOutdated: true }), [openerId]);
+  useEffect(() => {
+    // The button also leaves at the end of a shift, and comes back with the next.
+    changeIfOpenedBy(openerId, { isOutdated: false });
+    return () => changeIfOpenedBy(openerId, { isOutdated: true });
+  }, [openerId]);
   const close = (): void => changeIfOpenedBy(openerId, { dialog: undefined });
   return () =>
     useOpened.setState(
@@ -93,6 +99,5 @@ export function useOpener<Values extends object, Schema extends z.ZodType>(
 
 /** Where the open action's dialog is drawn. */
 export function OpenAction(): ReactNode {
-  useEffect(() => () => useOpened.setState({}, true), []);
   return useOpened((opened) => opened.dialog);
 }

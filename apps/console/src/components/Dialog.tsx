@@ -1,5 +1,12 @@
 import { X } from 'lucide-react';
-import { useState, type ReactNode, type SyntheticEvent } from 'react';
+import {
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+  type SyntheticEvent,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
 import { Banner } from './states';
@@ -8,11 +15,16 @@ function focusFirstField(dialog: HTMLDialogElement | null): void {
   dialog?.querySelector<HTMLElement>('input, textarea, select')?.focus();
 }
 
-function open(dialog: HTMLDialogElement): () => void {
+function open(dialog: HTMLDialogElement, onDismissed: () => void): () => void {
   dialog.showModal();
   focusFirstField(dialog);
-  // Closing it, and not just removing it, gives the focus back to the button that opened it.
-  return () => dialog.close();
+  dialog.addEventListener('close', onDismissed);
+  return () => {
+    // A dialog that is only hidden with its desk has not been dismissed.
+    dialog.removeEventListener('close', onDismissed);
+    // Closing it, and not just removing it, gives the focus back to the button that opened it.
+    dialog.close();
+  };
 }
 
 interface Props {
@@ -27,6 +39,9 @@ interface Props {
 export function Dialog({ title, hasTyping, onClose, children }: Props): ReactNode {
   const { t } = useTranslation();
   const [isAsking, setAsking] = useState(false);
+  const element = useRef<HTMLDialogElement>(null);
+  const dismiss = useEffectEvent(onClose);
+  useLayoutEffect(() => open(element.current as HTMLDialogElement, () => dismiss()), []);
 
   function leave(event: SyntheticEvent): void {
     if (!hasTyping || isAsking) return onClose();
@@ -34,18 +49,17 @@ export function Dialog({ title, hasTyping, onClose, children }: Props): ReactNod
     setAsking(true);
   }
 
-  function stay({ currentTarget }: SyntheticEvent): void {
-    focusFirstField(currentTarget.closest('dialog'));
+  function stay(): void {
+    focusFirstField(element.current);
     setAsking(false);
   }
 
   return (
     <dialog
-      ref={open}
+      ref={element}
       className="card"
       aria-label={title}
       onCancel={leave}
-      onClose={onClose}
       onInput={() => setAsking(false)}
     >
       <div className="stack">

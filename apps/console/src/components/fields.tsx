@@ -1,5 +1,7 @@
 import type { Binding, Form } from '@lcs/client/form';
+import { refresh } from '@lcs/client/queries';
 import type { Search } from '@lcs/client/useSearch';
+import { authenticatorRoutes } from '@lcs/contracts/api/authenticator';
 import { searchQuery } from '@lcs/contracts/fields';
 import { ChevronDown } from 'lucide-react';
 import { useEffect, useId, useRef, useState, type ComponentProps, type ReactNode } from 'react';
@@ -165,6 +167,11 @@ export function FormBody({ form, submit, kind, extra, children }: FormBodyProps)
     if (attempts > 0 && !form.isSubmitting)
       element.current?.querySelector<HTMLElement>('[aria-invalid=true]')?.focus();
   }, [attempts, form.isSubmitting]);
+  // A refusal may be the first sign that the shift has ended, and says nothing of the next shift.
+  useEffect(() => {
+    if (form.error) void refresh(authenticatorRoutes.powers.path);
+  }, [form.error]);
+  useEffect(() => () => setAttempts(0), []);
   return (
     <form
       ref={element}
@@ -177,7 +184,7 @@ export function FormBody({ form, submit, kind, extra, children }: FormBodyProps)
       }}
     >
       {children}
-      {form.error && <Banner tone="red">{form.error}</Banner>}
+      {attempts > 0 && form.error && <Banner tone="red">{form.error}</Banner>}
       <div className="row">
         <Button type="submit" kind={kind} busy={form.isSubmitting}>
           {submit}

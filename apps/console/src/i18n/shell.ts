@@ -13,6 +13,10 @@ export const shell = {
     en: 'The six digits that your authenticator app shows now.',
     ar: 'الأرقام الستة التي يعرضها تطبيق المصادقة الآن.',
   },
+  typingKept: {
+    en: 'Whatever you were typing is still here when you sign in.',
+    ar: 'ستجد ما كنت تكتبه كما تركته بعد الدخول.',
+  },
   notOperator: {
     en: 'You cannot sign in here: this is not an operator’s number.',
     ar: 'لا تملك صلاحية الدخول: هذا الرقم ليس لموظف.',

@@ -4,15 +4,17 @@ import { authenticatorRoutes } from '@lcs/contracts/api/authenticator';
 import { isRefusal } from '@lcs/contracts/refusal';
 import { MINUTE_MS } from '@lcs/contracts/rules/calendar';
 import { useQuery } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import { Activity, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../components/Button';
-import { Banner, Loaded } from '../components/states';
+import { Banner, Loaded, type Read } from '../components/states';
 import { CodeForm, DeskClosed, Entrance } from './Entrance';
 import { signOut } from './session';
 
+type Powers = 'granted' | 'needsCode' | 'withdrawn';
+
 /** A refusal is an answer, not a failure, so that losing the network cannot reopen the desk. */
-async function readPowers(): Promise<'granted' | 'needsCode' | 'withdrawn'> {
+async function readPowers(): Promise<Powers> {
   try {
     await call(authenticatorRoutes.powers);
     return 'granted';
@@ -28,21 +30,8 @@ async function openShift(body: { code: string }): Promise<void> {
   await refresh(authenticatorRoutes.powers.path);
 }
 
-/** Shows the console while the session has its powers. Production first asks for a TOTP code. */
-export function AuthenticatorGate({ children }: { children: ReactNode }): ReactNode {
+function ShutGate({ powers, hasOpened }: { powers: Read<Powers>; hasOpened: boolean }): ReactNode {
   const { t } = useTranslation();
-  const powers = useQuery({
-    queryKey: keyOf(authenticatorRoutes.powers),
-    queryFn: readPowers,
-    refetchInterval: MINUTE_MS,
-    refetchIntervalInBackground: true,
-  });
-  const [hasOpened, setOpened] = useState(false);
-  if (powers.data === 'granted') {
-    if (!hasOpened) setOpened(true);
-    return children;
-  }
-
   const leave = (
     <Button kind="secondary" onClick={signOut}>
       {t('shell.signOut')}
@@ -54,7 +43,7 @@ export function AuthenticatorGate({ children }: { children: ReactNode }): ReactN
       {powers.data === 'needsCode' ? (
         <CodeForm
           label={t('shell.authenticatorCode')}
-          hint={t('shell.authenticatorHint')}
+          hint={`${t('shell.authenticatorHint')} ${hasOpened ? t('shell.typingKept') : ''}`}
           onSubmit={openShift}
           extra={leave}
         />
@@ -63,9 +52,29 @@ export function AuthenticatorGate({ children }: { children: ReactNode }): ReactN
           <Loaded query={powers}>
             {() => <Banner tone="red">{t('shell.notOperator')}</Banner>}
           </Loaded>
-          {!powers.isPending && leave}
+          {(powers.data || powers.error) && leave}
         </>
       )}
     </Entrance>
+  );
+}
+
+/** Shows the console while the session has its powers. Production first asks for a TOTP code. */
+export function AuthenticatorGate({ children }: { children: ReactNode }): ReactNode {
+  const powers = useQuery({
+    queryKey: keyOf(authenticatorRoutes.powers),
+    queryFn: readPowers,
+    refetchInterval: MINUTE_MS,
+    refetchIntervalInBackground: true,
+  });
+  const isOpen = powers.data === 'granted';
+  const [hasOpened, setOpened] = useState(false);
+  if (isOpen && !hasOpened) setOpened(true);
+  return (
+    <>
+      {/* Between shifts the desk stops and hides, but keeps what was typed into it. */}
+      {hasOpened && <Activity mode={isOpen ? 'visible' : 'hidden'}>{children}</Activity>}
+      {!isOpen && <ShutGate powers={powers} hasOpened={hasOpened} />}
+    </>
   );
 }

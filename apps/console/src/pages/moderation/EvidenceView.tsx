@@ -1,6 +1,6 @@
 import type { Evidence } from '@lcs/contracts/api/moderation';
 import { Eye, EyeOff } from 'lucide-react';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Banner } from '../../components/states';
@@ -52,6 +52,8 @@ export function EvidenceView({ files }: { files: Evidence[] }): ReactNode {
   const [isBlurred, setBlurred] = useState(true);
   const toggle = (): void => setBlurred(!isBlurred);
   useShortcut(BLUR_KEY, toggle);
+  // A clip must not play on behind a desk that has closed.
+  useEffect(() => () => setBlurred(true), []);
   return (
     <>
       <div className="evidence" data-blurred={isBlurred}>
