@@ -39,7 +39,7 @@ export const mobility = {
   soundOn: { en: 'The sound is on.', ar: 'صوت التنبيه يعمل.' },
   lines: { en: 'Public lines', ar: 'خطوط النقل' },
   addLine: { en: 'Add a line', ar: 'إضافة خط' },
-  noLines: { en: 'No lines yet.', ar: 'لا خطوط بعد.' },
+  noLines: { en: 'No lines yet. Add the first.', ar: 'لا خطوط بعد. أضف أول خط.' },
   stops: { en: 'Stops', ar: 'المحطات' },
   stopsHint: {
     en: 'One on each line, in order, like: Martyrs’ Square: 32.895, 13.181',

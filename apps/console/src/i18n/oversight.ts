@@ -45,6 +45,10 @@ export const oversight = {
       ar: 'لن يخرج أي مبلغ حتى يرفع الموظفون التجميد. يصل السبب إلى {{name}}.',
     },
     unfreeze: { en: 'Lift staff freeze', ar: 'رفع تجميد الموظفين' },
+    unfreezeHelp: {
+      en: '{{name}} can use the wallet again, unless it is also frozen by its owner or by wrong PINs. Your reason goes in the audit log.',
+      ar: 'تعود محفظة {{name}} إلى العمل، إلا إذا جمّدها صاحبها أو جُمّدت برموز خاطئة. يُحفظ السبب في سجل التدقيق.',
+    },
     move: { en: 'Move to a new number', ar: 'نقل إلى رقم جديد' },
     moveHelp: {
       en: 'Check the person against their ID first. Every session ends and any e-mail is unlinked. The PIN stays.',
@@ -79,6 +83,7 @@ export const oversight = {
     action: { en: 'Action', ar: 'الإجراء' },
     target: { en: 'Record', ar: 'السجل المعني' },
     none: { en: 'No action matches.', ar: 'لا إجراءات مطابقة.' },
+    noneYet: { en: 'No staff actions yet.', ar: 'لا إجراءات بعد.' },
     clear: { en: 'Clear filters', ar: 'إلغاء التصفية' },
   },
   finance: {

@@ -103,6 +103,7 @@
 }
 .field [aria-invalid='true'] {
   border-color: var(--red);
+  outline-color: var(--red);
 }
 .field [role='alert'] {
   color: var(--red);

@@ -25,7 +25,7 @@ export function ProjectsBadge(): ReactNode {
 
 /** A proposal under review is read whole. Later, its description only takes up room. */
 function Proposal({ project }: { project: StaffProject }): ReactNode {
-  const { title, description, reason, status } = project;
+  const { title, description, status } = project;
   return (
     <>
       <Written tone="strong">{title}</Written>
@@ -34,7 +34,6 @@ function Proposal({ project }: { project: StaffProject }): ReactNode {
       ) : (
         <bdi className="muted excerpt">{description}</bdi>
       )}
-      <Written>{reason}</Written>
     </>
   );
 }
@@ -83,8 +82,11 @@ export function ProjectsPage(): ReactNode {
           [t('commerce.funding'), (project) => <Funding project={project} />],
           [
             t('common.status'),
-            ({ visibility, outcome, status }) => (
-              <StatusTag status={outcome ?? (visibility === 'live' ? status : visibility)} />
+            ({ visibility, outcome, status, reason }) => (
+              <>
+                <StatusTag status={outcome ?? (visibility === 'live' ? status : visibility)} />
+                <Written tone="muted">{reason}</Written>
+              </>
             ),
           ],
         ]}

@@ -64,6 +64,7 @@ export function AuditPage(): ReactNode {
     value,
     label: inLanguage(name),
   }));
+  const isFiltered = Boolean(action || operatorId || targetId);
   return (
     <>
       <p className="muted">{t('oversight.audit.help')}</p>
@@ -74,7 +75,7 @@ export function AuditPage(): ReactNode {
           value={action ?? ''}
           onChange={(chosen) => setSearch({ ...Object.fromEntries(search), action: chosen })}
         />
-        {(action || operatorId || targetId) && (
+        {isFiltered && (
           <Button kind="secondary" onClick={() => setSearch({})}>
             {t('oversight.audit.clear')}
           </Button>
@@ -84,7 +85,7 @@ export function AuditPage(): ReactNode {
         query={usePages(oversightRoutes.auditLog, {
           query: { action: action || undefined, operatorId, targetId },
         })}
-        empty={t('oversight.audit.none')}
+        empty={t(`oversight.audit.${isFiltered ? 'none' : 'noneYet'}`)}
         columns={[
           [t('common.when'), ({ createdAt }) => formatWhen(createdAt)],
           [

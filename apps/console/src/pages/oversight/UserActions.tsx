@@ -19,7 +19,7 @@ export function UserActions({ user, staffFreezeReason }: UserFile): ReactNode {
         kind={change === 'freeze' ? 'caution' : 'primary'}
         icon={Snowflake}
         label={t(`oversight.users.${change}`)}
-        summary={change === 'freeze' && t('oversight.users.freezeHelp', { name: personName(user) })}
+        summary={t(`oversight.users.${change}Help`, { name: personName(user) })}
         schema={staffReason}
         onSubmit={(body) => call(oversightRoutes[change], { params, body })}
       />
