@@ -77,7 +77,12 @@ test("a funded project's money reaches its owner from the console, once they are
   const photo = async (purpose) => (await owner.upload(purpose, await samplePhoto())).id;
   const nationalNumber = `11994${String(Date.now()).slice(-7)}`;
   await owner.call(verificationRoutes.submit, {
-    body: { nationalNumber, document: await photo('document'), selfie: await photo('selfie') },
+    body: {
+      nationalNumber,
+      document: await photo('document'),
+      selfie: await photo('selfie'),
+      pin: PIN,
+    },
   });
   const { items } = await operator.call(verificationRoutes.queue);
   const request = items.find(({ user }) => user.id === owner.user.id);

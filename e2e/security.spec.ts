@@ -21,6 +21,7 @@ async function sendDocuments(page, nationalNumber) {
     await expect(page.getByRole('button', { name: 'إزالة الصورة' })).toHaveCount(index + 1);
   }
   await press(page, 'أرسل للمراجعة');
+  await page.getByRole('dialog').locator('input').fill(PIN);
   await expect(shown(page, 'وصلتنا مستنداتك')).toBeVisible();
 }
 

@@ -1,7 +1,7 @@
 import { accountRoutes } from '@lcs/contracts/api/accounts';
 import { verificationRoutes, type VerificationCase } from '@lcs/contracts/api/verification';
 import { samplePhoto } from './photo';
-import type { Actor, World } from './world';
+import { PIN, type Actor, type World } from './world';
 
 export const CODE = '000000';
 
@@ -22,7 +22,9 @@ export async function askToVerify(
   const photo = await samplePhoto();
   const document = (await actor.upload('document', photo)).id;
   const selfie = (await actor.upload('selfie', photo)).id;
-  await actor.call(verificationRoutes.submit, { body: { nationalNumber, document, selfie } });
+  await actor.call(verificationRoutes.submit, {
+    body: { nationalNumber, document, selfie, pin: PIN },
+  });
   const { items } = await world.operator.call(verificationRoutes.queue, { query: { limit: 50 } });
   const waiting = items.find(({ user }) => user.id === actor.user.id);
   if (!waiting) throw new Error('The case is not in the queue');

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { empty, id, moment, pageOf, pageQuery, person } from '../fields';
+import { empty, id, moment, pageOf, pageQuery, person, pinFields } from '../fields';
 import { route } from '../route';
 import { nationalNumber } from './security';
 import { staffReason } from './staff';
@@ -39,8 +39,9 @@ export const verificationRoutes = {
   submit: route({
     method: 'POST',
     path: '/me/verification',
-    summary: 'Ask to be verified. The photos are uploads of purpose `document` and `selfie`',
-    body: z.object({ nationalNumber, document: id, selfie: id }),
+    summary:
+      'Ask to be verified, with the PIN once one is set. The photos are uploads of purpose `document` and `selfie`',
+    body: z.object({ nationalNumber, document: id, selfie: id, ...pinFields }),
     reply: verification,
   }),
   queue: route({

@@ -1,25 +1,32 @@
 import { call } from '@lcs/client/call';
+import { i18n } from '@lcs/client/language';
 import { refresh, useRecord } from '@lcs/client/queries';
 import { accountRoutes } from '@lcs/contracts/api/accounts';
 import { verificationRoutes, type Verification } from '@lcs/contracts/api/verification';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { uploadFile } from '../media/upload';
+import { askPin } from './askPin';
 
 export function useVerification(): UseQueryResult<Verification> {
   return useRecord(verificationRoutes.mine);
 }
 
-/** `document` and `selfie` are local photos. */
+/** `document` and `selfie` are local photos. They go first, so that the PIN's sheet never waits on them. */
 export async function sendVerification(request: {
   nationalNumber: string;
   document: string;
   selfie: string;
 }): Promise<void> {
-  const body = {
+  const papers = {
     nationalNumber: request.nationalNumber,
     document: await uploadFile('document', request.document),
     selfie: await uploadFile('selfie', request.selfie),
   };
-  // After a failure too: the request may have arrived and only its reply been lost.
-  await call(verificationRoutes.submit, { body }).finally(() => refresh(accountRoutes.me.path));
+  await askPin({
+    title: i18n.t('security.verification.send'),
+    run: (pinFields) =>
+      call(verificationRoutes.submit, { body: { ...papers, ...pinFields } })
+        // After a failure too: the request may have arrived and only its reply been lost.
+        .finally(() => refresh(accountRoutes.me.path)),
+  });
 }

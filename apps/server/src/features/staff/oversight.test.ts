@@ -56,10 +56,27 @@ describe('verification', () => {
     expect(third.isNumberTaken).toBe(true);
   });
 
+  it('needs the PIN once one is set, so that the SIM alone cannot name the owner', async () => {
+    const owner = await world.citizen();
+    const simHolder = await signInAgain(world, owner.user.phone);
+    const photo = await samplePhoto();
+    const papers = {
+      nationalNumber: '119900000007',
+      document: (await simHolder.upload('document', photo)).id,
+      selfie: (await simHolder.upload('selfie', photo)).id,
+    };
+    const send = (pin?: string) =>
+      outcome(simHolder.call(verificationRoutes.submit, { body: { ...papers, pin } }));
+    expect(await send()).toMatchObject({ code: 'pin_required' });
+    expect(await send('905172')).toMatchObject({ code: 'wrong_pin', triesLeft: 4 });
+    expect(await owner.call(verificationRoutes.mine)).toMatchObject({ status: 'none' });
+    expect(await send(PIN)).toEqual({ code: 'ok' });
+  });
+
   it("refuses someone else's photos, and an operator's own case", async () => {
     const [actor, other] = [await world.citizen(), await world.citizen()];
     const { id } = await other.upload('document', await samplePhoto());
-    const borrowed = { nationalNumber: '119900000003', document: id, selfie: id };
+    const borrowed = { nationalNumber: '119900000003', document: id, selfie: id, pin: PIN };
     expect(await outcome(actor.call(verificationRoutes.submit, { body: borrowed }))).toMatchObject({
       field: 'document',
     });

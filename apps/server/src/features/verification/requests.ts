@@ -7,6 +7,7 @@ import { newId } from '../../platform/ids';
 import { staffRefresh } from '../../platform/realtime/frames';
 import { findUser } from '../accounts/users';
 import { attachMedia } from '../media/attachments';
+import { checkPinIfSet } from '../security/pin';
 
 const SUBMIT_LIMIT = { limit: { max: 10, perSec: 3600 } };
 
@@ -21,14 +22,17 @@ async function standingOf(db: Db, userId: string): Promise<WithDates<Verificatio
   return latest ?? { status: (await findUser(db, userId)).kycStatus, reason: null, sentAt: null };
 }
 
-export function addRequests({ http, db, clock, bus }: Context): void {
+export function addRequests(context: Context): void {
+  const { http, db, clock, bus } = context;
   http.handle(verificationRoutes.mine, ({ viewer }) => standingOf(db, viewer.id));
 
   // A number that is taken is accepted here, so that nobody can learn who has an account.
   http.handle(
     verificationRoutes.submit,
-    ({ viewer, body }) =>
-      db.transaction().execute(async (trx) => {
+    async ({ viewer, body }) => {
+      // The national number later vouches for a PIN reset, so the SIM alone must not choose it.
+      await checkPinIfSet(context, viewer, body);
+      return db.transaction().execute(async (trx) => {
         await trx
           .updateTable('users')
           .set({ kycStatus: 'pending' })
@@ -52,7 +56,8 @@ export function addRequests({ http, db, clock, bus }: Context): void {
           .execute();
         await bus.send(trx, [staffRefresh(verificationRoutes.queue.path)]);
         return standingOf(trx, viewer.id);
-      }),
+      });
+    },
     SUBMIT_LIMIT,
   );
 }
