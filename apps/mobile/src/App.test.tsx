@@ -1,10 +1,13 @@
+import { connection } from '@lcs/client/connection';
 import { i18n } from '@lcs/client/language';
 import { noticeText } from '@lcs/client/translations';
+import { Refusal } from '@lcs/contracts/refusal';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import * as SplashScreen from 'expo-splash-screen';
 import { Linking, ScrollView } from 'react-native';
 import { toast } from 'sonner-native';
+import { useEmailLink } from './api/accounts/signIn';
 import { App } from './App';
 import { usePreferences } from './context/preferences';
 import { forgetSession, rememberUser, signIn } from './context/session';
@@ -100,6 +103,16 @@ async function follow(url) {
   await settle();
 }
 
+async function typePhoneAndCode() {
+  const input = screen.getByPlaceholderText('091 234 5678');
+  fireEvent.changeText(input, '0912345678');
+  fireEvent(input, 'submitEditing');
+  await settle();
+  expect(isShown(CodeScreen)).toBe(true);
+  fireEvent.changeText(screen.UNSAFE_getAllByProps({ autoComplete: 'one-time-code' })[0], '123456');
+  await settle();
+}
+
 let pressBack;
 let faults;
 
@@ -140,16 +153,7 @@ it.each(['starts the app', 'arrives later'])(
     if (when === 'arrives later') await follow(link);
     // React Navigation logs, in development only, a link that it cannot follow yet.
     faults.mockClear();
-    const input = screen.getByPlaceholderText('091 234 5678');
-    fireEvent.changeText(input, '0912345678');
-    fireEvent(input, 'submitEditing');
-    await settle();
-    expect(isShown(CodeScreen)).toBe(true);
-    fireEvent.changeText(
-      screen.UNSAFE_getAllByProps({ autoComplete: 'one-time-code' })[0],
-      '123456',
-    );
-    await settle();
+    await typePhoneAndCode();
     expect(isShown(ProfileSetupScreen)).toBe(true);
 
     act(() => rememberUser(SALMA));
@@ -210,6 +214,53 @@ it('shows a closing account its own screen', async () => {
   await boot();
   expect([isShown(ClosingScreen), isShown(HomeScreen)]).toEqual([true, false]);
   expect(faults).not.toHaveBeenCalled();
+});
+
+it('lets a closing account press only the notices whose screens it still has', async () => {
+  await signIn('token', { ...SALMA, status: 'closing' });
+  const [notice] = sampleReplies({ filled: true })['GET /notices']().items;
+  const items = [
+    { ...notice, id: 'shut', kind: 'export_ready', link: '/settings/privacy' },
+    { ...notice, id: 'kept', kind: 'pin_changed', link: '/settings/security' },
+  ];
+  await boot({
+    link: 'lcs://app/notices',
+    replies: {
+      'GET /me': () => ({ ...SALMA, status: 'closing' }),
+      'GET /notices': () => ({ items, nextCursor: null }),
+    },
+  });
+  const [shut, kept] = items.map(noticeText);
+  expect(screen.getByText(shut)).toBeTruthy();
+  expect(screen.queryByRole('button', { name: new RegExp(shut) })).toBeNull();
+  expect(screen.getByRole('button', { name: new RegExp(kept) })).toBeTruthy();
+});
+
+it('tells a closing account why it was signed out', async () => {
+  const closing = { ...SALMA, status: 'closing' };
+  await signIn('token', closing);
+  await boot({ replies: { 'GET /me': () => closing } });
+  await act(async () => connection.onSignedOut());
+  expect(isShown(SignInScreen)).toBe(true);
+  expect(toast).toHaveBeenCalledWith(i18n.t('settings.closingEnded'), expect.anything());
+});
+
+it('signs in without an e-mail address whose link has expired', async () => {
+  await boot({
+    replies: {
+      'POST /auth/request-code': () => ({ id: SAMPLE_ID }),
+      'POST /auth/verify': () => {
+        if (useEmailLink.getState().linkId) throw new Refusal('email_link_expired');
+        return { token: 'token', user: SALMA };
+      },
+    },
+  });
+  act(() => useEmailLink.setState({ linkId: SAMPLE_ID }));
+  await typePhoneAndCode();
+  expect(screen.queryByText(i18n.t('auth.signIn'))).toBeNull();
+  fireEvent.press(screen.getByText(i18n.t('auth.withoutEmail')));
+  await settle();
+  expect(isShown(HomeScreen)).toBe(true);
 });
 
 it('stays open when one screen cannot be drawn', async () => {

@@ -1,8 +1,10 @@
 import { call } from '@lcs/client/call';
 import { connection } from '@lcs/client/connection';
+import { i18n } from '@lcs/client/language';
 import { accountRoutes, type User } from '@lcs/contracts/api/accounts';
 import type { CityId } from '@lcs/contracts/rules/cities';
 import { randomUUID } from 'expo-crypto';
+import { toast } from 'sonner-native';
 import { create } from 'zustand';
 import { clearQueryCache } from '../storage/queryCache';
 import { clearUserStores, savedStore } from '../storage/savedStore';
@@ -10,6 +12,7 @@ import { secrets } from '../storage/secrets';
 import { usePreferences } from './preferences';
 
 const TOKEN_KEY = 'token';
+const FAREWELL_MS = 15_000;
 
 export const useToken = create<string | undefined>(() => undefined);
 export const useAccount = savedStore<{ user?: User; browsedCity?: CityId }>('user', 'account', {});
@@ -57,8 +60,15 @@ export async function signOut(): Promise<void> {
   await forgetSession();
 }
 
+/** The server has ended the session, which is also how a closing account learns that it has closed. */
+function leaveEndedSession(): void {
+  const { user } = useAccount.getState();
+  if (user?.status === 'closing') toast(i18n.t('settings.closingEnded'), { duration: FAREWELL_MS });
+  void forgetSession();
+}
+
 export async function restoreSession(): Promise<void> {
-  connection.onSignedOut = () => void forgetSession();
+  connection.onSignedOut = leaveEndedSession;
   if (!usePreferences.getState().deviceId) usePreferences.setState({ deviceId: randomUUID() });
   const token = await secrets.get(TOKEN_KEY);
   // iOS keeps the keychain through a reinstall, so a token with no account beside it is stale.

@@ -71,6 +71,14 @@ export const settings = {
     en: 'Cash out what is left, with no minimum. The account closes once nothing of yours remains.',
     ar: 'اسحب ما تبقّى لك، بلا حد أدنى. يُغلق الحساب حين لا يبقى لك فيه شيء.',
   },
+  shutWhileClosing: {
+    en: 'This cannot be opened while your account is closing.',
+    ar: 'لا يمكن فتح هذا وحسابك قيد الإغلاق.',
+  },
+  closingEnded: {
+    en: 'You have been signed out. If all your money has been paid out, your account is now closed.',
+    ar: 'تم تسجيل خروجك. إن كنت قد استلمت كل أموالك فقد أُغلق حسابك.',
+  },
   closingWaits: {
     en: 'There is nothing to cash out now. The account closes by itself once any cash-out, shares, top-up or reported transfer is settled.',
     ar: 'لا رصيد لديك للسحب الآن. يُغلق الحساب تلقائيًا بعد تسوية ما بقي معلّقًا من سحب أو أسهم أو شحن أو بلاغ عن تحويل.',

@@ -4,7 +4,6 @@ import { ResetPinScreen } from '../../screens/security/ResetPinScreen';
 import { SecurityHubScreen } from '../../screens/security/SecurityHubScreen';
 import { SessionsScreen } from '../../screens/security/SessionsScreen';
 import { UnfreezeScreen } from '../../screens/security/UnfreezeScreen';
-import { VerificationScreen } from '../../screens/verification/VerificationScreen';
 
 export const securityScreens = {
   SecurityHub: { screen: SecurityHubScreen, linking: 'settings/security' },
@@ -14,5 +13,4 @@ export const securityScreens = {
   ChangePhone: { screen: ChangePhoneScreen, linking: 'settings/security/phone' },
   LinkEmail: { screen: LinkEmailScreen, linking: 'settings/security/email' },
   Sessions: { screen: SessionsScreen, linking: 'settings/sessions' },
-  Verification: { screen: VerificationScreen, linking: 'wallet/verification' },
 };

@@ -16,8 +16,9 @@ import { Screen } from '../../components/layout/Screen';
 import { CodeAndPinForm } from '../security/CodeAndPinForm';
 import { SendCodeButton, useCodeSending } from '../security/SendCodeButton';
 
-/** After these the code is right and unspent: only the linking of the e-mail stands in the way. */
-const LINK_REFUSALS = ['pin_required', 'email_link_expired', 'email_taken', 'frozen'] as const;
+// After any of these the code is right and unspent: only the linking of the e-mail stands in the way.
+const LINK_WAITS = ['pin_required', 'frozen'] as const;
+const LINK_FAILURES = ['email_link_expired', 'email_taken'] as const;
 
 export function CodeScreen({
   route,
@@ -28,6 +29,7 @@ export function CodeScreen({
   const sending = useCodeSending(() => requestCode(destination), route.params.id);
   const id = sending.id ?? route.params.id;
   const [needsPin, setNeedsPin] = useState(false);
+  const [hasLinkFailed, setLinkFailed] = useState(false);
   const [rightCode, setRightCode] = useState<{ id: string; code: string }>();
   const withoutEmail = useMutation({
     mutationFn: verifyCode,
@@ -39,7 +41,11 @@ export function CodeScreen({
     try {
       if ((await verifyCode({ id, code, pin })) === 'needsPhone') navigation.goBack();
     } catch (error) {
-      if (LINK_REFUSALS.some((refusal) => isRefusal(error, refusal))) setRightCode({ id, code });
+      if (LINK_FAILURES.some((refusal) => isRefusal(error, refusal))) {
+        dropEmailLink();
+        setLinkFailed(true);
+      }
+      if (LINK_WAITS.some((refusal) => isRefusal(error, refusal))) setRightCode({ id, code });
       if (!isRefusal(error, 'pin_required')) throw error;
       setNeedsPin(true);
     }
@@ -49,12 +55,12 @@ export function CodeScreen({
     <Screen glow title={t('auth.codeTitle')}>
       <CodeAndPinForm
         sentTo={addressOf(destination)}
-        needsPin={needsPin}
+        needsPin={needsPin && !hasLinkFailed}
         pinHint={t('auth.pinToLink')}
-        action={t('auth.signIn')}
+        action={t(hasLinkFailed ? 'auth.withoutEmail' : 'auth.signIn')}
         onSubmit={verify}
       />
-      {rightCode && (
+      {rightCode && !hasLinkFailed && (
         <Button
           kind="secondary"
           label={t('auth.withoutEmail')}

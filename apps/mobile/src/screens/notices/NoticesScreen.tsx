@@ -12,12 +12,13 @@ import { Text } from '../../components/common/Text';
 import { Touchable } from '../../components/common/Touchable';
 import { Row, Stack } from '../../components/layout/Stack';
 import { ListScreen } from '../../components/list/ListScreen';
-import { useOpenLink } from '../../hooks/useOpenLink';
+import { useIsLinkShut, useOpenLink } from '../../hooks/useOpenLink';
 import { noticeLook } from './notice.view';
 
 function NoticeRow({ notice }: { notice: Notice }): ReactNode {
   const { t } = useTranslation();
   const openLink = useOpenLink();
+  const isShut = useIsLinkShut();
   const { link, isRead } = notice;
   const { icon, tone } = noticeLook(notice.kind);
   const card = (
@@ -34,7 +35,11 @@ function NoticeRow({ notice }: { notice: Notice }): ReactNode {
       </Row>
     </Card>
   );
-  return link ? <Touchable onPress={() => openLink(link)}>{card}</Touchable> : card;
+  return link && !isShut(link) ? (
+    <Touchable onPress={() => openLink(link)}>{card}</Touchable>
+  ) : (
+    card
+  );
 }
 
 export function NoticesScreen(): ReactNode {
