@@ -29,7 +29,7 @@ export function ProjectsScreen(): ReactNode {
           ? noMatches
           : { icon: Sprout, title: t('projects.none'), help: t('projects.noneHelp') }
       }
-      header={
+      controls={
         <>
           <SearchBox label={t('projects.search')} {...search} />
           <Row wrap>

@@ -43,7 +43,7 @@ export function SubscribeButton({ project }: { project: Project }): ReactNode {
           { label: t('projects.shareCount'), value: shareFigures(shares) },
         ],
       }).then(
-        (receiptId) => receiptId && openLink(`/wallet/receipt/${receiptId}?just=paid`),
+        (receiptId) => receiptId && openLink(`/wallet/receipt/${receiptId}`),
         toastError,
       );
     },

@@ -21,7 +21,7 @@ export function PartnersScreen({
     <ListScreen
       title={t('funding.partners.title')}
       query={usePartners({ kind })}
-      header={
+      controls={
         <FilterChips
           options={[{ value: undefined, label: t('common.all') }, ...kinds]}
           value={kind}
