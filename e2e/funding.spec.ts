@@ -105,22 +105,31 @@ test('a bank cash-out checks its IBAN, and is approved and paid', async ({
   expect((await person.call(cashOutRoutes.ibans)).items).toHaveLength(1);
 });
 
-test('a cash pickup is paid with the code that only its owner sees', async ({
+test('a cash pickup is paid with the code that only its owner sees, even offline', async ({
   citizen,
   openApp,
   openConsole,
 }) => {
   const person = await giftedCitizen(citizen);
-  const app = await openApp(person, '/wallet/cashout', ENGLISH);
+  const app = await openApp(person, '/wallet/gifts', ENGLISH);
+  await press(app, 'Cash out');
   await app.getByRole('button', { name: /^All/ }).click();
   await press(app, 'Continue');
   await enterPin(app);
   await expect(shown(app, 'Review by our staff')).toBeVisible();
 
+  await press(app, 'Back');
+  await press(app, 'Cash out');
+
   const desk = await openCase(openConsole, '/cashouts', person);
   await decide(desk, 'Approve');
+  // Only the list has seen the approval when the signal goes.
+  await expect(shown(app, 'Ready to collect')).toBeVisible();
+  await app.context().setOffline(true);
+  await shown(app, 'Ready to collect').click();
   const slip = app.getByRole('group', { name: /^Pickup code/ });
   const code = (await slip.innerText()).replace(/\D/g, '');
+  await app.context().setOffline(false);
   await expect(desk.getByRole('table')).not.toContainText(code);
   await decide(desk, 'Pay in cash', { 'Pickup code': code });
   await expect(shown(app, 'Cash collected')).toBeVisible();

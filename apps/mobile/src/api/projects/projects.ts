@@ -1,17 +1,12 @@
-import {
-  refresh,
-  useAction,
-  useListedRecord,
-  usePages,
-  type Action,
-  type PagedQuery,
-} from '@lcs/client/queries';
+import { call } from '@lcs/client/call';
+import { refresh, useListedRecord, usePages, type PagedQuery } from '@lcs/client/queries';
 import { useServerEvent } from '@lcs/client/socket';
 import { projectRoutes, type Holding, type Project } from '@lcs/contracts/api/projects';
 import { walletUpdated } from '@lcs/contracts/api/wallet';
-import type { QueryOf } from '@lcs/contracts/route';
+import type { InputOf, QueryOf } from '@lcs/contracts/route';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useRefreshOnNotice } from '../posts/useRefreshOnNotice';
+import { sendOnce } from '../sendOnce';
 import { requestPayment, type PaymentSummary } from '../wallet/payment';
 
 const PROJECTS = projectRoutes.list.path;
@@ -37,8 +32,14 @@ export function useProject(id: string): UseQueryResult<Project> {
   return useListedRecord(projectRoutes.one, id, projectRoutes.list);
 }
 
-export function useProposal(): Action<typeof projectRoutes.create> {
-  return useAction(projectRoutes.create, [PROJECTS]);
+export async function proposeProject(
+  body: InputOf<typeof projectRoutes.create>['body'],
+): Promise<Project> {
+  const project = await sendOnce(body, (clientId) =>
+    call(projectRoutes.create, { body: { ...body, clientId } }),
+  );
+  void refresh(PROJECTS);
+  return project;
 }
 
 /** The transaction's id, or undefined if the buyer backed out. Either way, others may have bought. */

@@ -5,14 +5,17 @@ import type { Gift } from '@lcs/contracts/api/gifts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { Bone, Skeleton } from '../../components/common/Skeleton';
 import { Text } from '../../components/common/Text';
 import { Touchable } from '../../components/common/Touchable';
+import { Row } from '../../components/layout/Stack';
 import { makeStyles } from '../../theme/theme';
 import { GiftPicture } from './GiftArt';
 
 /** The width that one tile needs at the normal text size. */
 const TILE_WIDTH = 80;
 const MOST_COLUMNS = 4;
+const ART_SIZE = 60;
 
 interface Props {
   gifts: Gift[];
@@ -39,7 +42,7 @@ export function GiftGrid({ gifts, chosenId, onChoose }: Props): ReactNode {
             id === chosenId && styles.chosen,
           ]}
         >
-          <GiftPicture drawing={drawing} size={60} />
+          <GiftPicture drawing={drawing} size={ART_SIZE} />
           <Text variant="small" centered numberOfLines={2} style={styles.name}>
             {inLanguage(name)}
           </Text>
@@ -49,6 +52,23 @@ export function GiftGrid({ gifts, chosenId, onChoose }: Props): ReactNode {
         </Touchable>
       ))}
     </View>
+  );
+}
+
+export function GiftGridSkeleton(): ReactNode {
+  const line = (
+    <Row style={useStyles().bones}>
+      {Array.from({ length: MOST_COLUMNS }, (_, index) => (
+        <Bone key={index} width={ART_SIZE} height={ART_SIZE} />
+      ))}
+    </Row>
+  );
+  return (
+    <Skeleton>
+      {line}
+      {line}
+      <Bone height={ART_SIZE} />
+    </Skeleton>
   );
 }
 
@@ -63,5 +83,6 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: 'transparent',
   },
   chosen: { borderColor: colors.tones.accent, backgroundColor: wash(colors.tones.accent) },
+  bones: { justifyContent: 'space-around', paddingBottom: SPACE.section },
   name: { marginTop: SPACE.xs, flexGrow: 1 },
 }));

@@ -19,7 +19,7 @@ import { usePrivateMoney } from '../wallet/hiddenAmounts';
 import { OfflineBlock } from '../wallet/OfflineBlock';
 import { SpendingWarnings } from '../wallet/SpendingWarnings';
 import { worthOf } from './gift.model';
-import { GiftGrid } from './GiftGrid';
+import { GiftGrid, GiftGridSkeleton } from './GiftGrid';
 
 interface Props {
   target: GiftTarget;
@@ -124,5 +124,9 @@ export function GiftPicker(props: Props): ReactNode {
     );
   }
 
-  return <Loaded query={catalogue}>{offer}</Loaded>;
+  return (
+    <Loaded query={catalogue} skeleton={<GiftGridSkeleton />}>
+      {offer}
+    </Loaded>
+  );
 }

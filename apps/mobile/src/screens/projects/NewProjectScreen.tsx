@@ -1,10 +1,9 @@
 import { formatMoney } from '@lcs/client/format';
 import { projectForm } from '@lcs/contracts/api/projects';
 import { DAILY_LIMIT } from '@lcs/contracts/rules/money';
-import { randomUUID } from 'expo-crypto';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useProposal } from '../../api/projects/projects';
+import { proposeProject } from '../../api/projects/projects';
 import { Banner } from '../../components/common/Banner';
 import { Fact } from '../../components/common/Card';
 import { AmountField } from '../../components/forms/AmountField';
@@ -18,13 +17,11 @@ import { useDraftForm } from '../../hooks/useDraftForm';
 
 export function NewProjectScreen(): ReactNode {
   const { t } = useTranslation();
-  const propose = useProposal();
   const showPublished = useShowPublished('ProjectDetail');
-  const [clientId] = useState(() => randomUUID());
   const form = useDraftForm('project', {
     schema: projectForm,
     initial: { title: '', description: '', sharePrice: '', totalShares: '', closesAt: '' },
-    onSubmit: (body) => propose.mutateAsync({ body: { ...body, clientId } }).then(showPublished),
+    onSubmit: (body) => proposeProject(body).then(showPublished),
   });
   const typed = (name: 'sharePrice' | 'totalShares'): number =>
     projectForm.shape[name].safeParse(form.values[name]).data ?? 0;

@@ -27,7 +27,7 @@ export function RequestRow({ icon, amount, meta, path, ...tag }: Props): ReactNo
       tone={STATUSES[tag.status].tone}
       title={formatMoney(amount)}
       detail={
-        <Row spread wrap gap="none" style={{ columnGap: SPACE.sm }}>
+        <Row spread wrap gap="none" style={{ columnGap: SPACE.sm, rowGap: SPACE.xs }}>
           <Text variant="caption" style={{ flexShrink: 1 }}>
             {meta}
           </Text>
