@@ -119,7 +119,6 @@ test('a cash pickup is paid with the code that only its owner sees, even offline
   await expect(shown(app, 'Review by our staff')).toBeVisible();
 
   await press(app, 'Back');
-  await press(app, 'Cash out');
 
   const desk = await openCase(openConsole, '/cashouts', person);
   await decide(desk, 'Approve');

@@ -17,6 +17,7 @@ import { RowCard } from '../../components/list/ListRow';
 import { ListScreen } from '../../components/list/ListScreen';
 import { useMe } from '../../context/session';
 import { useOpenLink } from '../../hooks/useOpenLink';
+import { CashOutsUnderWay } from '../cashouts/CashOutsUnderWay';
 import { usePrivateMoney } from '../wallet/hiddenAmounts';
 import { RowAmount } from '../wallet/RowAmount';
 import { GiftArt } from './GiftArt';
@@ -87,6 +88,7 @@ export function GiftsScreen(): ReactNode {
       header={
         <>
           <GiftBalanceCard />
+          <CashOutsUnderWay />
           <FilterChips options={sides} value={side} onChange={setSide} />
         </>
       }

@@ -42,10 +42,7 @@ export function SubscribeButton({ project }: { project: Project }): ReactNode {
           { label: t('projects.project'), value: project.title },
           { label: t('projects.shareCount'), value: shareFigures(shares) },
         ],
-      }).then(
-        (receiptId) => receiptId && openLink(`/wallet/receipt/${receiptId}`),
-        toastError,
-      );
+      }).then((receiptId) => receiptId && openLink(`/wallet/receipt/${receiptId}`), toastError);
     },
   });
   const total = (order.safeParse(form.values).data?.shares ?? 0) * project.sharePrice;

@@ -1,4 +1,3 @@
-import { formatMoney } from '@lcs/client/format';
 import { STATUSES, type Status } from '@lcs/client/statuses';
 import { SPACE } from '@lcs/client/tokens';
 import type { ReactNode } from 'react';
@@ -8,6 +7,7 @@ import { Text } from '../../components/common/Text';
 import { Row } from '../../components/layout/Stack';
 import { RowCard } from '../../components/list/ListRow';
 import { useOpenLink } from '../../hooks/useOpenLink';
+import { usePrivateMoney } from '../wallet/hiddenAmounts';
 
 interface Props {
   icon: Glyph;
@@ -21,11 +21,12 @@ interface Props {
 /** A top-up or a cash-out in a list. The amount has a line to itself, so it never breaks. */
 export function RequestRow({ icon, amount, meta, path, ...tag }: Props): ReactNode {
   const openLink = useOpenLink();
+  const money = usePrivateMoney();
   return (
     <RowCard
       icon={icon}
       tone={STATUSES[tag.status].tone}
-      title={formatMoney(amount)}
+      title={money(amount)}
       detail={
         <Row spread wrap gap="none" style={{ columnGap: SPACE.sm, rowGap: SPACE.xs }}>
           <Text variant="caption" style={{ flexShrink: 1 }}>
