@@ -7,6 +7,8 @@ import { expect, shown, test } from './support/test';
 const button = (scope, name) =>
   scope.getByRole('button', { name, exact: true }).filter({ visible: true });
 
+const TRANSCODING_WAIT = { timeout: 60_000 };
+
 async function postVideo(author, caption) {
   const clip = await makeClip({
     seconds: 2,
@@ -17,7 +19,7 @@ async function postVideo(author, caption) {
   const { id: mediaId } = await author.upload('video', clip);
   const { id } = await author.call(videoRoutes.create, { body: { mediaId, caption } });
   const read = () => author.call(videoRoutes.one, { params: { id } });
-  await expect.poll(async () => (await read()).status, { timeout: 60_000 }).toBe('live');
+  await expect.poll(async () => (await read()).status, TRANSCODING_WAIT).toBe('live');
   return read();
 }
 
@@ -62,6 +64,8 @@ test('a video is reported, hidden, removed, appealed and restored', async ({
     await row.click();
     await expect(desk.getByText('خطر على الأطفال')).toBeVisible();
     const frames = desk.getByRole('img', { name: 'لقطات من الفيديو كاملًا' });
+    // The strip is drawn after the video goes live, and joins a case that is already open.
+    await expect(frames).toBeVisible(TRANSCODING_WAIT);
     await expect(frames).toHaveCSS('filter', /blur/);
     await desk.keyboard.press('b');
     await expect(frames).toHaveCSS('filter', 'none');
@@ -142,6 +146,37 @@ test('two operators on one case, a reversal and the word list', async ({
   await button(second.getByRole('row', { name }), 'Delete').click();
   await button(second, 'Confirm').click();
   await expect(second.getByRole('row', { name })).toBeHidden();
+});
+
+test('a case that changes while it is loading shows the change', async ({
+  citizen,
+  openConsole,
+}) => {
+  const name = `Impostor ${randomInt(1e6)}`;
+  const [person, early, late] = await Promise.all(
+    [name, 'Early', 'Late'].map((name) => citizen({ name, hasPin: false })),
+  );
+  const report = (reporter, note) =>
+    reporter.call(reportRoutes.create, {
+      body: { targetType: 'profile', targetId: person.user.id, reason: 'fraud', note },
+    });
+  await report(early, 'He asked for my PIN');
+  const desk = await openConsole('/moderation/words', { language: 'en' });
+  const row = desk.getByRole('button', { name });
+  let isHeld = true;
+  await desk.route('**/staff/moderation/cases/*', async (route) => {
+    const response = await route.fetch();
+    if (isHeld && (await response.text()).includes(name)) {
+      isHeld = false;
+      await report(late, 'He asked for my code');
+      await expect(row).toContainText('2 reports');
+    }
+    await route.fulfill({ response });
+  });
+  await desk.getByRole('link', { name: /^Queue/ }).click();
+  await row.click();
+  await expect(desk.getByText('He asked for my code')).toBeVisible();
+  await desk.unrouteAll({ behavior: 'ignoreErrors' });
 });
 
 test('a person is blocked from their profile and unblocked in Settings', async ({

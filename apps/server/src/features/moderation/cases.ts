@@ -64,6 +64,11 @@ export function refreshConsole({ bus }: Context, db: Db): Promise<void> {
   return bus.send(db, [staffRefresh(MODERATION_PATH)]);
 }
 
+/** An operator may already be reading the case of an item whose files were still being made. */
+export async function showNewEvidence(context: Context, target: Target): Promise<void> {
+  if (await findCase(context.db, target)) await refreshConsole(context, context.db);
+}
+
 export async function changeCase(
   context: Context,
   trx: Db,

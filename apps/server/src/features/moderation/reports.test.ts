@@ -230,8 +230,12 @@ describe('screening', () => {
     expect(await outcome(addWord('اسلحه'))).toMatchObject({ field: 'word', cause: 'word_listed' });
     expect(await outcome(addWord('؟!'))).toMatchObject({ cause: 'word_empty' });
 
+    const board = await world.socket(world.operator);
     const video = await desk.video(author, undefined, 'إسلحة للبيع');
     expect(video.status).toBe('live');
+    // The console hears of the case, and again once its strip of frames is drawn.
+    const updates = () => board.received('staff.update').length;
+    await expect.poll(updates, TRANSCODING_WAIT).toBeGreaterThanOrEqual(2);
     for (const post of [video, await desk.comment(author, 'نتاجر بالأَسْلـــحه!')])
       expect(await desk.file(post)).toMatchObject({
         grounds: ['word_list'],

@@ -2,6 +2,7 @@ import { mkdtemp, readdir, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Context } from '../../context';
 import { FRAMES_FILE, mediaFolder, POSTER_FILE, SOURCE_FILE } from '../media/files';
+import { showNewEvidence } from '../moderation/cases';
 import { publishVideo, setRenditions } from '../videos/lifecycle';
 import type { RenditionFile } from '../videos/tables';
 import { NICENESS, type RunOptions } from './ffmpeg';
@@ -41,13 +42,19 @@ async function inScratch<Result>(
 }
 
 /** Only the small size is cheap enough to read in full. An uploader can choose the keyframes. */
-function drawStrip({ clip, folder, options }: Work, from: Rendition): Promise<void> {
+async function drawStrip(
+  context: Context,
+  videoId: string,
+  { clip, folder, options }: Work,
+  from: Rendition,
+): Promise<void> {
   const video = { ...from, path: join(folder, from.quality.name), durationSec: clip.durationSec };
   const read = from.quality === LOW ? 'every frame' : 'keyframes';
   const unhurried = { ...options, niceness: NICENESS.background };
-  return inScratch(folder, (scratch) =>
+  await inScratch(folder, (scratch) =>
     writeFrameStrip(video, join(scratch, FRAMES_FILE), read, unhurried),
   );
+  await showNewEvidence(context, { targetType: 'video', targetId: videoId });
 }
 
 async function goLive(context: Context, videoId: string, work: Work): Promise<void> {
@@ -63,7 +70,7 @@ async function goLive(context: Context, videoId: string, work: Work): Promise<vo
   });
   await publishVideo(context, videoId, { durationSec, placeholder, renditions: [fileOf(first)] });
   // It takes longer than a copy does, and only operators look at it.
-  await drawStrip(work, first);
+  await drawStrip(context, videoId, work, first);
 }
 
 async function complete(context: Context, videoId: string, work: Work): Promise<void> {
@@ -74,7 +81,7 @@ async function complete(context: Context, videoId: string, work: Work): Promise<
   );
   const both = first.quality === LOW ? [first, second] : [second, first];
   await setRenditions(context, videoId, both.map(fileOf));
-  if (second.quality === LOW) await drawStrip(work, second);
+  if (second.quality === LOW) await drawStrip(context, videoId, work, second);
 }
 
 /** Does one stage, and resolves to the next. Doing a stage twice is harmless. */
