@@ -100,7 +100,7 @@ test('a private chat carries offline messages once and in order, an image and a 
 
   await press(hers, 'أرسل صورة');
   const chooser = hers.waitForEvent('filechooser');
-  await press(hers, 'صورة: من الصور');
+  await press(hers, 'الصور: من الصور');
   await (
     await chooser
   ).setFiles({ name: 'a.jpg', mimeType: 'image/jpeg', buffer: await samplePhoto() });

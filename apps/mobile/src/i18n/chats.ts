@@ -32,10 +32,11 @@ export const chats = {
   newMessage: { en: 'New message from {{name}}', ar: 'رسالة جديدة من {{name}}' },
   profile: { en: 'View profile', ar: 'عرض الملف الشخصي' },
   photo: { en: 'Photo', ar: 'صورة' },
+  photos: { en: 'Photos', ar: 'الصور' },
   sendPhoto: { en: 'Send a photo', ar: 'أرسل صورة' },
   photoHint: {
-    en: 'It stays in this chat, and its location data is removed.',
-    ar: 'تبقى الصورة في هذه المحادثة، وتُحذف منها بيانات الموقع.',
+    en: 'They stay in this chat, and their location data is removed.',
+    ar: 'تبقى الصور في هذه المحادثة، وتُحذف منها بيانات الموقع.',
   },
   gift: { en: 'Gift', ar: 'هدية' },
   sendGift: { en: 'Send a gift', ar: 'أرسل هدية' },

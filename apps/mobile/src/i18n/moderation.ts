@@ -23,6 +23,16 @@ export const moderation = {
     en: 'If something of yours is ever removed, you will find the reason here and can appeal.',
     ar: 'إن أُزيل شيء من محتواك فستجد السبب هنا، ويمكنك الاعتراض.',
   },
+  ownPost: {
+    hidden: {
+      en: 'Only you can see this until our team reviews it.',
+      ar: 'لا يرى هذا المحتوى غيرك إلى أن يراجعه فريقنا.',
+    },
+    removed: {
+      en: 'Our team removed this. Only you can see it.',
+      ar: 'أزال فريقنا هذا المحتوى، ولا يراه غيرك.',
+    },
+  },
   standing: {
     clear: { en: 'Your account is in good standing', ar: 'سجلّ حسابك سليم' },
     warned: { en: 'Your account has strikes', ar: 'على حسابك مخالفات' },

@@ -9,6 +9,7 @@ import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { Row, SplitRow, Stack } from '../layout/Stack';
 
+export const AVATAR_SIZE = 36;
 /** An avatar and a short name. */
 const LEAST_WIDTH = 130;
 
@@ -27,7 +28,7 @@ export function AuthorLine({ author, meta, children }: Props): ReactNode {
     <SplitRow leastWidth={LEAST_WIDTH} end={<Row>{children}</Row>}>
       <Touchable onPress={() => openLink(`/people/${author.id}`)} style={styles.opener}>
         <Row>
-          <Avatar name={name} size={36} />
+          <Avatar name={name} size={AVATAR_SIZE} />
           <Stack gap="none" fill>
             <Text variant="label" numberOfLines={2}>
               {name}

@@ -1,3 +1,4 @@
+import { SIZE } from '@lcs/client/tokens';
 import type { Visibility } from '@lcs/contracts/api/content';
 import type { Person } from '@lcs/contracts/fields';
 import Flag from 'lucide-react-native/icons/flag';
@@ -6,12 +7,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openReport } from '../../api/moderation/reportSheet';
 import { useMe } from '../../context/session';
+import { useOpenLink } from '../../hooks/useOpenLink';
+import { Banner } from '../common/Banner';
 import { IconButton } from '../common/Button';
 import { Card } from '../common/Card';
 import { confirm } from '../common/confirm';
-import { StatusTag } from '../common/Pill';
+import { Bone, Skeleton } from '../common/Skeleton';
 import { toastError } from '../common/toasts';
-import { AuthorLine } from './AuthorLine';
+import { Row, Stack } from '../layout/Stack';
+import { AuthorLine, AVATAR_SIZE } from './AuthorLine';
 
 interface Props {
   targetType: 'poll' | 'answer' | 'group' | 'event';
@@ -33,6 +37,7 @@ export function PostCard({
   children,
 }: Props): ReactNode {
   const { t } = useTranslation();
+  const openLink = useOpenLink();
   const isMine = useMe().id === author.id;
 
   async function askToDelete(): Promise<void> {
@@ -50,10 +55,36 @@ export function PostCard({
   return (
     <Card>
       <AuthorLine author={author} meta={meta}>
-        {visibility !== 'live' && <StatusTag status={visibility} />}
         <IconButton bare ink="muted" {...action} />
       </AuthorLine>
+      {visibility !== 'live' && (
+        <Banner
+          tone={visibility === 'removed' ? 'red' : 'purple'}
+          text={t(`moderation.ownPost.${visibility}`)}
+          action={{ label: t('common.details'), onPress: () => openLink('/settings/decisions') }}
+        />
+      )}
       {children}
     </Card>
+  );
+}
+
+export function PostSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <Card>
+        <Row>
+          <Bone width={AVATAR_SIZE} height={AVATAR_SIZE} />
+          <Stack gap="sm" fill>
+            <Bone width="45%" />
+            <Bone width="30%" height={12} />
+          </Stack>
+        </Row>
+        <Bone width="80%" height={22} />
+        <Bone />
+        <Bone width="55%" />
+        <Bone height={SIZE.control} />
+      </Card>
+    </Skeleton>
   );
 }

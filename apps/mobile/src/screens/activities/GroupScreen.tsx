@@ -23,7 +23,7 @@ import { SectionTitle } from '../../components/layout/headers';
 import { Screen } from '../../components/layout/Screen';
 import { Row, Stack } from '../../components/layout/Stack';
 import { ListScreen } from '../../components/list/ListScreen';
-import { PostCard } from '../../components/list/PostCard';
+import { PostCard, PostSkeleton } from '../../components/list/PostCard';
 import { useLeaveDeleted } from '../../components/post/useLeaveDeleted';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { groupFacts } from './groups.model';
@@ -130,14 +130,15 @@ export function GroupScreen({ route }: StaticScreenProps<{ id: string }>): React
   const query = useGroup(id);
   const events = useEvents(id);
   const group = usableData(query);
-  if (!group)
+  if (group?.visibility !== 'live')
     return (
-      <Screen title={t('activities.group')}>
-        <Loaded query={query}>{() => null}</Loaded>
+      <Screen title={t('activities.group')} onRefresh={query.refetch}>
+        <Loaded query={query} skeleton={<PostSkeleton />}>
+          {(takenDown) => <GroupCard group={takenDown} />}
+        </Loaded>
       </Screen>
     );
 
-  const mayAdd = group.isMember && group.visibility === 'live';
   const add = {
     label: t('activities.newEvent'),
     onPress: () => openLink(`/activities/${id}/events/new`),
@@ -150,14 +151,14 @@ export function GroupScreen({ route }: StaticScreenProps<{ id: string }>): React
       header={
         <>
           <GroupCard group={group} />
-          <SectionTitle title={t('activities.events')} action={mayAdd ? add : undefined} />
+          <SectionTitle title={t('activities.events')} action={group.isMember ? add : undefined} />
         </>
       }
       renderItem={(event) => <EventCard event={event} />}
       empty={{
         icon: CalendarDays,
         title: t('activities.noEvents'),
-        help: t(mayAdd ? 'activities.noEventsHelp' : 'activities.joinToPlan'),
+        help: t(group.isMember ? 'activities.noEventsHelp' : 'activities.joinToPlan'),
       }}
     />
   );

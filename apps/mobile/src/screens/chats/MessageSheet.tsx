@@ -48,7 +48,7 @@ export function MessageSheet({ line, visible, onClose }: Props): ReactNode {
       </Text>
       {failure !== undefined && (
         <>
-          <Banner tone="red" text={failure} />
+          <Banner tone="red" text={t('chats.notSent', { reason: failure })} />
           {action(t('common.retry'), 'primary', () => retryMessage(id))}
         </>
       )}

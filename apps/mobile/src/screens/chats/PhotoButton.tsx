@@ -25,7 +25,7 @@ export function PhotoButton({ roomId }: { roomId: string }): ReactNode {
       <IconButton glyph={ImagePlus} label={t('chats.sendPhoto')} onPress={() => setOpen(true)} />
       <Sheet visible={isOpen} title={t('chats.sendPhoto')} onClose={() => setOpen(false)}>
         <PhotoField
-          label={t('chats.photo')}
+          label={t('chats.photos')}
           hint={t('chats.photoHint')}
           limit={MAX_PHOTOS_AT_ONCE}
           value={photos}

@@ -11,7 +11,7 @@ import { Composer } from '../../components/forms/Composer';
 import { SectionTitle } from '../../components/layout/headers';
 import { Screen } from '../../components/layout/Screen';
 import { ListScreen } from '../../components/list/ListScreen';
-import { PostCard } from '../../components/list/PostCard';
+import { PostCard, PostSkeleton } from '../../components/list/PostCard';
 import { useLeaveDeleted } from '../../components/post/useLeaveDeleted';
 import { Ballot } from './Ballot';
 
@@ -84,7 +84,9 @@ export function PollScreen({ route }: StaticScreenProps<{ id: string }>): ReactN
   if (known?.kind === 'question') return <QuestionPage question={known} />;
   return (
     <Screen title={t(known ? 'polls.poll' : 'polls.title')} onRefresh={query.refetch}>
-      <Loaded query={query}>{(poll) => <PollCard poll={poll} />}</Loaded>
+      <Loaded query={query} skeleton={<PostSkeleton />}>
+        {(poll) => <PollCard poll={poll} />}
+      </Loaded>
     </Screen>
   );
 }
