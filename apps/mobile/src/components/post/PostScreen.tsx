@@ -7,6 +7,8 @@ import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../context/session';
+import { useOpenLink } from '../../hooks/useOpenLink';
+import { Banner } from '../common/Banner';
 import { Card } from '../common/Card';
 import { Loaded, usableData, type Read } from '../common/Loaded';
 import { StatusTag } from '../common/Pill';
@@ -19,6 +21,20 @@ import { PersonRow } from '../list/PersonRow';
 /** A moderation state matters more than the post's own. */
 export function shownStatus({ visibility }: Post, status: Status): Status {
   return visibility === 'live' ? status : visibility;
+}
+
+/** Tells the author why a post is out of sight. A removal leads to its reason and the appeal. */
+function VisibilityBanner({ visibility }: Pick<Post, 'visibility'>): ReactNode {
+  const { t } = useTranslation();
+  const openLink = useOpenLink();
+  if (visibility === 'hidden') return <Banner tone="purple" text={t('moderation.postIs.hidden')} />;
+  return (
+    <Banner
+      tone="red"
+      text={visibility === 'removed' && t('moderation.postIs.removed')}
+      action={{ label: t('common.details'), onPress: () => openLink('/settings/decisions') }}
+    />
+  );
 }
 
 export interface PostParts {
@@ -63,6 +79,7 @@ export function PostScreen<Item extends Post>({
         {(post) =>
           parts && (
             <>
+              {parts.author.id === myId && <VisibilityBanner visibility={post.visibility} />}
               {parts.cover}
               <Row spread>
                 <StatusTag status={shownStatus(post, parts.status)} />
