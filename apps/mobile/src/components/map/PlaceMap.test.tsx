@@ -31,6 +31,19 @@ it("picks on Google's map, and falls back to the drawn one when no tiles come", 
   jest.useRealTimers();
 });
 
+it("keeps Google's map once its tiles come, and picks a named place", () => {
+  jest.useFakeTimers();
+  const onPick = jest.fn();
+  render(<PlaceMap pins={[]} around={[tripoli]} onPick={onPick} />);
+  fireEvent(screen.getByTestId('google-map'), 'mapLoaded');
+  act(() => jest.advanceTimersByTime(15_000));
+  fireEvent(screen.getByTestId('google-map'), 'poiClick', {
+    nativeEvent: { coordinate: { latitude: 32.9, longitude: 13.18 } },
+  });
+  expect(onPick).toHaveBeenCalledWith({ lat: 32.9, lng: 13.18 });
+  jest.useRealTimers();
+});
+
 it('turns a tap back into the place that was drawn there', () => {
   const { toPixels, toPoint } = projection(fitViewport([tripoli]), 360);
   const place = toPoint(...toPixels({ lat: 32.85, lng: 13.25 }));

@@ -1,16 +1,19 @@
 import { driverRoutes, MAX_SEATS, type Driver } from '@lcs/contracts/api/drivers';
 import { VEHICLE_TYPES } from '@lcs/contracts/api/trips';
 import { typedCount } from '@lcs/contracts/fields';
+import { isolateLtr } from '@lcs/contracts/rules/typedInput';
 import FileText from 'lucide-react-native/icons/file-text';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { registerDriver } from '../../api/transport/driving';
-import { Button } from '../../components/common/Button';
+import { Button, IconButton } from '../../components/common/Button';
 import { toastError } from '../../components/common/toasts';
 import { ChoiceField } from '../../components/forms/ChoiceField';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { TextField } from '../../components/forms/TextField';
+import { RowCard } from '../../components/list/ListRow';
 import { PhotoField } from '../../components/media/PhotoField';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { pickPdf } from '../../services/documents';
@@ -68,25 +71,36 @@ export function DriverForm({
         options={VEHICLE_TYPES.map((value) => ({ value, label: t(`transport.vehicles.${value}`) }))}
         {...form.field('vehicleType')}
       />
-      {!file.value && (
-        <PhotoField
-          label={t('transport.licence')}
-          hint={t(driver ? 'transport.licenceKept' : 'transport.licenceHint')}
-          {...form.field('licencePhoto')}
+      {file.value ? (
+        <RowCard
+          icon={FileText}
+          title={t('transport.licence')}
+          meta={isolateLtr(file.value.name)}
+          trailing={
+            <IconButton
+              bare
+              glyph={Trash}
+              ink="red"
+              label={t('transport.removeFile', { name: file.value.name })}
+              onPress={() => file.onChange(undefined)}
+            />
+          }
         />
+      ) : (
+        <>
+          <PhotoField
+            label={t('transport.licence')}
+            hint={t(driver ? 'transport.licenceKept' : 'transport.licenceHint')}
+            {...form.field('licencePhoto')}
+          />
+          <Button
+            kind="secondary"
+            icon={FileText}
+            label={t('transport.pickFile')}
+            onPress={() => pickPdf().then(file.onChange, toastError)}
+          />
+        </>
       )}
-      <Button
-        kind="secondary"
-        icon={FileText}
-        label={
-          file.value
-            ? t('transport.removeFile', { name: file.value.name })
-            : t('transport.pickFile')
-        }
-        onPress={() =>
-          file.value ? file.onChange(undefined) : pickPdf().then(file.onChange, toastError)
-        }
-      />
       <SubmitButton form={form} isLong label={t(driver ? 'common.save' : 'transport.register')} />
     </>
   );

@@ -37,7 +37,14 @@ function DriverDesk({ driver }: { driver: Driver }): ReactNode {
   const trips = useActiveTrips('driver');
   return (
     <>
-      <Banner tone="red" text={!driver.active && errorText(new Refusal('driver_inactive'))} />
+      <Banner
+        tone="red"
+        text={!driver.active && errorText(new Refusal('driver_inactive'))}
+        action={{
+          label: t('common.details'),
+          onPress: () => navigation.navigate('ContentDecisions'),
+        }}
+      />
       <RowGroup>
         {driver.active && (
           <SwitchRow

@@ -3,6 +3,7 @@ import { cityName, formatMoney, metaLine, personName } from '@lcs/client/format'
 import type { Trip } from '@lcs/contracts/api/trips';
 import type { CityId } from '@lcs/contracts/rules/cities';
 import { intercityFare } from '@lcs/contracts/rules/geography';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
@@ -18,16 +19,39 @@ import { Touchable } from '../../components/common/Touchable';
 import { Field } from '../../components/forms/Field';
 import { ListRow } from '../../components/list/ListRow';
 
-interface Props extends Binding<string | undefined> {
+interface Journey {
   from: CityId;
   to: CityId;
   mode: Trip['mode'];
 }
 
+/** For the form's footer, since the list of drivers is out of sight on most phones. */
+export function OfferHint({ isChosen, ...journey }: Journey & { isChosen: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const query = useSeatOffers(journey);
+  return query.data?.length === 0 ? (
+    <Banner
+      tone="amber"
+      text={t('transport.noOffers')}
+      action={{ label: t('common.retry'), onPress: () => query.refetch() }}
+    />
+  ) : (
+    <Banner icon={ArrowDown} text={!isChosen && t('transport.chooseBelow')} />
+  );
+}
+
 /** The drivers between two cities, cheapest first. */
-export function OfferChoice({ from, to, mode, value, onChange, error }: Props): ReactNode {
+export function OfferChoice({
+  from,
+  to,
+  mode,
+  value,
+  onChange,
+  error,
+}: Journey & Binding<string | undefined>): ReactNode {
   const { t } = useTranslation();
   const query = useSeatOffers({ from, to, mode });
+  if (query.data?.length === 0) return null;
   const journey = t('transport.fromTo', { from: cityName(from), to: cityName(to) });
   const offers = (query.data ?? [])
     .map((offer) => ({ ...offer, fare: intercityFare(offer, mode) }))
@@ -52,19 +76,11 @@ export function OfferChoice({ from, to, mode, value, onChange, error }: Props): 
       error={error}
     >
       <Loaded query={query} skeleton={<RowsSkeleton count={1} />}>
-        {() =>
-          rows.length === 0 ? (
-            <Banner
-              tone="amber"
-              text={t('transport.noOffers')}
-              action={{ label: t('common.retry'), onPress: () => query.refetch() }}
-            />
-          ) : (
-            <View role="radiogroup" aria-label={journey}>
-              <RowGroup>{rows}</RowGroup>
-            </View>
-          )
-        }
+        {() => (
+          <View role="radiogroup" aria-label={journey}>
+            <RowGroup>{rows}</RowGroup>
+          </View>
+        )}
       </Loaded>
     </Field>
   );

@@ -10,7 +10,6 @@ import {
   type Point,
 } from '@lcs/contracts/rules/geography';
 import { useNavigation } from '@react-navigation/native';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,7 +27,7 @@ import { Screen } from '../../components/layout/Screen';
 import { PlaceMap } from '../../components/map/PlaceMap';
 import { useBrowsedCity } from '../../context/session';
 import { currentPosition } from '../../services/location';
-import { OfferChoice } from './OfferChoice';
+import { OfferChoice, OfferHint } from './OfferChoice';
 import { kindFor, pointIn } from './ride.model';
 import { distanceText, fareText, pinsOf } from './tripText';
 
@@ -106,8 +105,10 @@ export function RideForm({ title, links, form }: Props): ReactNode {
     />
   );
 
-  // The drivers are listed at the foot of the form, which is out of sight on most phones.
-  const needsOffer = pickup && dropoff && kind === 'intercity' && !form.values.offerId;
+  const journey = pickup &&
+    dropoff &&
+    kind === 'intercity' && { from: nearestCity(pickup).id, to: nearestCity(dropoff).id, mode };
+  const needsOffer = journey && !form.values.offerId;
   const footer = (
     <>
       {pickup && dropoff && kind === 'city' && (
@@ -117,7 +118,7 @@ export function RideForm({ title, links, form }: Props): ReactNode {
           value={fareText(cityFare(pickup, dropoff))}
         />
       )}
-      <Banner icon={ArrowDown} text={needsOffer && t('transport.chooseBelow')} />
+      {journey && <OfferHint {...journey} isChosen={!needsOffer} />}
       <SubmitButton form={form} isLong={!needsOffer} label={t('transport.request')} />
     </>
   );
@@ -159,14 +160,7 @@ export function RideForm({ title, links, form }: Props): ReactNode {
         options={TRIP_MODES.map((value) => ({ value, label: t(`transport.modes.${value}`) }))}
         {...form.field('mode')}
       />
-      {pickup && dropoff && kind === 'intercity' && (
-        <OfferChoice
-          from={nearestCity(pickup).id}
-          to={nearestCity(dropoff).id}
-          mode={mode}
-          {...form.field('offerId')}
-        />
-      )}
+      {journey && <OfferChoice {...journey} {...form.field('offerId')} />}
       <Text variant="caption">{t('transport.cash.rider')}</Text>
     </Screen>
   );

@@ -32,7 +32,7 @@ export function TripCard({ trip, side }: { trip: Trip; side: Side }): ReactNode 
       icon={Route}
       title={side === 'driver' ? personName(trip.rider) : t('transport.currentTrip')}
       meta={journeyText(trip)}
-      trailing={<TripStatus trip={trip} side={side} />}
+      detail={<TripStatus trip={trip} side={side} />}
       onPress={() => navigation.navigate('Trip', { id: trip.id })}
     />
   );
