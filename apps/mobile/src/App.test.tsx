@@ -3,6 +3,7 @@ import { i18n } from '@lcs/client/language';
 import { noticeText } from '@lcs/client/translations';
 import { Refusal } from '@lcs/contracts/refusal';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import * as Notifications from 'expo-notifications';
 import * as SecureStore from 'expo-secure-store';
 import * as SplashScreen from 'expo-splash-screen';
 import { Linking, ScrollView } from 'react-native';
@@ -12,6 +13,7 @@ import { App } from './App';
 import { usePreferences } from './context/preferences';
 import { forgetSession, rememberUser, signIn } from './context/session';
 import { RootStack } from './navigation/stack';
+import { AdhkarScreen } from './screens/adhkar/AdhkarScreen';
 import { CodeScreen } from './screens/auth/CodeScreen';
 import { ProfileSetupScreen } from './screens/auth/ProfileSetupScreen';
 import { SignInScreen } from './screens/auth/SignInScreen';
@@ -27,6 +29,9 @@ jest.mock('./services/direction');
 jest.mock('expo-notifications', () => ({
   setNotificationHandler: jest.fn(),
   cancelScheduledNotificationAsync: async () => undefined,
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
+  getLastNotificationResponse: jest.fn(() => null),
+  clearLastNotificationResponse: jest.fn(),
 }));
 jest.mock('expo-network', () => ({
   addNetworkStateListener: jest.fn(),
@@ -198,6 +203,29 @@ it("says so when a notice's link names no screen", async () => {
   });
   fireEvent.press(screen.getByText(noticeText(notice)));
   expect(toast.error).toHaveBeenCalledWith(i18n.t('common.unknownLink'));
+});
+
+it('opens the adhkar of a tapped reminder, whether it starts the app or comes later', async () => {
+  const tapOn = (identifier) => ({ notification: { request: { identifier } } });
+  const tap = async (id) => {
+    act(() => Notifications.addNotificationResponseReceivedListener.mock.lastCall[0](tapOn(id)));
+    await settle();
+  };
+  const shows = (time) => screen.queryByText(i18n.t(`adhkar.reminder.${time}`)) !== null;
+  await signIn('token', SALMA);
+  Notifications.getLastNotificationResponse.mockReturnValueOnce(tapOn('evening'));
+  await boot();
+  expect(shows('evening')).toBe(true);
+  expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
+
+  await tap('morning');
+  expect(shows('morning')).toBe(true);
+  expect([pressBack(), isShown(AdhkarScreen), isShown(HomeScreen)]).toEqual([true, false, true]);
+  await tap('something else');
+  expect(isShown(AdhkarScreen)).toBe(false);
+  await tap('morning');
+  expect(shows('morning')).toBe(true);
+  expect(faults).not.toHaveBeenCalled();
 });
 
 it('goes back to the top when the open tab is pressed again', async () => {

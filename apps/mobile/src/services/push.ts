@@ -10,6 +10,8 @@ export interface PushService {
   /** Repeats daily. Scheduling the same id again replaces the earlier reminder. */
   scheduleLocal(time: TimeOfDay, text: string, id?: string): Promise<void>;
   cancelLocal(id: string): Promise<void>;
+  /** Gives the id of each reminder that is tapped. Returns a function that stops listening. */
+  onLocalTapped(listener: (id: string) => void): () => void;
 }
 
 /** No vendor: notices arrive over the app's own socket, and reminders are the phone's. */
@@ -18,4 +20,5 @@ export const push: PushService = {
   onMessage: (listener) => onEvent(noticeArrived, listener),
   scheduleLocal: (time, text, id = text) => reminders.schedule(id, time, text),
   cancelLocal: (id) => reminders.cancel(id),
+  onLocalTapped: (listener) => reminders.onTapped(listener),
 };

@@ -14,6 +14,8 @@ export interface Reminders {
   allow(): Promise<boolean>;
   schedule(id: string, time: TimeOfDay, text: string): Promise<void>;
   cancel(id: string): Promise<void>;
+  /** Tells of each tapped reminder, and of the one that started the app. Returns how to stop. */
+  onTapped(listener: (id: string) => void): () => void;
 }
 
 Notifications.setNotificationHandler({
@@ -49,4 +51,15 @@ export const reminders: Reminders = {
     });
   },
   cancel: Notifications.cancelScheduledNotificationAsync,
+  // Not `useLastNotificationResponse`, which ignores tomorrow's tap because it has the same id.
+  onTapped(listener) {
+    const tell = (tap: Notifications.NotificationResponse | null): void => {
+      if (!tap) return;
+      Notifications.clearLastNotificationResponse();
+      listener(tap.notification.request.identifier);
+    };
+    const subscription = Notifications.addNotificationResponseReceivedListener(tell);
+    tell(Notifications.getLastNotificationResponse());
+    return () => subscription.remove();
+  },
 };

@@ -19,4 +19,6 @@ export const reminders: Reminders = {
   async cancel(id) {
     clearTimeout(timers.get(id));
   },
+  // Here a reminder is only a toast.
+  onTapped: () => () => undefined,
 };

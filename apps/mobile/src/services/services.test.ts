@@ -216,6 +216,13 @@ describe('photos and documents', () => {
     expect(await pickPdf()).toBeUndefined();
   });
 
+  it("asks for a PDF, and gives back the picker's own copy of it", async () => {
+    const chosen = { uri: 'file:///cache/DocumentPicker/1.pdf', name: 'رخصة.pdf' };
+    getDocumentAsync.mockResolvedValue({ canceled: false, assets: [chosen] });
+    expect(await pickPdf()).toEqual(chosen);
+    expect(getDocumentAsync).toHaveBeenLastCalledWith({ type: 'application/pdf', base64: false });
+  });
+
   it("hands a file to the phone's own form by its address, and sends it once", async () => {
     const upload = jest.fn(() => ({ id: 'media' }));
     answerCalls({ 'POST /media': upload });

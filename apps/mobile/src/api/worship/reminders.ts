@@ -5,6 +5,10 @@ import type { AdhkarTime } from './scripture';
 
 export const ADHKAR_TIMES: AdhkarTime[] = ['morning', 'evening'];
 
+export function adhkarTimeNamed(name: string | undefined): AdhkarTime | undefined {
+  return ADHKAR_TIMES.find((time) => time === name);
+}
+
 /** `HH:mm`, or null for no reminder. */
 export const useReminders = savedStore<Record<AdhkarTime, string | null>>('device', 'reminders', {
   morning: null,

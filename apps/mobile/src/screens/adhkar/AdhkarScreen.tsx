@@ -1,9 +1,10 @@
 import { useNow } from '@lcs/client/useNow';
 import { MINUTE_MS } from '@lcs/contracts/rules/calendar';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { countsOn, useCounters } from '../../api/worship/counters';
-import { ADHKAR_TIMES } from '../../api/worship/reminders';
+import { ADHKAR_TIMES, adhkarTimeNamed } from '../../api/worship/reminders';
 import { useAdhkar, type AdhkarTime } from '../../api/worship/scripture';
 import { FilterChips } from '../../components/common/Chips';
 import { Loaded } from '../../components/common/Loaded';
@@ -20,9 +21,14 @@ function timeNow(): AdhkarTime {
   return hour >= MORNING.from && hour < MORNING.until ? 'morning' : 'evening';
 }
 
-export function AdhkarScreen(): ReactNode {
+export function AdhkarScreen({
+  route,
+}: StaticScreenProps<{ time?: string } | undefined>): ReactNode {
   const { t } = useTranslation();
-  const [time, setTime] = useState(timeNow);
+  const navigation = useNavigation();
+  const [timeOnOpening] = useState(timeNow);
+  // Kept in the route, so that a reminder tapped while this is open changes it too.
+  const time = adhkarTimeNamed(route.params?.time) ?? timeOnOpening;
   const query = useAdhkar();
   const counts = countsOn(new Date(useNow(MINUTE_MS)), useCounters());
   const cards = query.data?.[time].map((dhikr) => (
@@ -33,7 +39,7 @@ export function AdhkarScreen(): ReactNode {
       <FilterChips
         options={ADHKAR_TIMES.map((value) => ({ value, label: t(`adhkar.${value}`) }))}
         value={time}
-        onChange={setTime}
+        onChange={(chosen) => navigation.navigate('Adhkar', { time: chosen })}
       />
       <ReminderSettings time={time} />
       <Text variant="caption">{t('adhkar.tapToCount')}</Text>
