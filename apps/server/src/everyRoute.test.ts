@@ -239,7 +239,7 @@ describe('every route', () => {
         const promised = operation.responses[200].content['application/json']?.schema;
         const [success, refusal] = [
           promised ? z.fromJSONSchema(promised) : undefined,
-          z.object({ code: z.string(), message: z.string() }),
+          z.object({ code: z.string(), message: z.string().regex(/^(?!.*(\{\{|undefined|NaN))/) }),
         ];
         for (const input of [...spoiled(valid), { ...valid, query: undefined }, valid]) {
           const reply = await send(operation, caller.token, input);

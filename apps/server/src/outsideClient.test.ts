@@ -127,7 +127,7 @@ describe('a client with only plain HTTP', () => {
       bob.refused('POST /wallet/transfer', { to: alice.phone, amount: 1000, pin, ...change }, key);
     expect(await transfer({ pin: '135790' })).toMatchObject({
       code: 'wrong_pin',
-      message: expect.any(String),
+      message: 'Wrong PIN. Tries left: 4.',
       triesLeft: 4,
     });
     expect(await transfer({ amount: 900_000 })).toMatchObject({ code: 'insufficient_balance' });

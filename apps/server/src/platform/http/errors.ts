@@ -1,4 +1,5 @@
 import { describeIssue, isRefusal, Refusal } from '@lcs/contracts/refusal';
+import { formatAmount } from '@lcs/contracts/rules/money';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ZodError } from 'zod';
 import { isOutage } from '../outage';
@@ -14,6 +15,15 @@ function toRefusal(error: FastifyError): Refusal {
   return new Refusal(isOutage(error) ? 'unavailable' : 'server_error');
 }
 
+/** The English text with its details filled in, for callers that do not translate `code`. */
+function messageOf({ message, details }: Refusal): string {
+  return message.replace(/\{\{(\w+)(?:, (\w+))?}}/g, (_, name: string, format?: string) => {
+    const value = details[name];
+    if (format === 'money') return `${formatAmount(Number(value))} LYD`;
+    return format === 'wait' ? `${value} s` : String(value);
+  });
+}
+
 export function sendRefusal(
   error: FastifyError,
   request: FastifyRequest,
@@ -27,5 +37,5 @@ export function sendRefusal(
   return reply
     .code(refusal.status)
     .type('application/json')
-    .send(JSON.stringify({ code: refusal.code, message: refusal.message, ...refusal.details }));
+    .send(JSON.stringify({ code: refusal.code, message: messageOf(refusal), ...refusal.details }));
 }
