@@ -2,11 +2,12 @@ import { formatTime } from '@lcs/client/format';
 import { noticeText } from '@lcs/client/translations';
 import type { Notice } from '@lcs/contracts/api/notices';
 import Bell from 'lucide-react-native/icons/bell';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useInbox } from '../../api/notices/notices';
 import { Card } from '../../components/common/Card';
-import { IconSquare } from '../../components/common/Icon';
+import { Icon, IconSquare } from '../../components/common/Icon';
 import { Pill } from '../../components/common/Pill';
 import { Text } from '../../components/common/Text';
 import { Touchable } from '../../components/common/Touchable';
@@ -20,6 +21,7 @@ function NoticeRow({ notice }: { notice: Notice }): ReactNode {
   const openLink = useOpenLink();
   const isShut = useIsLinkShut();
   const { link, isRead } = notice;
+  const opens = link && !isShut(link);
   const { icon, tone } = noticeLook(notice.kind);
   const card = (
     <Card>
@@ -32,14 +34,11 @@ function NoticeRow({ notice }: { notice: Notice }): ReactNode {
             {!isRead && <Pill tone="accent" label={t('home.unread')} />}
           </Row>
         </Stack>
+        {opens ? <Icon glyph={ChevronRight} directional size={18} /> : null}
       </Row>
     </Card>
   );
-  return link && !isShut(link) ? (
-    <Touchable onPress={() => openLink(link)}>{card}</Touchable>
-  ) : (
-    card
-  );
+  return opens ? <Touchable onPress={() => openLink(link)}>{card}</Touchable> : card;
 }
 
 export function NoticesScreen(): ReactNode {
