@@ -9,6 +9,7 @@ import {
   useMutation,
   useQuery,
   type InfiniteData,
+  type Query,
   type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryResult,
@@ -135,10 +136,16 @@ export function useListedRecord<R extends Route, List extends Route>(
 }
 
 /** Refetches every read whose route's path starts with one of these. */
-export function refresh(...pathStarts: string[]): Promise<void> {
-  return queryClient.invalidateQueries({
-    predicate: ({ queryKey: [path] }) => pathStarts.some((start) => String(path).startsWith(start)),
-  });
+export async function refresh(...pathStarts: string[]): Promise<void> {
+  const predicate = ({ queryKey: [path] }: Query): boolean =>
+    pathStarts.some((start) => String(path).startsWith(start));
+  // A first read is only waited for, not restarted, and its reply may be older than the change.
+  const firstReads = queryClient
+    .getQueryCache()
+    .findAll({ predicate, fetchStatus: 'fetching' })
+    .filter(({ state }) => state.data === undefined);
+  await queryClient.invalidateQueries({ predicate });
+  await queryClient.invalidateQueries({ predicate: (query) => firstReads.includes(query) });
 }
 
 export type Action<R extends Route> = UseMutationResult<ReplyOf<R>, Error, InputOf<R>>;

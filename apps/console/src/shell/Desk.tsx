@@ -1,4 +1,4 @@
-import { queryClient, refresh } from '@lcs/client/queries';
+import { refresh } from '@lcs/client/queries';
 import { keepSocketOpen, useServerEvent } from '@lcs/client/socket';
 import { staffQueueChanged } from '@lcs/contracts/api/staff';
 import { Suspense, useEffect, useRef, type ReactNode } from 'react';
@@ -34,13 +34,6 @@ function OpenPage({ title, Component }: ConsolePage): ReactNode {
   );
 }
 
-/** A refresh only waits for a first read, whose reply may be older than the change. */
-async function showChange(path: string): Promise<void> {
-  const firstReads = queryClient.isFetching({ predicate: ({ state }) => state.data === undefined });
-  await refresh(path);
-  if (firstReads > 0) await refresh(path);
-}
-
 /** The signed-in console: a list of pages beside the open one. */
 export function Desk({ token }: { token: string }): ReactNode {
   const { t } = useTranslation();
@@ -48,7 +41,7 @@ export function Desk({ token }: { token: string }): ReactNode {
   const main = useRef<HTMLElement>(null);
   const focusPage = (): void => main.current?.focus({ preventScroll: true });
   useEffect(() => keepSocketOpen(token), [token]);
-  useServerEvent(staffQueueChanged, (changed) => void showChange(changed.path));
+  useServerEvent(staffQueueChanged, (changed) => void refresh(changed.path));
   useEffect(() => void scrollTo(0, 0), [path]);
 
   return (
