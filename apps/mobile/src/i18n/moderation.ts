@@ -64,16 +64,6 @@ export const moderation = {
   reason: { en: 'Reason', ar: 'السبب' },
   countsAsStrike: { en: 'Counts as a strike', ar: 'تُحتسب مخالفة' },
   view: { en: 'View', ar: 'عرض' },
-  postIs: {
-    hidden: {
-      en: 'Others cannot see this until our team has reviewed it.',
-      ar: 'لن يراه الآخرون حتى يراجعه فريقنا.',
-    },
-    removed: {
-      en: 'Our team removed this. Others cannot see it.',
-      ar: 'أزاله فريقنا، ولا يراه الآخرون.',
-    },
-  },
   appeal: { en: 'Appeal', ar: 'اعتراض' },
   yourAppeal: { en: 'Your appeal', ar: 'اعتراضك' },
   appealWhy: { en: 'Why is the decision wrong?', ar: 'لماذا ترى أن القرار خاطئ؟' },

@@ -21,6 +21,7 @@ import { Photo } from '../media/Photo';
 import { confirm } from './confirm';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
+import { VisibilityBanner } from './VisibilityBanner';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -112,6 +113,16 @@ it("offers a list's failed next page again, at its foot only", () => {
   );
   fireEvent.press(screen.getByText('Retry'));
   expect(fetchNextPage).toHaveBeenCalled();
+});
+
+it('tells an author why a post is out of sight, and links to the decision once there is one', async () => {
+  const shownFor = async (visibility) => {
+    await renderInApp(<VisibilityBanner visibility={visibility} />);
+    return [/Only you can see/, 'Details'].map((text) => screen.queryByText(text) !== null);
+  };
+  expect(await shownFor('live')).toEqual([false, false]);
+  expect(await shownFor('hidden')).toEqual([true, false]);
+  expect(await shownFor('removed')).toEqual([true, true]);
 });
 
 it("slides a list's controls away on reading on, and back on scrolling back", () => {

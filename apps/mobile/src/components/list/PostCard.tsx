@@ -7,13 +7,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openReport } from '../../api/moderation/reportSheet';
 import { useMe } from '../../context/session';
-import { useOpenLink } from '../../hooks/useOpenLink';
-import { Banner } from '../common/Banner';
 import { IconButton } from '../common/Button';
 import { Card } from '../common/Card';
 import { confirm } from '../common/confirm';
 import { Bone, Skeleton } from '../common/Skeleton';
 import { toastError } from '../common/toasts';
+import { VisibilityBanner } from '../common/VisibilityBanner';
 import { Row, Stack } from '../layout/Stack';
 import { AuthorLine, AVATAR_SIZE } from './AuthorLine';
 
@@ -37,7 +36,6 @@ export function PostCard({
   children,
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const openLink = useOpenLink();
   const isMine = useMe().id === author.id;
 
   async function askToDelete(): Promise<void> {
@@ -57,13 +55,7 @@ export function PostCard({
       <AuthorLine author={author} meta={meta}>
         <IconButton bare ink="muted" {...action} />
       </AuthorLine>
-      {visibility !== 'live' && (
-        <Banner
-          tone={visibility === 'removed' ? 'red' : 'purple'}
-          text={t(`moderation.ownPost.${visibility}`)}
-          action={{ label: t('common.details'), onPress: () => openLink('/settings/decisions') }}
-        />
-      )}
+      <VisibilityBanner visibility={visibility} />
       {children}
     </Card>
   );

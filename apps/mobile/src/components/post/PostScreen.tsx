@@ -7,13 +7,12 @@ import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../context/session';
-import { useOpenLink } from '../../hooks/useOpenLink';
-import { Banner } from '../common/Banner';
 import { Card } from '../common/Card';
 import { Loaded, usableData, type Read } from '../common/Loaded';
 import { StatusTag } from '../common/Pill';
 import { ReportButton } from '../common/ReportButton';
 import { Text } from '../common/Text';
+import { VisibilityBanner } from '../common/VisibilityBanner';
 import { Screen } from '../layout/Screen';
 import { Row } from '../layout/Stack';
 import { PersonRow } from '../list/PersonRow';
@@ -21,20 +20,6 @@ import { PersonRow } from '../list/PersonRow';
 /** A moderation state matters more than the post's own. */
 export function shownStatus({ visibility }: Post, status: Status): Status {
   return visibility === 'live' ? status : visibility;
-}
-
-/** Tells the author why a post is out of sight. A removal leads to its reason and the appeal. */
-function VisibilityBanner({ visibility }: Pick<Post, 'visibility'>): ReactNode {
-  const { t } = useTranslation();
-  const openLink = useOpenLink();
-  if (visibility === 'hidden') return <Banner tone="purple" text={t('moderation.postIs.hidden')} />;
-  return (
-    <Banner
-      tone="red"
-      text={visibility === 'removed' && t('moderation.postIs.removed')}
-      action={{ label: t('common.details'), onPress: () => openLink('/settings/decisions') }}
-    />
-  );
 }
 
 export interface PostParts {
