@@ -169,7 +169,9 @@ test('a mistaken transfer is found, reported, contested and reversed by two oper
   await button(recipient, 'الاعتراض على البلاغ').click();
   await recipient.getByRole('textbox').fill('إيجار شهرين');
   await button(recipient, 'أرسل الاعتراض').click();
+  await expect(shown(recipient, 'وصلنا اعتراضك')).toBeVisible();
   await expect(shown(sender, 'معترَض عليه')).toBeVisible();
+  await expect(row(sender, 'حوّل مرة أخرى')).toBeHidden();
 
   for (const [as, action] of [
     [undefined, 'الموافقة على العكس'],

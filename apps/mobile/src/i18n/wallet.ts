@@ -70,6 +70,7 @@ export const wallet = {
   },
   topUpNow: { en: 'Top up the wallet', ar: 'اشحن المحفظة' },
   searchingOlder: { en: 'Searching older transactions…', ar: 'نبحث في العمليات الأقدم…' },
+  noneSoFar: { en: 'Nothing found so far', ar: 'لم نجد شيئًا حتى الآن' },
   kinds: {
     transfer: {
       in: { en: 'Transfer received', ar: 'تحويل وارد' },
@@ -87,6 +88,7 @@ export const wallet = {
   copyReference: { en: 'Copy the reference', ar: 'نسخ الرقم المرجعي' },
   from: { en: 'From', ar: 'من' },
   to: { en: 'To', ar: 'إلى' },
+  addedTo: { en: 'Added to', ar: 'أُضيفت إلى' },
   number: { en: 'Number', ar: 'الرقم' },
   reference: { en: 'Reference', ar: 'الرقم المرجعي' },
   note: { en: 'Note', ar: 'الملاحظة' },

@@ -71,8 +71,12 @@ export const mistake = {
       ar: 'انتهت مهلة الاعتراض، وقد يعكس موظفونا هذا التحويل. ما زال بإمكانك إعادته بنفسك.',
     },
     contested: {
-      en: 'The report was objected to. Our staff are reviewing it, and will tell you both.',
-      ar: 'قُدّم اعتراض على البلاغ. يراجعه موظفونا وسيبلغون الطرفين بالقرار.',
+      en: 'The recipient objected. Our staff are reviewing the report, and will tell you both.',
+      ar: 'اعترض المستلم على البلاغ. يراجعه موظفونا وسيبلغون الطرفين بالقرار.',
+    },
+    objected: {
+      en: 'We have your objection. The money stays with you while our staff review it, and they will tell you both.',
+      ar: 'وصلنا اعتراضك. يبقى المبلغ لديك بينما يراجعه موظفونا، وسيبلغون الطرفين بالقرار.',
     },
     returned: { en: 'The money went back to its sender.', ar: 'أُعيد المبلغ إلى مرسله.' },
     reversed: {
@@ -80,8 +84,8 @@ export const mistake = {
       ar: 'عكس موظفونا التحويل وعاد المبلغ إلى مرسله.',
     },
     dismissed: {
-      en: 'The transfer stands. The reason: {{reason}}',
-      ar: 'يبقى التحويل كما هو. السبب: {{reason}}',
+      en: 'The transfer stands. The reason:',
+      ar: 'يبقى التحويل كما هو. السبب:',
     },
     cancelled: {
       en: 'The report was withdrawn, and the transfer stands.',
@@ -113,6 +117,10 @@ export const statement = {
   decimalHelp: {
     en: 'If Excel does not add up the amounts, choose the other one.',
     ar: 'إن لم يجمع Excel المبالغ، فاختر العلامة الأخرى.',
+  },
+  offline: {
+    en: 'You are offline. Connect to download the statement.',
+    ar: 'أنت غير متصل. اتصل بالإنترنت لتنزيل الكشف.',
   },
   download: { en: 'Download the statement', ar: 'تنزيل الكشف' },
 } satisfies Strings;

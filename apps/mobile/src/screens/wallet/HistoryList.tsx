@@ -43,8 +43,9 @@ export function HistoryList({ q, place, children, ...frame }: Props): ReactNode 
     help: t('wallet.noHistoryHelp'),
     action: { label: t('wallet.topUpNow'), onPress: () => openLink('/wallet/topup') },
   };
+  const unfinished = t(history.isFetchNextPageError ? 'wallet.noneSoFar' : 'wallet.searchingOlder');
   const noMatches: PlacardProps = history.hasNextPage
-    ? { icon: Search, title: t('wallet.searchingOlder') }
+    ? { icon: Search, title: unfinished }
     : { icon: Search, title: t('common.noMatches'), help: t('common.noMatchesHelp') };
   const top = (
     <>

@@ -30,8 +30,10 @@ function WithdrawButton({ transactionId }: { transactionId: string }): ReactNode
 
 function ReturnButton({
   transfer: { id, amount, counterparty },
+  hasObjected,
 }: {
   transfer: Transaction;
+  hasObjected: boolean;
 }): ReactNode {
   const { t } = useTranslation();
   const label = t('wallet.mistake.giveBack');
@@ -40,9 +42,9 @@ function ReturnButton({
     requestPayment(
       mistakeRoutes.giveBack,
       { params: { id }, body: {} },
-      { title: label, amount, facts },
+      { title: label, amount, facts, action: label },
     ).catch(toastError);
-  return <Button label={label} onPress={giveBack} />;
+  return <Button kind={hasObjected ? 'secondary' : 'primary'} label={label} onPress={giveBack} />;
 }
 
 /** Where a report on this transfer stands, and what this side can do about it. */
@@ -68,20 +70,18 @@ export function MistakeCard({ transfer }: { transfer: Transaction }): ReactNode 
   // Which operator has approved is the staff's own matter.
   const status = mistake.status === 'awaiting_approval' ? 'contested' : mistake.status;
   const openStory = isSender ? 'waiting' : mayObject ? 'answer' : 'late';
+  const hasObjected = status === 'contested' && !isSender;
+  const story = status === 'open' ? openStory : hasObjected ? 'objected' : status;
   return (
     <Card title={t('wallet.mistake.title')} icon={TriangleAlert}>
       <Fact label={inLanguage(MISTAKE_KINDS[kind])} value={<StatusTag status={status} />} />
-      <Text>
-        {t(`wallet.mistake.story.${status === 'open' ? openStory : status}`, {
-          until: objectUntil,
-          reason: dismissalReason,
-        })}
-      </Text>
+      <Text>{t(`wallet.mistake.story.${story}`, { until: objectUntil })}</Text>
+      {dismissalReason !== null && <Text ink="strong">{dismissalReason}</Text>}
       {isUndecided(mistake) &&
         (isSender ? (
           <WithdrawButton transactionId={transfer.id} />
         ) : (
-          <ReturnButton transfer={transfer} />
+          <ReturnButton transfer={transfer} hasObjected={hasObjected} />
         ))}
       {mayObject && (
         <Button

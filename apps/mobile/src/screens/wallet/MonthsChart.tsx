@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { useMonths } from '../../api/wallet/wallet';
 import { Card } from '../../components/common/Card';
 import { Loaded } from '../../components/common/Loaded';
+import { Bone, Skeleton } from '../../components/common/Skeleton';
 import { Text } from '../../components/common/Text';
 import { Touchable } from '../../components/common/Touchable';
 import { Row, Stack } from '../../components/layout/Stack';
@@ -86,9 +87,28 @@ function Chart({ months }: { months: MonthTotals[] }): ReactNode {
   );
 }
 
+function ChartSkeleton(): ReactNode {
+  return (
+    <Card>
+      <Skeleton>
+        <Row spread>
+          <Bone width="40%" height={44} />
+          <Bone width="40%" height={44} />
+        </Row>
+        <Bone height={BAR_HEIGHT} />
+        <Bone />
+      </Skeleton>
+    </Card>
+  );
+}
+
 /** Money in and out by month. Tapping a month shows its figures. */
 export function MonthsChart(): ReactNode {
-  return <Loaded query={useMonths()}>{({ items }) => <Chart months={items} />}</Loaded>;
+  return (
+    <Loaded query={useMonths()} skeleton={<ChartSkeleton />}>
+      {({ items }) => <Chart months={items} />}
+    </Loaded>
+  );
 }
 
 const useStyles = makeStyles(({ colors }) => ({

@@ -14,8 +14,14 @@ import { copyText } from '../../services/clipboard';
 import { lookOf } from './TransactionRow';
 import { transferPath } from './wallet.model';
 
+interface Props {
+  receipt: Transaction;
+  /** A transfer reported as a mistake is not offered again. */
+  isReported: boolean;
+}
+
 /** Where a receipt leads. The other person's profile is also where they can be blocked. */
-export function ReceiptActions({ receipt }: { receipt: Transaction }): ReactNode {
+export function ReceiptActions({ receipt, isReported }: Props): ReactNode {
   const { t } = useTranslation();
   const openLink = useOpenLink();
   const { type, toId, link, counterparty, ref } = receipt;
@@ -31,7 +37,7 @@ export function ReceiptActions({ receipt }: { receipt: Transaction }): ReactNode
           onPress={() => openLink(link)}
         />
       )}
-      {isActive && type === 'transfer' && recipient && (
+      {isActive && type === 'transfer' && !isReported && recipient && (
         <ListRow
           icon={ArrowUpRight}
           title={t('wallet.sendAgain')}

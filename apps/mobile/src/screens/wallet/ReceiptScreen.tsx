@@ -9,6 +9,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
+import { useMistake } from '../../api/wallet/mistakes';
 import { useReceipt } from '../../api/wallet/wallet';
 import { Button } from '../../components/common/Button';
 import { Card, Fact } from '../../components/common/Card';
@@ -31,7 +32,9 @@ import { lookOf } from './TransactionRow';
 function Receipt({ receipt, isFresh }: { receipt: Transaction; isFresh: boolean }): ReactNode {
   const { t } = useTranslation();
   const { name } = useMe();
-  const { type, change, status } = receipt;
+  const { id, type, change, status } = receipt;
+  const isTransfer = type === 'transfer';
+  const isReported = Boolean(useMistake(id, { enabled: isTransfer }).data?.mistake);
   const { icon, tone } = isFresh ? { icon: Check, tone: 'green' as const } : lookOf(receipt);
   return (
     <>
@@ -48,7 +51,7 @@ function Receipt({ receipt, isFresh }: { receipt: Transaction; isFresh: boolean 
           <BigAmount amount={change} signed ink={change > 0 ? 'green' : 'strong'} />
         )}
       </Stack>
-      {type === 'transfer' && change > 0 && <MistakeCard transfer={receipt} />}
+      {isReported && <MistakeCard transfer={receipt} />}
       <Card title={t('common.details')} icon={ReceiptText}>
         <Fact
           label={t('common.status')}
@@ -58,8 +61,8 @@ function Receipt({ receipt, isFresh }: { receipt: Transaction; isFresh: boolean 
           <Fact key={fact.label} {...fact} />
         ))}
       </Card>
-      {type === 'transfer' && change < 0 && <MistakeCard transfer={receipt} />}
-      {!isFresh && <ReceiptActions receipt={receipt} />}
+      {isTransfer && !isReported && <MistakeCard transfer={receipt} />}
+      {!isFresh && <ReceiptActions receipt={receipt} isReported={isReported} />}
     </>
   );
 }

@@ -1,6 +1,5 @@
 import { useSchemaForm } from '@lcs/client/form';
 import { metaLine, personName } from '@lcs/client/format';
-import { useIsOnline } from '@lcs/client/queries';
 import { MAX_NOTE_LENGTH, transferDetails } from '@lcs/contracts/api/wallet';
 import { typedAmount } from '@lcs/contracts/fields';
 import { dinars, parseAmount } from '@lcs/contracts/rules/money';
@@ -10,11 +9,10 @@ import type { z } from 'zod';
 import type { Recipient } from '../../api/wallet/wallet';
 import { Avatar } from '../../components/common/Avatar';
 import { Button } from '../../components/common/Button';
-import { SubmitButton } from '../../components/forms/SubmitButton';
 import { TextField } from '../../components/forms/TextField';
 import { Screen } from '../../components/layout/Screen';
 import { RowCard } from '../../components/list/ListRow';
-import { OfflineBlock } from './OfflineBlock';
+import { OnlineSubmit } from './OnlineSubmit';
 import { PaymentAmountField } from './PaymentAmountField';
 import { RecipientPicker, type RecipientParams } from './RecipientPicker';
 import { useStepBack } from './useStepBack';
@@ -35,7 +33,6 @@ interface Props {
 /** Whom, then how much and why. Going back changes the person and keeps what was typed. */
 export function RecipientAndAmount({ title, action, params, advice, onSubmit }: Props): ReactNode {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const [recipient, setRecipient] = useState<Recipient>();
   const [startWith, setStartWith] = useState<(RecipientParams & { previous?: string }) | undefined>(
     params,
@@ -57,15 +54,7 @@ export function RecipientAndAmount({ title, action, params, advice, onSubmit }: 
   const typed = parseAmount(amountField.value);
   const amount = typed.ok ? typed.value : 0;
   return (
-    <Screen
-      title={title}
-      footer={
-        <>
-          <OfflineBlock />
-          <SubmitButton form={form} label={action} disabled={!isOnline} />
-        </>
-      }
-    >
+    <Screen title={title} footer={<OnlineSubmit form={form} label={action} />}>
       <RowCard
         leading={<Avatar name={recipient.name} />}
         title={personName(recipient)}

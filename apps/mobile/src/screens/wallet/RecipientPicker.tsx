@@ -1,5 +1,6 @@
 import { useSchemaForm } from '@lcs/client/form';
 import { personName } from '@lcs/client/format';
+import { useIsOnline } from '@lcs/client/queries';
 import { walletRoutes } from '@lcs/contracts/api/wallet';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
@@ -32,6 +33,7 @@ interface Props extends RecipientParams {
 
 export function RecipientPicker({ title, to, by, previous = '', onPick }: Props): ReactNode {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const recent = useRecentRecipients();
   const [isScanning, setScanning] = useState(by === 'scan');
   const form = useSchemaForm({
@@ -61,7 +63,12 @@ export function RecipientPicker({ title, to, by, previous = '', onPick }: Props)
     <Screen
       title={title}
       footer={
-        <Button label={t('common.continue')} busy={form.isSubmitting} onPress={form.submit} />
+        <Button
+          label={t('common.continue')}
+          busy={form.isSubmitting}
+          disabled={!isOnline}
+          onPress={form.submit}
+        />
       }
     >
       <OfflineBlock />

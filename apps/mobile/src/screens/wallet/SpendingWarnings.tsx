@@ -27,9 +27,10 @@ export function SpendingWarnings({ amount, onLeave }: Props): ReactNode {
     openLink(path);
   };
   const raiseLimit = { label: t('wallet.raiseLimit'), onPress: leaveFor('/wallet/verification') };
+  const viewFreeze = { label: t('wallet.view'), onPress: leaveFor('/settings/security') };
   return (
     <>
-      {wallet.freezes[0] && <FreezeBanner reason={wallet.freezes[0]} />}
+      {wallet.freezes[0] && <FreezeBanner reason={wallet.freezes[0]} action={viewFreeze} />}
       <Banner
         tone="amber"
         text={isShort && t('wallet.overBalance')}

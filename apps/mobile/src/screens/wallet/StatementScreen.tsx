@@ -1,5 +1,4 @@
 import { useSchemaForm } from '@lcs/client/form';
-import { useIsOnline } from '@lcs/client/queries';
 import { serverNow } from '@lcs/client/serverClock';
 import { statementQuery } from '@lcs/contracts/api/wallet';
 import { libyanDay } from '@lcs/contracts/rules/calendar';
@@ -10,9 +9,8 @@ import { shareStatement } from '../../api/wallet/wallet';
 import { Text } from '../../components/common/Text';
 import { ChoiceField } from '../../components/forms/ChoiceField';
 import { DateField } from '../../components/forms/DateField';
-import { SubmitButton } from '../../components/forms/SubmitButton';
 import { Screen } from '../../components/layout/Screen';
-import { OfflineBlock } from './OfflineBlock';
+import { OnlineSubmit } from './OnlineSubmit';
 import { statementPeriods } from './wallet.model';
 
 const SEPARATORS = statementQuery.shape.separator.unwrap().options;
@@ -23,7 +21,6 @@ const DECIMAL_EXAMPLES = [
 
 export function StatementScreen(): ReactNode {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const [now] = useState(() => new Date(serverNow()));
   const periods = statementPeriods(libyanDay(now));
   const names = Object.keys(periods) as (keyof typeof periods)[];
@@ -41,15 +38,12 @@ export function StatementScreen(): ReactNode {
     <Screen
       title={t('wallet.actions.statement')}
       footer={
-        <>
-          <OfflineBlock />
-          <SubmitButton
-            form={form}
-            icon={Download}
-            label={t('wallet.statement.download')}
-            disabled={!isOnline}
-          />
-        </>
+        <OnlineSubmit
+          form={form}
+          icon={Download}
+          label={t('wallet.statement.download')}
+          offlineText={t('wallet.statement.offline')}
+        />
       }
     >
       <Text>{t('wallet.statement.help')}</Text>

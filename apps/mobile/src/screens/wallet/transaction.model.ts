@@ -31,7 +31,7 @@ export function rowTexts(t: TFunction, transaction: Transaction): { title: strin
 
 export function receiptFacts(
   t: TFunction,
-  { counterparty, change, createdAt, ref, note }: Transaction,
+  { type, counterparty, change, createdAt, ref, note }: Transaction,
   myName: string,
 ): { label: string; value: string }[] {
   const me = personName({ name: myName });
@@ -39,6 +39,7 @@ export function receiptFacts(
   const facts: [string, string | null][] = [
     [t('wallet.from'), other && (change > 0 ? other : me)],
     [t('wallet.to'), other && (change > 0 ? me : other)],
+    [t('wallet.addedTo'), type === 'gift' && change > 0 ? t('wallet.giftBalance') : null],
     [t('common.date'), metaLine(formatDate(createdAt), formatTime(createdAt))],
     [t('wallet.reference'), ref],
     [t('wallet.note'), note],
