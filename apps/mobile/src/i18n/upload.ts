@@ -75,6 +75,10 @@ export const upload = {
     en: 'It will not be posted, and its draft will be deleted.',
     ar: 'لن يُنشر الفيديو، وستُحذف مسودته.',
   },
+  withdrawHelp: {
+    en: 'It may have been posted already. We will delete it as soon as the app is connected.',
+    ar: 'ربما نُشر الفيديو بالفعل. سنحذفه فور اتصال التطبيق بالإنترنت.',
+  },
   arrived: {
     en: 'Uploaded. We will tell you when it is live.',
     ar: 'اكتمل الرفع. سنخبرك حين يُنشر الفيديو.',

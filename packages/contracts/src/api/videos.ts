@@ -125,6 +125,12 @@ export const videoRoutes = {
     summary: 'Delete my video',
     reply: empty,
   }),
+  withdraw: route({
+    method: 'DELETE',
+    path: '/videos/uploads/:id',
+    summary: 'Take back my upload by its media id, with its video if it was already posted',
+    reply: empty,
+  }),
   like: route({
     method: 'PUT',
     path: '/videos/:id/like',

@@ -1,4 +1,6 @@
+import { call } from '@lcs/client/call';
 import { connection } from '@lcs/client/connection';
+import { videoRoutes } from '@lcs/contracts/api/videos';
 import type { RefusalCode } from '@lcs/contracts/messages/index';
 import { isRefusal, Refusal } from '@lcs/contracts/refusal';
 import { focusManager, onlineManager } from '@tanstack/react-query';
@@ -7,6 +9,7 @@ import { deliver } from './deliver';
 import {
   isWaiting,
   NO_ACTIVITY,
+  noteArrival,
   removeOutgoing,
   updateOutgoing,
   useActivity,
@@ -25,6 +28,7 @@ const MAX_PASSING_FAULTS = 4;
 
 export interface CourierEvents {
   onPosted: () => void;
+  onWithdrawn: () => void;
   onFailed: (refusal: Refusal) => void;
 }
 
@@ -62,7 +66,10 @@ async function carry(id: string, signal: AbortSignal, events: CourierEvents): Pr
     const fractionBefore = useActivity.getState().fraction;
     try {
       await deliver(item, signal);
-      forget(current(id) ?? item);
+      if (signal.aborted) return;
+      const posted = current(id) ?? item;
+      noteArrival(posted);
+      forget(posted);
       return events.onPosted();
     } catch (error) {
       if (signal.aborted) return;
@@ -83,13 +90,38 @@ async function carry(id: string, signal: AbortSignal, events: CourierEvents): Pr
   }
 }
 
+/** A video that may have been posted stays in the outbox, unseen, until the server has dropped it. */
+async function withdraw(mediaId: string, signal: AbortSignal): Promise<void> {
+  while (!signal.aborted) {
+    try {
+      await call(videoRoutes.withdraw, { params: { id: mediaId } }, { signal });
+      return;
+    } catch {
+      if (!signal.aborted) await pause(LONGEST_PAUSE_MS, signal);
+    }
+  }
+}
+
 /** Sends the outbox, one video at a time, until the function that it returns is called. */
 export function startCourier(events: CourierEvents): () => void {
   let running: { id: string; controller: AbortController } | undefined;
+  const withdrawing = new Set<string>();
+  const life = new AbortController();
+
+  async function takeBack(item: Outgoing, mediaId: string): Promise<void> {
+    withdrawing.add(item.id);
+    await withdraw(mediaId, life.signal);
+    if (life.signal.aborted) return;
+    forget(item);
+    events.onWithdrawn();
+  }
 
   function follow(): void {
     const { items } = useOutbox.getState();
-    const cancelled = items.find((item) => item.isCancelled);
+    for (const item of items)
+      if (item.isCancelled && item.mediaId && !withdrawing.has(item.id))
+        void takeBack(item, item.mediaId);
+    const cancelled = items.find((item) => item.isCancelled && !item.mediaId);
     if (cancelled) {
       if (cancelled.uploadPath) abandonUpload(cancelled.uploadPath);
       // This changes the outbox, so `follow` runs again.
@@ -106,6 +138,7 @@ export function startCourier(events: CourierEvents): () => void {
   follow();
   return () => {
     unsubscribe();
+    life.abort();
     running?.controller.abort();
   };
 }

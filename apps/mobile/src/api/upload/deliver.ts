@@ -41,24 +41,32 @@ async function prepare(
   return chosen;
 }
 
-/** One try at taking a video from wherever it got to until the server has it as a post. */
-export async function deliver(item: Outgoing, signal: AbortSignal): Promise<void> {
+/** Resolves to the media id, once it is saved: a cancel after a restart will need it. */
+async function sendFile(item: Outgoing, signal: AbortSignal): Promise<string> {
   const file = await prepare(item, signal);
   if (file.bytes > MAX_VIDEO_BYTES) throw invalid('file', 'video_too_large');
+  const mediaId = await sendResumably(file, {
+    path: item.uploadPath,
+    signal,
+    onBegun: (uploadPath) => updateOutgoing(item.id, { uploadPath }),
+    onProgress: (fraction) => useActivity.setState({ step: 'sending', fraction }),
+  });
+  updateOutgoing(item.id, { mediaId });
+  await useOutbox.saved();
+  return mediaId;
+}
+
+/** One try at taking a video from wherever it got to until the server has it as a post. */
+export async function deliver(item: Outgoing, signal: AbortSignal): Promise<void> {
   try {
-    const mediaId = await sendResumably(file, {
-      path: item.uploadPath,
-      signal,
-      onBegun: (uploadPath) => updateOutgoing(item.id, { uploadPath }),
-      onProgress: (fraction) => useActivity.setState({ step: 'sending', fraction }),
-    });
+    const mediaId = item.mediaId ?? (await sendFile(item, signal));
     await call(videoRoutes.create, { body: { ...item.details, mediaId } }, { signal });
   } catch (error) {
     const isSwept =
       isRefusal(error) && (error.code === 'not_found' || error.details.cause === 'upload_missing');
-    if (!isSwept) throw error;
+    if (!isSwept || signal.aborted) throw error;
     // The next try starts from the first byte.
-    updateOutgoing(item.id, { uploadPath: undefined });
+    updateOutgoing(item.id, { uploadPath: undefined, mediaId: undefined });
     throw new Refusal('conflict');
   }
 }

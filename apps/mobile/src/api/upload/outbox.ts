@@ -17,6 +17,8 @@ export interface Outgoing {
   isPrepared?: boolean;
   /** Where the server holds what has arrived. */
   uploadPath?: string;
+  /** Every byte has arrived, and the server may have posted it without our hearing. */
+  mediaId?: string;
   /** It waits for the user to retry or discard it. */
   failure?: { code: RefusalCode; details: RefusalDetails };
   isCancelled?: boolean;
@@ -58,6 +60,16 @@ export function retryOutgoing(item: Outgoing): void {
   }));
 }
 
+/** A video can arrive while the user is still being asked whether to cancel it. */
+const arrived = new Map<string, Outgoing>();
+
+export function noteArrival(item: Outgoing): void {
+  arrived.set(item.id, item);
+}
+
 export function cancelOutgoing(id: string): void {
-  updateOutgoing(id, { isCancelled: true });
+  const posted = arrived.get(id);
+  if (!posted) return updateOutgoing(id, { isCancelled: true });
+  arrived.delete(id);
+  useOutbox.setState(({ items }) => ({ items: [...items, { ...posted, isCancelled: true }] }));
 }

@@ -43,7 +43,7 @@ jest.mock('expo-file-system', () => {
 
 let server;
 let stopCourier;
-const events = { onPosted: jest.fn(), onFailed: jest.fn() };
+const events = { onPosted: jest.fn(), onWithdrawn: jest.fn(), onFailed: jest.fn() };
 
 /** Enough of tus to hold one upload. `server.fault` may answer a request instead. */
 class FakeRequest {
@@ -189,6 +189,42 @@ it('keeps a refused video and its caption until the user retries', async () => {
   retryOutgoing(outbox()[0]);
   await jest.advanceTimersByTimeAsync(500);
   expect(server.posts).toMatchObject([{ caption: 'درس' }]);
+});
+
+it('takes back a video whose reply was lost, even when cancelled offline before a restart', async () => {
+  answerCalls({});
+  await post();
+  cancelOutgoing(outbox()[0].id);
+  await jest.advanceTimersByTimeAsync(60_000);
+  stopCourier();
+
+  const [create, withdraw] = [jest.fn(() => ({})), jest.fn(() => ({}))];
+  answerCalls({ 'POST /videos': create, 'DELETE /videos/uploads/m1': withdraw });
+  stopCourier = startCourier(events);
+  await jest.advanceTimersByTimeAsync(60_000);
+  expect(withdraw).toHaveBeenCalledTimes(1);
+  expect(create).not.toHaveBeenCalled();
+  expect([outbox(), mockDisk.size]).toEqual([[], 0]);
+});
+
+it('takes back a video that arrived while the user was confirming the cancel', async () => {
+  const withdraw = jest.fn(() => ({}));
+  let id;
+  answerCalls({
+    'POST /videos': () => ({ id } = outbox()[0]),
+    'DELETE /videos/uploads/m1': withdraw,
+  });
+  await post();
+  expect(events.onPosted).toHaveBeenCalledTimes(1);
+  cancelOutgoing(id);
+  await jest.advanceTimersByTimeAsync(500);
+  expect([withdraw.mock.calls.length, outbox()]).toEqual([1, []]);
+});
+
+it('keeps a file with no measurable picture away from the compressor', async () => {
+  await post(MEGABYTE, { duration: 1, width: 0, height: 0 });
+  expect(Video.compress).not.toHaveBeenCalled();
+  expect(server.posts).toHaveLength(1);
 });
 
 it('cancels on the server and on the phone', async () => {

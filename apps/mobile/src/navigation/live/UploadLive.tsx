@@ -6,6 +6,7 @@ import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 import { startCourier } from '../../api/upload/courier';
+import { refreshVideoLists } from '../../api/videos/cache';
 
 /** Keeps posted videos uploading, whatever screen is open. */
 export function UploadLive(): ReactNode {
@@ -18,7 +19,12 @@ export function UploadLive(): ReactNode {
     toast.error(labelled(t('upload.steps.failed'), errorText(error)));
   });
   useEffect(
-    () => startCourier({ onPosted: () => onPosted(), onFailed: (error) => onFailed(error) }),
+    () =>
+      startCourier({
+        onPosted: () => onPosted(),
+        onWithdrawn: () => void refreshVideoLists(),
+        onFailed: (error) => onFailed(error),
+      }),
     [],
   );
   return null;

@@ -50,7 +50,8 @@ function UploadLine({ item, step, fraction }: UploadRow): ReactNode {
   }[step];
 
   async function askToCancel(): Promise<void> {
-    const question = { title: t('upload.cancelQuestion'), message: t('upload.cancelHelp') };
+    const message = t(item.mediaId ? 'upload.withdrawHelp' : 'upload.cancelHelp');
+    const question = { title: t('upload.cancelQuestion'), message };
     if (await confirm({ ...question, action: t('upload.cancel'), danger: true }))
       cancelOutgoing(item.id);
   }

@@ -4,15 +4,17 @@ import type { KeptVideo, VideoCompressor } from './types';
 
 const PROGRESS_STEP_PERCENT = 2;
 
-function edgesOf({ width, height }: KeptVideo): { short: number; long: number } {
-  if (!width || !height) return { short: HD_SHORT_EDGE, long: (HD_SHORT_EDGE * 16) / 9 };
+function edgesOf({ width = 0, height = 0 }: KeptVideo): { short: number; long: number } {
   return { short: Math.min(width, height), long: Math.max(width, height) };
 }
 
 export const videoCompressor: VideoCompressor = {
   wouldShrink(video) {
+    const { short } = edgesOf(video);
+    // On iOS a file with no picture crashes the compressor, and would at every start of the app.
+    if (short === 0) return false;
     const bitsPerSec = (8 * video.bytes) / (video.durationSec ?? 1);
-    return edgesOf(video).short > HD_SHORT_EDGE || bitsPerSec > MAX_COPIED_BITS_PER_SEC;
+    return short > HD_SHORT_EDGE || bitsPerSec > MAX_COPIED_BITS_PER_SEC;
   },
   compress(uri, video, { signal, onProgress }) {
     const { short, long } = edgesOf(video);

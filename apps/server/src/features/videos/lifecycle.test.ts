@@ -51,6 +51,30 @@ test('an upload is posted once, and only by its uploader', async () => {
   expect(await outcome(read(other, first.id))).toMatchObject({ code: 'not_found' });
 });
 
+test('a withdrawn upload is no video, whether its post came before or after', async () => {
+  await world.context.jobs.stop();
+  const [author, other] = [await world.citizen(), await world.citizen()];
+  const upload = async () => (await author.upload('video', Buffer.from('never looked at'))).id;
+  const post = (mediaId: string) =>
+    author.call(videoRoutes.create, { body: { mediaId, caption: '' } });
+  const withdraw = (actor: Actor, id: string) =>
+    actor.call(videoRoutes.withdraw, { params: { id } });
+  const [posted, late] = [await upload(), await upload()];
+
+  await withdraw(other, posted);
+  const { id } = await post(posted);
+  await finishProcessing(world, id);
+  await withdraw(other, posted);
+  expect(await read(other, id)).toMatchObject({ status: 'live' });
+
+  for (const mediaId of [posted, posted, late]) await withdraw(author, mediaId);
+  expect(await outcome(read(other, id))).toMatchObject({ code: 'not_found' });
+  for (const mediaId of [posted, late])
+    expect(await outcome(post(mediaId))).toMatchObject({ cause: 'upload_missing' });
+  expect((await author.call(videoRoutes.mine)).items).toEqual([]);
+  await world.restart();
+});
+
 test('a caption that grows when it is folded for search still goes live', async () => {
   await world.context.jobs.stop();
   const author = await world.citizen();

@@ -24,6 +24,17 @@ async function lockOwnVideo(trx: Db, userId: string, videoId: string): Promise<V
   return video;
 }
 
+/** The id of the video that an upload became, if any. Nobody else can post it meanwhile. */
+async function lockPostOf(trx: Db, authorId: string, mediaId: string): Promise<string | undefined> {
+  await lockName(trx, `video:${mediaId}`);
+  const video = await trx
+    .selectFrom('videos')
+    .select('id')
+    .where((eb) => eb.and({ mediaId, authorId, deletedAt: null }))
+    .executeTakeFirst();
+  return video?.id;
+}
+
 /** Posting the same upload again, after a lost reply, gives the first video's id. */
 async function postVideo(
   context: Context,
@@ -32,13 +43,8 @@ async function postVideo(
   { mediaId, caption, topic = 'other', allowsComments }: BodyOf<typeof videoRoutes.create>,
 ): Promise<string> {
   const { clock } = context;
-  await lockName(trx, `video:${mediaId}`);
-  const first = await trx
-    .selectFrom('videos')
-    .select('id')
-    .where((eb) => eb.and({ mediaId, authorId, deletedAt: null }))
-    .executeTakeFirst();
-  if (first) return first.id;
+  const firstId = await lockPostOf(trx, authorId, mediaId);
+  if (firstId) return firstId;
 
   await assertMayPost(clock, trx, authorId);
   await attachMedia(trx, { ownerId: authorId, purpose: 'video', ids: [mediaId], field: 'mediaId' });
@@ -63,9 +69,36 @@ async function postVideo(
   return id;
 }
 
+async function deleteVideo(context: Context, trx: Db, video: VideoRow): Promise<void> {
+  const { clock } = context;
+  const { id, mediaId, isListed } = video;
+  await trx.updateTable('videos').set({ deletedAt: clock.now() }).where('id', '=', id).execute();
+  const review = await findCase(trx, { targetType: 'video', targetId: id });
+  // Else deleting a reported video would leave its operator nothing to judge.
+  if (review?.openedAt) await setMediaPublic(trx, [mediaId], false);
+  else await deleteMedia(clock, trx, [mediaId]);
+  if (isListed) await dropFromFeeds(context, trx, [id]);
+}
+
+/** A post that is still on its way finds its upload gone, so the order of the two does not matter. */
+async function withdrawUpload(
+  context: Context,
+  trx: Db,
+  ownerId: string,
+  mediaId: string,
+): Promise<void> {
+  const videoId = await lockPostOf(trx, ownerId, mediaId);
+  if (videoId) return deleteVideo(context, trx, await lockOwnVideo(trx, ownerId, videoId));
+  await trx
+    .updateTable('media')
+    .set({ deletedAt: context.clock.now() })
+    .where((eb) => eb.and({ id: mediaId, ownerId, purpose: 'video', isAttached: false }))
+    .execute();
+}
+
 /** What an author does with their own videos. */
 export function addPosting(context: Context): void {
-  const { http, db, clock } = context;
+  const { http, db } = context;
 
   http.handle(
     videoRoutes.create,
@@ -87,17 +120,14 @@ export function addPosting(context: Context): void {
 
   http.handle(videoRoutes.remove, ({ viewer, params: { id } }) =>
     db.transaction().execute(async (trx) => {
-      const { mediaId, isListed } = await lockOwnVideo(trx, viewer.id, id);
-      await trx
-        .updateTable('videos')
-        .set({ deletedAt: clock.now() })
-        .where('id', '=', id)
-        .execute();
-      const review = await findCase(trx, { targetType: 'video', targetId: id });
-      // Else deleting a reported video would leave its operator nothing to judge.
-      if (review?.openedAt) await setMediaPublic(trx, [mediaId], false);
-      else await deleteMedia(clock, trx, [mediaId]);
-      if (isListed) await dropFromFeeds(context, trx, [id]);
+      await deleteVideo(context, trx, await lockOwnVideo(trx, viewer.id, id));
+      return {};
+    }),
+  );
+
+  http.handle(videoRoutes.withdraw, ({ viewer, params: { id } }) =>
+    db.transaction().execute(async (trx) => {
+      await withdrawUpload(context, trx, viewer.id, id);
       return {};
     }),
   );

@@ -25,6 +25,8 @@ const idle: VideoPlayer[] = [];
 export function borrowPlayer(): VideoPlayer {
   const player = idle.shift() ?? createVideoPlayer(null);
   player.loop = true;
+  // iOS would otherwise stop another app's sound even for a muted clip.
+  player.audioMixingMode = 'auto';
   tunePlayer(player, { isActive: false, isMuted: true });
   return player;
 }
