@@ -93,6 +93,11 @@ export const videos = {
     en: 'Share a lesson, a skill or news of your neighbourhood in up to 3 minutes.',
     ar: 'شارك درسًا أو مهارة أو خبرًا من حيّك في 3 دقائق أو أقل.',
   },
+  onItsWay: { en: 'Your video is on its way', ar: 'الفيديو في طريقه إلينا' },
+  onItsWayHelp: {
+    en: 'You can go on using the app. It will show here once it arrives.',
+    ar: 'يمكنك متابعة استخدام التطبيق، وسيظهر هنا فور وصوله.',
+  },
   comments: {
     title: { en: 'Comments ({{total}})', ar: 'التعليقات ({{total}})' },
     write: { en: 'Add a comment', ar: 'أضف تعليقًا' },

@@ -1,15 +1,18 @@
 import { useLanguage } from '@lcs/client/language';
 import { useSearch } from '@lcs/client/useSearch';
 import { VIDEO_TOPIC_IDS, VIDEO_TOPICS, type VideoTopic } from '@lcs/contracts/api/videos';
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FilterChips } from '../../components/common/Chips';
 import { SearchBox } from '../../components/forms/TextField';
+import { useOpenLink } from '../../hooks/useOpenLink';
 import { VideoGrid } from './VideoGrid';
 
 export function ExploreScreen(): ReactNode {
   const { t } = useTranslation();
+  const openLink = useOpenLink();
   const language = useLanguage();
   const { q, ...search } = useSearch();
   const [topic, setTopic] = useState<VideoTopic>();
@@ -31,7 +34,12 @@ export function ExploreScreen(): ReactNode {
       empty={
         q || topic
           ? { icon: Search, title: t('common.noMatches'), help: t('common.noMatchesHelp') }
-          : { icon: Search, title: t('videos.none'), help: t('videos.noneHelp') }
+          : {
+              icon: Clapperboard,
+              title: t('videos.none'),
+              help: t('videos.noneHelp'),
+              action: { label: t('videos.post'), onPress: () => openLink('/videos/new') },
+            }
       }
     />
   );

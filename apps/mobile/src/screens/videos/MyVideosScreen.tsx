@@ -13,6 +13,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { isWaiting, useOutbox } from '../../api/upload/outbox';
 import { useMyVideos } from '../../api/videos/feeds';
 import { Banner } from '../../components/common/Banner';
 import { IconButton } from '../../components/common/Button';
@@ -120,6 +121,7 @@ export function MyVideosScreen(): ReactNode {
   const openLink = useOpenLink();
   const myId = useMe().id;
   const videos = useMyVideos();
+  const isSending = useOutbox(({ items }) => items.some(isWaiting));
   const [menu, setMenu] = useState<{ id?: string; isOpen: boolean }>({ isOpen: false });
   const chosen = videos.data?.find(({ id }) => id === menu.id);
   const post = { label: t('videos.post'), onPress: () => openLink('/videos/new') };
@@ -139,13 +141,17 @@ export function MyVideosScreen(): ReactNode {
         renderItem={(video) => (
           <MyVideo video={video} onMenu={() => setMenu({ id: video.id, isOpen: true })} />
         )}
-        empty={{
-          icon: Clapperboard,
-          title: t('videos.noneMine'),
-          help: t('videos.noneMineHelp'),
-          action: post,
-        }}
-        add={videos.data?.length ? post : undefined}
+        empty={
+          isSending
+            ? { icon: Clapperboard, title: t('videos.onItsWay'), help: t('videos.onItsWayHelp') }
+            : {
+                icon: Clapperboard,
+                title: t('videos.noneMine'),
+                help: t('videos.noneMineHelp'),
+                action: post,
+              }
+        }
+        add={videos.data?.length || isSending ? post : undefined}
       />
       {chosen && (
         <VideoMenu

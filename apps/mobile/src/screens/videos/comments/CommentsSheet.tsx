@@ -9,11 +9,30 @@ import { useComments, useLiveComments } from '../../../api/videos/comments';
 import { Loaded, OfflineStrip } from '../../../components/common/Loaded';
 import { Placard } from '../../../components/common/Placard';
 import { Sheet } from '../../../components/common/Sheet';
-import { RowsSkeleton } from '../../../components/common/Skeleton';
+import { Bone, Skeleton } from '../../../components/common/Skeleton';
+import { Row, Stack } from '../../../components/layout/Stack';
 import { NextPage } from '../../../components/list/NextPage';
 import { useOpenLink } from '../../../hooks/useOpenLink';
 import { CommentBox } from './CommentBox';
 import { Thread, type ThreadActions } from './Thread';
+
+const BONE_WIDTHS = ['85%', '60%', '75%', '50%'] as const;
+
+function CommentsSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      {BONE_WIDTHS.map((width) => (
+        <Row key={width} gap="md">
+          <Bone width={36} height={36} />
+          <Stack gap="sm" fill>
+            <Bone width="30%" height={12} />
+            <Bone width={width} />
+          </Stack>
+        </Row>
+      ))}
+    </Skeleton>
+  );
+}
 
 function Comments({
   video,
@@ -50,7 +69,7 @@ function Comments({
         )}
         ListHeaderComponent={comments.data?.length ? <OfflineStrip query={comments} /> : null}
         ListEmptyComponent={
-          <Loaded query={comments} skeleton={<RowsSkeleton count={3} />}>
+          <Loaded query={comments} skeleton={<CommentsSkeleton />}>
             {() => (
               <Placard
                 icon={MessageCircle}
@@ -86,7 +105,9 @@ interface Props {
 export function CommentsSheet({ video, visible, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const openLink = useOpenLink();
-  const title = t('videos.comments.title', { total: video.allowsComments ? video.comments : 0 });
+  const title = video.allowsComments
+    ? t('videos.comments.title', { total: video.comments })
+    : t('videos.figures.comments');
 
   function showPerson(id: string): void {
     onClose();

@@ -95,7 +95,11 @@ export const Overlay = memo(function Overlay({
             </Text>
           </Touchable>
           {!isMine && <FollowPill video={video} />}
-          {video.status !== 'live' && <VideoStatusTag status={video.status} />}
+          {video.status !== 'live' && (
+            <View style={styles.status}>
+              <VideoStatusTag status={video.status} />
+            </View>
+          )}
         </Row>
         <Caption video={video} />
       </View>
@@ -132,6 +136,8 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.page,
   },
   name: { flexShrink: 1 },
+  // The tag's own wash would let a bright picture through.
+  status: { borderRadius: RADIUS.pill, backgroundColor: colors.page },
   target: { minHeight: SIZE.target, justifyContent: 'center' },
   pill: {
     paddingHorizontal: SPACE.md,

@@ -3,6 +3,7 @@ import { VIDEO_FAILURE_TEXTS } from '@lcs/contracts/api/uploads';
 import type { Video } from '@lcs/contracts/api/videos';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import VideoOff from 'lucide-react-native/icons/video-off';
 import { memo, useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -28,12 +29,19 @@ interface Props {
   onSettled: (videoId: string) => void;
 }
 
-function Unplayable({ video: { failure } }: { video: Video }): ReactNode {
+function Unplayable({ video: { failure, status } }: { video: Video }): ReactNode {
   const { t } = useTranslation();
   return (
     <View style={styles.centre}>
       {failure ? (
-        <Placard icon={CircleAlert} tone="red" title={inLanguage(VIDEO_FAILURE_TEXTS[failure])} />
+        <Placard
+          icon={CircleAlert}
+          tone="red"
+          title={t('upload.steps.failed')}
+          help={inLanguage(VIDEO_FAILURE_TEXTS[failure])}
+        />
+      ) : status === 'hidden' || status === 'removed' ? (
+        <Placard icon={VideoOff} tone="amber" title={t(`videos.statusHelp.${status}`)} />
       ) : (
         <Placard icon={Hourglass} tone="blue" title={t('videos.statusHelp.processing')} />
       )}
