@@ -76,3 +76,25 @@ test('an upload whose connection drops goes on after a restart, as one video', a
   expect(delivered.length).toBeGreaterThan(1);
   expect(delivered.filter((offset) => offset === 0)).toHaveLength(1);
 });
+
+test('cancelling after the reply to the post was lost leaves no video', async ({
+  citizen,
+  openApp,
+}) => {
+  const author = await citizen();
+  const page = await openApp(author, '/videos/new');
+  await page.route(
+    ({ pathname }) => pathname === videoRoutes.create.path,
+    (route) => route.fetch().then(() => route.abort('connectionreset')),
+  );
+  await button(page, 'أوافق').click();
+  await choose(page, await makeClip({ seconds: 1 }));
+  await button(page, 'نشر').click();
+  await liveVideoOf(author);
+
+  await button(page, 'إلغاء الرفع').click();
+  await expect(shown(page, 'ربما نُشر الفيديو بالفعل')).toBeVisible();
+  await button(page.getByRole('dialog'), 'إلغاء الرفع').click();
+  await expect(shown(page, 'لم تنشر أي فيديو بعد')).toBeVisible();
+  await expect.poll(async () => (await author.call(videoRoutes.mine)).items).toEqual([]);
+});
