@@ -1,13 +1,16 @@
 import { SPACE } from '@lcs/client/tokens';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, useRef, useState, type ReactNode } from 'react';
-import { RefreshControl, ScrollView, View } from 'react-native';
+import { Platform, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../../theme/theme';
 import { Glow } from './Glow';
 import { TopBar } from './headers';
 import { KeyboardSafeView } from './KeyboardSafeView';
 import { TabScrollsToTop } from './TabScrollsToTop';
+
+/** In a browser, a keyboard can scroll a page that has no buttons only if the page takes focus. */
+const SCROLLER_TAB_INDEX = Platform.OS === 'web' ? 0 : undefined;
 
 export interface FrameProps {
   /** Gives the screen a top bar with a back button. Tabs have none. */
@@ -71,6 +74,7 @@ export function Screen({
       <TabScrollsToTop target={scroller} />
       <ScrollView
         ref={scroller}
+        tabIndex={SCROLLER_TAB_INDEX}
         keyboardShouldPersistTaps="handled"
         refreshControl={onRefresh && <RefreshControl {...pull} />}
         contentContainerStyle={[
