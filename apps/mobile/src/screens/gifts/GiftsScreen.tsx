@@ -13,6 +13,7 @@ import { Card } from '../../components/common/Card';
 import { FilterChips } from '../../components/common/Chips';
 import { Pill } from '../../components/common/Pill';
 import { Text } from '../../components/common/Text';
+import { Row } from '../../components/layout/Stack';
 import { RowCard } from '../../components/list/ListRow';
 import { ListScreen } from '../../components/list/ListScreen';
 import { useMe } from '../../context/session';
@@ -60,8 +61,17 @@ function GiftRow({ sent }: { sent: GiftSend }): ReactNode {
     <RowCard
       leading={<GiftArt giftId={sent.giftId} size={48} />}
       title={inLanguage(sent.name)}
-      meta={t(isMine ? 'gifts.toName' : 'gifts.fromName', { name })}
-      metaLines={2}
+      detail={
+        // The name is a text of its own, so that it is cut at its own end in either script.
+        <Row gap="xs">
+          <Text variant="caption">
+            {t(isMine ? 'gifts.beforeRecipient' : 'gifts.beforeSender')}
+          </Text>
+          <Text variant="caption" numberOfLines={1} style={{ flexShrink: 1 }}>
+            {name}
+          </Text>
+        </Row>
+      }
       trailing={
         <>
           {change === 0 ? (
