@@ -70,6 +70,14 @@ export const projects = {
     refunding: { en: 'Being refunded', ar: 'قيد الإرجاع' },
     refunded: { en: 'Refunded', ar: 'أُعيد المبلغ' },
   },
+  noMatchHelp: { en: 'Try other words.', ar: 'جرّب كلمات أخرى.' },
+  moneyWhen: {
+    hidden: {
+      en: 'Meanwhile no shares are sold, and the money stays in escrow.',
+      ar: 'حتى ذلك الحين يتوقف الاكتتاب ويبقى المال في حساب الضمان.',
+    },
+    removed: { en: 'Shareholders are refunded.', ar: 'تُعاد أموال المساهمين.' },
+  },
   stages: {
     draft: {
       en: 'Staff are reviewing this proposal. Funding opens once they approve it.',

@@ -1,4 +1,6 @@
 import { formatMoney, formatWhen } from '@lcs/client/format';
+import type { Status } from '@lcs/client/statuses';
+import type { Tone } from '@lcs/client/tokens';
 import { useServerNow } from '@lcs/client/useNow';
 import type { Project } from '@lcs/contracts/api/projects';
 import { MINUTE_MS } from '@lcs/contracts/rules/calendar';
@@ -17,23 +19,34 @@ import { shareFigures, sharesText } from './project.model';
 import { FundingProgress } from './ProjectRow';
 import { SubscribeButton } from './SubscribeButton';
 
+/** Every other stage is a setback. */
+const STAGE_TONES: Partial<Record<Status, Tone>> = {
+  draft: 'blue',
+  funding: 'blue',
+  funded: 'blue',
+  released: 'green',
+};
+
 function ProjectFacts({ project }: { project: Project }): ReactNode {
   const { t } = useTranslation();
   const openLink = useOpenLink();
   const me = useMe();
   const { status, outcome, reason, myShares } = project;
-  const isClosed = status === 'closed';
+  const isMine = project.ownerId === me.id;
+  const hasSharesToSell = status === 'draft' || status === 'funding';
   const stage = outcome ?? (project.visibility === 'live' ? status : project.visibility);
-  const mustVerify = project.ownerId === me.id && !outcome && me.kycStatus === 'none';
+  // `PostScreen` has told the owner that it is out of sight, which leaves only the money to explain.
+  const isTold = isMine && stage === project.visibility;
+  const stageText = isTold
+    ? project.soldShares > 0 && t(`projects.moneyWhen.${stage}`)
+    : t(`projects.stages.${stage}`, { reason });
+  const mustVerify = isMine && !outcome && me.kycStatus === 'none';
   return (
     <>
-      <Banner
-        tone={isClosed || stage === 'hidden' ? 'amber' : 'blue'}
-        text={t(`projects.stages.${stage}`, { reason })}
-      />
+      <Banner tone={STAGE_TONES[stage] ?? 'amber'} text={stageText} />
       <Card title={t('projects.funding')} icon={Sprout}>
         <FundingProgress project={project} />
-        {!isClosed && (
+        {hasSharesToSell && (
           <>
             <Fact
               label={t('projects.sharesLeft')}

@@ -26,7 +26,7 @@ export function FundingProgress({
     <>
       <ProgressBar
         fraction={percent / 100}
-        tone={project.status === 'funded' ? 'green' : 'accent'}
+        tone={project.status === 'funded' || project.outcome === 'released' ? 'green' : 'accent'}
         label={t('projects.funding')}
       />
       <Row spread wrap>

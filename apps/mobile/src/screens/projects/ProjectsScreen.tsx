@@ -26,7 +26,7 @@ export function ProjectsScreen(): ReactNode {
       add={{ label: t('projects.propose'), onPress: () => openLink('/projects/new') }}
       empty={
         search.q
-          ? noMatches
+          ? { ...noMatches, help: t('projects.noMatchHelp') }
           : { icon: Sprout, title: t('projects.none'), help: t('projects.noneHelp') }
       }
       controls={
