@@ -116,6 +116,9 @@ const cashOut = {
   request: { en: 'Request the cash-out', ar: 'أرسل طلب السحب' },
   inReview: { en: 'In review', ar: 'قيد المراجعة' },
   pickupCode: { en: 'Pickup code', ar: 'رمز الاستلام' },
+  locked: { en: 'Code locked', ar: 'الرمز موقوف' },
+  lockedStep: { en: 'Too many wrong codes were entered', ar: 'أُدخل رمز خاطئ مرات كثيرة' },
+  lockedRefund: { en: 'The money returns to your wallet', ar: 'يعود المبلغ إلى محفظتك' },
   collectBy: {
     en: 'Give the agent your phone number and this code. It works once, until {{expiresAt, when}}.',
     ar: 'أعطِ الوكيل رقم هاتفك وهذا الرمز. يعمل مرة واحدة حتى {{expiresAt, when}}.',

@@ -45,6 +45,7 @@ const cashOutRecord = z.object({
 
 export const cashOut = cashOutRecord.extend({
   pickupCode: z.string().nullable().describe('Present from approval until it is used or expires.'),
+  isPickupLocked: z.boolean().describe('Too many wrong codes were entered, so it cannot be paid.'),
 });
 export type CashOut = z.infer<typeof cashOut>;
 

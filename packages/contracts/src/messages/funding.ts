@@ -89,6 +89,10 @@ export const fundingMessages = {
       en: 'Your {{amount, money}} is ready to collect. Open this to see the pickup code.',
       ar: 'مبلغ {{amount, money}} جاهز للاستلام. افتح الإشعار لترى رمز الاستلام.',
     },
+    cashout_locked: {
+      en: 'Your pickup code is locked after too many wrong tries. Your {{amount, money}} is safe, and returns to your wallet when the code runs out.',
+      ar: 'أُوقف رمز الاستلام بعد محاولات خاطئة متكررة. مبلغ {{amount, money}} محفوظ، ويعود إلى محفظتك عند انتهاء مدة الرمز.',
+    },
     cashout_paid: {
       en: 'Your cash-out of {{amount, money}} has been paid.',
       ar: 'تم صرف سحبك بمبلغ {{amount, money}}.',

@@ -26,7 +26,7 @@ function CashOutDetail({ cashOut }: { cashOut: CashOut }): ReactNode {
   return (
     <>
       <RequestSummary amount={cashOut.amount} status={status} label={statusLabel(t, cashOut)} />
-      {pickupCode !== null && (
+      {pickupCode !== null && !cashOut.isPickupLocked && (
         <Card>
           <CounterCode label={t('funding.cashOut.pickupCode')} code={pickupCode} />
           <Text>{t('funding.cashOut.collectBy', { expiresAt })}</Text>
@@ -36,7 +36,7 @@ function CashOutDetail({ cashOut }: { cashOut: CashOut }): ReactNode {
       <Card icon={ListChecks} title={t('funding.progress')}>
         <Timeline steps={cashOutSteps(t, cashOut)} />
       </Card>
-      {method === 'cash' && isUnderWay(cashOut) && (
+      {method === 'cash' && isUnderWay(cashOut) && !cashOut.isPickupLocked && (
         <NearbyPartners kind="agent" title={t('funding.cashOut.where')} />
       )}
       <Card icon={METHOD_ICONS[method]} title={t(`funding.cashOut.${method}.name`)}>

@@ -59,13 +59,17 @@ export function isUnderWay({ status }: CashOut): boolean {
   return status === 'requested' || status === 'approved';
 }
 
-export function statusLabel(t: TFunction, { status, method }: CashOut): string | undefined {
+export function statusLabel(
+  t: TFunction,
+  { status, method, isPickupLocked }: CashOut,
+): string | undefined {
   if (status === 'requested') return t('funding.cashOut.inReview');
-  return status === 'approved' ? t(`funding.cashOut.${method}.approved`) : undefined;
+  if (status !== 'approved') return undefined;
+  return t(isPickupLocked ? 'funding.cashOut.locked' : `funding.cashOut.${method}.approved`);
 }
 
 export function cashOutSteps(t: TFunction, cashOut: CashOut): TimelineStep[] {
-  const { status, method, source, approvedAt, paidAt, refundedAt, reason } = cashOut;
+  const { status, method, source, approvedAt, expiresAt, paidAt, refundedAt, reason } = cashOut;
   const past = [doneStep(t('funding.cashOut.steps.requested'), cashOut.createdAt)];
   if (approvedAt) past.push(doneStep(t('funding.cashOut.steps.approved'), approvedAt));
   if (paidAt) past.push(doneStep(t(`funding.cashOut.${method}.paid`), paidAt));
@@ -85,6 +89,16 @@ export function cashOutSteps(t: TFunction, cashOut: CashOut): TimelineStep[] {
         { state: 'ahead', title: payOut },
       ];
     case 'approved':
+      if (cashOut.isPickupLocked && expiresAt)
+        return [
+          ...past,
+          { state: 'stopped', title: t('funding.cashOut.lockedStep') },
+          {
+            state: 'current',
+            title: t('funding.cashOut.lockedRefund'),
+            caption: formatWhen(expiresAt),
+          },
+        ];
       return [
         ...past,
         { state: 'current', title: payOut, caption: t(`funding.cashOut.${method}.payOutHelp`) },

@@ -219,14 +219,20 @@ describe('cash pickup', () => {
     expect(JSON.stringify(log)).not.toContain(pickupCode);
   });
 
-  it('gives staff five tries, even in parallel', async () => {
-    const { pickup } = await readyPickup();
+  it('gives staff five tries, even in parallel, then tells the owner once', async () => {
+    const { user, pickup } = await readyPickup();
+    expect(pickup.isPickupLocked).toBe(false);
     const wrong = { pickupCode: pickup.pickupCode === '00000000' ? '00000001' : '00000000' };
     const guesses = Array.from({ length: 8 }, () => staff(routes.handOver, pickup, wrong));
     expect(await tally(guesses)).toEqual({ wrong_pickup_code: 4, pickup_locked: 4 });
     expect(await outcome(staff(routes.handOver, pickup, pickup))).toMatchObject({
       code: 'pickup_locked',
     });
+    const { items } = await user.call(noticeRoutes.list);
+    expect(items.filter(({ kind }) => kind === 'cashout_locked')).toMatchObject([
+      { params: { amount: pickup.amount }, link: `/wallet/cashout/${pickup.id}` },
+    ]);
+    expect(await read(user, pickup)).toMatchObject({ status: 'approved', isPickupLocked: true });
     expect(await staff(routes.reject, pickup, REASON)).toMatchObject({ status: 'rejected' });
   });
 

@@ -3,7 +3,8 @@ import { PICKUP_CODE_LENGTH, PICKUP_MAX_TRIES } from '@lcs/contracts/rules/fundi
 import type { Context } from '../../context';
 import { audit } from '../../platform/audit';
 import { keyedHash, sameHash } from '../../platform/secrets';
-import { refundCashOut } from './lifecycle';
+import { notify } from '../notices/notify';
+import { cashOutLink, cashOutSignals, refundCashOut } from './lifecycle';
 import type { CashOutRow } from './tables';
 
 const EXPIRIES_AT_ONCE = 100;
@@ -13,6 +14,10 @@ export function pickupCodeOf({ config, clock }: Context, row: CashOutRow): strin
   if (row.status !== 'approved' || !row.expiresAt || row.expiresAt <= clock.now()) return null;
   const seed = Buffer.from(keyedHash(config, 'pickup', row.id), 'base64url').readBigUInt64BE();
   return String(seed % BigInt(10 ** PICKUP_CODE_LENGTH)).padStart(PICKUP_CODE_LENGTH, '0');
+}
+
+export function isPickupLocked({ wrongCodes }: CashOutRow): boolean {
+  return wrongCodes >= PICKUP_MAX_TRIES;
 }
 
 /** Tries take turns on the row's lock and are counted, so that staff cannot guess a code. */
@@ -32,7 +37,7 @@ export async function checkPickupCode(
       .executeTakeFirstOrThrow();
     const code = pickupCodeOf(context, row);
     if (!code) return new Refusal('conflict');
-    if (row.wrongCodes >= PICKUP_MAX_TRIES) return new Refusal('pickup_locked');
+    if (isPickupLocked(row)) return new Refusal('pickup_locked');
     if (sameHash(code, typedCode)) return undefined;
 
     const wrongCodes = row.wrongCodes + 1;
@@ -45,9 +50,16 @@ export async function checkPickupCode(
       details: { userId: row.userId },
     });
     const triesLeft = PICKUP_MAX_TRIES - wrongCodes;
-    return triesLeft > 0
-      ? new Refusal('wrong_pickup_code', { triesLeft })
-      : new Refusal('pickup_locked');
+    if (triesLeft > 0) return new Refusal('wrong_pickup_code', { triesLeft });
+
+    await context.bus.send(trx, cashOutSignals(row));
+    await notify(context, trx, {
+      userId: row.userId,
+      kind: 'cashout_locked',
+      params: { amount: row.amount },
+      link: cashOutLink(id),
+    });
+    return new Refusal('pickup_locked');
   });
   if (refusal) throw refusal;
 }

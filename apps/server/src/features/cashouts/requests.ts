@@ -11,12 +11,12 @@ import { newId } from '../../platform/ids';
 import { findUser, type UserRow } from '../accounts/users';
 import { pay } from '../wallet/pay';
 import { cashOutLink, cashOutSignals, refundCashOut, sourceAccount } from './lifecycle';
-import { pickupCodeOf } from './pickup';
+import { isPickupLocked, pickupCodeOf } from './pickup';
 import { saveIban } from './savedIbans';
 import type { CashOutRow } from './tables';
 
 type Request = BodyOf<typeof cashOutRoutes.request>;
-type OwnCashOut = CashOutRow & { pickupCode: string | null };
+type OwnCashOut = CashOutRow & { pickupCode: string | null; isPickupLocked: boolean };
 
 const REQUEST_LIMIT = { max: 60, perSec: 3600 };
 
@@ -63,6 +63,7 @@ export function addCashOutRequests(context: Context): void {
   const withCode = (row: CashOutRow): OwnCashOut => ({
     ...row,
     pickupCode: pickupCodeOf(context, row),
+    isPickupLocked: isPickupLocked(row),
   });
   const findOwn = (userId: string, id: string): Promise<OwnCashOut> =>
     cashOuts

@@ -3,7 +3,13 @@ import type { Generated, Selectable } from 'kysely';
 
 interface CashOutsTable extends Omit<
   CashOut,
-  'pickupCode' | 'createdAt' | 'approvedAt' | 'expiresAt' | 'paidAt' | 'refundedAt'
+  | 'pickupCode'
+  | 'isPickupLocked'
+  | 'createdAt'
+  | 'approvedAt'
+  | 'expiresAt'
+  | 'paidAt'
+  | 'refundedAt'
 > {
   wrongCodes: Generated<number>;
   createdAt: Date;
