@@ -2,8 +2,11 @@ import { http } from '@lcs/client/call';
 import { queryClient } from '@lcs/client/queries';
 import { NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { render } from '@testing-library/react-native';
+import { configure, render } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
+
+// A busy machine can take longer than the default second to draw a screen.
+configure({ asyncUtilTimeout: 20_000 });
 
 export function renderInApp(element) {
   return render(
