@@ -123,9 +123,10 @@ test('a cash pickup is paid with the code that only its owner sees, even offline
   const desk = await openCase(openConsole, '/cashouts', person);
   await decide(desk, 'Approve');
   // Only the list has seen the approval when the signal goes.
-  await expect(shown(app, 'Ready to collect')).toBeVisible();
+  const row = shown(app, /^Ready to collect$/);
+  await expect(row).toBeVisible();
   await app.context().setOffline(true);
-  await shown(app, 'Ready to collect').click();
+  await row.click();
   const slip = app.getByRole('group', { name: /^Pickup code/ });
   const code = (await slip.innerText()).replace(/\D/g, '');
   await app.context().setOffline(false);
