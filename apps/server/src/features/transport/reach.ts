@@ -22,22 +22,37 @@ export function blurred(end: 'pickup' | 'dropoff'): RawBuilder<Point> {
   return sql`json_build_object('lat', ${rounded(end, 'lat')}, 'lng', ${rounded(end, 'lng')})`;
 }
 
+type Place = Record<keyof Point, RawBuilder<number>>;
+
 // Range is measured to the blurred pickup too, or its edge would give the exact one away.
-const PICKUP = { lat: rounded('pickup', 'lat'), lng: rounded('pickup', 'lng') };
+const PICKUP: Place = { lat: rounded('pickup', 'lat'), lng: rounded('pickup', 'lng') };
+
+/** As subqueries, which are worked out once however many drivers are compared with them. */
+function pickupOf(tripId: string): Place {
+  const once = (degrees: RawBuilder<number>): RawBuilder<number> =>
+    sql`(select ${degrees} from trips where id = ${tripId})`;
+  return { lat: once(PICKUP.lat), lng: once(PICKUP.lng) };
+}
+
+function reachesDriver({ lat, lng }: Place): RawBuilder<SqlBool> {
+  return sql`(
+    drivers.user_id <> trips.rider_id
+    and not exists (
+      select from blocks where (blocker_id, blocked_id) in ((drivers.user_id, trips.rider_id), (trips.rider_id, drivers.user_id)))
+    and coalesce(
+      trips.asked_driver_id = drivers.user_id,
+      (drivers.lat - ${lat}) ^ 2 + ((drivers.lng - ${lng}) * cosd(drivers.lat)) ^ 2
+        < ${NEARBY_DEGREES ** 2}::float8))`;
+}
 
 /** For a query over `trips` and `drivers`: this driver is one that this request goes to. */
-export const REACHES_DRIVER: RawBuilder<SqlBool> = sql`(
-  drivers.user_id <> trips.rider_id
-  and not exists (
-    select from blocks where (blocker_id, blocked_id) in ((drivers.user_id, trips.rider_id), (trips.rider_id, drivers.user_id)))
-  and coalesce(
-    trips.asked_driver_id = drivers.user_id,
-    (drivers.lat - ${PICKUP.lat}) ^ 2 + ((drivers.lng - ${PICKUP.lng}) * cosd(drivers.lat)) ^ 2
-      < ${NEARBY_DEGREES ** 2}::float8))`;
+export const REACHES_DRIVER = reachesDriver(PICKUP);
 
-/** Wider than `REACHES_DRIVER`, but an index can answer it: a band of latitude round the pickup. */
-const MAY_REACH_DRIVER = sql<SqlBool>`(drivers.user_id = trips.asked_driver_id
-  or drivers.lat between ${PICKUP.lat} - ${NEARBY_DEGREES} and ${PICKUP.lat} + ${NEARBY_DEGREES})`;
+/** Wider than `reachesDriver`, but an index can answer it: a band of latitude round the pickup. */
+function mayReachDriver({ lat }: Place): RawBuilder<SqlBool> {
+  return sql`(drivers.user_id = trips.asked_driver_id
+    or drivers.lat between ${lat} - ${NEARBY_DEGREES} and ${lat} + ${NEARBY_DEGREES})`;
+}
 
 /** For a query over `drivers`. A private trip takes every seat, and a public one takes one. */
 export function hasRoomFor(mode: Expression<Trip['mode']>): RawBuilder<SqlBool> {
@@ -56,13 +71,14 @@ export async function tellNearbyDrivers(
   id: string,
   isOpen: boolean,
 ): Promise<void> {
+  const pickup = pickupOf(id);
   const nearby = await trx
     .selectFrom(['trips', 'drivers'])
     .select('drivers.userId')
     .where('trips.id', '=', id)
     .where('onlineUntil', '>', clock.now())
-    .where(MAY_REACH_DRIVER)
-    .where(REACHES_DRIVER)
+    .where(mayReachDriver(pickup))
+    .where(reachesDriver(pickup))
     .$if(isOpen, (all) => all.where(FITS_VEHICLE))
     .execute();
   await bus.send(
