@@ -59,6 +59,15 @@ it('names every missing setting at once', () => {
   );
 });
 
+it('starts several processes at once on a new database', async () => {
+  const config = servingConfig({ ...env, DATABASE_URL: await newDatabase() });
+  // Migrated first, so that they reach the making of the job queues together.
+  await (await createServer(config, { runsJobs: false })).close();
+  const starts = await Promise.allSettled([1, 2, 3, 4].map(() => createServer(config)));
+  await Promise.all(starts.map((start) => start.value?.close()));
+  expect(starts.flatMap((start) => start.reason?.message ?? [])).toEqual([]);
+});
+
 it('keeps the stand-in and production off one another’s databases, and refuses another secret', async () => {
   const standIn = (DATABASE_URL) =>
     createServer(standInConfig({ DATABASE_URL }), { runsJobs: false });

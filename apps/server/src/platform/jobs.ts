@@ -3,6 +3,7 @@ import { CompiledQuery } from 'kysely';
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Db } from './database/tables';
+import { isDeadlock } from './database/queries';
 import { isOutage } from './outage';
 import type { Bus } from './realtime/bus';
 
@@ -127,7 +128,8 @@ export class Jobs {
         return await this.store.executeSql(text, values);
       } catch (error) {
         if (this.isStopping) return undefined;
-        if (!isOutage(error)) throw error;
+        // Processes that start together can deadlock while making the queues' tables.
+        if (!isOutage(error) && !isDeadlock(error)) throw error;
         await delay(OUTAGE_RETRY_MS);
       }
     }

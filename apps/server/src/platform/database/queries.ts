@@ -79,9 +79,12 @@ export async function lockName(trx: Db, name: string): Promise<void> {
   await sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(trx);
 }
 
-export function isUniqueViolation(error: unknown): boolean {
-  return error instanceof Error && 'code' in error && error.code === '23505';
+function hasSqlState(state: string): (error: unknown) => boolean {
+  return (error) => error instanceof Error && 'code' in error && error.code === state;
 }
+
+export const isUniqueViolation = hasSqlState('23505');
+export const isDeadlock = hasSqlState('40P01');
 
 /** Many rows as one array per column, in the order of `columnTypes`: a few values however many rows. */
 export function unnest<Row>(
