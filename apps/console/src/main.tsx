@@ -11,10 +11,13 @@ import { queryClient } from '@lcs/client/queries';
 import { startTranslations } from '@lcs/client/translations';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { createRoot } from 'react-dom/client';
+import { z } from 'zod';
 import { STRINGS } from './i18n/index';
 import { App } from './shell/App';
 import { useAppearance } from './shell/appearance';
 
+// The page's security policy forbids the code that zod would otherwise compile.
+z.config({ jitless: true });
 startTranslations(STRINGS, useAppearance.getState().language);
 
 createRoot(document.getElementById('root') as HTMLElement).render(
