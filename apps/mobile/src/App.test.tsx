@@ -8,7 +8,7 @@ import * as SecureStore from 'expo-secure-store';
 import * as SplashScreen from 'expo-splash-screen';
 import { Linking, ScrollView } from 'react-native';
 import { toast } from 'sonner-native';
-import { useEmailLink } from './api/accounts/signIn';
+import { useEmailLink } from './api/identity/signIn';
 import { App } from './App';
 import { usePreferences } from './context/preferences';
 import { forgetSession, rememberUser, signIn } from './context/session';

@@ -5,7 +5,7 @@ import { Refusal } from '@lcs/contracts/refusal';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
 import { Platform } from 'react-native';
-import { verifyCode } from '../api/accounts/signIn';
+import { verifyCode } from '../api/identity/signIn';
 import { restoreQueryCache } from '../storage/queryCache';
 import { savedStore, savedStoresLoaded } from '../storage/savedStore';
 import { answerCalls } from '../testing/render';

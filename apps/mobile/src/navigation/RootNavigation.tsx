@@ -1,3 +1,4 @@
+import { LINK_ROOT } from '@lcs/contracts/links';
 import {
   createStaticNavigation,
   DefaultTheme,
@@ -8,7 +9,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { serverOrigin } from '../config/server';
 import { useTheme } from '../theme/theme';
-import { LINK_ROOT } from './linkRoot';
 import { RootStack } from './stack';
 import { useReminderTaps } from './useReminderTaps';
 

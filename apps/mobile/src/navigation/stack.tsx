@@ -1,3 +1,4 @@
+import { links } from '@lcs/contracts/links';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { StaticParamList } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
@@ -36,10 +37,10 @@ const Tabs = createBottomTabNavigator({
   screenLayout: ({ children }) => <ScreenGuard>{children}</ScreenGuard>,
   screenOptions: { headerShown: false },
   screens: {
-    Home: { screen: HomeScreen, linking: '' },
-    Jobs: { screen: JobsScreen, linking: 'jobs' },
-    Market: { screen: MarketScreen, linking: 'market' },
-    Wallet: { screen: WalletScreen, linking: 'wallet' },
+    Home: { screen: HomeScreen, linking: links.home.pattern },
+    Jobs: { screen: JobsScreen, linking: links.jobs.pattern },
+    Market: { screen: MarketScreen, linking: links.market.pattern },
+    Wallet: { screen: WalletScreen, linking: links.wallet.pattern },
   },
 });
 
@@ -53,7 +54,10 @@ export const RootStack = createNativeStackNavigator({
   groups: {
     SignedOut: {
       if: during('signedOut'),
-      screens: { SignIn: { screen: SignInScreen, linking: 'sign-in' }, Code: CodeScreen },
+      screens: {
+        SignIn: { screen: SignInScreen, linking: links.signIn.pattern },
+        Code: CodeScreen,
+      },
     },
     NeedsProfile: { if: during('needsProfile'), screens: { ProfileSetup: ProfileSetupScreen } },
     Closing: { if: during('closing'), screens: closingScreens },
@@ -78,7 +82,7 @@ export const RootStack = createNativeStackNavigator({
         ...securityScreens,
         ...fundingScreens,
         ...ambulanceScreens,
-        Notices: { screen: NoticesScreen, linking: 'notices' },
+        Notices: { screen: NoticesScreen, linking: links.notices.pattern },
       },
     },
     Open: { screens: worshipOpenScreens },

@@ -1,4 +1,4 @@
-import { LINK_ROOT } from '../navigation/linkRoot';
+import { LINK_ROOT } from '@lcs/contracts/links';
 
 /** Long enough for the first screen's own requests to have the connection to themselves. */
 const AFTER_FIRST_PAINT_MS = 4000;

@@ -5,7 +5,7 @@ import { contactRoutes } from '@lcs/contracts/api/contact';
 import { sessionRoutes, type Session } from '@lcs/contracts/api/sessions';
 import type { PinFields } from '@lcs/contracts/fields';
 import { rememberUser } from '../../context/session';
-import type { Destination } from '../accounts/signIn';
+import type { Destination } from '../identity/signIn';
 import { refreshAndRethrow } from './pin';
 
 type CodeAnswer = PinFields & { id: string; code: string };

@@ -26,7 +26,7 @@ const REQUESTS_EVERY_MS = 20_000;
 
 /**
  * `isOn` is whether the driver wants requests; the server's `online` also needs a recent word from
- * the phone. `hasDriven` outlasts the `driver` label, which posting a job replaces.
+ * the phone. `hasDriven` outlasts the `driver` label, which offering a job replaces.
  */
 export const useDriving = savedStore('user', 'driving', { isOn: false, hasDriven: false });
 

@@ -1,6 +1,6 @@
 import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
-import type { Mushaf } from '../../screens/quran/mushaf.model';
+import type { Mushaf } from './mushaf';
 
 /**
  * Null when the app was built without the text. The JSON is installed with the app as a file, like

@@ -1,4 +1,4 @@
-import type { Mushaf } from '../../screens/quran/mushaf.model';
+import type { Mushaf } from './mushaf';
 
 export async function readMushaf(): Promise<Mushaf | null> {
   return require('../../../assets/scripture/mushaf.json') as Mushaf | null;

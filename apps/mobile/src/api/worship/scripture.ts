@@ -3,7 +3,7 @@ import type { Phrase } from '@lcs/contracts/messages/phrase';
 import { Refusal } from '@lcs/contracts/refusal';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { loadAsync } from 'expo-font';
-import type { Mushaf } from '../../screens/quran/mushaf.model';
+import type { Mushaf } from './mushaf';
 
 export const MUSHAF_FONT = 'mushaf';
 export const ADHKAR_FONT = 'adhkar';

@@ -1,4 +1,5 @@
 import type { Visibility } from '@lcs/contracts/api/content';
+import { links } from '@lcs/contracts/links';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOpenLink } from '../../hooks/useOpenLink';
@@ -15,7 +16,7 @@ export function VisibilityBanner({ visibility }: { visibility: Visibility }): Re
     <Banner
       tone="red"
       text={text}
-      action={{ label: t('common.details'), onPress: () => openLink('/settings/decisions') }}
+      action={{ label: t('common.details'), onPress: () => openLink(links.decisions()) }}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { personName } from '@lcs/client/format';
 import { SIZE } from '@lcs/client/tokens';
 import type { Person } from '@lcs/contracts/fields';
+import { links } from '@lcs/contracts/links';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useOpenLink } from '../../hooks/useOpenLink';
@@ -26,7 +27,7 @@ export function AuthorLine({ author, meta, children }: Props): ReactNode {
   const name = personName(author);
   return (
     <SplitRow leastWidth={LEAST_WIDTH} end={<Row>{children}</Row>}>
-      <Touchable onPress={() => openLink(`/people/${author.id}`)} style={styles.opener}>
+      <Touchable onPress={() => openLink(links.person(author.id))} style={styles.opener}>
         <Row>
           <Avatar name={name} size={AVATAR_SIZE} />
           <Stack gap="none" fill>

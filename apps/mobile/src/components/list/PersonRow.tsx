@@ -1,5 +1,6 @@
 import { personName } from '@lcs/client/format';
 import type { Person } from '@lcs/contracts/fields';
+import { links } from '@lcs/contracts/links';
 import type { ReactNode } from 'react';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { Avatar } from '../common/Avatar';
@@ -19,7 +20,7 @@ export function PersonRow({
       title={name}
       meta={meta}
       trailing={trailing}
-      onPress={() => openLink(`/people/${person.id}`)}
+      onPress={() => openLink(links.person(person.id))}
     />
   );
 }

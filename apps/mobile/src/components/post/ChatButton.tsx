@@ -1,3 +1,4 @@
+import { links } from '@lcs/contracts/links';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 import { useOpenLink } from '../../hooks/useOpenLink';
@@ -10,6 +11,6 @@ export function ChatButton({
 }: Omit<ButtonProps, 'onPress'> & { userId: string }): ReactNode {
   const openLink = useOpenLink();
   return (
-    <Button icon={MessageCircle} onPress={() => openLink(`/chats/with/${userId}`)} {...button} />
+    <Button icon={MessageCircle} onPress={() => openLink(links.chatWith(userId))} {...button} />
   );
 }

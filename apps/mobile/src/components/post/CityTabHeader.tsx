@@ -1,4 +1,5 @@
 import type { Binding } from '@lcs/client/form';
+import type { AppLink } from '@lcs/contracts/links';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactNode } from 'react';
 import { useOpenLink } from '../../hooks/useOpenLink';
@@ -11,7 +12,7 @@ import { Row } from '../layout/Stack';
 interface Props {
   title: string;
   /** Leads to the user's own posts. */
-  mine: { label: string; path: string };
+  mine: { label: string; path: AppLink };
   search: Binding<string> & { label: string };
   /** The filters. */
   children: ReactNode;

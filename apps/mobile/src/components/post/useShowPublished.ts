@@ -1,4 +1,5 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
+import { replaceWith } from '../../utils/stackActions';
 
 /** Swaps a form for what it has just published, so that going back skips the form. */
 export function useShowPublished(
@@ -6,6 +7,6 @@ export function useShowPublished(
 ): (post: { id: string }) => void {
   const navigation = useNavigation();
   return ({ id }) => {
-    if (navigation.isFocused()) navigation.dispatch(StackActions.replace(screen, { id }));
+    if (navigation.isFocused()) navigation.dispatch(replaceWith(screen, { id }));
   };
 }

@@ -3,6 +3,7 @@ import { keepSocketOpen } from '@lcs/client/socket';
 import { noticeText } from '@lcs/client/translations';
 import { accountRoutes } from '@lcs/contracts/api/accounts';
 import type { Notice } from '@lcs/contracts/api/notices';
+import { receivedLink } from '@lcs/contracts/links';
 import { accountsMessages } from '@lcs/contracts/messages/accounts';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { toast } from 'sonner-native';
@@ -22,7 +23,7 @@ export function AccountLive(): ReactNode {
     void refresh('/notices', '/me');
     // A warning that someone is in the account must not be switched off with the likes.
     if (usePreferences.getState().showsToasts || notice.kind in accountsMessages.notices)
-      toast(noticeText(notice), { onPress: () => link && openLink(link) });
+      toast(noticeText(notice), { onPress: () => link && openLink(receivedLink(link)) });
   });
 
   useEffect(() => (token ? keepSocketOpen(token) : undefined), [token]);

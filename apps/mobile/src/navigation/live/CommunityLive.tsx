@@ -1,6 +1,7 @@
 import { personName } from '@lcs/client/format';
 import { onConnected, useServerEvent } from '@lcs/client/socket';
 import { messageArrived, roomChanged } from '@lcs/contracts/api/chats';
+import { links } from '@lcs/contracts/links';
 import { onlineManager } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,7 +28,7 @@ export function CommunityLive(): ReactNode {
     if (sender.id === me.id || giftId || !usePreferences.getState().showsToasts) return;
     toast(t('chats.newMessage', { name: personName(sender) }), {
       id: roomId,
-      onPress: () => openLink(`/chats/${roomId}`),
+      onPress: () => openLink(links.chat(roomId)),
     });
   });
   useServerEvent(roomChanged, ({ roomId }) => {

@@ -2,6 +2,7 @@ import { refresh } from '@lcs/client/queries';
 import { useServerEvent } from '@lcs/client/socket';
 import { driverRoutes, rideRequestsChanged } from '@lcs/contracts/api/drivers';
 import { tripUpdated } from '@lcs/contracts/api/trips';
+import { links } from '@lcs/contracts/links';
 import type { Point } from '@lcs/contracts/rules/geography';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -46,7 +47,7 @@ export function MobilityLive(): ReactNode {
   useServerEvent(tripUpdated, showTrip);
   useServerEvent(rideRequestsChanged, ({ isOpen }) => {
     void refresh(driverRoutes.requests.path);
-    if (isOpen) toast(t('transport.newRequest'), { onPress: () => openLink('/transport/driver') });
+    if (isOpen) toast(t('transport.newRequest'), { onPress: () => openLink(links.driver()) });
   });
   useEffect(
     () =>

@@ -2,7 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { closePinRequest, usePinRequest } from '../../api/security/askPin';
 import { Sheet } from '../../components/common/Sheet';
 import { Text } from '../../components/common/Text';
-import { PinPrompt } from '../../screens/security/PinPrompt';
+import { PinPrompt } from '../../components/identity/PinPrompt';
 
 const dismiss = (): void => closePinRequest(false);
 

@@ -1,3 +1,4 @@
+import { links } from '@lcs/contracts/links';
 import { ApplicantsScreen } from '../../screens/jobs/ApplicantsScreen';
 import { JobDetailScreen } from '../../screens/jobs/JobDetailScreen';
 import { MyJobsScreen } from '../../screens/jobs/MyJobsScreen';
@@ -11,16 +12,16 @@ import { ProjectDetailScreen } from '../../screens/projects/ProjectDetailScreen'
 import { MyProjectsScreen, ProjectsScreen } from '../../screens/projects/ProjectsScreen';
 
 export const commerceScreens = {
-  NewJob: { screen: NewJobScreen, linking: 'jobs/new' },
-  MyJobs: { screen: MyJobsScreen, linking: 'jobs/mine' },
-  JobDetail: { screen: JobDetailScreen, linking: 'jobs/:id' },
-  JobApplicants: { screen: ApplicantsScreen, linking: 'jobs/:id/applicants' },
-  NewListing: { screen: NewListingScreen, linking: 'market/new' },
-  MyListings: { screen: MyListingsScreen, linking: 'market/mine' },
-  ListingDetail: { screen: ListingDetailScreen, linking: 'market/:id' },
-  Projects: { screen: ProjectsScreen, linking: 'projects' },
-  NewProject: { screen: NewProjectScreen, linking: 'projects/new' },
-  MyProjects: { screen: MyProjectsScreen, linking: 'projects/mine' },
-  Holdings: { screen: HoldingsScreen, linking: 'projects/holdings' },
-  ProjectDetail: { screen: ProjectDetailScreen, linking: 'projects/:id' },
+  NewJob: { screen: NewJobScreen, linking: links.newJob.pattern },
+  MyJobs: { screen: MyJobsScreen, linking: links.myJobs.pattern },
+  JobDetail: { screen: JobDetailScreen, linking: links.job.pattern },
+  JobApplicants: { screen: ApplicantsScreen, linking: links.jobApplicants.pattern },
+  NewListing: { screen: NewListingScreen, linking: links.newListing.pattern },
+  MyListings: { screen: MyListingsScreen, linking: links.myListings.pattern },
+  ListingDetail: { screen: ListingDetailScreen, linking: links.listing.pattern },
+  Projects: { screen: ProjectsScreen, linking: links.projects.pattern },
+  NewProject: { screen: NewProjectScreen, linking: links.newProject.pattern },
+  MyProjects: { screen: MyProjectsScreen, linking: links.myProjects.pattern },
+  Holdings: { screen: HoldingsScreen, linking: links.holdings.pattern },
+  ProjectDetail: { screen: ProjectDetailScreen, linking: links.project.pattern },
 };

@@ -1,3 +1,4 @@
+import { links } from '@lcs/contracts/links';
 import { GroupScreen } from '../../screens/activities/GroupScreen';
 import { GroupsScreen } from '../../screens/activities/GroupsScreen';
 import { NewEventScreen } from '../../screens/activities/NewEventScreen';
@@ -10,14 +11,14 @@ import { PollScreen } from '../../screens/polls/PollScreen';
 import { PollsScreen } from '../../screens/polls/PollsScreen';
 
 export const communityScreens = {
-  Chats: { screen: ChatsScreen, linking: 'chats' },
-  ChatRoom: { screen: RoomScreen, linking: 'chats/:id' },
-  ChatWith: { screen: ChatWithScreen, linking: 'chats/with/:userId' },
-  Activities: { screen: GroupsScreen, linking: 'activities' },
-  NewActivityGroup: { screen: NewGroupScreen, linking: 'activities/new' },
-  ActivityGroup: { screen: GroupScreen, linking: 'activities/:id' },
-  NewActivityEvent: { screen: NewEventScreen, linking: 'activities/:id/events/new' },
-  Polls: { screen: PollsScreen, linking: 'polls' },
-  NewPoll: { screen: NewPollScreen, linking: 'polls/new' },
-  Poll: { screen: PollScreen, linking: 'polls/:id' },
+  Chats: { screen: ChatsScreen, linking: links.chats.pattern },
+  ChatRoom: { screen: RoomScreen, linking: links.chat.pattern },
+  ChatWith: { screen: ChatWithScreen, linking: links.chatWith.pattern },
+  Activities: { screen: GroupsScreen, linking: links.activities.pattern },
+  NewActivityGroup: { screen: NewGroupScreen, linking: links.newActivityGroup.pattern },
+  ActivityGroup: { screen: GroupScreen, linking: links.activityGroup.pattern },
+  NewActivityEvent: { screen: NewEventScreen, linking: links.newActivityEvent.pattern },
+  Polls: { screen: PollsScreen, linking: links.polls.pattern },
+  NewPoll: { screen: NewPollScreen, linking: links.newPoll.pattern },
+  Poll: { screen: PollScreen, linking: links.poll.pattern },
 };

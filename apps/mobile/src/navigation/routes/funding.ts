@@ -1,3 +1,4 @@
+import { links } from '@lcs/contracts/links';
 import { CashOutDetailScreen } from '../../screens/cashouts/CashOutDetailScreen';
 import { CashOutHistoryScreen } from '../../screens/cashouts/CashOutHistoryScreen';
 import { CashOutScreen } from '../../screens/cashouts/CashOutScreen';
@@ -8,12 +9,12 @@ import { TopUpDetailScreen } from '../../screens/topups/TopUpDetailScreen';
 import { TopUpScreen } from '../../screens/topups/TopUpScreen';
 
 export const fundingScreens = {
-  TopUp: { screen: TopUpScreen, linking: 'wallet/topup' },
-  TopUpDetail: { screen: TopUpDetailScreen, linking: 'wallet/topup/:id' },
-  WalletPartners: { screen: PartnersScreen, linking: 'wallet/partners' },
-  CashOut: { screen: CashOutScreen, linking: 'wallet/cashout' },
-  CashOutDetail: { screen: CashOutDetailScreen, linking: 'wallet/cashout/:id' },
-  CashOutHistory: { screen: CashOutHistoryScreen, linking: 'wallet/cashouts' },
-  Gifts: { screen: GiftsScreen, linking: 'wallet/gifts' },
-  GiftDetail: { screen: GiftDetailScreen, linking: 'wallet/gifts/:id' },
+  TopUp: { screen: TopUpScreen, linking: links.newTopUp.pattern },
+  TopUpDetail: { screen: TopUpDetailScreen, linking: links.topUp.pattern },
+  WalletPartners: { screen: PartnersScreen, linking: links.partners.pattern },
+  CashOut: { screen: CashOutScreen, linking: links.newCashOut.pattern },
+  CashOutDetail: { screen: CashOutDetailScreen, linking: links.cashOut.pattern },
+  CashOutHistory: { screen: CashOutHistoryScreen, linking: links.cashOuts.pattern },
+  Gifts: { screen: GiftsScreen, linking: links.gifts.pattern },
+  GiftDetail: { screen: GiftDetailScreen, linking: links.gift.pattern },
 };

@@ -1,3 +1,4 @@
+import { links } from '@lcs/contracts/links';
 import { AmbulanceScreen } from '../../screens/ambulance/AmbulanceScreen';
 import { DriverScreen, VehicleScreen } from '../../screens/transport/DriverScreen';
 import { PublicLinesScreen } from '../../screens/transport/PublicLinesScreen';
@@ -6,12 +7,14 @@ import { TransportScreen } from '../../screens/transport/TransportScreen';
 import { TripScreen } from '../../screens/transport/TripScreen';
 
 export const mobilityScreens = {
-  Transport: { screen: TransportScreen, linking: 'transport' },
-  Trip: { screen: TripScreen, linking: 'transport/trips/:id' },
-  PublicLines: { screen: PublicLinesScreen, linking: 'transport/lines' },
-  Driver: { screen: DriverScreen, linking: 'transport/driver' },
-  Vehicle: { screen: VehicleScreen, linking: 'transport/driver/vehicle' },
-  SeatPrices: { screen: SeatPricesScreen, linking: 'transport/driver/prices' },
+  Transport: { screen: TransportScreen, linking: links.transport.pattern },
+  Trip: { screen: TripScreen, linking: links.trip.pattern },
+  PublicLines: { screen: PublicLinesScreen, linking: links.publicLines.pattern },
+  Driver: { screen: DriverScreen, linking: links.driver.pattern },
+  Vehicle: { screen: VehicleScreen, linking: links.vehicle.pattern },
+  SeatPrices: { screen: SeatPricesScreen, linking: links.seatPrices.pattern },
 };
 
-export const ambulanceScreens = { Ambulance: { screen: AmbulanceScreen, linking: 'ambulance' } };
+export const ambulanceScreens = {
+  Ambulance: { screen: AmbulanceScreen, linking: links.ambulance.pattern },
+};

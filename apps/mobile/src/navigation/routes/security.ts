@@ -1,3 +1,4 @@
+import { links } from '@lcs/contracts/links';
 import { ChangePinScreen } from '../../screens/security/ChangePinScreen';
 import { ChangePhoneScreen, LinkEmailScreen } from '../../screens/security/contactScreens';
 import { ResetPinScreen } from '../../screens/security/ResetPinScreen';
@@ -6,11 +7,11 @@ import { SessionsScreen } from '../../screens/security/SessionsScreen';
 import { UnfreezeScreen } from '../../screens/security/UnfreezeScreen';
 
 export const securityScreens = {
-  SecurityHub: { screen: SecurityHubScreen, linking: 'settings/security' },
-  ChangePin: { screen: ChangePinScreen, linking: 'settings/security/pin' },
-  ResetPin: { screen: ResetPinScreen, linking: 'settings/security/reset' },
-  Unfreeze: { screen: UnfreezeScreen, linking: 'settings/security/unfreeze' },
-  ChangePhone: { screen: ChangePhoneScreen, linking: 'settings/security/phone' },
-  LinkEmail: { screen: LinkEmailScreen, linking: 'settings/security/email' },
-  Sessions: { screen: SessionsScreen, linking: 'settings/sessions' },
+  SecurityHub: { screen: SecurityHubScreen, linking: links.security.pattern },
+  ChangePin: { screen: ChangePinScreen, linking: links.changePin.pattern },
+  ResetPin: { screen: ResetPinScreen, linking: links.resetPin.pattern },
+  Unfreeze: { screen: UnfreezeScreen, linking: links.unfreeze.pattern },
+  ChangePhone: { screen: ChangePhoneScreen, linking: links.changePhone.pattern },
+  LinkEmail: { screen: LinkEmailScreen, linking: links.linkEmail.pattern },
+  Sessions: { screen: SessionsScreen, linking: links.sessions.pattern },
 };

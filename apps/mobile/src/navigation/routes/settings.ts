@@ -1,3 +1,4 @@
+import { links } from '@lcs/contracts/links';
 import { ClosingScreen } from '../../screens/settings/ClosingScreen';
 import { CreditsScreen } from '../../screens/settings/CreditsScreen';
 import { EditProfileScreen } from '../../screens/settings/EditProfileScreen';
@@ -7,12 +8,12 @@ import { SettingsScreen } from '../../screens/settings/SettingsScreen';
 import { VerificationScreen } from '../../screens/verification/VerificationScreen';
 
 export const settingsScreens = {
-  Settings: { screen: SettingsScreen, linking: 'settings' },
-  EditProfile: { screen: EditProfileScreen, linking: 'settings/profile' },
-  Verification: { screen: VerificationScreen, linking: 'wallet/verification' },
-  Notifications: { screen: NotificationsScreen, linking: 'settings/notifications' },
-  Privacy: { screen: PrivacyScreen, linking: 'settings/privacy' },
-  Credits: { screen: CreditsScreen, linking: 'settings/credits' },
+  Settings: { screen: SettingsScreen, linking: links.settings.pattern },
+  EditProfile: { screen: EditProfileScreen, linking: links.editProfile.pattern },
+  Verification: { screen: VerificationScreen, linking: links.verification.pattern },
+  Notifications: { screen: NotificationsScreen, linking: links.notificationSettings.pattern },
+  Privacy: { screen: PrivacyScreen, linking: links.privacy.pattern },
+  Credits: { screen: CreditsScreen, linking: links.credits.pattern },
 };
 
 export const closingScreens = { Closing: ClosingScreen };

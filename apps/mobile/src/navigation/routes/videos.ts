@@ -1,12 +1,13 @@
+import { links } from '@lcs/contracts/links';
 import { CreatorScreen } from '../../screens/videos/CreatorScreen';
 import { ExploreScreen } from '../../screens/videos/ExploreScreen';
 import { FeedScreen, LinkedVideoScreen } from '../../screens/videos/FeedScreen';
 import { MyVideosScreen } from '../../screens/videos/MyVideosScreen';
 
 export const videosScreens = {
-  VideoFeed: { screen: FeedScreen, linking: 'videos' },
-  ExploreVideos: { screen: ExploreScreen, linking: 'videos/explore' },
-  MyVideos: { screen: MyVideosScreen, linking: 'videos/mine' },
-  LinkedVideo: { screen: LinkedVideoScreen, linking: 'videos/:id' },
-  Creator: { screen: CreatorScreen, linking: 'creators/:id' },
+  VideoFeed: { screen: FeedScreen, linking: links.videos.pattern },
+  ExploreVideos: { screen: ExploreScreen, linking: links.exploreVideos.pattern },
+  MyVideos: { screen: MyVideosScreen, linking: links.myVideos.pattern },
+  LinkedVideo: { screen: LinkedVideoScreen, linking: links.video.pattern },
+  Creator: { screen: CreatorScreen, linking: links.creator.pattern },
 };

@@ -1,3 +1,4 @@
+import { links } from '@lcs/contracts/links';
 import { AskScreen } from '../../screens/wallet/AskScreen';
 import { HistoryScreen } from '../../screens/wallet/HistoryScreen';
 import { ObjectionScreen, ReportMistakeScreen } from '../../screens/wallet/mistakeScreens';
@@ -8,18 +9,18 @@ import { StatementScreen } from '../../screens/wallet/StatementScreen';
 import { TransferScreen } from '../../screens/wallet/TransferScreen';
 
 export const walletScreens = {
-  WalletTransfer: { screen: TransferScreen, linking: 'wallet/transfer' },
-  WalletReceive: { screen: ReceiveScreen, linking: 'wallet/receive' },
-  WalletHistory: { screen: HistoryScreen, linking: 'wallet/history' },
-  WalletStatement: { screen: StatementScreen, linking: 'wallet/statement' },
+  WalletTransfer: { screen: TransferScreen, linking: links.transfer.pattern },
+  WalletReceive: { screen: ReceiveScreen, linking: links.receive.pattern },
+  WalletHistory: { screen: HistoryScreen, linking: links.history.pattern },
+  WalletStatement: { screen: StatementScreen, linking: links.statement.pattern },
   WalletReceipt: {
     screen: ReceiptScreen,
-    linking: 'wallet/receipt/:id',
+    linking: links.receipt.pattern,
     // A receipt that leads to another stays beneath it, for the back button.
     getId: ({ params }: { params?: { id?: string } }): string | undefined => params?.id,
   },
-  ReportMistake: { screen: ReportMistakeScreen, linking: 'wallet/receipt/:id/report' },
-  ObjectToMistake: { screen: ObjectionScreen, linking: 'wallet/receipt/:id/object' },
-  PaymentRequests: { screen: RequestsScreen, linking: 'wallet/requests' },
-  AskForMoney: { screen: AskScreen, linking: 'wallet/requests/new' },
+  ReportMistake: { screen: ReportMistakeScreen, linking: links.reportMistake.pattern },
+  ObjectToMistake: { screen: ObjectionScreen, linking: links.objectToMistake.pattern },
+  PaymentRequests: { screen: RequestsScreen, linking: links.paymentRequests.pattern },
+  AskForMoney: { screen: AskScreen, linking: links.askForMoney.pattern },
 };

@@ -1,14 +1,15 @@
+import { links } from '@lcs/contracts/links';
 import { AdhkarScreen } from '../../screens/adhkar/AdhkarScreen';
 import { QuranPageScreen } from '../../screens/quran/QuranPageScreen';
 import { QuranScreen } from '../../screens/quran/QuranScreen';
 
 export const worshipOpenScreens = {
-  Quran: { screen: QuranScreen, linking: 'quran' },
+  Quran: { screen: QuranScreen, linking: links.quran.pattern },
   // iOS's swipe back would fight with turning pages.
   QuranPage: {
     screen: QuranPageScreen,
-    linking: 'quran/:page',
+    linking: links.quranPage.pattern,
     options: { gestureEnabled: false },
   },
-  Adhkar: { screen: AdhkarScreen, linking: 'adhkar' },
+  Adhkar: { screen: AdhkarScreen, linking: links.adhkar.pattern },
 };

@@ -1,5 +1,6 @@
 import { formatDate, formatTime, metaLine } from '@lcs/client/format';
 import type { Group, GroupEvent } from '@lcs/contracts/api/activities';
+import { links } from '@lcs/contracts/links';
 import type { StaticScreenProps } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -89,7 +90,7 @@ function Membership({ group: { id, isMember } }: { group: Group }): ReactNode {
         icon={MessagesSquare}
         label={t('activities.room')}
         style={{ flexGrow: 1 }}
-        onPress={() => openLink(`/chats/${id}`)}
+        onPress={() => openLink(links.chat(id))}
       />
       <Button
         kind="secondary"
@@ -141,7 +142,7 @@ export function GroupScreen({ route }: StaticScreenProps<{ id: string }>): React
 
   const add = {
     label: t('activities.newEvent'),
-    onPress: () => openLink(`/activities/${id}/events/new`),
+    onPress: () => openLink(links.newActivityEvent(id)),
   };
   return (
     <ListScreen

@@ -1,5 +1,6 @@
 import type { Interest } from '@lcs/contracts/api/accounts';
 import type { Group } from '@lcs/contracts/api/activities';
+import { links } from '@lcs/contracts/links';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,7 +25,7 @@ function GroupRow({ group }: { group: Group }): ReactNode {
       title={group.name}
       meta={groupFacts(t, group)}
       trailing={group.visibility === 'live' ? joined : <StatusTag status={group.visibility} />}
-      onPress={() => openLink(`/activities/${group.id}`)}
+      onPress={() => openLink(links.activityGroup(group.id))}
     />
   );
 }
@@ -34,7 +35,10 @@ export function GroupsScreen(): ReactNode {
   const openLink = useOpenLink();
   const [interest, setInterest] = useState<Interest>();
   const options = [{ value: undefined, label: t('common.all') }, ...useInterestOptions()];
-  const add = { label: t('activities.newGroup'), onPress: () => openLink('/activities/new') };
+  const add = {
+    label: t('activities.newGroup'),
+    onPress: () => openLink(links.newActivityGroup()),
+  };
   return (
     <ListScreen
       title={t('home.sections.Activities')}

@@ -1,5 +1,5 @@
 import { activityRoutes } from '@lcs/contracts/api/activities';
-import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +9,7 @@ import { SubmitButton } from '../../components/forms/SubmitButton';
 import { TextField } from '../../components/forms/TextField';
 import { Screen } from '../../components/layout/Screen';
 import { useDraftForm } from '../../hooks/useDraftForm';
+import { backTo } from '../../utils/stackActions';
 
 export function NewEventScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
   const { t } = useTranslation();
@@ -19,7 +20,7 @@ export function NewEventScreen({ route }: StaticScreenProps<{ id: string }>): Re
     initial: { title: '', startsAt: '', place: '' },
     async onSubmit(body) {
       await createEvent(id, body);
-      navigation.dispatch(StackActions.popTo('ActivityGroup', { id }));
+      navigation.dispatch(backTo('ActivityGroup', { id }));
     },
   });
   return (

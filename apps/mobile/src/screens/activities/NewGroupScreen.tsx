@@ -1,6 +1,6 @@
 import type { Interest } from '@lcs/contracts/api/accounts';
 import { activityRoutes } from '@lcs/contracts/api/activities';
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createGroup } from '../../api/activities/groups';
@@ -11,6 +11,7 @@ import { TextField } from '../../components/forms/TextField';
 import { Screen } from '../../components/layout/Screen';
 import { useBrowsedCity } from '../../context/session';
 import { useDraftForm } from '../../hooks/useDraftForm';
+import { replaceWith } from '../../utils/stackActions';
 import { useInterestOptions } from './interests';
 
 export function NewGroupScreen(): ReactNode {
@@ -21,7 +22,7 @@ export function NewGroupScreen(): ReactNode {
     initial: { name: '', interest: '' as Interest | '', city: useBrowsedCity(), description: '' },
     async onSubmit(body) {
       const { id } = await createGroup(body);
-      navigation.dispatch(StackActions.replace('ActivityGroup', { id }));
+      navigation.dispatch(replaceWith('ActivityGroup', { id }));
     },
   });
   return (

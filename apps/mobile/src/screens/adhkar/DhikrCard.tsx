@@ -9,10 +9,10 @@ import { ADHKAR_FONT, type Dhikr } from '../../api/worship/scripture';
 import { Card } from '../../components/common/Card';
 import { Pill } from '../../components/common/Pill';
 import { ProgressBar } from '../../components/common/ProgressBar';
+import { ScriptureText } from '../../components/common/ScriptureText';
 import { Text } from '../../components/common/Text';
 import { Touchable } from '../../components/common/Touchable';
 import { Row } from '../../components/layout/Stack';
-import { ScriptureText } from '../quran/ScriptureText';
 
 const FONT_SIZE = 23;
 

@@ -17,11 +17,11 @@ import { cancelSos, useLatestRequest, useSosAttempt } from '../../api/ambulance/
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
 import { confirm } from '../../components/common/confirm';
+import { EmergencyCalls } from '../../components/common/EmergencyCalls';
 import { Text } from '../../components/common/Text';
 import { toastError } from '../../components/common/toasts';
 import { Screen } from '../../components/layout/Screen';
 import { RowCard } from '../../components/list/ListRow';
-import { EmergencyCalls } from './EmergencyCalls';
 import { RequestDetails } from './RequestDetails';
 
 /** A finished request stays on show this long, so that its ending is seen. */

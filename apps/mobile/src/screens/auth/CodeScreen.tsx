@@ -9,12 +9,12 @@ import {
   requestCode,
   verifyCode,
   type Destination,
-} from '../../api/accounts/signIn';
+} from '../../api/identity/signIn';
 import { Button } from '../../components/common/Button';
 import { toastError } from '../../components/common/toasts';
+import { CodeAndPinForm } from '../../components/identity/CodeAndPinForm';
+import { SendCodeButton, useCodeSending } from '../../components/identity/SendCodeButton';
 import { Screen } from '../../components/layout/Screen';
-import { CodeAndPinForm } from '../security/CodeAndPinForm';
-import { SendCodeButton, useCodeSending } from '../security/SendCodeButton';
 
 // After any of these the code is right and unspent: only the linking of the e-mail stands in the way.
 const LINK_WAITS = ['pin_required', 'frozen'] as const;

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
+import { EmergencyCalls } from '../../components/common/EmergencyCalls';
+import { ProfileForm } from '../../components/identity/ProfileForm';
 import { PageTitle } from '../../components/layout/headers';
 import { Screen } from '../../components/layout/Screen';
 import { signOut } from '../../context/session';
-import { EmergencyCalls } from '../ambulance/EmergencyCalls';
-import { ProfileForm } from './ProfileForm';
 
 export function ProfileSetupScreen(): ReactNode {
   const { t } = useTranslation();

@@ -11,17 +11,17 @@ import {
   requestCode,
   useEmailLink,
   type Destination,
-} from '../../api/accounts/signIn';
+} from '../../api/identity/signIn';
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
 import { Chip } from '../../components/common/Chips';
+import { EmergencyCalls } from '../../components/common/EmergencyCalls';
 import { Text } from '../../components/common/Text';
+import { AddressForm } from '../../components/identity/AddressForm';
 import { PageTitle } from '../../components/layout/headers';
 import { Screen } from '../../components/layout/Screen';
 import { ButtonRow, Row, Stack } from '../../components/layout/Stack';
 import { changeLanguage, LANGUAGE_NAMES } from '../../services/language';
-import { EmergencyCalls } from '../ambulance/EmergencyCalls';
-import { AddressForm } from './AddressForm';
 import { Emblem } from './Emblem';
 
 export function SignInScreen(): ReactNode {

@@ -12,13 +12,14 @@ import { Loaded } from '../../components/common/Loaded';
 import { Text } from '../../components/common/Text';
 import { Timeline } from '../../components/common/Timeline';
 import { Screen } from '../../components/layout/Screen';
-import { CancelRequestButton } from '../topups/CancelRequestButton';
-import { CounterCode } from '../topups/CounterCode';
-import { NearbyPartners } from '../topups/Partners';
-import { RequestSummary } from '../topups/RequestSummary';
-import { ibanFact } from '../topups/topUp.model';
-import { cashOutSteps, isUnderWay, statusLabel } from './cashOut.model';
-import { METHOD_ICONS } from './CashOutRow';
+import { CancelRequestButton } from '../../components/money/CancelRequestButton';
+import { METHOD_ICONS } from '../../components/money/CashOutRow';
+import { isUnderWay, statusLabel } from '../../components/money/cashOutStatus.model';
+import { CounterCode } from '../../components/money/CounterCode';
+import { ibanFact } from '../../components/money/funding.model';
+import { NearbyPartners } from '../../components/money/Partners';
+import { RequestSummary } from '../../components/money/RequestSummary';
+import { cashOutSteps } from './cashOut.model';
 
 function CashOutDetail({ cashOut }: { cashOut: CashOut }): ReactNode {
   const { t } = useTranslation();

@@ -7,10 +7,11 @@ import {
   type CashOut,
 } from '@lcs/contracts/api/cashouts';
 import type { Wallet } from '@lcs/contracts/api/security';
+import { links } from '@lcs/contracts/links';
 import { Refusal } from '@lcs/contracts/refusal';
 import { cashOutTerms } from '@lcs/contracts/rules/funding';
 import { amountToTyped, parseAmount } from '@lcs/contracts/rules/money';
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import Gift from 'lucide-react-native/icons/gift';
 import WalletIcon from 'lucide-react-native/icons/wallet';
@@ -23,16 +24,17 @@ import { Chip } from '../../components/common/Chips';
 import { AmountField } from '../../components/forms/AmountField';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { Row, Stack } from '../../components/layout/Stack';
+import { METHOD_ICONS } from '../../components/money/CashOutRow';
+import { ibanFact } from '../../components/money/funding.model';
+import { OfflineBlock } from '../../components/money/OfflineBlock';
+import { SpendingWarnings } from '../../components/money/SpendingWarnings';
+import { usePrivateMoney } from '../../context/hiddenAmounts';
 import { useMe } from '../../context/session';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useOpenLink } from '../../hooks/useOpenLink';
-import { ibanFact } from '../topups/topUp.model';
-import { usePrivateMoney } from '../wallet/hiddenAmounts';
-import { OfflineBlock } from '../wallet/OfflineBlock';
-import { SpendingWarnings } from '../wallet/SpendingWarnings';
+import { replaceWith } from '../../utils/stackActions';
 import { BankAccountFields } from './BankAccountFields';
 import { assertCashable, cashOutForm, isEnough, likelySource, mostToday } from './cashOut.model';
-import { METHOD_ICONS } from './CashOutRow';
 import { PickupTerms } from './PickupTerms';
 import { TileChoice } from './TileChoice';
 
@@ -79,7 +81,7 @@ export function CashOutForm({ wallet }: { wallet: Wallet }): ReactNode {
     async onSubmit(body) {
       assertCashable(body.amount, minimum, wallet[body.source]);
       const id = await requestPayment(cashOutRoutes.request, { body }, summaryOf(t, body));
-      if (id) navigation.dispatch(StackActions.replace('CashOutDetail', { id }));
+      if (id) navigation.dispatch(replaceWith('CashOutDetail', { id }));
     },
   });
   const { source, method } = form.values;
@@ -107,7 +109,7 @@ export function CashOutForm({ wallet }: { wallet: Wallet }): ReactNode {
         text={needsVerifying && errorText(new Refusal('balance_needs_verification'))}
         action={{
           label: t('funding.cashOut.verify'),
-          onPress: () => openLink('/wallet/verification'),
+          onPress: () => openLink(links.verification()),
         }}
       />
       <Banner

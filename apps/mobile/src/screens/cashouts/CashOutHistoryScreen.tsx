@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCashOuts } from '../../api/cashouts/cashouts';
 import { ListScreen } from '../../components/list/ListScreen';
-import { CashOutRow } from './CashOutRow';
+import { CashOutRow } from '../../components/money/CashOutRow';
 
 export function CashOutHistoryScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,3 +1,4 @@
+import { links } from '@lcs/contracts/links';
 import History from 'lucide-react-native/icons/history';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,9 +7,9 @@ import { IconButton } from '../../components/common/Button';
 import { Loaded } from '../../components/common/Loaded';
 import { SectionTitle } from '../../components/layout/headers';
 import { Screen } from '../../components/layout/Screen';
+import { CashOutsUnderWay } from '../../components/money/CashOutsUnderWay';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { CashOutForm } from './CashOutForm';
-import { CashOutsUnderWay } from './CashOutsUnderWay';
 
 export function CashOutScreen(): ReactNode {
   const { t } = useTranslation();
@@ -21,7 +22,7 @@ export function CashOutScreen(): ReactNode {
         <IconButton
           glyph={History}
           label={t('funding.cashOut.mine')}
-          onPress={() => openLink('/wallet/cashouts')}
+          onPress={() => openLink(links.cashOuts())}
         />
       }
     >

@@ -1,4 +1,5 @@
 import { cityName } from '@lcs/client/format';
+import { links } from '@lcs/contracts/links';
 import { PICKUP_DAYS } from '@lcs/contracts/rules/funding';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,6 @@ import { usePartners } from '../../api/topups/topups';
 import { Banner } from '../../components/common/Banner';
 import { useBrowsedCity } from '../../context/session';
 import { useOpenLink } from '../../hooks/useOpenLink';
-import { partnersPath } from '../topups/Partners';
 
 /** An approved pickup cannot be cancelled, so a city with no agent is named beforehand. */
 export function PickupTerms(): ReactNode {
@@ -22,7 +22,7 @@ export function PickupTerms(): ReactNode {
         text={hasNoAgent && t('funding.cashOut.noAgent', { city: cityName(city) })}
         action={{
           label: t('funding.partners.all.agent'),
-          onPress: () => openLink(partnersPath('agent')),
+          onPress: () => openLink(links.partners({ kind: 'agent' })),
         }}
       />
     </>

@@ -8,8 +8,8 @@ import { cleanIban, formatIban, IBAN_COUNTRY } from '@lcs/contracts/rules/iban';
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 import type { TimelineStep } from '../../components/common/Timeline';
-import { doneStep } from '../topups/topUp.model';
-import { leftToday } from '../wallet/wallet.model';
+import { doneStep } from '../../components/money/funding.model';
+import { leftToday } from '../../components/money/spending.model';
 
 type Balances = Record<CashOut['source'], number>;
 
@@ -53,19 +53,6 @@ export function assertCashable(amount: number, minimum: number, available: numbe
     throw new Refusal('invalid', { field, cause: 'cashout_too_small', minimum });
   if (amount > available)
     throw new Refusal('invalid', { field, cause: 'cashout_too_big', available });
-}
-
-export function isUnderWay({ status }: CashOut): boolean {
-  return status === 'requested' || status === 'approved';
-}
-
-export function statusLabel(
-  t: TFunction,
-  { status, method, isPickupLocked }: CashOut,
-): string | undefined {
-  if (status === 'requested') return t('funding.cashOut.inReview');
-  if (status !== 'approved') return undefined;
-  return t(isPickupLocked ? 'funding.cashOut.locked' : `funding.cashOut.${method}.approved`);
 }
 
 export function cashOutSteps(t: TFunction, cashOut: CashOut): TimelineStep[] {

@@ -9,8 +9,8 @@ import { Text } from '../../components/common/Text';
 import { Touchable } from '../../components/common/Touchable';
 import { Row } from '../../components/layout/Stack';
 import { Photo } from '../../components/media/Photo';
+import { GiftArt } from '../../components/money/GiftArt';
 import { makeStyles } from '../../theme/theme';
-import { GiftArt } from '../gifts/GiftArt';
 import type { Line } from './chats.model';
 
 const PHOTO_EDGE = 190;

@@ -1,9 +1,10 @@
-import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePrivateRoom } from '../../api/chats/rooms';
 import { Loaded } from '../../components/common/Loaded';
 import { Screen } from '../../components/layout/Screen';
+import { replaceWith } from '../../utils/stackActions';
 import { ChatSkeleton } from './ChatSkeleton';
 
 /** Finds the private chat with a person, and gives way to it. */
@@ -13,7 +14,7 @@ export function ChatWithScreen({ route }: StaticScreenProps<{ userId: string }>)
   const room = usePrivateRoom(route.params.userId);
   const id = room.data?.id;
   useEffect(() => {
-    if (id) navigation.dispatch(StackActions.replace('ChatRoom', { id }));
+    if (id) navigation.dispatch(replaceWith('ChatRoom', { id }));
   }, [id, navigation]);
   return (
     <Screen title={t('home.sections.Chats')}>

@@ -1,5 +1,6 @@
 import { formatDate, formatDay, formatTime } from '@lcs/client/format';
 import type { Room } from '@lcs/contracts/api/chats';
+import { links } from '@lcs/contracts/links';
 import Hash from 'lucide-react-native/icons/hash';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
@@ -57,7 +58,7 @@ function RoomRow({ room }: { room: Room }): ReactNode {
       titleLines={1}
       detail={<PreviewLine room={room} />}
       trailing={status ?? undefined}
-      onPress={() => openLink(`/chats/${id}`)}
+      onPress={() => openLink(links.chat(id))}
     />
   );
 }

@@ -1,4 +1,5 @@
 import { formatWhen, metaLine, personName } from '@lcs/client/format';
+import { links } from '@lcs/contracts/links';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
@@ -56,7 +57,7 @@ export function MessageSheet({ line, visible, onClose }: Props): ReactNode {
       {isQueued && action(t('common.delete'), 'caution', () => discardMessage(id))}
       {!isMine && (
         <>
-          {action(t('chats.profile'), 'secondary', () => openLink(`/people/${sender.id}`))}
+          {action(t('chats.profile'), 'secondary', () => openLink(links.person(sender.id)))}
           {action(t('common.report'), 'caution', () =>
             openReport({ targetType: 'message', targetId: id }),
           )}

@@ -1,5 +1,6 @@
 import { personName } from '@lcs/client/format';
 import { MAX_MESSAGE_LENGTH, type Room } from '@lcs/contracts/api/chats';
+import { links } from '@lcs/contracts/links';
 import type { StaticScreenProps } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
 import Gift from 'lucide-react-native/icons/gift';
@@ -29,7 +30,7 @@ function RoomActions({ room: { id, type, other, isReachable } }: { room: Room })
       <IconButton
         glyph={UsersRound}
         label={t('activities.group')}
-        onPress={() => openLink(`/activities/${id}`)}
+        onPress={() => openLink(links.activityGroup(id))}
       />
     );
   if (!other) return null;
@@ -46,7 +47,7 @@ function RoomActions({ room: { id, type, other, isReachable } }: { room: Room })
       <IconButton
         glyph={UserRound}
         label={t('chats.profile')}
-        onPress={() => openLink(`/people/${other.id}`)}
+        onPress={() => openLink(links.person(other.id))}
       />
     </>
   );

@@ -10,8 +10,8 @@ import Animated, {
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
+import { GiftArt } from '../../components/money/GiftArt';
 import { useTheme } from '../../theme/theme';
-import { GiftArt } from './GiftArt';
 
 const ART_SIZE = 128;
 const BURST_MS = 1400;

@@ -9,8 +9,8 @@ import { Bone, Skeleton } from '../../components/common/Skeleton';
 import { Text } from '../../components/common/Text';
 import { Touchable } from '../../components/common/Touchable';
 import { Row } from '../../components/layout/Stack';
+import { GiftPicture } from '../../components/money/GiftArt';
 import { makeStyles } from '../../theme/theme';
-import { GiftPicture } from './GiftArt';
 
 /** The width that one tile needs at the normal text size. */
 const TILE_WIDTH = 80;

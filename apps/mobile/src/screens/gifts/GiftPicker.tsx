@@ -2,6 +2,7 @@ import { inLanguage } from '@lcs/client/language';
 import { useIsOnline } from '@lcs/client/queries';
 import { errorText } from '@lcs/client/translations';
 import { giftRoutes, type Gift } from '@lcs/contracts/api/gifts';
+import { links } from '@lcs/contracts/links';
 import GiftIcon from 'lucide-react-native/icons/gift';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,10 +15,10 @@ import { Button } from '../../components/common/Button';
 import { Card, Fact } from '../../components/common/Card';
 import { Loaded } from '../../components/common/Loaded';
 import { Placard } from '../../components/common/Placard';
+import { OfflineBlock } from '../../components/money/OfflineBlock';
+import { SpendingWarnings } from '../../components/money/SpendingWarnings';
+import { usePrivateMoney } from '../../context/hiddenAmounts';
 import { useOpenLink } from '../../hooks/useOpenLink';
-import { usePrivateMoney } from '../wallet/hiddenAmounts';
-import { OfflineBlock } from '../wallet/OfflineBlock';
-import { SpendingWarnings } from '../wallet/SpendingWarnings';
 import { worthOf } from './gift.model';
 import { GiftGrid, GiftGridSkeleton } from './GiftGrid';
 
@@ -61,7 +62,7 @@ function Checkout({
 
   function topUp(): void {
     closeGiftSheet();
-    openLink('/wallet/topup');
+    openLink(links.newTopUp());
   }
 
   const isShort = balance !== undefined && balance < price;

@@ -1,6 +1,7 @@
 import { formatTime, personName } from '@lcs/client/format';
 import { inLanguage } from '@lcs/client/language';
 import type { GiftSend } from '@lcs/contracts/api/gifts';
+import { links } from '@lcs/contracts/links';
 import { cashOutTerms } from '@lcs/contracts/rules/funding';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Gift from 'lucide-react-native/icons/gift';
@@ -16,12 +17,12 @@ import { Text } from '../../components/common/Text';
 import { Row } from '../../components/layout/Stack';
 import { RowCard } from '../../components/list/ListRow';
 import { ListScreen } from '../../components/list/ListScreen';
+import { CashOutsUnderWay } from '../../components/money/CashOutsUnderWay';
+import { GiftArt } from '../../components/money/GiftArt';
+import { RowAmount } from '../../components/money/RowAmount';
+import { usePrivateMoney } from '../../context/hiddenAmounts';
 import { useMe } from '../../context/session';
 import { useOpenLink } from '../../hooks/useOpenLink';
-import { CashOutsUnderWay } from '../cashouts/CashOutsUnderWay';
-import { usePrivateMoney } from '../wallet/hiddenAmounts';
-import { RowAmount } from '../wallet/RowAmount';
-import { GiftArt } from './GiftArt';
 
 const SIDES: GiftSide[] = ['received', 'sent'];
 
@@ -43,7 +44,7 @@ function GiftBalanceCard(): ReactNode {
         <Button
           icon={Banknote}
           label={t('funding.cashOut.title')}
-          onPress={() => openLink('/wallet/cashout')}
+          onPress={() => openLink(links.newCashOut())}
         />
       )}
     </Card>
@@ -82,7 +83,7 @@ function GiftRow({ sent }: { sent: GiftSend }): ReactNode {
           <Text variant="caption">{formatTime(sent.createdAt)}</Text>
         </>
       }
-      onPress={() => openLink(`/wallet/gifts/${sent.id}`)}
+      onPress={() => openLink(links.gift(sent.id))}
     />
   );
 }

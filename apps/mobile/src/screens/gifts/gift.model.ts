@@ -1,4 +1,5 @@
 import type { GiftSend } from '@lcs/contracts/api/gifts';
+import { links, type AppLink } from '@lcs/contracts/links';
 import type { TFunction } from 'i18next';
 
 /** What a gift is worth to whoever receives it. */
@@ -6,13 +7,13 @@ export function worthOf(t: TFunction, { earned }: { earned: number }): string {
   return earned > 0 ? t('gifts.cashable', { earned }) : t('gifts.keepsake');
 }
 
-const PLACE_PATHS = { video: '/videos', chat: '/chats', trip: '/transport/trips' };
-type PlaceKind = keyof typeof PLACE_PATHS;
+const PLACE_LINKS = { video: links.video, chat: links.chat, trip: links.trip };
+type PlaceKind = keyof typeof PLACE_LINKS;
 
 /** Where a gift was given, for the places that the app can open. */
-export function placeOf({ context }: GiftSend): { kind: PlaceKind; path: string } | undefined {
-  const [name = '', id] = context.split(':');
-  if (!(name in PLACE_PATHS)) return undefined;
+export function placeOf({ context }: GiftSend): { kind: PlaceKind; path: AppLink } | undefined {
+  const [name = '', id = ''] = context.split(':');
+  if (!(name in PLACE_LINKS)) return undefined;
   const kind = name as PlaceKind;
-  return { kind, path: `${PLACE_PATHS[kind]}/${id}` };
+  return { kind, path: PLACE_LINKS[kind](id) };
 }

@@ -1,6 +1,7 @@
 import { formatDate } from '@lcs/client/format';
 import { queryClient } from '@lcs/client/queries';
 import { useServerNow } from '@lcs/client/useNow';
+import { links } from '@lcs/contracts/links';
 import { MINUTE_MS } from '@lcs/contracts/rules/calendar';
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
@@ -15,10 +16,9 @@ import { Screen } from '../../components/layout/Screen';
 import { Row } from '../../components/layout/Stack';
 import { useMe } from '../../context/session';
 import { useOpenLink } from '../../hooks/useOpenLink';
-import { SosButton } from '../ambulance/SosButton';
-import { LatestVideos } from '../videos/LatestVideos';
-import { BalanceCard } from '../wallet/BalanceCard';
-import { RecentTransactions } from '../wallet/RecentTransactions';
+import { SosButton } from '../ambulance/public';
+import { LatestVideos } from '../videos/public';
+import { BalanceCard, RecentTransactions } from '../wallet/public';
 import { givenName } from './home.model';
 import { SectionGrid } from './SectionGrid';
 
@@ -43,7 +43,7 @@ export function HomeScreen(): ReactNode {
           <IconButton
             glyph={SettingsIcon}
             label={t('home.sections.Settings')}
-            onPress={() => openLink('/settings')}
+            onPress={() => openLink(links.settings())}
           />
         </Row>
       </Row>

@@ -1,4 +1,5 @@
 import { RADIUS, SPACE, type Tone } from '@lcs/client/tokens';
+import { links, type AppLink } from '@lcs/contracts/links';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Bus from 'lucide-react-native/icons/bus';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
@@ -20,15 +21,15 @@ import { useOpenLink } from '../../hooks/useOpenLink';
 import { makeStyles } from '../../theme/theme';
 
 const SECTIONS = [
-  { name: 'Videos', path: '/videos', icon: Clapperboard, tone: 'pink' },
-  { name: 'Chats', path: '/chats', icon: MessagesSquare, tone: 'blue' },
-  { name: 'Transport', path: '/transport', icon: Bus, tone: 'amber' },
-  { name: 'Projects', path: '/projects', icon: Sprout, tone: 'green' },
-  { name: 'Activities', path: '/activities', icon: UsersRound, tone: 'purple' },
-  { name: 'Polls', path: '/polls', icon: Vote, tone: 'red' },
-  { name: 'Quran', path: '/quran', icon: BookOpen, tone: 'teal' },
-  { name: 'Adhkar', path: '/adhkar', icon: Sunrise, tone: 'accent' },
-] as const satisfies { name: string; path: string; icon: Glyph; tone: Tone }[];
+  { name: 'Videos', path: links.videos(), icon: Clapperboard, tone: 'pink' },
+  { name: 'Chats', path: links.chats(), icon: MessagesSquare, tone: 'blue' },
+  { name: 'Transport', path: links.transport(), icon: Bus, tone: 'amber' },
+  { name: 'Projects', path: links.projects(), icon: Sprout, tone: 'green' },
+  { name: 'Activities', path: links.activities(), icon: UsersRound, tone: 'purple' },
+  { name: 'Polls', path: links.polls(), icon: Vote, tone: 'red' },
+  { name: 'Quran', path: links.quran(), icon: BookOpen, tone: 'teal' },
+  { name: 'Adhkar', path: links.adhkar(), icon: Sunrise, tone: 'accent' },
+] as const satisfies { name: string; path: AppLink; icon: Glyph; tone: Tone }[];
 
 export function SectionGrid(): ReactNode {
   const { t } = useTranslation();

@@ -1,4 +1,5 @@
 import { jobRoutes, type JobPost } from '@lcs/contracts/api/jobs';
+import { links } from '@lcs/contracts/links';
 import Send from 'lucide-react-native/icons/send';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,7 +22,7 @@ export function ApplyButton({ job }: { job: JobPost }): ReactNode {
     async onSubmit(body) {
       const { roomId } = await apply.mutateAsync({ params: { id: job.id }, body });
       setOpen(false);
-      openLink(`/chats/${roomId}`);
+      openLink(links.chat(roomId));
     },
   });
   return (

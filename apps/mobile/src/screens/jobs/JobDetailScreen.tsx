@@ -1,5 +1,6 @@
 import { cityName } from '@lcs/client/format';
 import { jobRoutes, type JobPost } from '@lcs/contracts/api/jobs';
+import { links } from '@lcs/contracts/links';
 import type { StaticScreenProps } from '@react-navigation/native';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import type { ReactNode } from 'react';
@@ -23,7 +24,7 @@ function OwnerButtons({ job: { id, kind, status } }: { job: JobPost }): ReactNod
   return (
     <ButtonRow>
       {kind === 'need' && (
-        <Button label={t('jobs.applicants')} onPress={() => openLink(`/jobs/${id}/applicants`)} />
+        <Button label={t('jobs.applicants')} onPress={() => openLink(links.jobApplicants(id))} />
       )}
       {status === 'open' && (
         <ConfirmButton

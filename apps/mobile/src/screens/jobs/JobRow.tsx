@@ -1,5 +1,6 @@
 import { cityName, formatDay, metaLine } from '@lcs/client/format';
 import type { JobPost } from '@lcs/contracts/api/jobs';
+import { links } from '@lcs/contracts/links';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
@@ -27,7 +28,7 @@ export function JobRow({ job, isMine }: { job: JobPost; isMine?: boolean }): Rea
         t(`jobs.sectors.${job.sector}`),
         isMine ? cityName(job.city) : formatDay(job.createdAt),
       )}
-      onPress={() => openLink(`/jobs/${job.id}`)}
+      onPress={() => openLink(links.job(job.id))}
       detail={
         <Row spread wrap>
           <Text variant="label" ink="accent">

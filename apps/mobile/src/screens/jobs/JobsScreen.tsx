@@ -1,6 +1,7 @@
 import { cityName } from '@lcs/client/format';
 import { useSearch } from '@lcs/client/useSearch';
 import { jobKind, jobSector, type JobKind, type JobSector } from '@lcs/contracts/api/jobs';
+import { links } from '@lcs/contracts/links';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,7 +29,7 @@ export function JobsScreen(): ReactNode {
     <ListScreen
       query={useJobs({ city, kind, sector, q: search.q })}
       renderItem={(job) => <JobRow job={job} />}
-      add={{ label: t('jobs.post'), onPress: () => openLink('/jobs/new') }}
+      add={{ label: t('jobs.post'), onPress: () => openLink(links.newJob()) }}
       empty={
         (search.q ?? kind ?? sector)
           ? noMatches
@@ -41,7 +42,7 @@ export function JobsScreen(): ReactNode {
       controls={
         <CityTabHeader
           title={t('home.sections.Jobs')}
-          mine={{ label: t('jobs.mine'), path: '/jobs/mine' }}
+          mine={{ label: t('jobs.mine'), path: links.myJobs() }}
           search={{ ...search, label: t('jobs.search') }}
         >
           <Stack gap="none">

@@ -1,4 +1,5 @@
 import { formatDay } from '@lcs/client/format';
+import { links } from '@lcs/contracts/links';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import Send from 'lucide-react-native/icons/send';
 import { useState, type ReactNode } from 'react';
@@ -29,7 +30,7 @@ export function MyJobsScreen(): ReactNode {
       {...frame}
       query={posts}
       renderItem={(job) => <JobRow job={job} isMine />}
-      add={{ label: t('jobs.post'), onPress: () => openLink('/jobs/new') }}
+      add={{ label: t('jobs.post'), onPress: () => openLink(links.newJob()) }}
       empty={{ icon: Briefcase, title: t('jobs.noPosts'), help: t('jobs.noPostsHelp') }}
     />
   ) : (
@@ -42,7 +43,7 @@ export function MyJobsScreen(): ReactNode {
           title={jobTitle}
           meta={formatDay(createdAt)}
           trailing={<ApplicationTag status={status} />}
-          onPress={() => openLink(`/jobs/${jobId}`)}
+          onPress={() => openLink(links.job(jobId))}
         />
       )}
       empty={{ icon: Send, title: t('jobs.noApplications'), help: t('jobs.noApplicationsHelp') }}

@@ -2,6 +2,7 @@ import { cityName, formatDay, formatMoney, metaLine } from '@lcs/client/format';
 import type { Status } from '@lcs/client/statuses';
 import { SPACE } from '@lcs/client/tokens';
 import type { Listing } from '@lcs/contracts/api/market';
+import { links } from '@lcs/contracts/links';
 import Package from 'lucide-react-native/icons/package';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -75,7 +76,7 @@ export function ListingRow({ listing, isMine }: { listing: Listing; isMine?: boo
       )}
       detail={fitsBeside && prices}
       trailing={null}
-      onPress={() => openLink(`/market/${listing.id}`)}
+      onPress={() => openLink(links.listing(listing.id))}
     >
       {!fitsBeside && prices}
     </RowCard>

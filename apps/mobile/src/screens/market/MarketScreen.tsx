@@ -1,6 +1,7 @@
 import { cityName } from '@lcs/client/format';
 import { useSearch } from '@lcs/client/useSearch';
 import { listingFilter, type ListingFilter } from '@lcs/contracts/api/market';
+import { links } from '@lcs/contracts/links';
 import Store from 'lucide-react-native/icons/store';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,7 +29,7 @@ export function MarketScreen(): ReactNode {
     <ListScreen
       query={useListings({ city, filter, q: search.q })}
       renderItem={(listing) => <ListingRow listing={listing} />}
-      add={{ label: t('market.sell'), onPress: () => openLink('/market/new') }}
+      add={{ label: t('market.sell'), onPress: () => openLink(links.newListing()) }}
       empty={
         (search.q ?? filter)
           ? noMatches
@@ -41,7 +42,7 @@ export function MarketScreen(): ReactNode {
       controls={
         <CityTabHeader
           title={t('home.sections.Market')}
-          mine={{ label: t('market.mine'), path: '/market/mine' }}
+          mine={{ label: t('market.mine'), path: links.myListings() }}
           search={{ ...search, label: t('market.search') }}
         >
           <FilterChips

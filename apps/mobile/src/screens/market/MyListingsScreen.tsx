@@ -1,3 +1,4 @@
+import { links } from '@lcs/contracts/links';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +15,7 @@ export function MyListingsScreen(): ReactNode {
       title={t('market.mine')}
       query={useMyListings()}
       renderItem={(listing) => <ListingRow listing={listing} isMine />}
-      add={{ label: t('market.sell'), onPress: () => openLink('/market/new') }}
+      add={{ label: t('market.sell'), onPress: () => openLink(links.newListing()) }}
       empty={{ icon: Store, title: t('market.noneMine'), help: t('market.noneMineHelp') }}
     />
   );

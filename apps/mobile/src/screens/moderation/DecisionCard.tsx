@@ -1,6 +1,7 @@
 import { formatTime, metaLine } from '@lcs/client/format';
 import { noticeText } from '@lcs/client/translations';
 import type { Decision } from '@lcs/contracts/api/reports';
+import { receivedLink } from '@lcs/contracts/links';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
@@ -63,7 +64,7 @@ export function DecisionCard({
           kind="secondary"
           compact
           label={t('moderation.view')}
-          onPress={() => openLink(link)}
+          onPress={() => openLink(receivedLink(link))}
         />
       )}
     </Card>

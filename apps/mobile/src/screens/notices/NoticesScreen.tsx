@@ -1,6 +1,7 @@
 import { formatTime } from '@lcs/client/format';
 import { noticeText } from '@lcs/client/translations';
 import type { Notice } from '@lcs/contracts/api/notices';
+import { receivedLink } from '@lcs/contracts/links';
 import Bell from 'lucide-react-native/icons/bell';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
@@ -21,7 +22,7 @@ function NoticeRow({ notice }: { notice: Notice }): ReactNode {
   const openLink = useOpenLink();
   const isShut = useIsLinkShut();
   const { link, isRead } = notice;
-  const opens = link && !isShut(link);
+  const opens = link && !isShut(receivedLink(link));
   const { icon, tone } = noticeLook(notice.kind);
   const card = (
     <Card>
@@ -38,7 +39,7 @@ function NoticeRow({ notice }: { notice: Notice }): ReactNode {
       </Row>
     </Card>
   );
-  return opens ? <Touchable onPress={() => openLink(link)}>{card}</Touchable> : card;
+  return opens ? <Touchable onPress={() => openLink(receivedLink(link))}>{card}</Touchable> : card;
 }
 
 export function NoticesScreen(): ReactNode {

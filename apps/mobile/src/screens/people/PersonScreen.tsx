@@ -1,6 +1,7 @@
 import { cityName, formatDate, metaLine, personName } from '@lcs/client/format';
 import { SIZE, SPACE } from '@lcs/client/tokens';
 import type { PublicProfile } from '@lcs/contracts/api/people';
+import { links } from '@lcs/contracts/links';
 import type { StaticScreenProps } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
@@ -95,7 +96,7 @@ function Profile({ person }: { person: PublicProfile }): ReactNode {
           <ListRow
             icon={Clapperboard}
             title={t('people.videos')}
-            onPress={() => openLink(`/creators/${id}`)}
+            onPress={() => openLink(links.creator(id))}
           />
         </RowGroup>
       )}

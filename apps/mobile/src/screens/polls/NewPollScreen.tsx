@@ -1,5 +1,5 @@
 import { MIN_POLL_OPTIONS, pollKind, pollRoutes, type PollKind } from '@lcs/contracts/api/polls';
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -10,6 +10,7 @@ import { SubmitButton } from '../../components/forms/SubmitButton';
 import { TextField } from '../../components/forms/TextField';
 import { Screen } from '../../components/layout/Screen';
 import { useDraftForm } from '../../hooks/useDraftForm';
+import { replaceWith } from '../../utils/stackActions';
 import { OptionsField } from './OptionsField';
 
 const BLANK = {
@@ -33,7 +34,7 @@ export function NewPollScreen(): ReactNode {
     initial: BLANK,
     async onSubmit(body) {
       const { id } = await createPoll(body);
-      navigation.dispatch(StackActions.replace('Poll', { id }));
+      navigation.dispatch(replaceWith('Poll', { id }));
     },
   });
   return (

@@ -1,5 +1,6 @@
 import { metaLine, personName } from '@lcs/client/format';
 import type { Poll, PollKind } from '@lcs/contracts/api/polls';
+import { links } from '@lcs/contracts/links';
 import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
 import Vote from 'lucide-react-native/icons/vote';
 import { useState, type ReactNode } from 'react';
@@ -33,7 +34,7 @@ function PollRow({ poll }: { poll: Poll }): ReactNode {
       meta={metaLine(tallyOf(t, poll), personName(poll.author))}
       metaLines={1}
       trailing={<PollState poll={poll} />}
-      onPress={() => openLink(`/polls/${poll.id}`)}
+      onPress={() => openLink(links.poll(poll.id))}
     />
   );
 }
@@ -42,7 +43,7 @@ export function PollsScreen(): ReactNode {
   const { t } = useTranslation();
   const openLink = useOpenLink();
   const [kind, setKind] = useState<PollKind>();
-  const add = { label: t('polls.new'), onPress: () => openLink('/polls/new') };
+  const add = { label: t('polls.new'), onPress: () => openLink(links.newPoll()) };
   return (
     <ListScreen
       title={t('polls.title')}

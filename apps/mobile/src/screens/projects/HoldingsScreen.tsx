@@ -1,6 +1,7 @@
 import { formatDay, formatMoney, metaLine } from '@lcs/client/format';
 import type { Status } from '@lcs/client/statuses';
 import type { Holding } from '@lcs/contracts/api/projects';
+import { links } from '@lcs/contracts/links';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -30,7 +31,7 @@ export function HoldingsScreen(): ReactNode {
         icon: ChartPie,
         title: t('projects.noHoldings'),
         help: t('projects.noHoldingsHelp'),
-        action: { label: t('projects.browse'), onPress: () => openLink('/projects') },
+        action: { label: t('projects.browse'), onPress: () => openLink(links.projects()) },
       }}
       renderItem={({ projectId, projectTitle, shares, paid, status, createdAt }) => (
         <RowCard
@@ -43,7 +44,7 @@ export function HoldingsScreen(): ReactNode {
               <StatusTag status={TONE_OF[status]} label={t(`projects.holdingStatuses.${status}`)} />
             </>
           }
-          onPress={() => openLink(`/projects/${projectId}`)}
+          onPress={() => openLink(links.project(projectId))}
         />
       )}
     />

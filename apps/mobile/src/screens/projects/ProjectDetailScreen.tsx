@@ -3,6 +3,7 @@ import type { Status } from '@lcs/client/statuses';
 import type { Tone } from '@lcs/client/tokens';
 import { useServerNow } from '@lcs/client/useNow';
 import type { Project } from '@lcs/contracts/api/projects';
+import { links } from '@lcs/contracts/links';
 import { MINUTE_MS } from '@lcs/contracts/rules/calendar';
 import { isOpenForSubscription, sharesLeft } from '@lcs/contracts/rules/shares';
 import type { StaticScreenProps } from '@react-navigation/native';
@@ -64,7 +65,7 @@ function ProjectFacts({ project }: { project: Project }): ReactNode {
       <Banner
         tone="amber"
         text={mustVerify && t('projects.verifyFirst')}
-        action={{ label: t('projects.verify'), onPress: () => openLink('/wallet/verification') }}
+        action={{ label: t('projects.verify'), onPress: () => openLink(links.verification()) }}
       />
     </>
   );

@@ -1,5 +1,6 @@
 import { formatDate, formatMoney, metaLine } from '@lcs/client/format';
 import type { Project } from '@lcs/contracts/api/projects';
+import { links } from '@lcs/contracts/links';
 import { fundingGoal, percentFunded } from '@lcs/contracts/rules/shares';
 import Sprout from 'lucide-react-native/icons/sprout';
 import type { ReactNode } from 'react';
@@ -52,7 +53,7 @@ export function ProjectRow({ project }: { project: Project }): ReactNode {
         t('projects.perShare', { sharePrice }),
         status === 'funding' && t('projects.closesOn', { date: formatDate(closesAt) }),
       )}
-      onPress={() => openLink(`/projects/${id}`)}
+      onPress={() => openLink(links.project(id))}
     >
       <FundingProgress project={project}>
         <StatusTag status={shownStatus(project, outcome ?? status)} />

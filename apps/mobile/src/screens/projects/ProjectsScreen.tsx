@@ -1,4 +1,5 @@
 import { useSearch } from '@lcs/client/useSearch';
+import { links } from '@lcs/contracts/links';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Sprout from 'lucide-react-native/icons/sprout';
@@ -23,7 +24,7 @@ export function ProjectsScreen(): ReactNode {
       title={t('home.sections.Projects')}
       query={useProjects({ q: search.q })}
       renderItem={(project) => <ProjectRow project={project} />}
-      add={{ label: t('projects.propose'), onPress: () => openLink('/projects/new') }}
+      add={{ label: t('projects.propose'), onPress: () => openLink(links.newProject()) }}
       empty={
         search.q
           ? { ...noMatches, help: t('projects.noMatchHelp') }
@@ -36,12 +37,12 @@ export function ProjectsScreen(): ReactNode {
             <Chip
               icon={ChartPie}
               label={t('projects.holdings')}
-              onPress={() => openLink('/projects/holdings')}
+              onPress={() => openLink(links.holdings())}
             />
             <Chip
               icon={ClipboardList}
               label={t('projects.mine')}
-              onPress={() => openLink('/projects/mine')}
+              onPress={() => openLink(links.myProjects())}
             />
           </Row>
         </>
@@ -58,7 +59,7 @@ export function MyProjectsScreen(): ReactNode {
       title={t('projects.mine')}
       query={useMyProjects()}
       renderItem={(project) => <ProjectRow project={project} />}
-      add={{ label: t('projects.propose'), onPress: () => openLink('/projects/new') }}
+      add={{ label: t('projects.propose'), onPress: () => openLink(links.newProject()) }}
       empty={{ icon: Sprout, title: t('projects.noneMine'), help: t('projects.noneHelp') }}
     />
   );

@@ -3,6 +3,7 @@ import { formatMoney, labelled } from '@lcs/client/format';
 import { useIsOnline } from '@lcs/client/queries';
 import { shareCount, type Project } from '@lcs/contracts/api/projects';
 import { typedCount } from '@lcs/contracts/fields';
+import { links } from '@lcs/contracts/links';
 import { Refusal } from '@lcs/contracts/refusal';
 import { sharesLeft } from '@lcs/contracts/rules/shares';
 import { useState, type ReactNode } from 'react';
@@ -15,9 +16,9 @@ import { Sheet } from '../../components/common/Sheet';
 import { toastError } from '../../components/common/toasts';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { TextField } from '../../components/forms/TextField';
+import { OfflineBlock } from '../../components/money/OfflineBlock';
+import { SpendingWarnings } from '../../components/money/SpendingWarnings';
 import { useOpenLink } from '../../hooks/useOpenLink';
-import { OfflineBlock } from '../wallet/OfflineBlock';
-import { SpendingWarnings } from '../wallet/SpendingWarnings';
 import { shareFigures } from './project.model';
 
 const order = z.object({ shares: typedCount.pipe(shareCount) });
@@ -42,7 +43,7 @@ export function SubscribeButton({ project }: { project: Project }): ReactNode {
           { label: t('projects.project'), value: project.title },
           { label: t('projects.shareCount'), value: shareFigures(shares) },
         ],
-      }).then((receiptId) => receiptId && openLink(`/wallet/receipt/${receiptId}`), toastError);
+      }).then((receiptId) => receiptId && openLink(links.receipt(receiptId)), toastError);
     },
   });
   const total = (order.safeParse(form.values).data?.shares ?? 0) * project.sharePrice;

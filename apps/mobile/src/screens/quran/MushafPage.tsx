@@ -1,10 +1,11 @@
 import { RADIUS, SPACE, wash } from '@lcs/client/tokens';
 import { useRef, type ReactNode } from 'react';
 import { ScrollView, Text, View, type LayoutChangeEvent } from 'react-native';
+import type { Mushaf } from '../../api/worship/mushaf';
 import { useReaderSize } from '../../api/worship/reading';
+import { ScriptureText } from '../../components/common/ScriptureText';
 import { makeStyles } from '../../theme/theme';
-import { passagesOn, type Mushaf, type Passage } from './mushaf.model';
-import { ScriptureText } from './ScriptureText';
+import { passagesOn, type Passage } from './mushaf.model';
 
 interface Props {
   mushaf: Mushaf;

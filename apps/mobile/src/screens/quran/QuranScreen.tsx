@@ -9,6 +9,7 @@ import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { Mushaf } from '../../api/worship/mushaf';
 import { useReading } from '../../api/worship/reading';
 import { Chip } from '../../components/common/Chips';
 import { Placard } from '../../components/common/Placard';
@@ -17,7 +18,7 @@ import { SearchBox } from '../../components/forms/TextField';
 import { Frame, useBottomInset } from '../../components/layout/Screen';
 import { Row, Stack } from '../../components/layout/Stack';
 import { RowCard } from '../../components/list/ListRow';
-import { findPlaces, type Mushaf } from './mushaf.model';
+import { findPlaces } from './mushaf.model';
 import { surahNameOn } from './surahName';
 import { WithMushaf } from './WithMushaf';
 

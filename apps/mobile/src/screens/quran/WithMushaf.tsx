@@ -1,12 +1,12 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Mushaf } from '../../api/worship/mushaf';
 import { useMushaf } from '../../api/worship/scripture';
 import { Loaded } from '../../components/common/Loaded';
 import { Placard } from '../../components/common/Placard';
 import { RowsSkeleton } from '../../components/common/Skeleton';
 import { Screen } from '../../components/layout/Screen';
-import type { Mushaf } from './mushaf.model';
 
 /** Shows its screen once the text and its font are ready, and otherwise says why they are not. */
 export function WithMushaf({ children }: { children: (mushaf: Mushaf) => ReactNode }): ReactNode {

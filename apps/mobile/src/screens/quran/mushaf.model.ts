@@ -1,20 +1,6 @@
 import { QURAN_PAGES } from '@lcs/contracts/api/worship';
 import { foldForSearch } from '@lcs/contracts/rules/typedInput';
-
-export interface Surah {
-  ar: string;
-  en: string;
-  firstPage: number;
-  ayahCount: number;
-}
-
-export type Ayah = [surah: number, ayah: number, text: string];
-
-export interface Mushaf {
-  basmala: string;
-  surahs: Surah[];
-  pages: { juz: number; ayahs: Ayah[] }[];
-}
+import type { Ayah, Mushaf, Surah } from '../../api/worship/mushaf';
 
 const SURAH_WITHOUT_BASMALA = 9;
 

@@ -1,5 +1,5 @@
 import { inLanguage } from '@lcs/client/language';
-import type { Mushaf } from './mushaf.model';
+import type { Mushaf } from '../../api/worship/mushaf';
 
 /** The surah of the `surah:ayah` that was sought, or else the one that the page begins in. */
 export function surahNameOn({ pages, surahs }: Mushaf, page: number, sought?: string): string {

@@ -6,12 +6,12 @@ import { savePin } from '../../api/security/pin';
 import { useWallet } from '../../api/wallet/wallet';
 import { DigitBoxes } from '../../components/forms/DigitBoxes';
 import { SubmitButton } from '../../components/forms/SubmitButton';
+import { NEW_PIN, NEW_PIN_ROWS, NewPinFields } from '../../components/identity/NewPinFields';
+import { SetPinForm } from '../../components/identity/SetPinForm';
+import { useDigitsForm } from '../../components/identity/useDigitsForm';
 import { Screen } from '../../components/layout/Screen';
-import { NEW_PIN, NEW_PIN_ROWS, NewPinFields } from './NewPinFields';
 import { PinGate } from './PinGate';
-import { SetPinForm } from './SetPinForm';
 import { useBackToHub } from './useBackToHub';
-import { useDigitsForm } from './useDigitsForm';
 
 const SCHEMA = NEW_PIN.safeExtend({ currentPin: pin });
 

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useWallet } from '../../api/wallet/wallet';
 import { Button } from '../../components/common/Button';
 import { Loaded } from '../../components/common/Loaded';
-import { FreezeBanner } from './FreezeBanner';
-import { blockingFreeze } from './pin.view';
+import { FreezeBanner } from '../../components/identity/FreezeBanner';
+import { blockingFreeze } from '../../components/identity/pin.view';
 
 /** Shows a step that needs the typed PIN, or why the PIN cannot be used now. */
 export function PinGate({ children }: { children: (wallet: Wallet) => ReactNode }): ReactNode {

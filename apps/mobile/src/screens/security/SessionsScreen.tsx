@@ -4,7 +4,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
-import { BROWSER } from '../../api/accounts/signIn';
+import { BROWSER } from '../../api/identity/signIn';
 import { endSessions, useSessions } from '../../api/security/account';
 import { askPin } from '../../api/security/askPin';
 import { Banner } from '../../components/common/Banner';

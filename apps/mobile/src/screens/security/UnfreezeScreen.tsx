@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { requestUnfreezeCode, unfreezeWallet } from '../../api/security/pin';
 import { Placard } from '../../components/common/Placard';
+import { CodeAndPinForm } from '../../components/identity/CodeAndPinForm';
+import { SendCodeButton, useCodeSending } from '../../components/identity/SendCodeButton';
 import { Screen } from '../../components/layout/Screen';
 import { useMe } from '../../context/session';
-import { CodeAndPinForm } from './CodeAndPinForm';
 import { PinGate } from './PinGate';
-import { SendCodeButton, useCodeSending } from './SendCodeButton';
 import { useBackToHub } from './useBackToHub';
 
 export function UnfreezeScreen(): ReactNode {

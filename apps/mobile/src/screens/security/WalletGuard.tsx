@@ -11,8 +11,8 @@ import { Button, type ButtonProps } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { confirm } from '../../components/common/confirm';
 import { toastError } from '../../components/common/toasts';
+import { FreezeBanner } from '../../components/identity/FreezeBanner';
 import { RowCard } from '../../components/list/ListRow';
-import { FreezeBanner } from './FreezeBanner';
 
 /** How the wallet stands, and beneath each freeze the way out of it. */
 export function WalletGuard({ wallet }: { wallet: Wallet }): ReactNode {

@@ -2,18 +2,18 @@ import { formatPhone } from '@lcs/contracts/rules/phone';
 import { isolateLtr } from '@lcs/contracts/rules/typedInput';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { addressOf, type Destination } from '../../api/accounts/signIn';
+import { addressOf, type Destination } from '../../api/identity/signIn';
 import { confirmContact, removeEmail, requestContactCode } from '../../api/security/account';
 import { askPin } from '../../api/security/askPin';
 import { Button } from '../../components/common/Button';
 import { Card, Fact } from '../../components/common/Card';
 import { Text } from '../../components/common/Text';
+import { AddressForm, type Channel } from '../../components/identity/AddressForm';
+import { CodeAndPinForm } from '../../components/identity/CodeAndPinForm';
+import { SendCodeButton, useCodeSending } from '../../components/identity/SendCodeButton';
 import { Screen } from '../../components/layout/Screen';
 import { useMe } from '../../context/session';
-import { AddressForm, type Channel } from '../auth/AddressForm';
-import { CodeAndPinForm } from './CodeAndPinForm';
 import { PinGate } from './PinGate';
-import { SendCodeButton, useCodeSending } from './SendCodeButton';
 import { useBackToHub } from './useBackToHub';
 
 interface ConfirmProps {

@@ -1,4 +1,5 @@
 import { refresh } from '@lcs/client/queries';
+import { links } from '@lcs/contracts/links';
 import Bell from 'lucide-react-native/icons/bell';
 import History from 'lucide-react-native/icons/history';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -10,10 +11,10 @@ import { RowGroup } from '../../components/common/Card';
 import { PageTitle } from '../../components/layout/headers';
 import { Screen } from '../../components/layout/Screen';
 import { ListRow } from '../../components/list/ListRow';
+import { OfflineBlock } from '../../components/money/OfflineBlock';
 import { useOpenLink } from '../../hooks/useOpenLink';
-import { SosButton } from '../ambulance/SosButton';
-import { Balances } from '../wallet/Balances';
-import { OfflineBlock } from '../wallet/OfflineBlock';
+import { SosButton } from '../ambulance/public';
+import { Balances } from '../wallet/public';
 import { SignOutButton } from './SignOutButton';
 
 /** All that is left of an account that was deleted with money in it. */
@@ -28,7 +29,7 @@ export function ClosingScreen(): ReactNode {
           balance + giftBalance > 0 ? (
             <Button
               label={t('funding.cashOut.title')}
-              onPress={() => openLink('/wallet/cashout')}
+              onPress={() => openLink(links.newCashOut())}
             />
           ) : (
             <Banner text={t('settings.closingWaits')} />
@@ -42,19 +43,19 @@ export function ClosingScreen(): ReactNode {
           icon={History}
           tone="purple"
           title={t('funding.cashOut.mine')}
-          onPress={() => openLink('/wallet/cashouts')}
+          onPress={() => openLink(links.cashOuts())}
         />
         <ListRow
           icon={Bell}
           tone="pink"
           title={t('home.notices')}
-          onPress={() => openLink('/notices')}
+          onPress={() => openLink(links.notices())}
         />
         <ListRow
           icon={ShieldCheck}
           tone="green"
           title={t('security.title')}
-          onPress={() => openLink('/settings/security')}
+          onPress={() => openLink(links.security())}
         />
       </RowGroup>
       <SignOutButton />

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
+import { ProfileForm } from '../../components/identity/ProfileForm';
 import { Screen } from '../../components/layout/Screen';
 import { useGoBack } from '../../hooks/useGoBack';
-import { ProfileForm } from '../auth/ProfileForm';
 
 export function EditProfileScreen(): ReactNode {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { SectionTitle } from '../../components/layout/headers';
 import { Screen } from '../../components/layout/Screen';
 import { SwitchRow } from '../../components/list/ListRow';
 import { usePreferences } from '../../context/preferences';
-import { ReminderSettings } from '../adhkar/ReminderSettings';
+import { ReminderSettings } from '../adhkar/public';
 
 export function NotificationsScreen(): ReactNode {
   const { t } = useTranslation();

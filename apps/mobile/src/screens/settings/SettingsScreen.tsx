@@ -1,4 +1,5 @@
 import { cityName, metaLine } from '@lcs/client/format';
+import { links, type AppLink } from '@lcs/contracts/links';
 import { LANGUAGES } from '@lcs/contracts/messages/phrase';
 import { formatPhone } from '@lcs/contracts/rules/phone';
 import { isolateLtr } from '@lcs/contracts/rules/typedInput';
@@ -25,7 +26,7 @@ import { usePreferences } from '../../context/preferences';
 import { useMe } from '../../context/session';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { changeLanguage, LANGUAGE_NAMES } from '../../services/language';
-import { SessionsRow, VerificationRow } from '../security/accountRows';
+import { SessionsRow, VerificationRow } from '../security/public';
 import { SignOutButton } from './SignOutButton';
 
 const SCHEMES = ['system', 'light', 'dark'] as const;
@@ -36,7 +37,7 @@ export function SettingsScreen(): ReactNode {
   const me = useMe();
   const { language, scheme, dataSaver } = usePreferences();
   const [picking, setPicking] = useState<'language' | 'theme'>();
-  const to = (path: string) => (): void => openLink(path);
+  const to = (path: AppLink) => (): void => openLink(path);
   const sheet = (name: 'language' | 'theme') => ({
     title: t(`settings.${name}`),
     visible: picking === name,
@@ -49,7 +50,7 @@ export function SettingsScreen(): ReactNode {
         leading={<Avatar name={me.name} size={56} />}
         title={me.name}
         meta={metaLine(isolateLtr(formatPhone(me.phone)), me.city && cityName(me.city))}
-        onPress={to('/settings/profile')}
+        onPress={to(links.editProfile())}
       />
 
       <SectionTitle title={t('settings.account')} />
@@ -58,7 +59,7 @@ export function SettingsScreen(): ReactNode {
           icon={ShieldCheck}
           tone="green"
           title={t('security.title')}
-          onPress={to('/settings/security')}
+          onPress={to(links.security())}
         />
         <SessionsRow />
         <VerificationRow />
@@ -66,13 +67,13 @@ export function SettingsScreen(): ReactNode {
           icon={Ban}
           tone="red"
           title={t('settings.blocked')}
-          onPress={to('/settings/blocked')}
+          onPress={to(links.blockedPeople())}
         />
         <ListRow
           icon={Scale}
           tone="purple"
           title={t('settings.decisions')}
-          onPress={to('/settings/decisions')}
+          onPress={to(links.decisions())}
         />
       </RowGroup>
 
@@ -95,7 +96,7 @@ export function SettingsScreen(): ReactNode {
           icon={Bell}
           tone="pink"
           title={t('settings.notifications')}
-          onPress={to('/settings/notifications')}
+          onPress={to(links.notificationSettings())}
         />
         <SwitchRow
           icon={Gauge}
@@ -113,13 +114,13 @@ export function SettingsScreen(): ReactNode {
           icon={FileLock}
           tone="grey"
           title={t('settings.privacy')}
-          onPress={to('/settings/privacy')}
+          onPress={to(links.privacy())}
         />
         <ListRow
           icon={Info}
           tone="grey"
           title={t('settings.credits')}
-          onPress={to('/settings/credits')}
+          onPress={to(links.credits())}
         />
       </RowGroup>
       <SignOutButton />

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { usePartners } from '../../api/topups/topups';
 import { FilterChips } from '../../components/common/Chips';
 import { ListScreen } from '../../components/list/ListScreen';
-import { PartnerCard } from './Partners';
+import { PartnerCard } from '../../components/money/Partners';
 
 export function PartnersScreen({
   route,

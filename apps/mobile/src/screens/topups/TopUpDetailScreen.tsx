@@ -1,4 +1,5 @@
 import { topUpRoutes, type TopUp } from '@lcs/contracts/api/topups';
+import { links } from '@lcs/contracts/links';
 import { isolateLtr } from '@lcs/contracts/rules/typedInput';
 import type { StaticScreenProps } from '@react-navigation/native';
 import Copy from 'lucide-react-native/icons/copy';
@@ -15,13 +16,13 @@ import { Text } from '../../components/common/Text';
 import { Timeline } from '../../components/common/Timeline';
 import { Screen } from '../../components/layout/Screen';
 import { ButtonRow } from '../../components/layout/Stack';
+import { CancelRequestButton } from '../../components/money/CancelRequestButton';
+import { CounterCode } from '../../components/money/CounterCode';
+import { NearbyPartners } from '../../components/money/Partners';
+import { RequestSummary } from '../../components/money/RequestSummary';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { copyText } from '../../services/clipboard';
 import { shareText } from '../../services/share';
-import { CancelRequestButton } from './CancelRequestButton';
-import { CounterCode } from './CounterCode';
-import { NearbyPartners } from './Partners';
-import { RequestSummary } from './RequestSummary';
 import { topUpSteps } from './topUp.model';
 
 function DepositSlip({ topUp: { ref, amount } }: { topUp: TopUp }): ReactNode {
@@ -74,7 +75,7 @@ function TopUpDetail({ topUp }: { topUp: TopUp }): ReactNode {
         <Button
           kind="secondary"
           label={t('wallet.viewReceipt')}
-          onPress={() => openLink(`/wallet/receipt/${transactionId}`)}
+          onPress={() => openLink(links.receipt(transactionId))}
         />
       )}
     </>

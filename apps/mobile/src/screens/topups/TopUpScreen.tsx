@@ -3,6 +3,7 @@ import { formatDay, metaLine } from '@lcs/client/format';
 import { useIsOnline } from '@lcs/client/queries';
 import type { TopUp } from '@lcs/contracts/api/topups';
 import { typedAmount } from '@lcs/contracts/fields';
+import { links } from '@lcs/contracts/links';
 import { dinars } from '@lcs/contracts/rules/money';
 import { isolateLtr } from '@lcs/contracts/rules/typedInput';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
@@ -18,10 +19,10 @@ import { SubmitButton } from '../../components/forms/SubmitButton';
 import { SectionTitle } from '../../components/layout/headers';
 import { RowCard } from '../../components/list/ListRow';
 import { ListScreen } from '../../components/list/ListScreen';
+import { OfflineBlock } from '../../components/money/OfflineBlock';
+import { PaymentAmountField } from '../../components/money/PaymentAmountField';
+import { RequestRow } from '../../components/money/RequestRow';
 import { useOpenLink } from '../../hooks/useOpenLink';
-import { OfflineBlock } from '../wallet/OfflineBlock';
-import { PaymentAmountField } from '../wallet/PaymentAmountField';
-import { RequestRow } from './RequestRow';
 
 const USUAL_AMOUNTS = [50, 100, 500].map(dinars);
 const schema = z.object({ amount: typedAmount });
@@ -37,7 +38,7 @@ function TopUpForm(): ReactNode {
       const { id } = await requestTopUp(body.amount);
       Keyboard.dismiss();
       form.reset({ amount: '' });
-      openLink(`/wallet/topup/${id}`);
+      openLink(links.topUp(id));
     },
   });
   return (
@@ -65,7 +66,7 @@ function TopUpRow({ topUp }: { topUp: TopUp }): ReactNode {
       meta={metaLine(formatDay(topUp.createdAt), isolateLtr(topUp.ref))}
       status={status}
       label={t(`funding.topUp.status.${status}`)}
-      path={`/wallet/topup/${id}`}
+      path={links.topUp(id)}
     />
   );
 }
@@ -85,7 +86,7 @@ export function TopUpScreen(): ReactNode {
             tone="blue"
             title={t('funding.partners.title')}
             meta={t('funding.partners.help')}
-            onPress={() => openLink('/wallet/partners')}
+            onPress={() => openLink(links.partners())}
           />
           <SectionTitle title={t('funding.topUp.mine')} />
         </>

@@ -1,10 +1,11 @@
 import { isActiveTrip, type Trip } from '@lcs/contracts/api/trips';
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTripStep } from '../../api/transport/trips';
 import { Button } from '../../components/common/Button';
 import { confirm } from '../../components/common/confirm';
+import { backTo } from '../../utils/stackActions';
 import type { Side } from './TripCard';
 import { fareText } from './tripText';
 
@@ -17,9 +18,7 @@ export function TripSteps({ trip, side }: { trip: Trip; side: Side }): ReactNode
     return (
       <Button
         label={t(`transport.afterwards.${side}`)}
-        onPress={() =>
-          navigation.dispatch(StackActions.popTo(side === 'driver' ? 'Driver' : 'Transport'))
-        }
+        onPress={() => navigation.dispatch(backTo(side === 'driver' ? 'Driver' : 'Transport'))}
       />
     );
 

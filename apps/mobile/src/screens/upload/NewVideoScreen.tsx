@@ -1,3 +1,4 @@
+import { links } from '@lcs/contracts/links';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,6 +32,6 @@ export function NewVideoScreen(): ReactNode {
   }
   if (!video) return <VideoChooser />;
   const leave = (): void =>
-    navigation.canGoBack() ? navigation.goBack() : openLink('/videos/mine');
+    navigation.canGoBack() ? navigation.goBack() : openLink(links.myVideos());
   return <VideoDetailsForm key={video.name} video={video} onPosted={leave} />;
 }

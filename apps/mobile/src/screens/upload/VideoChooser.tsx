@@ -12,9 +12,9 @@ import { Button } from '../../components/common/Button';
 import { Placard } from '../../components/common/Placard';
 import { Sheet } from '../../components/common/Sheet';
 import { Screen } from '../../components/layout/Screen';
+import { UploadProgress } from '../../components/media/UploadProgress';
 import { videoPicker } from '../../services/video/picker';
 import { ContentRules } from './ContentRules';
-import { UploadProgress } from './UploadProgress';
 
 const ICONS = { camera: Video, library: Images };
 

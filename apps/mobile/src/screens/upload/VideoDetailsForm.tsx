@@ -22,10 +22,10 @@ import { TextField } from '../../components/forms/TextField';
 import { Screen } from '../../components/layout/Screen';
 import { Row } from '../../components/layout/Stack';
 import { SwitchRow } from '../../components/list/ListRow';
+import { megabytes } from '../../components/media/upload.view';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { videoFiles } from '../../services/video/files';
 import type { KeptVideo } from '../../services/video/types';
-import { megabytes } from './upload.view';
 import { VideoPreview } from './VideoPreview';
 
 const SCHEMA = newVideo.omit({ mediaId: true });

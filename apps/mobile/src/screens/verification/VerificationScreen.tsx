@@ -17,10 +17,10 @@ import { Card, Fact } from '../../components/common/Card';
 import { Loaded } from '../../components/common/Loaded';
 import { Placard } from '../../components/common/Placard';
 import { SubmitButton } from '../../components/forms/SubmitButton';
+import { IdentityCard } from '../../components/identity/IdentityCard';
+import { NationalNumberField } from '../../components/identity/NationalNumberField';
 import { Screen } from '../../components/layout/Screen';
 import { PhotoField } from '../../components/media/PhotoField';
-import { IdentityCard } from './IdentityCard';
-import { NationalNumberField } from './NationalNumberField';
 
 const onePhoto = z
   .array(z.string())

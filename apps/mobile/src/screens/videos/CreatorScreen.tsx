@@ -1,6 +1,7 @@
 import { cityName, personName } from '@lcs/client/format';
 import { SPACE } from '@lcs/client/tokens';
 import type { Creator } from '@lcs/contracts/api/creators';
+import { links } from '@lcs/contracts/links';
 import type { StaticScreenProps } from '@react-navigation/native';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import Gift from 'lucide-react-native/icons/gift';
@@ -64,7 +65,7 @@ function CreatorCard({ creator }: { creator: Creator }): ReactNode {
           compact
           kind="secondary"
           label={t('videos.mine')}
-          onPress={() => openLink('/videos/mine')}
+          onPress={() => openLink(links.myVideos())}
         />
       ) : (
         <Row>
@@ -78,7 +79,7 @@ function CreatorCard({ creator }: { creator: Creator }): ReactNode {
           <IconButton
             glyph={MessageCircle}
             label={t('videos.message')}
-            onPress={() => openLink(`/chats/with/${id}`)}
+            onPress={() => openLink(links.chatWith(id))}
           />
           <IconButton
             glyph={Gift}
@@ -111,7 +112,7 @@ export function CreatorScreen({ route }: StaticScreenProps<{ id: string }>): Rea
         <IconButton
           glyph={UserRound}
           label={t('videos.profile')}
-          onPress={() => openLink(`/people/${id}`)}
+          onPress={() => openLink(links.person(id))}
         />
       }
       header={creator ? <CreatorCard creator={creator} /> : <RowsSkeleton count={1} />}

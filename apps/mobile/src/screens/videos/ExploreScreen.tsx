@@ -1,6 +1,7 @@
 import { useLanguage } from '@lcs/client/language';
 import { useSearch } from '@lcs/client/useSearch';
 import { VIDEO_TOPIC_IDS, VIDEO_TOPICS, type VideoTopic } from '@lcs/contracts/api/videos';
+import { links } from '@lcs/contracts/links';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
@@ -38,7 +39,7 @@ export function ExploreScreen(): ReactNode {
               icon: Clapperboard,
               title: t('videos.none'),
               help: t('videos.noneHelp'),
-              action: { label: t('videos.post'), onPress: () => openLink('/videos/new') },
+              action: { label: t('videos.post'), onPress: () => openLink(links.newVideo()) },
             }
       }
     />

@@ -2,6 +2,7 @@ import { cityName } from '@lcs/client/format';
 import { useIsOnline } from '@lcs/client/queries';
 import { RADIUS } from '@lcs/client/tokens';
 import { videoTopic } from '@lcs/contracts/api/videos';
+import { links } from '@lcs/contracts/links';
 import { useIsFocused, type StaticScreenProps } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
@@ -14,11 +15,11 @@ import { refreshVideoLists } from '../../api/videos/cache';
 import type { Playlist } from '../../api/videos/feeds';
 import { Banner } from '../../components/common/Banner';
 import type { PlacardProps } from '../../components/common/Placard';
+import { UploadProgress } from '../../components/media/UploadProgress';
 import { useBrowsedCity } from '../../context/session';
 import { useDarkSheets } from '../../hooks/useDarkSheets';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { ForcedScheme, makeStyles } from '../../theme/theme';
-import { UploadProgress } from '../upload/UploadProgress';
 import { FeedFooter, FeedHeader, type FeedTab } from './feed/bars';
 import { Reel } from './feed/Reel';
 import { STAGE_COLOR } from './Shade';
@@ -60,7 +61,7 @@ function Feed({ link }: { link?: Link }): ReactNode {
     setVisit({ tab: next, number: number + 1 });
   }
 
-  const post = { label: t('videos.post'), onPress: () => openLink('/videos/new') };
+  const post = { label: t('videos.post'), onPress: () => openLink(links.newVideo()) };
   const empty: PlacardProps =
     tab === 'following'
       ? {

@@ -1,4 +1,5 @@
 import { SPACE } from '@lcs/client/tokens';
+import { links } from '@lcs/contracts/links';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -20,7 +21,7 @@ export function LatestVideos(): ReactNode {
     <>
       <SectionTitle
         title={t('videos.latest')}
-        action={{ label: t('common.seeAll'), onPress: () => openLink('/videos') }}
+        action={{ label: t('common.seeAll'), onPress: () => openLink(links.videos()) }}
       />
       <ScrollView
         horizontal

@@ -3,6 +3,7 @@ import { inLanguage } from '@lcs/client/language';
 import { RADIUS, SPACE } from '@lcs/client/tokens';
 import { VIDEO_FAILURE_TEXTS } from '@lcs/contracts/api/uploads';
 import type { OwnVideo } from '@lcs/contracts/api/videos';
+import { links } from '@lcs/contracts/links';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Eye from 'lucide-react-native/icons/eye';
@@ -23,10 +24,10 @@ import { Text } from '../../components/common/Text';
 import { Touchable } from '../../components/common/Touchable';
 import { Row, Stack } from '../../components/layout/Stack';
 import { ListScreen } from '../../components/list/ListScreen';
+import { UploadProgress } from '../../components/media/UploadProgress';
 import { useMe } from '../../context/session';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { makeStyles } from '../../theme/theme';
-import { UploadProgress } from '../upload/UploadProgress';
 import { Poster } from './Poster';
 import { useCountText } from './useCountText';
 import { VideoMenu } from './VideoMenu';
@@ -55,7 +56,7 @@ function StatusHelp({ video: { status, failure } }: { video: OwnVideo }): ReactN
   if (status === 'live') return null;
   if (status === 'failed')
     return <Banner tone="red" text={failure && inLanguage(VIDEO_FAILURE_TEXTS[failure])} />;
-  const details = { label: t('common.details'), onPress: () => openLink('/settings/decisions') };
+  const details = { label: t('common.details'), onPress: () => openLink(links.decisions()) };
   return (
     <Banner
       tone={status === 'processing' ? 'blue' : 'amber'}
@@ -73,7 +74,10 @@ function MyVideo({ video, onMenu }: { video: OwnVideo; onMenu: () => void }): Re
   return (
     <Card style={styles.card}>
       <Row gap="xs" style={styles.top}>
-        <Touchable onPress={() => openLink(`/videos/${video.id}?list=mine`)} style={styles.opener}>
+        <Touchable
+          onPress={() => openLink(links.video(video.id, { list: 'mine' }))}
+          style={styles.opener}
+        >
           <View style={styles.still}>
             <Icon glyph={Clapperboard} />
             <Poster video={video} />
@@ -124,7 +128,7 @@ export function MyVideosScreen(): ReactNode {
   const isSending = useOutbox(({ items }) => items.some(isWaiting));
   const [menu, setMenu] = useState<{ id?: string; isOpen: boolean }>({ isOpen: false });
   const chosen = videos.data?.find(({ id }) => id === menu.id);
-  const post = { label: t('videos.post'), onPress: () => openLink('/videos/new') };
+  const post = { label: t('videos.post'), onPress: () => openLink(links.newVideo()) };
   return (
     <>
       <ListScreen
@@ -133,7 +137,7 @@ export function MyVideosScreen(): ReactNode {
           <IconButton
             glyph={UserRound}
             label={t('videos.myPage')}
-            onPress={() => openLink(`/creators/${myId}`)}
+            onPress={() => openLink(links.creator(myId))}
           />
         }
         query={videos}

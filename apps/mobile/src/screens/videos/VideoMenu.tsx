@@ -1,5 +1,6 @@
 import { personName } from '@lcs/client/format';
 import type { Video } from '@lcs/contracts/api/videos';
+import { links } from '@lcs/contracts/links';
 import Ban from 'lucide-react-native/icons/ban';
 import Flag from 'lucide-react-native/icons/flag';
 import Gauge from 'lucide-react-native/icons/gauge';
@@ -77,7 +78,7 @@ export function VideoMenu({ video, visible, onClose }: Props): ReactNode {
             icon={Scale}
             tone="purple"
             title={t('videos.seeDecision')}
-            onPress={closing(() => openLink('/settings/decisions'))}
+            onPress={closing(() => openLink(links.decisions()))}
           />
         )}
         {isMine && (

@@ -1,6 +1,7 @@
 import { metaLine, personName } from '@lcs/client/format';
 import { RADIUS, SPACE } from '@lcs/client/tokens';
 import type { Video } from '@lcs/contracts/api/videos';
+import { links } from '@lcs/contracts/links';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
@@ -14,7 +15,6 @@ import { ForcedScheme } from '../../theme/theme';
 import { Poster } from './Poster';
 import { Shade, STAGE_COLOR } from './Shade';
 import { useCountText } from './useCountText';
-import { pathWith } from './videos.model';
 
 export type ListFilter = Pick<FeedFilter, 'authorId' | 'q' | 'topic'>;
 
@@ -34,7 +34,7 @@ export function VideoTile({ video, filter, style }: Props): ReactNode {
   return (
     <Touchable
       aria-label={metaLine(video.caption, name)}
-      onPress={() => openLink(pathWith(`/videos/${video.id}`, filter))}
+      onPress={() => openLink(links.video(video.id, { ...filter, q: filter.q || undefined }))}
       style={[styles.tile, style]}
     >
       <Poster video={video} />

@@ -44,10 +44,3 @@ export function inRowsOf<Item extends { id: string }>(
     items: items.slice(row * size, (row + 1) * size),
   }));
 }
-
-export function pathWith(path: string, query: Record<string, string | undefined>): string {
-  const pairs = Object.entries(query).flatMap(([name, value]) =>
-    value ? [`${name}=${encodeURIComponent(value)}`] : [],
-  );
-  return pairs.length > 0 ? `${path}?${pairs.join('&')}` : path;
-}

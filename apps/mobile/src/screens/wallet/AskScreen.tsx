@@ -1,10 +1,11 @@
 import { REQUEST_LIFE_DAYS } from '@lcs/contracts/api/paymentRequests';
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 import { askForMoney } from '../../api/wallet/requests';
 import { Banner } from '../../components/common/Banner';
+import { backTo } from '../../utils/stackActions';
 import { RecipientAndAmount } from './RecipientAndAmount';
 
 export function AskScreen(): ReactNode {
@@ -18,7 +19,7 @@ export function AskScreen(): ReactNode {
       onSubmit={async (body) => {
         await askForMoney(body);
         toast.success(t('wallet.requests.wasSent'));
-        navigation.dispatch(StackActions.popTo('PaymentRequests', { box: 'sent' }));
+        navigation.dispatch(backTo('PaymentRequests', { box: 'sent' }));
       }}
     />
   );

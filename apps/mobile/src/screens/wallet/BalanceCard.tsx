@@ -1,3 +1,4 @@
+import { links } from '@lcs/contracts/links';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import QrCode from 'lucide-react-native/icons/qr-code';
@@ -24,14 +25,14 @@ export function BalanceCard(): ReactNode {
               compact
               icon={balance > 0 ? ArrowUpRight : CirclePlus}
               label={t(balance > 0 ? 'wallet.actions.transfer' : 'wallet.actions.topup')}
-              onPress={() => openLink(balance > 0 ? '/wallet/transfer' : '/wallet/topup')}
+              onPress={() => openLink(balance > 0 ? links.transfer() : links.newTopUp())}
             />
             <Button
               compact
               kind="secondary"
               icon={QrCode}
               label={t('wallet.actions.receive')}
-              onPress={() => openLink('/wallet/receive')}
+              onPress={() => openLink(links.receive())}
             />
           </ButtonRow>
         )}

@@ -14,8 +14,8 @@ import { Bone, Skeleton } from '../../components/common/Skeleton';
 import { Text } from '../../components/common/Text';
 import { CardGlow } from '../../components/layout/Glow';
 import { Row, Stack } from '../../components/layout/Stack';
+import { toggleAmounts, useAmountsHidden, usePrivateMoney } from '../../context/hiddenAmounts';
 import { makeStyles } from '../../theme/theme';
-import { toggleAmounts, useAmountsHidden, usePrivateMoney } from './hiddenAmounts';
 
 function Figures({ wallet }: { wallet: Wallet }): ReactNode {
   const { t } = useTranslation();

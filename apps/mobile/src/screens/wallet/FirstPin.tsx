@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useWallet } from '../../api/wallet/wallet';
 import { Banner } from '../../components/common/Banner';
 import { Sheet } from '../../components/common/Sheet';
-import { SetPinForm } from '../security/SetPinForm';
+import { SetPinForm } from '../../components/identity/SetPinForm';
 
 /** Opens the PIN form when a wallet has none. It can be put off, as receiving needs no PIN. */
 export function FirstPin(): ReactNode {

@@ -1,5 +1,6 @@
 import { formatTime } from '@lcs/client/format';
 import { refresh } from '@lcs/client/queries';
+import { links } from '@lcs/contracts/links';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
@@ -41,7 +42,7 @@ export function HistoryList({ q, place, children, ...frame }: Props): ReactNode 
     icon: ReceiptText,
     title: t('wallet.noHistory'),
     help: t('wallet.noHistoryHelp'),
-    action: { label: t('wallet.topUpNow'), onPress: () => openLink('/wallet/topup') },
+    action: { label: t('wallet.topUpNow'), onPress: () => openLink(links.newTopUp()) },
   };
   const unfinished = t(history.isFetchNextPageError ? 'wallet.noneSoFar' : 'wallet.searchingOlder');
   const noMatches: PlacardProps = history.hasNextPage

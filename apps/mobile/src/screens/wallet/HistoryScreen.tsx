@@ -1,4 +1,5 @@
 import { useSearch } from '@lcs/client/useSearch';
+import { links } from '@lcs/contracts/links';
 import type { StaticScreenProps } from '@react-navigation/native';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactNode } from 'react';
@@ -24,7 +25,7 @@ export function HistoryScreen({
         <IconButton
           glyph={FileSpreadsheet}
           label={t('wallet.actions.statement')}
-          onPress={() => openLink('/wallet/statement')}
+          onPress={() => openLink(links.statement())}
         />
       }
     >

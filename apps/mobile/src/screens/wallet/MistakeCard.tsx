@@ -2,6 +2,7 @@ import { personName } from '@lcs/client/format';
 import { inLanguage } from '@lcs/client/language';
 import { isUndecided, MISTAKE_KINDS, mistakeRoutes } from '@lcs/contracts/api/mistakes';
 import type { Transaction } from '@lcs/contracts/api/wallet';
+import { links } from '@lcs/contracts/links';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +16,6 @@ import { Text } from '../../components/common/Text';
 import { toastError } from '../../components/common/toasts';
 import { RowCard } from '../../components/list/ListRow';
 import { useOpenLink } from '../../hooks/useOpenLink';
-import { receiptPath } from './wallet.model';
 
 function WithdrawButton({ transactionId }: { transactionId: string }): ReactNode {
   const { t } = useTranslation();
@@ -53,7 +53,6 @@ export function MistakeCard({ transfer }: { transfer: Transaction }): ReactNode 
   const openLink = useOpenLink();
   const { mistake, mayObject } = useMistake(transfer.id).data ?? {};
   const isSender = transfer.change < 0;
-  const path = receiptPath(transfer.id);
 
   if (mistake === null && isSender)
     return (
@@ -61,7 +60,7 @@ export function MistakeCard({ transfer }: { transfer: Transaction }): ReactNode 
         icon={TriangleAlert}
         tone="amber"
         title={t('wallet.mistake.report')}
-        onPress={() => openLink(`${path}/report`)}
+        onPress={() => openLink(links.reportMistake(transfer.id))}
       />
     );
   if (!mistake) return null;
@@ -87,14 +86,14 @@ export function MistakeCard({ transfer }: { transfer: Transaction }): ReactNode 
         <Button
           kind="secondary"
           label={t('wallet.mistake.object')}
-          onPress={() => openLink(`${path}/object`)}
+          onPress={() => openLink(links.objectToMistake(transfer.id))}
         />
       )}
       {reversalId !== null && (
         <Button
           kind="secondary"
           label={t('wallet.mistake.viewReturn')}
-          onPress={() => openLink(receiptPath(reversalId))}
+          onPress={() => openLink(links.receipt(reversalId))}
         />
       )}
     </Card>

@@ -11,8 +11,8 @@ import { Bone, Skeleton } from '../../components/common/Skeleton';
 import { Text } from '../../components/common/Text';
 import { Touchable } from '../../components/common/Touchable';
 import { Row, Stack } from '../../components/layout/Stack';
+import { usePrivateMoney } from '../../context/hiddenAmounts';
 import { makeStyles } from '../../theme/theme';
-import { usePrivateMoney } from './hiddenAmounts';
 import { busiestAmount } from './wallet.model';
 
 const BAR_HEIGHT = 120;

@@ -1,5 +1,6 @@
 import { useIsOnline } from '@lcs/client/queries';
 import type { Transaction } from '@lcs/contracts/api/wallet';
+import { links } from '@lcs/contracts/links';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -16,11 +17,10 @@ import { Banner } from '../../components/common/Banner';
 import { Card, Fact } from '../../components/common/Card';
 import { Placard } from '../../components/common/Placard';
 import { Sheet } from '../../components/common/Sheet';
+import { PinPrompt } from '../../components/identity/PinPrompt';
+import { BigAmount } from '../../components/money/BigAmount';
+import { OfflineBlock } from '../../components/money/OfflineBlock';
 import { useOpenLink } from '../../hooks/useOpenLink';
-import { PinPrompt } from '../security/PinPrompt';
-import { BigAmount } from './BigAmount';
-import { OfflineBlock } from './OfflineBlock';
-import { receiptPath } from './wallet.model';
 
 function Confirm({
   summary: { facts = [], action },
@@ -79,7 +79,7 @@ function Settled({ transaction }: { transaction: Transaction | null }): ReactNod
     );
   const openReceipt = (): void => {
     closePayment();
-    openLink(receiptPath(transaction.id));
+    openLink(links.receipt(transaction.id));
   };
   return (
     <Placard

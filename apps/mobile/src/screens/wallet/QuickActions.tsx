@@ -1,4 +1,5 @@
 import { RADIUS, SPACE, type Tone } from '@lcs/client/tokens';
+import { links, type AppLink } from '@lcs/contracts/links';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Banknote from 'lucide-react-native/icons/banknote';
@@ -19,18 +20,17 @@ import { Touchable } from '../../components/common/Touchable';
 import { ListRow } from '../../components/list/ListRow';
 import { useOpenLink } from '../../hooks/useOpenLink';
 
-// Each name is also the action's path under `/wallet`.
 const EVERYDAY = [
-  { name: 'transfer', icon: ArrowUpRight, tone: 'accent' },
-  { name: 'receive', icon: QrCode, tone: 'green' },
-  { name: 'topup', icon: CirclePlus, tone: 'blue' },
-  { name: 'cashout', icon: Banknote, tone: 'purple' },
+  { name: 'transfer', path: links.transfer(), icon: ArrowUpRight, tone: 'accent' },
+  { name: 'receive', path: links.receive(), icon: QrCode, tone: 'green' },
+  { name: 'topup', path: links.newTopUp(), icon: CirclePlus, tone: 'blue' },
+  { name: 'cashout', path: links.newCashOut(), icon: Banknote, tone: 'purple' },
 ] as const;
 const OCCASIONAL = [
-  { name: 'requests', icon: HandCoins, tone: 'amber' },
-  { name: 'gifts', icon: Gift, tone: 'pink' },
-  { name: 'statement', icon: FileSpreadsheet, tone: 'teal' },
-  { name: 'verification', icon: BadgeCheck, tone: 'blue' },
+  { name: 'requests', path: links.paymentRequests(), icon: HandCoins, tone: 'amber' },
+  { name: 'gifts', path: links.gifts(), icon: Gift, tone: 'pink' },
+  { name: 'statement', path: links.statement(), icon: FileSpreadsheet, tone: 'teal' },
+  { name: 'verification', path: links.verification(), icon: BadgeCheck, tone: 'blue' },
 ] as const;
 
 interface TileProps {
@@ -57,20 +57,20 @@ export function QuickActions(): ReactNode {
   const openLink = useOpenLink();
   const [showsMore, setShowsMore] = useState(false);
 
-  function open(name: string): void {
+  function open(path: AppLink): void {
     setShowsMore(false);
-    openLink(`/wallet/${name}`);
+    openLink(path);
   }
 
   return (
     <>
       <Card style={styles.tiles}>
-        {EVERYDAY.map(({ name, ...look }) => (
+        {EVERYDAY.map(({ name, path, ...look }) => (
           <Tile
             key={name}
             {...look}
             label={t(`wallet.actions.${name}`)}
-            onPress={() => open(name)}
+            onPress={() => open(path)}
           />
         ))}
         <Tile
@@ -82,13 +82,13 @@ export function QuickActions(): ReactNode {
       </Card>
       <Sheet visible={showsMore} title={t('common.more')} onClose={() => setShowsMore(false)}>
         <RowGroup>
-          {OCCASIONAL.map(({ name, ...look }) => (
+          {OCCASIONAL.map(({ name, path, ...look }) => (
             <ListRow
               key={name}
               {...look}
               title={t(`wallet.actions.${name}`)}
               meta={t(`wallet.actionsHelp.${name}`)}
-              onPress={() => open(name)}
+              onPress={() => open(path)}
             />
           ))}
         </RowGroup>

@@ -1,4 +1,5 @@
 import type { Transaction } from '@lcs/contracts/api/wallet';
+import { links, receivedLink } from '@lcs/contracts/links';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Copy from 'lucide-react-native/icons/copy';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -12,7 +13,6 @@ import { useMe } from '../../context/session';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { copyText } from '../../services/clipboard';
 import { lookOf } from './TransactionRow';
-import { transferPath } from './wallet.model';
 
 interface Props {
   receipt: Transaction;
@@ -34,14 +34,14 @@ export function ReceiptActions({ receipt, isReported }: Props): ReactNode {
         <ListRow
           {...lookOf(receipt)}
           title={t(`wallet.related.${type}`)}
-          onPress={() => openLink(link)}
+          onPress={() => openLink(receivedLink(link))}
         />
       )}
       {isActive && type === 'transfer' && !isReported && recipient && (
         <ListRow
           icon={ArrowUpRight}
           title={t('wallet.sendAgain')}
-          onPress={() => openLink(transferPath(recipient.walletNumber))}
+          onPress={() => openLink(links.transfer({ to: recipient.walletNumber }))}
         />
       )}
       {isActive && counterparty?.name ? (
@@ -49,7 +49,7 @@ export function ReceiptActions({ receipt, isReported }: Props): ReactNode {
           icon={UserRound}
           tone="blue"
           title={t('wallet.viewProfile')}
-          onPress={() => openLink(`/people/${counterparty.id}`)}
+          onPress={() => openLink(links.person(counterparty.id))}
         />
       ) : null}
       <ListRow

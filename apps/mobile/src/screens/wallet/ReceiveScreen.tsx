@@ -1,5 +1,6 @@
 import { personName } from '@lcs/client/format';
 import { RADIUS, SPACE } from '@lcs/client/tokens';
+import { links } from '@lcs/contracts/links';
 import Copy from 'lucide-react-native/icons/copy';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Share from 'lucide-react-native/icons/share-2';
@@ -34,7 +35,7 @@ export function ReceiveScreen(): ReactNode {
         <Button
           icon={HandCoins}
           label={t('wallet.requests.ask')}
-          onPress={() => openLink('/wallet/requests/new')}
+          onPress={() => openLink(links.askForMoney())}
         />
       }
     >

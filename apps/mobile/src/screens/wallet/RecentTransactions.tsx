@@ -1,4 +1,5 @@
 import { formatDay } from '@lcs/client/format';
+import { links } from '@lcs/contracts/links';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHistory } from '../../api/wallet/wallet';
@@ -19,7 +20,7 @@ export function RecentTransactions(): ReactNode {
     <>
       <SectionTitle
         title={t('wallet.recent')}
-        action={{ label: t('common.seeAll'), onPress: () => openLink('/wallet/history') }}
+        action={{ label: t('common.seeAll'), onPress: () => openLink(links.history()) }}
       />
       <RowGroup>
         {latest.map((each) => (

@@ -13,7 +13,7 @@ import { TextField } from '../../components/forms/TextField';
 import { SectionTitle } from '../../components/layout/headers';
 import { Screen } from '../../components/layout/Screen';
 import { ListRow } from '../../components/list/ListRow';
-import { OfflineBlock } from './OfflineBlock';
+import { OfflineBlock } from '../../components/money/OfflineBlock';
 import { Scanner } from './Scanner';
 import { useStepBack } from './useStepBack';
 import { formatAddress } from './wallet.model';

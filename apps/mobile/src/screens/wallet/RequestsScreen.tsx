@@ -1,5 +1,6 @@
 import { formatMoney, formatTime, formatWhen, personName } from '@lcs/client/format';
 import { paymentRequestRoutes, type PaymentRequest } from '@lcs/contracts/api/paymentRequests';
+import { links } from '@lcs/contracts/links';
 import { CommonActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -18,7 +19,6 @@ import { ButtonRow, Row } from '../../components/layout/Stack';
 import { RowCard } from '../../components/list/ListRow';
 import { ListScreen } from '../../components/list/ListScreen';
 import { useOpenLink } from '../../hooks/useOpenLink';
-import { receiptPath } from './wallet.model';
 
 const BOXES: RequestBox[] = ['received', 'sent'];
 
@@ -39,7 +39,7 @@ function Answers({ request }: { request: PaymentRequest }): ReactNode {
       { params: { id }, body: {} },
       { title: t('wallet.requests.payTitle'), amount, facts, action: t('wallet.requests.pay') },
     );
-    if (paidId) openLink(`${receiptPath(paidId)}?just=paid`);
+    if (paidId) openLink(links.receipt(paidId, { just: 'paid' }));
   }
 
   async function close(): Promise<void> {
@@ -78,7 +78,7 @@ function RequestCard({ request }: { request: PaymentRequest }): ReactNode {
     <IconButton
       glyph={UserRound}
       label={t('wallet.viewProfile')}
-      onPress={() => openLink(`/people/${askerId}`)}
+      onPress={() => openLink(links.person(askerId))}
     />
   );
   return (
@@ -87,7 +87,7 @@ function RequestCard({ request }: { request: PaymentRequest }): ReactNode {
       title={personName(request)}
       meta={formatTime(createdAt)}
       trailing={profileButton || undefined}
-      onPress={transactionId ? () => openLink(receiptPath(transactionId)) : undefined}
+      onPress={transactionId ? () => openLink(links.receipt(transactionId)) : undefined}
     >
       <Row spread wrap>
         <Text variant="heading" role="none">
@@ -114,7 +114,7 @@ export function RequestsScreen({
       query={usePaymentRequests(box)}
       momentOf={({ createdAt }) => createdAt}
       renderItem={(request) => <RequestCard request={request} />}
-      add={{ label: t('wallet.requests.ask'), onPress: () => openLink('/wallet/requests/new') }}
+      add={{ label: t('wallet.requests.ask'), onPress: () => openLink(links.askForMoney()) }}
       empty={{
         icon: HandCoins,
         title: t('wallet.requests.none'),

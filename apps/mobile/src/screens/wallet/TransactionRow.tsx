@@ -1,5 +1,6 @@
 import type { Tone } from '@lcs/client/tokens';
 import type { Transaction, TransactionType } from '@lcs/contracts/api/wallet';
+import { links } from '@lcs/contracts/links';
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Banknote from 'lucide-react-native/icons/banknote';
@@ -13,11 +14,10 @@ import type { Glyph } from '../../components/common/Icon';
 import { StatusTag } from '../../components/common/Pill';
 import { Text } from '../../components/common/Text';
 import { ListRow, RowCard } from '../../components/list/ListRow';
+import { RowAmount } from '../../components/money/RowAmount';
+import { usePrivateMoney } from '../../context/hiddenAmounts';
 import { useOpenLink } from '../../hooks/useOpenLink';
-import { usePrivateMoney } from './hiddenAmounts';
-import { RowAmount } from './RowAmount';
 import { rowTexts, statusOf } from './transaction.model';
-import { receiptPath } from './wallet.model';
 
 type Look = { icon: Glyph; tone: Tone };
 
@@ -57,7 +57,7 @@ export function TransactionRow({ transaction, when, bare, inert }: Props): React
       {...rowTexts(t, transaction)}
       titleLines={1}
       metaLines={1}
-      onPress={inert ? undefined : () => openLink(receiptPath(id))}
+      onPress={inert ? undefined : () => openLink(links.receipt(id))}
       trailing={
         <>
           <RowAmount figures={money(change, { signed: true })} isIn={change > 0} />

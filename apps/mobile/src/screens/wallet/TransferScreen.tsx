@@ -1,16 +1,18 @@
 import { personName } from '@lcs/client/format';
 import { walletRoutes } from '@lcs/contracts/api/wallet';
-import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { requestPayment } from '../../api/wallet/payment';
 import { useWallet } from '../../api/wallet/wallet';
 import { Card, Fact } from '../../components/common/Card';
-import { usePrivateMoney } from './hiddenAmounts';
+import { leftToday } from '../../components/money/spending.model';
+import { SpendingWarnings } from '../../components/money/SpendingWarnings';
+import { usePrivateMoney } from '../../context/hiddenAmounts';
+import { replaceWith } from '../../utils/stackActions';
 import { RecipientAndAmount } from './RecipientAndAmount';
 import type { RecipientParams } from './RecipientPicker';
-import { SpendingWarnings } from './SpendingWarnings';
-import { formatAddress, leftToday } from './wallet.model';
+import { formatAddress } from './wallet.model';
 
 function WhatCanBeSent({ amount }: { amount: number }): ReactNode {
   const { t } = useTranslation();
@@ -56,7 +58,7 @@ export function TransferScreen({
             action: t('common.send'),
           },
         );
-        if (id) navigation.dispatch(StackActions.replace('WalletReceipt', { id, just: 'paid' }));
+        if (id) navigation.dispatch(replaceWith('WalletReceipt', { id, just: 'paid' }));
       }}
     />
   );

@@ -1,3 +1,4 @@
+import { links, type AppLink } from '@lcs/contracts/links';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -7,9 +8,8 @@ import { showChecking, usePaymentSheet } from '../../api/wallet/payment';
 import { usePendingPayment } from '../../api/wallet/pendingPayment';
 import { useWaiting, useWallet } from '../../api/wallet/wallet';
 import { Banner } from '../../components/common/Banner';
+import { FreezeBanner } from '../../components/identity/FreezeBanner';
 import { useOpenLink } from '../../hooks/useOpenLink';
-import { FreezeBanner } from '../security/FreezeBanner';
-import { receiptPath } from './wallet.model';
 
 /** What the user should know or answer before anything else in the wallet. */
 export function WalletAlerts(): ReactNode {
@@ -19,13 +19,13 @@ export function WalletAlerts(): ReactNode {
   const { hasRequests, reportedTransactionId } = useWaiting() ?? {};
   const pending = usePendingPayment();
   const isSheetOpen = usePaymentSheet(({ isOpen }) => isOpen);
-  const opens = (path: string): { label: string; onPress: () => void } => ({
+  const opens = (path: AppLink): { label: string; onPress: () => void } => ({
     label: t('wallet.view'),
     onPress: () => openLink(path),
   });
   return (
     <>
-      {freeze && <FreezeBanner reason={freeze} action={opens('/settings/security')} />}
+      {freeze && <FreezeBanner reason={freeze} action={opens(links.security())} />}
       {pending && !isSheetOpen && (
         <Banner
           tone="amber"
@@ -39,13 +39,13 @@ export function WalletAlerts(): ReactNode {
           tone="amber"
           icon={TriangleAlert}
           text={t('wallet.alerts.mistake')}
-          action={opens(receiptPath(reportedTransactionId))}
+          action={opens(links.receipt(reportedTransactionId))}
         />
       ) : null}
       <Banner
         icon={HandCoins}
         text={hasRequests && t('wallet.alerts.request')}
-        action={opens('/wallet/requests')}
+        action={opens(links.paymentRequests())}
       />
     </>
   );

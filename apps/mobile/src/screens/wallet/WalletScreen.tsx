@@ -1,4 +1,5 @@
 import type { Wallet } from '@lcs/contracts/api/security';
+import { links } from '@lcs/contracts/links';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Search from 'lucide-react-native/icons/search';
@@ -12,15 +13,16 @@ import { Sheet } from '../../components/common/Sheet';
 import { Text } from '../../components/common/Text';
 import { PageTitle } from '../../components/layout/headers';
 import { Row, SplitRow, Stack } from '../../components/layout/Stack';
+import { leftToday } from '../../components/money/spending.model';
+import { usePrivateMoney } from '../../context/hiddenAmounts';
 import { useMe } from '../../context/session';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { Balances } from './Balances';
 import { FirstPin } from './FirstPin';
-import { usePrivateMoney } from './hiddenAmounts';
 import { HistoryList } from './HistoryList';
 import { MonthsChart } from './MonthsChart';
 import { QuickActions } from './QuickActions';
-import { formatAddress, leftToday } from './wallet.model';
+import { formatAddress } from './wallet.model';
 import { WalletAlerts } from './WalletAlerts';
 
 function LimitLeft({ wallet }: { wallet: Wallet }): ReactNode {
@@ -52,7 +54,7 @@ function HistoryHeading(): ReactNode {
       <IconButton
         glyph={Search}
         label={t('common.search')}
-        onPress={() => openLink('/wallet/history?focus=search')}
+        onPress={() => openLink(links.history({ focus: 'search' }))}
       />
     </Row>
   );
@@ -86,12 +88,12 @@ export function WalletScreen(): ReactNode {
             <IconButton
               glyph={ScanLine}
               label={t('wallet.scan.open')}
-              onPress={() => openLink('/wallet/transfer?by=scan')}
+              onPress={() => openLink(links.transfer({ by: 'scan' }))}
             />
             <IconButton
               glyph={ShieldCheck}
               label={t('wallet.security')}
-              onPress={() => openLink('/settings/security')}
+              onPress={() => openLink(links.security())}
             />
           </>
         }

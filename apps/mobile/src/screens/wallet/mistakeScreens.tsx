@@ -6,7 +6,7 @@ import {
   mistakeRoutes,
   OBJECTION_HOURS,
 } from '@lcs/contracts/api/mistakes';
-import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMistakeStep } from '../../api/wallet/mistakes';
@@ -17,6 +17,7 @@ import { SubmitButton } from '../../components/forms/SubmitButton';
 import { TextField } from '../../components/forms/TextField';
 import { Screen } from '../../components/layout/Screen';
 import { useDraftForm } from '../../hooks/useDraftForm';
+import { backTo } from '../../utils/stackActions';
 import { TransactionRow } from './TransactionRow';
 
 type Props = StaticScreenProps<{ id: string }>;
@@ -31,7 +32,7 @@ function TheTransfer({ id }: { id: string }): ReactNode {
 
 function useBackToReceipt(id: string): () => void {
   const navigation = useNavigation();
-  return () => navigation.dispatch(StackActions.popTo('WalletReceipt', { id }));
+  return () => navigation.dispatch(backTo('WalletReceipt', { id }));
 }
 
 export function ReportMistakeScreen({ route: { params } }: Props): ReactNode {

@@ -1,21 +1,13 @@
 import { recipientAddress, type MonthTotals } from '@lcs/contracts/api/wallet';
+import { LINK_ROOT, links } from '@lcs/contracts/links';
 import { formatPhone } from '@lcs/contracts/rules/phone';
 import { isolateLtr } from '@lcs/contracts/rules/typedInput';
 import { formatWalletNumber } from '@lcs/contracts/rules/walletNumber';
 import dayjs from 'dayjs';
-import { LINK_ROOT } from '../../navigation/linkRoot';
-
-export function receiptPath(transactionId: string): string {
-  return `/wallet/receipt/${transactionId}`;
-}
-
-export function transferPath(walletNumber: string): string {
-  return `/wallet/transfer?to=${walletNumber}`;
-}
 
 /** A link, so that the phone's own camera opens the app too. */
 export function walletCode(walletNumber: string): string {
-  return `lcs://${LINK_ROOT}${transferPath(walletNumber)}`;
+  return `lcs://${LINK_ROOT}${links.transfer({ to: walletNumber })}`;
 }
 
 /** The wallet that a scanned code names. Any other code, such as a web address, names none. */
@@ -26,10 +18,6 @@ export function addressInCode(code: string): string | undefined {
 export function formatAddress(address: string): string {
   const grouped = address.startsWith('+') ? formatPhone(address) : formatWalletNumber(address);
   return isolateLtr(grouped.replaceAll(' ', '\u00A0'));
-}
-
-export function leftToday(wallet: { dailyLimit: number; spentToday: number }): number {
-  return Math.max(0, wallet.dailyLimit - wallet.spentToday);
 }
 
 /** The tallest bar of the chart. Never zero, as the others are divided by it. */

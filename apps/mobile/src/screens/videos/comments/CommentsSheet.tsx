@@ -1,6 +1,7 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import type { Comment } from '@lcs/contracts/api/comments';
 import type { Video } from '@lcs/contracts/api/videos';
+import { links } from '@lcs/contracts/links';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
@@ -111,7 +112,7 @@ export function CommentsSheet({ video, visible, onClose }: Props): ReactNode {
 
   function showPerson(id: string): void {
     onClose();
-    openLink(`/creators/${id}`);
+    openLink(links.creator(id));
   }
 
   return (

@@ -2,6 +2,7 @@ import { cityName, formatDay, metaLine, personName } from '@lcs/client/format';
 import { useLanguage } from '@lcs/client/language';
 import { RADIUS, SIZE, SPACE } from '@lcs/client/tokens';
 import { VIDEO_TOPICS, type Video } from '@lcs/contracts/api/videos';
+import { links } from '@lcs/contracts/links';
 import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -86,7 +87,7 @@ export const Overlay = memo(function Overlay({
     <View style={styles.overlay}>
       <View style={styles.words}>
         <Row style={styles.through}>
-          <Touchable style={styles.author} onPress={() => openLink(`/creators/${video.authorId}`)}>
+          <Touchable style={styles.author} onPress={() => openLink(links.creator(video.authorId))}>
             <View style={styles.avatar}>
               <Avatar name={name} size={34} />
             </View>

@@ -1,4 +1,5 @@
 import { RADIUS, SIZE, SPACE } from '@lcs/client/tokens';
+import { links, type AppLink } from '@lcs/contracts/links';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import Plus from 'lucide-react-native/icons/plus';
@@ -86,7 +87,7 @@ export function FeedHeader({ tab, onTab, children }: HeaderProps): ReactNode {
 interface PlaceProps {
   glyph: Glyph;
   label: string;
-  path: string;
+  path: AppLink;
   /** How many things there need the user. */
   waiting?: number;
 }
@@ -114,10 +115,10 @@ export function FeedFooter(): ReactNode {
   const failedUploads = useOutbox(({ items }) => items.filter(({ failure }) => failure).length);
   return (
     <Row style={[styles.footer, { paddingBottom: useSafeAreaInsets().bottom }]}>
-      <Place glyph={Search} label={t('videos.explore')} path="/videos/explore" />
+      <Place glyph={Search} label={t('videos.explore')} path={links.exploreVideos()} />
       <Touchable
         aria-label={t('videos.post')}
-        onPress={() => openLink('/videos/new')}
+        onPress={() => openLink(links.newVideo())}
         style={styles.place}
       >
         <View style={styles.post}>
@@ -127,7 +128,7 @@ export function FeedFooter(): ReactNode {
       <Place
         glyph={Clapperboard}
         label={t('videos.mine')}
-        path="/videos/mine"
+        path={links.myVideos()}
         waiting={failedUploads}
       />
     </Row>

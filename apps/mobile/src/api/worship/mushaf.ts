@@ -1,0 +1,14 @@
+export interface Surah {
+  ar: string;
+  en: string;
+  firstPage: number;
+  ayahCount: number;
+}
+
+export type Ayah = [surah: number, ayah: number, text: string];
+
+export interface Mushaf {
+  basmala: string;
+  surahs: Surah[];
+  pages: { juz: number; ayahs: Ayah[] }[];
+}

@@ -1,0 +1,3 @@
+export function leftToday(wallet: { dailyLimit: number; spentToday: number }): number {
+  return Math.max(0, wallet.dailyLimit - wallet.spentToday);
+}

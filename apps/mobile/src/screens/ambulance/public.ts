@@ -1,0 +1,1 @@
+export { SosButton } from './SosButton';

@@ -1,0 +1,1 @@
+export { SessionsRow, VerificationRow } from './accountRows';

@@ -1,0 +1,3 @@
+export { BalanceCard } from './BalanceCard';
+export { Balances } from './Balances';
+export { RecentTransactions } from './RecentTransactions';
