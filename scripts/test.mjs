@@ -4,7 +4,8 @@ import { buildLocalCommand } from './lib/command.mjs';
 import { ensurePrograms } from './lib/programs.mjs';
 import { prepareScripture } from './lib/scripture.mjs';
 import { installPackages } from './lib/setup.mjs';
-import { announce, exitCodeOf, ROOT } from './lib/shell.mjs';
+import { announce, exitCodeOf, fail, ROOT } from './lib/shell.mjs';
+import { narrowSteps } from './lib/testFilter.mjs';
 
 const SCRATCH = join(ROOT, '.cache', 'test');
 const NO_TESTS = { passed: 0, failed: 0, skipped: 0 };
@@ -36,6 +37,7 @@ const STEPS = [
       '--reporter=json',
       `--outputFile=${reportOf('vitest')}`,
     ],
+    testsIn: ['apps/server/src', 'apps/console/src', 'packages', 'scripts'],
     count: jestCounts,
   },
   {
@@ -43,6 +45,7 @@ const STEPS = [
     after: 'Web build',
     command: ['playwright', 'test', '--reporter=list,json'],
     env: { PLAYWRIGHT_JSON_OUTPUT_NAME: reportOf('playwright') },
+    testsIn: ['e2e'],
     count: playwrightCounts,
   },
   {
@@ -54,6 +57,7 @@ const STEPS = [
     name: 'Phone app',
     command: ['jest', '--json', `--outputFile=${reportOf('jest')}`],
     cwd: 'apps/mobile',
+    testsIn: ['apps/mobile/src'],
     count: jestCounts,
   },
   { name: 'Lint', command: ['eslint', '--max-warnings', '0', '.'] },
@@ -82,6 +86,11 @@ async function runStep({ name, command: [program, ...args], count, ...options })
   return { name, ...counts, failed: counts.failed || Number(!isOk) };
 }
 
+const words = process.argv.slice(2);
+const steps = words.length > 0 ? narrowSteps(STEPS, words) : STEPS;
+if (steps.length === 0)
+  fail(`No test file has ${words.join(' or ')} in its path.\n\n0 passed, 1 failed`);
+
 await installPackages();
 await ensurePrograms('ffmpeg', 'postgresql', 'chromium');
 await prepareScripture();
@@ -95,7 +104,7 @@ for (const signal of ['SIGINT', 'SIGTERM'])
 const { default: pLimit } = await import('p-limit');
 const inLane = pLimit(LANES);
 const runs = new Map();
-for (const { after, ...step } of STEPS)
+for (const { after, ...step } of steps)
   runs.set(
     step.name,
     inLane(async () => {

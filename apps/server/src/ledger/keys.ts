@@ -1,6 +1,5 @@
 import { Refusal } from '@lcs/contracts/refusal';
 import { sql } from 'kysely';
-import { PLAN_ONCE } from '../platform/database/queries';
 import type { Db } from '../platform/database/tables';
 import { account } from './accounts';
 import type { PaymentKey } from './posting';
@@ -22,12 +21,13 @@ export async function findUsedKeys(db: Db, keys: KeyName[]): Promise<Map<string,
   if (keys.length === 0) return new Map();
   type Row = KeyName & { fingerprint: string } & (TransactionRow | { id: null });
   // `limit 1` keeps each look-up a probe of the index, whatever the planner guesses of the sizes.
+  // Planned each time: these tables can outgrow a stored plan in seconds (see docs/figures.md).
   const { rows } = await sql<Row>`
     select k.user_id, k.key, k.fingerprint, t.*
     from unnest(${keys.map((k) => k.userId)}::uuid[], ${keys.map((k) => k.key)}::uuid[]) as asked (user_id, key)
     cross join lateral (
       select * from payment_keys where user_id = asked.user_id and key = asked.key limit 1) k
-    left join lateral (select * from transactions where id = k.transaction_id limit 1) t on true ${PLAN_ONCE}`.execute(
+    left join lateral (select * from transactions where id = k.transaction_id limit 1) t on true`.execute(
     db,
   );
   return new Map(

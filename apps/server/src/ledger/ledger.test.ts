@@ -1,71 +1,166 @@
-import { dinars } from '@lcs/contracts/rules/money';
+import { randomUUID } from 'node:crypto';
+import { walletUpdated } from '@lcs/contracts/api/wallet';
+import { DAY_MS } from '@lcs/contracts/rules/calendar';
+import { countBy } from 'es-toolkit';
 import { sql } from 'kysely';
-import { afterEach, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { newRow } from '../platform/effects';
-import { sharedWorld, tally } from '../testing/world';
-import { account } from './accounts';
-import { checkLedger } from './check';
-import { Ledger } from './ledger';
+import { toUser } from '../platform/realtime/frames';
+import { payment, sharedLedger, transfer } from '../testing/bareLedger';
+import { account, openAccounts } from './accounts';
+import { MAX_WAITING } from './ledger';
 import { move } from './posting';
 
-const world = sharedWorld();
-const transfer = (from, to, extra = {}) => ({
-  type: 'transfer',
-  amount: dinars(1),
-  legs: move(dinars(1), account.balance(from.user.id), account.balance(to.user.id)),
-  ...extra,
-});
-
-afterEach(async () =>
-  expect(await checkLedger(world.context.db)).toMatchObject({ balanced: true }),
-);
-
-it.each([
-  [`update accounts set balance = -1 where id = 'revenue'`, 'never_negative'],
-  ['update entries set amount = 1', 'append-only'],
-  ['delete from entries', 'append-only'],
-  ['update transactions set amount = 1', 'append-only'],
-  ['truncate transactions cascade', 'append-only'],
-])('has the database refuse: %s', async (statement, complaint) => {
-  await expect(sql.raw(statement).execute(world.context.db)).rejects.toThrow(complaint);
-});
-
-it('lets a bad posting fail alone, whether its work throws or its row is refused', async () => {
-  const [a, b] = [await world.citizen({ balance: dinars(10) }), await world.citizen()];
-  const results = await Promise.allSettled(
-    [
-      transfer(a, b),
-      transfer(a, b, { alongside: (trx) => sql`select 1 / 0`.execute(trx) }),
-      transfer(a, b, { effects: () => [newRow('accounts', { id: account.bank })] }),
-      transfer(a, b),
-    ].map((posting) => world.context.ledger.post(posting)),
+const bare = sharedLedger();
+const post = (posting) => bare.ledger.post(posting);
+const endOf = (call) =>
+  call.then(
+    () => 'ok',
+    (error) => error.code ?? error.message,
   );
-  expect(results.map(({ status }) => status)).toEqual([
-    'fulfilled',
-    'rejected',
-    'rejected',
-    'fulfilled',
-  ]);
+const together = (...postings) => Promise.all(postings.map((posting) => endOf(post(posting))));
+const pair = async (amount) => [await bare.holder(amount), await bare.holder()];
+
+describe('a posting', () => {
+  it.each([
+    ['makes money', [-5, 6]],
+    ['loses money', [-6, 5]],
+    ['has one leg', [0]],
+    ['splits a dirham', [-1, 0.5, 0.5]],
+  ])('is refused before any of its work when it %s', async (_, amounts) => {
+    const [a, b] = await pair(10);
+    const ids = [account.balance(a), account.balance(b), account.revenue];
+    const legs = Object.fromEntries(amounts.map((amount, index) => [ids[index], amount]));
+    const alongside = vi.fn();
+    await expect(post({ ...transfer(a, b, 5), legs, alongside })).rejects.toThrow('whole dirhams');
+    expect(alongside).not.toHaveBeenCalled();
+  });
+
+  it('is stored as it was given, with an entry for each leg that moves something', async () => {
+    const [a, b] = await pair(10);
+    const { legs, ...given } = { ...transfer(a, b, 4), id: randomUUID(), note: 'غداء', link: '/x' };
+    const posted = await post({ ...given, legs: { ...legs, [account.revenue]: 0 } });
+    expect(posted).toMatchObject({ ...given, reversesId: null, createdAt: bare.now });
+    const { db } = bare;
+    expect(
+      await db.selectFrom('transactions').selectAll().where('id', '=', given.id).execute(),
+    ).toEqual([posted]);
+    const entries = db.selectFrom('entries').where('transactionId', '=', given.id);
+    expect(await entries.selectAll().orderBy('amount').execute()).toMatchObject([
+      { accountId: `balance:${a}`, amount: -4, balanceAfter: 6 },
+      { accountId: `balance:${b}`, amount: 4, balanceAfter: 4 },
+    ]);
+  });
+
+  it('tells each owner of their own new balance, and nobody of the others', async () => {
+    const [a, b] = await pair(10);
+    const escrow = account.escrow(a);
+    await openAccounts(bare.db, [escrow]);
+    const signals = vi.spyOn(bare.bus, 'statement');
+    const shares = { [account.gifts(b)]: 5, [escrow]: 2, [account.heldCashOuts]: 1 };
+    const { id } = await post({
+      ...transfer(a, b, 8),
+      legs: { [account.balance(a)]: -8, ...shares },
+    });
+    expect(signals).toHaveBeenCalledExactlyOnceWith([
+      toUser(a, walletUpdated, { transactionId: id, balance: 2 }),
+      toUser(b, walletUpdated, { transactionId: id, giftBalance: 5 }),
+    ]);
+    expect(escrow).toBe(`escrow:${a}`);
+  });
+
+  it('may empty an account, but not overdraw it or name one that is not open', async () => {
+    const [a, b] = await pair(10);
+    expect(
+      await together(transfer(a, b, 11), transfer(a, 'nobody', 1), transfer(a, b, 10)),
+    ).toEqual(['insufficient_balance', 'The ledger has no account balance:nobody', 'ok']);
+    await openAccounts(bare.db, [account.balance(b)]);
+    expect([await bare.balanceOf(a), await bare.balanceOf(b)]).toEqual([0, 10]);
+  });
+
+  it('fails alone and leaves nothing, whether its work throws or its row is refused', async () => {
+    const [a, b] = await pair(10);
+    const opening = (id, last) => ({
+      ...transfer(a, b, 1),
+      async alongside(trx) {
+        await openAccounts(trx, [id]);
+        await last?.(trx);
+      },
+    });
+    const withRow = (id) => ({ ...transfer(a, b, 1), effects: () => [newRow('accounts', { id })] });
+    expect(
+      await together(
+        opening('work:kept'),
+        opening('work:thrown', () => Promise.reject(new Error('thrown'))),
+        opening('work:failed', (trx) => sql`select 1 / 0`.execute(trx)),
+        withRow(account.bank),
+        withRow('work:row'),
+      ),
+    ).toEqual(['ok', 'thrown', '22012', '23505', 'ok']);
+    const opened = bare.db.selectFrom('accounts').select('id').where('id', 'like', 'work:%');
+    expect(await opened.orderBy('id').execute()).toEqual([{ id: 'work:kept' }, { id: 'work:row' }]);
+    expect(await bare.balanceOf(b)).toBe(2);
+  });
 });
 
-it('neither deadlocks nor overspends when two processes post across the same accounts', async () => {
-  const { db, bus, clock, ledger } = world.context;
-  const ledgers = [ledger, new Ledger(db, bus, clock)];
-  const sink = await world.citizen();
-  const payers = await Promise.all(
-    Array.from({ length: 6 }, () => world.citizen({ balance: dinars(20) })),
-  );
-  const postings = Array.from({ length: 300 }, (_, n) =>
-    ledgers[Math.floor(n / 6) % 2].post(transfer(payers[n % 6], sink)),
-  );
-  expect(await tally(postings)).toEqual({ ok: 120, insufficient_balance: 180 });
+describe('the daily limit', () => {
+  const limited = (from, to, amount) => payment(from, to, amount, { dailyLimit: 10 });
+
+  it('counts what a payer sends in a day, to the dirham', async () => {
+    const [a, b] = [await bare.holder(100), await bare.holder(100)];
+    await together(limited(a, b, 3), limited(a, b, 4));
+    await expect(post(limited(a, b, 4))).rejects.toMatchObject({
+      code: 'limit_exceeded',
+      details: { remaining: 3 },
+    });
+    await expect(post(payment(a, b, 1, { dailyLimit: 5 }))).rejects.toMatchObject({
+      details: { remaining: 0 },
+    });
+    expect(await together(limited(a, b, 3), limited(b, a, 11), limited(b, a, 10))).toEqual([
+      'ok',
+      'limit_exceeded',
+      'ok',
+    ]);
+  });
+
+  it('leaves out payments that have no limit, and money from the gift balance', async () => {
+    const [a, b] = await pair(100);
+    await post({ ...payment(a, b, 50), legs: move(50, account.balance(a), account.gifts(a)) });
+    await post({ ...limited(a, b, 50), legs: move(50, account.gifts(a), account.balance(b)) });
+    expect(await together(limited(a, b, 10), limited(a, b, 1))).toEqual(['ok', 'limit_exceeded']);
+  });
+
+  it('starts again each day, but not when a clock steps back', async () => {
+    const [a, b] = await pair(100);
+    const after = (days, amount) => {
+      bare.now = new Date(bare.now.getTime() + days * DAY_MS);
+      return endOf(post(limited(a, b, amount)));
+    };
+    expect([await after(0, 10), await after(1, 6), await after(-1, 4)]).toEqual(['ok', 'ok', 'ok']);
+    expect([await after(0, 1), await after(1, 1)]).toEqual(['limit_exceeded', 'limit_exceeded']);
+  });
 });
 
-it('finds a balance that no longer matches its entries', async () => {
-  const { db } = world.context;
-  const shift = (by) =>
-    sql`update accounts set balance = balance + ${by} where id = 'held'`.execute(db);
-  await shift(1);
-  expect(await checkLedger(db)).toMatchObject({ balanced: false, mismatchedAccounts: 1 });
-  await shift(-1);
+describe('under load', () => {
+  it('neither deadlocks nor overspends when two processes post across the same accounts', async () => {
+    const ledgers = [bare.ledger, bare.anotherProcess()];
+    const sink = await bare.holder();
+    const payers = await Promise.all(Array.from({ length: 6 }, () => bare.holder(20)));
+    const postings = Array.from({ length: 300 }, (_, n) =>
+      endOf(ledgers[Math.floor(n / 6) % 2].post(transfer(payers[n % 6], sink, 1))),
+    );
+    expect(countBy(await Promise.all(postings), String)).toEqual({
+      ok: 120,
+      insufficient_balance: 180,
+    });
+  });
+
+  it('refuses at once what does not fit in its queue', async () => {
+    const [a, b] = await pair(0);
+    const flood = Array.from({ length: MAX_WAITING + 1 }, () => transfer(a, b, 1));
+    expect(countBy(await together(...flood), String)).toEqual({
+      insufficient_balance: MAX_WAITING,
+      unavailable: 1,
+    });
+  });
 });

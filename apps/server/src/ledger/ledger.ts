@@ -11,7 +11,7 @@ import type { TransactionRow } from './tables';
 /** Under load, batches on different accounts overlap, so the database and this process both stay busy. */
 const MAX_BATCHES_OUT = 3;
 const WORTH_A_BATCH = 16;
-const MAX_WAITING = 5000;
+export const MAX_WAITING = 5000;
 
 interface Waiting {
   posting: IdentifiedPosting;

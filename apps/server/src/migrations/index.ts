@@ -28,6 +28,7 @@ import communityRetries from './027_community_retries';
 import historyIndex from './028_history_index';
 import exactNames from './029_exact_names';
 import feedCaptions from './030_feed_captions';
+import balancedEntries from './031_balanced_entries';
 
 /** Run in the order of their names. Once released, a migration never changes: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -61,4 +62,5 @@ export const MIGRATIONS: Record<string, string> = {
   '028_history_index': historyIndex,
   '029_exact_names': exactNames,
   '030_feed_captions': feedCaptions,
+  '031_balanced_entries': balancedEntries,
 };
