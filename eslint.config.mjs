@@ -1,6 +1,7 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
+import serverLayers from './eslint.server.config.mjs';
 
 const TESTS = ['**/*.test.*', 'e2e/**', 'apps/mobile/src/testing/**'];
 
@@ -71,10 +72,7 @@ export default defineConfig(
     group: ['@lcs/*'],
     message: 'Contracts stand alone.',
   }),
-  forbidImports(['apps/server/src/{platform,ledger}/**'], {
-    group: ['**/features/**', '**/context'],
-    message: 'Features use the platform and the ledger, not the reverse.',
-  }),
+  serverLayers,
   forbidImports(['apps/mobile/src/**'], {
     regex: '^lucide-react-native$',
     allowTypeImports: true,

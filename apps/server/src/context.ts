@@ -1,18 +1,20 @@
 import type { TargetType } from '@lcs/contracts/api/content';
+import type { TransactionType } from '@lcs/contracts/api/wallet';
 import type { Logger } from 'pino';
+import type { PersonalData, Sessions } from './core/identity/public';
+import type { Reportable } from './core/moderation/public';
+import type { GiftContext, ReceiptDescriber } from './core/payments/public';
 import type { Ledger } from './ledger/ledger';
 import type { Clock } from './platform/clock';
 import type { CodeSender } from './platform/codeSender';
 import type { Config } from './platform/config';
 import type { Db } from './platform/database/tables';
 import type { Router } from './platform/http/router';
-import type { Jobs } from './platform/jobs';
 import type { Bus } from './platform/realtime/bus';
 import type { Hub } from './platform/realtime/hub';
-import type { GiftContext, PersonalData, Reportable } from './platform/registries';
-import type { Sessions } from './platform/sessions';
+import type { Tasks } from './platform/tasks';
 
-/** Everything a feature may use. A feature is a function that adds itself to this. */
+/** Everything a module may use. Each core module and feature is a function that adds itself to this. */
 export interface Context {
   config: Config;
   clock: Clock;
@@ -21,13 +23,14 @@ export interface Context {
   http: Router;
   bus: Bus;
   hub: Hub;
-  jobs: Jobs;
+  tasks: Tasks;
   sessions: Sessions;
   ledger: Ledger;
   codeSender: CodeSender;
   reportables: Map<TargetType, Reportable>;
   /** By the kind of place, such as `video`. */
   giftContexts: Map<string, GiftContext>;
+  receiptDescribers: Map<TransactionType, ReceiptDescriber>;
   personalData: PersonalData[];
   /** Run in the transaction that opens a session. */
   signInHooks: ((trx: Db, user: { id: string; phone: string | null }) => Promise<void>)[];

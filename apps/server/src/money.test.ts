@@ -4,7 +4,7 @@ import { walletRoutes } from '@lcs/contracts/api/wallet';
 import { sortBy, sum } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { DAY, dailyLimitOf, LYD } from './testing/money/books';
+import { dailyLimitOf, DAY, LYD } from './testing/money/books';
 import { cashOutOperations } from './testing/money/cashOuts';
 import { disturbances } from './testing/money/disturbances';
 import { giftOperation, topUpOperations } from './testing/money/funding';

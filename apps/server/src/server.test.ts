@@ -15,10 +15,10 @@ describe('two servers on one database and one media folder', () => {
   const onSecond = ({ token }) => new LocalClient(second.context.http.app, token);
 
   beforeAll(async () => {
-    // It runs no jobs, so whatever it queues must be done by the first.
+    // It runs no tasks, so whatever it queues must be done by the first.
     second = await createServer(world.context.config, {
       clock: world.context.clock,
-      runsJobs: false,
+      runsTasks: false,
     });
     origin = await second.listen();
   });
@@ -54,7 +54,7 @@ describe('two servers on one database and one media folder', () => {
     expect(await tally(guesses)).toEqual({ wrong_pin: 4, frozen: 6, rate_limited: 2 });
   });
 
-  it("run each other's jobs, and serve each other's files", async () => {
+  it("run each other's tasks, and serve each other's files", async () => {
     const citizen = onSecond(await world.citizen());
     await citizen.call(privacyRoutes.requestExport, { body: { pin: PIN } });
     await expect

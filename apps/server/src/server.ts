@@ -1,6 +1,8 @@
 import { mkdir } from 'node:fs/promises';
 import type { DestinationStream } from 'pino';
 import type { Context } from './context';
+import { Sessions } from './core/identity/public';
+import { CORE } from './core/index';
 import { FEATURES } from './features/index';
 import { Ledger } from './ledger/ledger';
 import { systemClock, type Clock } from './platform/clock';
@@ -10,11 +12,10 @@ import { claimDatabase } from './platform/database/installation';
 import { migrate, openDatabase } from './platform/database/open';
 import { Router } from './platform/http/router';
 import { createHttpServer } from './platform/http/server';
-import { Jobs } from './platform/jobs';
 import { createLog } from './platform/log';
 import { Bus } from './platform/realtime/bus';
 import { Hub } from './platform/realtime/hub';
-import { Sessions } from './platform/sessions';
+import { Tasks } from './platform/tasks';
 
 const DRAIN_MS = 10_000;
 
@@ -23,7 +24,7 @@ export interface ServerParts {
   codeSender?: CodeSender;
   logDestination?: DestinationStream;
   /** False for a command that only needs the database. */
-  runsJobs?: boolean;
+  runsTasks?: boolean;
 }
 
 export interface Server {
@@ -34,9 +35,9 @@ export interface Server {
 }
 
 export async function createServer(config: Config, parts: ServerParts = {}): Promise<Server> {
-  const { clock = systemClock, codeSender = standInCodeSender, runsJobs = true } = parts;
+  const { clock = systemClock, codeSender = standInCodeSender, runsTasks = true } = parts;
   const log = createLog(config, parts.logDestination);
-  if (runsJobs) await mkdir(config.dataDir, { recursive: true });
+  if (runsTasks) await mkdir(config.dataDir, { recursive: true });
   const { db, engine } = await openDatabase(config, log);
   try {
     await migrate(db);
@@ -61,18 +62,19 @@ export async function createServer(config: Config, parts: ServerParts = {}): Pro
     sessions,
     codeSender,
     http: new Router(app, sessions.authenticate),
-    jobs: new Jobs(engine.jobStore, bus, log),
+    tasks: new Tasks(engine.jobStore, bus, log),
     ledger: new Ledger(db, bus, clock),
     reportables: new Map(),
     giftContexts: new Map(),
+    receiptDescribers: new Map(),
     personalData: [],
     signInHooks: [],
   };
   context.http.serveSocket(hub);
-  for (const addFeature of FEATURES) addFeature(context);
+  for (const addModule of [...CORE, ...FEATURES]) addModule(context);
 
   await engine.listen(bus);
-  if (runsJobs) await context.jobs.start();
+  if (runsTasks) await context.tasks.start();
   await app.ready();
 
   return {
@@ -83,7 +85,7 @@ export async function createServer(config: Config, parts: ServerParts = {}): Pro
       // A slow upload or download must not hold a restart up for ever.
       const cutOff = setTimeout(() => app.server.closeAllConnections(), DRAIN_MS);
       await app.close().finally(() => clearTimeout(cutOff));
-      if (runsJobs) await context.jobs.stop();
+      if (runsTasks) await context.tasks.stop();
       codeSender.close?.();
       await engine.close();
     },

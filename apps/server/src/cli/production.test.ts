@@ -61,8 +61,8 @@ it('names every missing setting at once', () => {
 
 it('starts several processes at once on a new database', async () => {
   const config = servingConfig({ ...env, DATABASE_URL: await newDatabase() });
-  // Migrated first, so that they reach the making of the job queues together.
-  await (await createServer(config, { runsJobs: false })).close();
+  // Migrated first, so that they reach the making of the task queues together.
+  await (await createServer(config, { runsTasks: false })).close();
   const starts = await Promise.allSettled([1, 2, 3, 4].map(() => createServer(config)));
   await Promise.all(starts.map((start) => start.value?.close()));
   expect(starts.flatMap((start) => start.reason?.message ?? [])).toEqual([]);
@@ -70,7 +70,7 @@ it('starts several processes at once on a new database', async () => {
 
 it('keeps the stand-in and production off one another’s databases, and refuses another secret', async () => {
   const standIn = (DATABASE_URL) =>
-    createServer(standInConfig({ DATABASE_URL }), { runsJobs: false });
+    createServer(standInConfig({ DATABASE_URL }), { runsTasks: false });
   await expect(standIn(env.DATABASE_URL)).rejects.toThrow('production database');
   await expect(createServer(servingConfig({ ...env, APP_SECRET: randomUUID() }))).rejects.toThrow(
     'APP_SECRET',

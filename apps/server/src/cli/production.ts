@@ -1,7 +1,6 @@
 import { formatPhone, parsePhone } from '@lcs/contracts/rules/phone';
 import type { Context } from '../context';
-import { makeOperator } from '../features/accounts/operators';
-import { enrol } from '../features/authenticator/totp';
+import { dismissOperator, enrol, makeOperator } from '../core/identity/public';
 import { checkLedger } from '../ledger/check';
 import { productionConfig, servingConfig } from '../platform/config';
 import { createLog } from '../platform/log';
@@ -24,7 +23,7 @@ export async function serve({ web }: { web?: string }): Promise<void> {
 async function withDatabase(work: (context: Context) => Promise<void> | void): Promise<void> {
   const server = await createServer(
     { ...productionConfig(process.env), metricsPort: undefined },
-    { runsJobs: false },
+    { runsTasks: false },
   );
   try {
     await work(server.context);
@@ -56,15 +55,9 @@ export function addOperator(typed: string): Promise<void> {
 
 export function removeOperator(typed: string): Promise<void> {
   const phone = phoneOf(typed);
-  return withDatabase(async ({ db, sessions }) => {
-    const { id } = await db
-      .updateTable('users')
-      .set({ role: 'citizen' })
-      .where((eb) => eb.and({ phone, role: 'operator' }))
-      .returning('id')
-      .executeTakeFirstOrThrow(() => new Error(`${formatPhone(phone)} is not an operator.`));
-    await db.deleteFrom('authenticators').where('userId', '=', id).execute();
-    await sessions.refresh(id);
+  return withDatabase(async (context) => {
+    if (!(await dismissOperator(context, phone)))
+      throw new Error(`${formatPhone(phone)} is not an operator.`);
     console.log(`${formatPhone(phone)} is no longer an operator.`);
   });
 }

@@ -1,25 +1,18 @@
 import type { Context } from '../context';
-import { accounts } from './accounts/index';
 import { activities } from './activities/index';
 import { ambulance } from './ambulance/index';
-import { authenticator } from './authenticator/index';
 import { cashouts } from './cashouts/index';
 import { chats } from './chats/index';
 import { gifts } from './gifts/index';
 import { jobs } from './jobs/index';
 import { market } from './market/index';
-import { media } from './media/index';
-import { moderation } from './moderation/index';
-import { notices } from './notices/index';
 import { people } from './people/index';
 import { polls } from './polls/index';
 import { privacy } from './privacy/index';
 import { projects } from './projects/index';
-import { security } from './security/index';
 import { staff } from './staff/index';
 import { system } from './system/index';
 import { topups } from './topups/index';
-import { transcoding } from './transcoding/index';
 import { transport } from './transport/index';
 import { verification } from './verification/index';
 import { videos } from './videos/index';
@@ -28,11 +21,6 @@ import { worship } from './worship/index';
 
 export const FEATURES: ((context: Context) => void)[] = [
   system,
-  accounts,
-  authenticator,
-  notices,
-  media,
-  security,
   wallet,
   topups,
   cashouts,
@@ -40,9 +28,7 @@ export const FEATURES: ((context: Context) => void)[] = [
   gifts,
   staff,
   people,
-  transcoding,
   videos,
-  moderation,
   chats,
   activities,
   polls,

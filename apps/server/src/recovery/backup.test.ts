@@ -24,7 +24,7 @@ async function runDocumented(heading: string, settings: Record<string, string | 
   await promisify(execFile)('sh', ['-ec', commands], { env: { ...settings, PATH } });
 }
 
-it('brings back balances, a PIN, a payment key, a file and jobs by the documented commands', async () => {
+it('brings back balances, a PIN, a payment key, a file and tasks by the documented commands', async () => {
   const [sender, recipient] = [await world.citizen({ balance: 9000 }), await world.citizen()];
   const key = randomUUID();
   const body = { to: recipient.user.phone, amount: 2000, pin: PIN };

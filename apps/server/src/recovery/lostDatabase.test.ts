@@ -13,13 +13,13 @@ beforeAll(async () => {
   cluster = await startCluster({ fsync: false });
   world = new World(
     { databaseUrl: databaseUrl(cluster.folder), logLevel: 'silent' },
-    { runsJobs: false },
+    { runsTasks: false },
   );
   await world.open();
 });
 
 afterAll(async () => {
-  await world.context.jobs.stop();
+  await world.context.tasks.stop();
   await world.close();
   await cluster.remove();
 });
@@ -52,21 +52,21 @@ it('answers 503 without its database, then pays once and reaches sockets again b
   await expect.poll(() => after.received('wallet.update')).toMatchObject([{ balance: 1000 }]);
 });
 
-it('outlives a job that ends while the database is away, and goes on to the next', async () => {
-  const { jobs, db } = world.context;
+it('outlives a task that ends while the database is away, and goes on to the next', async () => {
+  const { tasks, db } = world.context;
   const queue = { name: 'across-an-outage', timeLimitSec: 600 };
   const done: string[] = [];
-  jobs.work<{ name: string }>(queue, async ({ name }) => {
+  tasks.work<{ name: string }>(queue, async ({ name }) => {
     if (name === 'first') await cluster.crash();
     done.push(name);
   });
-  await jobs.start();
-  await jobs.add(db, queue, { name: 'first' });
+  await tasks.start();
+  await tasks.add(db, queue, { name: 'first' });
   await expect.poll(() => done).toEqual(['first']);
   expect(await health()).toMatchObject({ code: 'unavailable' });
 
   await cluster.start();
-  await jobs.add(db, queue, { name: 'second' });
+  await tasks.add(db, queue, { name: 'second' });
   await expect.poll(() => done).toEqual(['first', 'second']);
   const states = sql`select state from pgboss.job where name = ${queue.name}`;
   await expect

@@ -15,9 +15,10 @@ import { videoRoutes, type Video } from '@lcs/contracts/api/videos';
 import { notFound } from '@lcs/contracts/refusal';
 import type { ReplyOf } from '@lcs/contracts/route';
 import { expect } from 'vitest';
+import { findCase } from '../core/moderation/cases';
+import type { Actor } from '../demo/cast';
 import { makeClip } from '../demo/clips';
-import { findCase } from '../features/moderation/cases';
-import type { Actor, World } from './world';
+import type { World } from './world';
 
 export const TRANSCODING_WAIT = { timeout: 50_000 };
 

@@ -1,5 +1,6 @@
 import { walletRoutes, type Transaction } from '@lcs/contracts/api/wallet';
-import { PIN, type Actor } from './world';
+import type { Actor } from '../demo/cast';
+import { PIN } from './world';
 
 export const IBAN = 'LY83002048000020100120361';
 

@@ -1,6 +1,7 @@
 import type { TargetType, Visibility } from '@lcs/contracts/api/content';
-import type { PersonalData } from '../platform/registries';
-import type { Actor, World } from './world';
+import type { PersonalData } from '../core/identity/personalDataRegistry';
+import type { Actor } from '../demo/cast';
+import type { World } from './world';
 
 export async function moderate(
   { context }: World,

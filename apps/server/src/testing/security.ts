@@ -1,7 +1,8 @@
 import { accountRoutes } from '@lcs/contracts/api/accounts';
 import { verificationRoutes, type VerificationCase } from '@lcs/contracts/api/verification';
+import type { Actor } from '../demo/cast';
 import { samplePhoto } from './photo';
-import { PIN, type Actor, type World } from './world';
+import { PIN, type World } from './world';
 
 export const CODE = '000000';
 

@@ -1,11 +1,12 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { videoRoutes, type Video, type VideoTopic } from '@lcs/contracts/api/videos';
-import { mediaFolder, POSTER_FILE } from '../features/media/files';
+import { mediaFolder, POSTER_FILE } from '../core/media/files';
+import type { Actor } from '../demo/cast';
 import { publishVideo } from '../features/videos/lifecycle';
 import { searchText } from '../platform/database/queries';
 import { newId } from '../platform/ids';
-import type { Actor, World } from './world';
+import type { World } from './world';
 
 const RENDITION = { name: '360.mp4', width: 360, height: 640 };
 
@@ -14,7 +15,7 @@ interface Post {
   topic?: VideoTopic;
 }
 
-/** A `processing` video with files but no job, for tests that have no need of ffmpeg. */
+/** A `processing` video with files but no task, for tests that have no need of ffmpeg. */
 export async function waitingVideo(
   { context }: World,
   { user }: Actor,

@@ -107,7 +107,7 @@ export class World {
   /** Moves the clock on, and runs whatever has fallen due. */
   async advance(ms: number): Promise<void> {
     this.now = new Date(this.now.getTime() + ms);
-    await this.context.jobs.sweepNow();
+    await this.context.tasks.sweepNow();
   }
 
   socket(actor: LocalClient): Promise<TestSocket> {

@@ -6,7 +6,8 @@ import { reportRoutes } from '@lcs/contracts/api/reports';
 import { DAY_MS } from '@lcs/contracts/rules/calendar';
 import type { CityId } from '@lcs/contracts/rules/cities';
 import { expect, it } from 'vitest';
-import { outcome, sharedWorld, type Actor } from '../../testing/world';
+import type { Actor } from '../../demo/cast';
+import { outcome, sharedWorld } from '../../testing/world';
 
 const world = sharedWorld();
 

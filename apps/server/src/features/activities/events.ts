@@ -3,16 +3,21 @@ import { invalid, notFound, Refusal } from '@lcs/contracts/refusal';
 import { HOUR_MS } from '@lcs/contracts/rules/calendar';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Context } from '../../context';
+import { personIn } from '../../core/identity/public';
+import {
+  delayDeletion,
+  deleteOwnPost,
+  publish,
+  sentBefore,
+  visibleTo,
+} from '../../core/moderation/public';
 import { fromNow } from '../../platform/clock';
 import { paginate } from '../../platform/database/queries';
 import type { Db, Tables } from '../../platform/database/tables';
 import type { WithDates } from '../../platform/http/handler';
-import { personIn } from '../accounts/users';
-import { visibleTo } from '../content/content';
-import { delayDeletion, deleteOwnPost } from '../content/deletion';
-import { publish, sentBefore } from '../content/posts';
 import { fromCursor, toCursor } from './cursors';
 import { findGroup } from './groups';
+import { EVENTS, GROUPS } from './tables';
 
 /** Someone who is running late still needs the place. */
 const LISTED_AFTER_START_MS = 3 * HOUR_MS;
@@ -49,16 +54,16 @@ export function handleEvents(context: Context): void {
   });
 
   http.handle(activityRoutes.removeEvent, ({ viewer, params }) =>
-    deleteOwnPost(db, 'events', params.id, viewer.id),
+    deleteOwnPost(db, EVENTS, params.id, viewer.id),
   );
 
   http.handle(
     activityRoutes.createEvent,
     async ({ viewer: { id: authorId }, params: { id: groupId }, body }) => {
-      const findSent = sentBefore('events', authorId, body.clientId);
+      const findSent = sentBefore(EVENTS, authorId, body.clientId);
       const draft = { targetType: 'event', authorId, text: eventText(body), findSent } as const;
       const id = await publish(context, draft, async (trx, row) => {
-        await delayDeletion(trx, 'groups', groupId);
+        await delayDeletion(trx, GROUPS, groupId);
         const group = await findGroup(trx, authorId, groupId);
         if (!group.isMember) throw new Refusal('members_only');
         if (group.visibility !== 'live') throw new Refusal('closed');

@@ -6,15 +6,14 @@ import type { QueryOf } from '@lcs/contracts/route';
 import { partition } from 'es-toolkit';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Context } from '../../context';
+import { findUser, personIn } from '../../core/identity/public';
+import { deleteOwnPost, publish, sentBefore, visibleTo } from '../../core/moderation/public';
+import { createGroupRoom, isMember, joinRoom, leaveRoom } from '../../core/rooms/public';
 import { paginate } from '../../platform/database/queries';
 import type { Db, Tables } from '../../platform/database/tables';
 import type { WithDates } from '../../platform/http/handler';
-import { findUser, personIn } from '../accounts/users';
-import { createGroupRoom, isMember, joinRoom, leaveRoom } from '../chats/rooms';
-import { visibleTo } from '../content/content';
-import { deleteOwnPost } from '../content/deletion';
-import { publish, sentBefore } from '../content/posts';
 import { fromCursor, toCursor, type Place } from './cursors';
+import { GROUPS } from './tables';
 
 const CREATE_LIMIT = { max: 10, perSec: 3600 };
 const JOIN_LIMIT = { max: 60, perSec: 3600 };
@@ -84,7 +83,7 @@ export function handleGroups(context: Context): void {
   http.handle(
     activityRoutes.createGroup,
     async ({ viewer: { id: authorId }, body }) => {
-      const findSent = sentBefore('groups', authorId, body.clientId);
+      const findSent = sentBefore(GROUPS, authorId, body.clientId);
       const draft = { targetType: 'group', authorId, text: groupText(body), findSent } as const;
       const id = await publish(context, draft, async (trx, row) => {
         await createGroupRoom(trx, row.id, body.name);
@@ -100,7 +99,7 @@ export function handleGroups(context: Context): void {
   );
 
   http.handle(activityRoutes.removeGroup, ({ viewer, params }) =>
-    deleteOwnPost(db, 'groups', params.id, viewer.id),
+    deleteOwnPost(db, GROUPS, params.id, viewer.id),
   );
 
   http.handle(

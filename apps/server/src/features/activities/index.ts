@@ -1,7 +1,9 @@
+import { links } from '@lcs/contracts/links';
 import type { Context } from '../../context';
-import { registerContent } from '../content/content';
+import { registerContent } from '../../core/moderation/public';
 import { eventText, handleEvents } from './events';
 import { groupText, handleGroups } from './groups';
+import { EVENTS, GROUPS } from './tables';
 
 export function activities(context: Context): void {
   handleGroups(context);
@@ -9,17 +11,15 @@ export function activities(context: Context): void {
 
   const groups = registerContent(context, {
     targetType: 'group',
-    table: 'groups',
-    author: 'ownerId',
+    ...GROUPS,
     text: groupText,
-    link: (row) => `/activities/${row.id}`,
+    link: (row) => links.activityGroup(row.id),
   });
   const events = registerContent(context, {
     targetType: 'event',
-    table: 'events',
-    author: 'authorId',
+    ...EVENTS,
     text: eventText,
-    link: (row) => `/activities/${row.groupId}`,
+    link: (row) => links.activityGroup(row.groupId),
   });
 
   context.personalData.push(

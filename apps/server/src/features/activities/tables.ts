@@ -31,3 +31,6 @@ declare module '../../platform/database/tables' {
     };
   }
 }
+
+export const GROUPS = { table: 'groups', author: 'ownerId' } as const;
+export const EVENTS = { table: 'events', author: 'authorId' } as const;

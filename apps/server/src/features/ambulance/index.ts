@@ -5,17 +5,18 @@ import {
   isOpenRequest,
   OPEN_AMBULANCE_STATUSES,
 } from '@lcs/contracts/api/ambulance';
+import { links } from '@lcs/contracts/links';
 import { invalid, notFound, Refusal } from '@lcs/contracts/refusal';
 import type { BodyOf } from '@lcs/contracts/route';
+import { assertInLibya } from '@lcs/contracts/rules/border';
 import { sql, type Selectable, type SqlBool, type Updateable } from 'kysely';
 import type { Context } from '../../context';
-import { audit } from '../../platform/audit';
+import { audit } from '../../core/identity/public';
+import { notify } from '../../core/notices/public';
 import { lockName, paginate } from '../../platform/database/queries';
 import type { Db, Tables } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { staffRefresh, toUser } from '../../platform/realtime/frames';
-import { notify } from '../notices/notify';
-import { assertInLibya } from '../transport/border';
 
 type Row = Selectable<Tables['ambulanceRequests']>;
 type Change = Updateable<Tables['ambulanceRequests']>;
@@ -133,7 +134,7 @@ function addDispatch(context: Context): void {
         await notify(context, trx, {
           userId: row.userId,
           kind: 'ambulance_dispatched',
-          link: '/ambulance',
+          link: links.ambulance(),
         });
       return save(context, trx, row, { status });
     }),

@@ -1,6 +1,8 @@
 import { cashOutUpdated } from '@lcs/contracts/api/cashouts';
+import { sql } from 'kysely';
 import type { Context } from '../../context';
-import type { PersonalData } from '../../platform/registries';
+import type { PersonalData } from '../../core/identity/public';
+import type { Receipt } from '../../core/payments/public';
 import { expirePickups } from './pickup';
 import { addCashOutQueue } from './queue';
 import { addCashOutRequests } from './requests';
@@ -39,10 +41,20 @@ const personalData: PersonalData = {
   },
 };
 
+const RECEIPT_STATUS = sql<Receipt['status']>`case when status = 'paid' then 'done'
+  when status in ('requested', 'approved') then 'pending' else 'failed' end`;
+
 export function cashouts(context: Context): void {
+  context.receiptDescribers.set('cashout', (db, ids) =>
+    db
+      .selectFrom('cashouts')
+      .select(['id', RECEIPT_STATUS.as('status')])
+      .where('id', 'in', ids)
+      .execute(),
+  );
   context.hub.describe(cashOutUpdated);
   context.personalData.push(personalData);
-  context.jobs.sweep('pickup expiry', EXPIRY_SWEEP_SEC, () => expirePickups(context));
+  context.tasks.sweep('pickup expiry', EXPIRY_SWEEP_SEC, () => expirePickups(context));
   addCashOutRequests(context);
   addSavedIbans(context);
   addCashOutQueue(context);

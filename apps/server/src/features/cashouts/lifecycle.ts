@@ -1,18 +1,19 @@
 import { cashOutRoutes, cashOutUpdated, type RefundedStatus } from '@lcs/contracts/api/cashouts';
+import { links } from '@lcs/contracts/links';
 import type { NoticeKind } from '@lcs/contracts/messages/index';
 import { isRefusal, Refusal } from '@lcs/contracts/refusal';
 import { DAY_MS } from '@lcs/contracts/rules/calendar';
 import { PICKUP_DAYS } from '@lcs/contracts/rules/funding';
 import type { Context } from '../../context';
+import { audit } from '../../core/identity/public';
+import { notify } from '../../core/notices/public';
+import { refuseUsedBankRef } from '../../core/payments/public';
 import { account } from '../../ledger/accounts';
 import { move, type Posting } from '../../ledger/posting';
-import { audit } from '../../platform/audit';
 import { fromNow } from '../../platform/clock';
 import type { Db } from '../../platform/database/tables';
 import type { Signal } from '../../platform/realtime/bus';
 import { staffRefresh, toUser } from '../../platform/realtime/frames';
-import { notify } from '../notices/notify';
-import { refuseUsedBankRef } from '../topups/desk';
 import type { CashOutRow } from './tables';
 
 interface Step {
@@ -28,10 +29,6 @@ const REFUND_NOTICES: Record<RefundedStatus, NoticeKind | undefined> = {
   expired: 'cashout_expired',
   cancelled: undefined,
 };
-
-export function cashOutLink(id: string): string {
-  return `/wallet/cashout/${id}`;
-}
 
 export function sourceAccount({ source, userId }: Pick<CashOutRow, 'source' | 'userId'>): string {
   return source === 'balance' ? account.balance(userId) : account.gifts(userId);
@@ -65,7 +62,7 @@ async function takeStep(
   await context.bus.send(trx, cashOutSignals(seen));
   if (!notice) return;
   const params = { amount, ...(reason && { reason }) };
-  await notify(context, trx, { userId, kind: notice, params, link: cashOutLink(id) });
+  await notify(context, trx, { userId, kind: notice, params, link: links.cashOut(id) });
 }
 
 async function postStep(
@@ -78,7 +75,7 @@ async function postStep(
     await context.ledger.post({
       ...posting,
       amount: seen.amount,
-      link: cashOutLink(seen.id),
+      link: links.cashOut(seen.id),
       alongside: (trx) => takeStep(context, trx, seen, step),
     });
   } catch (error) {

@@ -1,10 +1,11 @@
+import { links } from '@lcs/contracts/links';
 import { isRefusal, Refusal } from '@lcs/contracts/refusal';
 import { PICKUP_CODE_LENGTH, PICKUP_MAX_TRIES } from '@lcs/contracts/rules/funding';
 import type { Context } from '../../context';
-import { audit } from '../../platform/audit';
+import { audit } from '../../core/identity/public';
+import { notify } from '../../core/notices/public';
 import { keyedHash, sameHash } from '../../platform/secrets';
-import { notify } from '../notices/notify';
-import { cashOutLink, cashOutSignals, refundCashOut } from './lifecycle';
+import { cashOutSignals, refundCashOut } from './lifecycle';
 import type { CashOutRow } from './tables';
 
 const EXPIRIES_AT_ONCE = 100;
@@ -57,7 +58,7 @@ export async function checkPickupCode(
       userId: row.userId,
       kind: 'cashout_locked',
       params: { amount: row.amount },
-      link: cashOutLink(id),
+      link: links.cashOut(id),
     });
     return new Refusal('pickup_locked');
   });

@@ -1,16 +1,17 @@
 import { cashOutRoutes } from '@lcs/contracts/api/cashouts';
+import { links } from '@lcs/contracts/links';
 import { invalid, notFound, Refusal } from '@lcs/contracts/refusal';
 import type { BodyOf } from '@lcs/contracts/route';
 import { cashOutTerms } from '@lcs/contracts/rules/funding';
 import type { Context } from '../../context';
+import { findUser, type UserRow } from '../../core/identity/public';
+import { pay } from '../../core/payments/public';
 import { account } from '../../ledger/accounts';
 import { move, type Posting } from '../../ledger/posting';
 import { mapPage, paginate } from '../../platform/database/queries';
 import { newRow } from '../../platform/effects';
 import { newId } from '../../platform/ids';
-import { findUser, type UserRow } from '../accounts/users';
-import { pay } from '../wallet/pay';
-import { cashOutLink, cashOutSignals, refundCashOut, sourceAccount } from './lifecycle';
+import { cashOutSignals, refundCashOut, sourceAccount } from './lifecycle';
 import { isPickupLocked, pickupCodeOf } from './pickup';
 import { saveIban } from './savedIbans';
 import type { CashOutRow } from './tables';
@@ -44,7 +45,7 @@ function holdPosting(owner: UserRow, request: Request): Posting {
     id,
     type: 'cashout',
     amount,
-    link: cashOutLink(id),
+    link: links.cashOut(id),
     legs: move(amount, sourceAccount(cashOut), account.heldCashOuts),
     effects: ({ ref, createdAt }) => [
       newRow('cashouts', { ...cashOut, ref, createdAt, status: 'requested' }),

@@ -8,8 +8,9 @@ import { DAY_MS, MINUTE_MS } from '@lcs/contracts/rules/calendar';
 import { CITY_IDS, type CityId } from '@lcs/contracts/rules/cities';
 import { BANNED_UNTIL } from '@lcs/contracts/rules/moderation';
 import { describe, expect, it } from 'vitest';
+import type { Actor } from '../../demo/cast';
 import { samplePhoto } from '../../testing/photo';
-import { outcome, PIN, sharedWorld, type Actor } from '../../testing/world';
+import { outcome, PIN, sharedWorld } from '../../testing/world';
 
 const world = sharedWorld();
 

@@ -4,12 +4,12 @@ import { notFound } from '@lcs/contracts/refusal';
 import type { CityId } from '@lcs/contracts/rules/cities';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Context } from '../../context';
+import { personIn } from '../../core/identity/public';
+import { messagesSeenBy, toMessage } from '../../core/rooms/public';
 import { badgeCount } from '../../platform/database/counts';
 import { paginate } from '../../platform/database/queries';
 import type { Db, Tables } from '../../platform/database/tables';
 import type { WithDates } from '../../platform/http/handler';
-import { personIn } from '../accounts/users';
-import { messagesSeenBy, toMessage } from './messages';
 
 const inThisRoom = sql<boolean>`messages.room_id = rooms.id`;
 

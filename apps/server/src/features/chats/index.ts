@@ -1,21 +1,23 @@
 import { chatRoutes, messageArrived, ROOM_TOPIC, roomChanged } from '@lcs/contracts/api/chats';
 import { id } from '@lcs/contracts/fields';
-import { sql } from 'kysely';
 import type { Context } from '../../context';
+import {
+  markRoomRead,
+  messagesSeenBy,
+  openPrivateRoom,
+  postMessage,
+  readableRoom,
+  requireRoom,
+  toMessage,
+} from '../../core/rooms/public';
 import { mapPage, paginate } from '../../platform/database/queries';
-import { showGiftsInChats } from './gifts';
 import { countUnreadRooms, describeRoom, listMyRooms, listPublicRooms } from './inbox';
-import { messagesSeenBy, postMessage, toMessage } from './messages';
-import { registerChatRecords } from './records';
-import { openPrivateRoom, readableRoom, requireRoom } from './rooms';
 
 const SEND_LIMIT = { max: 60, perSec: 60 };
 const OPEN_LIMIT = { max: 120, perSec: 3600 };
 
 export function chats(context: Context): void {
   const { http, db, hub } = context;
-  registerChatRecords(context);
-  showGiftsInChats(context);
 
   hub.describe(messageArrived, roomChanged);
   hub.allowTopic(
@@ -64,19 +66,7 @@ export function chats(context: Context): void {
   );
 
   http.handle(chatRoutes.markRead, async ({ viewer, params, body }) => {
-    const { id: roomId, type } = await requireRoom(db, params.id, viewer.id);
-    const reader = { roomId, userId: viewer.id };
-    if (type === 'public')
-      await db
-        .insertInto('roomMembers')
-        .values({ ...reader, lastReadId: body.upTo })
-        .onConflict((conflict) => conflict.doNothing())
-        .execute();
-    await db
-      .updateTable('roomMembers')
-      .set({ lastReadId: sql`greatest(last_read_id, ${body.upTo})` })
-      .where((eb) => eb.and(reader))
-      .execute();
+    await markRoomRead(db, params.id, viewer.id, body.upTo);
     return {};
   });
 }

@@ -3,7 +3,7 @@ import { notFound } from '@lcs/contracts/refusal';
 import type { BodyOf } from '@lcs/contracts/route';
 import { giftShare, partsToRate, rateToParts } from '@lcs/contracts/rules/gifts';
 import type { Context } from '../../context';
-import { audit } from '../../platform/audit';
+import { audit } from '../../core/identity/public';
 import { mapPage, paginate } from '../../platform/database/queries';
 import type { Db } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';

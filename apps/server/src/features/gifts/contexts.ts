@@ -1,7 +1,7 @@
 import { id as idField } from '@lcs/contracts/fields';
 import { invalid } from '@lcs/contracts/refusal';
 import type { Context } from '../../context';
-import type { GiftContext } from '../../platform/registries';
+import type { GiftContext } from '../../core/payments/public';
 
 /** One place where a gift is given. */
 export interface GiftPlace {

@@ -1,9 +1,10 @@
 import type { Person } from '@lcs/contracts/fields';
+import { links } from '@lcs/contracts/links';
 import { giftShare } from '@lcs/contracts/rules/gifts';
+import { noticeEffects } from '../../core/notices/public';
 import { account } from '../../ledger/accounts';
 import type { Posting } from '../../ledger/posting';
 import { newRow } from '../../platform/effects';
-import { noticeEffects } from '../notices/notify';
 import { PROFILE, type GiftPlace } from './contexts';
 import type { GiftRow } from './tables';
 
@@ -20,7 +21,7 @@ export function giftPosting({ id, gift, sender, toId, place = PROFILE }: GiftOrd
   const { id: giftId, price, rate } = gift;
   const fromId = sender.id;
   const earned = giftShare(price, rate);
-  const link = `/wallet/gifts/${id}`;
+  const link = links.gift(id);
   return {
     id,
     type: 'gift',

@@ -1,17 +1,16 @@
 import { jobRoutes, type Application } from '@lcs/contracts/api/jobs';
+import { links } from '@lcs/contracts/links';
 import { notFound, Refusal } from '@lcs/contracts/refusal';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Context } from '../../context';
+import { assertMayPost, notBlocked, personIn } from '../../core/identity/public';
+import { liveFor, PUBLISHING_LIMIT } from '../../core/moderation/public';
+import { notify } from '../../core/notices/public';
+import { openPrivateRoom, postMessage } from '../../core/rooms/public';
 import { paginate } from '../../platform/database/queries';
 import type { Db, Tables } from '../../platform/database/tables';
 import type { WithDates } from '../../platform/http/handler';
 import { newId } from '../../platform/ids';
-import { assertMayPost, notBlocked, personIn } from '../accounts/users';
-import { postMessage } from '../chats/messages';
-import { openPrivateRoom } from '../chats/rooms';
-import { liveFor } from '../content/content';
-import { POSTING_LIMIT } from '../content/posts';
-import { notify } from '../notices/notify';
 import { findJob, findOwnJob } from './posts';
 
 type Applications = SelectQueryBuilder<Tables, 'applications' | 'jobPosts', WithDates<Application>>;
@@ -61,12 +60,12 @@ export function addApplications(context: Context): void {
             userId: job.ownerId,
             kind: 'application_sent',
             params: { name: sent.applicant.name, personId: viewer.id, title: job.title },
-            link: `/jobs/${job.id}/applicants`,
+            link: links.jobApplicants(job.id),
           });
         }
         return { ...sent, roomId };
       }),
-    POSTING_LIMIT,
+    PUBLISHING_LIMIT,
   );
 
   http.handle(jobRoutes.applicants, async ({ viewer, params, query }) => {
@@ -97,10 +96,10 @@ export function addApplications(context: Context): void {
           userId: received.applicantId,
           kind: `application_${status}`,
           params: { name: received.owner.name, personId: viewer.id },
-          link: `/jobs/${received.jobId}`,
+          link: links.job(received.jobId),
         });
         return { ...received, status };
       }),
-    POSTING_LIMIT,
+    PUBLISHING_LIMIT,
   );
 }

@@ -1,8 +1,9 @@
+import { links } from '@lcs/contracts/links';
 import type { Context } from '../../context';
-import { registerContent } from '../content/content';
-import { wordsOf } from '../content/posts';
+import { registerContent, wordsOf } from '../../core/moderation/public';
 import { addApplications } from './applications';
 import { addJobPosts } from './posts';
+import { JOB_POSTS } from './tables';
 
 export function jobs(context: Context): void {
   addJobPosts(context);
@@ -10,10 +11,9 @@ export function jobs(context: Context): void {
 
   const posts = registerContent(context, {
     targetType: 'job',
-    table: 'jobPosts',
-    author: 'ownerId',
+    ...JOB_POSTS,
     text: wordsOf,
-    link: ({ id }) => `/jobs/${id}`,
+    link: ({ id }) => links.job(id),
   });
 
   context.personalData.push({

@@ -3,8 +3,9 @@ import { accountRoutes } from '@lcs/contracts/api/accounts';
 import { jobRoutes } from '@lcs/contracts/api/jobs';
 import { noticeRoutes } from '@lcs/contracts/api/notices';
 import { expect, test } from 'vitest';
+import type { Actor } from '../../demo/cast';
 import { block, idsOf, moderate, personalData } from '../../testing/posts';
-import { outcome, sharedWorld, type Actor } from '../../testing/world';
+import { outcome, sharedWorld } from '../../testing/world';
 
 const world = sharedWorld();
 const NEED = {

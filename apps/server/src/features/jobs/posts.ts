@@ -2,12 +2,18 @@ import { jobRoutes, type JobPost } from '@lcs/contracts/api/jobs';
 import { notFound, Refusal } from '@lcs/contracts/refusal';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Context } from '../../context';
+import { labelUser, personIn } from '../../core/identity/public';
+import {
+  liveFor,
+  PUBLISHING_LIMIT,
+  publishPost,
+  sentBefore,
+  visibleTo,
+} from '../../core/moderation/public';
 import { matchesSearch, paginate } from '../../platform/database/queries';
 import type { Db, Tables } from '../../platform/database/tables';
 import type { WithDates } from '../../platform/http/handler';
-import { labelUser, personIn } from '../accounts/users';
-import { liveFor, visibleTo } from '../content/content';
-import { POSTING_LIMIT, publishPost, sentBefore } from '../content/posts';
+import { JOB_POSTS } from './tables';
 
 type Job = WithDates<JobPost>;
 
@@ -60,7 +66,7 @@ export function addJobPosts(context: Context): void {
   http.handle(
     jobRoutes.create,
     async ({ viewer, body }) => {
-      const findSent = sentBefore('jobPosts', viewer.id, body.clientId);
+      const findSent = sentBefore(JOB_POSTS, viewer.id, body.clientId);
       const draft = { targetType: 'job', authorId: viewer.id, text: body, findSent } as const;
       const id = await publishPost(context, draft, async (trx, post) => {
         await trx
@@ -71,7 +77,7 @@ export function addJobPosts(context: Context): void {
       });
       return findJob(db, viewer.id, id);
     },
-    POSTING_LIMIT,
+    PUBLISHING_LIMIT,
   );
 
   http.handle(jobRoutes.close, async ({ viewer, params }) => {

@@ -1,6 +1,6 @@
 import type { Application, JobPost } from '@lcs/contracts/api/jobs';
 import type { Generated } from 'kysely';
-import type { PostColumns } from '../content/posts';
+import type { PostColumns } from '../../core/moderation/public';
 
 declare module '../../platform/database/tables' {
   interface Tables {
@@ -15,3 +15,5 @@ declare module '../../platform/database/tables' {
     };
   }
 }
+
+export const JOB_POSTS = { table: 'jobPosts', author: 'ownerId' } as const;

@@ -1,7 +1,8 @@
+import { links } from '@lcs/contracts/links';
 import type { Context } from '../../context';
-import { registerContent } from '../content/content';
-import { wordsOf } from '../content/posts';
+import { registerContent, wordsOf } from '../../core/moderation/public';
 import { addListings } from './listings';
+import { LISTINGS } from './tables';
 
 export function market(context: Context): void {
   addListings(context);
@@ -10,10 +11,9 @@ export function market(context: Context): void {
     tables: { listings: 'erased' },
     ...registerContent(context, {
       targetType: 'listing',
-      table: 'listings',
-      author: 'sellerId',
+      ...LISTINGS,
       text: wordsOf,
-      link: ({ id }) => `/market/${id}`,
+      link: ({ id }) => links.listing(id),
       mediaIds: ({ photos }) => photos,
       isWithdrawn: ({ status }) => status === 'removed',
     }),

@@ -4,14 +4,26 @@ import { notFound, Refusal } from '@lcs/contracts/refusal';
 import { discountPercent } from '@lcs/contracts/rules/discount';
 import type { Selectable } from 'kysely';
 import type { Context } from '../../context';
+import { findUser, personIn } from '../../core/identity/public';
+import {
+  attachMedia,
+  PHOTO_FILE,
+  publicUrl,
+  setMediaPublic,
+  signedUrl,
+  THUMBNAIL_FILE,
+} from '../../core/media/public';
+import {
+  liveFor,
+  PUBLISHING_LIMIT,
+  publishPost,
+  sentBefore,
+  visibleTo,
+} from '../../core/moderation/public';
 import { mapPage, matchesSearch, paginate } from '../../platform/database/queries';
 import type { Tables } from '../../platform/database/tables';
 import type { WithDates } from '../../platform/http/handler';
-import { findUser, personIn } from '../accounts/users';
-import { liveFor, visibleTo } from '../content/content';
-import { POSTING_LIMIT, publishPost, sentBefore } from '../content/posts';
-import { attachMedia, setMediaPublic } from '../media/attachments';
-import { PHOTO_FILE, publicUrl, signedUrl, THUMBNAIL_FILE } from '../media/files';
+import { LISTINGS } from './tables';
 
 type ListingRow = Selectable<Tables['listings']> & { seller: Person };
 
@@ -87,7 +99,7 @@ export function addListings(context: Context): void {
   http.handle(
     marketRoutes.create,
     async ({ viewer, body }) => {
-      const findSent = sentBefore('listings', viewer.id, body.clientId);
+      const findSent = sentBefore(LISTINGS, viewer.id, body.clientId);
       const draft = { targetType: 'listing', authorId: viewer.id, text: body, findSent } as const;
       const id = await publishPost(context, draft, async (trx, post) => {
         await attachMedia(trx, {
@@ -104,7 +116,7 @@ export function addListings(context: Context): void {
       });
       return toListing(await findListing(viewer.id, id));
     },
-    POSTING_LIMIT,
+    PUBLISHING_LIMIT,
   );
 
   http.handle(marketRoutes.markSold, async ({ viewer, params }) =>

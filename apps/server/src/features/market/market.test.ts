@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { marketRoutes } from '@lcs/contracts/api/market';
 import { expect, test } from 'vitest';
+import type { Actor } from '../../demo/cast';
 import { samplePhoto } from '../../testing/photo';
 import { block, idsOf, moderate, personalData } from '../../testing/posts';
-import { outcome, sharedWorld, type Actor } from '../../testing/world';
+import { outcome, sharedWorld } from '../../testing/world';
 
 const world = sharedWorld();
 const SOFA = {

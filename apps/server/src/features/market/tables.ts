@@ -1,6 +1,6 @@
 import type { Listing } from '@lcs/contracts/api/market';
 import type { Generated } from 'kysely';
-import type { PostColumns } from '../content/posts';
+import type { PostColumns } from '../../core/moderation/public';
 
 declare module '../../platform/database/tables' {
   interface Tables {
@@ -14,3 +14,5 @@ declare module '../../platform/database/tables' {
       };
   }
 }
+
+export const LISTINGS = { table: 'listings', author: 'sellerId' } as const;

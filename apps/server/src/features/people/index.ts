@@ -2,13 +2,9 @@ import { peopleRoutes } from '@lcs/contracts/api/people';
 import { notFound } from '@lcs/contracts/refusal';
 import { isBan } from '@lcs/contracts/rules/moderation';
 import type { Context } from '../../context';
-import { findUser } from '../accounts/users';
-import { addBlocks } from './blocks';
+import { findUser } from '../../core/identity/public';
 
-export function people(context: Context): void {
-  const { http, db } = context;
-  addBlocks(context);
-
+export function people({ http, db }: Context): void {
   http.handle(peopleRoutes.profile, async ({ viewer, params }) => {
     const { id, name, city, status, kycStatus, createdAt, suspendedUntil } = await findUser(
       db,

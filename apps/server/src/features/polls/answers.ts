@@ -1,16 +1,22 @@
 import { pollRoutes, type Answer } from '@lcs/contracts/api/polls';
+import { links } from '@lcs/contracts/links';
 import { notFound } from '@lcs/contracts/refusal';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Context } from '../../context';
+import { findUser, personIn } from '../../core/identity/public';
+import {
+  delayDeletion,
+  deleteOwnPost,
+  publish,
+  sentBefore,
+  visibleTo,
+} from '../../core/moderation/public';
+import { notify } from '../../core/notices/public';
 import { paginate } from '../../platform/database/queries';
 import type { Db, Tables } from '../../platform/database/tables';
 import type { WithDates } from '../../platform/http/handler';
-import { findUser, personIn } from '../accounts/users';
-import { visibleTo } from '../content/content';
-import { delayDeletion, deleteOwnPost } from '../content/deletion';
-import { publish, sentBefore } from '../content/posts';
-import { notify } from '../notices/notify';
 import { assertOpen, findPoll } from './polls';
+import { ANSWERS, POLLS } from './tables';
 
 const ANSWER_LIMIT = { max: 20, perSec: 600 };
 
@@ -30,16 +36,16 @@ export function handleAnswers(context: Context): void {
   });
 
   http.handle(pollRoutes.removeAnswer, ({ viewer, params }) =>
-    deleteOwnPost(db, 'answers', params.id, viewer.id),
+    deleteOwnPost(db, ANSWERS, params.id, viewer.id),
   );
 
   http.handle(
     pollRoutes.answer,
     async ({ viewer: { id: authorId }, params: { id: pollId }, body }) => {
-      const findSent = sentBefore('answers', authorId, body.clientId);
+      const findSent = sentBefore(ANSWERS, authorId, body.clientId);
       const draft = { targetType: 'answer', authorId, text: body.text, findSent } as const;
       const id = await publish(context, draft, async (trx, row) => {
-        await delayDeletion(trx, 'polls', pollId);
+        await delayDeletion(trx, POLLS, pollId);
         const question = await findPoll(clock, trx, authorId, pollId);
         if (question.kind !== 'question') throw notFound();
         assertOpen(question);
@@ -52,7 +58,7 @@ export function handleAnswers(context: Context): void {
           userId: question.authorId,
           kind: 'question_answered',
           params: { name: (await findUser(trx, authorId)).name, personId: authorId },
-          link: `/polls/${pollId}`,
+          link: links.poll(pollId),
         });
       });
       return selectAnswers(db).where('id', '=', id).executeTakeFirstOrThrow(notFound);

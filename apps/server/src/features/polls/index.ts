@@ -1,7 +1,9 @@
+import { links } from '@lcs/contracts/links';
 import type { Context } from '../../context';
-import { registerContent } from '../content/content';
+import { registerContent } from '../../core/moderation/public';
 import { handleAnswers } from './answers';
 import { handlePolls, pollText } from './polls';
+import { ANSWERS, POLLS } from './tables';
 
 export function polls(context: Context): void {
   handlePolls(context);
@@ -9,17 +11,15 @@ export function polls(context: Context): void {
 
   const asked = registerContent(context, {
     targetType: 'poll',
-    table: 'polls',
-    author: 'authorId',
+    ...POLLS,
     text: pollText,
-    link: (row) => `/polls/${row.id}`,
+    link: (row) => links.poll(row.id),
   });
   const answered = registerContent(context, {
     targetType: 'answer',
-    table: 'answers',
-    author: 'authorId',
+    ...ANSWERS,
     text: (row) => row.text,
-    link: (row) => `/polls/${row.pollId}`,
+    link: (row) => links.poll(row.pollId),
   });
 
   context.personalData.push(

@@ -5,7 +5,8 @@ import { pollRoutes } from '@lcs/contracts/api/polls';
 import { reportRoutes } from '@lcs/contracts/api/reports';
 import { HOUR_MS } from '@lcs/contracts/rules/calendar';
 import { expect, it } from 'vitest';
-import { outcome, sharedWorld, tally, type Actor } from '../../testing/world';
+import type { Actor } from '../../demo/cast';
+import { outcome, sharedWorld, tally } from '../../testing/world';
 
 const world = sharedWorld();
 

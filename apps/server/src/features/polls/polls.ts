@@ -2,15 +2,20 @@ import { pollRoutes, type Poll } from '@lcs/contracts/api/polls';
 import { invalid, notFound, Refusal } from '@lcs/contracts/refusal';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Context } from '../../context';
+import { personIn } from '../../core/identity/public';
+import {
+  delayDeletion,
+  deleteOwnPost,
+  publish,
+  sentBefore,
+  visibleTo,
+} from '../../core/moderation/public';
 import type { Clock } from '../../platform/clock';
 import { badgeCount } from '../../platform/database/counts';
 import { mapPage, paginate } from '../../platform/database/queries';
 import type { Db, Tables } from '../../platform/database/tables';
 import type { WithDates } from '../../platform/http/handler';
-import { personIn } from '../accounts/users';
-import { visibleTo } from '../content/content';
-import { delayDeletion, deleteOwnPost } from '../content/deletion';
-import { publish, sentBefore } from '../content/posts';
+import { POLLS } from './tables';
 
 const CREATE_LIMIT = { max: 20, perSec: 3600 };
 const VOTE_LIMIT = { max: 120, perSec: 60 };
@@ -80,7 +85,7 @@ export function handlePolls(context: Context): void {
       const closesAt = body.closesAt ? new Date(body.closesAt) : null;
       const options = body.kind === 'poll' ? body.options : [];
       const poll = { ...body, authorId, options, closesAt, votes: options.map(() => 0) };
-      const findSent = sentBefore('polls', authorId, body.clientId);
+      const findSent = sentBefore(POLLS, authorId, body.clientId);
       const draft = { targetType: 'poll', authorId, text: pollText(poll), findSent } as const;
       const id = await publish(context, draft, async (trx, row) => {
         if (closesAt && closesAt <= clock.now()) throw invalid('closesAt', 'must_be_future');
@@ -95,14 +100,14 @@ export function handlePolls(context: Context): void {
   );
 
   http.handle(pollRoutes.remove, ({ viewer, params }) =>
-    deleteOwnPost(db, 'polls', params.id, viewer.id),
+    deleteOwnPost(db, POLLS, params.id, viewer.id),
   );
 
   http.handle(
     pollRoutes.vote,
     ({ viewer, params: { id }, body: { optionIndex } }) =>
       db.transaction().execute(async (trx) => {
-        await delayDeletion(trx, 'polls', id);
+        await delayDeletion(trx, POLLS, id);
         const poll = await findPoll(clock, trx, viewer.id, id);
         assertOpen(poll);
         if (optionIndex >= poll.options.length) throw invalid('optionIndex', 'bad_value');

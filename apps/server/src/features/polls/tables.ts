@@ -30,3 +30,6 @@ declare module '../../platform/database/tables' {
     };
   }
 }
+
+export const POLLS = { table: 'polls', author: 'authorId' } as const;
+export const ANSWERS = { table: 'answers', author: 'authorId' } as const;

@@ -4,7 +4,7 @@ import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { ZipFile } from 'yazl';
 import type { Context } from '../../context';
-import { mediaFolder } from '../media/files';
+import { mediaFolder } from '../../core/media/public';
 
 /** Writes one JSON file for each section, and every file of the user's media, streamed from disk. */
 export async function writeArchive(

@@ -13,12 +13,12 @@ import { walletRoutes } from '@lcs/contracts/api/wallet';
 import { DAY_MS } from '@lcs/contracts/rules/calendar';
 import { dinars } from '@lcs/contracts/rules/money';
 import { afterEach, expect, it } from 'vitest';
+import { findUser } from '../../core/identity/users';
 import { ModerationDesk } from '../../testing/moderation';
 import { balancesOf, IBAN, send } from '../../testing/payments';
 import { columnsHolding } from '../../testing/privacy/traces';
 import { CODE, signInAgain, verifiedCitizen } from '../../testing/security';
 import { outcome, PIN, sharedWorld } from '../../testing/world';
-import { findUser } from '../accounts/users';
 
 const world = sharedWorld();
 const body = { reason: 'سبب' };

@@ -77,7 +77,8 @@ it('finds her in every declared table, so that a new one must join this story', 
   await life.live();
   await buildExport(her);
   const tomorrow = { now: () => new Date(world.now.getTime() + DAY_MS) };
-  for (const { user } of [her, friend]) await indexHistory(world.context.db, tomorrow, user.id);
+  for (const { user } of [her, friend])
+    await indexHistory({ ...world.context, clock: tomorrow }, user.id);
 
   const filled = (await columnsHolding(world.context, [her.user.id])).map(tableOf);
   expect(difference(declaredTables(world.context), filled).sort()).toEqual(NOT_OF_A_CITIZEN);

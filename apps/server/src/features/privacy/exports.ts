@@ -1,17 +1,18 @@
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { EXPORT_LIFE_DAYS, privacyRoutes } from '@lcs/contracts/api/privacy';
+import { links } from '@lcs/contracts/links';
 import { notFound } from '@lcs/contracts/refusal';
 import { DAY_MS } from '@lcs/contracts/rules/calendar';
 import type { Context } from '../../context';
+import { checkPinIfSet } from '../../core/identity/public';
+import { notify } from '../../core/notices/public';
 import { fromNow } from '../../platform/clock';
 import type { Config } from '../../platform/config';
 import type { Db } from '../../platform/database/tables';
 import type { Viewer } from '../../platform/http/handler';
 import { newId } from '../../platform/ids';
-import type { Queue } from '../../platform/jobs';
-import { notify } from '../notices/notify';
-import { checkPinIfSet } from '../security/pin';
+import type { Queue } from '../../platform/tasks';
 import { writeArchive } from './archive';
 
 const BUILD: Queue<{ userId: string; id: string }> = { name: 'build-export', timeLimitSec: 1800 };
@@ -65,14 +66,13 @@ async function build(
       .returning('id')
       .executeTakeFirst();
     // It may have been replaced, or the account deleted, while it was being written.
-    if (ready)
-      await notify(context, trx, { userId, kind: 'export_ready', link: '/settings/privacy' });
+    if (ready) await notify(context, trx, { userId, kind: 'export_ready', link: links.privacy() });
     else await rm(path, { force: true });
   });
 }
 
 export function addExports(context: Context): void {
-  const { http, db, clock, config, jobs, personalData } = context;
+  const { http, db, clock, config, tasks, personalData } = context;
   const current = ({ id: userId, sessionId }: Viewer) =>
     db
       .selectFrom('dataExports')
@@ -99,7 +99,7 @@ export function addExports(context: Context): void {
           .values(row)
           .onConflict((conflict) => conflict.column('userId').doUpdateSet(row))
           .execute();
-        await jobs.add(trx, BUILD, { userId: viewer.id, id: row.id });
+        await tasks.add(trx, BUILD, { userId: viewer.id, id: row.id });
       });
       return row;
     },
@@ -119,8 +119,8 @@ export function addExports(context: Context): void {
       .sendFile(`${id}.zip`, folderOf(config, viewer.id), { cacheControl: false });
   });
 
-  jobs.work(BUILD, (job) => build(context, job));
-  jobs.sweep('old exports', SWEEP_EVERY_SEC, async () => {
+  tasks.work(BUILD, (task) => build(context, task));
+  tasks.sweep('old exports', SWEEP_EVERY_SEC, async () => {
     const expired = await db
       .selectFrom('dataExports')
       .select(['userId', 'id'])

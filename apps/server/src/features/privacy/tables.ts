@@ -1,5 +1,4 @@
 import type { DataExport } from '@lcs/contracts/api/privacy';
-import type { Generated } from 'kysely';
 
 declare module '../../platform/database/tables' {
   interface Tables {
@@ -11,15 +10,6 @@ declare module '../../platform/database/tables' {
       status: DataExport['status'];
       createdAt: Date;
       expiresAt: Date;
-    };
-    /** A deletion that is not finished. The row goes once everything is erased. */
-    deletions: {
-      userId: string;
-      /** Kept until then, so that money which comes back late can still reach its owner. */
-      phone: string | null;
-      eraseAt: Date;
-      isContentErased: Generated<boolean>;
-      createdAt: Date;
     };
   }
 }

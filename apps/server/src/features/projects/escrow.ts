@@ -1,13 +1,14 @@
 import type { ProjectOutcome } from '@lcs/contracts/api/projects';
+import { links } from '@lcs/contracts/links';
 import { isRefusal, Refusal } from '@lcs/contracts/refusal';
 import { moneyRaised } from '@lcs/contracts/rules/shares';
 import type { Selectable } from 'kysely';
 import type { Context } from '../../context';
+import { noticeEffects } from '../../core/notices/public';
 import { account } from '../../ledger/accounts';
 import { move, type Posting } from '../../ledger/posting';
 import type { Db, Tables } from '../../platform/database/tables';
-import { noticeEffects } from '../notices/notify';
-import { announce, lockProject, projectLink, type ProjectRow } from './records';
+import { announce, lockProject, type ProjectRow } from './records';
 
 const REFUND_BATCH = 200;
 
@@ -47,9 +48,11 @@ export async function payFromEscrow(
   posting: Omit<Posting, 'legs' | 'link'> & { toId: string },
 ): Promise<void> {
   const legs = move(posting.amount, account.escrow(projectId), account.balance(posting.toId));
-  await ledger.post({ ...posting, legs, link: projectLink(projectId) }).catch((error: unknown) => {
-    throw isRefusal(error, 'insufficient_balance') ? new Refusal('conflict') : error;
-  });
+  await ledger
+    .post({ ...posting, legs, link: links.project(projectId) })
+    .catch((error: unknown) => {
+      throw isRefusal(error, 'insufficient_balance') ? new Refusal('conflict') : error;
+    });
 }
 
 async function refund(context: Context, holding: Selectable<Tables['holdings']>): Promise<boolean> {
@@ -73,7 +76,7 @@ async function refund(context: Context, holding: Selectable<Tables['holdings']>)
             userId,
             kind: 'shares_refunded',
             params: { amount },
-            link: `/wallet/receipt/${transaction.id}`,
+            link: links.receipt(transaction.id),
           },
           transaction.createdAt,
         ),

@@ -1,11 +1,12 @@
+import { links } from '@lcs/contracts/links';
 import type { Context } from '../../context';
-import { registerContent } from '../content/content';
-import { wordsOf } from '../content/posts';
+import { registerContent, wordsOf } from '../../core/moderation/public';
 import { sweepProjects } from './escrow';
 import { addProposals } from './proposals';
-import { projectLink, wasApproved } from './records';
+import { wasApproved } from './records';
 import { addShares } from './shares';
 import { addStaffProjects } from './staff';
+import { PROJECTS } from './tables';
 
 const SWEEP_EVERY_SEC = 5;
 
@@ -13,14 +14,13 @@ export function projects(context: Context): void {
   addProposals(context);
   addShares(context);
   addStaffProjects(context);
-  context.jobs.sweep('project endings and refunds', SWEEP_EVERY_SEC, () => sweepProjects(context));
+  context.tasks.sweep('project endings and refunds', SWEEP_EVERY_SEC, () => sweepProjects(context));
 
   const proposed = registerContent(context, {
     targetType: 'project',
-    table: 'projects',
-    author: 'ownerId',
+    ...PROJECTS,
     text: wordsOf,
-    link: ({ id }) => projectLink(id),
+    link: ({ id }) => links.project(id),
     mayRead: async (_db, project) => wasApproved(project),
   });
 

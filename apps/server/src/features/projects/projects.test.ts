@@ -5,9 +5,10 @@ import { Refusal } from '@lcs/contracts/refusal';
 import { DAY_MS } from '@lcs/contracts/rules/calendar';
 import { dinars, MAX_AMOUNT } from '@lcs/contracts/rules/money';
 import { expect, test, vi } from 'vitest';
+import type { Actor } from '../../demo/cast';
 import { account } from '../../ledger/accounts';
 import { block, idsOf, moderate, personalData } from '../../testing/posts';
-import { outcome, PIN, sharedWorld, tally, type Actor } from '../../testing/world';
+import { outcome, PIN, sharedWorld, tally } from '../../testing/world';
 import { endProject, sweepProjects } from './escrow';
 import { lockProject } from './records';
 

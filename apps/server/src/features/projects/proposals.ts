@@ -1,12 +1,12 @@
 import { projectRoutes } from '@lcs/contracts/api/projects';
 import { invalid, notFound } from '@lcs/contracts/refusal';
 import type { Context } from '../../context';
+import { areBlocked } from '../../core/identity/public';
+import { liveFor, PUBLISHING_LIMIT, publishPost, sentBefore } from '../../core/moderation/public';
 import { account, openAccounts } from '../../ledger/accounts';
 import { matchesSearch, paginate } from '../../platform/database/queries';
-import { areBlocked } from '../accounts/users';
-import { liveFor } from '../content/content';
-import { POSTING_LIMIT, publishPost, sentBefore } from '../content/posts';
 import { findProject, QUEUE_CHANGED, selectProjects, wasApproved } from './records';
+import { PROJECTS } from './tables';
 
 export function addProposals(context: Context): void {
   const { http, db, clock, bus } = context;
@@ -40,7 +40,7 @@ export function addProposals(context: Context): void {
     async ({ viewer, body }) => {
       const closesAt = new Date(body.closesAt);
       if (closesAt <= clock.now()) throw invalid('closesAt', 'must_be_future');
-      const findSent = sentBefore('projects', viewer.id, body.clientId);
+      const findSent = sentBefore(PROJECTS, viewer.id, body.clientId);
       const draft = { targetType: 'project', authorId: viewer.id, text: body, findSent } as const;
       const id = await publishPost(context, draft, async (trx, post) => {
         await trx
@@ -52,6 +52,6 @@ export function addProposals(context: Context): void {
       });
       return findProject(db, viewer.id, id);
     },
-    POSTING_LIMIT,
+    PUBLISHING_LIMIT,
   );
 }

@@ -1,22 +1,16 @@
 import { projectRoutes } from '@lcs/contracts/api/projects';
+import { links } from '@lcs/contracts/links';
 import { Refusal } from '@lcs/contracts/refusal';
 import { isOpenForSubscription, sharesLeft } from '@lcs/contracts/rules/shares';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
+import { assertNotBlocked } from '../../core/identity/public';
+import { pay } from '../../core/payments/public';
 import { account } from '../../ledger/accounts';
 import { move } from '../../ledger/posting';
 import { paginate } from '../../platform/database/queries';
 import type { Db } from '../../platform/database/tables';
-import { assertNotBlocked } from '../accounts/users';
-import { pay } from '../wallet/pay';
-import {
-  announce,
-  findProject,
-  lockProject,
-  projectLink,
-  type ProjectRow,
-  type ProjectView,
-} from './records';
+import { announce, findProject, lockProject, type ProjectRow, type ProjectView } from './records';
 
 function assertOnSale(project: ProjectRow | ProjectView, shares: number, now: Date): void {
   if (!isOpenForSubscription(project, now)) throw new Refusal('closed');
@@ -78,7 +72,7 @@ export function addShares(context: Context): void {
       return {
         type: 'share_buy',
         amount: paid,
-        link: projectLink(projectId),
+        link: links.project(projectId),
         legs: move(paid, account.balance(userId), account.escrow(projectId)),
         alongside: (trx, { id, createdAt }) =>
           allotShares(context, trx, { id, projectId, userId, shares, paid, createdAt }),

@@ -2,7 +2,7 @@ import { staffProjectRoutes, type ProjectStatus } from '@lcs/contracts/api/proje
 import { Refusal } from '@lcs/contracts/refusal';
 import { moneyRaised } from '@lcs/contracts/rules/shares';
 import type { Context } from '../../context';
-import { audit } from '../../platform/audit';
+import { audit } from '../../core/identity/public';
 import { paginate } from '../../platform/database/queries';
 import type { Db } from '../../platform/database/tables';
 import { endProject, payFromEscrow, payRefunds } from './escrow';

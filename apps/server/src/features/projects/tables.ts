@@ -1,6 +1,6 @@
 import type { Holding, Project } from '@lcs/contracts/api/projects';
 import type { Generated } from 'kysely';
-import type { PostColumns } from '../content/posts';
+import type { PostColumns } from '../../core/moderation/public';
 
 declare module '../../platform/database/tables' {
   interface Tables {
@@ -17,3 +17,5 @@ declare module '../../platform/database/tables' {
     };
   }
 }
+
+export const PROJECTS = { table: 'projects', author: 'ownerId' } as const;

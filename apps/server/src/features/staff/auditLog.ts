@@ -1,7 +1,7 @@
 import { oversightRoutes } from '@lcs/contracts/api/oversight';
 import type { Context } from '../../context';
+import { personIn } from '../../core/identity/public';
 import { paginate } from '../../platform/database/queries';
-import { personIn } from '../accounts/users';
 
 export function addAuditLog({ http, db, personalData }: Context): void {
   http.handle(oversightRoutes.auditLog, ({ query }) => {

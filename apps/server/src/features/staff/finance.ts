@@ -3,11 +3,11 @@ import { DAY_MS, HOUR_MS, libyanDay } from '@lcs/contracts/rules/calendar';
 import { sql, type AliasedRawBuilder } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context';
+import { midnightOf } from '../../core/payments/public';
 import { account } from '../../ledger/accounts';
 import { checkLedger } from '../../ledger/check';
 import { fromNow } from '../../platform/clock';
 import type { Db } from '../../platform/database/tables';
-import { midnightOf } from '../wallet/periods';
 
 /** The check reads the whole ledger. */
 const CHECK_LIMIT = { limit: { max: 60, perSec: 60 } };

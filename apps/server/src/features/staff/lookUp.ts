@@ -4,12 +4,10 @@ import { recipientAddress } from '@lcs/contracts/api/wallet';
 import { email, id, type Page, type PageQuery } from '@lcs/contracts/fields';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Context } from '../../context';
+import { findUser, readWallet, toUserRecord, type UserRow } from '../../core/identity/public';
+import { walletSummary } from '../../core/payments/public';
 import { mapPage, matchesSearch, paginate, searchText } from '../../platform/database/queries';
 import type { Db } from '../../platform/database/tables';
-import { findUser, toAccount, type UserRow } from '../accounts/users';
-import { readWallet } from '../security/pin';
-import { walletSummary } from '../security/summary';
-import { readHistory } from '../wallet/history';
 
 /** Nothing when what was typed cannot be a phone, a number, an address or an id. */
 function matchesIdentifier(typed: string | undefined): RawBuilder<SqlBool> | undefined {
@@ -57,16 +55,12 @@ export function addLookUp(context: Context): void {
     const found = identified
       ? paginate(db.selectFrom('users').selectAll().where(identified), query)
       : findByName(db, query.q ?? '', query);
-    return mapPage(await found, toAccount);
+    return mapPage(await found, toUserRecord);
   });
 
   http.handle(oversightRoutes.user, async ({ params }) => ({
-    user: toAccount(await findUser(db, params.id)),
+    user: toUserRecord(await findUser(db, params.id)),
     wallet: await walletSummary(context, params.id),
     staffFreezeReason: (await readWallet(context, params.id)).staffFreezeReason,
   }));
-
-  http.handle(oversightRoutes.history, ({ params, query }) =>
-    readHistory(context, params.id, query),
-  );
 }

@@ -5,10 +5,11 @@ import { verificationRoutes } from '@lcs/contracts/api/verification';
 import { walletRoutes } from '@lcs/contracts/api/wallet';
 import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
+import type { Actor } from '../../demo/cast';
 import { account } from '../../ledger/accounts';
 import { samplePhoto } from '../../testing/photo';
 import { askToVerify, CODE, signInAgain, verifiedCitizen } from '../../testing/security';
-import { outcome, PIN, sharedWorld, tally, type Actor } from '../../testing/world';
+import { outcome, PIN, sharedWorld, tally } from '../../testing/world';
 
 const world = sharedWorld();
 const body = { reason: 'بلاغ عن سرقة الهاتف' };

@@ -1,9 +1,9 @@
 import { topUpRoutes, topUpUpdated } from '@lcs/contracts/api/topups';
 import { Refusal } from '@lcs/contracts/refusal';
 import type { Context } from '../../context';
+import { refuseUsedBankRef } from '../../core/payments/public';
 import type { Db } from '../../platform/database/tables';
 import { staffRefresh, toUser } from '../../platform/realtime/frames';
-import { refuseUsedBankRef } from './desk';
 import type { TopUpRow } from './tables';
 
 export function announceTopUp({ bus }: Context, db: Db, { id, userId }: TopUpRow): Promise<void> {

@@ -1,14 +1,14 @@
+import { links } from '@lcs/contracts/links';
 import { Refusal } from '@lcs/contracts/refusal';
 import { libyanDay } from '@lcs/contracts/rules/calendar';
 import { UNCHECKED_TOPUPS } from '@lcs/contracts/rules/funding';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
+import { audit, isBeyondReach } from '../../core/identity/public';
+import { noticeEffects } from '../../core/notices/public';
 import { account } from '../../ledger/accounts';
 import { move } from '../../ledger/posting';
-import { audit } from '../../platform/audit';
 import type { Db } from '../../platform/database/tables';
-import { noticeEffects } from '../notices/notify';
-import { isBeyondReach } from '../privacy/closing';
 import { changeTopUp } from './changes';
 import type { TopUpRow } from './tables';
 
@@ -46,7 +46,7 @@ export async function creditDeposit(
 ): Promise<void> {
   const { userId } = topUp;
   const { arrivedAmount: amount, bankRef, enteredBy } = deposit;
-  const link = `/wallet/topup/${topUp.id}`;
+  const link = links.topUp(topUp.id);
   await context.ledger.post({
     type: 'topup',
     toId: userId,

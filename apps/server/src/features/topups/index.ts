@@ -1,6 +1,6 @@
 import { topUpUpdated } from '@lcs/contracts/api/topups';
 import type { Context } from '../../context';
-import type { PersonalData } from '../../platform/registries';
+import type { PersonalData } from '../../core/identity/public';
 import { addPartners } from './partners';
 import { addTopUpQueue } from './queue';
 import { addTopUpRequests } from './requests';

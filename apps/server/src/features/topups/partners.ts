@@ -1,7 +1,7 @@
 import { partnerRoutes, type Partner } from '@lcs/contracts/api/topups';
 import { notFound } from '@lcs/contracts/refusal';
 import type { Context } from '../../context';
-import { audit } from '../../platform/audit';
+import { audit } from '../../core/identity/public';
 import { paginate } from '../../platform/database/queries';
 import type { Db } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';

@@ -2,11 +2,11 @@ import type { Customer } from '@lcs/contracts/api/fundingFields';
 import { topUpRoutes } from '@lcs/contracts/api/topups';
 import { notFound, Refusal } from '@lcs/contracts/refusal';
 import type { Context } from '../../context';
-import { audit } from '../../platform/audit';
+import { audit } from '../../core/identity/public';
+import { customerOfRow, matchesSlip } from '../../core/payments/public';
 import { paginate } from '../../platform/database/queries';
 import { changeTopUp } from './changes';
 import { creditDeposit, enterDeposit, type Deposit } from './credit';
-import { customerOfRow, matchesSlip } from './desk';
 import type { TopUpRow } from './tables';
 
 const NO_DEPOSIT = { arrivedAmount: null, bankRef: null, enteredBy: null, arrivedAt: null };

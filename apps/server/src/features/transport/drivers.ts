@@ -1,17 +1,17 @@
 import { DRIVER_SILENCE_SEC, driverRoutes, type Driver } from '@lcs/contracts/api/drivers';
+import { links } from '@lcs/contracts/links';
 import { invalid, notFound, Refusal } from '@lcs/contracts/refusal';
 import type { BodyOf } from '@lcs/contracts/route';
+import { assertInLibya } from '@lcs/contracts/rules/border';
 import { SECOND_MS } from '@lcs/contracts/rules/calendar';
 import { CITY_BY_ID } from '@lcs/contracts/rules/cities';
 import type { Point } from '@lcs/contracts/rules/geography';
 import type { Selectable } from 'kysely';
 import type { Context } from '../../context';
+import { findUser, labelUser } from '../../core/identity/public';
+import { attachMedia, deleteMedia, signedUrl } from '../../core/media/public';
 import { fromNow } from '../../platform/clock';
 import type { Db, Tables } from '../../platform/database/tables';
-import { findUser, labelUser } from '../accounts/users';
-import { attachMedia, deleteMedia } from '../media/attachments';
-import { signedUrl } from '../media/files';
-import { assertInLibya } from './border';
 import { cancelTrip } from './rides';
 import { announceTrip, HAS_DRIVER_ON_IT } from './tripRecords';
 
@@ -136,7 +136,7 @@ export function addDrivers(context: Context): void {
           authorId: userId,
           text: row.plate,
           mediaIds: [row.licenceId],
-          link: '/transport/driver',
+          link: links.driver(),
         }
       );
     },

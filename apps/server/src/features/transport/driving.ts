@@ -1,10 +1,11 @@
 import { driverRoutes } from '@lcs/contracts/api/drivers';
 import { tripRoutes } from '@lcs/contracts/api/trips';
+import { links } from '@lcs/contracts/links';
 import { notFound, Refusal } from '@lcs/contracts/refusal';
 import type { Context } from '../../context';
+import { notify } from '../../core/notices/public';
 import { paginate } from '../../platform/database/queries';
 import type { Db } from '../../platform/database/tables';
-import { notify } from '../notices/notify';
 import { blurred, FITS_VEHICLE, REACHES_DRIVER, tellNearbyDrivers } from './reach';
 import { announceTrip, findTrip, IS_REQUESTED, type TripRecord } from './tripRecords';
 
@@ -61,7 +62,7 @@ async function accept(
     userId: trip.riderId,
     kind: 'trip_accepted',
     params,
-    link: `/transport/trips/${id}`,
+    link: links.trip(id),
   });
   return trip;
 }

@@ -1,11 +1,11 @@
 import { lineRoutes, type PublicLine } from '@lcs/contracts/api/lines';
 import { notFound } from '@lcs/contracts/refusal';
+import { assertInLibya } from '@lcs/contracts/rules/border';
 import type { Context } from '../../context';
-import { audit } from '../../platform/audit';
+import { audit } from '../../core/identity/public';
 import { asJson, paginate } from '../../platform/database/queries';
 import type { Db } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
-import { assertInLibya } from './border';
 
 function toColumns(draft: Omit<PublicLine, 'id'>) {
   for (const stop of draft.stops) assertInLibya('stops', stop);

@@ -4,10 +4,10 @@ import { invalid, notFound, Refusal } from '@lcs/contracts/refusal';
 import type { CityId } from '@lcs/contracts/rules/cities';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Context } from '../../context';
+import { notBlocked, personIn } from '../../core/identity/public';
 import { paginate } from '../../platform/database/queries';
 import type { Db, Tables } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
-import { notBlocked, personIn } from '../accounts/users';
 import { hasRoomFor } from './reach';
 
 type Offers = SelectQueryBuilder<Tables, 'seatOffers' | 'drivers', SeatOffer>;

@@ -1,6 +1,6 @@
 import type { Context } from '../../context';
+import type { PersonalData } from '../../core/identity/public';
 import type { Db } from '../../platform/database/tables';
-import type { PersonalData } from '../../platform/registries';
 import { cancelTrip } from './rides';
 import { IS_ACTIVE } from './tripRecords';
 

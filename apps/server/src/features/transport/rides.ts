@@ -1,6 +1,8 @@
 import { isActiveTrip, tripRoutes, type Trip } from '@lcs/contracts/api/trips';
+import { links } from '@lcs/contracts/links';
 import { invalid, notFound, Refusal } from '@lcs/contracts/refusal';
 import type { BodyOf } from '@lcs/contracts/route';
+import { assertInLibya } from '@lcs/contracts/rules/border';
 import {
   cityFare,
   intercityFare,
@@ -8,12 +10,11 @@ import {
   nearestCity,
 } from '@lcs/contracts/rules/geography';
 import type { Context } from '../../context';
+import { notify } from '../../core/notices/public';
 import { fromNow } from '../../platform/clock';
 import { asJson, paginate } from '../../platform/database/queries';
 import type { Db } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
-import { notify } from '../notices/notify';
-import { assertInLibya } from './border';
 import { offersBetween } from './offers';
 import { tellNearbyDrivers } from './reach';
 import {
@@ -58,7 +59,7 @@ export async function cancelTrip(
     .where('id', '=', id)
     .execute();
   const trip = await announceTrip(context, trx, id);
-  const link = `/transport/trips/${id}`;
+  const link = links.trip(id);
   if (cancelledBy === 'timeout')
     await notify(context, trx, { userId: trip.riderId, kind: 'trip_unanswered', link });
   if (!trip.driver) await tellNearbyDrivers(context, trx, id, false);
@@ -90,8 +91,8 @@ async function cancelUnanswered(context: Context): Promise<void> {
 }
 
 export function addRides(context: Context): void {
-  const { http, db, clock, config, jobs } = context;
-  jobs.sweep('unanswered trips', 2, () => cancelUnanswered(context));
+  const { http, db, clock, config, tasks } = context;
+  tasks.sweep('unanswered trips', 2, () => cancelUnanswered(context));
 
   http.handle(
     tripRoutes.request,

@@ -2,13 +2,13 @@ import { driverRoutes } from '@lcs/contracts/api/drivers';
 import { lineRoutes } from '@lcs/contracts/api/lines';
 import { noticeRoutes } from '@lcs/contracts/api/notices';
 import { tripRoutes } from '@lcs/contracts/api/trips';
+import { assertInLibya } from '@lcs/contracts/rules/border';
 import { MINUTE_MS } from '@lcs/contracts/rules/calendar';
 import { CITIES, CITY_BY_ID } from '@lcs/contracts/rules/cities';
 import { dinars } from '@lcs/contracts/rules/money';
 import { beforeEach, expect, it } from 'vitest';
 import { samplePhoto } from '../../testing/photo';
 import { outcome, sharedWorld, tally } from '../../testing/world';
-import { assertInLibya } from './border';
 
 const world = sharedWorld();
 const pickup = { lat: 32.8012, lng: 13.2013 };

@@ -2,10 +2,10 @@ import { tripUpdated, type Trip } from '@lcs/contracts/api/trips';
 import { notFound } from '@lcs/contracts/refusal';
 import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Context } from '../../context';
+import { personIn } from '../../core/identity/public';
 import type { Db, Tables } from '../../platform/database/tables';
 import type { WithDates } from '../../platform/http/handler';
 import { toUser } from '../../platform/realtime/frames';
-import { personIn } from '../accounts/users';
 
 export type TripRecord = WithDates<Trip>;
 

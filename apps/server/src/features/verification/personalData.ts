@@ -1,18 +1,12 @@
 import type { VerificationStatus } from '@lcs/contracts/api/verification';
+import { dropVerifications, type PersonalData } from '../../core/identity/public';
+import { deleteMedia } from '../../core/media/public';
 import type { Clock } from '../../platform/clock';
 import type { Db } from '../../platform/database/tables';
-import type { PersonalData } from '../../platform/registries';
-import { deleteMedia } from '../media/attachments';
 
 export function verificationData(clock: Clock): PersonalData {
   async function remove(trx: Db, userId: string, status?: VerificationStatus): Promise<void> {
-    const removed = await trx
-      .deleteFrom('verifications')
-      .where((eb) => eb.and({ userId, status }))
-      .returning(['documentId', 'selfieId'])
-      .execute();
-    const mediaIds = removed.flatMap(({ documentId, selfieId }) => [documentId, selfieId]);
-    await deleteMedia(clock, trx, mediaIds);
+    await deleteMedia(clock, trx, await dropVerifications(trx, userId, status));
   }
 
   return {
@@ -27,14 +21,7 @@ export function verificationData(clock: Clock): PersonalData {
         .orderBy('id')
         .execute(),
     // An approval stays until the erasure: a closing account needs it to reset its PIN safely.
-    async hide(trx, userId) {
-      await remove(trx, userId, 'pending');
-      await trx
-        .updateTable('users')
-        .set({ kycStatus: 'none' })
-        .where((eb) => eb.and({ id: userId, kycStatus: 'pending' }))
-        .execute();
-    },
+    hide: (trx, userId) => remove(trx, userId, 'pending'),
     erase: (trx, userId) => remove(trx, userId),
   };
 }

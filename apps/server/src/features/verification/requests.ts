@@ -1,13 +1,11 @@
 import { verificationRoutes, type Verification } from '@lcs/contracts/api/verification';
-import { Refusal } from '@lcs/contracts/refusal';
 import type { Context } from '../../context';
+import { checkPinIfSet, findUser, openVerification } from '../../core/identity/public';
+import { attachMedia } from '../../core/media/public';
 import type { Db } from '../../platform/database/tables';
 import type { WithDates } from '../../platform/http/handler';
 import { newId } from '../../platform/ids';
 import { staffRefresh } from '../../platform/realtime/frames';
-import { findUser } from '../accounts/users';
-import { attachMedia } from '../media/attachments';
-import { checkPinIfSet } from '../security/pin';
 
 const SUBMIT_LIMIT = { limit: { max: 10, perSec: 3600 } };
 
@@ -33,27 +31,18 @@ export function addRequests(context: Context): void {
       // The national number later vouches for a PIN reset, so the SIM alone must not choose it.
       await checkPinIfSet(context, viewer, body);
       return db.transaction().execute(async (trx) => {
-        await trx
-          .updateTable('users')
-          .set({ kycStatus: 'pending' })
-          .where((eb) => eb.and({ id: viewer.id, kycStatus: 'none' }))
-          .returning('id')
-          .executeTakeFirstOrThrow(() => new Refusal('conflict'));
+        await openVerification(trx, {
+          id: newId(),
+          userId: viewer.id,
+          nationalNumber: body.nationalNumber,
+          documentId: body.document,
+          selfieId: body.selfie,
+          createdAt: clock.now(),
+        });
         for (const purpose of ['document', 'selfie'] as const) {
           const ids = [body[purpose]];
           await attachMedia(trx, { ownerId: viewer.id, purpose, ids, field: purpose });
         }
-        await trx
-          .insertInto('verifications')
-          .values({
-            id: newId(),
-            userId: viewer.id,
-            nationalNumber: body.nationalNumber,
-            documentId: body.document,
-            selfieId: body.selfie,
-            createdAt: clock.now(),
-          })
-          .execute();
         await bus.send(trx, [staffRefresh(verificationRoutes.queue.path)]);
         return standingOf(trx, viewer.id);
       });

@@ -1,27 +1,25 @@
 import { verificationRoutes } from '@lcs/contracts/api/verification';
+import { links } from '@lcs/contracts/links';
 import { notFound, Refusal } from '@lcs/contracts/refusal';
 import { DAILY_LIMIT } from '@lcs/contracts/rules/money';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
-import { audit } from '../../platform/audit';
-import { isUniqueViolation, mapPage, paginate } from '../../platform/database/queries';
+import { announce, audit, closeVerification } from '../../core/identity/public';
+import { deleteMedia, PHOTO_FILE, signedUrl } from '../../core/media/public';
+import { mapPage, paginate } from '../../platform/database/queries';
 import { staffRefresh } from '../../platform/realtime/frames';
-import { deleteMedia } from '../media/attachments';
-import { PHOTO_FILE, signedUrl } from '../media/files';
-import { announce } from '../security/freezes';
-
-const LINK = '/wallet/verification';
 
 /** Refuses when there is a reason, and approves when there is none. */
 function decide(context: Context, operatorId: string, id: string, reason?: string): Promise<void> {
   const { db, clock, bus } = context;
   return db.transaction().execute(async (trx) => {
-    const { userId, status, documentId, selfieId } = await trx
+    const request = await trx
       .selectFrom('verifications')
       .selectAll()
       .where('id', '=', id)
       .forUpdate()
       .executeTakeFirstOrThrow(notFound);
+    const { userId, status, documentId, selfieId } = request;
     if (status !== 'pending') throw new Refusal('conflict');
     await audit(clock, trx, {
       operatorId,
@@ -30,29 +28,17 @@ function decide(context: Context, operatorId: string, id: string, reason?: strin
       subjectIds: [userId],
       details: { reason },
     });
-    await trx
-      .updateTable('verifications')
-      .set({ status: reason ? 'rejected' : 'verified', reason })
-      .where('id', '=', id)
-      .execute()
-      .catch((error: unknown) => {
-        throw isUniqueViolation(error) ? new Refusal('national_number_taken') : error;
-      });
-    await trx
-      .updateTable('users')
-      .set({ kycStatus: reason ? 'none' : 'verified' })
-      .where('id', '=', userId)
-      .execute();
+    await closeVerification(trx, request, reason);
     if (reason) {
       await deleteMedia(clock, trx, [documentId, selfieId]);
       await announce(context, trx, userId, 'verification_rejected', {
         params: { reason },
-        link: LINK,
+        link: links.verification(),
       });
     } else {
       await announce(context, trx, userId, 'verification_approved', {
         params: { limit: DAILY_LIMIT.verified },
-        link: LINK,
+        link: links.verification(),
       });
     }
     await bus.send(trx, [staffRefresh(verificationRoutes.queue.path)]);

@@ -6,8 +6,9 @@ import { noticeRoutes } from '@lcs/contracts/api/notices';
 import { peopleRoutes } from '@lcs/contracts/api/people';
 import { videoRoutes } from '@lcs/contracts/api/videos';
 import { expect, test } from 'vitest';
+import type { Actor } from '../../demo/cast';
 import { postedVideo } from '../../testing/videos';
-import { outcome, sharedWorld, tally, type Actor } from '../../testing/world';
+import { outcome, sharedWorld, tally } from '../../testing/world';
 
 const world = sharedWorld();
 

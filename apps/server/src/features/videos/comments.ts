@@ -1,23 +1,20 @@
 import { commentRoutes, type Comment, type NewComment } from '@lcs/contracts/api/comments';
+import { links } from '@lcs/contracts/links';
 import { notFound, Refusal } from '@lcs/contracts/refusal';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Context } from '../../context';
+import { assertMayPost, assertNotBlocked, notBlocked, personIn } from '../../core/identity/public';
+import { screenText } from '../../core/moderation/public';
+import { notify, type NoticeDraft } from '../../core/notices/public';
 import { paginate } from '../../platform/database/queries';
 import type { Db, Tables } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
-import { assertMayPost, assertNotBlocked, notBlocked, personIn } from '../accounts/users';
-import { screenText } from '../moderation/screening';
-import { notify, type NoticeDraft } from '../notices/notify';
 import { changeComment, countComment, findComment, type CommentRow } from './commentCounts';
 import { findVideo, IS_LISTED, liveVideo, lockVideo } from './reading';
 
 const COMMENTS = { max: 20, perSec: 60 };
 
 type ShownComment = CommentRow & Pick<Comment, 'author' | 'replyTo'>;
-
-export function commentsLink(videoId: string): string {
-  return `/videos/${videoId}?show=comments`;
-}
 
 function shownComments(db: Db): SelectQueryBuilder<Tables, 'videoComments', ShownComment> {
   return db
@@ -78,7 +75,7 @@ async function postComment(
   if (answered) told.set(answered.authorId, 'comment_answered');
   told.delete(authorId);
   const params = { name: comment.author.name, personId: authorId };
-  const link = commentsLink(videoId);
+  const link = links.video(videoId, { show: 'comments' });
   await notify(
     context,
     trx,

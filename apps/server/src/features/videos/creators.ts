@@ -2,9 +2,9 @@ import { creatorRoutes, MAX_FOLLOWED, type Creator } from '@lcs/contracts/api/cr
 import { notFound, Refusal } from '@lcs/contracts/refusal';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
+import { notBlocked } from '../../core/identity/public';
 import { lockName } from '../../platform/database/queries';
 import type { Db } from '../../platform/database/tables';
-import { notBlocked } from '../accounts/users';
 import { isFollowedBy } from './reading';
 
 const FOLLOWS = { max: 60, perSec: 60 };

@@ -4,8 +4,9 @@ import { peopleRoutes } from '@lcs/contracts/api/people';
 import { videoRoutes, type FeedQuery } from '@lcs/contracts/api/videos';
 import { dinars } from '@lcs/contracts/rules/money';
 import { describe, expect, test } from 'vitest';
+import type { Actor } from '../../demo/cast';
 import { finishProcessing, postedVideo, waitingVideo } from '../../testing/videos';
-import { outcome, PIN, sharedWorld, tally, type Actor } from '../../testing/world';
+import { outcome, PIN, sharedWorld, tally } from '../../testing/world';
 
 const world = sharedWorld();
 

@@ -2,9 +2,9 @@ import type { FeedQuery, Video } from '@lcs/contracts/api/videos';
 import type { Page } from '@lcs/contracts/fields';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
+import { notBlocked } from '../../core/identity/public';
 import { matchesSearch } from '../../platform/database/queries';
 import type { WithDates } from '../../platform/http/handler';
-import { notBlocked } from '../accounts/users';
 import { IS_LISTED, toVideo, videosSeenBy } from './reading';
 
 /**

@@ -6,13 +6,14 @@ import { addCreators } from './creators';
 import { readFeed } from './feed';
 import { addGifts } from './gifts';
 import { purgeDeleted, videoData } from './personalData';
-import { addPosting } from './posting';
+import { addPublishing } from './publishing';
 import { addReactions } from './reactions';
 import { findVideo, toVideo } from './reading';
 import { addReportables } from './reportables';
+import { addTranscoding } from './transcoding/index';
 
 export function videos(context: Context): void {
-  const { http, db, hub, jobs, personalData } = context;
+  const { http, db, hub, tasks, personalData } = context;
   hub.describe(videoUpdated, videosGone, commentsUpdated);
   // These topics carry only ids and counts, so anyone signed in may hear them.
   hub.allowTopic(FEED_TOPIC, () => true);
@@ -22,13 +23,14 @@ export function videos(context: Context): void {
   http.handle(videoRoutes.one, async ({ viewer, params }) =>
     toVideo(context, await findVideo(db, viewer, params.id)),
   );
-  addPosting(context);
+  addPublishing(context);
   addReactions(context);
   addComments(context);
   addCreators(context);
   addGifts(context);
   addReportables(context);
+  addTranscoding(context);
 
   personalData.push(videoData(context));
-  jobs.sweep('deleted videos and comments', 3600, () => purgeDeleted(context));
+  tasks.sweep('deleted videos and comments', 3600, () => purgeDeleted(context));
 }

@@ -1,12 +1,13 @@
 import { randomInt } from 'node:crypto';
+import { moderationRoutes } from '@lcs/contracts/api/moderation';
 import { noticeRoutes } from '@lcs/contracts/api/notices';
 import { reportRoutes } from '@lcs/contracts/api/reports';
-import { moderationRoutes } from '@lcs/contracts/api/moderation';
 import { FEED_TOPIC, MAX_CAPTION_LENGTH, videoRoutes } from '@lcs/contracts/api/videos';
 import { DAY_MS } from '@lcs/contracts/rules/calendar';
 import { expect, test } from 'vitest';
+import type { Actor } from '../../demo/cast';
 import { finishProcessing, postedVideo, waitingVideo } from '../../testing/videos';
-import { outcome, sharedWorld, tally, type Actor } from '../../testing/world';
+import { outcome, sharedWorld, tally } from '../../testing/world';
 import { failVideo } from './lifecycle';
 
 const world = sharedWorld();
@@ -52,7 +53,7 @@ test('an upload is posted once, and only by its uploader', async () => {
 });
 
 test('a withdrawn upload is no video, whether its post came before or after', async () => {
-  await world.context.jobs.stop();
+  await world.context.tasks.stop();
   const [author, other] = [await world.citizen(), await world.citizen()];
   const upload = async () => (await author.upload('video', Buffer.from('never looked at'))).id;
   const post = (mediaId: string) =>
@@ -76,7 +77,7 @@ test('a withdrawn upload is no video, whether its post came before or after', as
 });
 
 test('a caption that grows when it is folded for search still goes live', async () => {
-  await world.context.jobs.stop();
+  await world.context.tasks.stop();
   const author = await world.citizen();
   const { id: mediaId } = await author.upload('video', Buffer.from('never looked at'));
   const spelledOut = () => String.fromCharCode(randomInt(0x3300, 0x3357));

@@ -1,20 +1,20 @@
 import type { Visibility } from '@lcs/contracts/api/content';
 import type { VideoFailure } from '@lcs/contracts/api/uploads';
 import { FEED_TOPIC, videosGone, videoUpdated, type VideoStatus } from '@lcs/contracts/api/videos';
+import { links } from '@lcs/contracts/links';
 import type { Context } from '../../context';
+import { deleteMedia, setMediaPublic } from '../../core/media/public';
+import { holdIfRemovedBefore } from '../../core/moderation/public';
+import { notify } from '../../core/notices/public';
 import { asJson } from '../../platform/database/queries';
 import type { Db } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { toChannel, toUser } from '../../platform/realtime/frames';
-import { deleteMedia, setMediaPublic } from '../media/attachments';
-import { holdIfRemovedBefore } from '../moderation/screening';
-import { notify } from '../notices/notify';
 import { lockVideo, type VideoRow } from './reading';
 import type { RenditionFile } from './tables';
 
 /** As many ids as fit one socket event. */
 const IDS_PER_EVENT = 100;
-const MY_VIDEOS_LINK = '/videos/mine';
 
 export interface PlayableVideo {
   durationSec: number;
@@ -50,7 +50,7 @@ async function setStatus(
   if (video.isListed && !isListed) await dropFromFeeds(context, trx, [id]);
 }
 
-/** Runs once a video's first outcome is known; a repeated job or a deleted video changes nothing. */
+/** Runs once a video's first outcome is known; a repeated task or a deleted video changes nothing. */
 function settle(
   { db }: Context,
   videoId: string,
@@ -95,7 +95,7 @@ export function publishVideo(
     await notify(context, trx, {
       userId: video.authorId,
       kind: 'video_live',
-      link: `/videos/${videoId}`,
+      link: links.video(videoId),
     });
   });
 }
@@ -123,7 +123,7 @@ export function failVideo(context: Context, videoId: string, failure: VideoFailu
     await notify(context, trx, {
       userId: video.authorId,
       kind: 'video_failed',
-      link: MY_VIDEOS_LINK,
+      link: links.myVideos(),
     });
   });
 }

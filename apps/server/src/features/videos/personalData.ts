@@ -1,9 +1,9 @@
 import { DAY_MS } from '@lcs/contracts/rules/calendar';
 import type { Context } from '../../context';
+import type { PersonalData } from '../../core/identity/public';
+import { deleteMedia } from '../../core/media/public';
 import { fromNow } from '../../platform/clock';
 import type { Db } from '../../platform/database/tables';
-import type { PersonalData } from '../../platform/registries';
-import { deleteMedia } from '../media/attachments';
 import { changeComment } from './commentCounts';
 import { addToFollowers } from './creators';
 import { dropFromFeeds } from './lifecycle';

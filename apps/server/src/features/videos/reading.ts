@@ -3,10 +3,10 @@ import type { Person } from '@lcs/contracts/fields';
 import { notFound } from '@lcs/contracts/refusal';
 import { sql, type RawBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { Context } from '../../context';
+import { notBlocked, personIn } from '../../core/identity/public';
+import { POSTER_FILE, publicUrl, signedUrl } from '../../core/media/public';
 import type { Db, Tables } from '../../platform/database/tables';
 import type { Viewer, WithDates } from '../../platform/http/handler';
-import { notBlocked, personIn } from '../accounts/users';
-import { POSTER_FILE, publicUrl, signedUrl } from '../media/files';
 
 export type VideoRow = Selectable<Tables['videos']>;
 export type SeenVideo = VideoRow & { author: Person; isLiked: boolean; isFollowing: boolean };

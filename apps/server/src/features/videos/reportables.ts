@@ -1,6 +1,6 @@
+import { links } from '@lcs/contracts/links';
 import type { Context } from '../../context';
 import { changeComment, findComment } from './commentCounts';
-import { commentsLink } from './comments';
 import { setVideoVisibility } from './lifecycle';
 
 /** Whoever had an item on screen may still report it just after others hid it. */
@@ -14,7 +14,7 @@ export function addReportables(context: Context): void {
         .executeTakeFirst();
       if (!video || (reporterId && (!video.liveId || video.deletedAt))) return undefined;
       const { authorId, caption, mediaId } = video;
-      return { authorId, text: caption, mediaIds: [mediaId], link: `/videos/${id}` };
+      return { authorId, text: caption, mediaIds: [mediaId], link: links.video(id) };
     },
     setVisibility: (trx, id, visibility) => setVideoVisibility(context, trx, id, visibility),
   });
@@ -24,7 +24,7 @@ export function addReportables(context: Context): void {
       const comment = await findComment(db, id);
       if (!comment || (reporterId && comment.deletedAt)) return undefined;
       const { authorId, text, videoId } = comment;
-      return { authorId, text, mediaIds: [], link: commentsLink(videoId) };
+      return { authorId, text, mediaIds: [], link: links.video(videoId, { show: 'comments' }) };
     },
     setVisibility: (trx, id, status) => changeComment(context, trx, id, { status }),
   });

@@ -169,8 +169,10 @@ it('cuts months and statements at midnight in Tripoli', async () => {
 it('exports the history, and holds an account open while either balance has money', async () => {
   const { db } = world.context;
   const a = await world.citizen();
-  expect(await walletData.holdsMoney(db, a.user.id)).toBe(false);
+  expect(await walletData(world.context).holdsMoney(db, a.user.id)).toBe(false);
   const { id } = await credit(a, 1);
-  expect(await walletData.holdsMoney(db, a.user.id)).toBe(true);
-  expect(await walletData.export(db, a.user.id)).toMatchObject({ transactions: [{ id }] });
+  expect(await walletData(world.context).holdsMoney(db, a.user.id)).toBe(true);
+  expect(await walletData(world.context).export(db, a.user.id)).toMatchObject({
+    transactions: [{ id }],
+  });
 });

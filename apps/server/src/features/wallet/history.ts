@@ -1,6 +1,8 @@
+import { oversightRoutes } from '@lcs/contracts/api/oversight';
 import { walletRoutes, type HistoryQuery } from '@lcs/contracts/api/wallet';
 import type { Page } from '@lcs/contracts/fields';
 import type { Context } from '../../context';
+import { findReceipt, ofType, walkReceipts, type Receipt } from '../../core/payments/public';
 import {
   canUseIndex,
   foundInIndex,
@@ -9,7 +11,6 @@ import {
   lastIndexedId,
 } from './historyIndex';
 import { isFound, parseSearch, type Search } from './historySearch';
-import { findReceipt, ofType, walkReceipts, type Receipt } from './receipts';
 
 /** How many transactions one filtered call reads before it hands back a cursor. */
 export const MAX_SCANNED = 2000;
@@ -18,29 +19,30 @@ const WORTH_INDEXING = 100;
 
 /** Newest first: every receipt that the query wants, and some that it does not. */
 async function* candidates(
-  { db, clock, jobs }: Context,
+  context: Context,
   userId: string,
   { cursor: before, limit, type }: HistoryQuery,
   search: Search | undefined,
 ): AsyncGenerator<Receipt> {
+  const { db, clock, tasks } = context;
   const firstStep = limit + 1;
   const indexedUpTo = search && (await lastIndexedId(db, userId));
-  const unindexed = walkReceipts(db, userId, { after: indexedUpTo, before }, 'desc', {
+  const unindexed = walkReceipts(context, userId, { after: indexedUpTo, before }, 'desc', {
     firstStep,
     narrow: ofType(userId, type),
   });
   let oldOnes = 0;
   for await (const receipt of unindexed) {
     if (search && isOldEnoughToIndex(clock, receipt) && ++oldOnes === WORTH_INDEXING)
-      await jobs.add(db, INDEX_HISTORY, { userId });
+      await tasks.add(db, INDEX_HISTORY, { userId });
     yield receipt;
   }
   if (!search || !indexedUpTo) return;
   const narrow = foundInIndex(userId, search, indexedUpTo);
-  yield* walkReceipts(db, userId, { before }, 'desc', { firstStep, narrow });
+  yield* walkReceipts(context, userId, { before }, 'desc', { firstStep, narrow });
 }
 
-export async function readHistory(
+async function readHistory(
   context: Context,
   userId: string,
   query: HistoryQuery,
@@ -65,9 +67,14 @@ export async function readHistory(
 }
 
 export function addHistory(context: Context): void {
-  const { http, db } = context;
+  const { http } = context;
   http.handle(walletRoutes.history, ({ viewer, query }) => readHistory(context, viewer.id, query), {
     limit: { max: 600, perSec: 60 },
   });
-  http.handle(walletRoutes.receipt, ({ viewer, params }) => findReceipt(db, viewer.id, params.id));
+  http.handle(oversightRoutes.history, ({ params, query }) =>
+    readHistory(context, params.id, query),
+  );
+  http.handle(walletRoutes.receipt, ({ viewer, params }) =>
+    findReceipt(context, viewer.id, params.id),
+  );
 }

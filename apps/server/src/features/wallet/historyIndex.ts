@@ -1,12 +1,17 @@
 import { HOUR_MS } from '@lcs/contracts/rules/calendar';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
+import {
+  walkReceipts,
+  type Narrowing,
+  type Receipt,
+  type ReceiptSource,
+} from '../../core/payments/public';
 import { fromNow, type Clock } from '../../platform/clock';
 import { matchesSearch, unnest } from '../../platform/database/queries';
 import type { Db } from '../../platform/database/tables';
-import type { Queue } from '../../platform/jobs';
+import type { Queue } from '../../platform/tasks';
 import { noteAndKind, type Search } from './historySearch';
-import { walkReceipts, type Narrowing, type Receipt } from './receipts';
 
 export const INDEX_HISTORY: Queue<{ userId: string }> = {
   name: 'index-history',
@@ -66,16 +71,20 @@ async function insertIntoIndex(db: Db, userId: string, receipts: Receipt[]): Pro
 }
 
 /** Goes on from wherever the user's index has got to. */
-export async function indexHistory(db: Db, clock: Clock, userId: string): Promise<void> {
+export async function indexHistory(
+  context: ReceiptSource & Pick<Context, 'clock'>,
+  userId: string,
+): Promise<void> {
+  const { db, clock } = context;
   const after = await lastIndexedId(db, userId);
   const due: Receipt[] = [];
-  for await (const receipt of walkReceipts(db, userId, { after }, 'asc')) {
+  for await (const receipt of walkReceipts(context, userId, { after }, 'asc')) {
     if (!isOldEnoughToIndex(clock, receipt)) break;
     if (due.push(receipt) === ROWS_A_STATEMENT) await insertIntoIndex(db, userId, due.splice(0));
   }
   await insertIntoIndex(db, userId, due);
 }
 
-export function addHistoryIndex({ db, clock, jobs }: Context): void {
-  jobs.work(INDEX_HISTORY, ({ userId }) => indexHistory(db, clock, userId));
+export function addHistoryIndex(context: Context): void {
+  context.tasks.work(INDEX_HISTORY, ({ userId }) => indexHistory(context, userId));
 }

@@ -1,8 +1,8 @@
 import { TRANSACTION_NAMES } from '@lcs/contracts/messages/transactions';
 import { parseAmount } from '@lcs/contracts/rules/money';
 import { foldForSearch } from '@lcs/contracts/rules/typedInput';
+import type { Receipt } from '../../core/payments/public';
 import { searchText } from '../../platform/database/queries';
-import type { Receipt } from './receipts';
 
 /** A shorter word would match some random reference by chance. */
 const SHORTEST_IN_REFERENCE = 5;

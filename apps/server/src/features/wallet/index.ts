@@ -1,6 +1,6 @@
 import { walletRoutes, walletUpdated } from '@lcs/contracts/api/wallet';
 import type { Context } from '../../context';
-import { walletSummary } from '../security/summary';
+import { walletSummary } from '../../core/payments/public';
 import { addHistory } from './history';
 import { addHistoryIndex } from './historyIndex';
 import { addMistakeQueue } from './mistakeQueue';
@@ -16,7 +16,7 @@ import { addWaiting } from './waiting';
 export function wallet(context: Context): void {
   context.hub.describe(walletUpdated);
   context.http.handle(walletRoutes.wallet, ({ viewer }) => walletSummary(context, viewer.id));
-  context.personalData.push(walletData);
+  context.personalData.push(walletData(context));
   addHistory(context);
   addHistoryIndex(context);
   addMonths(context);

@@ -1,16 +1,16 @@
 import { mistakeRoutes, UNDECIDED_STATUSES, type Mistake } from '@lcs/contracts/api/mistakes';
+import { links } from '@lcs/contracts/links';
 import type { NoticeKind } from '@lcs/contracts/messages/index';
 import { Refusal } from '@lcs/contracts/refusal';
 import type { Context } from '../../context';
+import { notify, type NoticeDraft } from '../../core/notices/public';
+import { walletsChanged } from '../../core/payments/public';
 import { account } from '../../ledger/accounts';
 import { move, type Posting } from '../../ledger/posting';
 import type { Clock } from '../../platform/clock';
 import type { Db } from '../../platform/database/tables';
 import type { Signal } from '../../platform/realtime/bus';
 import { staffRefresh } from '../../platform/realtime/frames';
-import { notify, type NoticeDraft } from '../notices/notify';
-import { receiptLink } from './receipts';
-import { walletsChanged } from './signals';
 import type { MistakeRow } from './tables';
 
 export function mayObject(clock: Clock, mistake: MistakeRow): boolean {
@@ -41,7 +41,7 @@ export async function advanceCase(
     .where('status', 'in', from)
     .returningAll()
     .executeTakeFirstOrThrow(() => new Refusal('conflict'));
-  const link = receiptLink(mistake.reversalId ?? mistake.transactionId);
+  const link = links.receipt(mistake.reversalId ?? mistake.transactionId);
   const notices = (['senderId', 'recipientId'] as const).flatMap((side): NoticeDraft[] => {
     const kind = tell[side];
     return kind ? [{ userId: mistake[side], kind, params: { amount: mistake.amount }, link }] : [];
@@ -64,7 +64,7 @@ export function reversalPosting({
     toId: senderId,
     amount,
     reversesId: transactionId,
-    link: receiptLink(transactionId),
+    link: links.receipt(transactionId),
     legs: move(amount, account.balance(recipientId), account.balance(senderId)),
   };
 }

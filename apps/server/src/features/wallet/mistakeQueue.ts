@@ -8,11 +8,10 @@ import type { Person } from '@lcs/contracts/fields';
 import { isRefusal, notFound, Refusal } from '@lcs/contracts/refusal';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../context';
+import { audit, personIn } from '../../core/identity/public';
 import { account } from '../../ledger/accounts';
-import { audit } from '../../platform/audit';
 import { mapPage, paginate } from '../../platform/database/queries';
 import type { Db } from '../../platform/database/tables';
-import { personIn } from '../accounts/users';
 import { advanceCase, mayObject, reversalPosting } from './mistakeCases';
 import type { MistakeRow } from './tables';
 

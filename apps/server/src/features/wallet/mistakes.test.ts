@@ -131,7 +131,7 @@ it('is not decided by an operator who is party to it', async () => {
 
 it("keeps the sender's account from closing until it is withdrawn or decided", async () => {
   const { sender, params, giveBack } = await reported();
-  const holdsMoney = () => walletData.holdsMoney(world.context.db, sender.user.id);
+  const holdsMoney = () => walletData(world.context).holdsMoney(world.context.db, sender.user.id);
   expect(await holdsMoney()).toBe(true);
   await sender.call(routes.withdraw, { params });
   expect(await holdsMoney()).toBe(false);

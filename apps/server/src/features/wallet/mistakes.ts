@@ -1,15 +1,15 @@
 import { isUndecided, mistakeRoutes, OBJECTION_HOURS } from '@lcs/contracts/api/mistakes';
+import { links } from '@lcs/contracts/links';
 import { notFound, Refusal } from '@lcs/contracts/refusal';
 import { HOUR_MS } from '@lcs/contracts/rules/calendar';
 import type { Context } from '../../context';
+import { findUser } from '../../core/identity/public';
+import { notify } from '../../core/notices/public';
+import { findReceipt, pay } from '../../core/payments/public';
 import { fromNow } from '../../platform/clock';
 import type { Db } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
-import { findUser } from '../accounts/users';
-import { notify } from '../notices/notify';
 import { advanceCase, caseChanged, mayObject, reversalPosting } from './mistakeCases';
-import { pay } from './pay';
-import { findReceipt, receiptLink } from './receipts';
 import type { MistakeRow } from './tables';
 
 function findMistake(
@@ -32,7 +32,7 @@ function addReporting(context: Context): void {
   http.handle(
     mistakeRoutes.report,
     async ({ viewer, params, body }) => {
-      const { id, type, fromId, toId, amount } = await findReceipt(db, viewer.id, params.id);
+      const { id, type, fromId, toId, amount } = await findReceipt(context, viewer.id, params.id);
       if (type !== 'transfer' || fromId !== viewer.id || !toId) throw new Refusal('forbidden');
       const { name } = await findUser(db, viewer.id);
       return db.transaction().execute(async (trx) => {
@@ -57,7 +57,7 @@ function addReporting(context: Context): void {
           userId: toId,
           kind: 'mistake_reported',
           params: { amount, name, personId: fromId, until: mistake.objectUntil.toISOString() },
-          link: receiptLink(id),
+          link: links.receipt(id),
         });
         await bus.send(trx, caseChanged(mistake));
         return mistake;
@@ -113,7 +113,7 @@ function addAnswering(context: Context): void {
       // It can only go back where it came from, and may be more than the recipient's own limit.
       { isOutsideLimit: true },
     );
-    return findReceipt(db, call.viewer.id, id);
+    return findReceipt(context, call.viewer.id, id);
   });
 }
 

@@ -4,9 +4,8 @@ import dayjs, { type Dayjs } from 'dayjs';
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context';
+import { firstIdOf, walletAccounts, within } from '../../core/payments/public';
 import type { Db } from '../../platform/database/tables';
-import { firstIdOf } from './periods';
-import { walletAccounts, within } from './receipts';
 
 const MAX_KEPT_USERS = 10_000;
 

@@ -1,12 +1,19 @@
 import { UNDECIDED_STATUSES } from '@lcs/contracts/api/mistakes';
 import { sql } from 'kysely';
+import type { Context } from '../../context';
+import type { PersonalData } from '../../core/identity/public';
+import {
+  walkReceipts,
+  walletAccounts,
+  type Receipt,
+  type ReceiptSource,
+} from '../../core/payments/public';
 import type { Db } from '../../platform/database/tables';
-import type { PersonalData } from '../../platform/registries';
-import { walkReceipts, walletAccounts, type Receipt } from './receipts';
 
-async function exportWallet(db: Db, userId: string): Promise<unknown> {
+async function exportWallet(source: ReceiptSource, userId: string): Promise<unknown> {
+  const { db } = source;
   const transactions: Receipt[] = [];
-  for await (const receipt of walkReceipts(db, userId, {}, 'asc')) transactions.push(receipt);
+  for await (const receipt of walkReceipts(source, userId, {}, 'asc')) transactions.push(receipt);
   const requests = db
     .selectFrom('paymentRequests')
     .select(['id', 'amount', 'note', 'status', 'transactionId', 'createdAt']);
@@ -37,7 +44,7 @@ async function holdsMoney(db: Db, userId: string): Promise<boolean> {
   return rows.length > 0;
 }
 
-export const walletData: PersonalData = {
+export const walletData = (context: Context): PersonalData => ({
   section: 'wallet',
   tables: {
     accounts: 'kept',
@@ -49,7 +56,7 @@ export const walletData: PersonalData = {
     // The user's own is erased. Other people's repeat the ledger's notes, without the name.
     historyIndex: 'kept',
   },
-  export: exportWallet,
+  export: (db, userId) => exportWallet({ ...context, db }, userId),
   holdsMoney,
   async hide(trx, userId) {
     await trx
@@ -71,4 +78,4 @@ export const walletData: PersonalData = {
       .where((eb) => eb('askerId', '=', userId).or('payerId', '=', userId))
       .execute();
   },
-};
+});

@@ -4,12 +4,12 @@ import { SECOND_MS } from '@lcs/contracts/rules/calendar';
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context';
+import { notBlocked, type UserRow } from '../../core/identity/public';
 import { account } from '../../ledger/accounts';
 import { secondsUntil } from '../../platform/clock';
 import { gathered } from '../../platform/database/gathered';
 import type { Db } from '../../platform/database/tables';
 import { countCall } from '../../platform/http/rateWindows';
-import { notBlocked, type UserRow } from '../accounts/users';
 
 export const LOOK_UP_LIMIT = { max: 20, perSec: 600 };
 const MAX_PAUSED_SENDERS = 10_000;

@@ -3,25 +3,21 @@ import {
   REQUEST_LIFE_DAYS,
   type PaymentRequest,
 } from '@lcs/contracts/api/paymentRequests';
+import { links } from '@lcs/contracts/links';
 import { notFound, Refusal } from '@lcs/contracts/refusal';
 import { DAY_MS } from '@lcs/contracts/rules/calendar';
 import type { Context } from '../../context';
+import { assertNotBlocked, findUser, notBlocked } from '../../core/identity/public';
+import { notify } from '../../core/notices/public';
+import { findReceipt, pay, walletsChanged } from '../../core/payments/public';
 import { fromNow } from '../../platform/clock';
 import { mapPage, paginate } from '../../platform/database/queries';
 import type { Db } from '../../platform/database/tables';
 import type { WithDates } from '../../platform/http/handler';
 import { newId } from '../../platform/ids';
-import { assertNotBlocked, findUser, notBlocked } from '../accounts/users';
-import { notify } from '../notices/notify';
-import { pay } from './pay';
-import { findReceipt } from './receipts';
 import { findRecipient, maskName } from './recipients';
-import { walletsChanged } from './signals';
 import type { PaymentRequestRow } from './tables';
 import { transferPosting } from './transfer';
-
-const REQUESTS_LINK = '/wallet/requests';
-const SENT_REQUESTS_LINK = `${REQUESTS_LINK}?box=sent`;
 
 function toRequest(
   row: PaymentRequestRow & { name: string },
@@ -94,7 +90,7 @@ function addAsking(context: Context): void {
           userId: payer.id,
           kind: 'payment_requested',
           params: { amount, name: asker.name, personId: asker.id },
-          link: REQUESTS_LINK,
+          link: links.paymentRequests(),
         });
         await bus.send(trx, walletsChanged(asker.id, payer.id));
         return toRequest({ ...request, name: payer.name }, viewer.id);
@@ -126,7 +122,7 @@ function addAnswering(context: Context): void {
           closeRequest(context, trx, request, { status: 'paid', transactionId: transaction.id }),
       };
     });
-    return findReceipt(db, call.viewer.id, id);
+    return findReceipt(context, call.viewer.id, id);
   });
 
   http.handle(paymentRequestRoutes.decline, async ({ viewer, params }) => {
@@ -137,7 +133,7 @@ function addAnswering(context: Context): void {
         userId: request.askerId,
         kind: 'payment_request_declined',
         params: { amount: request.amount },
-        link: SENT_REQUESTS_LINK,
+        link: links.paymentRequests({ box: 'sent' }),
       });
     });
     return {};
@@ -145,7 +141,7 @@ function addAnswering(context: Context): void {
 }
 
 export function addPaymentRequests(context: Context): void {
-  const { http, db, clock, jobs } = context;
+  const { http, db, clock, tasks } = context;
   addAsking(context);
   addAnswering(context);
 
@@ -162,7 +158,7 @@ export function addPaymentRequests(context: Context): void {
     return mapPage(page, (row) => toRequest(row, viewer.id));
   });
 
-  jobs.sweep('expire payment requests', 60, async () => {
+  tasks.sweep('expire payment requests', 60, async () => {
     await db
       .updateTable('paymentRequests')
       .set({ status: 'expired' })

@@ -7,9 +7,8 @@ import { formatAmount } from '@lcs/contracts/rules/money';
 import { cleanTyped } from '@lcs/contracts/rules/typedInput';
 import { stringify } from 'csv-stringify';
 import type { Context } from '../../context';
+import { firstIdOf, walkReceipts, type Receipt } from '../../core/payments/public';
 import { walletPartOf } from '../../ledger/accounts';
-import { firstIdOf } from './periods';
-import { walkReceipts, type Receipt } from './receipts';
 
 const SEPARATORS = { comma: ',', semicolon: ';' };
 const DECIMAL_MARKS = { point: '.', comma: ',' };
@@ -77,7 +76,8 @@ async function* rowsOf(
   for await (const receipt of receipts) yield COLUMNS.map(([, cell]) => cell(receipt, format));
 }
 
-export function addStatements({ http, db }: Context): void {
+export function addStatements(context: Context): void {
+  const { http, db } = context;
   http.handle(
     walletRoutes.statement,
     async ({ viewer, query, reply }) => {
@@ -90,7 +90,7 @@ export function addStatements({ http, db }: Context): void {
         record_delimiter: 'windows',
         quoted_match: /[\r\n]/,
       });
-      const rows = Readable.from(rowsOf(walkReceipts(db, viewer.id, range, 'asc'), query));
+      const rows = Readable.from(rowsOf(walkReceipts(context, viewer.id, range, 'asc'), query));
       // A failure destroys `csv`, which Fastify reports and ends the response on.
       pipeline(rows, csv, () => undefined);
       return reply

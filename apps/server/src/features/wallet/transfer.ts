@@ -1,13 +1,13 @@
 import { walletRoutes } from '@lcs/contracts/api/wallet';
 import type { Person } from '@lcs/contracts/fields';
+import { links } from '@lcs/contracts/links';
 import type { Context } from '../../context';
+import { areBlocked } from '../../core/identity/public';
+import { noticeEffects } from '../../core/notices/public';
+import { findReceipt, pay } from '../../core/payments/public';
 import { account } from '../../ledger/accounts';
 import { settleKey } from '../../ledger/keys';
 import { move, type Posting } from '../../ledger/posting';
-import { areBlocked } from '../accounts/users';
-import { noticeEffects } from '../notices/notify';
-import { pay } from './pay';
-import { findReceipt, receiptLink } from './receipts';
 import { limitedRecipientFinder } from './recipients';
 
 export function transferPosting(
@@ -25,7 +25,7 @@ export function transferPosting(
     legs: move(amount, account.balance(sender.id), account.balance(toId)),
     effects: ({ id, createdAt }) =>
       noticeEffects(
-        { userId: toId, kind: 'money_received', params, link: receiptLink(id) },
+        { userId: toId, kind: 'money_received', params, link: links.receipt(id) },
         createdAt,
       ),
   };
@@ -48,14 +48,14 @@ export function addTransfers(context: Context): void {
     // Only a replay has to read its receipt back.
     return counterparty?.id === transaction.toId
       ? { ...transaction, change: -amount, status: 'done' as const, counterparty }
-      : findReceipt(db, call.viewer.id, transaction.id);
+      : findReceipt(context, call.viewer.id, transaction.id);
   });
 
   http.handle(
     walletRoutes.settle,
     async ({ viewer, params }) => {
       const landed = await settleKey(db, { userId: viewer.id, key: params.key });
-      return { transaction: landed && (await findReceipt(db, viewer.id, landed.id)) };
+      return { transaction: landed && (await findReceipt(context, viewer.id, landed.id)) };
     },
     { limit: { max: 120, perSec: 60 } },
   );

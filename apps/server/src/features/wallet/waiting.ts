@@ -1,6 +1,6 @@
 import { walletRoutes } from '@lcs/contracts/api/wallet';
 import type { Context } from '../../context';
-import { notBlocked } from '../accounts/users';
+import { notBlocked } from '../../core/identity/public';
 
 export function addWaiting({ http, db, clock }: Context): void {
   http.handle(walletRoutes.waiting, async ({ viewer }) => {

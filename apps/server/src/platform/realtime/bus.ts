@@ -9,8 +9,8 @@ const MAX_PAYLOAD_BYTES = 7900;
 /** What server processes tell each other. */
 export type Signal =
   | { kind: 'frame'; channel: string; frame: object; except?: string[] }
-  | { kind: 'job'; queue: string }
-  | { kind: 'account'; userId: string };
+  | { kind: 'task'; queue: string }
+  | { kind: 'user'; userId: string };
 
 type Handler<Kind> = (signal: Extract<Signal, { kind: Kind }>) => void;
 

@@ -49,7 +49,7 @@ export class Hub {
     private readonly log: Logger,
   ) {
     bus.on('frame', ({ channel, frame, except }) => this.deliver(channel, frame, except));
-    bus.on('account', ({ userId }) => this.recheck(userId));
+    bus.on('user', ({ userId }) => this.recheck(userId));
     // Clients refetch on reconnect, which covers whatever this process did not hear.
     bus.afterGap(() => this.clients.forEach(({ socket }) => socket.close(SERVICE_RESTART)));
   }

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { securityRoutes } from '@lcs/contracts/api/security';
 import { expect } from 'vitest';
-import { outcome, PIN, type Actor, type World } from '../world';
+import type { Actor } from '../../demo/cast';
+import { outcome, PIN, type World } from '../world';
 import { Books, dailyLimitOf, refuseIf, type Holder } from './books';
 
 /** A holder in the model, with their client on the server. */

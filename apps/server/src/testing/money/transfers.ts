@@ -1,7 +1,7 @@
 import { mistakeRoutes, type Mistake } from '@lcs/contracts/api/mistakes';
 import { paymentRequestRoutes } from '@lcs/contracts/api/paymentRequests';
 import { walletRoutes } from '@lcs/contracts/api/wallet';
-import type { Actor } from '../world';
+import type { Actor } from '../../demo/cast';
 import { DAY, HOUR, refuseIf } from './books';
 import { onOneOf, type Operation, type Player, type Scene } from './scene';
 

@@ -25,13 +25,14 @@ import { walletRoutes } from '@lcs/contracts/api/wallet';
 import { worshipRoutes } from '@lcs/contracts/api/worship';
 import { DAY_MS, libyanDay } from '@lcs/contracts/rules/calendar';
 import { dinars } from '@lcs/contracts/rules/money';
+import type { Actor } from '../../demo/cast';
 import { fromNow } from '../../platform/clock';
 import { ModerationDesk } from '../moderation';
 import { IBAN, send } from '../payments';
 import { samplePhoto } from '../photo';
 import { askToVerify, CODE } from '../security';
 import { TusSender } from '../tus';
-import { PIN, type Actor, type World } from '../world';
+import { PIN, type World } from '../world';
 
 export const HERS = {
   name: 'Qzxleila',

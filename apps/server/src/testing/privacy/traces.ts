@@ -7,7 +7,8 @@ import { sql } from 'kysely';
 import { expect } from 'vitest';
 import { fromBufferPromise } from 'yauzl';
 import type { Context } from '../../context';
-import { PIN, type Actor, type World } from '../world';
+import type { Actor } from '../../demo/cast';
+import { PIN, type World } from '../world';
 
 /** Every `table.column` of any schema in which one of these texts appears, in any letter case. */
 export async function columnsHolding({ db }: Context, texts: string[]): Promise<string[]> {

@@ -1,0 +1,47 @@
+import { availableParallelism } from 'node:os';
+import { hash, verify } from '@node-rs/argon2';
+import pLimit from 'p-limit';
+import type { Config } from '../../../platform/config';
+import { keyedHash } from '../../../platform/secrets';
+
+/** OWASP's settings for argon2id, the library's default algorithm. */
+export const ARGON2 = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
+const GROUP_SIZE = 16;
+/** Node's pool of threads also reads files, which must not queue behind a backlog of hashes. */
+const POOL_THREADS = 4;
+/** More at once than there are cores would only take CPU from other requests. */
+const inHashingTurn = pLimit(Math.min(availableParallelism(), POOL_THREADS));
+
+function pepper(config: Config): Buffer {
+  return Buffer.from(keyedHash(config, 'pin', ''));
+}
+
+export function hashPin(config: Config, pin: string): Promise<string> {
+  return inHashingTurn(() => hash(pin, { ...ARGON2, secret: pepper(config) }));
+}
+
+/** For the whole process, as the threads that hash are. */
+const hashing = { count: 0, finished: [] as (() => void)[] };
+
+/**
+ * With a backlog, answers are given in groups. One by one, each payment would reach the ledger
+ * alone and pay for a whole commit, with CPU that the waiting hashes need.
+ */
+export async function matchesPin(config: Config, pinHash: string, pin: string): Promise<boolean> {
+  hashing.count++;
+  try {
+    return await inHashingTurn(() => verify(pinHash, pin, { secret: pepper(config) }));
+  } finally {
+    hashing.count--;
+    await new Promise<void>((release) => {
+      hashing.finished.push(release);
+      if (hashing.finished.length >= GROUP_SIZE || hashing.count < GROUP_SIZE)
+        for (const answer of hashing.finished.splice(0)) answer();
+    });
+  }
+}
+
+/** Every PIN's hash has a new salt, so any change of PIN voids this with nothing to delete. */
+export function pinProofFor(config: Config, sessionId: string, pinHash: string): string {
+  return keyedHash(config, 'pin proof', `${sessionId}\n${pinHash}`);
+}

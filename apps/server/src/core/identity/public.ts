@@ -1,0 +1,29 @@
+export { advanceDeletion, beginDeletion, isBeyondReach } from './closing';
+export type { PersonalData } from './personalDataRegistry';
+export {
+  announce,
+  finishResets,
+  freezesOf,
+  isResetDue,
+  pinLockOf,
+  type WalletRow,
+} from './pin/freezes';
+export { checkPin, checkPinIfSet, readWallet } from './pin/pin';
+export { Sessions } from './signIn/sessions';
+export { audit } from './staff/audit';
+export { dismissOperator, makeOperator } from './staff/operators';
+export { enrol } from './staff/totp';
+export {
+  areBlocked,
+  assertMayPost,
+  assertNotBlocked,
+  findUser,
+  labelUser,
+  notBlocked,
+  personIn,
+  suspendUser,
+  toUserRecord,
+  userForPhone,
+  type UserRow,
+} from './users';
+export { closeVerification, dropVerifications, openVerification } from './verification/lifecycle';

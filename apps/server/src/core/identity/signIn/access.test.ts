@@ -1,0 +1,136 @@
+import { accountRoutes } from '@lcs/contracts/api/accounts';
+import { contactRoutes } from '@lcs/contracts/api/contact';
+import { securityRoutes } from '@lcs/contracts/api/security';
+import { sessionRoutes } from '@lcs/contracts/api/sessions';
+import { verificationRoutes } from '@lcs/contracts/api/verification';
+import { SOCKET_SIGNED_OUT } from '@lcs/contracts/route';
+import { MINUTE_MS } from '@lcs/contracts/rules/calendar';
+import { expect, it } from 'vitest';
+import type { Actor } from '../../../demo/cast';
+import { askToVerify, CODE, signInAgain } from '../../../testing/security';
+import { outcome, PIN, sharedWorld } from '../../../testing/world';
+
+const world = sharedWorld();
+
+const sessionsOf = async (actor: Actor) => (await actor.call(sessionRoutes.list)).items;
+const sessionIdOf = async (actor: Actor) =>
+  (await sessionsOf(actor)).find(({ isCurrent }) => isCurrent)?.id ?? '';
+const end = (actor: Actor, id: string, pin?: string) =>
+  outcome(actor.call(sessionRoutes.end, { params: { id }, body: { pin } }));
+
+async function moveTo(actor: Actor, phone: string, pin?: string) {
+  const { id } = await actor.call(contactRoutes.requestPhoneCode, { body: { phone } });
+  return outcome(actor.call(contactRoutes.changePhone, { body: { id, code: CODE, pin } }));
+}
+
+it('ends another session only with the PIN, and closes its socket', async () => {
+  const [owner, stranger] = [await world.citizen(), await world.citizen()];
+  const other = await signInAgain(world, owner.user.phone);
+  const [socket, id] = [await world.socket(other), await sessionIdOf(other)];
+  expect(await sessionsOf(owner)).toMatchObject([{ id, isCurrent: false }, { isCurrent: true }]);
+  expect(await end(stranger, id, PIN)).toMatchObject({ code: 'not_found' });
+  expect(await end(owner, id)).toMatchObject({ code: 'pin_required' });
+  expect(await end(owner, id, PIN)).toEqual({ code: 'ok' });
+  expect(await socket.closed).toBe(SOCKET_SIGNED_OUT);
+});
+
+it('lets the owner end the session whose guesses locked the PIN, and not the reverse', async () => {
+  const owner = await world.citizen();
+  const thief = await signInAgain(world, owner.user.phone);
+  const [ownerId, thiefId] = [await sessionIdOf(owner), await sessionIdOf(thief)];
+  for (let tries = 0; tries < 5; tries++) await end(thief, ownerId, '905172');
+  expect(await end(thief, ownerId, PIN)).toMatchObject({ code: 'frozen' });
+  expect(await sessionsOf(owner)).toMatchObject([{ frozeWallet: true }, { frozeWallet: false }]);
+  expect(await end(owner, thiefId)).toEqual({ code: 'ok' });
+});
+
+it("does not let a PIN reset revive a lock that has passed, to end the owner's session", async () => {
+  const owner = await world.citizen();
+  const ownerId = await sessionIdOf(owner);
+  for (let tries = 0; tries < 5; tries++)
+    await outcome(owner.call(sessionRoutes.endOthers, { body: { pin: '905172' } }));
+  await world.advance(30 * MINUTE_MS);
+  const simHolder = await signInAgain(world, owner.user.phone);
+  const sent = await simHolder.call(securityRoutes.requestResetCode);
+  await simHolder.call(securityRoutes.resetPin, { body: { ...sent, code: CODE, pin: '736204' } });
+  expect(await end(simHolder, ownerId)).toMatchObject({ code: 'frozen', reason: 'reset_hold' });
+  expect(await owner.call(securityRoutes.cancelReset)).toEqual({});
+});
+
+it('moves an account to a new number, leaving the old one with nothing', async () => {
+  const [actor, neighbour] = [await world.citizen(), await world.citizen()];
+  const phone = world.newPhone();
+  const oldCode = await actor.call(securityRoutes.requestResetCode);
+  expect(await moveTo(actor, neighbour.user.phone, PIN)).toMatchObject({ code: 'phone_taken' });
+  expect(await moveTo(actor, phone)).toMatchObject({ code: 'pin_required' });
+  expect(await moveTo(actor, phone, PIN)).toEqual({ code: 'ok' });
+
+  expect((await signInAgain(world, phone)).user.id).toBe(actor.user.id);
+  expect((await signInAgain(world, actor.user.phone)).user.id).not.toBe(actor.user.id);
+  const body = { ...oldCode, code: CODE, pin: '736204' };
+  expect(await outcome(actor.call(securityRoutes.resetPin, { body }))).toMatchObject({
+    code: 'wrong_code',
+  });
+});
+
+it('links an e-mail with its own code and the PIN, and removes it again', async () => {
+  const [actor, other] = [await world.citizen(), await world.citizen()];
+  const email = 'salem@example.com';
+  const ask = (who: Actor) => who.call(contactRoutes.requestEmailCode, { body: { email } });
+  const link = (who: Actor, { id }: { id: string }, pin?: string) =>
+    outcome(who.call(contactRoutes.linkEmail, { body: { id, code: CODE, pin } }));
+  const signIn = async () => {
+    const { id } = await world.guest.call(accountRoutes.requestCode, { body: { email } });
+    return world.guest.call(accountRoutes.verify, { body: { id, code: CODE } });
+  };
+
+  const sent = await ask(actor);
+  expect(await link(other, sent, PIN)).toMatchObject({ code: 'wrong_code' });
+  expect(await link(actor, sent)).toMatchObject({ code: 'pin_required' });
+  expect(await link(actor, sent, PIN)).toEqual({ code: 'ok' });
+  expect(await link(other, await ask(other), PIN)).toMatchObject({ code: 'email_taken' });
+  expect(await signIn()).toMatchObject({ user: { id: actor.user.id } });
+  await actor.call(contactRoutes.removeEmail, { body: { pin: PIN } });
+  expect(await signIn()).toHaveProperty('linkId');
+});
+
+it('sends a reset code after a stranger has used up the sign-in codes', async () => {
+  const actor = await world.citizen();
+  const ask = () =>
+    outcome(world.guest.call(accountRoutes.requestCode, { body: { phone: actor.user.phone } }));
+  for (let sent = 0; sent < 5; sent++) await ask();
+  expect(await ask()).toMatchObject({ code: 'rate_limited' });
+  expect(await actor.call(securityRoutes.requestResetCode)).toHaveProperty('id');
+});
+
+it('keeps a name on one line, and refuses an invisible one or an impossible birth date', async () => {
+  const actor = await world.citizen();
+  const save = (body: object) => actor.call(accountRoutes.updateMe, { body });
+  expect((await save({ name: '\u202E سالم\n  علي\u200F' })).name).toBe('سالم علي');
+  for (const name of ['\u200F \u200B', '\u001B\u0007'])
+    expect(await outcome(save({ name }))).toMatchObject({ field: 'name' });
+  for (const birthDate of ['1094-03-12', '2999-01-01'])
+    expect(await outcome(save({ birthDate }))).toMatchObject({ field: 'birthDate' });
+});
+
+it('fixes the name and birth date while they are in review or verified', async () => {
+  const actor = await world.citizen();
+  const save = (body: object) => outcome(actor.call(accountRoutes.updateMe, { body }));
+  const [name, locked] = ['مصرف ليبيا المركزي', { cause: 'identity_locked' }];
+  const params = await askToVerify(world, actor, '119900000077');
+  expect(await save({ name })).toMatchObject(locked);
+  await world.operator.call(verificationRoutes.reject, { params, body: { reason: 'الاسم' } });
+  expect(await save({ name: 'سالم علي سالم' })).toEqual({ code: 'ok' });
+
+  await world.operator.call(verificationRoutes.approve, {
+    params: await askToVerify(world, actor, '119900000077'),
+  });
+  expect(await save({ name })).toMatchObject(locked);
+  expect(await save({ birthDate: '1980-01-01' })).toMatchObject(locked);
+  expect(await save({ name: 'سالم علي سالم', city: 'benghazi' })).toEqual({ code: 'ok' });
+  // The number on the refused request is verified now, but by the same account.
+  const refused = await world.operator.call(verificationRoutes.queue, {
+    query: { status: 'rejected' },
+  });
+  expect(refused.items).toMatchObject([{ isNumberTaken: false }]);
+});

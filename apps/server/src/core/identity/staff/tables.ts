@@ -1,0 +1,18 @@
+import type { Generated } from 'kysely';
+
+declare module '../../../platform/database/tables' {
+  interface Tables {
+    /** The key is derived from the salt and the server's secret, so the database alone cannot make codes. */
+    authenticators: { userId: string; salt: string; lastStep: Generated<number> };
+    /** How long a session has an operator's powers, once it has given an authenticator code. */
+    staffShifts: { sessionId: string; endsAt: Date };
+    auditLog: {
+      id: string;
+      operatorId: string;
+      action: string;
+      targetId: string;
+      details: Generated<Record<string, unknown>>;
+      createdAt: Date;
+    };
+  }
+}

@@ -1,0 +1,80 @@
+import { rm } from 'node:fs/promises';
+import type { MediaPurpose } from '@lcs/contracts/api/media';
+import { invalid } from '@lcs/contracts/refusal';
+import { DAY_MS } from '@lcs/contracts/rules/calendar';
+import { sql, type Selectable } from 'kysely';
+import type { Context } from '../../context';
+import { fromNow, type Clock } from '../../platform/clock';
+import type { Db, Tables } from '../../platform/database/tables';
+import { mediaFolder } from './files';
+
+export const UNATTACHED_LIFE_MS = 2 * DAY_MS;
+
+export type MediaRow = Selectable<Tables['media']>;
+
+export interface Attachment {
+  ownerId: string;
+  purpose: MediaPurpose;
+  ids: string[];
+  /** The body field to blame. */
+  field: string;
+  isPublic?: boolean;
+}
+
+/** Claims uploads for a record, in its transaction. Only their uploader can, and only once. */
+export async function attachMedia(
+  trx: Db,
+  { ownerId, purpose, ids, field, isPublic = false }: Attachment,
+): Promise<MediaRow[]> {
+  if (ids.length === 0) return [];
+  const rows = await trx
+    .updateTable('media')
+    .set({ isAttached: true, isPublic })
+    .where('id', 'in', ids)
+    .where((eb) => eb.and({ ownerId, purpose, isAttached: false, deletedAt: null }))
+    .returningAll()
+    .execute();
+  if (rows.length !== ids.length) throw invalid(field, 'upload_missing');
+  return rows;
+}
+
+export async function setMediaPublic(db: Db, ids: string[], isPublic: boolean): Promise<void> {
+  if (ids.length > 0)
+    await db.updateTable('media').set({ isPublic }).where('id', 'in', ids).execute();
+}
+
+/** The files are refused from the next request; a sweep then removes them from disk. */
+export async function deleteMedia(clock: Clock, db: Db, ids: string[]): Promise<void> {
+  if (ids.length > 0)
+    await db.updateTable('media').set({ deletedAt: clock.now() }).where('id', 'in', ids).execute();
+}
+
+export async function sweepMedia({ db, clock, config }: Context): Promise<void> {
+  await db
+    .updateTable('media')
+    .set({ deletedAt: clock.now() })
+    .where(sql<boolean>`not is_attached`)
+    .where('createdAt', '<', fromNow(clock, -UNATTACHED_LIFE_MS))
+    .execute();
+  for (const { id } of await db
+    .selectFrom('media')
+    .select('id')
+    .where('deletedAt', 'is not', null)
+    .execute()) {
+    await rm(mediaFolder(config, id), { recursive: true, force: true });
+    await db.deleteFrom('media').where('id', '=', id).execute();
+  }
+}
+
+/** Deletes an upload of the owner's that no record has claimed. */
+export async function discardUpload(
+  clock: Clock,
+  db: Db,
+  upload: Pick<MediaRow, 'id' | 'ownerId' | 'purpose'>,
+): Promise<void> {
+  await db
+    .updateTable('media')
+    .set({ deletedAt: clock.now() })
+    .where((eb) => eb.and({ ...upload, isAttached: false }))
+    .execute();
+}

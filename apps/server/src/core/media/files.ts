@@ -1,0 +1,49 @@
+import { join } from 'node:path';
+import { MINUTE_MS } from '@lcs/contracts/rules/calendar';
+import type { Context } from '../../context';
+import type { Config } from '../../platform/config';
+import { keyedHash, sameHash } from '../../platform/secrets';
+
+/** The upload as it arrived. It may hold a location, so it is never served. */
+export const SOURCE_FILE = 'source';
+export const PHOTO_FILE = 'photo.jpg';
+export const THUMBNAIL_FILE = 'thumb.jpg';
+export const PDF_FILE = 'document.pdf';
+export const LOW_VIDEO_FILE = 'low.mp4';
+export const HIGH_VIDEO_FILE = 'high.mp4';
+export const POSTER_FILE = 'poster.jpg';
+/** Frames from across a video, side by side, for operators. */
+export const FRAMES_FILE = 'frames.jpg';
+
+const SIGNATURE_STEP_MS = 10 * MINUTE_MS;
+
+/** Each upload has a folder, for it and for everything made from it. */
+export function mediaFolder(config: Config, mediaId: string): string {
+  // An id's last digits are random, which spreads the folders evenly.
+  return join(config.dataDir, 'media', mediaId.slice(-2), mediaId);
+}
+
+/** Works only while the media is public. */
+export function publicUrl(mediaId: string, name: string): string {
+  return `/media/${mediaId}/${name}`;
+}
+
+function sign(config: Config, path: string, expires: number): string {
+  return keyedHash(config, 'media', `${path}?${expires}`);
+}
+
+/** Works for 10 to 20 minutes. The expiry moves in steps so that phones can cache the file. */
+export function signedUrl({ config, clock }: Context, mediaId: string, name: string): string {
+  const path = publicUrl(mediaId, name);
+  const expires = (Math.floor(clock.now().getTime() / SIGNATURE_STEP_MS) + 2) * SIGNATURE_STEP_MS;
+  return `${path}?expires=${expires}&signature=${sign(config, path, expires)}`;
+}
+
+export function isSigned(
+  { config, clock }: Context,
+  path: string,
+  query: { expires?: number; signature?: string },
+): boolean {
+  const { expires = 0, signature = '' } = query;
+  return expires > clock.now().getTime() && sameHash(sign(config, path, expires), signature);
+}

@@ -1,0 +1,14 @@
+export { attachMedia, deleteMedia, discardUpload, setMediaPublic } from './attachments';
+export {
+  FRAMES_FILE,
+  HIGH_VIDEO_FILE,
+  LOW_VIDEO_FILE,
+  mediaFolder,
+  PDF_FILE,
+  PHOTO_FILE,
+  POSTER_FILE,
+  publicUrl,
+  signedUrl,
+  SOURCE_FILE,
+  THUMBNAIL_FILE,
+} from './files';

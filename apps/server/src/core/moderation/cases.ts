@@ -1,0 +1,102 @@
+import { MODERATION_PATH } from '@lcs/contracts/api/moderation';
+import type { Target } from '@lcs/contracts/api/reports';
+import { links } from '@lcs/contracts/links';
+import { GRAVITY, type Ground } from '@lcs/contracts/rules/moderation';
+import type { Selectable, Updateable } from 'kysely';
+import type { Context } from '../../context';
+import { lockName } from '../../platform/database/queries';
+import type { Db, Tables } from '../../platform/database/tables';
+import { newId } from '../../platform/ids';
+import { staffRefresh } from '../../platform/realtime/frames';
+import { notify } from '../notices/public';
+import type { ContentSummary } from './reportable';
+
+export type CaseRow = Selectable<Tables['moderationCases']>;
+type CaseChange = Updateable<Tables['moderationCases']>;
+
+export function findCase(db: Db, { targetType, targetId }: Target): Promise<CaseRow | undefined> {
+  return db
+    .selectFrom('moderationCases')
+    .selectAll()
+    .where((eb) => eb.and({ targetType, targetId }))
+    .executeTakeFirst();
+}
+
+/** Everything that changes a case takes this lock, which works before the case exists. */
+export async function lockCase(trx: Db, target: Target): Promise<CaseRow | undefined> {
+  await lockName(trx, `case:${target.targetType}:${target.targetId}`);
+  return findCase(trx, target);
+}
+
+export async function describeTarget(
+  { reportables }: Context,
+  db: Db,
+  { targetType, targetId }: Target,
+  reporterId?: string,
+): Promise<ContentSummary | undefined> {
+  return reportables.get(targetType)?.describe(db, targetId, reporterId);
+}
+
+/** The item's case, made if need be. Until it is open, it takes a fresh copy of the item. */
+export async function caseFor(
+  trx: Db,
+  { targetType, targetId }: Target,
+  { authorId, text, link, mediaIds }: ContentSummary,
+): Promise<CaseRow> {
+  const existing = await lockCase(trx, { targetType, targetId });
+  if (existing?.openedAt || existing?.visibility === 'removed') return existing;
+  const files =
+    mediaIds.length > 0
+      ? await trx.selectFrom('media').select('sha256').where('id', 'in', mediaIds).execute()
+      : [];
+  const copy = { text, link, checksums: files.map((file) => file.sha256) };
+  return trx
+    .insertInto('moderationCases')
+    .values({ id: newId(), targetType, targetId, authorId, ...copy })
+    .onConflict((conflict) => conflict.columns(['targetType', 'targetId']).doUpdateSet(copy))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export function refreshConsole({ bus }: Context, db: Db): Promise<void> {
+  return bus.send(db, [staffRefresh(MODERATION_PATH)]);
+}
+
+/** An operator may already be reading the case of an item whose files were still being made. */
+export async function showNewEvidence(context: Context, target: Target): Promise<void> {
+  if (await findCase(context.db, target)) await refreshConsole(context, context.db);
+}
+
+export async function changeCase(
+  context: Context,
+  trx: Db,
+  { id }: CaseRow,
+  change: CaseChange,
+): Promise<void> {
+  await trx.updateTable('moderationCases').set(change).where('id', '=', id).execute();
+  await refreshConsole(context, trx);
+}
+
+/** Puts a case in the queue, or moves it up for a graver ground. */
+export function enqueue(
+  context: Context,
+  trx: Db,
+  item: CaseRow,
+  ground: Ground,
+  change: CaseChange,
+): Promise<void> {
+  return changeCase(context, trx, item, {
+    openedAt: item.openedAt ?? context.clock.now(),
+    grounds: [...new Set([...item.grounds, ground])].sort((a, b) => GRAVITY[b] - GRAVITY[a]),
+    gravity: Math.max(item.gravity, GRAVITY[ground]),
+    ...change,
+  });
+}
+
+export function tellHidden(context: Context, trx: Db, { authorId }: CaseRow): Promise<void> {
+  return notify(context, trx, {
+    userId: authorId,
+    kind: 'content_hidden',
+    link: links.decisions(),
+  });
+}

@@ -1,0 +1,42 @@
+import { readdir } from 'node:fs/promises';
+import type { Evidence } from '@lcs/contracts/api/moderation';
+import type { Context } from '../../context';
+import {
+  FRAMES_FILE,
+  HIGH_VIDEO_FILE,
+  LOW_VIDEO_FILE,
+  mediaFolder,
+  PDF_FILE,
+  PHOTO_FILE,
+  POSTER_FILE,
+  signedUrl,
+} from '../media/public';
+
+async function describeFiles(context: Context, id: string): Promise<Evidence> {
+  const names = await readdir(mediaFolder(context.config, id)).catch((): string[] => []);
+  const urlOf = (name: string): string | null =>
+    names.includes(name) ? signedUrl(context, id, name) : null;
+  const still = { id, posterUrl: null, framesUrl: null };
+  if (names.includes(PHOTO_FILE)) return { ...still, kind: 'photo', url: urlOf(PHOTO_FILE) };
+  if (names.includes(PDF_FILE)) return { ...still, kind: 'document', url: urlOf(PDF_FILE) };
+  return {
+    id,
+    kind: 'video',
+    url: urlOf(HIGH_VIDEO_FILE) ?? urlOf(LOW_VIDEO_FILE),
+    posterUrl: urlOf(POSTER_FILE),
+    framesUrl: urlOf(FRAMES_FILE),
+  };
+}
+
+/** An item's files by signed URLs, which still work while it is hidden or removed. */
+export async function evidenceOf(context: Context, mediaIds: string[]): Promise<Evidence[]> {
+  if (mediaIds.length === 0) return [];
+  const kept = await context.db
+    .selectFrom('media')
+    .select('id')
+    .where('id', 'in', mediaIds)
+    .where('deletedAt', 'is', null)
+    .orderBy('id')
+    .execute();
+  return Promise.all(kept.map(({ id }) => describeFiles(context, id)));
+}

@@ -1,0 +1,105 @@
+import type { TargetType, Visibility } from '@lcs/contracts/api/content';
+import type { AppLink } from '@lcs/contracts/links';
+import { sql, type RawBuilder, type Selectable, type SqlBool } from 'kysely';
+import type { Context } from '../../../context';
+import type { Db, Tables } from '../../../platform/database/tables';
+import { findUser, notBlocked, type PersonalData } from '../../identity/public';
+import { deleteMedia, setMediaPublic } from '../../media/public';
+
+type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;
+
+export type ContentTable = {
+  [Table in keyof Tables]: Row<Table> extends { id: string; visibility: Visibility }
+    ? Table
+    : never;
+}[keyof Tables];
+
+/** A plain table of what people post, with an `id`, a `visibility` and an indexed author column. */
+export interface ContentKind<Table extends ContentTable> {
+  targetType: TargetType;
+  table: Table;
+  author: keyof Row<Table> & string;
+  /** The words that an operator should read. */
+  text: (row: Row<Table>) => string;
+  link: (row: Row<Table>) => AppLink | null;
+  /** Public while the item is live, unless `hasPrivateMedia`, and erased with it. */
+  mediaIds?: (row: Row<Table>) => string[];
+  hasPrivateMedia?: true;
+  /** True once its author has taken it down: restoring it must not serve its media again. */
+  isWithdrawn?: (row: Row<Table>) => boolean;
+  /** For content that only some may see, and so only they may report. */
+  mayRead?: (db: Db, row: Row<Table>, userId: string) => Promise<boolean>;
+  /** Tells open screens that moderation has hidden, removed or restored it. */
+  announce?: (trx: Db, row: Row<Table>) => Promise<void>;
+}
+
+/** `erase` deletes the author's rows, so rows that refer to them need `on delete cascade`. */
+export type AuthoredData = Required<Pick<PersonalData, 'export' | 'hide' | 'erase'>>;
+
+/** Makes a table's rows reportable, and returns its share of the feature's `PersonalData`. */
+export function registerContent<Table extends ContentTable>(
+  { reportables, clock }: Context,
+  kind: ContentKind<Table>,
+): AuthoredData {
+  const table = sql.table(kind.table);
+  const withId = (id: string): RawBuilder<unknown> => sql`id = ${id}`;
+  const writtenBy = (id: string): RawBuilder<unknown> => sql`${sql.ref(kind.author)} = ${id}`;
+  const authorOf = (row: Row<Table>): string => String(row[kind.author]);
+  const mediaOf = (rows: Row<Table>[]): string[] =>
+    rows.flatMap((row) => kind.mediaIds?.(row) ?? []);
+
+  async function read(db: Db, where: RawBuilder<unknown>): Promise<Row<Table>[]> {
+    return (await sql<Row<Table>>`select * from ${table} where ${where}`.execute(db)).rows;
+  }
+
+  async function show(trx: Db, where: RawBuilder<unknown>, visibility: Visibility): Promise<void> {
+    const { rows } = await sql<Row<Table>>`
+      update ${table} set visibility = ${visibility} where ${where} returning *`.execute(trx);
+    const served = kind.hasPrivateMedia ? [] : rows.filter((row) => !kind.isWithdrawn?.(row));
+    await setMediaPublic(trx, mediaOf(served), visibility === 'live');
+  }
+
+  reportables.set(kind.targetType, {
+    async describe(db, id, reporterId) {
+      const [row] = await read(db, withId(id));
+      if (!row) return undefined;
+      if (reporterId && kind.mayRead && !(await kind.mayRead(db, row, reporterId)))
+        return undefined;
+      return {
+        authorId: authorOf(row),
+        text: kind.text(row),
+        mediaIds: mediaOf([row]),
+        link: kind.link(row),
+      };
+    },
+    async setVisibility(trx, id, visibility) {
+      const [row] = await read(trx, withId(id));
+      // No decision brings back the content of someone who has asked to be deleted.
+      if (!row || (await findUser(trx, authorOf(row))).status !== 'active') return;
+      await show(trx, withId(id), visibility);
+      await kind.announce?.(trx, row);
+    },
+  });
+
+  return {
+    export: (db, userId) => read(db, writtenBy(userId)),
+    hide: (trx, userId) => show(trx, writtenBy(userId), 'removed'),
+    async erase(trx, userId) {
+      const { rows } = await sql<Row<Table>>`
+        delete from ${table} where ${writtenBy(userId)} returning *`.execute(trx);
+      await deleteMedia(clock, trx, mediaOf(rows));
+    },
+  };
+}
+
+/** For lists that others browse: live, and not from someone blocked either way. */
+export function liveFor(viewerId: string, table: string, author: string): RawBuilder<SqlBool> {
+  return sql<SqlBool>`(${sql.ref(`${table}.visibility`)} = 'live'
+    and ${notBlocked(viewerId, `${table}.${author}`)})`;
+}
+
+/** Like `liveFor`, but authors always see their own. */
+export function visibleTo(viewerId: string, table: string, author: string): RawBuilder<SqlBool> {
+  return sql<SqlBool>`(${sql.ref(`${table}.${author}`)} = ${viewerId}
+    or ${liveFor(viewerId, table, author)})`;
+}

@@ -1,0 +1,33 @@
+import { noticeArrived, type Notice } from '@lcs/contracts/api/notices';
+import type { AppLink } from '@lcs/contracts/links';
+import type { NoticeKind } from '@lcs/contracts/messages/index';
+import type { Context } from '../../context';
+import type { Db } from '../../platform/database/tables';
+import { applyEffects, newRow, type Effect } from '../../platform/effects';
+import { newId } from '../../platform/ids';
+import { toUser } from '../../platform/realtime/frames';
+
+export interface NoticeDraft {
+  userId: string;
+  kind: NoticeKind;
+  /** Fills the notice's text. With `name`, add that person's `personId` so deletion can find it. */
+  params?: Notice['params'];
+  link?: AppLink;
+}
+
+/** A stored notice and its live event, for a posting's `effects`. */
+export function noticeEffects(
+  { userId, kind, params = {}, link }: NoticeDraft,
+  createdAt: Date,
+): Effect[] {
+  const notice = { id: newId(), kind, params, link: link ?? null, isRead: false, createdAt };
+  return [newRow('notices', { ...notice, userId }), toUser(userId, noticeArrived, notice)];
+}
+
+export function notify({ bus, clock }: Context, db: Db, ...drafts: NoticeDraft[]): Promise<void> {
+  return applyEffects(
+    bus,
+    db,
+    drafts.flatMap((draft) => noticeEffects(draft, clock.now())),
+  );
+}

@@ -1,0 +1,1 @@
+export { noticeEffects, notify, type NoticeDraft } from './notify';

@@ -1,0 +1,20 @@
+import type { Db } from '../../platform/database/tables';
+import type { Effect } from '../../platform/effects';
+
+interface SentGift {
+  id: string;
+  giftId: string;
+  fromId: string;
+  toId: string;
+  createdAt: Date;
+}
+
+/** How gifts reach one kind of place, such as `video:ID`, without knowing its tables. */
+export interface GiftContext {
+  /** Throws a refusal unless this sender may give to this recipient there. */
+  check(db: Db, id: string, parties: Pick<SentGift, 'fromId' | 'toId'>): Promise<void>;
+  /** Rows and events that commit with the gift. */
+  effects?(gift: SentGift, id: string): Effect[];
+  /** Runs once the gift has committed, and not for a repeated request. */
+  afterSent?(gift: SentGift, id: string): Promise<void>;
+}

@@ -1,0 +1,129 @@
+import { videoRoutes } from '@lcs/contracts/api/videos';
+import { notFound, Refusal } from '@lcs/contracts/refusal';
+import type { BodyOf } from '@lcs/contracts/route';
+import type { Context } from '../../context';
+import { assertMayPost, findUser } from '../../core/identity/public';
+import { attachMedia, deleteMedia, discardUpload, setMediaPublic } from '../../core/media/public';
+import { findCase, screenText } from '../../core/moderation/public';
+import { lockName, searchText } from '../../platform/database/queries';
+import type { Db } from '../../platform/database/tables';
+import { newId } from '../../platform/ids';
+import { dropFromFeeds } from './lifecycle';
+import { findVideo, lockVideo, toVideo, type VideoRow } from './reading';
+import { startTranscoding } from './transcoding/queue';
+
+const POSTS = { max: 30, perSec: 600 };
+/** Folding spells out signs such as ﷺ, and the result must fit an index entry. */
+const MAX_SEARCHED_LENGTH = 800;
+
+async function lockOwnVideo(trx: Db, userId: string, videoId: string): Promise<VideoRow> {
+  const video = await lockVideo(trx, videoId);
+  if (!video || video.deletedAt) throw notFound();
+  if (video.authorId !== userId) throw video.isListed ? new Refusal('forbidden') : notFound();
+  return video;
+}
+
+/** The id of the video that an upload became, if any. Nobody else can post it meanwhile. */
+async function lockPostOf(trx: Db, authorId: string, mediaId: string): Promise<string | undefined> {
+  await lockName(trx, `video:${mediaId}`);
+  const video = await trx
+    .selectFrom('videos')
+    .select('id')
+    .where((eb) => eb.and({ mediaId, authorId, deletedAt: null }))
+    .executeTakeFirst();
+  return video?.id;
+}
+
+/** Posting the same upload again, after a lost reply, gives the first video's id. */
+async function postVideo(
+  context: Context,
+  trx: Db,
+  authorId: string,
+  { mediaId, caption, topic = 'other', allowsComments }: BodyOf<typeof videoRoutes.create>,
+): Promise<string> {
+  const { clock } = context;
+  const firstId = await lockPostOf(trx, authorId, mediaId);
+  if (firstId) return firstId;
+
+  await assertMayPost(clock, trx, authorId);
+  await attachMedia(trx, { ownerId: authorId, purpose: 'video', ids: [mediaId], field: 'mediaId' });
+  const id = newId();
+  const { city } = await findUser(trx, authorId);
+  await trx
+    .insertInto('videos')
+    .values({
+      id,
+      authorId,
+      mediaId,
+      caption,
+      search: searchText(caption).slice(0, MAX_SEARCHED_LENGTH),
+      topic,
+      city,
+      allowsComments,
+      createdAt: clock.now(),
+    })
+    .execute();
+  await screenText(context, trx, { targetType: 'video', targetId: id, authorId, text: caption });
+  await startTranscoding(context, trx, { videoId: id, mediaId });
+  return id;
+}
+
+async function deleteVideo(context: Context, trx: Db, video: VideoRow): Promise<void> {
+  const { clock } = context;
+  const { id, mediaId, isListed } = video;
+  await trx.updateTable('videos').set({ deletedAt: clock.now() }).where('id', '=', id).execute();
+  const review = await findCase(trx, { targetType: 'video', targetId: id });
+  // Else deleting a reported video would leave its operator nothing to judge.
+  if (review?.openedAt) await setMediaPublic(trx, [mediaId], false);
+  else await deleteMedia(clock, trx, [mediaId]);
+  if (isListed) await dropFromFeeds(context, trx, [id]);
+}
+
+/** A post that is still on its way finds its upload gone, so the order of the two does not matter. */
+async function withdrawUpload(
+  context: Context,
+  trx: Db,
+  ownerId: string,
+  mediaId: string,
+): Promise<void> {
+  const videoId = await lockPostOf(trx, ownerId, mediaId);
+  if (videoId) return deleteVideo(context, trx, await lockOwnVideo(trx, ownerId, videoId));
+  await discardUpload(context.clock, trx, { id: mediaId, ownerId, purpose: 'video' });
+}
+
+/** What an author does with their own videos. */
+export function addPublishing(context: Context): void {
+  const { http, db } = context;
+
+  http.handle(
+    videoRoutes.create,
+    ({ viewer, body }) =>
+      db.transaction().execute(async (trx) => {
+        const id = await postVideo(context, trx, viewer.id, body);
+        return toVideo(context, await findVideo(trx, viewer, id));
+      }),
+    { limit: POSTS },
+  );
+
+  http.handle(videoRoutes.update, ({ viewer, params: { id }, body }) =>
+    db.transaction().execute(async (trx) => {
+      await lockOwnVideo(trx, viewer.id, id);
+      await trx.updateTable('videos').set(body).where('id', '=', id).execute();
+      return toVideo(context, await findVideo(trx, viewer, id));
+    }),
+  );
+
+  http.handle(videoRoutes.remove, ({ viewer, params: { id } }) =>
+    db.transaction().execute(async (trx) => {
+      await deleteVideo(context, trx, await lockOwnVideo(trx, viewer.id, id));
+      return {};
+    }),
+  );
+
+  http.handle(videoRoutes.withdraw, ({ viewer, params: { id } }) =>
+    db.transaction().execute(async (trx) => {
+      await withdrawUpload(context, trx, viewer.id, id);
+      return {};
+    }),
+  );
+}
