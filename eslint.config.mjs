@@ -1,7 +1,8 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
-import serverLayers from './eslint.server.config.mjs';
+import { appBoundaries } from './eslint.app.config.mjs';
+import { serverBoundaries } from './eslint.server.config.mjs';
 
 const TESTS = ['**/*.test.*', 'e2e/**', 'apps/mobile/src/testing/**'];
 
@@ -72,7 +73,8 @@ export default defineConfig(
     group: ['@lcs/*'],
     message: 'Contracts stand alone.',
   }),
-  serverLayers,
+  serverBoundaries,
+  appBoundaries,
   forbidImports(['apps/mobile/src/**'], {
     regex: '^lucide-react-native$',
     allowTypeImports: true,

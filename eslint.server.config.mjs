@@ -11,7 +11,7 @@ const doorOf = (names) => ({
 });
 
 /** The server's layers, as docs/architecture.md draws them. */
-export default [
+export const serverBoundaries = [
   {
     files: [`${SOURCE}/{platform,ledger,core/*,features/*}/**/*.ts`],
     ignores: ['**/*.test.ts'],

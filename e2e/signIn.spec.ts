@@ -1,4 +1,4 @@
-import { accountRoutes } from '@lcs/contracts/api/accounts';
+import { identityRoutes } from '@lcs/contracts/api/identity';
 import { signInAs } from './support/people';
 import { httpClient } from './support/standIn';
 import { expect, newPhone, shown, test } from './support/test';
@@ -53,8 +53,8 @@ test("a new e-mail address goes on to a phone, and a link cannot slip in another
   openApp,
 }) => {
   const [guest, phone, email] = [httpClient(origin), newPhone(), `${Date.now()}@example.com`];
-  const sent = await guest.call(accountRoutes.requestCode, { body: { email: `other${email}` } });
-  const { linkId } = await guest.call(accountRoutes.verify, { body: { ...sent, code: '000000' } });
+  const sent = await guest.call(identityRoutes.requestCode, { body: { email: `other${email}` } });
+  const { linkId } = await guest.call(identityRoutes.verify, { body: { ...sent, code: '000000' } });
   const page = await openApp(undefined, `/sign-in?linkId=${linkId}`);
   await page.getByRole('button', { name: 'الدخول بالبريد الإلكتروني' }).click();
   await page.getByLabel('البريد الإلكتروني').fill(email);

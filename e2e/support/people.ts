@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { accountRoutes } from '@lcs/contracts/api/accounts';
+import { identityRoutes } from '@lcs/contracts/api/identity';
 import { securityRoutes } from '@lcs/contracts/api/security';
 import { topUpRoutes } from '@lcs/contracts/api/topups';
 import { httpClient } from './standIn';
@@ -12,8 +12,8 @@ export function newPhone() {
 
 export async function signInAs(origin, phone) {
   const guest = httpClient(origin);
-  const { id } = await guest.call(accountRoutes.requestCode, { body: { phone } });
-  const { token, user } = await guest.call(accountRoutes.verify, { body: { id, code: '000000' } });
+  const { id } = await guest.call(identityRoutes.requestCode, { body: { phone } });
+  const { token, user } = await guest.call(identityRoutes.verify, { body: { id, code: '000000' } });
   return { ...httpClient(origin, token), user };
 }
 
@@ -22,7 +22,7 @@ export async function newCitizen(
   { name = 'سالم علي', city = 'tripoli', balance = 0, hasPin = true } = {},
 ) {
   const citizen = await signInAs(origin, newPhone());
-  citizen.user = await citizen.call(accountRoutes.updateMe, {
+  citizen.user = await citizen.call(identityRoutes.updateMe, {
     body: { name, city, birthDate: '1994-03-12', interests: ['sports'] },
   });
   if (hasPin) await citizen.call(securityRoutes.setPin, { body: { pin: PIN } });

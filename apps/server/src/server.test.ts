@@ -1,4 +1,4 @@
-import { accountRoutes } from '@lcs/contracts/api/accounts';
+import { identityRoutes } from '@lcs/contracts/api/identity';
 import { privacyRoutes } from '@lcs/contracts/api/privacy';
 import { walletRoutes } from '@lcs/contracts/api/wallet';
 import { SOCKET_SIGNED_OUT } from '@lcs/contracts/route';
@@ -38,9 +38,9 @@ describe('two servers on one database and one media folder', () => {
   it('end a session on both', async () => {
     const citizen = await world.citizen();
     const socket = await openSocket(origin, citizen.token);
-    await citizen.call(accountRoutes.signOut);
+    await citizen.call(identityRoutes.signOut);
     expect(await socket.closed).toBe(SOCKET_SIGNED_OUT);
-    expect(await outcome(onSecond(citizen).call(accountRoutes.me))).toMatchObject({
+    expect(await outcome(onSecond(citizen).call(identityRoutes.me))).toMatchObject({
       code: 'signed_out',
     });
   });

@@ -1,6 +1,6 @@
 import { personName } from '@lcs/client/format';
 import { i18n } from '@lcs/client/language';
-import type { User } from '@lcs/contracts/api/accounts';
+import type { User } from '@lcs/contracts/api/identity';
 import type { Person } from '@lcs/contracts/fields';
 import { formatPhone } from '@lcs/contracts/rules/phone';
 import type { ReactNode } from 'react';

@@ -1,7 +1,7 @@
 import { call } from '@lcs/client/call';
 import { useSchemaForm } from '@lcs/client/form';
 import { useRecord } from '@lcs/client/queries';
-import { accountRoutes } from '@lcs/contracts/api/accounts';
+import { identityRoutes } from '@lcs/contracts/api/identity';
 import { systemRoutes } from '@lcs/contracts/api/system';
 import { phone } from '@lcs/contracts/fields';
 import { formatPhone } from '@lcs/contracts/rules/phone';
@@ -42,7 +42,7 @@ function PhoneStep({ attempt, onChange }: StepProps): ReactNode {
     schema: z.object({ phone }),
     initial: { phone: attempt.phone },
     async onSubmit(body) {
-      const { id } = await call(accountRoutes.requestCode, {
+      const { id } = await call(identityRoutes.requestCode, {
         body: { ...body, deviceId: deviceId() },
       });
       onChange({ phone: formatPhone(body.phone), codeId: id });
@@ -67,7 +67,7 @@ function CodeStep({ id, attempt, onChange }: StepProps & { id: string }): ReactN
   const { data: health } = useRecord(systemRoutes.health);
 
   async function verify(body: { code: string }): Promise<void> {
-    const verified = await call(accountRoutes.verify, {
+    const verified = await call(identityRoutes.verify, {
       body: { ...body, id, deviceName: 'Console' },
     });
     if ('token' in verified) {

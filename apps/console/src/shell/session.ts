@@ -1,7 +1,7 @@
 import { call } from '@lcs/client/call';
 import { connection } from '@lcs/client/connection';
 import { queryClient, useRecord } from '@lcs/client/queries';
-import { accountRoutes, type User } from '@lcs/contracts/api/accounts';
+import { identityRoutes, type User } from '@lcs/contracts/api/identity';
 import { create } from 'zustand';
 
 // The tab's own storage, so that closing it on a shared desk signs out.
@@ -26,7 +26,7 @@ export function setSession(session: Session): void {
 /** Ends a session on the server, if the server can be reached. */
 export function revoke(token: string | undefined): void {
   const headers = { Authorization: `Bearer ${token}` };
-  void call(accountRoutes.signOut, {}, { headers }).catch(() => undefined);
+  void call(identityRoutes.signOut, {}, { headers }).catch(() => undefined);
 }
 
 export function signOut(): void {
@@ -35,7 +35,7 @@ export function signOut(): void {
 }
 
 export function useOperator(): User | undefined {
-  return useRecord(accountRoutes.me).data;
+  return useRecord(identityRoutes.me).data;
 }
 
 connection.origin = location.origin;

@@ -1,6 +1,6 @@
 import { call } from '@lcs/client/call';
 import { queryClient } from '@lcs/client/queries';
-import { accountRoutes } from '@lcs/contracts/api/accounts';
+import { identityRoutes } from '@lcs/contracts/api/identity';
 import { Refusal } from '@lcs/contracts/refusal';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
@@ -26,11 +26,11 @@ it('keeps the token in the keychain and nowhere else', async () => {
 
 it('stays signed in through a network failure, and signs out on a 401', async () => {
   answerCalls({});
-  await expect(call(accountRoutes.me)).rejects.toMatchObject({ code: 'unreachable' });
+  await expect(call(identityRoutes.me)).rejects.toMatchObject({ code: 'unreachable' });
   expect(useToken.getState()).toBe('the-token');
 
   answerCalls({ 'GET /me': () => Promise.reject({ code: 'signed_out' }) });
-  await expect(call(accountRoutes.me)).rejects.toMatchObject({ code: 'signed_out' });
+  await expect(call(identityRoutes.me)).rejects.toMatchObject({ code: 'signed_out' });
   expect([useToken.getState(), useAccount.getState().user]).toEqual([undefined, undefined]);
 });
 

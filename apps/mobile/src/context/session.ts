@@ -1,7 +1,7 @@
 import { call } from '@lcs/client/call';
 import { connection } from '@lcs/client/connection';
 import { i18n } from '@lcs/client/language';
-import { accountRoutes, type User } from '@lcs/contracts/api/accounts';
+import { identityRoutes, type User } from '@lcs/contracts/api/identity';
 import type { CityId } from '@lcs/contracts/rules/cities';
 import { randomUUID } from 'expo-crypto';
 import { toast } from 'sonner-native';
@@ -56,7 +56,7 @@ export async function forgetSession(): Promise<void> {
 
 export async function signOut(): Promise<void> {
   // Offline, the phone still forgets; the session can then be ended from another device.
-  void call(accountRoutes.signOut).catch(() => undefined);
+  void call(identityRoutes.signOut).catch(() => undefined);
   await forgetSession();
 }
 

@@ -7,7 +7,7 @@ import { createServer as createTcpServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import { accountRoutes } from '@lcs/contracts/api/accounts';
+import { identityRoutes } from '@lcs/contracts/api/identity';
 import { authenticatorRoutes } from '@lcs/contracts/api/authenticator';
 import { Secret, TOTP } from 'otpauth';
 import { afterAll, beforeAll, expect, inject, it, onTestFinished } from 'vitest';
@@ -48,8 +48,8 @@ afterAll(async () => {
   rmSync(folder, { recursive: true });
 });
 
-const requestCode = async (body) => (await guest.call(accountRoutes.requestCode, { body })).id;
-const verify = (id, code) => guest.call(accountRoutes.verify, { body: { id, code } });
+const requestCode = async (body) => (await guest.call(identityRoutes.requestCode, { body })).id;
+const verify = (id, code) => guest.call(identityRoutes.verify, { body: { id, code } });
 const signIn = async (phone) =>
   verify(await requestCode({ phone }), carriers.texts.at(-1).text.match(/\d{6}/)[0]);
 

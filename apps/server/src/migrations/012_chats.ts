@@ -1,4 +1,4 @@
-import { INTERESTS } from '@lcs/contracts/api/accounts';
+import { INTERESTS } from '@lcs/contracts/api/identity';
 import { CITY_IDS } from '@lcs/contracts/rules/cities';
 
 export default /* sql */ `

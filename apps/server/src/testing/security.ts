@@ -1,4 +1,4 @@
-import { accountRoutes } from '@lcs/contracts/api/accounts';
+import { identityRoutes } from '@lcs/contracts/api/identity';
 import { verificationRoutes, type VerificationCase } from '@lcs/contracts/api/verification';
 import type { Actor } from '../demo/cast';
 import { samplePhoto } from './photo';
@@ -8,8 +8,8 @@ export const CODE = '000000';
 
 /** The account of this phone, signed in on one more device. */
 export async function signInAgain(world: World, phone: string): Promise<Actor> {
-  const { id } = await world.guest.call(accountRoutes.requestCode, { body: { phone } });
-  const session = await world.guest.call(accountRoutes.verify, { body: { id, code: CODE } });
+  const { id } = await world.guest.call(identityRoutes.requestCode, { body: { phone } });
+  const session = await world.guest.call(identityRoutes.verify, { body: { id, code: CODE } });
   if (!('token' in session)) throw new Error('A phone always gets a session');
   return Object.assign(world.withToken(session.token), { user: session.user });
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { cityId, empty, id, moment, pageOf, pageQuery, person, text, typedMoment } from '../fields';
 import { route } from '../route';
-import { interest } from './accounts';
+import { interest } from './identity';
 import { visibility } from './content';
 import { clientId } from './posts';
 

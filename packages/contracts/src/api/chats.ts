@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { cityId, empty, id, moment, pageOf, pageQuery, person, text } from '../fields';
 import { route, serverEvent } from '../route';
-import { interest } from './accounts';
+import { interest } from './identity';
 import { MAX_UNREAD_COUNT } from './notices';
 
 export const MAX_MESSAGE_LENGTH = 1000;

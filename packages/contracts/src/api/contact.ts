@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { email, phone, pinFields } from '../fields';
 import { route } from '../route';
-import { user } from './accounts';
+import { user } from './identity';
 import { codeFields, sentCode } from './security';
 
 const confirmation = z.object({ ...codeFields, ...pinFields });

@@ -12,7 +12,7 @@ import {
   text,
 } from '../fields';
 import { route } from '../route';
-import { user } from './accounts';
+import { user } from './identity';
 import { nationalNumber, wallet } from './security';
 import { staffReason } from './staff';
 import { transaction, TRANSACTION_TYPES } from './wallet';

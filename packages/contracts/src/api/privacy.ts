@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { id, moment, pinFields } from '../fields';
 import { route } from '../route';
-import { user } from './accounts';
+import { user } from './identity';
 
 export const EXPORT_LIFE_DAYS = 7;
 /** Well inside the promised 30, and long enough for staff to decide a report on the content. */

@@ -1,8 +1,8 @@
-import { accountsMessages } from './accounts';
 import { commerceMessages } from './commerce';
 import { commonMessages } from './common';
 import { communityMessages } from './community';
 import { fundingMessages } from './funding';
+import { identityMessages } from './identity';
 import { mobilityMessages } from './mobility';
 import { moderationMessages } from './moderation';
 import { operationsMessages } from './operations';
@@ -12,7 +12,7 @@ import { videosMessages } from './videos';
 import { walletMessages } from './wallet';
 
 export const REFUSALS = {
-  ...accountsMessages.refusals,
+  ...identityMessages.refusals,
   ...commerceMessages.refusals,
   ...commonMessages.refusals,
   ...communityMessages.refusals,
@@ -27,7 +27,7 @@ export const REFUSALS = {
 };
 
 export const CAUSES = {
-  ...accountsMessages.causes,
+  ...identityMessages.causes,
   ...commerceMessages.causes,
   ...commonMessages.causes,
   ...communityMessages.causes,
@@ -42,7 +42,7 @@ export const CAUSES = {
 };
 
 export const NOTICES = {
-  ...accountsMessages.notices,
+  ...identityMessages.notices,
   ...commerceMessages.notices,
   ...commonMessages.notices,
   ...communityMessages.notices,

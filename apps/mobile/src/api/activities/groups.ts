@@ -7,7 +7,7 @@ import {
   usePages,
   type PagedQuery,
 } from '@lcs/client/queries';
-import type { Interest } from '@lcs/contracts/api/accounts';
+import type { Interest } from '@lcs/contracts/api/identity';
 import { activityRoutes, type Group, type GroupEvent } from '@lcs/contracts/api/activities';
 import { chatRoutes } from '@lcs/contracts/api/chats';
 import type { BodyOf } from '@lcs/contracts/route';

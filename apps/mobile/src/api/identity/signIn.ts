@@ -1,6 +1,6 @@
 import { call } from '@lcs/client/call';
 import { useRecord } from '@lcs/client/queries';
-import { accountRoutes, MAX_DEVICE_NAME } from '@lcs/contracts/api/accounts';
+import { identityRoutes, MAX_DEVICE_NAME } from '@lcs/contracts/api/identity';
 import { systemRoutes } from '@lcs/contracts/api/system';
 import { Platform } from 'react-native';
 import { create } from 'zustand';
@@ -25,7 +25,7 @@ export function addressOf(destination: Destination): string {
 
 export function requestCode(destination: Destination): Promise<{ id: string }> {
   const { deviceId } = usePreferences.getState();
-  return call(accountRoutes.requestCode, { body: { ...destination, deviceId } });
+  return call(identityRoutes.requestCode, { body: { ...destination, deviceId } });
 }
 
 /** What the app calls itself when it signs in from a browser. */
@@ -47,7 +47,7 @@ export async function verifyCode(answer: {
   pin?: string;
 }): Promise<'signedIn' | 'needsPhone'> {
   const body = { ...answer, ...useEmailLink.getState(), deviceName: deviceName() };
-  const verified = await call(accountRoutes.verify, { body });
+  const verified = await call(identityRoutes.verify, { body });
   if ('linkId' in verified) {
     useEmailLink.setState(verified);
     return 'needsPhone';

@@ -1,6 +1,6 @@
 import { call } from '@lcs/client/call';
 import { refresh, usePages, type PagedQuery } from '@lcs/client/queries';
-import { accountRoutes, type User } from '@lcs/contracts/api/accounts';
+import { identityRoutes, type User } from '@lcs/contracts/api/identity';
 import { contactRoutes } from '@lcs/contracts/api/contact';
 import { sessionRoutes, type Session } from '@lcs/contracts/api/sessions';
 import type { PinFields } from '@lcs/contracts/fields';
@@ -12,7 +12,7 @@ type CodeAnswer = PinFields & { id: string; code: string };
 
 function remember(user: User): void {
   rememberUser(user);
-  void refresh(accountRoutes.me.path);
+  void refresh(identityRoutes.me.path);
 }
 
 export function requestContactCode(body: Destination): Promise<{ id: string }> {

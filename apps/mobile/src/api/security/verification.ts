@@ -1,7 +1,7 @@
 import { call } from '@lcs/client/call';
 import { i18n } from '@lcs/client/language';
 import { refresh, useRecord } from '@lcs/client/queries';
-import { accountRoutes } from '@lcs/contracts/api/accounts';
+import { identityRoutes } from '@lcs/contracts/api/identity';
 import { verificationRoutes, type Verification } from '@lcs/contracts/api/verification';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { uploadFile } from '../media/upload';
@@ -27,6 +27,6 @@ export async function sendVerification(request: {
     run: (pinFields) =>
       call(verificationRoutes.submit, { body: { ...papers, ...pinFields } })
         // After a failure too: the request may have arrived and only its reply been lost.
-        .finally(() => refresh(accountRoutes.me.path)),
+        .finally(() => refresh(identityRoutes.me.path)),
   });
 }

@@ -6,7 +6,7 @@ import {
   INTERESTS,
   isIdentityLocked,
   profile,
-} from '@lcs/contracts/api/accounts';
+} from '@lcs/contracts/api/identity';
 import type { CityId } from '@lcs/contracts/rules/cities';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';

@@ -1,10 +1,10 @@
 import { refresh, useRecord } from '@lcs/client/queries';
 import { keepSocketOpen } from '@lcs/client/socket';
 import { noticeText } from '@lcs/client/translations';
-import { accountRoutes } from '@lcs/contracts/api/accounts';
+import { identityRoutes } from '@lcs/contracts/api/identity';
 import type { Notice } from '@lcs/contracts/api/notices';
 import { receivedLink } from '@lcs/contracts/links';
-import { accountsMessages } from '@lcs/contracts/messages/accounts';
+import { identityMessages } from '@lcs/contracts/messages/accounts';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { toast } from 'sonner-native';
 import { usePreferences } from '../../context/preferences';
@@ -16,13 +16,13 @@ import { push } from '../../services/push';
 export function AccountLive(): ReactNode {
   const token = useToken();
   const openLink = useOpenLink();
-  const { data: user } = useRecord(accountRoutes.me, {}, { persist: false });
+  const { data: user } = useRecord(identityRoutes.me, {}, { persist: false });
 
   const announce = useEffectEvent((notice: Notice) => {
     const { link } = notice;
     void refresh('/notices', '/me');
     // A warning that someone is in the account must not be switched off with the likes.
-    if (usePreferences.getState().showsToasts || notice.kind in accountsMessages.notices)
+    if (usePreferences.getState().showsToasts || notice.kind in identityMessages.notices)
       toast(noticeText(notice), { onPress: () => link && openLink(receivedLink(link)) });
   });
 

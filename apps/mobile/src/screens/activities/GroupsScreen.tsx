@@ -1,4 +1,4 @@
-import type { Interest } from '@lcs/contracts/api/accounts';
+import type { Interest } from '@lcs/contracts/api/identity';
 import type { Group } from '@lcs/contracts/api/activities';
 import { links } from '@lcs/contracts/links';
 import UsersRound from 'lucide-react-native/icons/users-round';

@@ -1,4 +1,4 @@
-import type { Interest } from '@lcs/contracts/api/accounts';
+import type { Interest } from '@lcs/contracts/api/identity';
 import { activityRoutes } from '@lcs/contracts/api/activities';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';

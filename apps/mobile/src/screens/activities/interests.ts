@@ -1,4 +1,4 @@
-import { INTERESTS, type Interest } from '@lcs/contracts/api/accounts';
+import { INTERESTS, type Interest } from '@lcs/contracts/api/identity';
 import { useTranslation } from 'react-i18next';
 import type { Option } from '../../components/common/Chips';
 import { useMe } from '../../context/session';

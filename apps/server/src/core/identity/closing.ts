@@ -1,4 +1,4 @@
-import type { User } from '@lcs/contracts/api/accounts';
+import type { User } from '@lcs/contracts/api/identity';
 import { ERASE_AFTER_DAYS, LATE_MONEY_DAYS } from '@lcs/contracts/api/privacy';
 import { DAY_MS } from '@lcs/contracts/rules/calendar';
 import type { Selectable } from 'kysely';

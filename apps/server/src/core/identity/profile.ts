@@ -1,4 +1,4 @@
-import { accountRoutes, IDENTITY_FIELDS, isIdentityLocked } from '@lcs/contracts/api/accounts';
+import { identityRoutes, IDENTITY_FIELDS, isIdentityLocked } from '@lcs/contracts/api/identity';
 import { invalid, notFound } from '@lcs/contracts/refusal';
 import { libyanDay } from '@lcs/contracts/rules/calendar';
 import type { Context } from '../../context';
@@ -6,9 +6,9 @@ import { searchText } from '../../platform/database/queries';
 import { findUser, toUserRecord } from './users';
 
 export function addProfile({ http, db, clock }: Context): void {
-  http.handle(accountRoutes.me, async ({ viewer }) => toUserRecord(await findUser(db, viewer.id)));
+  http.handle(identityRoutes.me, async ({ viewer }) => toUserRecord(await findUser(db, viewer.id)));
 
-  http.handle(accountRoutes.updateMe, ({ viewer, body }) =>
+  http.handle(identityRoutes.updateMe, ({ viewer, body }) =>
     db.transaction().execute(async (trx) => {
       if (body.birthDate && body.birthDate >= libyanDay(clock.now()))
         throw invalid('birthDate', 'must_be_past');

@@ -1,4 +1,4 @@
-import type { User } from '@lcs/contracts/api/accounts';
+import type { User } from '@lcs/contracts/api/identity';
 import type { Generated } from 'kysely';
 
 declare module '../../platform/database/tables' {

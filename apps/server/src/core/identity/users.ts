@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import type { User } from '@lcs/contracts/api/accounts';
+import type { User } from '@lcs/contracts/api/identity';
 import type { Person } from '@lcs/contracts/fields';
 import { notFound, Refusal } from '@lcs/contracts/refusal';
 import { BANNED_UNTIL, isBan } from '@lcs/contracts/rules/moderation';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { accountRoutes } from '@lcs/contracts/api/accounts';
+import { identityRoutes } from '@lcs/contracts/api/identity';
 import { moderationRoutes } from '@lcs/contracts/api/moderation';
 import { peopleRoutes } from '@lcs/contracts/api/people';
 import { privacyRoutes } from '@lcs/contracts/api/privacy';
@@ -195,8 +195,8 @@ describe('strikes', () => {
 
 describe('bans', () => {
   async function signIn(phone) {
-    const { id } = await world.guest.call(accountRoutes.requestCode, { body: { phone } });
-    const session = await world.guest.call(accountRoutes.verify, { body: { id, code: '000000' } });
+    const { id } = await world.guest.call(identityRoutes.requestCode, { body: { phone } });
+    const session = await world.guest.call(identityRoutes.verify, { body: { id, code: '000000' } });
     return world.resume(session);
   }
 

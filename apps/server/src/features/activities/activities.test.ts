@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { accountRoutes, type Interest } from '@lcs/contracts/api/accounts';
+import { identityRoutes, type Interest } from '@lcs/contracts/api/identity';
 import { activityRoutes } from '@lcs/contracts/api/activities';
 import { chatRoutes } from '@lcs/contracts/api/chats';
 import { reportRoutes } from '@lcs/contracts/api/reports';
@@ -25,7 +25,7 @@ const plan = (actor: Actor, id: string, title: string, inDays: number) =>
 
 it("lists my groups, then my interests' in the city, then the rest, across pages", async () => {
   const [founder, viewer] = [await world.citizen(), await world.citizen()];
-  await viewer.call(accountRoutes.updateMe, { body: { interests: ['sports'] } });
+  await viewer.call(identityRoutes.updateMe, { body: { interests: ['sports'] } });
   const joined = await found(founder, 'joined', 'arts', 'derna');
   await found(founder, 'sports 1', 'sports', 'sirte');
   await found(founder, 'arts 1', 'arts', 'sirte');

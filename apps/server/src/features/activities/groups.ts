@@ -1,4 +1,4 @@
-import { INTERESTS, type Interest } from '@lcs/contracts/api/accounts';
+import { INTERESTS, type Interest } from '@lcs/contracts/api/identity';
 import { activityRoutes, type Group } from '@lcs/contracts/api/activities';
 import type { Page } from '@lcs/contracts/fields';
 import { notFound } from '@lcs/contracts/refusal';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { accountRoutes } from '@lcs/contracts/api/accounts';
+import { identityRoutes } from '@lcs/contracts/api/identity';
 import { jobRoutes } from '@lcs/contracts/api/jobs';
 import { noticeRoutes } from '@lcs/contracts/api/notices';
 import { expect, test } from 'vitest';
@@ -48,9 +48,9 @@ test('a salary range must be in order, and only a need labels its owner a busine
     cause: 'salary_order',
   });
   await post(owner, { kind: 'offer', salaryMin: 2, salaryMax: 2 });
-  expect((await owner.call(accountRoutes.me)).role).toBe('citizen');
+  expect((await owner.call(identityRoutes.me)).role).toBe('citizen');
   await post(owner);
-  expect((await owner.call(accountRoutes.me)).role).toBe('business');
+  expect((await owner.call(identityRoutes.me)).role).toBe('business');
 });
 
 test("a post sent again after a lost reply is one post, and never someone else's", async () => {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { accountRoutes } from '@lcs/contracts/api/accounts';
+import { identityRoutes } from '@lcs/contracts/api/identity';
 import { cashOutRoutes } from '@lcs/contracts/api/cashouts';
 import { giftRoutes } from '@lcs/contracts/api/gifts';
 import { noticeRoutes } from '@lcs/contracts/api/notices';
@@ -58,7 +58,7 @@ it('lets an account with money cash out both balances with no minimum, and do no
   expect(back.user).toMatchObject({ id: owner.user.id, status: 'closing', name: '' });
   expect(await codeOf(send(back, other, 1))).toBe('account_closing');
   expect(await codeOf(back.call(pollRoutes.list))).toBe('account_closing');
-  expect(await codeOf(back.call(accountRoutes.updateMe, { body: {} }))).toBe('account_closing');
+  expect(await codeOf(back.call(identityRoutes.updateMe, { body: {} }))).toBe('account_closing');
   expect(await codeOf(send(other, owner, 1))).toBe('unknown_recipient');
   expect(await codeOf(other.call(giftRoutes.send, { body: giving }))).toBe('not_found');
 
@@ -162,8 +162,8 @@ it('frees an e-mail address that was linked while the account was closing', asyn
   const owner = await world.citizen({ balance: 1 });
   await leave(owner);
   const verify = async (address, more) => {
-    const { id } = await world.guest.call(accountRoutes.requestCode, { body: address });
-    return world.guest.call(accountRoutes.verify, { body: { id, code: CODE, ...more } });
+    const { id } = await world.guest.call(identityRoutes.requestCode, { body: address });
+    return world.guest.call(identityRoutes.verify, { body: { id, code: CODE, ...more } });
   };
   const email = 'late@example.ly';
   await verify({ phone: owner.user.phone }, { ...(await verify({ email })), pin: PIN });

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { accountRoutes } from '@lcs/contracts/api/accounts';
+import { identityRoutes } from '@lcs/contracts/api/identity';
 import { chatRoutes } from '@lcs/contracts/api/chats';
 import { noticeRoutes } from '@lcs/contracts/api/notices';
 import { oversightRoutes } from '@lcs/contracts/api/oversight';
@@ -136,7 +136,7 @@ it('hides her name, words and files the moment she deletes the account', async (
 
   expect(await seenIn()).toEqual([]);
   expect(new Set(await statusesOf(life.publicUrls))).toEqual(new Set([404]));
-  expect((await outcome(her.call(accountRoutes.me))).code).toBe('signed_out');
+  expect((await outcome(her.call(identityRoutes.me))).code).toBe('signed_out');
   expect((await dataFiles(world.context)).filter((path) => path.endsWith('.zip'))).toEqual([]);
 });
 

@@ -1,4 +1,4 @@
-import { accountRoutes } from '@lcs/contracts/api/accounts';
+import { identityRoutes } from '@lcs/contracts/api/identity';
 import { oversightRoutes } from '@lcs/contracts/api/oversight';
 import { securityRoutes } from '@lcs/contracts/api/security';
 import { verificationRoutes } from '@lcs/contracts/api/verification';
@@ -81,7 +81,7 @@ describe('verification', () => {
     expect(await outcome(actor.call(verificationRoutes.submit, { body: borrowed }))).toMatchObject({
       field: 'document',
     });
-    expect(await actor.call(accountRoutes.me)).toMatchObject({ kycStatus: 'none' });
+    expect(await actor.call(identityRoutes.me)).toMatchObject({ kycStatus: 'none' });
     const own = await askToVerify(world, world.operator, '119900000004');
     expect(await outcome(approve(own.id))).toMatchObject({ code: 'own_case' });
   });

@@ -1,4 +1,4 @@
-import { accountRoutes } from '@lcs/contracts/api/accounts';
+import { identityRoutes } from '@lcs/contracts/api/identity';
 import { giftRoutes } from '@lcs/contracts/api/gifts';
 import { privacyRoutes } from '@lcs/contracts/api/privacy';
 import { walletRoutes } from '@lcs/contracts/api/wallet';
@@ -139,7 +139,7 @@ it("finds a long history's oldest transactions in one call, once a search has ha
   expect(items).toMatchObject([{ change: -3 }]);
   expect(await search('اسامه', { cursor })).toMatchObject({ items: [{ ref }], nextCursor: null });
 
-  await b.call(accountRoutes.updateMe, { body: { name: 'مفتاح الزوي' } });
+  await b.call(identityRoutes.updateMe, { body: { name: 'مفتاح الزوي' } });
   expect(await changesOf(a, { q: 'مفتاح' })).toEqual([-3, -12_500]);
   await b.call(privacyRoutes.deleteMe, { body: { pin: PIN } });
   const copies = world.context.db.selectFrom('historyIndex').select('name');

@@ -1,4 +1,4 @@
-import { accountRoutes } from '@lcs/contracts/api/accounts';
+import { identityRoutes } from '@lcs/contracts/api/identity';
 import { activityRoutes } from '@lcs/contracts/api/activities';
 import { ambulanceRoutes } from '@lcs/contracts/api/ambulance';
 import { cashOutRoutes } from '@lcs/contracts/api/cashouts';
@@ -95,15 +95,15 @@ export class FullLife {
 
   private async account(): Promise<void> {
     const { world, her, friend, sightings } = this;
-    await her.call(accountRoutes.updateMe, {
+    await her.call(identityRoutes.updateMe, {
       body: { name: HERS.name, birthDate: HERS.birthDate, interests: ['reading'] },
     });
     const link = await her.call(contactRoutes.requestEmailCode, { body: { email: HERS.email } });
     await her.call(contactRoutes.linkEmail, { body: { ...link, code: CODE, pin } });
-    const signIn = await world.guest.call(accountRoutes.requestCode, {
+    const signIn = await world.guest.call(identityRoutes.requestCode, {
       body: { email: HERS.email, deviceId: crypto.randomUUID() },
     });
-    await world.guest.call(accountRoutes.verify, {
+    await world.guest.call(identityRoutes.verify, {
       body: { ...signIn, code: CODE, deviceName: HERS.device },
     });
     const params = await askToVerify(world, her, HERS.nationalNumber);

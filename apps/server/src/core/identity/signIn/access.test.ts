@@ -1,4 +1,4 @@
-import { accountRoutes } from '@lcs/contracts/api/accounts';
+import { identityRoutes } from '@lcs/contracts/api/identity';
 import { contactRoutes } from '@lcs/contracts/api/contact';
 import { securityRoutes } from '@lcs/contracts/api/security';
 import { sessionRoutes } from '@lcs/contracts/api/sessions';
@@ -80,8 +80,8 @@ it('links an e-mail with its own code and the PIN, and removes it again', async 
   const link = (who: Actor, { id }: { id: string }, pin?: string) =>
     outcome(who.call(contactRoutes.linkEmail, { body: { id, code: CODE, pin } }));
   const signIn = async () => {
-    const { id } = await world.guest.call(accountRoutes.requestCode, { body: { email } });
-    return world.guest.call(accountRoutes.verify, { body: { id, code: CODE } });
+    const { id } = await world.guest.call(identityRoutes.requestCode, { body: { email } });
+    return world.guest.call(identityRoutes.verify, { body: { id, code: CODE } });
   };
 
   const sent = await ask(actor);
@@ -97,7 +97,7 @@ it('links an e-mail with its own code and the PIN, and removes it again', async 
 it('sends a reset code after a stranger has used up the sign-in codes', async () => {
   const actor = await world.citizen();
   const ask = () =>
-    outcome(world.guest.call(accountRoutes.requestCode, { body: { phone: actor.user.phone } }));
+    outcome(world.guest.call(identityRoutes.requestCode, { body: { phone: actor.user.phone } }));
   for (let sent = 0; sent < 5; sent++) await ask();
   expect(await ask()).toMatchObject({ code: 'rate_limited' });
   expect(await actor.call(securityRoutes.requestResetCode)).toHaveProperty('id');
@@ -105,7 +105,7 @@ it('sends a reset code after a stranger has used up the sign-in codes', async ()
 
 it('keeps a name on one line, and refuses an invisible one or an impossible birth date', async () => {
   const actor = await world.citizen();
-  const save = (body: object) => actor.call(accountRoutes.updateMe, { body });
+  const save = (body: object) => actor.call(identityRoutes.updateMe, { body });
   expect((await save({ name: '\u202E سالم\n  علي\u200F' })).name).toBe('سالم علي');
   for (const name of ['\u200F \u200B', '\u001B\u0007'])
     expect(await outcome(save({ name }))).toMatchObject({ field: 'name' });
@@ -115,7 +115,7 @@ it('keeps a name on one line, and refuses an invisible one or an impossible birt
 
 it('fixes the name and birth date while they are in review or verified', async () => {
   const actor = await world.citizen();
-  const save = (body: object) => outcome(actor.call(accountRoutes.updateMe, { body }));
+  const save = (body: object) => outcome(actor.call(identityRoutes.updateMe, { body }));
   const [name, locked] = ['مصرف ليبيا المركزي', { cause: 'identity_locked' }];
   const params = await askToVerify(world, actor, '119900000077');
   expect(await save({ name })).toMatchObject(locked);

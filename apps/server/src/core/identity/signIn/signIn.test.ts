@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { accountRoutes } from '@lcs/contracts/api/accounts';
+import { identityRoutes } from '@lcs/contracts/api/identity';
 import { noticeRoutes } from '@lcs/contracts/api/notices';
 import { securityRoutes } from '@lcs/contracts/api/security';
 import { sessionRoutes } from '@lcs/contracts/api/sessions';
@@ -14,9 +14,9 @@ const world = sharedWorld(
   { logLevel: 'debug' },
   { logDestination: { write: (line) => logLines.push(line) } },
 );
-const request = (body) => world.guest.call(accountRoutes.requestCode, { body });
+const request = (body) => world.guest.call(identityRoutes.requestCode, { body });
 const verify = (id, extra = {}) =>
-  world.guest.call(accountRoutes.verify, { body: { id, code: '000000', ...extra } });
+  world.guest.call(identityRoutes.verify, { body: { id, code: '000000', ...extra } });
 const signIn = async (body, extra) => verify((await request(body)).id, extra);
 
 it('gives a new number an empty profile and an empty wallet', async () => {
@@ -110,8 +110,8 @@ it('alerts other sessions to a sign-in, and ends a session everywhere on sign-ou
   const socket = await world.socket(citizen);
   await signIn({ phone: citizen.user.phone });
   await expect.poll(() => socket.received('notice')).toMatchObject([{ kind: 'new_sign_in' }]);
-  await citizen.call(accountRoutes.signOut);
-  expect(await outcome(citizen.call(accountRoutes.me))).toMatchObject({ code: 'signed_out' });
+  await citizen.call(identityRoutes.signOut);
+  expect(await outcome(citizen.call(identityRoutes.me))).toMatchObject({ code: 'signed_out' });
   expect(await socket.closed).toBe(SOCKET_SIGNED_OUT);
   await expect(world.socket(citizen)).rejects.toThrow('401');
 });

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { accountRoutes } from '@lcs/contracts/api/accounts';
+import { identityRoutes } from '@lcs/contracts/api/identity';
 import { links } from '@lcs/contracts/links';
 import { Refusal } from '@lcs/contracts/refusal';
 import type { BodyOf } from '@lcs/contracts/route';
@@ -18,7 +18,7 @@ const PURPOSE = 'sign-in';
 // Loose, because a mobile network puts many people behind one address.
 const PER_ADDRESS = { limit: { max: 1200, perSec: 60 } };
 
-type Verification = BodyOf<typeof accountRoutes.verify>;
+type Verification = BodyOf<typeof identityRoutes.verify>;
 type Verified = { token: string; user: ReturnType<typeof toUserRecord> } | { linkId: string };
 
 function isEmail(destination: string): boolean {
@@ -109,7 +109,7 @@ export function addSignIn(context: Context): void {
   const { http, db, config, sessions } = context;
 
   http.handle(
-    accountRoutes.requestCode,
+    identityRoutes.requestCode,
     async ({ body }) => {
       const destination = body.phone ?? body.email ?? '';
       const deviceHash = body.deviceId && keyedHash(config, 'device', body.deviceId);
@@ -129,7 +129,7 @@ export function addSignIn(context: Context): void {
   );
 
   http.handle(
-    accountRoutes.verify,
+    identityRoutes.verify,
     ({ body }) =>
       verify(context, body).catch(async (error: unknown) => {
         if (!(error instanceof PinNeeded)) throw error;
@@ -139,7 +139,7 @@ export function addSignIn(context: Context): void {
     PER_ADDRESS,
   );
 
-  http.handle(accountRoutes.signOut, async ({ viewer }) => {
+  http.handle(identityRoutes.signOut, async ({ viewer }) => {
     await db.deleteFrom('sessions').where('id', '=', viewer.sessionId).execute();
     await sessions.refresh(viewer.id);
     return {};
