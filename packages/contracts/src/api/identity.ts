@@ -58,7 +58,7 @@ export const profile = z.object({
   interests: z.array(text(30)).max(20),
 });
 
-export const accountRoutes = {
+export const identityRoutes = {
   requestCode: route({
     method: 'POST',
     path: '/auth/request-code',

@@ -1,6 +1,6 @@
 import type { Messages } from './phrase';
 
-export const accountsMessages = {
+export const identityMessages = {
   refusals: {
     frozen: {
       status: 423,

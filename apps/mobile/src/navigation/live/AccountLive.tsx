@@ -4,7 +4,7 @@ import { noticeText } from '@lcs/client/translations';
 import { identityRoutes } from '@lcs/contracts/api/identity';
 import type { Notice } from '@lcs/contracts/api/notices';
 import { receivedLink } from '@lcs/contracts/links';
-import { identityMessages } from '@lcs/contracts/messages/accounts';
+import { identityMessages } from '@lcs/contracts/messages/identity';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { toast } from 'sonner-native';
 import { usePreferences } from '../../context/preferences';
