@@ -133,7 +133,7 @@ describe('the daily limit', () => {
   it('starts again each day, but not when a clock steps back', async () => {
     const [a, b] = await pair(100);
     const after = (days, amount) => {
-      bare.now = new Date(bare.now.getTime() + days * DAY_MS);
+      bare.advance(days * DAY_MS);
       return endOf(post(limited(a, b, amount)));
     };
     expect([await after(0, 10), await after(1, 6), await after(-1, 4)]).toEqual(['ok', 'ok', 'ok']);

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import { afterAll, afterEach, beforeAll, expect, inject } from 'vitest';
 import { account, openAccounts } from '../ledger/accounts';
 import { checkLedger } from '../ledger/check';
 import { Ledger } from '../ledger/ledger';
 import { move, type Posting } from '../ledger/posting';
-import { standInConfig } from '../platform/config';
+import { standInConfig, type Config } from '../platform/config';
 import type { Engine } from '../platform/database/engine';
 import { migrate, openDatabase } from '../platform/database/open';
 import type { Db } from '../platform/database/tables';
@@ -14,27 +15,43 @@ import { createDatabase } from './cluster';
 
 /** A ledger on its own PostgreSQL database. With no server around it, it loads in a moment. */
 export class BareLedger {
+  config!: Config;
   db!: Db;
   engine!: Engine;
   ledger!: Ledger;
   now = new Date('2027-03-01T10:00:00Z');
+  readonly clock = { now: (): Date => this.now };
   readonly bus = new Bus();
 
   async open(): Promise<void> {
     const databaseUrl = await createDatabase(inject('clusterFolder'), randomUUID());
-    const config = standInConfig({}, { databaseUrl, logLevel: 'error' });
-    Object.assign(this, await openDatabase(config, createLog(config)));
+    this.config = standInConfig({}, { databaseUrl, logLevel: 'error' });
+    Object.assign(this, await openDatabase(this.config, createLog(this.config)));
     await migrate(this.db);
     this.ledger = this.anotherProcess();
   }
 
   anotherProcess(): Ledger {
-    return new Ledger(this.db, this.bus, { now: () => this.now });
+    return new Ledger(this.db, this.bus, this.clock);
+  }
+
+  advance(ms: number): void {
+    this.now = new Date(this.now.getTime() + ms);
+  }
+
+  /** Resolves once `work` waits for a lock in the database, or has ended without needing one. */
+  async untilBlockedOrDone(work: Promise<unknown>): Promise<void> {
+    let isDone = false;
+    void Promise.allSettled([work]).then(() => (isDone = true));
+    const blocked = sql`select from pg_stat_activity
+      where datname = current_database() and wait_event_type = 'Lock'`;
+    await expect
+      .poll(async () => isDone || (await blocked.execute(this.db)).rows.length > 0)
+      .toBe(true);
   }
 
   /** Opens a user's two accounts, and returns the user's id. */
-  async holder(amount = 0): Promise<string> {
-    const id = randomUUID();
+  async holder(amount = 0, id: string = randomUUID()): Promise<string> {
     await openAccounts(this.db, [account.balance(id), account.gifts(id)]);
     const legs = move(amount, account.bank, account.balance(id));
     if (amount > 0) await this.ledger.post({ type: 'topup', toId: id, amount, legs });
