@@ -92,7 +92,7 @@ test('runs for real on PostgreSQL, and sends a code by SMPP and by mail', async 
       HOST: '127.0.0.1',
     };
     expect(await lcs('migrate', env)).toContain('up to date');
-    expect(await lcs('operator add 0913000003', env)).toContain('otpauth://');
+    expect(await lcs('operator add 0913000003 --desks all', env)).toContain('otpauth://');
     expect(JSON.parse(await lcs('ledger check', env))).toMatchObject({ balanced: true });
     await expect(lcs('serve', { ...env, PATH: cwd })).rejects.toThrow('ffmpeg is not on the PATH');
 

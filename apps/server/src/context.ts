@@ -1,7 +1,7 @@
 import type { TargetType } from '@lcs/contracts/api/content';
 import type { TransactionType } from '@lcs/contracts/api/wallet';
 import type { Logger } from 'pino';
-import type { PersonalData, Sessions } from './core/identity/public';
+import type { ApprovalKind, PersonalData, Sessions } from './core/identity/public';
 import type { Reportable } from './core/moderation/public';
 import type { GiftContext, ReceiptDescriber } from './core/payments/public';
 import type { Ledger } from './ledger/ledger';
@@ -27,6 +27,7 @@ export interface Context {
   sessions: Sessions;
   ledger: Ledger;
   codeSender: CodeSender;
+  approvalKinds: ApprovalKind[];
   reportables: Map<TargetType, Reportable>;
   /** By the kind of place, such as `video`. */
   giftContexts: Map<string, GiftContext>;

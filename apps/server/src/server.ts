@@ -40,7 +40,7 @@ export async function createServer(config: Config, parts: ServerParts = {}): Pro
   if (runsTasks) await mkdir(config.dataDir, { recursive: true });
   const { db, engine } = await openDatabase(config, log);
   try {
-    await migrate(db);
+    await migrate(db, config);
     await claimDatabase(db, config);
   } catch (error) {
     await engine.close();
@@ -64,6 +64,7 @@ export async function createServer(config: Config, parts: ServerParts = {}): Pro
     http: new Router(app, sessions.authenticate),
     tasks: new Tasks(engine.jobStore, bus, log),
     ledger: new Ledger(db, bus, clock),
+    approvalKinds: [],
     reportables: new Map(),
     giftContexts: new Map(),
     receiptDescribers: new Map(),

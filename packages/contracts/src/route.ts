@@ -1,14 +1,17 @@
 import { z } from 'zod';
+import type { Desks } from './rules/desks';
 
 export type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
 /** One REST call: the server validates with it, clients type with it, and /docs describes it. */
 export interface Route {
   method: Method;
-  /** `/staff/…` is for operators only; any other path needs a session unless `isPublic`. */
+  /** It needs a session unless `isPublic`. */
   path: string;
   summary: string;
   isPublic?: true;
+  /** The staff desks that may call it. Every path under `/staff/` must name some. */
+  desks?: Desks;
   /** Moves the caller's money, so it needs an `Idempotency-Key` header. */
   isPayment?: true;
   /** Stays open to an account that is closing but still holds money. */
@@ -24,7 +27,9 @@ export interface Route {
   fileTypes?: readonly string[];
 }
 
-export function route<const R extends Route>(definition: R): R {
+type DesksFor<Path> = Path extends `/staff/${string}` ? { desks: Desks } : unknown;
+
+export function route<const R extends Route>(definition: R & DesksFor<R['path']>): R {
   return definition;
 }
 

@@ -1,9 +1,17 @@
 import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { DESKS } from '@lcs/contracts/rules/desks';
 import { Command, Option } from 'commander';
 import { runDemo } from './demo';
-import { addOperator, migrate, removeOperator, reportLedger, serve } from './production';
+import {
+  addOperator,
+  migrate,
+  printOperators,
+  removeOperator,
+  reportLedger,
+  serve,
+} from './production';
 
 // The packaged command carries the built app and console beside it.
 const carriedWeb = [fileURLToPath(new URL('web', import.meta.url))].find(existsSync);
@@ -33,8 +41,10 @@ program.command('migrate').description('bring the production database up to date
 const operator = program.command('operator').description('grant or end staff powers');
 operator
   .command('add <phone>')
-  .description('make an operator, and print a new authenticator key')
+  .description('make an operator, change their desks or, with no desks, replace their key')
+  .option('--desks <desks...>', `some of ${DESKS.join(', ')}, or all`)
   .action(addOperator);
+operator.command('list').description('list the operators and their desks').action(printOperators);
 operator
   .command('remove <phone>')
   .description("end an operator's powers at once")

@@ -7,8 +7,8 @@ import { createServer as createTcpServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import { identityRoutes } from '@lcs/contracts/api/identity';
 import { authenticatorRoutes } from '@lcs/contracts/api/authenticator';
+import { identityRoutes } from '@lcs/contracts/api/identity';
 import { Secret, TOTP } from 'otpauth';
 import { afterAll, beforeAll, expect, inject, it, onTestFinished } from 'vitest';
 import { servingConfig, standInConfig } from '../platform/config';
@@ -112,9 +112,13 @@ it('says so when the carrier refuses the link', async () => {
 });
 
 it('gives an operator powers only with an authenticator code, which works once', async () => {
-  const { stdout } = await run(process.execPath, [LCS, 'operator', 'add', '091 300 0003'], {
-    env,
-  });
+  const { stdout } = await run(
+    process.execPath,
+    [LCS, 'operator', 'add', '091 300 0003', '--desks', 'all'],
+    {
+      env,
+    },
+  );
   const code = new TOTP({ secret: Secret.fromBase32(stdout.match(/secret=(\w+)/)[1]) }).generate();
   const open = async () =>
     new LocalClient(server.context.http.app, (await signIn('0913000003')).token);

@@ -1,6 +1,7 @@
+import { DESKS, type Desk } from '@lcs/contracts/rules/desks';
 import { formatPhone, parsePhone } from '@lcs/contracts/rules/phone';
 import type { Context } from '../context';
-import { dismissOperator, enrol, makeOperator } from '../core/identity/public';
+import { dismissOperator, enrol, listOperators, makeOperator } from '../core/identity/public';
 import { checkLedger } from '../ledger/check';
 import { productionConfig, servingConfig } from '../platform/config';
 import { createLog } from '../platform/log';
@@ -42,10 +43,36 @@ export function migrate(): Promise<void> {
   return withDatabase(() => console.log('The database is up to date.'));
 }
 
-export function addOperator(typed: string): Promise<void> {
+function desksOf(typed: string[]): Desk[] {
+  const names = typed.flatMap((each) => each.toLowerCase().split(',')).filter(Boolean);
+  const unknown = names.find((name) => ![...DESKS, 'all'].includes(name));
+  if (unknown || names.length === 0)
+    throw new Error(
+      `${unknown ?? 'That'} is not a desk. Name some of ${DESKS.join(', ')}, or all.`,
+    );
+  return DESKS.filter((desk) => names.includes(desk) || names.includes('all'));
+}
+
+export function printOperators(): Promise<void> {
+  return withDatabase(async ({ db }) => {
+    for (const { phone, name, desks } of await listOperators(db))
+      console.log([formatPhone(phone ?? ''), desks.join(','), name].join('  ').trim());
+  });
+}
+
+/** With desks, an existing operator keeps their key. With none, they keep their desks. */
+export function addOperator(typed: string, options: { desks?: string[] }): Promise<void> {
   const phone = phoneOf(typed);
+  const named = options.desks && desksOf(options.desks);
   return withDatabase(async (context) => {
-    const totp = await enrol(context, await makeOperator(context, phone), phone);
+    const existing = (await listOperators(context.db)).find((each) => each.phone === phone);
+    const desks = named ?? existing?.desks;
+    if (!desks)
+      throw new Error(`A new operator needs --desks: some of ${DESKS.join(', ')}, or all.`);
+    const userId = await makeOperator(context, phone, desks);
+    if (existing && named)
+      return console.log(`${formatPhone(phone)} now has: ${desks.join(', ')}.`);
+    const totp = await enrol(context, userId, phone);
     console.log(
       `${formatPhone(phone)} is an operator. Enter this key in their authenticator now; it is not shown again.`,
     );

@@ -1,3 +1,5 @@
+import type { Config } from '../platform/config';
+import type { Db } from '../platform/database/tables';
 import accounts from './001_accounts';
 import ledger from './002_ledger';
 import security from './003_security';
@@ -29,9 +31,24 @@ import historyIndex from './028_history_index';
 import exactNames from './029_exact_names';
 import feedCaptions from './030_feed_captions';
 import balancedEntries from './031_balanced_entries';
+import staff from './032_staff';
+import identity from './033_identity';
+import holds from './034_holds';
+import bank from './035_bank';
+import agents from './036_agents';
+import oversight from './037_oversight';
+import ranking from './038_ranking';
+import files from './039_files';
+import floods from './040_floods';
+import sections from './041_sections';
+import service from './042_service';
+import travel from './043_travel';
+
+/** Statements, or code for stored values that only the server can work out anew. */
+export type Migration = string | ((trx: Db, config: Config) => Promise<void>);
 
 /** Run in the order of their names. Once released, a migration never changes: add another. */
-export const MIGRATIONS: Record<string, string> = {
+export const MIGRATIONS: Record<string, Migration> = {
   '001_accounts': accounts,
   '002_ledger': ledger,
   '003_security': security,
@@ -63,4 +80,16 @@ export const MIGRATIONS: Record<string, string> = {
   '029_exact_names': exactNames,
   '030_feed_captions': feedCaptions,
   '031_balanced_entries': balancedEntries,
+  '032_staff': staff,
+  '033_identity': identity,
+  '034_holds': holds,
+  '035_bank': bank,
+  '036_agents': agents,
+  '037_oversight': oversight,
+  '038_ranking': ranking,
+  '039_files': files,
+  '040_floods': floods,
+  '041_sections': sections,
+  '042_service': service,
+  '043_travel': travel,
 };

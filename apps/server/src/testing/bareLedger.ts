@@ -27,7 +27,7 @@ export class BareLedger {
     const databaseUrl = await createDatabase(inject('clusterFolder'), randomUUID());
     this.config = standInConfig({}, { databaseUrl, logLevel: 'error' });
     Object.assign(this, await openDatabase(this.config, createLog(this.config)));
-    await migrate(this.db);
+    await migrate(this.db, config);
     this.ledger = this.anotherProcess();
   }
 

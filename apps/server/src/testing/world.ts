@@ -4,9 +4,11 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { isRefusal, type RefusalDetails } from '@lcs/contracts/refusal';
 import type { CityId } from '@lcs/contracts/rules/cities';
+import type { Desk } from '@lcs/contracts/rules/desks';
 import { afterAll, beforeAll, inject } from 'vitest';
 import type { Context } from '../context';
-import { actAsCitizen, actAsOperator, type Actor } from '../demo/cast';
+import { makeOperator } from '../core/identity/staff/operators';
+import { actAs, actAsCitizen, actAsOperator, type Actor } from '../demo/cast';
 import { prepareStandIn } from '../demo/index';
 import { account } from '../ledger/accounts';
 import { move } from '../ledger/posting';
@@ -102,6 +104,13 @@ export class World {
     if (verified)
       await db.updateTable('users').set({ kycStatus: 'verified' }).where('id', '=', toId).execute();
     return actor;
+  }
+
+  /** A new operator with only these desks. */
+  async operatorOf(...desks: Desk[]): Promise<Actor> {
+    const phone = this.newPhone();
+    await makeOperator(this.context, phone, desks);
+    return actAs(this.context, { phone, name: 'هالة سعيد', city: 'tripoli', interests: [] });
   }
 
   /** Moves the clock on, and runs whatever has fallen due. */

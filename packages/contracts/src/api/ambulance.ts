@@ -84,6 +84,7 @@ export const ambulanceRoutes = {
   board: route({
     method: 'GET',
     path: '/staff/ambulance',
+    desks: ['dispatch'],
     summary: 'Open requests, oldest first',
     query: pageQuery,
     reply: pageOf(dispatchCase),
@@ -91,6 +92,7 @@ export const ambulanceRoutes = {
   advance: route({
     method: 'POST',
     path: '/staff/ambulance/:id/status',
+    desks: ['dispatch'],
     summary: 'Move a request on',
     body: z.object({ status: z.enum(['dispatched', 'arrived', 'closed']) }),
     reply: ambulanceRequest,

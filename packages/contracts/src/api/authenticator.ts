@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { code, empty, moment } from '../fields';
+import { code, moment } from '../fields';
 import { route } from '../route';
+import { DESKS } from '../rules/desks';
 
 export const STAFF_SHIFT_HOURS = 12;
 
@@ -8,8 +9,9 @@ export const authenticatorRoutes = {
   powers: route({
     method: 'GET',
     path: '/staff/powers',
-    summary: "Answers if this session has an operator's powers now",
-    reply: empty,
+    desks: DESKS,
+    summary: 'The desks whose powers this session has now',
+    reply: z.object({ desks: z.array(z.enum(DESKS)) }),
   }),
   confirm: route({
     method: 'POST',

@@ -122,6 +122,7 @@ export const cashOutRoutes = {
   queue: route({
     method: 'GET',
     path: '/staff/cashouts',
+    desks: ['finance'],
     summary: 'Cash-outs by status, or by a reference, phone or wallet number in `q`',
     query: searchQuery.extend({ status: z.enum(CASHOUT_STATUSES).optional() }),
     reply: pageOf(staffCashOut),
@@ -129,12 +130,14 @@ export const cashOutRoutes = {
   approve: route({
     method: 'POST',
     path: '/staff/cashouts/:id/approve',
+    desks: ['finance'],
     summary: 'Approve a cash-out. For a pickup, its owner now sees the code',
     reply: staffCashOut,
   }),
   reject: route({
     method: 'POST',
     path: '/staff/cashouts/:id/reject',
+    desks: ['finance'],
     summary: 'Reject a cash-out that has not been paid, and refund it',
     body: staffReason,
     reply: staffCashOut,
@@ -142,6 +145,7 @@ export const cashOutRoutes = {
   deposit: route({
     method: 'POST',
     path: '/staff/cashouts/:id/deposit',
+    desks: ['finance'],
     summary: "Record an approved bank deposit as paid, with the bank's reference",
     body: z.object({ bankRef }),
     reply: staffCashOut,
@@ -149,6 +153,7 @@ export const cashOutRoutes = {
   handOver: route({
     method: 'POST',
     path: '/staff/cashouts/:id/hand-over',
+    desks: ['finance'],
     summary: 'Pay an approved cash pickup, with the code that its owner shows',
     body: z.object({ pickupCode }),
     reply: staffCashOut,
@@ -156,6 +161,7 @@ export const cashOutRoutes = {
   bounce: route({
     method: 'POST',
     path: '/staff/cashouts/:id/bounce',
+    desks: ['finance'],
     summary: 'Refund a deposit that the bank sent back',
     body: staffReason,
     reply: staffCashOut,

@@ -115,6 +115,7 @@ export const giftRoutes = {
   all: route({
     method: 'GET',
     path: '/staff/gifts',
+    desks: ['finance'],
     summary: 'The whole catalogue, with the gifts no longer on offer',
     query: pageQuery,
     reply: pageOf(gift),
@@ -122,6 +123,7 @@ export const giftRoutes = {
   add: route({
     method: 'POST',
     path: '/staff/gifts',
+    desks: ['finance'],
     summary: 'Add a gift to the catalogue',
     body: giftDraft,
     reply: gift,
@@ -129,6 +131,7 @@ export const giftRoutes = {
   change: route({
     method: 'PUT',
     path: '/staff/gifts/:id',
+    desks: ['finance'],
     summary: 'Change a gift, or take it off offer. Gifts already sent keep their price and rate',
     body: giftDraft,
     reply: gift,

@@ -36,6 +36,7 @@ export const lineRoutes = {
   add: route({
     method: 'POST',
     path: '/staff/lines',
+    desks: ['dispatch'],
     summary: 'Add a line',
     body: lineDraft,
     reply: publicLine,
@@ -43,6 +44,7 @@ export const lineRoutes = {
   change: route({
     method: 'PUT',
     path: '/staff/lines/:id',
+    desks: ['dispatch'],
     summary: 'Change a line',
     body: lineDraft,
     reply: publicLine,
@@ -50,6 +52,7 @@ export const lineRoutes = {
   remove: route({
     method: 'DELETE',
     path: '/staff/lines/:id',
+    desks: ['dispatch'],
     summary: 'Remove a line',
     reply: empty,
   }),

@@ -94,6 +94,7 @@ export const mistakeRoutes = {
   queue: route({
     method: 'GET',
     path: '/staff/mistaken-transfers',
+    desks: ['finance'],
     summary: 'Undecided reports, oldest first, or decided ones, newest first',
     query: pageQuery.extend({ view: z.enum(['undecided', 'decided']).default('undecided') }),
     reply: pageOf(mistakeCase),
@@ -101,6 +102,7 @@ export const mistakeRoutes = {
   reverse: route({
     method: 'POST',
     path: '/staff/mistaken-transfers/:id/reverse',
+    desks: ['finance'],
     summary: 'Reverse the transfer. A contested one takes this call from two operators',
     body: empty,
     reply: mistake,
@@ -108,6 +110,7 @@ export const mistakeRoutes = {
   dismiss: route({
     method: 'POST',
     path: '/staff/mistaken-transfers/:id/dismiss',
+    desks: ['finance'],
     summary: 'Close the report and leave the money where it is',
     body: reason,
     reply: mistake,

@@ -75,6 +75,7 @@ export const moderationRoutes = {
   decide: route({
     method: 'POST',
     path: '/staff/moderation/:targetType/:targetId',
+    desks: ['moderation'],
     summary: 'Restore or remove an item, reported or not. The opposite decision reverses the last',
     params: target,
     body: ruling.extend({
@@ -89,6 +90,7 @@ export const moderationRoutes = {
   queue: route({
     method: 'GET',
     path: '/staff/moderation/cases',
+    desks: ['moderation'],
     summary: 'Open cases, gravest first, then the hidden, then the oldest',
     query: pageQuery.extend({
       cursor: z
@@ -102,18 +104,21 @@ export const moderationRoutes = {
   case: route({
     method: 'GET',
     path: '/staff/moderation/cases/:id',
+    desks: ['moderation'],
     summary: "A case with its media, its reports, and its author's and reporters' history",
     reply: caseFile,
   }),
   claim: route({
     method: 'POST',
     path: '/staff/moderation/cases/:id/claim',
+    desks: ['moderation'],
     summary: 'Show other operators that I am reading this case, unless one of them already is',
     reply: empty,
   }),
   appeals: route({
     method: 'GET',
     path: '/staff/moderation/appeals',
+    desks: ['moderation'],
     summary: 'Removals under appeal, oldest first',
     query: pageQuery,
     reply: pageOf(loggedDecision),
@@ -121,6 +126,7 @@ export const moderationRoutes = {
   answerAppeal: route({
     method: 'POST',
     path: '/staff/moderation/appeals/:id/answer',
+    desks: ['moderation'],
     summary: '`restore` grants an appeal. `remove` turns it down, and needs a different operator',
     body: ruling,
     reply: empty,
@@ -128,6 +134,7 @@ export const moderationRoutes = {
   log: route({
     method: 'GET',
     path: '/staff/moderation/decisions',
+    desks: ['moderation'],
     summary: "Every decision about other people's content, newest first",
     query: pageQuery,
     reply: pageOf(loggedDecision),
@@ -135,6 +142,7 @@ export const moderationRoutes = {
   words: route({
     method: 'GET',
     path: '/staff/moderation/words',
+    desks: ['moderation'],
     summary: 'The words and phrases that send new text to the queue',
     query: searchQuery,
     reply: pageOf(listedWord),
@@ -142,6 +150,7 @@ export const moderationRoutes = {
   addWord: route({
     method: 'POST',
     path: '/staff/moderation/words',
+    desks: ['moderation'],
     summary: 'Add a word or a phrase to the list',
     body: z.object({ word: text(60, 2) }),
     reply: listedWord,
@@ -149,6 +158,7 @@ export const moderationRoutes = {
   removeWord: route({
     method: 'DELETE',
     path: '/staff/moderation/words/:id',
+    desks: ['moderation'],
     summary: 'Take a word off the list',
     reply: empty,
   }),

@@ -45,6 +45,7 @@ export const oversightRoutes = {
   users: route({
     method: 'GET',
     path: '/staff/users',
+    desks: ['support', 'finance'],
     summary:
       'Find users by phone, wallet number, national number, e-mail, id or name. Exact names come first',
     query: searchQuery,
@@ -53,12 +54,14 @@ export const oversightRoutes = {
   user: route({
     method: 'GET',
     path: '/staff/users/:id',
+    desks: ['support', 'finance'],
     summary: "A user's account and wallet",
     reply: userFile,
   }),
   history: route({
     method: 'GET',
     path: '/staff/users/:id/transactions',
+    desks: ['support', 'finance'],
     summary: "A user's transactions, newest first",
     query: pageQuery,
     reply: pageOf(transaction),
@@ -66,6 +69,7 @@ export const oversightRoutes = {
   freeze: route({
     method: 'POST',
     path: '/staff/users/:id/freeze',
+    desks: ['support'],
     summary: 'Freeze a wallet until staff lift it. The user reads the reason',
     body: staffReason,
     reply: empty,
@@ -73,6 +77,7 @@ export const oversightRoutes = {
   unfreeze: route({
     method: 'POST',
     path: '/staff/users/:id/unfreeze',
+    desks: ['support'],
     summary: 'Lift a staff freeze',
     body: staffReason,
     reply: empty,
@@ -80,6 +85,7 @@ export const oversightRoutes = {
   moveNumber: route({
     method: 'POST',
     path: '/staff/users/:id/phone',
+    desks: ['support'],
     summary: 'Move a verified user who lost their number to a new one, and end their sessions',
     body: staffReason.extend({ phone, nationalNumber }),
     reply: empty,
@@ -87,6 +93,7 @@ export const oversightRoutes = {
   auditLog: route({
     method: 'GET',
     path: '/staff/audit',
+    desks: ['audit'],
     summary: 'What staff have done, newest first',
     query: pageQuery.extend({
       action: text(80).optional(),
@@ -98,6 +105,7 @@ export const oversightRoutes = {
   holdings: route({
     method: 'GET',
     path: '/staff/finance/holdings',
+    desks: ['finance', 'audit'],
     summary: 'Whose the money in the bank is. The other four add up to `deposits`',
     reply: z.object({
       deposits: money,
@@ -110,6 +118,7 @@ export const oversightRoutes = {
   volume: route({
     method: 'GET',
     path: '/staff/finance/volume',
+    desks: ['finance', 'audit'],
     summary: 'Money moved each day, by type of transaction',
     query: z.object({
       days: z.coerce.number().int().min(1).max(MAX_VOLUME_DAYS).default(USUAL_VOLUME_DAYS),
@@ -119,6 +128,7 @@ export const oversightRoutes = {
   checkLedger: route({
     method: 'GET',
     path: '/staff/ledger/check',
+    desks: ['finance', 'audit'],
     summary: 'Recompute every balance from the entries',
     reply: z.object({
       balanced: z.boolean(),

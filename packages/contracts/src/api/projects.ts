@@ -123,6 +123,7 @@ export const staffProjectRoutes = {
   list: route({
     method: 'GET',
     path: '/staff/projects',
+    desks: ['finance'],
     summary: 'One queue of projects',
     query: pageQuery.extend({ queue: projectQueue.default('draft') }),
     reply: pageOf(staffProject),
@@ -130,12 +131,14 @@ export const staffProjectRoutes = {
   approve: route({
     method: 'POST',
     path: '/staff/projects/:id/approve',
+    desks: ['finance'],
     summary: 'Approve a proposal, which opens its funding',
     reply: project,
   }),
   reject: route({
     method: 'POST',
     path: '/staff/projects/:id/reject',
+    desks: ['finance'],
     summary: 'Refuse a proposal',
     body: withReason,
     reply: project,
@@ -143,12 +146,14 @@ export const staffProjectRoutes = {
   release: route({
     method: 'POST',
     path: '/staff/projects/:id/release',
+    desks: ['finance'],
     summary: "Release a funded project's escrow to its verified owner",
     reply: project,
   }),
   cancel: route({
     method: 'POST',
     path: '/staff/projects/:id/cancel',
+    desks: ['finance'],
     summary: 'Cancel a project before its release, and refund everyone',
     body: withReason,
     reply: project,

@@ -89,6 +89,7 @@ export const topUpRoutes = {
   queue: route({
     method: 'GET',
     path: '/staff/topups',
+    desks: ['finance'],
     summary: 'Top-ups by status, or by a reference, phone or wallet number in `q`',
     query: searchQuery.extend({ status: z.enum(TOPUP_STATUSES).optional() }),
     reply: pageOf(staffTopUp),
@@ -96,6 +97,7 @@ export const topUpRoutes = {
   credit: route({
     method: 'POST',
     path: '/staff/topups/:id/credit',
+    desks: ['finance'],
     summary: 'Credit what really arrived. Past the daily thresholds it waits for a second operator',
     body: z.object({ amount, bankRef }),
     reply: staffTopUp,
@@ -103,6 +105,7 @@ export const topUpRoutes = {
   approve: route({
     method: 'POST',
     path: '/staff/topups/:id/approve',
+    desks: ['finance'],
     summary: 'Give the second approval. Send the figures that were checked, to approve only those',
     body: z.object({ amount, bankRef }).partial(),
     reply: staffTopUp,
@@ -110,6 +113,7 @@ export const topUpRoutes = {
   sendBack: route({
     method: 'POST',
     path: '/staff/topups/:id/send-back',
+    desks: ['finance'],
     summary: 'Refuse the second approval, which makes the top-up pending again',
     body: staffReason,
     reply: staffTopUp,
@@ -128,6 +132,7 @@ export const partnerRoutes = {
   add: route({
     method: 'POST',
     path: '/staff/partners',
+    desks: ['finance'],
     summary: 'Add a partner',
     body: partnerDraft,
     reply: partner,
@@ -135,6 +140,7 @@ export const partnerRoutes = {
   change: route({
     method: 'PUT',
     path: '/staff/partners/:id',
+    desks: ['finance'],
     summary: 'Change a partner',
     body: partnerDraft,
     reply: partner,
@@ -142,6 +148,7 @@ export const partnerRoutes = {
   remove: route({
     method: 'DELETE',
     path: '/staff/partners/:id',
+    desks: ['finance'],
     summary: 'Remove a partner',
     reply: empty,
   }),

@@ -47,6 +47,7 @@ export const verificationRoutes = {
   queue: route({
     method: 'GET',
     path: '/staff/verifications',
+    desks: ['support'],
     summary: 'Requests for verification: waiting ones oldest first, decided ones newest first',
     query: pageQuery.extend({ status: status.default('pending') }),
     reply: pageOf(verificationCase),
@@ -54,12 +55,14 @@ export const verificationRoutes = {
   approve: route({
     method: 'POST',
     path: '/staff/verifications/:id/approve',
+    desks: ['support'],
     summary: 'Verify the user, which raises their daily limit',
     reply: empty,
   }),
   reject: route({
     method: 'POST',
     path: '/staff/verifications/:id/reject',
+    desks: ['support'],
     summary: 'Refuse, with a reason that the user reads, and erase the photos',
     body: staffReason,
     reply: empty,

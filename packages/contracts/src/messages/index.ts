@@ -7,6 +7,7 @@ import { mobilityMessages } from './mobility';
 import { moderationMessages } from './moderation';
 import { operationsMessages } from './operations';
 import { privacyMessages } from './privacy';
+import { staffMessages } from './staff';
 import { uploadsMessages } from './uploads';
 import { videosMessages } from './videos';
 import { walletMessages } from './wallet';
@@ -21,6 +22,7 @@ export const REFUSALS = {
   ...moderationMessages.refusals,
   ...operationsMessages.refusals,
   ...privacyMessages.refusals,
+  ...staffMessages.refusals,
   ...uploadsMessages.refusals,
   ...videosMessages.refusals,
   ...walletMessages.refusals,
@@ -36,6 +38,7 @@ export const CAUSES = {
   ...moderationMessages.causes,
   ...operationsMessages.causes,
   ...privacyMessages.causes,
+  ...staffMessages.causes,
   ...uploadsMessages.causes,
   ...videosMessages.causes,
   ...walletMessages.causes,
@@ -51,6 +54,7 @@ export const NOTICES = {
   ...moderationMessages.notices,
   ...operationsMessages.notices,
   ...privacyMessages.notices,
+  ...staffMessages.notices,
   ...uploadsMessages.notices,
   ...videosMessages.notices,
   ...walletMessages.notices,

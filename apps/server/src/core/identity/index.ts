@@ -7,6 +7,7 @@ import { addProfile } from './profile';
 import { forgetOldCodes } from './signIn/codes';
 import { addSessions } from './signIn/sessionRoutes';
 import { addSignIn } from './signIn/signIn';
+import { addApprovalQueue } from './staff/approvalQueue';
 import { addAuthenticator } from './staff/authenticator';
 import { addUserActions } from './staff/userActions';
 
@@ -21,6 +22,7 @@ export function identity(context: Context): void {
   addBlocks(context);
   addAuthenticator(context);
   addUserActions(context);
+  addApprovalQueue(context);
   context.personalData.push(userData, sessionData);
   context.tasks.sweep('old codes', SWEEP_EVERY_SEC, () => forgetOldCodes(context));
 }

@@ -27,3 +27,11 @@ export {
   type UserRow,
 } from './users';
 export { closeVerification, dropVerifications, openVerification } from './verification/lifecycle';
+export {
+  approve,
+  cancelApproval,
+  findPendingApproval,
+  propose,
+  type ApprovalKind,
+} from './staff/approvals';
+export { listOperators } from './staff/operators';

@@ -1,4 +1,5 @@
 import type { User } from '@lcs/contracts/api/identity';
+import type { Desk } from '@lcs/contracts/rules/desks';
 import type { Generated } from 'kysely';
 
 declare module '../../platform/database/tables' {
@@ -15,6 +16,8 @@ declare module '../../platform/database/tables' {
       birthDate: string | null;
       interests: Generated<string[]>;
       role: Generated<User['role']>;
+      /** They count only while the role is `operator`. */
+      desks: Generated<Desk[]>;
       kycStatus: Generated<User['kycStatus']>;
       status: Generated<User['status']>;
       walletNumber: string;

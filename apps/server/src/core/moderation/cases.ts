@@ -1,4 +1,4 @@
-import { MODERATION_PATH } from '@lcs/contracts/api/moderation';
+import { MODERATION_PATH, moderationRoutes } from '@lcs/contracts/api/moderation';
 import type { Target } from '@lcs/contracts/api/reports';
 import { links } from '@lcs/contracts/links';
 import { GRAVITY, type Ground } from '@lcs/contracts/rules/moderation';
@@ -59,7 +59,7 @@ export async function caseFor(
 }
 
 export function refreshConsole({ bus }: Context, db: Db): Promise<void> {
-  return bus.send(db, [staffRefresh(MODERATION_PATH)]);
+  return bus.send(db, [staffRefresh({ ...moderationRoutes.queue, path: MODERATION_PATH })]);
 }
 
 /** An operator may already be reading the case of an item whose files were still being made. */

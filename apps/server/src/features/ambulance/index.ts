@@ -50,7 +50,7 @@ async function save({ bus }: Context, trx: Db, row: Row, change: Change): Promis
     .execute();
   await bus.send(trx, [
     toUser(row.userId, ambulanceUpdated, next),
-    staffRefresh(ambulanceRoutes.board.path),
+    staffRefresh(ambulanceRoutes.board),
   ]);
   return next;
 }

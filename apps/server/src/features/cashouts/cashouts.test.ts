@@ -272,7 +272,11 @@ it('keeps strangers out, and operators away from their own cash-outs', async () 
   const own = await earner();
   const theirs = await ask(own);
   const { db, sessions } = world.context;
-  await db.updateTable('users').set({ role: 'operator' }).where('id', '=', own.user.id).execute();
+  await db
+    .updateTable('users')
+    .set({ role: 'operator', desks: ['finance'] })
+    .where('id', '=', own.user.id)
+    .execute();
   const asOperator = world.resume({ ...own, token: await sessions.create(db, own.user.id) });
   expect(
     await tally([

@@ -35,7 +35,7 @@ export function sourceAccount({ source, userId }: Pick<CashOutRow, 'source' | 'u
 }
 
 export function cashOutSignals({ id, userId }: Pick<CashOutRow, 'id' | 'userId'>): Signal[] {
-  return [toUser(userId, cashOutUpdated, { id }), staffRefresh(cashOutRoutes.queue.path)];
+  return [toUser(userId, cashOutUpdated, { id }), staffRefresh(cashOutRoutes.queue)];
 }
 
 /** Moves a cash-out on only from the status in which it was read, so that of two racers one wins. */

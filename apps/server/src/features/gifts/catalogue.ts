@@ -36,7 +36,7 @@ export function addCatalogue({ http, db, bus, clock }: Context): void {
         .execute();
       const gift = toGift(row);
       await audit(clock, trx, { operatorId, action, targetId: gift.id, details: gift });
-      await bus.send(trx, [staffRefresh(giftRoutes.all.path)]);
+      await bus.send(trx, [staffRefresh(giftRoutes.all)]);
       return gift;
     });
 

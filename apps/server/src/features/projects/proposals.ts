@@ -26,7 +26,7 @@ export function addProposals(context: Context): void {
   http.handle(projectRoutes.one, async ({ viewer, params }) => {
     const project = await findProject(db, viewer.id, params.id);
     const { ownerId, visibility, myShares } = project;
-    if (ownerId === viewer.id || viewer.isOperator) return project;
+    if (ownerId === viewer.id || viewer.desks.includes('finance')) return project;
     const isShown =
       wasApproved(project) && visibility === 'live' && !(await areBlocked(db, viewer.id, ownerId));
     if (isShown) return project;

@@ -12,7 +12,7 @@ import { staffRefresh } from '../../platform/realtime/frames';
 export type ProjectRow = Selectable<Tables['projects']>;
 export type ProjectView = WithDates<StaffProject>;
 
-export const QUEUE_CHANGED = staffRefresh(staffProjectRoutes.list.path);
+export const QUEUE_CHANGED = staffRefresh(staffProjectRoutes.list);
 
 /** A proposal is between its owner and staff, and stays so if it is never approved. */
 export function wasApproved({

@@ -7,7 +7,7 @@ import { staffRefresh, toUser } from '../../platform/realtime/frames';
 import type { TopUpRow } from './tables';
 
 export function announceTopUp({ bus }: Context, db: Db, { id, userId }: TopUpRow): Promise<void> {
-  return bus.send(db, [toUser(userId, topUpUpdated, { id }), staffRefresh(topUpRoutes.queue.path)]);
+  return bus.send(db, [toUser(userId, topUpUpdated, { id }), staffRefresh(topUpRoutes.queue)]);
 }
 
 /** Changes a top-up only if it is still as it was read, so that of two racers one wins. */

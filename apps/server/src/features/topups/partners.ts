@@ -18,7 +18,7 @@ export function addPartners({ http, db, bus, clock }: Context): void {
       const partner = await write(trx);
       if (!partner) throw notFound();
       await audit(clock, trx, { operatorId, action, targetId: partner.id, details: partner });
-      await bus.send(trx, [staffRefresh(partnerRoutes.list.path)]);
+      await bus.send(trx, [staffRefresh({ ...partnerRoutes.add, path: partnerRoutes.list.path })]);
       return partner;
     });
 

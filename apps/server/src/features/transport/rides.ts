@@ -137,7 +137,8 @@ export function addRides(context: Context): void {
 
   http.handle(tripRoutes.one, async ({ viewer, params }) => {
     const trip = await findTrip(db, params.id);
-    if (![trip.riderId, trip.driverId].includes(viewer.id) && !viewer.isOperator) throw notFound();
+    if (![trip.riderId, trip.driverId].includes(viewer.id) && !viewer.desks.includes('dispatch'))
+      throw notFound();
     return trip;
   });
 

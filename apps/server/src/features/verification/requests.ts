@@ -43,7 +43,7 @@ export function addRequests(context: Context): void {
           const ids = [body[purpose]];
           await attachMedia(trx, { ownerId: viewer.id, purpose, ids, field: purpose });
         }
-        await bus.send(trx, [staffRefresh(verificationRoutes.queue.path)]);
+        await bus.send(trx, [staffRefresh(verificationRoutes.queue)]);
         return standingOf(trx, viewer.id);
       });
     },

@@ -41,7 +41,7 @@ function decide(context: Context, operatorId: string, id: string, reason?: strin
         link: links.verification(),
       });
     }
-    await bus.send(trx, [staffRefresh(verificationRoutes.queue.path)]);
+    await bus.send(trx, [staffRefresh(verificationRoutes.queue)]);
   });
 }
 

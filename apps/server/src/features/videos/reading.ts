@@ -53,7 +53,7 @@ export function findVideo(db: Db, viewer: Viewer, videoId: string): Promise<Seen
   return videosSeenBy(db, viewer.id)
     .where('id', '=', videoId)
     .where('deletedAt', 'is', null)
-    .$if(!viewer.isOperator, (query) =>
+    .$if(!viewer.desks.includes('moderation'), (query) =>
       query
         .where((eb) => eb.or([IS_LISTED, eb('authorId', '=', viewer.id)]))
         .where(notBlocked(viewer.id, 'authorId')),

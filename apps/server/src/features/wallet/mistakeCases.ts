@@ -18,7 +18,7 @@ export function mayObject(clock: Clock, mistake: MistakeRow): boolean {
 }
 
 export function caseChanged({ senderId, recipientId }: MistakeRow): Signal[] {
-  return [...walletsChanged(senderId, recipientId), staffRefresh(mistakeRoutes.queue.path)];
+  return [...walletsChanged(senderId, recipientId), staffRefresh(mistakeRoutes.queue)];
 }
 
 interface Step {

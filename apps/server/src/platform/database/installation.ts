@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Config } from '../config';
 import { keyedHash } from '../secrets';
 import type { Db } from './tables';
@@ -8,15 +9,27 @@ const WRONG_MODE = {
   'stand-in': 'This is a production database. The stand-in would let anyone sign in to it.',
 };
 
+function markOf(config: Config): { mode: Config['mode']; secretCheck: string } {
+  return { mode: config.mode, secretCheck: keyedHash(config, 'installation', '') };
+}
+
 /** Marks a new database as this installation's, and refuses one that is another's. */
 export async function claimDatabase(db: Db, config: Config): Promise<void> {
-  const ours = { mode: config.mode, secretCheck: keyedHash(config, 'installation', '') };
   await db
     .insertInto('installation')
-    .values(ours)
+    .values(markOf(config))
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-  const marked = await db.selectFrom('installation').selectAll().executeTakeFirstOrThrow();
+  await assertOurs(db, config);
+}
+
+/** A database that has no mark yet passes. */
+export async function assertOurs(db: Db, config: Config): Promise<void> {
+  const { rows } = await sql`select where to_regclass('installation') is not null`.execute(db);
+  const marked =
+    rows.length > 0 && (await db.selectFrom('installation').selectAll().executeTakeFirst());
+  if (!marked) return;
+  const ours = markOf(config);
   if (marked.mode !== ours.mode) throw new Error(WRONG_MODE[ours.mode]);
   if (marked.secretCheck !== ours.secretCheck) {
     throw new Error(

@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 import { MIGRATIONS } from '../../migrations/index';
 import type { Config } from '../config';
 import type { Engine } from './engine';
+import { assertOurs } from './installation';
 import { openPostgres } from './postgres';
 import type { Db, Tables } from './tables';
 
@@ -25,11 +26,16 @@ export async function openDatabase(config: Config, log: Logger): Promise<Databas
   return { db, engine };
 }
 
-export async function migrate(db: Db): Promise<void> {
+/** Brings this installation's database up to date, and leaves another's as it is. */
+export async function migrate(db: Db, config: Config): Promise<void> {
+  await assertOurs(db, config);
   const migrations = Object.fromEntries(
-    Object.entries(MIGRATIONS).map(([name, statements]) => [
+    Object.entries(MIGRATIONS).map(([name, step]) => [
       name,
-      { up: async (trx: Db) => void (await sql.raw(statements).execute(trx)) },
+      {
+        up: async (trx: Db) =>
+          void (await (typeof step === 'string' ? sql.raw(step).execute(trx) : step(trx, config))),
+      },
     ]),
   );
   const provider = { getMigrations: () => Promise.resolve(migrations) };

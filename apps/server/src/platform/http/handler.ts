@@ -1,12 +1,13 @@
 import type { BodyOf, ParamsOf, QueryOf, ReplyOf, Route } from '@lcs/contracts/route';
+import type { Desk } from '@lcs/contracts/rules/desks';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
 /** Who is calling. */
 export interface Viewer {
   id: string;
   sessionId: string;
-  /** Has an operator's powers now. */
-  isOperator: boolean;
+  /** The desks whose powers this session has now. A citizen has none. */
+  desks: Desk[];
   /** An operator in production who has yet to give an authenticator code. */
   needsAuthenticator: boolean;
   isClosing: boolean;

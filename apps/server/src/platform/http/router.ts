@@ -1,6 +1,7 @@
 import { id } from '@lcs/contracts/fields';
 import { Refusal } from '@lcs/contracts/refusal';
 import { SOCKET_PROTOCOL, SOCKET_SIGNED_OUT, type Route } from '@lcs/contracts/route';
+import { hasDesk } from '@lcs/contracts/rules/desks';
 import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
 import { z } from 'zod';
 import type { Hub } from '../realtime/hub';
@@ -46,6 +47,7 @@ function schemaOf(route: Route): FastifySchema {
     route.params ?? (names && z.object(Object.fromEntries(names.map((name) => [name, id]))));
   return {
     summary: route.summary,
+    ...(route.desks && { description: `For these desks: ${route.desks.join(', ')}.` }),
     tags: [route.path.split('/')[1] ?? ''],
     security: route.isPublic ? [] : SESSION_SECURITY,
     response: { 200: route.reply, ...REFUSALS_REPLY },
@@ -96,11 +98,11 @@ export class Router {
   /** The caller, if they may use this path. Also guards routes that a library mounts. */
   async admit(
     request: FastifyRequest,
-    route: Pick<Route, 'path' | 'allowClosing'>,
+    route: Pick<Route, 'path' | 'desks' | 'allowClosing'>,
   ): Promise<Viewer> {
     const viewer = await this.authenticate(tokenOf(request));
     if (!viewer) throw new Refusal('signed_out');
-    if (route.path.startsWith('/staff/') && !viewer.isOperator) {
+    if (route.desks && !hasDesk(viewer.desks, route.desks)) {
       throw new Refusal(viewer.needsAuthenticator ? 'authenticator_required' : 'forbidden');
     }
     if (viewer.isClosing && !route.allowClosing) throw new Refusal('account_closing');

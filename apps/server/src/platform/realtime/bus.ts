@@ -1,3 +1,4 @@
+import type { Desk } from '@lcs/contracts/rules/desks';
 import { sql, type RawBuilder } from 'kysely';
 import { SIGNAL_CHANNEL, type Listener } from '../database/engine';
 import { PLAN_ONCE } from '../database/queries';
@@ -8,7 +9,7 @@ const MAX_PAYLOAD_BYTES = 7900;
 
 /** What server processes tell each other. */
 export type Signal =
-  | { kind: 'frame'; channel: string; frame: object; except?: string[] }
+  | { kind: 'frame'; channel: string; frame: object; except?: string[]; desks?: readonly Desk[] }
   | { kind: 'task'; queue: string }
   | { kind: 'user'; userId: string };
 

@@ -1,5 +1,6 @@
 import { staffQueueChanged } from '@lcs/contracts/api/staff';
 import type { ServerEvent } from '@lcs/contracts/route';
+import type { Desk } from '@lcs/contracts/rules/desks';
 import type { z } from 'zod';
 import type { WithDates } from '../http/handler';
 import type { Signal } from './bus';
@@ -28,7 +29,8 @@ export function toUser<Data extends z.ZodType>(
   return toChannel(userChannel(userId), event, data);
 }
 
-/** Makes every open console refetch what it shows from under this path. */
-export function staffRefresh(path: string): Signal {
-  return toChannel(STAFF_CHANNEL, staffQueueChanged, { path });
+/** Makes the open consoles of these desks refetch what they show from under this path. */
+export function staffRefresh({ path, desks }: { path: string; desks: readonly Desk[] }): Signal {
+  const frame = { event: staffQueueChanged.name, data: { path } };
+  return { kind: 'frame', channel: STAFF_CHANNEL, frame, desks };
 }

@@ -6,10 +6,11 @@ import {
   topicHeard,
   type ServerEvent,
 } from '@lcs/contracts/route';
+import { hasDesk } from '@lcs/contracts/rules/desks';
 import type { Logger } from 'pino';
 import type { RawData, WebSocket } from 'ws';
 import type { Viewer } from '../http/handler';
-import type { Bus } from './bus';
+import type { Bus, Signal } from './bus';
 import { STAFF_CHANNEL, userChannel } from './frames';
 
 const MAX_CHANNELS_PER_SOCKET = 24;
@@ -48,7 +49,7 @@ export class Hub {
     bus: Bus,
     private readonly log: Logger,
   ) {
-    bus.on('frame', ({ channel, frame, except }) => this.deliver(channel, frame, except));
+    bus.on('frame', (signal) => this.deliver(signal));
     bus.on('user', ({ userId }) => this.recheck(userId));
     // Clients refetch on reconnect, which covers whatever this process did not hear.
     bus.afterGap(() => this.clients.forEach(({ socket }) => socket.close(SERVICE_RESTART)));
@@ -73,7 +74,7 @@ export class Hub {
     };
     this.clients.add(client);
     this.join(client, userChannel(viewer.id));
-    if (viewer.isOperator) this.join(client, STAFF_CHANNEL);
+    if (viewer.desks.length > 0) this.join(client, STAFF_CHANNEL);
 
     // One frame at a time, so that an unsubscribe cannot overtake its subscribe.
     let turn = Promise.resolve();
@@ -110,13 +111,19 @@ export class Hub {
     answer(client.socket, topicHeard, { topic });
   }
 
-  private deliver(channel: string, frame: object, except: string[] = []): void {
+  private deliver({
+    channel,
+    frame,
+    except = [],
+    desks,
+  }: Extract<Signal, { kind: 'frame' }>): void {
     const listeners = this.channels.get(channel);
     if (!listeners) return;
     const bytes = Buffer.from(JSON.stringify(frame));
     for (const { socket, viewer } of listeners) {
       if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
-      else if (!except.includes(viewer.id)) socket.send(bytes, { binary: false });
+      else if (!except.includes(viewer.id) && (!desks || hasDesk(viewer.desks, desks)))
+        socket.send(bytes, { binary: false });
     }
   }
 
@@ -125,7 +132,7 @@ export class Hub {
       recheck().then(
         (current) => {
           if (!current) socket.close(SOCKET_SIGNED_OUT);
-          else if (current.isOperator !== viewer.isOperator) socket.close(SERVICE_RESTART);
+          else if (current.desks.join() !== viewer.desks.join()) socket.close(SERVICE_RESTART);
         },
         () => socket.close(SERVICE_RESTART),
       );
@@ -135,7 +142,7 @@ export class Hub {
   private sweep(): void {
     for (const client of this.clients) {
       // An operator's shift ends by the clock, with no signal.
-      if (client.viewer.isOperator) this.recheck(client.viewer.id);
+      if (client.viewer.desks.length > 0) this.recheck(client.viewer.id);
       if (client.isAlive) client.socket.ping();
       else client.socket.terminate();
       client.isAlive = false;

@@ -72,7 +72,13 @@ export class Sessions {
       .whereRef('users.id', '=', 'sessions.userId')
       .where('tokenHash', '=', tokenHash)
       .where('users.status', '!=', 'deleted')
-      .returning(['sessions.id as sessionId', 'users.id', 'users.role', 'users.status'])
+      .returning([
+        'sessions.id as sessionId',
+        'users.id',
+        'users.role',
+        'users.desks',
+        'users.status',
+      ])
       .returning((eb) =>
         eb
           .selectFrom('staffShifts')
@@ -87,7 +93,7 @@ export class Sessions {
     const viewer = {
       id: row.id,
       sessionId: row.sessionId,
-      isOperator: row.role === 'operator' && !needsAuthenticator,
+      desks: row.role === 'operator' && !needsAuthenticator ? row.desks : [],
       needsAuthenticator,
       isClosing: row.status === 'closing',
     };

@@ -18,7 +18,7 @@ export function addAuthenticator({
   sessions,
   personalData,
 }: Context): void {
-  http.handle(authenticatorRoutes.powers, () => Promise.resolve({}));
+  http.handle(authenticatorRoutes.powers, ({ viewer }) => Promise.resolve(viewer));
 
   http.handle(
     authenticatorRoutes.confirm,

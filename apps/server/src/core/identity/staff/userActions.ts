@@ -24,7 +24,7 @@ function actOnUser(
     const user = await findUser(trx, action.targetId);
     await audit(clock, trx, { ...action, subjectIds: [user.id] });
     await change(trx, user);
-    await bus.send(trx, [staffRefresh(oversightRoutes.users.path)]);
+    await bus.send(trx, [staffRefresh(oversightRoutes.users)]);
   });
 }
 
