@@ -27,7 +27,7 @@ export class BareLedger {
     const databaseUrl = await createDatabase(inject('clusterFolder'), randomUUID());
     this.config = standInConfig({}, { databaseUrl, logLevel: 'error' });
     Object.assign(this, await openDatabase(this.config, createLog(this.config)));
-    await migrate(this.db, config);
+    await migrate(this.db, this.config);
     this.ledger = this.anotherProcess();
   }
 
