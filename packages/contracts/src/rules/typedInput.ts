@@ -34,6 +34,7 @@ export function foldForSearch(text: string): string {
     .replace(/ٱ/g, 'ا')
     .replace(/ة/g, 'ه')
     .replace(/[ىی]/g, 'ي')
+    .replace(/ک/g, 'ك')
     .toLowerCase()
     .replace(/\s+/g, ' ')
     .trim();

@@ -1,5 +1,5 @@
 import type { Binding } from '@lcs/client/form';
-import { foldForSearch } from '@lcs/contracts/rules/typedInput';
+import { isFoundBy } from '@lcs/contracts/rules/search';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
@@ -31,7 +31,7 @@ export function PickerSheet<Value>({
 }: Choice<Value> & Omit<SheetProps, 'children'>): ReactNode {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
-  const shown = options.filter(({ label }) => foldForSearch(label).includes(foldForSearch(search)));
+  const shown = options.filter(({ label }) => isFoundBy(search, label));
   const close = (): void => {
     sheet.onClose();
     setSearch('');

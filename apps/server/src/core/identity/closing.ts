@@ -6,7 +6,7 @@ import type { Context } from '../../context';
 import { fromNow } from '../../platform/clock';
 import { lockName } from '../../platform/database/queries';
 import type { Db, Tables } from '../../platform/database/tables';
-import { findUser, type UserRow } from './users';
+import { findUser, stopPosting, type UserRow } from './users';
 
 type Deletion = Selectable<Tables['deletions']>;
 
@@ -116,6 +116,7 @@ export async function advanceDeletion(
 
 export async function beginDeletion(context: Context, trx: Db, userId: string): Promise<void> {
   const { clock, personalData } = context;
+  await stopPosting(trx, userId);
   const isNew = await trx
     .insertInto('deletions')
     .values({ userId, eraseAt: fromNow(clock, ERASE_AFTER_DAYS * DAY_MS), createdAt: clock.now() })

@@ -18,6 +18,7 @@ export {
   assertMayPost,
   assertNotBlocked,
   findUser,
+  holdAuthor,
   labelUser,
   notBlocked,
   personIn,

@@ -7,7 +7,7 @@ import { withCheckDigit } from '@lcs/contracts/rules/walletNumber';
 import { sql, type RawBuilder, type Selectable, type SqlBool } from 'kysely';
 import { account, openAccounts } from '../../ledger/accounts';
 import type { Clock } from '../../platform/clock';
-import { lockName } from '../../platform/database/queries';
+import { lockName, tryShareName } from '../../platform/database/queries';
 import type { Db, Tables } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 
@@ -74,9 +74,21 @@ export async function assertNotBlocked(db: Db, oneId: string, otherId: string): 
   if (await areBlocked(db, oneId, otherId)) throw new Refusal('blocked');
 }
 
-/** Call before publishing anything. The wallet, SOS and the Qur'an never ask. */
-export async function assertMayPost(clock: Clock, db: Db, userId: string): Promise<void> {
-  const { suspendedUntil } = await findUser(db, userId);
+/** Waits for the posts that are being stored, and turns later ones away. */
+export function stopPosting(trx: Db, userId: string): Promise<void> {
+  return lockName(trx, `author:${userId}`);
+}
+
+/** The author of what this transaction stores. Their deletion waits for it, and so hides it too. */
+export async function holdAuthor(trx: Db, userId: string): Promise<UserRow> {
+  const user = (await tryShareName(trx, `author:${userId}`)) && (await findUser(trx, userId));
+  if (!user || user.status !== 'active') throw new Refusal('account_closing');
+  return user;
+}
+
+/** Call in the transaction that publishes anything. The wallet, SOS and the Qur'an never ask. */
+export async function assertMayPost(clock: Clock, trx: Db, userId: string): Promise<void> {
+  const { suspendedUntil } = await holdAuthor(trx, userId);
   if (isBan(suspendedUntil)) throw new Refusal('banned');
   if (suspendedUntil && suspendedUntil > clock.now()) {
     throw new Refusal('suspended', { until: suspendedUntil.toISOString() });

@@ -1,6 +1,6 @@
 import { TRANSACTION_NAMES } from '@lcs/contracts/messages/transactions';
 import { parseAmount } from '@lcs/contracts/rules/money';
-import { foldForSearch } from '@lcs/contracts/rules/typedInput';
+import { searchWords } from '@lcs/contracts/rules/search';
 import type { Receipt } from '../../core/payments/public';
 import { searchText } from '../../platform/database/queries';
 
@@ -20,8 +20,8 @@ function amountsMeant(typed: string): number[] {
 }
 
 export function parseSearch(typed = ''): Search | undefined {
-  const folded = foldForSearch(typed);
-  return folded ? { words: folded.split(' '), amounts: amountsMeant(typed) } : undefined;
+  const words = searchWords(typed);
+  return words.length > 0 ? { words, amounts: amountsMeant(typed) } : undefined;
 }
 
 /** The part of what is searched that never changes. */

@@ -1,5 +1,5 @@
 import type { Page, PageQuery } from '@lcs/contracts/fields';
-import { foldForSearch } from '@lcs/contracts/rules/typedInput';
+import { searchText, searchWords } from '@lcs/contracts/rules/search';
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { PLAN_ONCE_MARK } from './engine';
 import type { Db, Tables } from './tables';
@@ -32,9 +32,7 @@ export function mapPage<From, To>(page: Page<From>, convert: (item: From) => To)
 }
 
 /** What to store in a column that `matchesSearch` reads. Index it with `gin_trgm_ops`. */
-export function searchText(...parts: string[]): string {
-  return foldForSearch(parts.join(' '));
-}
+export { searchText };
 
 /** No index holds symbols or emoji, so a search for those alone reads only the newest rows. */
 const ROWS_SEARCHED_FOR_SYMBOLS = 2000;
@@ -54,9 +52,9 @@ export function matchesSearch(
   column: string,
   typed = '',
 ): RawBuilder<SqlBool> {
-  const folded = foldForSearch(typed);
-  if (!folded) return sql`true`;
-  const tests = folded.split(' ').map((word) => {
+  const words = searchWords(typed);
+  if (words.length === 0) return typed.trim() ? sql`false` : sql`true`;
+  const tests = words.map((word) => {
     const text = sql.ref(column);
     // `like` can use the index, but `strpos` rejects a row three times as fast. The planner runs
     // the cheaper-looking test first, and `concat` makes the two look alike.
@@ -64,7 +62,7 @@ export function matchesSearch(
     return sql`strpos(${text}, ${word}) <> 0 and (${sql.join(likes, sql` or `)})`;
   });
   const matches = sql<SqlBool>`(${sql.join(tests, sql` and `)})`;
-  if (LETTER_OR_DIGIT.test(folded)) return matches;
+  if (LETTER_OR_DIGIT.test(words.join(''))) return matches;
   return sql`id = any(array(select id from (select id, ${sql.ref(column)} from ${sql.table(table)}
     order by id desc limit ${ROWS_SEARCHED_FOR_SYMBOLS}) newest where ${matches}))`;
 }
@@ -77,6 +75,13 @@ export function asJson<Value>(value: Value): RawBuilder<Value> {
 /** Makes transactions that name the same thing take turns, across server processes. */
 export async function lockName(trx: Db, name: string): Promise<void> {
   await sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(trx);
+}
+
+/** Shares a name with other transactions. False, at once, while `lockName` holds or awaits it. */
+export async function tryShareName(trx: Db, name: string): Promise<boolean> {
+  const { rows } = await sql`select where
+    pg_try_advisory_xact_lock_shared(hashtextextended(${name}, 0))`.execute(trx);
+  return rows.length > 0;
 }
 
 function hasSqlState(state: string): (error: unknown) => boolean {
