@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { payment, sharedLedger, transfer } from '../testing/bareLedger';
 import { account } from './accounts';
 import { findReplay, settleKey } from './keys';
@@ -11,7 +11,7 @@ const settle = ({ payer: { userId, key } }) => settleKey(bare.db, { userId, key 
 
 it('lets a key pay once, in one batch or a later one, and only for the same request', async () => {
   const [a, b] = [await bare.holder(10), await bare.holder(10)];
-  const once = payment(a, b, 4);
+  const once = { ...payment(a, b, 4), alongside: vi.fn() };
   const { key } = once.payer;
   const [first, twin] = await Promise.all([post(once), post(once)]);
   expect([twin, await post(once), await findReplay(bare.db, once.payer)]).toEqual([
@@ -24,6 +24,7 @@ it('lets a key pay once, in one batch or a later one, and only for the same requ
   });
   await post(payment(b, a, 1, { key }));
   expect(await bare.balanceOf(a)).toBe(7);
+  expect(once.alongside).toHaveBeenCalledOnce();
   expect(await findReplay(bare.db, payment(a, b, 1).payer)).toBeUndefined();
 });
 

@@ -6,7 +6,8 @@ import type { Db, Tables } from './tables';
 
 /**
  * Ends a hot statement, by `modifyEnd(PLAN_ONCE)` or at the end of raw SQL, to skip parsing and
- * planning it again. Only for fixed text that looks rows up by key.
+ * planning it again. Only for fixed text that looks rows up by key, in tables that grow slowly: a
+ * plan made for a small table scans all of it until PostgreSQL next analyses that table.
  */
 export const PLAN_ONCE = sql.raw(PLAN_ONCE_MARK);
 

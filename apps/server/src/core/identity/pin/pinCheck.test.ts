@@ -47,6 +47,7 @@ describe('a keyed hash', () => {
     async (counts) => {
       const [byProof, byPin] = [await wallets.user(0, counts), await wallets.user(0, counts)];
       await forPayment(byProof, await proofOf(byProof));
+      expect(await walletOf(byPin)).toMatchObject(counts);
       await forPayment(byPin, RIGHT);
       for (const user of [byProof, byPin])
         expect(await walletOf(user)).toMatchObject({ wrongTries: 0, pinFreezes: 0 });
@@ -150,6 +151,16 @@ describe('a typed PIN', () => {
     const { pinHash } = await walletOf(await wallets.user());
     expect(pinHash).toMatch(/^\$argon2id\$v=19\$m=19456,t=2,p=1\$/);
     expect(await matchesPin({ ...bare.config, secret: 'another' }, pinHash, PIN)).toBe(false);
+  });
+
+  it('still matches a hash that is stored, as does the keyed hash that a phone keeps', async () => {
+    const config = { ...bare.config, secret: 'a fixed secret' };
+    const stored =
+      '$argon2id$v=19$m=19456,t=2,p=1$bBL7GGDeVvyKuzswxoeY/w$jjyLcuHZyBhbdysNoOudZqTbJYp/CF4o+32ZkFPiITo';
+    expect(await matchesPin(config, stored, PIN)).toBe(true);
+    expect(pinProofFor(config, 'session', stored)).toBe(
+      'pcx2eYydV0lCX77APVkWzQSWj_n4UdHDKXqGQvsxDt0',
+    );
   });
 
   it('waits for earlier checks of its wallet, even ones that fail, and for no others', async () => {

@@ -25,7 +25,7 @@ const hashing = { count: 0, finished: [] as (() => void)[] };
 
 /**
  * With a backlog, answers are given in groups. One by one, each payment would reach the ledger
- * alone and pay for a whole commit, with CPU that the waiting hashes need.
+ * alone and pay for a whole commit, with CPU that the waiting hashes need (see docs/figures.md).
  */
 export async function matchesPin(config: Config, pinHash: string, pin: string): Promise<boolean> {
   hashing.count++;
