@@ -2,6 +2,7 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 import { appBoundaries } from './eslint.app.config.mjs';
+import { hermesLimits } from './eslint.hermes.config.mjs';
 import { serverBoundaries } from './eslint.server.config.mjs';
 
 const TESTS = ['**/*.test.*', 'e2e/**', 'apps/mobile/src/testing/**'];
@@ -75,6 +76,7 @@ export default defineConfig(
   }),
   serverBoundaries,
   appBoundaries,
+  hermesLimits,
   forbidImports(['apps/mobile/src/**'], {
     regex: '^lucide-react-native$',
     allowTypeImports: true,
