@@ -14,6 +14,7 @@ export type Notice = z.infer<typeof notice>;
 
 /** The badge stops counting here. */
 export const MAX_UNREAD_COUNT = 99;
+export const NOTICE_LIFE_DAYS = 180;
 
 export const noticeRoutes = {
   list: route({

@@ -6,6 +6,7 @@ import type { Db } from '../../platform/database/tables';
 import { applyEffects, newRow, type Effect } from '../../platform/effects';
 import { newId } from '../../platform/ids';
 import { toUser } from '../../platform/realtime/frames';
+import type { Merging } from './tables';
 
 export interface NoticeDraft {
   userId: string;
@@ -13,15 +14,19 @@ export interface NoticeDraft {
   /** Fills the notice's text. With `name`, add that person's `personId` so deletion can find it. */
   params?: Notice['params'];
   link?: AppLink;
+  merge?: Merging;
 }
 
 /** A stored notice and its live event, for a posting's `effects`. */
 export function noticeEffects(
-  { userId, kind, params = {}, link }: NoticeDraft,
+  { userId, kind, params = {}, link, merge }: NoticeDraft,
   createdAt: Date,
 ): Effect[] {
-  const notice = { id: newId(), kind, params, link: link ?? null, isRead: false, createdAt };
-  return [newRow('notices', { ...notice, userId }), toUser(userId, noticeArrived, notice)];
+  const notice = { id: newId(), kind, params, link: link ?? null, createdAt };
+  return [
+    newRow('notices', { ...notice, userId, merging: merge ?? null }),
+    toUser(userId, noticeArrived, { ...notice, isRead: false }),
+  ];
 }
 
 export function notify({ bus, clock }: Context, db: Db, ...drafts: NoticeDraft[]): Promise<void> {

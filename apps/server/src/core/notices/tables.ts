@@ -1,7 +1,35 @@
 import type { Notice } from '@lcs/contracts/api/notices';
+import type { AppLink } from '@lcs/contracts/links';
+import type { NoticeKind } from '@lcs/contracts/messages/index';
+import type { Language } from '@lcs/contracts/messages/phrase';
+import type { Generated } from 'kysely';
+
+/**
+ * A notice replaces the user's unread one with the same key. The result has this kind and link,
+ * the newest `params`, their `count`, and the sum of their `amount`s.
+ */
+export interface Merging {
+  key: string;
+  kind: NoticeKind;
+  link?: AppLink;
+}
 
 declare module '../../platform/database/tables' {
   interface Tables {
-    notices: Omit<Notice, 'createdAt'> & { userId: string; createdAt: Date };
+    notices: Omit<Notice, 'createdAt' | 'isRead'> & {
+      userId: string;
+      merging: Merging | null;
+      createdAt: Date;
+    };
+    /** A user has none until they first read or choose something. */
+    inboxes: {
+      userId: string;
+      /** Every notice up to this id is read, so marking any number of them is one write. */
+      readUpTo: string | null;
+      language: Generated<Language>;
+      wantsMoneyAlerts: Generated<boolean>;
+      moneyAlertsDay: string | null;
+      moneyAlertsSent: Generated<number>;
+    };
   }
 }

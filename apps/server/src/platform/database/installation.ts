@@ -1,7 +1,13 @@
 import { sql } from 'kysely';
 import type { Config } from '../config';
-import { keyedHash } from '../secrets';
+import { signature, unwrapKeys, wrapKeys } from '../secrets';
 import type { Db } from './tables';
+
+declare module './tables' {
+  interface Tables {
+    keyring: { wrapped: string };
+  }
+}
 
 const WRONG_MODE = {
   production:
@@ -10,7 +16,29 @@ const WRONG_MODE = {
 };
 
 function markOf(config: Config): { mode: Config['mode']; secretCheck: string } {
-  return { mode: config.mode, secretCheck: keyedHash(config, 'installation', '') };
+  return { mode: config.mode, secretCheck: signature(config, 'installation', '') };
+}
+
+async function hasTable(db: Db, name: string): Promise<boolean> {
+  return (await sql`select where to_regclass(${name}) is not null`.execute(db)).rows.length > 0;
+}
+
+/** Refuses another installation's database, and gives `config` its keys. One with no mark passes. */
+export async function assertOurs(db: Db, config: Config): Promise<void> {
+  const marked =
+    (await hasTable(db, 'installation')) &&
+    (await db.selectFrom('installation').selectAll().executeTakeFirst());
+  if (!marked) return;
+  const ours = markOf(config);
+  if (marked.mode !== ours.mode) throw new Error(WRONG_MODE[ours.mode]);
+  if (marked.secretCheck !== ours.secretCheck) {
+    throw new Error(
+      "APP_SECRET is not this database's. To change it, run `lcs secret replace` with the present one.",
+    );
+  }
+  if (!(await hasTable(db, 'keyring'))) return;
+  const { wrapped } = await db.selectFrom('keyring').selectAll().executeTakeFirstOrThrow();
+  config.keys = unwrapKeys(config, wrapped);
 }
 
 /** Marks a new database as this installation's, and refuses one that is another's. */
@@ -23,17 +51,16 @@ export async function claimDatabase(db: Db, config: Config): Promise<void> {
   await assertOurs(db, config);
 }
 
-/** A database that has no mark yet passes. */
-export async function assertOurs(db: Db, config: Config): Promise<void> {
-  const { rows } = await sql`select where to_regclass('installation') is not null`.execute(db);
-  const marked =
-    rows.length > 0 && (await db.selectFrom('installation').selectAll().executeTakeFirst());
-  if (!marked) return;
-  const ours = markOf(config);
-  if (marked.mode !== ours.mode) throw new Error(WRONG_MODE[ours.mode]);
-  if (marked.secretCheck !== ours.secretCheck) {
-    throw new Error(
-      'APP_SECRET is not the one this database was made with. No PIN would work with it.',
-    );
-  }
+/** Wraps the keys with a new secret. From then on, only that secret opens the database. */
+export function replaceSecret(db: Db, config: Config, secret: string): Promise<void> {
+  return db.transaction().execute(async (trx) => {
+    await trx
+      .updateTable('keyring')
+      .set({ wrapped: wrapKeys(config, secret) })
+      .execute();
+    await trx
+      .updateTable('installation')
+      .set(markOf({ ...config, secret }))
+      .execute();
+  });
 }

@@ -33,6 +33,7 @@ import { samplePhoto } from '../photo';
 import { askToVerify, CODE } from '../security';
 import { TusSender } from '../tus';
 import { PIN, type World } from '../world';
+import { readNotices } from './identity';
 
 export const HERS = {
   name: 'Qzxleila',
@@ -109,6 +110,7 @@ export class FullLife {
     const params = await askToVerify(world, her, HERS.nationalNumber);
     await world.operator.call(verificationRoutes.approve, { params });
     await her.call(peopleRoutes.block, { params: world.secondOperator.user });
+    await readNotices(her);
     await her.call(worshipRoutes.syncQuran, { body: { marked: [187] } });
     await her.call(worshipRoutes.syncAdhkar, { body: { date: libyanDay(world.now), counts: {} } });
     sightings.profile = () => friend.call(peopleRoutes.profile, { params: her.user });

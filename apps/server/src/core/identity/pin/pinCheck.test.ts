@@ -150,7 +150,8 @@ describe('a typed PIN', () => {
   it("cannot be tested against a stolen hash without the server's secret", async () => {
     const { pinHash } = await walletOf(await wallets.user());
     expect(pinHash).toMatch(/^\$argon2id\$v=19\$m=19456,t=2,p=1\$/);
-    expect(await matchesPin({ ...bare.config, secret: 'another' }, pinHash, PIN)).toBe(false);
+    const keys = { ...bare.config.keys, hashing: 'another' };
+    expect(await matchesPin({ ...bare.config, keys }, pinHash, PIN)).toBe(false);
   });
 
   it('still matches a hash that is stored, as does the keyed hash that a phone keeps', async () => {
