@@ -33,6 +33,10 @@ export interface Context {
   giftContexts: Map<string, GiftContext>;
   receiptDescribers: Map<TransactionType, ReceiptDescriber>;
   personalData: PersonalData[];
+  /** Run in the transaction that makes or lifts a block between two people. */
+  blockHooks: ((trx: Db, oneId: string, otherId: string) => Promise<void>)[];
+  /** Run in the transaction that bans a person or lifts their ban, once `users` shows it. */
+  banHooks: ((trx: Db, userId: string, isBanned: boolean) => Promise<void>)[];
   /** Run in the transaction that opens a session. */
   signInHooks: ((trx: Db, user: { id: string; phone: string | null }) => Promise<void>)[];
 }

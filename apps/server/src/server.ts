@@ -69,6 +69,8 @@ export async function createServer(config: Config, parts: ServerParts = {}): Pro
     giftContexts: new Map(),
     receiptDescribers: new Map(),
     personalData: [],
+    blockHooks: [],
+    banHooks: [],
     signInHooks: [],
   };
   context.http.serveSocket(hub);

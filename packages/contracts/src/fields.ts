@@ -114,5 +114,5 @@ export function pageOf<Item extends z.ZodType>(
 }
 
 /** All that one user may see of another beside their content. */
-export const person = z.object({ id, name: z.string() });
+export const person = z.object({ id, name: z.string(), photoUrl: z.string().nullish() });
 export type Person = z.infer<typeof person>;

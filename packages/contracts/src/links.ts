@@ -68,7 +68,11 @@ export const links = {
   exploreVideos: link('/videos/explore'),
   myVideos: link('/videos/mine'),
   newVideo: link('/videos/new'),
+  editVideo: link('/videos/:id/edit'),
+  videoLibrary: link('/videos/library', 'list'),
+  videoSettings: link('/videos/settings'),
   creator: link('/creators/:id'),
+  editIntroduction: link('/settings/introduction'),
 
   chats: link('/chats'),
   chat: link('/chats/:id'),

@@ -1,2 +1,3 @@
 export default /* sql */ `
+alter table users add photo_url text;
 `;

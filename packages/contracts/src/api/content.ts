@@ -13,6 +13,7 @@ export const TARGET_TYPES = [
   'answer',
   'message',
   'profile',
+  'introduction',
   'driver',
 ] as const;
 export const targetType = z.enum(TARGET_TYPES);

@@ -14,6 +14,7 @@ export const TARGET_NAMES = {
   answer: { en: 'Answer', ar: 'إجابة' },
   message: { en: 'Message', ar: 'رسالة' },
   profile: { en: 'Account', ar: 'حساب' },
+  introduction: { en: 'Profile photo or bio', ar: 'صورة شخصية أو نبذة' },
   driver: { en: 'Driver account', ar: 'حساب سائق' },
 } satisfies Record<TargetType, Phrase>;
 

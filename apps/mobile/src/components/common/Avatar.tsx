@@ -1,13 +1,21 @@
+import { absoluteUrl } from '@lcs/client/connection';
 import { wash, type Tone } from '@lcs/client/tokens';
+import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../theme/theme';
 import { Text } from './Text';
 
 const TONES: Tone[] = ['accent', 'blue', 'green', 'purple', 'teal', 'pink'];
 
-/** One letter only: two Arabic initials would join into a word. */
-export function Avatar({ name, size = 44 }: { name: string; size?: number }): ReactNode {
+interface Props {
+  name: string;
+  photoUrl?: string | null;
+  size?: number;
+}
+
+/** A photo over one letter, which shows until it loads. Two Arabic initials would join into a word. */
+export function Avatar({ name, photoUrl, size = 44 }: Props): ReactNode {
   const letters = [...name.trim()];
   const tone =
     TONES[letters.reduce((sum, letter) => sum + letter.charCodeAt(0), 0) % TONES.length] ??
@@ -21,6 +29,7 @@ export function Avatar({ name, size = 44 }: { name: string; size?: number }): Re
         height: size,
         borderRadius: size / 2,
         backgroundColor,
+        overflow: 'hidden',
         alignItems: 'center',
         justifyContent: 'center',
       }}
@@ -28,6 +37,14 @@ export function Avatar({ name, size = 44 }: { name: string; size?: number }): Re
       <Text variant={size > 56 ? 'title' : 'heading'} ink={tone} allowFontScaling={false}>
         {letters[0]?.toUpperCase()}
       </Text>
+      {photoUrl ? (
+        <Image
+          source={{ uri: absoluteUrl(photoUrl) }}
+          recyclingKey={photoUrl}
+          accessibilityLabel=""
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
     </View>
   );
 }

@@ -16,7 +16,7 @@ export function PersonRow({
   const name = personName(person);
   return (
     <RowCard
-      leading={<Avatar name={name} />}
+      leading={<Avatar name={name} photoUrl={person.photoUrl} />}
       title={name}
       meta={meta}
       trailing={trailing}

@@ -51,7 +51,7 @@ function RoomRow({ room }: { room: Room }): ReactNode {
   );
   return (
     <RowCard
-      leading={other ? <Avatar name={title} size={40} /> : undefined}
+      leading={other ? <Avatar name={title} photoUrl={other.photoUrl} size={40} /> : undefined}
       icon={city ? MapPin : topic ? Hash : UsersRound}
       tone={city ? 'accent' : topic ? 'blue' : 'purple'}
       title={title}

@@ -30,6 +30,11 @@ function NoticeRow({ notice }: { notice: Notice }): ReactNode {
         <IconSquare glyph={icon} tone={tone} />
         <Stack gap="xs" fill>
           <Text ink={isRead ? 'body' : 'strong'}>{noticeText(notice)}</Text>
+          {notice.params.about ? (
+            <Text variant="caption" numberOfLines={1}>
+              {notice.params.about}
+            </Text>
+          ) : null}
           <Row>
             <Text variant="caption">{formatTime(notice.createdAt)}</Text>
             {!isRead && <Pill tone="accent" label={t('home.unread')} />}

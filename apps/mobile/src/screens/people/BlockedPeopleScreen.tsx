@@ -16,7 +16,7 @@ export function BlockedPeopleScreen(): ReactNode {
       query={useBlockedPeople()}
       renderItem={(person) => (
         <RowCard
-          leading={<Avatar name={personName(person)} />}
+          leading={<Avatar name={personName(person)} photoUrl={person.photoUrl} />}
           title={personName(person)}
           meta={t('people.blockedOn', { day: formatDay(person.blockedAt) })}
           trailing={

@@ -12,6 +12,8 @@ declare module '../../platform/database/tables' {
       name: Generated<string>;
       /** The name, folded for staff to search. */
       searchName: Generated<string>;
+      /** The profile photo that others may see now. */
+      photoUrl: string | null;
       city: User['city'];
       birthDate: string | null;
       interests: Generated<string[]>;

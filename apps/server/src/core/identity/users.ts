@@ -50,9 +50,9 @@ export async function userForPhone(clock: Clock, trx: Db, phone: string): Promis
   return user;
 }
 
-/** Selects the `{id, name}` of the user in a column. The name is empty for a deleted account. */
+/** Selects the `Person` in a column. The name is empty for a deleted account. */
 export function personIn(column: string): RawBuilder<Person> {
-  return sql<Person>`(select json_build_object('id', p.id, 'name', p.name) from users p where p.id = ${sql.ref(column)})`;
+  return sql<Person>`(select json_strip_nulls(json_build_object('id', p.id, 'name', p.name, 'photoUrl', p.photo_url)) from users p where p.id = ${sql.ref(column)})`;
 }
 
 /** True unless the user in a column is banned, or they and the viewer have blocked each other. */
@@ -68,6 +68,15 @@ export async function areBlocked(db: Db, oneId: string, otherId: string): Promis
   const { rows } = await sql`select from blocks
     where (blocker_id, blocked_id) in ((${oneId}, ${otherId}), (${otherId}, ${oneId}))`.execute(db);
   return rows.length > 0;
+}
+
+/** Makes a block between two people and what passes between them take turns. */
+export function lockPair(trx: Db, oneId: string, otherId: string): Promise<void> {
+  return lockName(trx, `pair:${[oneId, otherId].sort().join()}`);
+}
+
+export async function setPhotoUrl(trx: Db, userId: string, photoUrl: string | null): Promise<void> {
+  await trx.updateTable('users').set({ photoUrl }).where('id', '=', userId).execute();
 }
 
 export async function assertNotBlocked(db: Db, oneId: string, otherId: string): Promise<void> {

@@ -3,6 +3,7 @@ import { links } from '@lcs/contracts/links';
 import { DAY_MS } from '@lcs/contracts/rules/calendar';
 import {
   BANNED_UNTIL,
+  isBan,
   STRIKE_LIFE_DAYS,
   SUSPENSION_DAYS,
   suspensionEnd,
@@ -60,6 +61,8 @@ export async function settleSuspension(context: Context, trx: Db, userId: string
   if (until?.getTime() === before?.getTime()) return;
 
   await suspendUser(trx, userId, until);
+  if (banned !== isBan(before))
+    for (const hook of context.banHooks) await hook(trx, userId, banned);
   if (banned) return;
   await notify(context, trx, {
     userId,

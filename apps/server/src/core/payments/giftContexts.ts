@@ -6,6 +6,8 @@ interface SentGift {
   giftId: string;
   fromId: string;
   toId: string;
+  /** The recipient's share. */
+  earned: number;
   createdAt: Date;
 }
 
