@@ -1,4 +1,6 @@
+import { z } from 'zod';
 import type { Phrase } from '../messages/phrase';
+import { SECOND_MS } from '../rules/calendar';
 
 /** Where resumable uploads go, by the tus protocol. The last part of an upload's URL is its media id. */
 export const UPLOADS_PATH = '/media/uploads';
@@ -6,6 +8,26 @@ export const UPLOADS_PATH = '/media/uploads';
 export const MAX_RECORDING_SEC = 180;
 /** A camera overshoots by up to a second. */
 export const MAX_VIDEO_SEC = MAX_RECORDING_SEC + 1;
+
+export const MIN_TRIMMED_MS = SECOND_MS;
+export const MAX_TRIMMED_MS = MAX_VIDEO_SEC * SECOND_MS;
+
+const clipMoment = z.int32().min(0);
+
+export const videoTrim = z
+  .object({ startMs: clipMoment, endMs: clipMoment })
+  .refine(({ startMs, endMs }) => endMs - startMs >= MIN_TRIMMED_MS, 'trim_too_short')
+  .refine(({ startMs, endMs }) => endMs - startMs <= MAX_TRIMMED_MS, 'video_too_long')
+  .describe('The part of the upload to post. The rest is never served.');
+export type VideoTrim = z.infer<typeof videoTrim>;
+
+export const coverMs = clipMoment.describe(
+  'The moment of the posted video, after any trim, that is its cover. Past the end means the end.',
+);
+
+/** What an author may add to a new video's fields. */
+export const videoCut = z.object({ trim: videoTrim.optional(), coverMs: coverMs.optional() });
+export type VideoCut = z.infer<typeof videoCut>;
 
 /** The short side of the largest picture that is served. */
 export const HD_SHORT_EDGE = 720;
@@ -19,6 +41,7 @@ export const VIDEO_FAILURES = [
   'damaged',
   'no_picture',
   'too_detailed',
+  'empty_trim',
   'not_processed',
 ] as const;
 export type VideoFailure = (typeof VIDEO_FAILURES)[number];
@@ -44,6 +67,10 @@ export const VIDEO_FAILURE_TEXTS: Record<VideoFailure, Phrase> = {
   too_detailed: {
     en: 'The resolution of this video is too high. Record it in 8K or less.',
     ar: 'دقة هذا الفيديو عالية جدًا. سجّله بدقة 8K أو أقل.',
+  },
+  empty_trim: {
+    en: 'The part that you chose lies past the end of this video. Choose it again and post it.',
+    ar: 'الجزء الذي اخترته يقع بعد نهاية هذا الفيديو. اختره من جديد ثم انشره.',
   },
   not_processed: {
     en: 'We could not finish preparing this video. Post it again, or try a shorter one.',

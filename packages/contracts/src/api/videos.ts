@@ -13,7 +13,7 @@ import {
 } from '../fields';
 import type { Phrase } from '../messages/phrase';
 import { route, serverEvent } from '../route';
-import { VIDEO_FAILURES } from './uploads';
+import { VIDEO_FAILURES, videoCut } from './uploads';
 
 export const MAX_CAPTION_LENGTH = 500;
 
@@ -69,7 +69,7 @@ export type Video = z.infer<typeof video>;
 export const ownVideo = video.extend({ earned: money.describe('My share of its gifts.') });
 export type OwnVideo = z.infer<typeof ownVideo>;
 
-export const newVideo = z.object({
+export const newVideo = videoCut.extend({
   mediaId: id,
   caption: text(MAX_CAPTION_LENGTH, 0),
   topic: videoTopic.optional(),

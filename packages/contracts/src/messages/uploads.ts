@@ -8,8 +8,17 @@ export const uploadsMessages = {
       en: 'You have reached today’s upload limit. Try again tomorrow.',
       ar: 'بلغت حد الرفع لهذا اليوم. أعد المحاولة غدًا.',
     },
+    past_the_end: {
+      status: 416,
+      en: 'That part lies past the end of the file.',
+      ar: 'هذا الجزء يقع بعد نهاية الملف.',
+    },
   },
   causes: {
+    trim_too_short: {
+      en: 'Keep at least one second of the video.',
+      ar: 'أبقِ ثانية واحدة على الأقل من الفيديو.',
+    },
     video_too_long: VIDEO_FAILURE_TEXTS.too_long,
     video_unreadable: VIDEO_FAILURE_TEXTS.unreadable,
     video_too_large: {
