@@ -1,9 +1,10 @@
 import type { TargetType } from '@lcs/contracts/api/content';
 import type { TransactionType } from '@lcs/contracts/api/wallet';
 import type { Logger } from 'pino';
+import type { Registry } from 'prom-client';
 import type { ApprovalKind, PersonalData, Sessions } from './core/identity/public';
 import type { Reportable } from './core/moderation/public';
-import type { GiftContext, ReceiptDescriber } from './core/payments/public';
+import { PaymentPause, type GiftContext, type ReceiptDescriber } from './core/payments/public';
 import type { Ledger } from './ledger/ledger';
 import type { Clock } from './platform/clock';
 import type { CodeSender } from './platform/codeSender';
@@ -19,6 +20,7 @@ export interface Context {
   config: Config;
   clock: Clock;
   log: Logger;
+  metrics: Registry;
   db: Db;
   http: Router;
   bus: Bus;
@@ -26,6 +28,7 @@ export interface Context {
   tasks: Tasks;
   sessions: Sessions;
   ledger: Ledger;
+  paymentPause: PaymentPause;
   codeSender: CodeSender;
   approvalKinds: ApprovalKind[];
   reportables: Map<TargetType, Reportable>;

@@ -6,9 +6,10 @@ import { beforeAll, describe, expect, it } from 'vitest';
 import { z } from 'zod';
 import { actAs, DEMO_CITIZENS } from './demo/cast';
 import { prepareStandIn } from './demo/index';
+import { PIN } from './testing/bareWallets';
 import { sampleOf, withEachField } from './testing/samples';
 import { TusSender } from './testing/tus';
-import { PIN, sharedWorld } from './testing/world';
+import { sharedWorld } from './testing/world';
 
 const PATIENCE_MS = 180_000;
 
@@ -135,6 +136,7 @@ describe('every route', () => {
       'OPTIONS /media/uploads',
       'POST /auth/request-code',
       'POST /auth/verify',
+      'POST /crashes',
     ]);
   });
 

@@ -1,8 +1,10 @@
 import { mkdir } from 'node:fs/promises';
 import type { DestinationStream } from 'pino';
+import { Registry } from 'prom-client';
 import type { Context } from './context';
 import { Sessions } from './core/identity/public';
 import { CORE } from './core/index';
+import { PaymentPause } from './core/payments/public';
 import { FEATURES } from './features/index';
 import { Ledger } from './ledger/ledger';
 import { systemClock, type Clock } from './platform/clock';
@@ -10,9 +12,12 @@ import { standInCodeSender, type CodeSender } from './platform/codeSender';
 import type { Config } from './platform/config';
 import { claimDatabase } from './platform/database/installation';
 import { migrate, openDatabase } from './platform/database/open';
+import { Admission } from './platform/http/admission';
 import { Router } from './platform/http/router';
 import { createHttpServer } from './platform/http/server';
 import { createLog } from './platform/log';
+import { Pacer } from './platform/pacer';
+import { measureQueues } from './platform/queueMetrics';
 import { Bus } from './platform/realtime/bus';
 import { Hub } from './platform/realtime/hub';
 import { Tasks } from './platform/tasks';
@@ -38,7 +43,7 @@ export async function createServer(config: Config, parts: ServerParts = {}): Pro
   const { clock = systemClock, codeSender = standInCodeSender, runsTasks = true } = parts;
   const log = createLog(config, parts.logDestination);
   if (runsTasks) await mkdir(config.dataDir, { recursive: true });
-  const { db, engine } = await openDatabase(config, log);
+  const { db, urgentDb, engine } = await openDatabase(config, log);
   try {
     await migrate(db, config);
     await claimDatabase(db, config);
@@ -51,19 +56,22 @@ export async function createServer(config: Config, parts: ServerParts = {}): Pro
   // Before the hub, which rechecks sockets against the sessions once those have been refreshed.
   const sessions = new Sessions(db, bus, clock, config.mode === 'production');
   const hub = new Hub(bus, log);
-  const app = await createHttpServer({ config, log, hub, db, clock });
+  const [metrics, pacer] = [new Registry(), new Pacer()];
+  const app = await createHttpServer({ config, log, hub, db, clock, metrics });
   const context: Context = {
     config,
     clock,
     log,
+    metrics,
     db,
     bus,
     hub,
     sessions,
     codeSender,
-    http: new Router(app, sessions.authenticate),
-    tasks: new Tasks(engine.jobStore, bus, log),
-    ledger: new Ledger(db, bus, clock),
+    http: new Router(app, sessions.authenticate, new Admission(pacer, config.minAppVersion)),
+    tasks: new Tasks(engine.taskStore, bus, log),
+    ledger: new Ledger(urgentDb, bus, clock),
+    paymentPause: new PaymentPause(urgentDb, bus),
     approvalKinds: [],
     reportables: new Map(),
     giftContexts: new Map(),
@@ -73,6 +81,7 @@ export async function createServer(config: Config, parts: ServerParts = {}): Pro
     banHooks: [],
     signInHooks: [],
   };
+  measureQueues(metrics, { engine, tasks: context.tasks, pacer });
   context.http.serveSocket(hub);
   for (const addModule of [...CORE, ...FEATURES]) addModule(context);
 

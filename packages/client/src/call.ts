@@ -1,6 +1,7 @@
 import { REFUSALS, type RefusalCode } from '@lcs/contracts/messages/index';
 import { Refusal, refusalBody, type RefusalDetails } from '@lcs/contracts/refusal';
 import { fillPath, type InputOf, type ReplyOf, type Route } from '@lcs/contracts/route';
+import { APP_VERSION_HEADER } from '@lcs/contracts/rules/appVersion';
 import { create, isAxiosError, type AxiosRequestConfig } from 'axios';
 import { connection } from './connection';
 import { noteServerDate } from './serverClock';
@@ -48,6 +49,7 @@ export async function call<R extends Route>(
       headers: {
         Authorization: token && `Bearer ${token}`,
         'Idempotency-Key': key,
+        [APP_VERSION_HEADER]: connection.appVersion,
         ...config?.headers,
       },
     });
@@ -59,6 +61,7 @@ export async function call<R extends Route>(
     const refusal = toRefusal(error);
     if (refusal.code === 'signed_out' && token && token === connection.token)
       connection.onSignedOut();
+    if (refusal.code === 'update_required') connection.onOutdated?.();
     throw refusal;
   }
   throw new Refusal('unreachable');

@@ -2,6 +2,10 @@ interface Connection {
   /** The server's address, with no trailing slash. */
   origin: string;
   token: string | undefined;
+  /** The phone app's own. The web app and the console always come from the server that they call. */
+  appVersion?: string;
+  /** Called when the server asks for a newer app. */
+  onOutdated?: () => void;
   /** Called on a 401, and never on a network failure. */
   onSignedOut: () => void;
 }

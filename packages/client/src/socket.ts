@@ -12,7 +12,7 @@ import { queryClient } from './queries';
 
 // The platform's own WebSocket: partysocket needs a global MessageEvent, which phones lack.
 
-const FIRST_RETRY_MS = 1000;
+const FIRST_RETRY_MS = 8000;
 const LONGEST_RETRY_MS = 30_000;
 /** A link that a mobile network drops in silence is noticed within two of these. */
 const HEARTBEAT_MS = 20_000;
@@ -111,7 +111,7 @@ export function keepSocketOpen(token: string): () => void {
     hangUp?.();
     const wait = Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** failures++);
     // The jitter keeps every phone from returning at once after a server restart.
-    retry = setTimeout(connect, wait * (0.5 + Math.random() / 2));
+    retry = setTimeout(connect, wait * (0.1 + 0.9 * Math.random()));
   }
 
   const stopWatching = [

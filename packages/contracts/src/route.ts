@@ -14,6 +14,8 @@ export interface Route {
   desks?: Desks;
   /** Moves the caller's money, so it needs an `Idempotency-Key` header. */
   isPayment?: true;
+  /** Guards a life or money. It is served ahead of other work, and to an app that must update. */
+  isUrgent?: true;
   /** Stays open to an account that is closing but still holds money. */
   allowClosing?: true;
   /** Without it, every `:name` in the path is an id. */

@@ -1,5 +1,7 @@
 import { resolve } from 'node:path';
+import { appVersion } from '@lcs/contracts/rules/appVersion';
 import { z } from 'zod';
+import { refuseClearText } from './clearText';
 
 const MIN_SECRET_LENGTH = 32;
 
@@ -10,6 +12,8 @@ const everywhere = z.object({
   PORT: port.default(4000),
   DATA_DIR: z.string().default('.data'),
   DATABASE_URL: databaseUrl.optional(),
+  DATABASE_TIMEOUT_SEC: z.coerce.number().positive().default(10),
+  MIN_APP_VERSION: appVersion.optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('warn'),
   METRICS_PORT: port.optional(),
   TRIP_WAIT_SEC: z.coerce.number().int().positive().default(180),
@@ -24,12 +28,16 @@ const production = everywhere.extend({
   APP_SECRET: z
     .string()
     .min(MIN_SECRET_LENGTH, `expected ${MIN_SECRET_LENGTH} or more random characters`),
+  ALLOW_CLEAR_TEXT: z
+    .string()
+    .regex(/^(database|carrier)(,(database|carrier))*$/, 'expected database, carrier or both')
+    .optional(),
 });
 
 const serving = production
   .extend({
     DATA_DIR: z.string(),
-    HOST: z.string().default('0.0.0.0'),
+    HOST: z.string().optional(),
     TLS_CERT_FILE: z.string().optional(),
     TLS_KEY_FILE: z.string().optional(),
     TLS_PROXY: z.string().optional(),
@@ -65,6 +73,10 @@ export interface Config {
   dataDir: string;
   /** Unset means the embedded database. */
   databaseUrl: string | undefined;
+  /** A database that is silent for this long counts as gone. */
+  databaseTimeoutMs: number;
+  /** An older app is asked to update. */
+  minAppVersion: string | undefined;
   /** Keeps the embedded database in memory. */
   inMemory: boolean;
   /** Every signature and keyed hash derives from this. It never enters the database. */
@@ -101,6 +113,8 @@ export function standInConfig(env: NodeJS.ProcessEnv, overrides: Partial<Config>
     metricsPort: settings.METRICS_PORT,
     dataDir: resolve(settings.DATA_DIR),
     databaseUrl: settings.DATABASE_URL,
+    databaseTimeoutMs: settings.DATABASE_TIMEOUT_SEC * 1000,
+    minAppVersion: settings.MIN_APP_VERSION,
     inMemory: false,
     secret: 'the local stand-in keeps no secrets',
     logLevel: settings.LOG_LEVEL,
@@ -113,7 +127,9 @@ export function standInConfig(env: NodeJS.ProcessEnv, overrides: Partial<Config>
 
 /** Enough for the commands that only touch the database. */
 export function productionConfig(env: NodeJS.ProcessEnv): Config {
-  return standInConfig(env, { mode: 'production', secret: read(production, env).APP_SECRET });
+  const { APP_SECRET, DATABASE_URL, ALLOW_CLEAR_TEXT } = read(production, env);
+  refuseClearText('database', DATABASE_URL, ALLOW_CLEAR_TEXT);
+  return standInConfig(env, { mode: 'production', secret: APP_SECRET });
 }
 
 export function servingConfig(env: NodeJS.ProcessEnv): Config & CarrierSettings {
@@ -126,10 +142,13 @@ export function servingConfig(env: NodeJS.ProcessEnv): Config & CarrierSettings 
     SMPP_SENDER,
     SMTP_URL,
     MAIL_FROM,
+    ALLOW_CLEAR_TEXT,
   } = read(serving, env);
+  refuseClearText('carrier', SMPP_URL, ALLOW_CLEAR_TEXT);
   return {
     ...productionConfig(env),
-    host: HOST,
+    // Behind a proxy the server speaks plain HTTP, which nothing else should reach.
+    host: HOST ?? (TLS_PROXY ? '127.0.0.1' : '0.0.0.0'),
     tls:
       TLS_CERT_FILE && TLS_KEY_FILE
         ? { certFile: TLS_CERT_FILE, keyFile: TLS_KEY_FILE }

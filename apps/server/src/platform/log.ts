@@ -1,12 +1,16 @@
 import type { FastifyRequest } from 'fastify';
-import { destination as logFile, pino, type DestinationStream, type Logger } from 'pino';
+import { pino, type DestinationStream, type Logger } from 'pino';
 import type { Config } from './config';
 
 const MAX_UNWRITTEN_BYTES = 1024 * 1024;
 
-/** pino's own default ends the process when its output goes to a disk that is full. */
+const ignore = (): void => undefined;
+
+/** pino's own output ends the process on a full disk, and freezes it on a pipe that nobody reads. */
 function standardOutput(): DestinationStream {
-  return logFile({ sync: true, maxLength: MAX_UNWRITTEN_BYTES }).on('error', () => undefined);
+  const { stdout } = process;
+  if (!stdout.listeners('error').includes(ignore)) stdout.on('error', ignore);
+  return { write: (line) => stdout.writableLength < MAX_UNWRITTEN_BYTES && stdout.write(line) };
 }
 
 /** Logs name the route and the fault, never a header, query, body or row: those hold secrets. */

@@ -1,8 +1,9 @@
-// A full disk, a lost connection, and PostgreSQL's classes for those and for a shutdown.
+// A full disk, a lost connection, and PostgreSQL's classes for those, for a shutdown, for a
+// query past its deadline and for a read-only database.
 const OUTAGE_CODE =
-  /^(ENOSPC|EDQUOT|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN|(08|53|57P).+)$/;
+  /^(ENOSPC|EDQUOT|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN|(08|53|57).+|25006)$/;
 const OUTAGE_MESSAGE =
-  /Connection terminated|not queryable|timeout exceeded when trying to connect|\.s\.PGSQL\./;
+  /Connection terminated|^timeout expired|not queryable|timeout exceeded when trying to connect|\.s\.PGSQL\./;
 
 /** True for a fault of the disk or the database that passes, so the same call may work later. */
 export function isOutage(error: unknown): boolean {

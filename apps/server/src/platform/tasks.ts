@@ -2,8 +2,8 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { CompiledQuery } from 'kysely';
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
-import type { Db } from './database/tables';
 import { isDeadlock } from './database/queries';
+import type { Db } from './database/tables';
 import { isOutage } from './outage';
 import type { Bus } from './realtime/bus';
 
@@ -93,6 +93,11 @@ export class Tasks {
    */
   sweep(name: string, everySec: number, run: () => Promise<void>): void {
     this.sweeps.push({ name, everySec, run });
+  }
+
+  async countWaiting(): Promise<{ name: string; count: number }[]> {
+    const waiting = `select name, count(*)::int from pgboss.job where state < 'active' group by name`;
+    return (await this.store.executeSql(waiting, [])).rows;
   }
 
   async sweepNow(): Promise<void> {

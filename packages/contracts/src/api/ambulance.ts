@@ -45,6 +45,7 @@ export const ambulanceRoutes = {
   numbers: route({
     method: 'GET',
     path: '/emergency-numbers',
+    isUrgent: true,
     summary: 'The numbers to call',
     isPublic: true,
     reply: z.object({ numbers: z.array(z.string()) }),
@@ -52,6 +53,7 @@ export const ambulanceRoutes = {
   request: route({
     method: 'POST',
     path: '/ambulance',
+    isUrgent: true,
     summary:
       'Call an ambulance, free, to coordinates or an address. It updates my open request, if any',
     allowClosing: true,
@@ -61,6 +63,7 @@ export const ambulanceRoutes = {
   list: route({
     method: 'GET',
     path: '/ambulance',
+    isUrgent: true,
     summary: 'My requests, newest first',
     allowClosing: true,
     query: pageQuery,
@@ -69,6 +72,7 @@ export const ambulanceRoutes = {
   amend: route({
     method: 'PATCH',
     path: '/ambulance/:id',
+    isUrgent: true,
     summary: 'Add a better position, an address or a note to my open request',
     allowClosing: true,
     body: ambulanceDetails,
@@ -77,6 +81,7 @@ export const ambulanceRoutes = {
   cancel: route({
     method: 'POST',
     path: '/ambulance/:id/cancel',
+    isUrgent: true,
     summary: 'Cancel my request',
     allowClosing: true,
     reply: ambulanceRequest,
@@ -84,6 +89,7 @@ export const ambulanceRoutes = {
   board: route({
     method: 'GET',
     path: '/staff/ambulance',
+    isUrgent: true,
     desks: ['dispatch'],
     summary: 'Open requests, oldest first',
     query: pageQuery,
@@ -92,6 +98,7 @@ export const ambulanceRoutes = {
   advance: route({
     method: 'POST',
     path: '/staff/ambulance/:id/status',
+    isUrgent: true,
     desks: ['dispatch'],
     summary: 'Move a request on',
     body: z.object({ status: z.enum(['dispatched', 'arrived', 'closed']) }),

@@ -76,6 +76,7 @@ export const securityRoutes = {
   freeze: route({
     method: 'POST',
     path: '/wallet/freeze',
+    isUrgent: true,
     summary: 'Freeze my own wallet',
     allowClosing: true,
     reply: empty,

@@ -99,6 +99,7 @@ export const walletRoutes = {
   wallet: route({
     method: 'GET',
     path: '/wallet',
+    isUrgent: true,
     summary: 'My balances, daily limit and freeze',
     allowClosing: true,
     reply: wallet,
@@ -168,6 +169,7 @@ export const walletRoutes = {
   settle: route({
     method: 'POST',
     path: '/wallet/payments/:key/settle',
+    isUrgent: true,
     summary: "Return a payment key's receipt, or void the key so that it can never land",
     allowClosing: true,
     reply: z.object({ transaction: transaction.nullable() }),

@@ -30,7 +30,7 @@ function fingerprintOf({ request, params, body }: PaymentCall): string {
 }
 
 /**
- * Every payment by a user goes through here. Checks run in this order: replayed key, freeze, PIN,
+ * Every payment by a user goes through here. Checks run in this order: replayed key, pause, freeze, PIN,
  * `prepare` (the recipient), balance, daily limit. A replay returns the first transaction, so a
  * payment's own record takes the transaction's id and the reply is read back by it.
  */
@@ -47,6 +47,7 @@ export async function pay(
   if (first) return first;
 
   try {
+    await context.paymentPause.assertRunning();
     const payer = await checkPin(context, call.viewer, call.body);
     const posting = await prepare(payer);
     return await ledger.post({

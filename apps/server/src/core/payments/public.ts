@@ -15,3 +15,4 @@ export {
 export { walletsChanged } from './signals';
 export { customerOfRow, matchesSlip, refuseUsedBankRef } from './slips';
 export { walletSummary } from './summary';
+export { PaymentPause } from './pause';

@@ -10,7 +10,7 @@ import { fromNow } from '../../platform/clock';
 import type { Db } from '../../platform/database/tables';
 
 /** The check reads the whole ledger. */
-const CHECK_LIMIT = { limit: { max: 60, perSec: 60 } };
+const CHECK_LIMIT = { limit: { max: 60, perSec: 60 }, isHeavy: true } as const;
 /** A payment that began before midnight has committed by then. */
 const SETTLING_MS = HOUR_MS;
 

@@ -99,6 +99,6 @@ export function addStatements(context: Context): void {
         .header('content-disposition', `attachment; filename="statement-${from}-${to}.csv"`)
         .send(csv);
     },
-    { limit: { max: 20, perSec: 600 } },
+    { limit: { max: 20, perSec: 600 }, isHeavy: true },
   );
 }

@@ -52,12 +52,13 @@ export async function openEmbedded(folder: string | undefined): Promise<Engine> 
         ({ query, release: await onlyConnection.acquire() }) as PostgresPoolClient,
       end: () => Promise.resolve(),
     },
-    jobStore: {
+    taskStore: {
       executeSql: (text, values) => onlyConnection.runExclusive(() => run(text, values)),
     },
     async listen(listener) {
       await onlyConnection.runExclusive(() => database.listen(SIGNAL_CHANNEL, listener.onPayload));
     },
+    connections: () => [],
     async close() {
       await onlyConnection.runExclusive(() => database.close());
       await unlock?.();

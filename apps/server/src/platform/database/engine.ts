@@ -1,5 +1,6 @@
 import type { PostgresPool } from 'kysely';
 import type PgBoss from 'pg-boss';
+import type { Lane } from '../lanes';
 
 export const SIGNAL_CHANNEL = 'lcs';
 
@@ -15,8 +16,10 @@ export interface Listener {
 /** What differs between a PostgreSQL server and the embedded database. */
 export interface Engine {
   pool: PostgresPool;
-  jobStore: PgBoss.Db;
+  taskStore: PgBoss.Db;
   listen(listener: Listener): Promise<void>;
+  /** For metrics. */
+  connections(): { lane: Lane; busy: number; waiting: number }[];
   close(): Promise<void>;
 }
 

@@ -1,5 +1,6 @@
 import DataLoader from 'dataloader';
 import { sql, type RawBuilder } from 'kysely';
+import { inLane } from '../lanes';
 import { PLAN_ONCE } from './queries';
 import type { Db } from './tables';
 
@@ -18,7 +19,10 @@ export function gathered<Row>(
   const loaderFor = (db: Db): DataLoader<string, Row | undefined> =>
     new DataLoader(
       async (keys) => {
-        const { rows } = await sql<Row>`${select(keys)} ${PLAN_ONCE}`.execute(db);
+        // A payment may be among those who asked.
+        const { rows } = await inLane('urgent', () =>
+          sql<Row>`${select(keys)} ${PLAN_ONCE}`.execute(db),
+        );
         const byKey = new Map(rows.map((row) => [keyOf(row), row]));
         return keys.map((key) => byKey.get(key));
       },

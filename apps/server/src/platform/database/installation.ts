@@ -64,3 +64,8 @@ export function replaceSecret(db: Db, config: Config, secret: string): Promise<v
       .execute();
   });
 }
+
+/** Throws unless the database answers and takes writes. It changes no row. */
+export async function assertWritable(db: Db): Promise<void> {
+  await sql`delete from installation where false`.execute(db);
+}

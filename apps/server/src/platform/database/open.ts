@@ -3,6 +3,7 @@ import { CamelCasePlugin, Kysely, Migrator, PostgresDialect, sql } from 'kysely'
 import type { Logger } from 'pino';
 import { MIGRATIONS } from '../../migrations/index';
 import type { Config } from '../config';
+import { inLane } from '../lanes';
 import type { Engine } from './engine';
 import { assertOurs } from './installation';
 import { openPostgres } from './postgres';
@@ -10,20 +11,24 @@ import type { Db, Tables } from './tables';
 
 export interface Database {
   db: Db;
+  /** The same database, always by the urgent lane's connections. */
+  urgentDb: Db;
   engine: Engine;
 }
 
 export async function openDatabase(config: Config, log: Logger): Promise<Database> {
   const engine = config.databaseUrl
-    ? openPostgres(config.databaseUrl, log)
+    ? openPostgres(config.databaseUrl, config.databaseTimeoutMs, log)
     : await (
         await import('./embedded')
       ).openEmbedded(config.inMemory ? undefined : join(config.dataDir, 'database'));
-  const db = new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool: engine.pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  });
-  return { db, engine };
+  const over = (pool: Engine['pool']): Db =>
+    new Kysely<Tables>({
+      dialect: new PostgresDialect({ pool }),
+      plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    });
+  const urgentPool = { ...engine.pool, connect: () => inLane('urgent', engine.pool.connect) };
+  return { db: over(engine.pool), urgentDb: over(urgentPool), engine };
 }
 
 /** Brings this installation's database up to date, and leaves another's as it is. */

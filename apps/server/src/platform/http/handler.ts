@@ -39,4 +39,6 @@ export type Handler<R extends Route> = (call: Call<R>) => Promise<WithDates<Repl
 export interface RouteOptions {
   /** Calls allowed to one user, or to one address on a public route. */
   limit?: { max: number; perSec: number };
+  /** For a call that reads a great deal. One user's such calls take turns, apart from requests. */
+  isHeavy?: true;
 }

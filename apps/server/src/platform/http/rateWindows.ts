@@ -1,8 +1,10 @@
 import type { FastifyRateLimitStore, FastifyRateLimitStoreCtor } from '@fastify/rate-limit';
+import type { RouteOptions } from 'fastify';
 import { sql } from 'kysely';
 import { fromNow, type Clock } from '../clock';
 import { PLAN_ONCE } from '../database/queries';
 import type { Db } from '../database/tables';
+import { inLane, type Lane } from '../lanes';
 
 type Counted = (error: Error | null, result?: { current: number; ttl: number }) => void;
 
@@ -32,14 +34,18 @@ export async function countCall(
 export function sharedRateWindows(db: Db, clock: Clock): FastifyRateLimitStoreCtor {
   return class RateWindows implements FastifyRateLimitStore {
     private route = '';
+    private lane: Lane = 'request';
 
     child(options: object): FastifyRateLimitStore {
-      const { method, url } = (options as { routeInfo: { method: string; url: string } }).routeInfo;
-      return Object.assign(new RateWindows(), { route: `${method} ${url}` });
+      const { method, url, config } = (options as { routeInfo: RouteOptions }).routeInfo;
+      return Object.assign(new RateWindows(), {
+        route: `${method} ${url}`,
+        lane: config?.lane ?? 'request',
+      });
     }
 
     incr(caller: string, done: Counted, windowMs: number): void {
-      countCall(db, clock, `${this.route} ${caller}`, windowMs).then(
+      inLane(this.lane, () => countCall(db, clock, `${this.route} ${caller}`, windowMs)).then(
         ({ calls, endsAt }) =>
           done(null, { current: calls, ttl: endsAt.getTime() - clock.now().getTime() }),
         done,

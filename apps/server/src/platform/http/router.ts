@@ -4,13 +4,19 @@ import { SOCKET_PROTOCOL, SOCKET_SIGNED_OUT, type Route } from '@lcs/contracts/r
 import { hasDesk } from '@lcs/contracts/rules/desks';
 import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
 import { z } from 'zod';
+import { inLane, type Lane } from '../lanes';
 import type { Hub } from '../realtime/hub';
+import { Admission, laneOf } from './admission';
 import type { Authenticate, Call, Handler, RouteOptions, Viewer } from './handler';
 import { fileReply, REFUSALS_REPLY, SESSION_SECURITY } from './reference';
 
 declare module 'fastify' {
   interface FastifyRequest {
     viewer: Viewer | undefined;
+  }
+  interface FastifyContextConfig {
+    lane?: Lane;
+    isPayment?: true;
   }
 }
 
@@ -67,40 +73,42 @@ export class Router {
   constructor(
     readonly app: FastifyInstance,
     private readonly authenticate: Authenticate,
+    private readonly admission: Admission,
   ) {
     app.decorateRequest('viewer');
   }
 
-  handle<R extends Route>(route: R, handler: Handler<R>, { limit }: RouteOptions = {}): void {
+  handle<R extends Route>(route: R, handler: Handler<R>, options: RouteOptions = {}): void {
+    const { limit, isHeavy } = options;
+    const lane = laneOf(route, isHeavy);
     this.app.route({
       method: route.method,
       url: route.path,
       schema: schemaOf(route),
-      config: limit && { rateLimit: { max: limit.max, timeWindow: limit.perSec * 1000 } },
-      onRequest: route.isPublic
-        ? undefined
-        : async (request) => void (request.viewer = await this.admit(request, route)),
-      handler: (request, reply) => {
+      config: {
+        lane,
+        isPayment: route.isPayment,
+        ...(limit && { rateLimit: { max: limit.max, timeWindow: limit.perSec * 1000 } }),
+      },
+      onRequest: async (request) => {
+        if (route.isPublic) await this.admission.enter(request, route);
+        else request.viewer = await this.admit(request, route);
+      },
+      handler: async (request, reply) => {
         const { params, query, body, viewer } = request;
-        return handler({
-          params,
-          query,
-          body,
-          viewer,
-          key: request.headers[KEY_HEADER],
-          request,
-          reply,
-        } as Call<R>);
+        const key = request.headers[KEY_HEADER];
+        if (isHeavy) await this.admission.takeHeavyTurn(viewer?.id ?? request.ip, reply);
+        return inLane(lane, () =>
+          handler({ params, query, body, viewer, key, request, reply } as Call<R>),
+        );
       },
     });
   }
 
   /** The caller, if they may use this path. Also guards routes that a library mounts. */
-  async admit(
-    request: FastifyRequest,
-    route: Pick<Route, 'path' | 'desks' | 'allowClosing'>,
-  ): Promise<Viewer> {
-    const viewer = await this.authenticate(tokenOf(request));
+  async admit(request: FastifyRequest, route: Partial<Route>): Promise<Viewer> {
+    await this.admission.enter(request, route);
+    const viewer = await inLane(laneOf(route), () => this.authenticate(tokenOf(request)));
     if (!viewer) throw new Refusal('signed_out');
     if (route.desks && !hasDesk(viewer.desks, route.desks)) {
       throw new Refusal(viewer.needsAuthenticator ? 'authenticator_required' : 'forbidden');
@@ -119,7 +127,10 @@ export class Router {
       { websocket: true, schema: { ...SOCKET_SCHEMA }, onRequest },
       (socket, request) => {
         const token = tokenOf(request);
-        if (request.viewer) hub.accept(socket, request.viewer, () => this.authenticate(token));
+        if (request.viewer)
+          hub.accept({ socket, wire: request.raw.socket }, request.viewer, () =>
+            this.authenticate(token),
+          );
       },
     );
   }

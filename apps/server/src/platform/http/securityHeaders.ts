@@ -26,7 +26,9 @@ export function addSecurityHeaders(app: FastifyInstance, { mode }: Config): void
       },
     },
   });
-  app.addHook('onRequest', (request, reply, done) =>
-    setHeaders(request.raw, reply.raw, () => done()),
-  );
+  app.addHook('onRequest', (request, reply, done) => {
+    // Phones and browsers would keep wallets and chats on disk. A route that may be kept says so.
+    reply.header('cache-control', 'no-store');
+    setHeaders(request.raw, reply.raw, () => done());
+  });
 }

@@ -1,11 +1,13 @@
 import { readFile } from 'node:fs/promises';
 import multipart from '@fastify/multipart';
-import rateLimit from '@fastify/rate-limit';
+import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import fastifyStatic from '@fastify/static';
 import websocket from '@fastify/websocket';
 import { notFound, Refusal } from '@lcs/contracts/refusal';
 import { SOCKET_PROTOCOL } from '@lcs/contracts/route';
+import { HOUR_MS, MINUTE_MS } from '@lcs/contracts/rules/calendar';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import type { Registry } from 'prom-client';
 import type { ZodType } from 'zod';
 import type { Clock } from '../clock';
 import type { Config } from '../config';
@@ -22,6 +24,9 @@ import { serveWebApps } from './webApps';
 
 const MAX_JSON_BYTES = 64 * 1024;
 const MAX_SOCKET_FRAME_BYTES = 1024;
+const SILENT_SENDER_MS = MINUTE_MS;
+/** The largest upload, on a slow link. */
+const WHOLE_REQUEST_MS = HOUR_MS;
 
 interface Needs {
   config: Config;
@@ -29,6 +34,7 @@ interface Needs {
   hub: Hub;
   db: Db;
   clock: Clock;
+  metrics: Registry;
 }
 
 export async function createHttpServer({
@@ -37,6 +43,7 @@ export async function createHttpServer({
   hub,
   db,
   clock,
+  metrics,
 }: Needs): Promise<FastifyInstance> {
   const { tls, tlsProxy, metricsPort } = config;
   const https = tls && { cert: await readFile(tls.certFile), key: await readFile(tls.keyFile) };
@@ -45,12 +52,18 @@ export async function createHttpServer({
     ...({ https } as object),
     trustProxy: tlsProxy,
     loggerInstance: log,
+    connectionTimeout: SILENT_SENDER_MS,
+    requestTimeout: WHOLE_REQUEST_MS,
     bodyLimit: MAX_JSON_BYTES,
     frameworkErrors: sendRefusal,
     forceCloseConnections: 'idle',
     // Requests on open connections are still served while closing, so no reply lacks a `code`.
     return503OnClosing: false,
   });
+  // The timeout is for a caller who went silent, not for one who waits while we work.
+  app.server.on('request', (request, response) =>
+    response.on('timeout', () => (!request.complete || response.headersSent) && request.destroy()),
+  );
   app.setErrorHandler(sendRefusal);
   app.setNotFoundHandler(() => {
     throw notFound();
@@ -59,7 +72,7 @@ export async function createHttpServer({
   app.setSerializerCompiler<ZodType>(({ schema }) => replySerializer(schema));
 
   addSecurityHeaders(app, config);
-  if (metricsPort !== undefined) serveMetrics(app, metricsPort);
+  if (metricsPort !== undefined) serveMetrics(app, metrics, metricsPort);
   await serveReference(app, hub.events);
   await app.register(multipart);
   await app.register(fastifyStatic, { serve: false });
@@ -68,7 +81,8 @@ export async function createHttpServer({
     store: sharedRateWindows(db, clock),
     // By then the caller is known.
     hook: 'preValidation',
-    keyGenerator: (request) => request.viewer?.id ?? request.ip,
+    // An IPv6 /64 counts as one address, since one phone holds all of it.
+    keyGenerator: (request) => request.viewer?.id ?? normalizeIP(request.ip),
     errorResponseBuilder: (_request, { ttl }) =>
       new Refusal('rate_limited', { retryAfterSec: Math.ceil(ttl / 1000) }),
   });

@@ -6,25 +6,25 @@ import {
   topicHeard,
   type ServerEvent,
 } from '@lcs/contracts/route';
-import { hasDesk } from '@lcs/contracts/rules/desks';
 import type { Logger } from 'pino';
 import type { RawData, WebSocket } from 'ws';
 import type { Viewer } from '../http/handler';
-import type { Bus, Signal } from './bus';
+import { inLane } from '../lanes';
+import type { Bus } from './bus';
+import { Channels, type Listening } from './channels';
 import { STAFF_CHANNEL, userChannel } from './frames';
 
 const MAX_CHANNELS_PER_SOCKET = 24;
 const MAX_FRAMES_PER_SWEEP = 120;
-const MAX_BUFFERED_BYTES = 512 * 1024;
+const MAX_SOCKETS_PER_SESSION = 8;
+const CLOSING_MS = 1000;
 const SWEEP_MS = 60_000;
 const SERVICE_RESTART = 1012;
 
 /** Says whether a viewer may hear `kind` or `kind:id`. The id is whatever the client sent. */
 type TopicGuard = (viewer: Viewer, id: string) => Promise<boolean> | boolean;
 
-interface Client {
-  socket: WebSocket;
-  viewer: Viewer;
+interface Client extends Listening {
   /** Looks the session up again. */
   recheck: () => Promise<Viewer | undefined>;
   channels: Set<string>;
@@ -41,7 +41,7 @@ export class Hub {
   /** Every event that the server sends, for the API reference. */
   readonly events: ServerEvent[] = [socketReady, socketPong, topicHeard];
   private readonly clients = new Set<Client>();
-  private readonly channels = new Map<string, Set<Client>>();
+  private readonly channels = new Channels<Client>();
   private readonly guards = new Map<string, TopicGuard>();
   private readonly sweeper = setInterval(() => this.sweep(), SWEEP_MS).unref();
 
@@ -49,7 +49,7 @@ export class Hub {
     bus: Bus,
     private readonly log: Logger,
   ) {
-    bus.on('frame', (signal) => this.deliver(signal));
+    bus.on('frame', (signal) => this.channels.deliver(signal));
     bus.on('user', ({ userId }) => this.recheck(userId));
     // Clients refetch on reconnect, which covers whatever this process did not hear.
     bus.afterGap(() => this.clients.forEach(({ socket }) => socket.close(SERVICE_RESTART)));
@@ -63,9 +63,16 @@ export class Hub {
     this.guards.set(kind, guard);
   }
 
-  accept(socket: WebSocket, viewer: Viewer, recheck: Client['recheck']): void {
+  accept(link: Omit<Listening, 'viewer'>, viewer: Viewer, recheck: Client['recheck']): void {
+    const { socket } = link;
+    // The oldest give way, since they are most often links that a phone lost.
+    this.channels
+      .clientsOf(userChannel(viewer.id))
+      .filter((other) => other.viewer.sessionId === viewer.sessionId)
+      .slice(0, 1 - MAX_SOCKETS_PER_SESSION)
+      .forEach((other) => other.socket.terminate());
     const client: Client = {
-      socket,
+      ...link,
       viewer,
       recheck,
       channels: new Set(),
@@ -81,7 +88,7 @@ export class Hub {
     socket.on('message', (data) => {
       if (++client.framesSinceSweep > MAX_FRAMES_PER_SWEEP) return socket.terminate();
       turn = turn
-        .then(() => this.read(client, data))
+        .then(() => inLane('request', () => this.read(client, data)))
         .catch((err: unknown) => this.log.debug({ err }, 'A socket frame was ignored'));
     });
     socket.on('pong', () => (client.isAlive = true));
@@ -94,6 +101,9 @@ export class Hub {
 
   stop(): void {
     clearInterval(this.sweeper);
+    for (const { socket } of this.clients) socket.close(SERVICE_RESTART);
+    // A socket that does not answer the goodbye would hold the stop up for half a minute.
+    setTimeout(() => this.clients.forEach(({ socket }) => socket.terminate()), CLOSING_MS).unref();
   }
 
   private async read(client: Client, data: RawData): Promise<void> {
@@ -111,24 +121,8 @@ export class Hub {
     answer(client.socket, topicHeard, { topic });
   }
 
-  private deliver({
-    channel,
-    frame,
-    except = [],
-    desks,
-  }: Extract<Signal, { kind: 'frame' }>): void {
-    const listeners = this.channels.get(channel);
-    if (!listeners) return;
-    const bytes = Buffer.from(JSON.stringify(frame));
-    for (const { socket, viewer } of listeners) {
-      if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
-      else if (!except.includes(viewer.id) && (!desks || hasDesk(viewer.desks, desks)))
-        socket.send(bytes, { binary: false });
-    }
-  }
-
   private recheck(userId: string): void {
-    this.channels.get(userChannel(userId))?.forEach(({ socket, viewer, recheck }) => {
+    this.channels.clientsOf(userChannel(userId)).forEach(({ socket, viewer, recheck }) => {
       recheck().then(
         (current) => {
           if (!current) socket.close(SOCKET_SIGNED_OUT);
@@ -152,13 +146,11 @@ export class Hub {
 
   private join(client: Client, channel: string): void {
     client.channels.add(channel);
-    this.channels.set(channel, (this.channels.get(channel) ?? new Set<Client>()).add(client));
+    this.channels.join(client, channel);
   }
 
   private leave(client: Client, channel: string): void {
     client.channels.delete(channel);
-    const listeners = this.channels.get(channel);
-    listeners?.delete(client);
-    if (listeners?.size === 0) this.channels.delete(channel);
+    this.channels.leave(client, channel);
   }
 }
