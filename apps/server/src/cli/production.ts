@@ -4,6 +4,8 @@ import type { Context } from '../context';
 import { dismissOperator, enrol, listOperators, makeOperator } from '../core/identity/public';
 import { checkLedger } from '../ledger/check';
 import { productionConfig, servingConfig } from '../platform/config';
+import { assertOurs } from '../platform/database/installation';
+import { openDatabase } from '../platform/database/open';
 import { createLog } from '../platform/log';
 import { carrierCodeSender } from '../platform/senders/carriers';
 import { createServer } from '../server';
@@ -89,10 +91,19 @@ export function removeOperator(typed: string): Promise<void> {
   });
 }
 
-export function reportLedger(): Promise<void> {
-  return withDatabase(async ({ db }) => {
+/** It only reads, so it can check a standby, and leaves a database empty for a restore. */
+export async function reportLedger(): Promise<void> {
+  const config = productionConfig(process.env);
+  const { db, engine } = await openDatabase(config, createLog(config));
+  try {
+    await assertOurs(db, config);
+    const hasLedger = (await db.introspection.getTables()).some(({ name }) => name === 'entries');
+    if (!hasLedger)
+      throw new Error('This database holds no ledger. Is DATABASE_URL the right one?');
     const check = await checkLedger(db);
     console.log(JSON.stringify(check));
     if (!check.balanced) process.exitCode = 1;
-  });
+  } finally {
+    await engine.close();
+  }
 }
