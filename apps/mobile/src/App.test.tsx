@@ -32,6 +32,7 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
   getLastNotificationResponse: jest.fn(() => null),
   clearLastNotificationResponse: jest.fn(),
+  requestPermissionsAsync: async () => ({ granted: true }),
 }));
 jest.mock('expo-network', () => ({
   addNetworkStateListener: jest.fn(),
@@ -39,6 +40,8 @@ jest.mock('expo-network', () => ({
 }));
 jest.mock('expo-video', () => ({
   VideoView: () => null,
+  setVideoCacheSizeAsync: jest.fn(),
+  clearVideoCacheAsync: jest.fn(),
   createVideoPlayer: () => ({
     currentTime: 0,
     play: jest.fn(),
@@ -58,6 +61,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 jest.mock('react-native-compressor', () => ({}));
+jest.mock('expo-background-task', () => ({
+  registerTaskAsync: jest.fn(),
+  unregisterTaskAsync: jest.fn(),
+}));
 jest.mock('react-native-maps', () => ({}));
 jest.mock('tus-js-client', () => ({}));
 // Jest has no dynamic import, and the scripture is written only when the app is bundled.
@@ -206,7 +213,7 @@ it("says so when a notice's link names no screen", async () => {
 });
 
 it('opens the adhkar of a tapped reminder, whether it starts the app or comes later', async () => {
-  const tapOn = (identifier) => ({ notification: { request: { identifier } } });
+  const tapOn = (identifier) => ({ notification: { request: { identifier, content: {} } } });
   const tap = async (id) => {
     act(() => Notifications.addNotificationResponseReceivedListener.mock.lastCall[0](tapOn(id)));
     await settle();

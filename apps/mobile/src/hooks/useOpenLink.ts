@@ -3,6 +3,7 @@ import { webPath, type AppLink } from '@lcs/contracts/links';
 import { NavigationContainerRefContext, useLinkBuilder, useLinkTo } from '@react-navigation/native';
 import { use } from 'react';
 import { toast } from 'sonner-native';
+import { toastFailure } from '../components/common/toasts';
 import { useSessionStage } from '../context/session';
 
 /** Tells whether a path leads outside the few screens that a closing account keeps. */
@@ -32,7 +33,7 @@ export function useOpenLink(): (path: AppLink) => void {
       else linkTo(webPath(path));
     } catch {
       // A newer server's notice may name a screen that this version does not have.
-      toast.error(i18n.t('common.unknownLink'));
+      toastFailure(i18n.t('common.unknownLink'));
     }
   };
 }

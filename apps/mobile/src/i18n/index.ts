@@ -6,6 +6,7 @@ import { ambulance } from './ambulance';
 import { auth } from './auth';
 import { chats } from './chats';
 import { common } from './common';
+import { device } from './device';
 import { funding } from './funding';
 import { gifts } from './gifts';
 import { home } from './home';
@@ -31,6 +32,7 @@ export const STRINGS = {
   auth,
   chats,
   common,
+  device,
   funding,
   gifts,
   home,

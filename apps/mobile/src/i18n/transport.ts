@@ -139,7 +139,10 @@ export const transport = {
   pickFile: { en: 'Or choose a PDF', ar: 'أو اختر ملف PDF' },
   removeFile: { en: 'Remove {{name}}', ar: 'إزالة {{name}}' },
   online: { en: 'Take requests', ar: 'استقبال الطلبات' },
-  onlineHelp: { en: 'Keep the app open to stay online.', ar: 'أبقِ التطبيق مفتوحًا لتظل متاحًا.' },
+  onlineHelp: {
+    en: 'Closing the app takes you offline.',
+    ar: 'إغلاق التطبيق يوقف استقبال الطلبات.',
+  },
   offDuty: { en: 'You are not taking requests', ar: 'لست متاحًا الآن' },
   offDutyHelp: {
     en: 'Turn the switch on when you are ready to drive.',

@@ -1,16 +1,10 @@
 import { LINK_ROOT } from '@lcs/contracts/links';
-import {
-  createStaticNavigation,
-  DefaultTheme,
-  useNavigationContainerRef,
-  type ParamListBase,
-} from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { createStaticNavigation, DefaultTheme } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { serverOrigin } from '../config/server';
 import { useTheme } from '../theme/theme';
 import { RootStack } from './stack';
-import { useReminderTaps } from './useReminderTaps';
 
 const Navigation = createStaticNavigation(RootStack);
 
@@ -23,13 +17,8 @@ const LINKING = {
 export function RootNavigation(): ReactNode {
   const { t } = useTranslation();
   const { colors, scheme, isRtl } = useTheme();
-  const navigation = useNavigationContainerRef<ParamListBase>();
-  const [isReady, setReady] = useState(false);
-  useReminderTaps(navigation, isReady);
   return (
     <Navigation
-      ref={navigation}
-      onReady={() => setReady(true)}
       direction={isRtl ? 'rtl' : 'ltr'}
       linking={LINKING}
       documentTitle={{ formatter: () => t('common.appName') }}

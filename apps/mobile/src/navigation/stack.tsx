@@ -48,7 +48,8 @@ const Tabs = createBottomTabNavigator({
 export const RootStack = createNativeStackNavigator({
   layout: ({ children }) => <AppShell>{children}</AppShell>,
   screenLayout: ({ children }) => <ScreenGuard>{children}</ScreenGuard>,
-  screenOptions: { headerShown: false },
+  // From iOS 26 a swipe anywhere would go back, in the middle of scrubbing, trimming or a map.
+  screenOptions: { headerShown: false, fullScreenGestureEnabled: false },
   // A link opened while signed out is followed after signing in.
   UNSTABLE_routeNamesChangeBehavior: 'lastUnhandled',
   groups: {

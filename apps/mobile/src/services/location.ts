@@ -6,7 +6,7 @@ const RECENT_MS = 120_000;
 // In a browser the library would otherwise accept a position of any age.
 const FRESH = { accuracy: Location.Accuracy.High, maximumAge: 5000 };
 
-function toPoint({ coords }: Location.LocationObject): Point {
+export function toPoint({ coords }: Location.LocationObject): Point {
   return { lat: coords.latitude, lng: coords.longitude };
 }
 

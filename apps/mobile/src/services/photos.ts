@@ -3,6 +3,7 @@ import { invalid, Refusal } from '@lcs/contracts/refusal';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { requireCamera } from './camera';
+import { eraseTemporary } from './leftovers';
 
 export type PhotoSource = 'library' | 'camera' | 'selfie';
 
@@ -34,13 +35,16 @@ export async function pickPhotos(source: PhotoSource, limit = 1): Promise<string
       ? invalid('file', 'file_unreadable')
       : new Refusal('camera_denied');
 
-  const photos: string[] = [];
-  // One at a time: a cheap phone cannot hold six full photos in memory.
-  for (const { uri } of assets.slice(0, limit)) {
-    if (uri)
-      photos.push(
-        await shrink(uri).catch(() => Promise.reject(invalid('file', 'file_unreadable'))),
-      );
+  const originals = assets.flatMap(({ uri }) => uri ?? []);
+  try {
+    const photos: string[] = [];
+    // One at a time: a cheap phone cannot hold six full photos in memory.
+    for (const uri of originals.slice(0, limit)) photos.push(await shrink(uri));
+    return photos;
+  } catch {
+    throw invalid('file', 'file_unreadable');
+  } finally {
+    // Full size, and with the place where each was taken.
+    originals.forEach(eraseTemporary);
   }
-  return photos;
 }

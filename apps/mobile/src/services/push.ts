@@ -1,6 +1,11 @@
+import { i18n } from '@lcs/client/language';
 import { onEvent } from '@lcs/client/socket';
 import { noticeArrived, type Notice } from '@lcs/contracts/api/notices';
-import { reminders, type TimeOfDay } from './reminders';
+import type { AppLink } from '@lcs/contracts/links';
+import { notifications, type Tap, type TimeOfDay } from './notifications';
+
+export const NEWS_KINDS = ['notice', 'message', 'ride'] as const;
+export type NewsKind = (typeof NEWS_KINDS)[number];
 
 export interface PushService {
   /** Asks to show notifications, and says whether the user agreed. */
@@ -10,15 +15,20 @@ export interface PushService {
   /** Repeats daily. Scheduling the same id again replaces the earlier reminder. */
   scheduleLocal(time: TimeOfDay, text: string, id?: string): Promise<void>;
   cancelLocal(id: string): Promise<void>;
-  /** Gives the id of each reminder that is tapped. Returns a function that stops listening. */
-  onLocalTapped(listener: (id: string) => void): () => void;
+  /** Says that there is news, and nothing of what it is. The latest of each kind stays. */
+  raiseLocal(kind: NewsKind, link: AppLink): Promise<void>;
+  dismissLocal(kind: NewsKind): Promise<void>;
+  /** Tells of each notification that is tapped. Returns a function that stops listening. */
+  onLocalTapped(listener: (tap: Tap) => void): () => void;
 }
 
-/** No vendor: notices arrive over the app's own socket, and reminders are the phone's. */
+/** No vendor: news arrives over the app's own socket, and notifications are the phone's. */
 export const push: PushService = {
-  register: () => reminders.allow(),
+  register: () => notifications.allow(),
   onMessage: (listener) => onEvent(noticeArrived, listener),
-  scheduleLocal: (time, text, id = text) => reminders.schedule(id, time, text),
-  cancelLocal: (id) => reminders.cancel(id),
-  onLocalTapped: (listener) => reminders.onTapped(listener),
+  scheduleLocal: (time, text, id = text) => notifications.schedule(id, time, text),
+  cancelLocal: (id) => notifications.cancel(id),
+  raiseLocal: (kind, link) => notifications.raise(kind, i18n.t(`device.news.${kind}`), link),
+  dismissLocal: (kind) => notifications.dismiss(kind),
+  onLocalTapped: (listener) => notifications.onTapped(listener),
 };

@@ -42,7 +42,17 @@ jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 jest.mock('expo-font', () => ({ loadAsync: async () => Promise.reject(new Error('No font')) }));
 jest.mock('expo-constants', () => ({ expoConfig: {} }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-file-system', () => ({ Paths: { cache: { list: jest.fn() } } }));
+const mockErased = [];
+const mockEntry = (name) => ({ name, delete: () => mockErased.push(name) });
+jest.mock('expo-file-system', () => ({
+  Paths: { cache: { uri: 'file:///cache/', list: jest.fn() }, document: {} },
+  File: function File(uri) {
+    return mockEntry(uri);
+  },
+  Directory: function Directory(_parent, name) {
+    return { exists: name === 'tmp', list: () => ['ID.jpg', 'clip.MOV', 'a.db'].map(mockEntry) };
+  },
+}));
 jest.mock('expo-image', () => ({
   Image: { clearDiskCache: jest.fn(), clearMemoryCache: jest.fn() },
 }));
@@ -164,18 +174,16 @@ it("reads a driver's position on a timer without ever raising a dialog", async (
 
 describe('photos and documents', () => {
   it("erases the user's copies from the cache, and leaves the app's own files", async () => {
-    const erased = [];
+    mockErased.length = 0;
     const own = [
       'Downloads',
       'ImageManipulator',
       'DocumentPicker',
       'rn_image_picker_lib_temp_1.jpg',
     ];
-    Paths.cache.list.mockReturnValue(
-      [...own, 'ExponentAsset-1.ttf'].map((name) => ({ name, delete: () => erased.push(name) })),
-    );
+    Paths.cache.list.mockReturnValue([...own, 'ExponentAsset-1.png'].map(mockEntry));
     await eraseLeftovers();
-    expect(erased).toEqual(own);
+    expect(mockErased).toEqual([...own, 'ID.jpg', 'clip.MOV']);
     expect(Image.clearDiskCache).toHaveBeenCalled();
   });
 
@@ -201,6 +209,16 @@ describe('photos and documents', () => {
     await expect(pickPhotos('library', 3)).rejects.toMatchObject({
       details: { cause: 'file_unreadable' },
     });
+  });
+
+  it("deletes the picker's full-size copies even when one is unreadable, and never an original", async () => {
+    mockErased.length = 0;
+    const copies = ['file:///Data/Application/A1/tmp/1.jpg', 'file:///cache/rn_image_picker_2.jpg'];
+    launchImageLibrary.mockResolvedValue({
+      assets: [...copies, 'file:///DCIM/3.jpg'].map((uri) => ({ uri })),
+    });
+    await expect(pickPhotos('library', 3)).rejects.toMatchObject({ code: 'invalid' });
+    expect(mockErased).toEqual(copies);
   });
 
   it('opens the camera only once it is allowed, and takes backing out as nothing', async () => {
@@ -251,7 +269,7 @@ describe('PushService', () => {
     }));
     expect(await push.register()).toBe(true);
     await push.scheduleLocal({ hour: 6, minute: 30 }, 'Good morning');
-    const [channelId] = Notifications.setNotificationChannelAsync.mock.lastCall;
+    const [channelId] = Notifications.setNotificationChannelAsync.mock.calls[0];
     expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
       identifier: 'Good morning',
       content: { body: 'Good morning' },

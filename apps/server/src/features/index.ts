@@ -1,6 +1,7 @@
 import type { Context } from '../context';
 import { activities } from './activities/index';
 import { ambulance } from './ambulance/index';
+import { appLinks } from './appLinks/index';
 import { cashouts } from './cashouts/index';
 import { chats } from './chats/index';
 import { gifts } from './gifts/index';
@@ -21,6 +22,7 @@ import { worship } from './worship/index';
 
 export const FEATURES: ((context: Context) => void)[] = [
   system,
+  appLinks,
   wallet,
   topups,
   cashouts,

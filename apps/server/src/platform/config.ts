@@ -14,6 +14,14 @@ const everywhere = z.object({
   DATABASE_URL: databaseUrl.optional(),
   DATABASE_TIMEOUT_SEC: z.coerce.number().positive().default(10),
   MIN_APP_VERSION: appVersion.optional(),
+  ANDROID_CERT_SHA256: z
+    .string()
+    .regex(/^(([\da-f]{2}:){31}[\da-f]{2}(, *|$))+$/i, 'expected SHA-256 fingerprints, as AB:CD:…')
+    .optional(),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z\d]{10}$/, 'expected 10 capitals and digits')
+    .optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('warn'),
   METRICS_PORT: port.optional(),
   TRIP_WAIT_SEC: z.coerce.number().int().positive().default(180),
@@ -77,6 +85,9 @@ export interface Config {
   databaseTimeoutMs: number;
   /** An older app is asked to update. */
   minAppVersion: string | undefined;
+  /** Who signs the phone app, so that this server's addresses may open it. */
+  androidCertificates: string[] | undefined;
+  appleTeamId: string | undefined;
   /** Keeps the embedded database in memory. */
   inMemory: boolean;
   /** Every signature and keyed hash derives from this. It never enters the database. */
@@ -115,6 +126,8 @@ export function standInConfig(env: NodeJS.ProcessEnv, overrides: Partial<Config>
     databaseUrl: settings.DATABASE_URL,
     databaseTimeoutMs: settings.DATABASE_TIMEOUT_SEC * 1000,
     minAppVersion: settings.MIN_APP_VERSION,
+    androidCertificates: settings.ANDROID_CERT_SHA256?.toUpperCase().match(/[\w:]+/g) ?? undefined,
+    appleTeamId: settings.APPLE_TEAM_ID,
     inMemory: false,
     secret: 'the local stand-in keeps no secrets',
     logLevel: settings.LOG_LEVEL,

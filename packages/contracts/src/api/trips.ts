@@ -24,7 +24,10 @@ export const trip = z.object({
   cancelledBy: z.enum(['rider', 'driver', 'timeout']).nullable(),
   rider: person,
   driver: person.extend({ plate: z.string(), vehicleType: z.enum(VEHICLE_TYPES) }).nullable(),
-  driverPosition: point.nullable().describe('Only while the trip is under way.'),
+  driverPosition: point
+    .extend({ at: moment.describe('When the phone last gave it.') })
+    .nullable()
+    .describe('Only while the trip is under way.'),
   expiresAt: moment,
   createdAt: moment,
 });

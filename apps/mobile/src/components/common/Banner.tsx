@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../theme/theme';
 import { SplitRow } from '../layout/Stack';
+import { useSpokenOnIos } from './announce';
 import { Button } from './Button';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
@@ -30,6 +31,7 @@ export function Banner({
   action,
 }: Props): ReactNode {
   const { card, tones } = useTheme().colors;
+  useSpokenOnIos(tone === 'red' && !silent && text);
   if (!text) return null;
   return (
     <View

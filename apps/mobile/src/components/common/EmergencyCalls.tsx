@@ -2,18 +2,18 @@ import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import { toast } from 'sonner-native';
 import { useEmergencyNumbers } from '../../api/ambulance/sos';
 import { Row, Stack } from '../layout/Stack';
 import { Button } from './Button';
 import { Text } from './Text';
+import { toastFailure } from './toasts';
 
 /** Needs no account or network. `urgent` makes each number a full, red button. */
 export function EmergencyCalls({ urgent }: { urgent?: boolean }): ReactNode {
   const { t } = useTranslation();
   const dial = (number: string): Promise<unknown> =>
     Linking.openURL(`tel:${number}`).catch(() =>
-      toast.error(t('ambulance.cannotDial', { number })),
+      toastFailure(t('ambulance.cannotDial', { number })),
     );
   return (
     <Stack gap="sm">

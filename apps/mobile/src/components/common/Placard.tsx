@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { makeStyles } from '../../theme/theme';
+import { useSpokenOnIos } from './announce';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
@@ -48,6 +49,7 @@ export function FailedPlacard({
   retry: () => unknown;
 }): ReactNode {
   const { t } = useTranslation();
+  useSpokenOnIos(errorText(error));
   if (isRefusal(error) && error.status < 429)
     return <Placard icon={CircleAlert} tone="grey" title={errorText(error)} />;
   return (

@@ -20,6 +20,7 @@ import { IconButton } from './Button';
 import { FaultGuard } from './FaultGuard';
 import { Text } from './Text';
 import { MAX_TITLE_SCALE } from './text.model';
+import { useFocusTrap } from './useFocusTrap';
 
 const TALL = ['70%'];
 
@@ -29,6 +30,8 @@ export interface SheetProps {
   title: string;
   /** A fixed height, for children that bring their own scrolling list. */
   tall?: boolean;
+  /** For children that take up-and-down drags themselves, such as iOS's date wheel. */
+  holdsStill?: boolean;
   /** They are drawn at the app's root, so they do not see the contexts of the screen. */
   children: ReactNode;
 }
@@ -51,6 +54,7 @@ function OpenSheet({
   onGone,
   title,
   tall,
+  holdsStill,
   children,
 }: SheetProps & { onGone: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -65,6 +69,7 @@ function OpenSheet({
   // The library cannot turn a closing sheet round, so one that is wanted again starts afresh.
   const [isLeaving, setLeaving] = useState(false);
   if (!visible && !isLeaving) setLeaving(true);
+  const dialog = useFocusTrap(hasAppeared && !isLeaving);
 
   useEffect(() => {
     if (isLeaving) return undefined;
@@ -82,6 +87,7 @@ function OpenSheet({
 
   const content = (
     <View
+      ref={dialog}
       role="dialog"
       aria-modal
       aria-label={title}
@@ -111,6 +117,7 @@ function OpenSheet({
       ref={sheet}
       enableDynamicSizing={!tall}
       snapPoints={tall ? TALL : undefined}
+      enableContentPanningGesture={!holdsStill}
       stackBehavior="push"
       accessible={false}
       accessibilityRole={null}

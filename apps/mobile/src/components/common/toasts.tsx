@@ -3,10 +3,17 @@ import { errorText } from '@lcs/client/translations';
 import type { ReactNode } from 'react';
 import { toast, Toaster } from 'sonner-native';
 import { useTheme } from '../../theme/theme';
+import { announce } from './announce';
+
+/** The library's toasts say nothing to a screen reader. */
+export function toastFailure(text: string, ...options: [{ id: string }] | []): void {
+  toast.error(text, ...options);
+  announce(text);
+}
 
 /** For a failure that has no form to show it in. */
 export function toastError(error: unknown): void {
-  toast.error(errorText(error));
+  toastFailure(errorText(error));
 }
 
 export function Toasts(): ReactNode {

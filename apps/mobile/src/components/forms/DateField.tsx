@@ -55,6 +55,7 @@ export function DateField({
         onPress={open}
       />
       <Sheet
+        holdsStill
         title={field.label}
         visible={spinning !== undefined}
         onClose={() => setSpinning(undefined)}

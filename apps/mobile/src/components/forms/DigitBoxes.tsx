@@ -5,6 +5,7 @@ import { cleanTyped } from '@lcs/contracts/rules/typedInput';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { flowing, makeStyles, useTheme } from '../../theme/theme';
+import { NoCapture } from '../common/NoCapture';
 import { Text } from '../common/Text';
 import { Field, type FieldProps } from './Field';
 import { Input } from './Input';
@@ -50,6 +51,7 @@ export function DigitBoxes({
 
   return (
     <Field {...field}>
+      {secret && <NoCapture />}
       <View>
         {/* Digits run left to right in Arabic too. */}
         <View aria-hidden style={[styles.boxes, isRtl && styles.reversed]}>

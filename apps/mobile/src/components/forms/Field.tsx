@@ -1,7 +1,9 @@
+import { labelled } from '@lcs/client/format';
 import { RADIUS, SIZE, SPACE } from '@lcs/client/tokens';
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { makeStyles } from '../../theme/theme';
+import { useSpokenOnIos } from '../common/announce';
 import { Text } from '../common/Text';
 import { Stack } from '../layout/Stack';
 
@@ -18,6 +20,7 @@ export function Field({
   error,
   children,
 }: FieldProps & { children: ReactNode }): ReactNode {
+  useSpokenOnIos(error && labelled(label, error));
   return (
     <Stack gap="xs">
       <Text variant="label" ink="body">

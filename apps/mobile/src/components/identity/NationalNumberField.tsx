@@ -3,6 +3,7 @@ import { cleanTyped } from '@lcs/contracts/rules/typedInput';
 import IdCard from 'lucide-react-native/icons/id-card';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NoCapture } from '../common/NoCapture';
 import { TextField } from '../forms/TextField';
 
 export function NationalNumberField({
@@ -11,15 +12,18 @@ export function NationalNumberField({
 }: Binding<string> & { autoFocus?: boolean }): ReactNode {
   const { t } = useTranslation();
   return (
-    <TextField
-      label={t('security.verification.nationalNumber')}
-      hint={t('security.verification.nationalNumberHint')}
-      icon={IdCard}
-      leftToRight
-      inputMode="numeric"
-      autoComplete="off"
-      onChange={(text) => onChange(cleanTyped(text).replace(/\D/g, ''))}
-      {...field}
-    />
+    <>
+      <NoCapture />
+      <TextField
+        label={t('security.verification.nationalNumber')}
+        hint={t('security.verification.nationalNumberHint')}
+        icon={IdCard}
+        leftToRight
+        inputMode="numeric"
+        autoComplete="off"
+        onChange={(text) => onChange(cleanTyped(text).replace(/\D/g, ''))}
+        {...field}
+      />
+    </>
   );
 }

@@ -4,10 +4,9 @@ import { noticeText } from '@lcs/client/translations';
 import { identityRoutes } from '@lcs/contracts/api/identity';
 import type { Notice } from '@lcs/contracts/api/notices';
 import { receivedLink } from '@lcs/contracts/links';
-import { identityMessages } from '@lcs/contracts/messages/identity';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { toast } from 'sonner-native';
-import { usePreferences } from '../../context/preferences';
+import { mayPopUp } from '../../api/news/news';
 import { rememberUser, useToken } from '../../context/session';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { push } from '../../services/push';
@@ -21,8 +20,7 @@ export function AccountLive(): ReactNode {
   const announce = useEffectEvent((notice: Notice) => {
     const { link } = notice;
     void refresh('/notices', '/me');
-    // A warning that someone is in the account must not be switched off with the likes.
-    if (usePreferences.getState().showsToasts || notice.kind in identityMessages.notices)
+    if (mayPopUp(notice))
       toast(noticeText(notice), { onPress: () => link && openLink(receivedLink(link)) });
   });
 

@@ -1,10 +1,10 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 import { useReminders } from '../../api/worship/reminders';
 import type { AdhkarTime } from '../../api/worship/scripture';
 import { RowGroup } from '../../components/common/Card';
+import { toastFailure } from '../../components/common/toasts';
 import { DateField } from '../../components/forms/DateField';
 import { SwitchRow } from '../../components/list/ListRow';
 import { push } from '../../services/push';
@@ -17,7 +17,7 @@ export function ReminderSettings({ time }: { time: AdhkarTime }): ReactNode {
   const setAt = (next: string | null): void => useReminders.setState({ [time]: next });
 
   async function toggle(isOn: boolean): Promise<void> {
-    if (isOn && !(await push.register())) return void toast.error(t('adhkar.notAllowed'));
+    if (isOn && !(await push.register())) return toastFailure(t('adhkar.notAllowed'));
     setAt(isOn ? USUAL_TIMES[time] : null);
   }
 

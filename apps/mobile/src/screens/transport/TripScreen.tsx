@@ -19,12 +19,12 @@ import { ReportButton } from '../../components/common/ReportButton';
 import { Text } from '../../components/common/Text';
 import { Screen } from '../../components/layout/Screen';
 import { PersonRow } from '../../components/list/PersonRow';
-import { PlaceMap } from '../../components/map/PlaceMap';
 import { ChatButton } from '../../components/post/ChatButton';
 import { useMe } from '../../context/session';
 import { TripStatus, type Side } from './TripCard';
+import { TripMap } from './TripMap';
 import { TripSteps } from './TripSteps';
-import { fareText, journeyText, pinsOf } from './tripText';
+import { fareText, journeyText } from './tripText';
 
 function Searching({ until }: { until: string }): ReactNode {
   const { t } = useTranslation();
@@ -40,10 +40,9 @@ function Searching({ until }: { until: string }): ReactNode {
 
 function TripDetails({ trip, side }: { trip: Trip; side: Side }): ReactNode {
   const { t } = useTranslation();
-  const { id, status, cancelledBy, pickup, dropoff, driver, driverPosition } = trip;
+  const { id, status, cancelledBy, pickup, dropoff, driver } = trip;
   const other = side === 'driver' ? trip.rider : driver;
   const vehicle = side === 'rider' ? driver : null;
-  const pins = pinsOf({ pickup, dropoff, driver: driverPosition });
   return (
     <>
       <TripStatus trip={trip} side={side} />
@@ -54,7 +53,7 @@ function TripDetails({ trip, side }: { trip: Trip; side: Side }): ReactNode {
           cancelledBy && t(`transport.cancelledBy.${cancelledBy === side ? 'me' : cancelledBy}`)
         }
       />
-      <PlaceMap around={pins} pins={pins} />
+      <TripMap trip={trip} />
       {other && (
         <PersonRow
           person={other}

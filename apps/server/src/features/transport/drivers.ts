@@ -24,7 +24,7 @@ function isOnline({ clock }: Context, { onlineUntil }: DriverRow): boolean {
 function toDriver(context: Context, row: DriverRow): Driver {
   return {
     ...row,
-    ...(!row.isLocated && { lat: null, lng: null }),
+    ...(!row.locatedAt && { lat: null, lng: null }),
     licencePhoto: signedUrl(context, row.licenceId, row.licenceName),
     online: isOnline(context, row),
   };
@@ -79,7 +79,8 @@ async function report(
   const trips = await tripsDrivenBy(trx, userId).execute();
   // Where an earlier shift ended, often at home, says nothing of where the driver is now.
   const isSameShift = trips.length > 0 || (online && isOnline(context, before));
-  const known = position ?? (isSameShift && before.isLocated ? before : undefined);
+  const kept = isSameShift && before.locatedAt ? before : undefined;
+  const known = position ? { ...position, locatedAt: context.clock.now() } : kept;
   // With no position, a driver still gets the requests around their city's centre.
   const { lat, lng } = known ?? CITY_BY_ID[(await findUser(trx, userId)).city ?? 'tripoli'];
   const row = await trx
@@ -88,7 +89,7 @@ async function report(
       onlineUntil: online ? fromNow(context.clock, DRIVER_SILENCE_SEC * SECOND_MS) : null,
       lat,
       lng,
-      isLocated: known !== undefined,
+      locatedAt: known?.locatedAt ?? null,
     })
     .where('userId', '=', userId)
     .returningAll()

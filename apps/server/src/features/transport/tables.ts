@@ -21,8 +21,8 @@ declare module '../../platform/database/tables' {
       licenceName: string;
       active: Generated<boolean>;
       onlineUntil: Date | null;
-      /** False when the phone gave no position, and `lat` and `lng` are the home city's centre. */
-      isLocated: Generated<boolean>;
+      /** Null when the phone gave no position, and `lat` and `lng` are the home city's centre. */
+      locatedAt: Date | null;
     };
     /** An offer holds both ways, so its cities are stored in order. */
     seatOffers: { id: string; driverId: string; fromCity: CityId; toCity: CityId; price: number };

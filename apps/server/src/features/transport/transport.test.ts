@@ -102,6 +102,12 @@ it("sends a driver's position to the other party alone, and only during the trip
     .poll(() => riderSocket.received('trip.update').at(-1))
     .toMatchObject({ driverPosition: { lat: 32.79, lng: 13.21 }, driver: { plate: '5-123456' } });
 
+  // A report with no position keeps the driver online, and leaves the old one as old as it is.
+  const at = world.now.toISOString();
+  await world.advance(MINUTE_MS);
+  await report(driver);
+  expect((await on(rider, 'one', trip)).driverPosition).toEqual({ lat: 32.79, lng: 13.21, at });
+
   expect(await outcome(on(driver, 'end', trip))).toMatchObject({ code: 'conflict' });
   for (const step of ['start', 'cancel'])
     expect(await outcome(on(rival, step, trip))).toMatchObject({ code: 'not_found' });

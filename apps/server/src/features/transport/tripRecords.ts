@@ -14,6 +14,8 @@ export const IS_REQUESTED = sql<SqlBool>`trips.status = 'requested'`;
 export const HAS_DRIVER_ON_IT = sql<SqlBool>`trips.status in ('accepted', 'started')`;
 export const IS_ACTIVE = sql<SqlBool>`trips.status in ('requested', 'accepted', 'started')`;
 
+const LOCATED_AT = sql`to_char(d.located_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
 export function tripRecords(db: Db): SelectQueryBuilder<Tables, 'trips', TripRecord> {
   return db
     .selectFrom('trips')
@@ -39,8 +41,8 @@ export function tripRecords(db: Db): SelectQueryBuilder<Tables, 'trips', TripRec
         'driver',
       ),
       sql<Trip['driverPosition']>`(
-        select json_build_object('lat', d.lat, 'lng', d.lng) from drivers d
-        where d.user_id = trips.driver_id and d.is_located and ${HAS_DRIVER_ON_IT})`.as(
+        select json_build_object('lat', d.lat, 'lng', d.lng, 'at', ${LOCATED_AT}) from drivers d
+        where d.user_id = trips.driver_id and d.located_at is not null and ${HAS_DRIVER_ON_IT})`.as(
         'driverPosition',
       ),
     ]);
