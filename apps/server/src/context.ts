@@ -10,6 +10,8 @@ import type { Clock } from './platform/clock';
 import type { CodeSender } from './platform/codeSender';
 import type { Config } from './platform/config';
 import type { Db } from './platform/database/tables';
+import type { Scratch } from './platform/files/scratch';
+import type { FileStore } from './platform/files/store';
 import type { Router } from './platform/http/router';
 import type { Bus } from './platform/realtime/bus';
 import type { Hub } from './platform/realtime/hub';
@@ -22,6 +24,8 @@ export interface Context {
   log: Logger;
   metrics: Registry;
   db: Db;
+  files: FileStore;
+  scratch: Scratch;
   http: Router;
   bus: Bus;
   hub: Hub;

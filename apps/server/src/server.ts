@@ -1,4 +1,3 @@
-import { mkdir } from 'node:fs/promises';
 import type { DestinationStream } from 'pino';
 import { Registry } from 'prom-client';
 import type { Context } from './context';
@@ -12,6 +11,7 @@ import { standInCodeSender, type CodeSender } from './platform/codeSender';
 import type { Config } from './platform/config';
 import { claimDatabase } from './platform/database/installation';
 import { migrate, openDatabase } from './platform/database/open';
+import { openFiles } from './platform/files/open';
 import { Admission } from './platform/http/admission';
 import { Router } from './platform/http/router';
 import { createHttpServer } from './platform/http/server';
@@ -42,7 +42,8 @@ export interface Server {
 export async function createServer(config: Config, parts: ServerParts = {}): Promise<Server> {
   const { clock = systemClock, codeSender = standInCodeSender, runsTasks = true } = parts;
   const log = createLog(config, parts.logDestination);
-  if (runsTasks) await mkdir(config.dataDir, { recursive: true });
+  const { files, scratch } = await openFiles(config);
+  if (runsTasks) await files.prepare();
   const { db, urgentDb, engine } = await openDatabase(config, log);
   try {
     await migrate(db, config);
@@ -64,12 +65,14 @@ export async function createServer(config: Config, parts: ServerParts = {}): Pro
     log,
     metrics,
     db,
+    files,
+    scratch,
     bus,
     hub,
     sessions,
     codeSender,
     http: new Router(app, sessions.authenticate, new Admission(pacer, config.minAppVersion)),
-    tasks: new Tasks(engine.taskStore, bus, log),
+    tasks: new Tasks(engine.taskStore, bus, log, config.role),
     ledger: new Ledger(urgentDb, bus, clock),
     paymentPause: new PaymentPause(urgentDb, bus),
     approvalKinds: [],
@@ -99,6 +102,7 @@ export async function createServer(config: Config, parts: ServerParts = {}): Pro
       await app.close().finally(() => clearTimeout(cutOff));
       if (runsTasks) await context.tasks.stop();
       codeSender.close?.();
+      files.close();
       await engine.close();
     },
   };

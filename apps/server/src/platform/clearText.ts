@@ -15,6 +15,11 @@ const LINKS = {
       return Boolean(ssl) || isThisMachine(host ?? '');
     },
   },
+  files: {
+    remedy: 'Use https:// in S3_URL',
+    isSafe: (url: string): boolean =>
+      url.startsWith('https:') || isThisMachine(new URL(url).hostname),
+  },
   carrier: {
     remedy: 'Use ssmpp:// in SMPP_URL',
     isSafe: (url: string): boolean =>

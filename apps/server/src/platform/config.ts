@@ -2,6 +2,7 @@ import { resolve } from 'node:path';
 import { appVersion } from '@lcs/contracts/rules/appVersion';
 import { z } from 'zod';
 import { refuseClearText } from './clearText';
+import { fileSettings, fileVariables, type FileSettings } from './files/settings';
 
 const MIN_SECRET_LENGTH = 32;
 
@@ -11,6 +12,7 @@ const databaseUrl = z.string().regex(/^postgres(ql)?:\/\//, 'expected postgres:/
 const everywhere = z.object({
   PORT: port.default(4000),
   DATA_DIR: z.string().default('.data'),
+  ...fileVariables,
   DATABASE_URL: databaseUrl.optional(),
   DATABASE_TIMEOUT_SEC: z.coerce.number().positive().default(10),
   MIN_APP_VERSION: appVersion.optional(),
@@ -38,7 +40,10 @@ const production = everywhere.extend({
     .min(MIN_SECRET_LENGTH, `expected ${MIN_SECRET_LENGTH} or more random characters`),
   ALLOW_CLEAR_TEXT: z
     .string()
-    .regex(/^(database|carrier)(,(database|carrier))*$/, 'expected database, carrier or both')
+    .regex(
+      /^(database|carrier|files)(,(database|carrier|files))*$/,
+      'expected some of database, carrier and files',
+    )
     .optional(),
 });
 
@@ -68,9 +73,11 @@ const serving = production
     when: () => true,
   });
 
-export interface Config {
+export interface Config extends FileSettings {
   /** The stand-in signs anyone in with 000000, so it must never hold real money. */
   mode: 'stand-in' | 'production';
+  /** `api` leaves heavy tasks to a `worker`, which does nothing else. Unset does everything. */
+  role?: 'api' | 'worker';
   host: string;
   port: number;
   tls?: { certFile: string; keyFile: string };
@@ -123,6 +130,7 @@ export function standInConfig(env: NodeJS.ProcessEnv, overrides: Partial<Config>
     port: settings.PORT,
     metricsPort: settings.METRICS_PORT,
     dataDir: resolve(settings.DATA_DIR),
+    ...fileSettings(settings),
     databaseUrl: settings.DATABASE_URL,
     databaseTimeoutMs: settings.DATABASE_TIMEOUT_SEC * 1000,
     minAppVersion: settings.MIN_APP_VERSION,
@@ -140,9 +148,16 @@ export function standInConfig(env: NodeJS.ProcessEnv, overrides: Partial<Config>
 
 /** Enough for the commands that only touch the database. */
 export function productionConfig(env: NodeJS.ProcessEnv): Config {
-  const { APP_SECRET, DATABASE_URL, ALLOW_CLEAR_TEXT } = read(production, env);
+  const { APP_SECRET, DATABASE_URL, S3_URL, ALLOW_CLEAR_TEXT } = read(production, env);
   refuseClearText('database', DATABASE_URL, ALLOW_CLEAR_TEXT);
+  if (S3_URL) refuseClearText('files', S3_URL.endpoint, ALLOW_CLEAR_TEXT);
   return standInConfig(env, { mode: 'production', secret: APP_SECRET });
+}
+
+/** For the commands that also touch the files, and so may not guess where they are. */
+export function storingConfig(env: NodeJS.ProcessEnv): Config {
+  read(production.extend({ DATA_DIR: z.string() }), env);
+  return productionConfig(env);
 }
 
 export function servingConfig(env: NodeJS.ProcessEnv): Config & CarrierSettings {

@@ -2,6 +2,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { CompiledQuery } from 'kysely';
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
+import type { Config } from './config';
 import { isDeadlock } from './database/queries';
 import type { Db } from './database/tables';
 import { isOutage } from './outage';
@@ -17,6 +18,8 @@ export interface Queue<Data extends object> {
   timeLimitSec: number;
   /** How many run at once in each server process. */
   workers?: number;
+  /** Hungry for CPU or memory, so `lcs worker` can take it off the servers. */
+  isHeavy?: true;
   /** Never set: it only carries the type of the task's data. */
   data?: Data;
 }
@@ -41,6 +44,7 @@ export class Tasks {
     private readonly store: PgBoss.Db,
     private readonly bus: Bus,
     private readonly log: Logger,
+    private readonly role?: Config['role'],
   ) {
     this.boss = new PgBoss({
       db: {
@@ -80,6 +84,7 @@ export class Tasks {
     };
     this.starters.push(async () => {
       await this.boss.createQueue(queue.name);
+      if (!this.isOurs(queue.isHeavy ? 'worker' : 'api')) return;
       const workers = Array.from({ length: queue.workers ?? 1 }, () =>
         this.boss.work(queue.name, runTasks),
       );
@@ -88,11 +93,16 @@ export class Tasks {
   }
 
   /**
-   * Runs at start and then every few seconds, in every process. A sweep finds its work in the
+   * Runs at start and then every few seconds, in every process with that role. A sweep finds its work in the
    * database by the injected clock, so deadlines survive restarts and tests can move time.
    */
-  sweep(name: string, everySec: number, run: () => Promise<void>): void {
-    this.sweeps.push({ name, everySec, run });
+  sweep(
+    name: string,
+    everySec: number,
+    run: () => Promise<void>,
+    role: Config['role'] | 'any' = 'api',
+  ): void {
+    if (this.isOurs(role)) this.sweeps.push({ name, everySec, run });
   }
 
   async countWaiting(): Promise<{ name: string; count: number }[]> {
@@ -138,6 +148,10 @@ export class Tasks {
         await delay(OUTAGE_RETRY_MS);
       }
     }
+  }
+
+  private isOurs(role: Config['role'] | 'any'): boolean {
+    return !this.role || role === 'any' || role === this.role;
   }
 
   private wake(queue: string): void {

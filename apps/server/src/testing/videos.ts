@@ -1,7 +1,5 @@
-import { mkdir, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
 import { videoRoutes, type Video, type VideoTopic } from '@lcs/contracts/api/videos';
-import { mediaFolder, POSTER_FILE } from '../core/media/files';
+import { POSTER_FILE, writeMedia } from '../core/media/public';
 import type { Actor } from '../demo/cast';
 import { publishVideo } from '../features/videos/lifecycle';
 import { searchText } from '../platform/database/queries';
@@ -22,9 +20,8 @@ export async function waitingVideo(
   { caption = 'درس قصير', topic = 'other' }: Post = {},
 ): Promise<string> {
   const [id, mediaId, createdAt] = [newId(), newId(), context.clock.now()];
-  const folder = mediaFolder(context.config, mediaId);
-  await mkdir(folder, { recursive: true });
-  for (const name of [RENDITION.name, POSTER_FILE]) await writeFile(join(folder, name), name);
+  for (const name of [RENDITION.name, POSTER_FILE])
+    await writeMedia(context, mediaId, name, Buffer.from(name));
   await context.db
     .insertInto('media')
     .values({

@@ -9,16 +9,18 @@ export const MEDIA_PURPOSES = [
   'licence',
   'document',
   'selfie',
+  'avatar',
 ] as const;
 export const mediaPurpose = z.enum(MEDIA_PURPOSES);
 export type MediaPurpose = z.infer<typeof mediaPurpose>;
 
 export const MEGABYTE = 1024 * 1024;
 export const MAX_VIDEO_BYTES = 200 * MEGABYTE;
-export const MAX_PHOTO_BYTES = 15 * MEGABYTE;
+/** A phone's 200-megapixel photo, which a browser may send as it is. */
+export const MAX_PHOTO_BYTES = 60 * MEGABYTE;
 export const MAX_PHOTO_EDGE = 1600;
 /** What one person may upload in a day. Videos have their own share, so they never block a document. */
-export const DAILY_UPLOAD_BYTES = { video: 5 * MAX_VIDEO_BYTES, other: 20 * MAX_PHOTO_BYTES };
+export const DAILY_UPLOAD_BYTES = { video: 5 * MAX_VIDEO_BYTES, other: 5 * MAX_PHOTO_BYTES };
 
 export const uploadedMedia = z.object({ id, url: z.string() });
 export type UploadedMedia = z.infer<typeof uploadedMedia>;

@@ -1,12 +1,9 @@
-import { rm } from 'node:fs/promises';
 import type { MediaPurpose } from '@lcs/contracts/api/media';
 import { invalid } from '@lcs/contracts/refusal';
 import { DAY_MS } from '@lcs/contracts/rules/calendar';
-import { sql, type Selectable } from 'kysely';
-import type { Context } from '../../context';
-import { fromNow, type Clock } from '../../platform/clock';
+import type { Selectable } from 'kysely';
+import type { Clock } from '../../platform/clock';
 import type { Db, Tables } from '../../platform/database/tables';
-import { mediaFolder } from './files';
 
 export const UNATTACHED_LIFE_MS = 2 * DAY_MS;
 
@@ -43,27 +40,10 @@ export async function setMediaPublic(db: Db, ids: string[], isPublic: boolean): 
     await db.updateTable('media').set({ isPublic }).where('id', 'in', ids).execute();
 }
 
-/** The files are refused from the next request; a sweep then removes them from disk. */
+/** The files are refused from the next request; a sweep then removes them from the store. */
 export async function deleteMedia(clock: Clock, db: Db, ids: string[]): Promise<void> {
   if (ids.length > 0)
     await db.updateTable('media').set({ deletedAt: clock.now() }).where('id', 'in', ids).execute();
-}
-
-export async function sweepMedia({ db, clock, config }: Context): Promise<void> {
-  await db
-    .updateTable('media')
-    .set({ deletedAt: clock.now() })
-    .where(sql<boolean>`not is_attached`)
-    .where('createdAt', '<', fromNow(clock, -UNATTACHED_LIFE_MS))
-    .execute();
-  for (const { id } of await db
-    .selectFrom('media')
-    .select('id')
-    .where('deletedAt', 'is not', null)
-    .execute()) {
-    await rm(mediaFolder(config, id), { recursive: true, force: true });
-    await db.deleteFrom('media').where('id', '=', id).execute();
-  }
 }
 
 /** Deletes an upload of the owner's that no record has claimed. */

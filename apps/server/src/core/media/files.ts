@@ -1,8 +1,7 @@
-import { join } from 'node:path';
 import { MINUTE_MS } from '@lcs/contracts/rules/calendar';
 import type { Context } from '../../context';
 import type { Config } from '../../platform/config';
-import { keyedHash, sameHash } from '../../platform/secrets';
+import { sameHash, signature as signatureOf } from '../../platform/secrets';
 
 /** The upload as it arrived. It may hold a location, so it is never served. */
 export const SOURCE_FILE = 'source';
@@ -17,10 +16,21 @@ export const FRAMES_FILE = 'frames.jpg';
 
 const SIGNATURE_STEP_MS = 10 * MINUTE_MS;
 
-/** Each upload has a folder, for it and for everything made from it. */
-export function mediaFolder(config: Config, mediaId: string): string {
+export const MEDIA_FOLDER = 'media';
+
+/** Each upload has a folder in the store, for it and for everything made from it. */
+export function mediaFolder(mediaId: string): string {
   // An id's last digits are random, which spreads the folders evenly.
-  return join(config.dataDir, 'media', mediaId.slice(-2), mediaId);
+  return `${MEDIA_FOLDER}/${mediaId.slice(-2)}/${mediaId}`;
+}
+
+export function mediaKey(mediaId: string, name: string): string {
+  return `${mediaFolder(mediaId)}/${name}`;
+}
+
+/** Where a resumable upload is kept until its last byte. */
+export function partialKey(mediaId: string): string {
+  return `uploads/${mediaId}`;
 }
 
 /** Works only while the media is public. */
@@ -29,10 +39,10 @@ export function publicUrl(mediaId: string, name: string): string {
 }
 
 function sign(config: Config, path: string, expires: number): string {
-  return keyedHash(config, 'media', `${path}?${expires}`);
+  return signatureOf(config, 'media', `${path}?${expires}`);
 }
 
-/** Works for 10 to 20 minutes. The expiry moves in steps so that phones can cache the file. */
+/** Works for 10 to 20 minutes. The expiry moves in steps, so that a list read again keeps its links. */
 export function signedUrl({ config, clock }: Context, mediaId: string, name: string): string {
   const path = publicUrl(mediaId, name);
   const expires = (Math.floor(clock.now().getTime() / SIGNATURE_STEP_MS) + 2) * SIGNATURE_STEP_MS;

@@ -1,24 +1,31 @@
 import { mediaRoutes } from '@lcs/contracts/api/media';
 import { notFound } from '@lcs/contracts/refusal';
 import type { Context } from '../../context';
-import { sweepMedia } from './attachments';
-import { isSigned, mediaFolder, publicUrl, SOURCE_FILE } from './files';
+import { SCRATCH_SWEEP_SEC } from '../../platform/files/scratch';
+import { openSealed } from '../../platform/files/sealed';
+import { sendFile, sendOpenFile } from '../../platform/files/send';
+import { isSigned, mediaKey, publicUrl, SOURCE_FILE } from './files';
+import { forgetUploads, removeSpentFiles, sweepMedia, sweepUploads } from './removal';
 import { addResumableUploads } from './resumable';
-import { ResumableStore } from './resumableStore';
+import { isKeptSealed, sealStoredDocuments } from './stored';
 import { addUpload } from './upload';
 
+const SWEEP_SEC = 60;
+
 export function media(context: Context): void {
-  const { http, db, config, tasks, clock, personalData } = context;
-  const store = new ResumableStore(context);
+  const { http, db, scratch, tasks, clock, personalData } = context;
   addUpload(context);
-  addResumableUploads(context, store);
-  tasks.sweep('abandoned uploads', 60, () => store.sweep());
-  tasks.sweep('unused media', 60, () => sweepMedia(context));
+  addResumableUploads(context);
+  tasks.sweep('abandoned uploads', SWEEP_SEC, () => sweepUploads(context));
+  tasks.sweep('unused media', SWEEP_SEC, () => sweepMedia(context));
+  tasks.sweep('spent files', SWEEP_SEC, () => removeSpentFiles(context));
+  tasks.sweep('documents in the clear', SWEEP_SEC, () => sealStoredDocuments(context));
+  tasks.sweep('scratch folders', SCRATCH_SWEEP_SEC, () => scratch.sweep(), 'any');
 
   http.handle(mediaRoutes.file, async ({ params: { id, name }, query, reply }) => {
     const row = await db
       .selectFrom('media')
-      .select('isPublic')
+      .select(['isPublic', 'purpose'])
       .where('id', '=', id)
       .where('deletedAt', 'is', null)
       .executeTakeFirst();
@@ -26,10 +33,11 @@ export function media(context: Context): void {
     const isSource = name.toLowerCase() === SOURCE_FILE;
     if (!row || isSource || !(row.isPublic || isSigned(context, publicUrl(id, name), query)))
       throw notFound();
+    const key = mediaKey(id, name);
+    if (isKeptSealed(row)) return sendOpenFile(reply, await openSealed(context, key));
     // Caches must ask each time, so that a hidden file stops showing on the next request.
-    return reply
-      .header('cache-control', 'private, no-cache')
-      .sendFile(name, mediaFolder(config, id), { cacheControl: false });
+    if (row.isPublic) reply.header('cache-control', 'private, no-cache');
+    return sendFile(context, reply, key);
   });
 
   personalData.push({
@@ -50,7 +58,7 @@ export function media(context: Context): void {
         .execute();
     },
     async erase(trx, userId) {
-      await store.forget(trx, (eb) => eb('ownerId', '=', userId));
+      await forgetUploads(context, trx, (eb) => eb('ownerId', '=', userId));
       await trx
         .updateTable('media')
         .set({ deletedAt: clock.now() })

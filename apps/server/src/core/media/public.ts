@@ -4,6 +4,7 @@ export {
   HIGH_VIDEO_FILE,
   LOW_VIDEO_FILE,
   mediaFolder,
+  mediaKey,
   PDF_FILE,
   PHOTO_FILE,
   POSTER_FILE,
@@ -12,3 +13,5 @@ export {
   SOURCE_FILE,
   THUMBNAIL_FILE,
 } from './files';
+export { removeIfDeleted, removeSpentFiles, retireMediaFile } from './removal';
+export { mediaFiles, openMedia, readMedia, writeMedia } from './stored';

@@ -2,9 +2,7 @@ import { DAILY_UPLOAD_BYTES, type MediaPurpose } from '@lcs/contracts/api/media'
 import { Refusal } from '@lcs/contracts/refusal';
 import { libyanDay } from '@lcs/contracts/rules/calendar';
 import type { Context } from '../../context';
-import type { Clock } from '../../platform/clock';
 import { lockName } from '../../platform/database/queries';
-import type { Db, Tables } from '../../platform/database/tables';
 
 export const UPLOADS_PER_MINUTE = 60;
 
@@ -14,35 +12,62 @@ export interface NewUpload {
   purpose: MediaPurpose;
 }
 
-function accountOf(
-  clock: Clock,
-  { ownerId, purpose }: NewUpload,
-): Pick<Tables['uploads'], 'ownerId' | 'share' | 'day'> {
-  return { ownerId, share: purpose === 'video' ? 'video' : 'other', day: libyanDay(clock.now()) };
+interface Charge {
+  least: number;
+  /** Taken if there is room, so that a growing upload need not ask again at once. */
+  wanted?: number;
+  isResumable: boolean;
 }
 
-/** How many more bytes of this kind the owner may upload today. */
-export async function roomToday(clock: Clock, db: Db, upload: NewUpload): Promise<number> {
-  const account = accountOf(clock, upload);
-  const { used } = await db
-    .selectFrom('uploads')
-    .select((eb) => eb.fn.sum<number | null>('bytes').as('used'))
-    .where((eb) => eb.and(account))
-    .executeTakeFirstOrThrow();
-  return DAILY_UPLOAD_BYTES[account.share] - (used ?? 0);
-}
-
+/**
+ * Sets what an upload counts for, before those bytes are stored, and resolves to that figure.
+ * Unfinished uploads of earlier days count too, since they still take up room.
+ */
 export function chargeQuota(
   { db, clock }: Context,
-  upload: NewUpload,
-  bytes: number,
-): Promise<void> {
+  { id, ownerId, purpose }: NewUpload,
+  { least, wanted = least, isResumable }: Charge,
+): Promise<number> {
+  const share = purpose === 'video' ? 'video' : 'other';
+  const day = libyanDay(clock.now());
   return db.transaction().execute(async (trx) => {
-    await lockName(trx, `uploads:${upload.ownerId}`);
-    if (bytes > (await roomToday(clock, trx, upload))) throw new Refusal('upload_quota');
+    await lockName(trx, `uploads:${ownerId}`);
+    const { used } = await trx
+      .selectFrom('uploads')
+      .select((eb) => eb.fn.sum<number | null>('bytes').as('used'))
+      .where((eb) => eb.and({ ownerId, share }))
+      .where((eb) => eb.or({ day, isFinished: false }))
+      .where('id', '!=', id)
+      .executeTakeFirstOrThrow();
+    const bytes = Math.min(wanted, DAILY_UPLOAD_BYTES[share] - (used ?? 0));
+    if (bytes < least) throw new Refusal('upload_quota');
     await trx
       .insertInto('uploads')
-      .values({ ...accountOf(clock, upload), id: upload.id, bytes, createdAt: clock.now() })
+      .values({ id, ownerId, share, day, bytes, isResumable, createdAt: clock.now() })
+      .onConflict((conflict) => conflict.column('id').doUpdateSet({ bytes }))
+      .execute();
+    return bytes;
+  });
+}
+
+/** Makes the media record of an upload whose files are safely stored. */
+export function finishUpload(
+  { db, clock }: Context,
+  upload: NewUpload,
+  file: { name: string; bytes: number; sha256: string },
+): Promise<void> {
+  return db.transaction().execute(async (trx) => {
+    // Without its row, it was swept or its account erased, and the files with it.
+    await trx
+      .updateTable('uploads')
+      .set({ isFinished: true, bytes: file.bytes })
+      .where('id', '=', upload.id)
+      .returning('id')
+      .executeTakeFirstOrThrow(() => new Refusal('unavailable'));
+    await trx
+      .insertInto('media')
+      .values({ ...upload, ...file, createdAt: clock.now() })
+      .onConflict((conflict) => conflict.doNothing())
       .execute();
   });
 }

@@ -12,10 +12,10 @@ import type { Context } from '../../context';
 import { newId } from '../../platform/ids';
 import { isOutage } from '../../platform/outage';
 import { assertMayPost } from '../identity/public';
-import { folderLocker } from './folderLocker';
 import { chargeQuota, UPLOADS_PER_MINUTE } from './quota';
-import type { ResumableStore } from './resumableStore';
+import { ResumableStore } from './resumableStore';
 import { TUS_REFERENCE } from './tusReference';
+import { uploadLocker } from './uploadLocker';
 
 /** How long a request that was asked for its lock may go on writing. */
 const LOCK_DRAIN_MS = 200;
@@ -49,7 +49,7 @@ function toRefusal(error: Error | { status_code: number }): Refusal {
 }
 
 /** The tus protocol, for videos. An upload exists only for the person who began it. */
-export function addResumableUploads(context: Context, store: ResumableStore): void {
+export function addResumableUploads(context: Context): void {
   const { http, db, clock, log } = context;
   const calls = new Map<IncomingMessage, TusCall>();
   const callOf = (request: TusRequest): TusCall => {
@@ -60,8 +60,8 @@ export function addResumableUploads(context: Context, store: ResumableStore): vo
 
   const tus = new Server({
     path: UPLOADS_PATH,
-    datastore: store,
-    locker: folderLocker(store.directory),
+    datastore: new ResumableStore(context),
+    locker: uploadLocker(context),
     lockDrainTimeout: LOCK_DRAIN_MS,
     maxSize: MAX_VIDEO_BYTES,
     relativeLocation: true,
@@ -74,7 +74,11 @@ export function addResumableUploads(context: Context, store: ResumableStore): vo
       const { ownerId } = callOf(request);
       if (!size) throw invalid('file', 'required');
       await assertMayPost(clock, db, ownerId);
-      await chargeQuota(context, { id, ownerId, purpose: 'video' }, size);
+      await chargeQuota(
+        context,
+        { id, ownerId, purpose: 'video' },
+        { least: size, isResumable: true },
+      );
       return {};
     },
     onResponseError(_request, error) {
@@ -91,7 +95,7 @@ export function addResumableUploads(context: Context, store: ResumableStore): vo
       await db
         .selectFrom('uploads')
         .select('id')
-        .where((eb) => eb.and({ id: uploadId, ownerId, share: 'video' }))
+        .where((eb) => eb.and({ id: uploadId, ownerId, isResumable: true }))
         .executeTakeFirstOrThrow(notFound);
     calls.set(request.raw, { ownerId, uploadId });
     request.raw.setTimeout(IDLE_LIMIT_MS);

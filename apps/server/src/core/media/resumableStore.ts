@@ -1,94 +1,69 @@
-import { link, rm } from 'node:fs/promises';
-import { join } from 'node:path';
+import { createHash } from 'node:crypto';
 import type { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
 import { Refusal } from '@lcs/contracts/refusal';
-import { FileStore } from '@tus/file-store';
-import { ERRORS, Upload } from '@tus/server';
-import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
+import { DataStore, ERRORS, Upload } from '@tus/server';
 import type { Context } from '../../context';
-import { fromNow } from '../../platform/clock';
-import type { Db, Tables } from '../../platform/database/tables';
-import { UNATTACHED_LIFE_MS } from './attachments';
-import { storeUpload } from './upload';
+import { mediaKey, partialKey, SOURCE_FILE } from './files';
+import { finishUpload } from './quota';
+import { abandonUpload } from './removal';
 
-/** Partial uploads on disk. The last byte turns one into a media record with the same id. */
-export class ResumableStore extends FileStore {
+/** tus over the file store. The last byte turns an upload into a media record with the same id. */
+export class ResumableStore extends DataStore {
   constructor(private readonly context: Context) {
-    super({ directory: join(context.config.dataDir, 'uploads') });
+    super();
     // The quota needs the length at the start, and the sweep does the expiring.
     this.extensions = ['creation', 'creation-with-upload', 'termination'];
   }
 
+  /** Its row in `uploads`, made when the quota was charged, is all that a new upload has. */
   override create(upload: Upload): Promise<Upload> {
-    // The quota was charged first, and every retry against a full disk would use more of it.
-    return super.create(upload).catch(async (error: unknown) => {
-      await this.remove(upload.id);
-      throw error;
-    });
+    return Promise.resolve(upload);
   }
 
   /** tus calls this under the upload's lock, so it also finishes what a crash cut short. */
   override async getUpload(id: string): Promise<Upload> {
-    const finished = await this.findFinished(id);
-    if (finished) return finished;
-    const upload = await super.getUpload(id);
-    if (upload.offset === upload.size) await this.finish(id);
-    return upload;
+    const { ownerId, bytes: size, isFinished } = await this.find(id);
+    const offset = isFinished ? size : await this.context.files.partial.size(partialKey(id));
+    if (!isFinished && offset === size) await this.finish(id, ownerId, size);
+    return new Upload({ id, size, offset });
   }
 
   override async write(bytes: Readable, id: string, offset: number): Promise<number> {
-    if (await this.findFinished(id)) return offset;
-    await super.write(bytes, id, offset).catch(() => {
-      // A dropped connection or too long a body is the sender's fault, not the disk's.
-      const isSenders = bytes.errored && !('syscall' in bytes.errored);
-      throw isSenders ? ERRORS.ABORTED : new Refusal('unavailable');
+    const { files, log } = this.context;
+    if ((await this.find(id)).isFinished) return offset;
+    await files.partial.append(partialKey(id), offset, bytes).catch((err: unknown) => {
+      // A dropped connection or too long a body is the sender's fault, not the store's.
+      if (bytes.errored) throw ERRORS.ABORTED;
+      log.error({ err }, 'A part of an upload could not be stored');
+      throw new Refusal('unavailable');
     });
     return (await this.getUpload(id)).offset;
   }
 
   /** Cancelling gives the upload's share of the quota back. */
   override remove(id: string): Promise<void> {
-    return this.forget(this.context.db, (eb) => eb('id', '=', id));
+    return abandonUpload(this.context, id);
   }
 
-  sweep(): Promise<void> {
-    const { db, clock } = this.context;
-    return this.forget(db, (eb) => eb('createdAt', '<', fromNow(clock, -UNATTACHED_LIFE_MS)));
-  }
-
-  async forget(
-    db: Db,
-    which: (eb: ExpressionBuilder<Tables, 'uploads'>) => Expression<SqlBool>,
-  ): Promise<void> {
-    for (const { id } of await db.deleteFrom('uploads').where(which).returning('id').execute())
-      await this.removeFiles(id);
-  }
-
-  private async findFinished(id: string): Promise<Upload | undefined> {
-    const media = await this.context.db
-      .selectFrom('media')
-      .select('bytes')
+  private async find(id: string): Promise<{ ownerId: string; bytes: number; isFinished: boolean }> {
+    const upload = await this.context.db
+      .selectFrom('uploads')
+      .select(['ownerId', 'bytes', 'isFinished'])
       .where('id', '=', id)
       .executeTakeFirst();
-    return media && new Upload({ id, size: media.bytes, offset: media.bytes });
+    if (!upload) throw ERRORS.FILE_NOT_FOUND;
+    return upload;
   }
 
-  private async finish(id: string): Promise<void> {
-    const { ownerId } = await this.context.db
-      .selectFrom('uploads')
-      .select('ownerId')
-      .where('id', '=', id)
-      .executeTakeFirstOrThrow();
-    // A link, not a move, so that the bytes are still here if the record cannot be written.
-    await storeUpload(this.context, { id, ownerId, purpose: 'video' }, async (path) => {
-      await rm(path, { force: true });
-      await link(join(this.directory, id), path);
-    });
-    await this.removeFiles(id);
-  }
-
-  private async removeFiles(id: string): Promise<void> {
-    await rm(join(this.directory, id), { force: true });
-    await this.configstore.delete(id);
+  private async finish(id: string, ownerId: string, bytes: number): Promise<void> {
+    const { files } = this.context;
+    const source = mediaKey(id, SOURCE_FILE);
+    await files.partial.copyTo(partialKey(id), source);
+    const checksum = createHash('sha256');
+    await pipeline(await files.read(source), checksum);
+    const file = { name: SOURCE_FILE, bytes, sha256: checksum.digest('hex') };
+    await finishUpload(this.context, { id, ownerId, purpose: 'video' }, file);
+    await files.partial.remove(partialKey(id));
   }
 }

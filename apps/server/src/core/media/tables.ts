@@ -14,6 +14,8 @@ declare module '../../platform/database/tables' {
       sha256: string;
       isAttached: Generated<boolean>;
       isPublic: Generated<boolean>;
+      /** An identity document that was stored in the clear, and waits to be encrypted. */
+      needsSealing: Generated<boolean>;
       deletedAt: Date | null;
       createdAt: Date;
     };
@@ -25,7 +27,14 @@ declare module '../../platform/database/tables' {
       share: keyof typeof DAILY_UPLOAD_BYTES;
       bytes: number;
       day: string;
+      isResumable: boolean;
+      isFinished: Generated<boolean>;
+      /** The request that may touch a resumable upload, for as long as it renews its lease. */
+      holder: string | null;
+      heldUntil: Date | null;
       createdAt: Date;
     };
+    /** Files that a media record no longer needs. */
+    spentFiles: { mediaId: string; name: string; dueAt: Date };
   }
 }

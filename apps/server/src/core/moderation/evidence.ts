@@ -1,11 +1,10 @@
-import { readdir } from 'node:fs/promises';
 import type { Evidence } from '@lcs/contracts/api/moderation';
 import type { Context } from '../../context';
 import {
   FRAMES_FILE,
   HIGH_VIDEO_FILE,
   LOW_VIDEO_FILE,
-  mediaFolder,
+  mediaFiles,
   PDF_FILE,
   PHOTO_FILE,
   POSTER_FILE,
@@ -13,7 +12,7 @@ import {
 } from '../media/public';
 
 async function describeFiles(context: Context, id: string): Promise<Evidence> {
-  const names = await readdir(mediaFolder(context.config, id)).catch((): string[] => []);
+  const names = (await mediaFiles(context, id)).map(({ name }) => name);
   const urlOf = (name: string): string | null =>
     names.includes(name) ? signedUrl(context, id, name) : null;
   const still = { id, posterUrl: null, framesUrl: null };

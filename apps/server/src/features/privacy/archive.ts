@@ -1,41 +1,43 @@
-import { createWriteStream } from 'node:fs';
-import { mkdir, readdir } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
-import { pipeline } from 'node:stream/promises';
+import type { Readable } from 'node:stream';
 import { ZipFile } from 'yazl';
 import type { Context } from '../../context';
-import { mediaFolder } from '../../core/media/public';
+import { mediaFiles, openMedia } from '../../core/media/public';
+import { putSealed } from '../../platform/files/sealed';
 
-/** Writes one JSON file for each section, and every file of the user's media, streamed from disk. */
-export async function writeArchive(
-  { db, config, personalData }: Context,
-  userId: string,
-  path: string,
-): Promise<void> {
+/**
+ * Stores one JSON file for each section, and every file of the user's media. It holds their
+ * national number and documents, so it is encrypted as those are.
+ */
+export async function writeArchive(context: Context, userId: string, key: string): Promise<void> {
+  const { db, personalData } = context;
   const sections: [name: string, json: string][] = [];
   for (const data of personalData)
     sections.push([data.section, JSON.stringify((await data.export(db, userId)) ?? null, null, 2)]);
 
-  const files: [name: string, source: string][] = [];
-  for (const { id } of await db
+  const media = await db
     .selectFrom('media')
-    .select('id')
+    .select(['id', 'purpose'])
     .where('ownerId', '=', userId)
     .where('deletedAt', 'is', null)
-    .execute()) {
-    const folder = mediaFolder(config, id);
-    for (const entry of await readdir(folder, { withFileTypes: true })) {
-      if (entry.isFile()) files.push([`media/${id}/${entry.name}`, join(folder, entry.name)]);
-    }
-  }
+    .execute();
+  const files: { row: (typeof media)[number]; name: string }[] = [];
+  for (const row of media)
+    for (const { name } of await mediaFiles(context, row.id)) files.push({ row, name });
 
-  await mkdir(dirname(path), { recursive: true });
   const zip = new ZipFile();
-  const output = createWriteStream(path);
-  zip.on('error', (error: Error) => output.destroy(error));
+  const output = zip.outputStream as Readable;
+  const fail = (error: Error): void => void output.destroy(error);
+  zip.on('error', fail);
   for (const [name, json] of sections) zip.addBuffer(Buffer.from(json), `${name}.json`);
-  // Photos and videos are compressed already.
-  for (const [name, source] of files) zip.addFile(source, name, { compress: false });
+  for (const { row, name } of files)
+    // Photos and videos are compressed already.
+    zip.addReadStreamLazy(`media/${row.id}/${name}`, { compress: false }, (give) => {
+      openMedia(context, row, name).then((bytes) => {
+        output.once('close', () => bytes.destroy());
+        give(null, bytes.on('error', fail));
+      }, fail);
+    });
   zip.end();
-  await pipeline(zip.outputStream, output);
+  output.setMaxListeners(0);
+  await putSealed(context, key, output);
 }

@@ -1,5 +1,4 @@
-import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { buffer } from 'node:stream/consumers';
 import { identityRoutes } from '@lcs/contracts/api/identity';
 import { chatRoutes } from '@lcs/contracts/api/chats';
 import { noticeRoutes } from '@lcs/contracts/api/notices';
@@ -31,6 +30,7 @@ import {
 } from '../../testing/privacy/traces';
 import { signInAgain } from '../../testing/security';
 import { postedVideo } from '../../testing/videos';
+import { openSealed } from '../../platform/files/sealed';
 import { outcome, PIN, sharedWorld } from '../../testing/world';
 import { indexHistory } from '../wallet/historyIndex';
 
@@ -97,7 +97,7 @@ it('never shows another user her phone, e-mail, birth date or national number', 
 });
 
 it('exports all that she gave, and no secret or anything private to her friend', async () => {
-  const { db, config, personalData } = world.context;
+  const { db, personalData } = world.context;
   const files = await unzip(await downloadExport(world, her.token));
   const sections = personalData.map(({ section }) => files.get(`${section}.json`).toString());
   const text = sections.join();
@@ -112,7 +112,8 @@ it('exports all that she gave, and no secret or anything private to her friend',
   expect(media.length).toBeGreaterThan(10);
   for (const path of media) {
     const exported = files.get(path.replace(/^media\/..\//, 'media/'));
-    expect(exported?.equals(await readFile(join(config.dataDir, path))), path).toBe(true);
+    const stored = await openSealed(world.context, path);
+    expect(exported?.equals(await buffer(await stored.read())), path).toBe(true);
   }
 
   const hashes = await db

@@ -1,5 +1,3 @@
-import { rm } from 'node:fs/promises';
-import { join } from 'node:path';
 import { EXPORT_LIFE_DAYS, privacyRoutes } from '@lcs/contracts/api/privacy';
 import { links } from '@lcs/contracts/links';
 import { notFound } from '@lcs/contracts/refusal';
@@ -8,28 +6,33 @@ import type { Context } from '../../context';
 import { checkPinIfSet } from '../../core/identity/public';
 import { notify } from '../../core/notices/public';
 import { fromNow } from '../../platform/clock';
-import type { Config } from '../../platform/config';
 import type { Db } from '../../platform/database/tables';
+import { openSealed } from '../../platform/files/sealed';
+import { sendOpenFile } from '../../platform/files/send';
 import type { Viewer } from '../../platform/http/handler';
 import { newId } from '../../platform/ids';
 import type { Queue } from '../../platform/tasks';
 import { writeArchive } from './archive';
 
-const BUILD: Queue<{ userId: string; id: string }> = { name: 'build-export', timeLimitSec: 1800 };
+const BUILD: Queue<{ userId: string; id: string }> = {
+  name: 'build-export',
+  timeLimitSec: 1800,
+  isHeavy: true,
+};
 
 const REQUEST_LIMIT = { limit: { max: 10, perSec: 3600 } };
 const SWEEP_EVERY_SEC = 600;
 
-function folderOf(config: Config, userId: string): string {
-  return join(config.dataDir, 'exports', userId);
+function folderOf(userId: string): string {
+  return `exports/${userId}`;
 }
 
-function fileOf(config: Config, { userId, id }: { userId: string; id: string }): string {
-  return join(folderOf(config, userId), `${id}.zip`);
+function fileOf({ userId, id }: { userId: string; id: string }): string {
+  return `${folderOf(userId)}/${id}.zip`;
 }
 
-async function dropExport({ config }: Context, db: Db, userId: string): Promise<void> {
-  await rm(folderOf(config, userId), { recursive: true, force: true });
+async function dropExport({ files }: Context, db: Db, userId: string): Promise<void> {
+  await files.removeFolder(folderOf(userId));
   await db.deleteFrom('dataExports').where('userId', '=', userId).execute();
 }
 
@@ -37,8 +40,8 @@ async function build(
   context: Context,
   { userId, id }: { userId: string; id: string },
 ): Promise<void> {
-  const { db, config } = context;
-  const path = fileOf(config, { userId, id });
+  const { db, files } = context;
+  const key = fileOf({ userId, id });
   const isWanted = await db
     .selectFrom('dataExports')
     .select('id')
@@ -47,10 +50,9 @@ async function build(
     .executeTakeFirst();
   if (!isWanted) return;
   try {
-    await writeArchive(context, userId, path);
+    await writeArchive(context, userId, key);
   } catch (error) {
     // The queue tries a few more times. Until one works, the owner is not left waiting.
-    await rm(path, { force: true });
     await db
       .updateTable('dataExports')
       .set({ status: 'failed' })
@@ -67,12 +69,12 @@ async function build(
       .executeTakeFirst();
     // It may have been replaced, or the account deleted, while it was being written.
     if (ready) await notify(context, trx, { userId, kind: 'export_ready', link: links.privacy() });
-    else await rm(path, { force: true });
+    else await files.remove(key);
   });
 }
 
 export function addExports(context: Context): void {
-  const { http, db, clock, config, tasks, personalData } = context;
+  const { http, db, clock, files, tasks, personalData } = context;
   const current = ({ id: userId, sessionId }: Viewer) =>
     db
       .selectFrom('dataExports')
@@ -114,9 +116,7 @@ export function addExports(context: Context): void {
     const { id } = await current(viewer)
       .where('status', '=', 'ready')
       .executeTakeFirstOrThrow(notFound);
-    return reply
-      .header('cache-control', 'no-store')
-      .sendFile(`${id}.zip`, folderOf(config, viewer.id), { cacheControl: false });
+    return sendOpenFile(reply, await openSealed(context, fileOf({ userId: viewer.id, id })));
   });
 
   tasks.work(BUILD, (task) => build(context, task));
@@ -128,7 +128,7 @@ export function addExports(context: Context): void {
       .execute();
     // By id, since its owner may have asked for another meanwhile.
     for (const old of expired) {
-      await rm(fileOf(config, old), { force: true });
+      await files.remove(fileOf(old));
       await db
         .deleteFrom('dataExports')
         .where((eb) => eb.and(old))

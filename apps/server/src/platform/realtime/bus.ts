@@ -11,6 +11,7 @@ const MAX_PAYLOAD_BYTES = 7900;
 export type Signal =
   | { kind: 'frame'; channel: string; frame: object; except?: string[]; desks?: readonly Desk[] }
   | { kind: 'task'; queue: string }
+  | { kind: 'upload'; id: string; says: string }
   | { kind: 'setting'; name: string }
   | { kind: 'user'; userId: string };
 

@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
 import { videoRoutes } from '@lcs/contracts/api/videos';
 import { expect, inject, it, onTestFinished } from 'vitest';
 import { mediaFolder } from '../../../core/media/files';
@@ -57,7 +58,7 @@ it('takes a video live once after its server was killed while transcoding', asyn
   expect(
     await db.selectFrom('notices').select('kind').where('userId', '=', author.user.id).execute(),
   ).toEqual([{ kind: 'video_live' }]);
-  await expect.poll(() => readdirSync(mediaFolder(config, mediaId))).toHaveLength(3);
+  await expect.poll(() => readdirSync(join(config.dataDir, mediaFolder(mediaId)))).toHaveLength(3);
 });
 
 it('gives up on a video that keeps taking its server down', async () => {

@@ -91,7 +91,7 @@ export async function runStage(
   stage: Stage,
   signal: AbortSignal,
 ): Promise<Stage | undefined> {
-  const folder = mediaFolder(context.config, mediaId);
+  const folder = join(context.config.dataDir, mediaFolder(mediaId));
   const niceness = stage === 'complete' ? NICENESS.background : NICENESS.awaited;
   const options = { signal, niceness };
   const clip = await probe(join(folder, SOURCE_FILE), options);
@@ -105,7 +105,7 @@ export async function runStage(
 
 /** Removes the upload, with whatever location it held, and what a killed run left behind. */
 export async function clearLeftovers({ config }: Context, mediaId: string): Promise<void> {
-  const folder = mediaFolder(config, mediaId);
+  const folder = join(config.dataDir, mediaFolder(mediaId));
   for (const name of await readdir(folder).catch(() => []))
     if (name === SOURCE_FILE || name.startsWith(SCRATCH_PREFIX))
       await rm(join(folder, name), { recursive: true, force: true });

@@ -38,7 +38,7 @@ async function post(bytes, author = authors.live) {
   const { db, config } = world.context;
   const { id: mediaId } = await author.upload('video', await bytes);
   const { id } = await author.call(videoRoutes.create, { body: { mediaId, caption: '' } });
-  const folder = mediaFolder(config, mediaId);
+  const folder = join(config.dataDir, mediaFolder(mediaId));
   const pending = db.selectFrom('transcodings').selectAll().where('videoId', '=', id);
   await vi.waitFor(async () => {
     expect(await pending.execute()).toEqual([]);
