@@ -1,6 +1,8 @@
+import { json } from 'node:stream/consumers';
 import type { TargetType, Visibility } from '@lcs/contracts/api/content';
 import type { PersonalData } from '../core/identity/personalDataRegistry';
 import type { Actor } from '../demo/cast';
+import { sectionJson } from '../features/privacy/sectionJson';
 import type { World } from './world';
 
 export async function moderate(
@@ -25,4 +27,13 @@ export function personalData({ context }: World, section: string): Required<Pers
 
 export function idsOf({ items }: { items: { id: string }[] }): string[] {
   return items.map(({ id }) => id);
+}
+
+/** One section of a user's export, as its file holds it. */
+export function exported(world: World, section: string, userId: string): Promise<unknown> {
+  return world.context.db
+    .transaction()
+    .execute(async (trx) =>
+      json(sectionJson(trx, await personalData(world, section).export(trx, userId))),
+    );
 }

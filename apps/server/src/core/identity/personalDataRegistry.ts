@@ -6,7 +6,8 @@ export interface PersonalData {
   section: string;
   /** Every table of the feature that refers to users: `erase` clears it, or the law keeps it. */
   tables: Partial<Record<keyof Tables, 'erased' | 'kept'>>;
-  export(db: Db, userId: string): Promise<unknown>;
+  /** Give any list that can grow as a query that has not run, or a generator, so that it is streamed. */
+  export(db: Db, userId: string): unknown;
   /** Takes the user's content out of sight, at the moment they ask for deletion. */
   hide?(trx: Db, userId: string): Promise<void>;
   /** True while money of theirs is tied up here, which keeps the account `closing`. */

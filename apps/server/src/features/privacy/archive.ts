@@ -1,8 +1,10 @@
-import type { Readable } from 'node:stream';
+import { PassThrough, type Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
 import { ZipFile } from 'yazl';
 import type { Context } from '../../context';
 import { mediaFiles, openMedia } from '../../core/media/public';
 import { putSealed } from '../../platform/files/sealed';
+import { sectionJson } from './sectionJson';
 
 /**
  * Stores one JSON file for each section, and every file of the user's media. It holds their
@@ -10,9 +12,6 @@ import { putSealed } from '../../platform/files/sealed';
  */
 export async function writeArchive(context: Context, userId: string, key: string): Promise<void> {
   const { db, personalData } = context;
-  const sections: [name: string, json: string][] = [];
-  for (const data of personalData)
-    sections.push([data.section, JSON.stringify((await data.export(db, userId)) ?? null, null, 2)]);
 
   const media = await db
     .selectFrom('media')
@@ -28,7 +27,15 @@ export async function writeArchive(context: Context, userId: string, key: string
   const output = zip.outputStream as Readable;
   const fail = (error: Error): void => void output.destroy(error);
   zip.on('error', fail);
-  for (const [name, json] of sections) zip.addBuffer(Buffer.from(json), `${name}.json`);
+  for (const data of personalData)
+    zip.addReadStreamLazy(`${data.section}.json`, (give) => {
+      const json = new PassThrough();
+      output.once('close', () => json.destroy());
+      give(null, json);
+      db.transaction()
+        .execute(async (trx) => pipeline(sectionJson(trx, await data.export(trx, userId)), json))
+        .catch(fail);
+    });
   for (const { row, name } of files)
     // Photos and videos are compressed already.
     zip.addReadStreamLazy(`media/${row.id}/${name}`, { compress: false }, (give) => {

@@ -1,9 +1,12 @@
+import { json } from 'node:stream/consumers';
 import { EXPORT_LIFE_DAYS, privacyRoutes } from '@lcs/contracts/api/privacy';
 import { DAY_MS } from '@lcs/contracts/rules/calendar';
+import { sql } from 'kysely';
 import { expect, it } from 'vitest';
 import { buildExport, dataFiles, downloadExport, unzip } from '../../testing/privacy/traces';
 import { signInAgain } from '../../testing/security';
 import { outcome, sharedWorld } from '../../testing/world';
+import { sectionJson } from './sectionJson';
 
 const world = sharedWorld();
 const statusFor = async (actor) => (await downloadExport(world, actor.token)).status;
@@ -39,4 +42,14 @@ it('keeps one export, and removes it from the disk when it expires', async () =>
   expect([await statusFor(owner), (await filesOf(owner)).length]).toEqual([200, 1]);
   await world.advance(1);
   expect([await statusFor(owner), await filesOf(owner)]).toEqual([404, []]);
+});
+
+it('reads a long list in steps, and gives each sum with its unit', async () => {
+  const { db } = world.context;
+  const rows = db
+    .selectFrom(sql`generate_series(1, ${1200}::int)`.as('n'))
+    .select(sql`n * 37500`.as('fareEstimate'));
+  const section = await db.transaction().execute((trx) => json(sectionJson(trx, { rows })));
+  expect(section.rows).toHaveLength(1200);
+  expect(section.rows[0]).toEqual({ fareEstimate: 37_500, fareEstimateText: '37.5 LYD' });
 });
