@@ -1,18 +1,13 @@
 import { execFile } from 'node:child_process';
-import {
-  cpSync,
-  existsSync,
-  mkdtempSync,
-  readdirSync,
-  readFileSync,
-  rmSync,
-  symlinkSync,
-} from 'node:fs';
+import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
+import { APP_ID } from '@lcs/contracts/api/appLinks';
+import { LINK_ROOT } from '@lcs/contracts/links';
 import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { nativeLibraries } from './lib/nativeLibraries.mjs';
 import { ROOT } from './lib/shell.mjs';
 
 const APP = join(ROOT, 'apps/mobile');
@@ -24,6 +19,7 @@ const RELEASE = {
 const ANDROID = 'android/app/src/main';
 const IOS = 'ios/CitizenServices';
 
+const libraries = nativeLibraries();
 const scratch = mkdtempSync(join(tmpdir(), 'lcs-prebuild-'));
 const read = (path) => readFileSync(join(scratch, path), 'utf8');
 const captures = (text, pattern) => [...text.matchAll(pattern)].map((match) => match[1]);
@@ -56,11 +52,7 @@ describe('the Android release', () => {
   const manifest = () => read(`${ANDROID}/AndroidManifest.xml`);
 
   it('asks only for what the app uses, counting what its libraries declare', () => {
-    const { dependencies } = JSON.parse(read('package.json'));
-    const ofLibraries = Object.keys(dependencies)
-      .map((name) => `node_modules/${name}/android/src/main/AndroidManifest.xml`)
-      .filter((path) => existsSync(join(scratch, path)))
-      .map(read);
+    const ofLibraries = libraries.map(({ androidManifest }) => androidManifest);
     const named = (text, suffix = '') =>
       captures(text, RegExp(`<uses-permission\\s+android:name="[\\w.]+\\.(\\w+)"${suffix}`, 'g'));
     const removed = named(manifest(), '[^>]*tools:node="remove"');
@@ -71,6 +63,10 @@ describe('the Android release', () => {
       'ACCESS_FINE_LOCATION',
       'ACCESS_NETWORK_STATE',
       'CAMERA',
+      // Android 14 ends the app without it, as soon as expo-screen-capture loads.
+      'DETECT_SCREEN_CAPTURE',
+      'FOREGROUND_SERVICE',
+      'FOREGROUND_SERVICE_LOCATION',
       'INTERNET',
       'POST_NOTIFICATIONS',
       'RECEIVE_BOOT_COMPLETED',
@@ -82,6 +78,7 @@ describe('the Android release', () => {
 
   it.each([
     'android:allowBackup="false"',
+    'tools:replace="android:allowBackup"',
     'android:dataExtractionRules="@xml/secure_store_data_extraction_rules"',
     'android:usesCleartextTraffic="false"',
     'android:supportsRtl="true"',
@@ -91,8 +88,48 @@ describe('the Android release', () => {
     expect(manifest()).toContain(setting);
   });
 
-  it('opens only its own links', () => {
-    expect(captures(manifest(), /android:scheme="(.+?)"/g).sort()).toEqual(['https', 'lcs']);
+  it("opens its own links, and the server's addresses under the app's path", () => {
+    const [activity] = captures(manifest(), /<activity(.+)<\/activity>/gs);
+    expect(captures(activity, /<data (.+?)\/>/g)).toEqual([
+      'android:scheme="lcs"',
+      `android:scheme="https" android:host="lcs.example" android:pathPrefix="/${LINK_ROOT}/"`,
+    ]);
+    expect(activity).toContain('android:autoVerify="true"');
+    expect(read('android/app/build.gradle')).toContain(`applicationId '${APP_ID}'`);
+  });
+
+  it('has no library whose manifest disputes a setting of the application', () => {
+    const disputing = libraries.filter(({ androidManifest }) =>
+      /<application\s[^>]*android:/.test(androidManifest),
+    );
+    expect(disputing.map(({ name }) => name)).toEqual([]);
+  });
+
+  it('has no library that needs a newer Android, or the old architecture', () => {
+    const versions = read('node_modules/react-native/gradle/libs.versions.toml');
+    const [ours] = captures(versions, /minSdk = "(\d+)"/g).map(Number);
+    const unfit = libraries.filter(
+      ({ gradle, isExpoModule, hasCodegen }) =>
+        !(isExpoModule || hasCodegen) ||
+        captures(gradle, /minSdk\w*\W+(\d+)/gi).some((theirs) => Number(theirs) > ours),
+    );
+    expect(unfit.map(({ name }) => name)).toEqual([]);
+    expect(read('android/gradle.properties')).toContain('newArchEnabled=true');
+  });
+
+  it("ships without the compressor's MP3 libraries, which only its audio code names", () => {
+    const { gradle } = libraries.find(({ name }) => name === 'react-native-compressor');
+    const left = captures(read('android/app/build.gradle'), /exclude group: (.+)/g);
+    expect(left.map((rule) => rule.replaceAll("'", '').replace(', module: ', ':'))).toEqual(
+      captures(gradle, /implementation '(\S*(?:Lame|jlayer)):/g),
+    );
+    expect(read('android/app/proguard-rules.pro')).toContain('-dontwarn com.naman14.androidlame');
+
+    const source = 'node_modules/react-native-compressor/android/src/main/java';
+    const naming = readdirSync(join(scratch, source), { recursive: true }).filter(
+      (path) => path.endsWith('.kt') && /androidlame|javazoom/.test(read(`${source}/${path}`)),
+    );
+    expect(naming).toEqual([expect.stringMatching(/AudioCompressor\.kt$/)]);
   });
 
   it('has its Arabic name, its icon and its splash screen', async () => {
@@ -108,15 +145,28 @@ describe('the Android release', () => {
 
 describe('the iOS release', () => {
   const plist = () => read(`${IOS}/Info.plist`);
-  const REASONS = [
-    'NSCameraUsageDescription',
-    'NSFaceIDUsageDescription',
-    'NSLocationWhenInUseUsageDescription',
-    'NSMicrophoneUsageDescription',
-    'NSPhotoLibraryUsageDescription',
-  ];
+  const calledFor = (calls) =>
+    Object.keys(calls).filter((key) =>
+      libraries.some(({ appleCode }) => calls[key].test(appleCode)),
+    );
+  // Apple refuses an upload whose code names one of these with no reason, even if it never runs.
+  const REASONS = calledFor({
+    NSBluetoothAlwaysUsageDescription: /CBCentralManager/,
+    NSCalendarsFullAccessUsageDescription: /EKEventStore/,
+    NSCameraUsageDescription: /AVCaptureDevice/,
+    NSContactsUsageDescription: /CNContactStore/,
+    NSFaceIDUsageDescription: /LAContext/,
+    NSLocationAlwaysAndWhenInUseUsageDescription: /requestAlwaysAuthorization/,
+    NSLocationWhenInUseUsageDescription: /CLLocationManager/,
+    NSMicrophoneUsageDescription: /RecordPermission|AVMediaTypeAudio|for: \.audio/,
+    NSMotionUsageDescription: /CMMotionActivityManager/,
+    NSPhotoLibraryAddUsageDescription: /ToSavedPhotosAlbum|UIActivityViewController/,
+    NSPhotoLibraryUsageDescription: /PHPhotoLibrary/,
+    NSSpeechRecognitionUsageDescription: /SFSpeechRecognizer/,
+    NSUserTrackingUsageDescription: /ATTrackingManager/,
+  });
 
-  it('asks only for what the app uses', () => {
+  it("gives a reason for all that its libraries' code names, and for nothing else", () => {
     const asked = captures(plist(), /<key>(\w+UsageDescription)</g);
     // The development launcher's, which a build step takes out of a release.
     expect(asked.filter((key) => key !== 'NSLocalNetworkUsageDescription').sort()).toEqual(REASONS);
@@ -135,9 +185,46 @@ describe('the iOS release', () => {
       ]);
   });
 
-  it('has no entitlement, no background work and no cleartext', () => {
-    expect(read(`${IOS}/CitizenServices.entitlements`)).not.toContain('<key>');
-    expect(plist()).not.toContain('UIBackgroundModes');
+  it('declares, in its privacy manifest, each kind of call that Apple wants a reason for', () => {
+    const called = calledFor({
+      ActiveKeyboards: /activeInputModes/,
+      DiskSpace: /volumeAvailableCapacity|systemFreeSize|statfs/i,
+      FileTimestamp: /(creation|modification)Date|getattrlist/i,
+      SystemBootTime: /systemUptime|mach_absolute_time/,
+      UserDefaults: /UserDefaults/,
+    });
+    const manifest = read(`${IOS}/PrivacyInfo.xcprivacy`);
+    expect(called).toContain('UserDefaults');
+    expect(captures(manifest, /APICategory(\w+)/g)).toEqual(expect.arrayContaining(called));
+    expect(read(`${IOS}.xcodeproj/project.pbxproj`)).toContain(
+      'PrivacyInfo.xcprivacy in Resources',
+    );
+  });
+
+  it('has no library that needs a newer iOS', () => {
+    const project = read(`${IOS}.xcodeproj/project.pbxproj`);
+    const ours = Math.min(...captures(project, /IPHONEOS_DEPLOYMENT_TARGET = ([\d.]+)/g));
+    const unfit = libraries.filter(({ podspec }) =>
+      captures(podspec, /:ios\W+(\d+\.\d+)/g).some((theirs) => Number(theirs) > ours),
+    );
+    expect([ours > 0, unfit.map(({ name }) => name)]).toEqual([true, []]);
+  });
+
+  it("has one entitlement, for the server's addresses", () => {
+    const entitlements = read(`${IOS}/CitizenServices.entitlements`);
+    expect(captures(entitlements, /<(?:key|string)>(.+)<\//g)).toEqual([
+      'com.apple.developer.associated-domains',
+      'applinks:lcs.example',
+    ]);
+    expect(read(`${IOS}.xcodeproj/project.pbxproj`)).toMatch(
+      RegExp(`PRODUCT_BUNDLE_IDENTIFIER = "?${APP_ID}"?;`),
+    );
+  });
+
+  it('works in the background for a driver and for news, and allows no cleartext', () => {
+    const [modes] = captures(plist(), /UIBackgroundModes<\/key>(.+?)<\/array>/gs);
+    expect(captures(modes, /<string>(\w+)/g).sort()).toEqual(['fetch', 'location', 'processing']);
+    expect(plist()).toContain('com.expo.modules.backgroundtask.processing');
     expect(captures(plist(), /<key>NSAllows\w+<\/key>\s*<(\w+)/g)).toEqual(['false', 'false']);
   });
 

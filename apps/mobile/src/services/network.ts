@@ -1,11 +1,18 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import { AppState } from 'react-native';
+import { create } from 'zustand';
+
+/** Whether data is being paid for by the megabyte. A browser does not say. */
+export const useLink = create(() => ({ isCellular: false }));
 
 /** Tells cached reads and the socket when the phone goes offline or the app comes back. */
 export function watchNetwork(): void {
-  const report = ({ isConnected }: NetworkState): void =>
+  const report = ({ isConnected, type }: NetworkState): void => {
+    // First, so that whatever wakes on coming online knows the price.
+    if (isConnected !== false) useLink.setState({ isCellular: type === 'CELLULAR' });
     onlineManager.setOnline(isConnected !== false);
+  };
   const ask = (): void => void getNetworkStateAsync().then(report, () => undefined);
   addNetworkStateListener(report);
   ask();

@@ -1,22 +1,21 @@
-import { call } from '@lcs/client/call';
 import { connection } from '@lcs/client/connection';
-import { videoRoutes } from '@lcs/contracts/api/videos';
 import type { RefusalCode } from '@lcs/contracts/messages/index';
 import { isRefusal, Refusal } from '@lcs/contracts/refusal';
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { videoFiles } from '../../services/video/files';
+import { useLink } from '../../services/network';
 import { deliver } from './deliver';
 import {
-  isWaiting,
+  findOutgoing,
+  forgetOutgoing,
   NO_ACTIVITY,
-  noteArrival,
-  removeOutgoing,
+  standingOf,
   updateOutgoing,
   useActivity,
   useOutbox,
-  type Outgoing,
 } from './outbox';
+import { checkOutcomes, withdrawPost } from './outcome';
 import { abandonUpload } from './resumable';
+import { useWithdrawals, withdrawalsOwedBy, withdrawOwed } from './withdrawals';
 
 const FIRST_PAUSE_MS = 1000;
 const LONGEST_PAUSE_MS = 15_000;
@@ -49,27 +48,18 @@ function pause(ms: number, signal: AbortSignal): Promise<void> {
   });
 }
 
-function current(id: string): Outgoing | undefined {
-  return useOutbox.getState().items.find((item) => item.id === id);
-}
-
-function forget({ id, video }: Outgoing): void {
-  removeOutgoing(id);
-  void videoFiles.discard(video.name);
-}
-
 async function carry(id: string, signal: AbortSignal, events: CourierEvents): Promise<void> {
   let faults = 0;
   let pauseMs = FIRST_PAUSE_MS;
   useActivity.setState(NO_ACTIVITY);
-  for (let item = current(id); item && !signal.aborted; item = current(id)) {
+  for (let item = findOutgoing(id); item && !signal.aborted; item = findOutgoing(id)) {
     const fractionBefore = useActivity.getState().fraction;
     try {
-      await deliver(item, signal);
+      const videoId = await deliver(item, signal);
       if (signal.aborted) return;
-      const posted = current(id) ?? item;
-      noteArrival(posted);
-      forget(posted);
+      updateOutgoing(id, { videoId });
+      // It may have gone live before this reply came.
+      void checkOutcomes();
       return events.onPosted();
     } catch (error) {
       if (signal.aborted) return;
@@ -90,54 +80,47 @@ async function carry(id: string, signal: AbortSignal, events: CourierEvents): Pr
   }
 }
 
-/** A video that may have been posted stays in the outbox, unseen, until the server has dropped it. */
-async function withdraw(mediaId: string, signal: AbortSignal): Promise<void> {
-  while (!signal.aborted) {
-    try {
-      await call(videoRoutes.withdraw, { params: { id: mediaId } }, { signal });
-      return;
-    } catch {
-      if (!signal.aborted) await pause(LONGEST_PAUSE_MS, signal);
-    }
-  }
-}
-
-/** Sends the outbox, one video at a time, until the function that it returns is called. */
-export function startCourier(events: CourierEvents): () => void {
+/** Sends a user's outbox, one video at a time, until the function that it returns is called. */
+export function startCourier(userId: string, events: CourierEvents): () => void {
   let running: { id: string; controller: AbortController } | undefined;
-  const withdrawing = new Set<string>();
+  let isWithdrawing = false;
   const life = new AbortController();
 
-  async function takeBack(item: Outgoing, mediaId: string): Promise<void> {
-    withdrawing.add(item.id);
-    await withdraw(mediaId, life.signal);
-    if (life.signal.aborted) return;
-    forget(item);
-    events.onWithdrawn();
+  async function withdraw(): Promise<void> {
+    if (isWithdrawing) return;
+    isWithdrawing = true;
+    while (!life.signal.aborted && withdrawalsOwedBy(userId).length > 0)
+      await withdrawOwed({ userId, token: connection.token }).then(events.onWithdrawn, () =>
+        pause(LONGEST_PAUSE_MS, life.signal),
+      );
+    isWithdrawing = false;
   }
 
   function follow(): void {
     const { items } = useOutbox.getState();
-    for (const item of items)
-      if (item.isCancelled && item.mediaId && !withdrawing.has(item.id))
-        void takeBack(item, item.mediaId);
-    const cancelled = items.find((item) => item.isCancelled && !item.mediaId);
+    const cancelled = items.find((item) => item.isCancelled);
     if (cancelled) {
-      if (cancelled.uploadPath) abandonUpload(cancelled.uploadPath);
+      withdrawPost(cancelled);
+      if (cancelled.uploadPath && !cancelled.mediaId) abandonUpload(cancelled.uploadPath);
       // This changes the outbox, so `follow` runs again.
-      return forget(cancelled);
+      return forgetOutgoing(cancelled);
     }
-    const next = items.find(isWaiting);
+    const next = items.find((item) => standingOf(item, useLink.getState()) === 'ready');
     if (next?.id === running?.id) return;
     running?.controller.abort();
     running = next && { id: next.id, controller: new AbortController() };
     if (running) void carry(running.id, running.controller.signal, events);
   }
 
-  const unsubscribe = useOutbox.subscribe(follow);
+  const stops = [
+    useOutbox.subscribe(follow),
+    useLink.subscribe(follow),
+    useWithdrawals.subscribe(() => void withdraw()),
+  ];
   follow();
+  void withdraw();
   return () => {
-    unsubscribe();
+    stops.forEach((stop) => stop());
     life.abort();
     running?.controller.abort();
   };

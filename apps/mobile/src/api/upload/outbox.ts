@@ -1,28 +1,44 @@
+import { MEGABYTE } from '@lcs/contracts/api/media';
+import type { VideoCut, VideoFailure } from '@lcs/contracts/api/uploads';
 import type { newVideo } from '@lcs/contracts/api/videos';
 import type { RefusalCode } from '@lcs/contracts/messages/index';
 import type { RefusalDetails } from '@lcs/contracts/refusal';
 import type { z } from 'zod';
 import { create } from 'zustand';
-import type { KeptVideo } from '../../services/video/types';
+import { videoFiles } from '../../services/video/files';
+import type { KeptFile, KeptVideo } from '../../services/video/types';
 import { savedStore } from '../../storage/savedStore';
 
-export type VideoDetails = Omit<z.output<typeof newVideo>, 'mediaId'>;
+/** More than three minutes take once compressed, so only a video that did not shrink is asked about. */
+const LARGE_BYTES = 50 * MEGABYTE;
 
-/** A video that the user has posted and the server does not have yet. */
+export type VideoDetails = Omit<z.output<typeof newVideo>, 'mediaId'> & VideoCut;
+
+/** A video that the user has posted and that is not live yet. */
 export interface Outgoing {
   id: string;
+  /** The original, which may be the only one there is. It stays until the video is live. */
   video: KeptVideo;
   details: VideoDetails;
   /** Compression is behind it, so its bytes will not change again. */
   isPrepared?: boolean;
+  /** A smaller copy, checked, which is sent in the original's place. */
+  copy?: KeptFile;
+  allowsCellular?: boolean;
   /** Where the server holds what has arrived. */
   uploadPath?: string;
   /** Every byte has arrived, and the server may have posted it without our hearing. */
   mediaId?: string;
-  /** It waits for the user to retry or discard it. */
+  /** The server has posted it, and has yet to say whether it can be played. */
+  videoId?: string;
+  /** With either of these, it waits for the user to retry, save or discard it. */
   failure?: { code: RefusalCode; details: RefusalDetails };
+  rejection?: VideoFailure | 'removed';
+  isPaused?: boolean;
   isCancelled?: boolean;
 }
+
+export type Standing = 'cancelled' | 'paused' | 'failed' | 'posted' | 'needsWifi' | 'ready';
 
 export interface Activity {
   step: 'compressing' | 'sending' | 'waiting';
@@ -32,11 +48,29 @@ export interface Activity {
 export const useOutbox = savedStore<{ items: Outgoing[] }>('user', 'videoOutbox', { items: [] });
 
 export const NO_ACTIVITY: Activity = { step: 'sending', fraction: 0 };
-/** How the first waiting video is doing. It changes too often to save. */
+/** How the first ready video is doing. It changes too often to save. */
 export const useActivity = create<Activity>(() => NO_ACTIVITY);
 
-export function isWaiting({ failure, isCancelled }: Outgoing): boolean {
-  return !failure && !isCancelled;
+export function fileToSend({ copy, video }: Outgoing): KeptFile {
+  return copy ?? video;
+}
+
+export function standingOf(item: Outgoing, { isCellular }: { isCellular: boolean }): Standing {
+  if (item.isCancelled) return 'cancelled';
+  if (item.failure ?? item.rejection) return 'failed';
+  if (item.isPaused) return 'paused';
+  if (item.videoId) return 'posted';
+  const isDear = item.isPrepared && !item.mediaId && fileToSend(item).bytes > LARGE_BYTES;
+  return isDear && isCellular && !item.allowsCellular ? 'needsWifi' : 'ready';
+}
+
+/** Whether it is still on its way to the server. */
+export function isWaiting(item: Outgoing): boolean {
+  return ['ready', 'paused'].includes(standingOf(item, { isCellular: false }));
+}
+
+export function findOutgoing(id: string): Outgoing | undefined {
+  return useOutbox.getState().items.find((item) => item.id === id);
 }
 
 export function addToOutbox(video: KeptVideo, details: VideoDetails): void {
@@ -49,27 +83,14 @@ export function updateOutgoing(id: string, change: Partial<Outgoing>): void {
   }));
 }
 
-export function removeOutgoing(id: string): void {
+export function forgetOutgoing({ id, video, copy }: Outgoing): void {
   useOutbox.setState(({ items }) => ({ items: items.filter((item) => item.id !== id) }));
+  for (const file of [video, copy]) if (file) void videoFiles.discard(file.name);
 }
 
-/** It goes to the back, so that it does not interrupt another. */
-export function retryOutgoing(item: Outgoing): void {
+/** Puts this in the place of the item with its id, at the back, so that it interrupts no other. */
+export function requeue(item: Outgoing): void {
   useOutbox.setState(({ items }) => ({
-    items: [...items.filter(({ id }) => id !== item.id), { ...item, failure: undefined }],
+    items: [...items.filter(({ id }) => id !== item.id), item],
   }));
-}
-
-/** A video can arrive while the user is still being asked whether to cancel it. */
-const arrived = new Map<string, Outgoing>();
-
-export function noteArrival(item: Outgoing): void {
-  arrived.set(item.id, item);
-}
-
-export function cancelOutgoing(id: string): void {
-  const posted = arrived.get(id);
-  if (!posted) return updateOutgoing(id, { isCancelled: true });
-  arrived.delete(id);
-  useOutbox.setState(({ items }) => ({ items: [...items, { ...posted, isCancelled: true }] }));
 }

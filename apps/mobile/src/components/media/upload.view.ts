@@ -1,9 +1,9 @@
 import { MEGABYTE } from '@lcs/contracts/api/media';
-import { isWaiting, type Activity, type Outgoing } from '../../api/upload/outbox';
+import { standingOf, type Activity, type Outgoing, type Standing } from '../../api/upload/outbox';
 
 export interface UploadRow {
   item: Outgoing;
-  step: Activity['step'] | 'queued' | 'failed';
+  step: Activity['step'] | 'queued' | Extract<Standing, 'paused' | 'failed' | 'needsWifi'>;
   fraction: number;
 }
 
@@ -12,13 +12,17 @@ export function megabytes(bytes: number): string {
   return (Math.ceil((10 * bytes) / MEGABYTE) / 10).toFixed(1);
 }
 
-export function uploadRows(items: Outgoing[], activity: Activity): UploadRow[] {
-  const active = items.find(isWaiting);
-  return items
-    .filter((item) => !item.isCancelled)
-    .map((item) =>
-      item === active
-        ? { item, ...activity }
-        : { item, step: item.failure ? 'failed' : 'queued', fraction: 0 },
-    );
+/** A video that the server is preparing has no row: My videos shows it. */
+export function uploadRows(
+  items: Outgoing[],
+  activity: Activity,
+  link: { isCellular: boolean },
+): UploadRow[] {
+  const active = items.find((item) => standingOf(item, link) === 'ready');
+  return items.flatMap((item): UploadRow[] => {
+    const standing = standingOf(item, link);
+    if (standing === 'cancelled' || standing === 'posted') return [];
+    if (item === active) return [{ item, ...activity }];
+    return [{ item, step: standing === 'ready' ? 'queued' : standing, fraction: 0 }];
+  });
 }

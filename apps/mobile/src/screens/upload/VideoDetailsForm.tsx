@@ -10,7 +10,7 @@ import {
 } from '@lcs/contracts/api/videos';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { postDraft, removeChosenVideo } from '../../api/upload/draft';
+import { postDraft, removeChosenVideo, useVideoDraft } from '../../api/upload/draft';
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
 import { RowGroup } from '../../components/common/Card';
@@ -26,9 +26,10 @@ import { megabytes } from '../../components/media/upload.view';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { videoFiles } from '../../services/video/files';
 import type { KeptVideo } from '../../services/video/types';
-import { VideoPreview } from './VideoPreview';
+import { cutToSend, lengthMsOf } from './cut.model';
+import { VideoEditor } from './VideoEditor';
 
-const SCHEMA = newVideo.omit({ mediaId: true });
+const SCHEMA = newVideo.pick({ caption: true, topic: true, allowsComments: true });
 const BLANK = { caption: '', topic: undefined as VideoTopic | undefined, allowsComments: true };
 
 /** Undefined while it is looked for, and null if it is gone. */
@@ -47,11 +48,12 @@ export function VideoDetailsForm({
 }): ReactNode {
   const { t } = useTranslation();
   const uri = useVideoUri(video.name);
+  const lengthMs = lengthMsOf(video);
   const form = useDraftForm('video', {
     schema: SCHEMA,
     initial: BLANK,
     onSubmit(details) {
-      postDraft(video, details);
+      postDraft(video, { ...details, ...cutToSend(lengthMs, useVideoDraft.getState().cut) });
       onPosted();
     },
   });
@@ -67,7 +69,7 @@ export function VideoDetailsForm({
       title={t('upload.title')}
       footer={<SubmitButton form={form} isLong disabled={!uri} label={t('common.publish')} />}
     >
-      {uri && <VideoPreview uri={uri} />}
+      {uri && <VideoEditor uri={uri} lengthMs={lengthMs} />}
       <Banner tone="red" text={uri === null && causeText('video_gone')} />
       <Row spread wrap>
         <Text variant="caption">

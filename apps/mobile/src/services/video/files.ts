@@ -1,16 +1,13 @@
 import { invalid } from '@lcs/contracts/refusal';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { isTemporary } from '../leftovers';
 import type { VideoFiles } from './types';
 
 // Not the cache, which the system clears. Only names are saved, since iOS moves the app on update.
 const folder = (): Directory => new Directory(Paths.document, 'outgoing-videos');
 const fileNamed = (name: string): File => new File(folder(), name);
-
-/** The picker's and the compressor's own copies. Anything else may be the user's original. */
-function isTemporary(uri: string): boolean {
-  return uri.startsWith(Paths.cache.uri) || /\/Application\/[^/]+\/tmp\//.test(uri);
-}
 
 export const videoFiles: VideoFiles = {
   async keep(uri) {
@@ -38,6 +35,10 @@ export const videoFiles: VideoFiles = {
     } finally {
       handle.close();
     }
+  },
+  async offer(name) {
+    if (!fileNamed(name).exists) throw invalid('file', 'video_gone');
+    await shareAsync(fileNamed(name).uri, { mimeType: 'video/*', UTI: 'public.movie' });
   },
   async discard(name) {
     if (fileNamed(name).exists) fileNamed(name).delete();

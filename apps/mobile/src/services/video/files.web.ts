@@ -44,6 +44,12 @@ export const videoFiles: VideoFiles = {
     if (!file) throw invalid('file', 'video_gone');
     return file.blob.slice(start, end);
   },
+  async offer(name) {
+    const file = await open(name);
+    if (!file) throw invalid('file', 'video_gone');
+    // The browser adds the ending that fits the file's type.
+    Object.assign(document.createElement('a'), { href: file.uri, download: 'video' }).click();
+  },
   async discard(name) {
     close(name);
     await inStore((store) => store.delete(name));

@@ -30,4 +30,5 @@ export const videoPicker: VideoPicker = {
       throw invalid('file', 'video_unreadable');
     return { uri: file.uri, durationSec: await durationOf(file.uri) };
   },
+  findUnclaimed: async () => undefined,
 };

@@ -20,6 +20,8 @@ export interface VideoPicker {
   sources: VideoSource[];
   /** Undefined if the user backed out. */
   pick(source: VideoSource): Promise<PickedVideo | undefined>;
+  /** A recording that was never handed over, because the app had been ended meanwhile. */
+  findUnclaimed(): Promise<PickedVideo | undefined>;
 }
 
 export interface VideoFiles {
@@ -28,6 +30,8 @@ export interface VideoFiles {
   locate(name: string): Promise<string | undefined>;
   /** One part of it, so that the whole is never in memory. */
   read(name: string, start: number, end: number): Promise<Blob | Uint8Array>;
+  /** Lets the user save it outside the app. */
+  offer(name: string): Promise<void>;
   discard(name: string): Promise<void>;
   discardAll(): Promise<void>;
 }
@@ -35,7 +39,7 @@ export interface VideoFiles {
 export interface VideoCompressor {
   /** False when the video would be sent as it is. */
   wouldShrink(video: KeptVideo): boolean;
-  /** Resolves to the address of a copy that the server can publish without encoding. */
+  /** Resolves to the address of a copy that the server can publish without encoding. Fails if it is not whole. */
   compress(
     uri: string,
     video: KeptVideo,
