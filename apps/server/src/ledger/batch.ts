@@ -1,5 +1,4 @@
 import { walletUpdated } from '@lcs/contracts/api/wallet';
-import { libyanDay } from '@lcs/contracts/rules/calendar';
 import { sql } from 'kysely';
 import type { Db, Tables } from '../platform/database/tables';
 import { insertRows, type Effect } from '../platform/effects';
@@ -8,8 +7,9 @@ import type { Bus } from '../platform/realtime/bus';
 import { toUser } from '../platform/realtime/frames';
 import { walletPartOf } from './accounts';
 import { Book } from './book';
+import { releaseHold } from './holds';
 import { findUsedKeys, keyName, replay } from './keys';
-import type { Posting } from './posting';
+import type { Guard, Posting } from './posting';
 import type { TransactionRow } from './tables';
 
 const REFERENCE_LENGTH = 12;
@@ -63,6 +63,20 @@ async function inSavepoint(trx: Db, work: () => Promise<void>): Promise<void> {
   }
 }
 
+async function readGuards(
+  trx: Db,
+  postings: Posting[],
+  now: Date,
+): Promise<(one: Posting) => void> {
+  const checks = new Map<Guard | undefined, (one: Posting) => void>();
+  for (const { guard } of postings) {
+    if (!guard || checks.has(guard)) continue;
+    const guarded = postings.filter((posting) => posting.guard === guard);
+    checks.set(guard, await guard(trx, guarded, now));
+  }
+  return (one) => checks.get(one.guard)?.(one);
+}
+
 /** Decides and writes a batch inside one database transaction. A refused posting fails alone. */
 export async function postBatch(
   trx: Db,
@@ -70,23 +84,30 @@ export async function postBatch(
   postings: IdentifiedPosting[],
   now: Date,
 ): Promise<Outcome[]> {
-  const book = await Book.lock(trx, postings, libyanDay(now));
+  const book = await Book.lock(trx, postings, now);
   // A statement of its own: it must see whatever committed while the locks were awaited.
   const usedKeys = await findUsedKeys(
     trx,
     postings.flatMap(({ payer }) => payer ?? []),
   );
+  const checkGuard = await readGuards(trx, postings, now);
   const effects: Effect[] = [];
 
   async function post(posting: IdentifiedPosting): Promise<TransactionRow> {
-    const { payer, alongside } = posting;
+    const { payer, alongside, reversesId } = posting;
     const used = payer && usedKeys.get(keyName(payer));
     if (used) return replay(used, payer.fingerprint);
 
+    checkGuard(posting);
     book.check(posting);
     const transaction = toTransaction(posting, now);
     const ownEffects = posting.effects?.(transaction) ?? [];
-    if (alongside) await inSavepoint(trx, () => alongside(trx, transaction));
+    const unheld = book.takenFromHold(posting);
+    if (alongside || unheld > 0)
+      await inSavepoint(trx, async () => {
+        if (reversesId && unheld > 0) await releaseHold(trx, reversesId, unheld);
+        await alongside?.(trx, transaction);
+      });
     effects.push(...walletUpdates(book.record(posting, transaction)), ...ownEffects);
     if (payer) usedKeys.set(keyName(payer), { fingerprint: payer.fingerprint, transaction });
     return transaction;

@@ -1,81 +1,103 @@
 import { Refusal } from '@lcs/contracts/refusal';
-import { sql, type RawBuilder, type Selectable } from 'kysely';
-import type { Db, Tables } from '../platform/database/tables';
+import { libyanDay } from '@lcs/contracts/rules/calendar';
+import { sql, type RawBuilder } from 'kysely';
 import { PLAN_ONCE, unnest } from '../platform/database/queries';
-import { account } from './accounts';
-import { accountsToLock, type Posting } from './posting';
-import type { TransactionRow } from './tables';
+import type { Db, Tables } from '../platform/database/tables';
+import { account, mayBeNegative } from './accounts';
+import { isCounting, secondsLeftIn, spentOn, turnTo } from './days';
+import { accountsToLock, limitAccountOf, type Posting } from './posting';
+import { findReturnables, type Returnable } from './returns';
+import type { AccountDay, AccountRow, TransactionRow } from './tables';
 
-type Account = Selectable<Tables['accounts']>;
 type Entry = Tables['entries'];
-
-/** A process whose clock lags another's across midnight counts toward the newer day. */
-export function spentOn(
-  day: string,
-  { spentDay, spent }: Pick<Account, 'spentDay' | 'spent'>,
-): number {
-  return spentDay !== null && spentDay >= day ? spent : 0;
-}
 
 /** The locked accounts of one batch: rules run against them in memory, then all is written at once. */
 export class Book {
-  private readonly changed = new Set<Account>();
+  private readonly changed = new Set<AccountRow>();
   private readonly transactions: TransactionRow[] = [];
   private readonly entries: Entry[] = [];
   private readonly keys: Tables['paymentKeys'][] = [];
+  private readonly endedDays: AccountDay[] = [];
+  private readonly day: string;
 
   private constructor(
-    private readonly accounts: Map<string, Account>,
-    private readonly day: string,
-  ) {}
+    private readonly accounts: Map<string, AccountRow>,
+    private readonly originals: Map<string, Returnable>,
+    private readonly now: Date,
+  ) {
+    this.day = libyanDay(now);
+  }
 
-  static async lock(trx: Db, postings: Posting[], day: string): Promise<Book> {
+  static async lock(trx: Db, postings: Posting[], now: Date): Promise<Book> {
     const ids = [...new Set(postings.flatMap(accountsToLock))];
     // Always in id order, so that batches in two processes cannot deadlock.
-    const { rows } = await sql<Account>`
+    const { rows } = await sql<AccountRow>`
       select * from accounts where id = any(${ids}::text[]) order by id for no key update ${PLAN_ONCE}`.execute(
       trx,
     );
-    return new Book(new Map(rows.map((row) => [row.id, row])), day);
+    const undone = postings.flatMap(({ reversesId }) => reversesId ?? []);
+    const originals = await findReturnables(trx, undone);
+    return new Book(new Map(rows.map((row) => [row.id, row])), originals, now);
   }
 
-  check({ legs, payer }: Posting): void {
-    for (const [id, amount] of Object.entries(legs)) {
-      if (this.account(id).balance + amount < 0 && id !== account.bank)
-        throw new Refusal('insufficient_balance');
+  /** Held money can only go back where it came from, and goes first when any does. */
+  takenFromHold(posting: Posting): number {
+    return Math.min(posting.amount, this.originalOf(posting)?.held ?? 0);
+  }
+
+  check(posting: Posting): void {
+    const remaining = this.originalOf(posting)?.remaining ?? Infinity;
+    // Staff and deadlines return a whole sum, so with nothing left another of them came first.
+    if (remaining === 0 && !posting.payer) throw new Refusal('conflict');
+    if (posting.amount > remaining) throw new Refusal('return_too_large', { remaining });
+    const unheld = this.takenFromHold(posting);
+    for (const [id, amount] of Object.entries(posting.legs)) {
+      const { balance, held } = this.account(id);
+      if (amount < 0 && balance + amount < held - unheld && !mayBeNegative(id))
+        throw new Refusal('insufficient_balance', held > 0 ? { held } : {});
     }
-    if (!payer || payer.dailyLimit === null) return;
-    const id = account.balance(payer.userId);
-    const remaining = Math.max(0, payer.dailyLimit - spentOn(this.day, this.account(id)));
-    if (-(legs[id] ?? 0) > remaining) throw new Refusal('limit_exceeded', { remaining });
+    this.checkLimits(posting);
   }
 
-  record({ legs, payer }: Posting, transaction: TransactionRow): Entry[] {
+  record(posting: Posting, transaction: TransactionRow): Entry[] {
+    const { legs, payer, type } = posting;
+    const unheld = this.takenFromHold(posting);
     const entries: Entry[] = [];
     for (const [accountId, amount] of Object.entries(legs)) {
       if (amount === 0) continue;
-      const row = this.account(accountId);
+      const row = this.today(accountId);
       row.balance += amount;
-      if (payer && payer.dailyLimit !== null && accountId === account.balance(payer.userId)) {
-        row.spent = spentOn(this.day, row) - amount;
-        if (row.spentDay === null || row.spentDay < this.day) row.spentDay = this.day;
+      if (amount < 0) {
+        row.moneyOut -= amount;
+        row.held -= unheld;
+        if (payer && payer.dailyLimit !== null)
+          this.today(limitAccountOf(accountId)).spent -= amount;
+      } else {
+        row.moneyIn += amount;
+        if (type === 'transfer') {
+          row.takings += amount;
+          row.takingsCount++;
+        }
+        this.freeLimit(posting, accountId);
       }
-      this.changed.add(row);
       entries.push({ accountId, transactionId: transaction.id, amount, balanceAfter: row.balance });
+    }
+    const original = this.originalOf(posting);
+    if (original) {
+      original.remaining -= posting.amount;
+      original.held -= unheld;
     }
     this.entries.push(...entries);
     this.transactions.push(transaction);
-    if (payer)
-      this.keys.push({
-        userId: payer.userId,
-        key: payer.key,
-        fingerprint: payer.fingerprint,
-        transactionId: transaction.id,
-      });
+    if (payer) {
+      const { userId, key, fingerprint, maxPerDay } = payer;
+      this.keys.push({ userId, key, fingerprint, transactionId: transaction.id });
+      if (maxPerDay) this.today(account.balance(userId)).countedPayments++;
+    }
     return entries;
   }
 
-  /** Writes everything in one statement, which ends with `finalSelect`. */
+  /** Writes everything in one statement, which ends with `finalSelect`. `holds.ts` writes `held`. */
   async write(trx: Db, finalSelect: RawBuilder<unknown>): Promise<void> {
     if (this.transactions.length === 0) return;
     const changed = [...this.changed];
@@ -89,16 +111,60 @@ export class Book {
       ), new_keys as (
         insert into payment_keys (user_id, key, fingerprint, transaction_id)
         select * from ${unnest(this.keys, { userId: 'uuid', key: 'uuid', fingerprint: 'text', transactionId: 'uuid' })}
+      ), ended_days as (
+        insert into account_days (account_id, day, money_in, money_out, closing)
+        select * from ${unnest(this.endedDays, { accountId: 'text', day: 'date', moneyIn: 'bigint', moneyOut: 'bigint', closing: 'bigint' })}
       ), new_balances as (
-        update accounts set balance = next.balance, spent_day = next.spent_day, spent = next.spent
-        from ${unnest(changed, { id: 'text', balance: 'bigint', spentDay: 'date', spent: 'bigint' })}
-          as next (id, balance, spent_day, spent)
+        update accounts set (balance, day, spent, counted_payments, money_in, money_out, takings, takings_count)
+          = (next.balance, next.day, next.spent, next.payments, next.money_in, next.money_out, next.takings, next.takings_count)
+        from ${unnest(changed, { id: 'text', balance: 'bigint', day: 'date', spent: 'bigint', countedPayments: 'int', moneyIn: 'bigint', moneyOut: 'bigint', takings: 'bigint', takingsCount: 'int' })}
+          as next (id, balance, day, spent, payments, money_in, money_out, takings, takings_count)
         where accounts.id = next.id
       )
       ${finalSelect} ${PLAN_ONCE}`.execute(trx);
   }
 
-  private account(id: string): Account {
+  private checkLimits({ legs, payer }: Posting): void {
+    if (!payer) return;
+    const { dailyLimit, maxPerDay, userId } = payer;
+    const own = this.account(account.balance(userId));
+    if (maxPerDay && isCounting(this.day, own) && own.countedPayments >= maxPerDay)
+      throw new Refusal('rate_limited', { retryAfterSec: secondsLeftIn(this.now) });
+    if (dailyLimit === null) return;
+    for (const [id, amount] of Object.entries(legs)) {
+      if (amount >= 0) continue;
+      const spent = spentOn(this.day, this.account(limitAccountOf(id)));
+      const remaining = Math.max(0, dailyLimit - spent);
+      if (-amount > remaining) throw new Refusal('limit_exceeded', { remaining });
+    }
+  }
+
+  /** Money that comes back on the day that it left no longer counts toward that day's limit. */
+  private freeLimit(posting: Posting, accountId: string): void {
+    const original = this.originalOf(posting);
+    if (!original) return;
+    const row = this.today(limitAccountOf(accountId));
+    if (row.day === libyanDay(original.createdAt))
+      row.spent = Math.max(0, row.spent - posting.amount);
+  }
+
+  private originalOf({ reversesId }: Posting): Returnable | undefined {
+    if (!reversesId) return undefined;
+    const original = this.originals.get(reversesId);
+    if (!original) throw new Error(`The ledger has no transaction ${reversesId}`);
+    return original;
+  }
+
+  /** An account that is about to change, with today's counts. */
+  private today(id: string): AccountRow {
+    const row = this.account(id);
+    const ended = turnTo(this.day, row);
+    if (ended) this.endedDays.push(ended);
+    this.changed.add(row);
+    return row;
+  }
+
+  private account(id: string): AccountRow {
     const row = this.accounts.get(id);
     if (!row) throw new Error(`The ledger has no account ${id}`);
     return row;

@@ -53,6 +53,12 @@ describe('the ledger check', () => {
     ['a transaction with no entries', [transaction(FIRST)], 1, 0],
     ['entries with no transaction', [even, shift('bank', -1), shift('held', 1)], 1, 0],
     ['a balance that does not match its entries', [shift('held', 1)], 0, 1],
+    [
+      'a hold that its account does not count',
+      [`insert into holds values ('${FIRST}', 'held', 1)`],
+      0,
+      1,
+    ],
     ['both kinds of fault at once', lopsided, 1, 1],
   ])('finds %s', async (_, damage, unbalancedTransactions, mismatchedAccounts) => {
     expect(await checkAfter(damage)).toEqual({

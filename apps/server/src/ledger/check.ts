@@ -18,7 +18,10 @@ export async function checkLedger(db: Db): Promise<LedgerCheck> {
       sql<number>`(
         select count(*) from accounts a
         full join (select account_id, sum(amount) as total from entries group by 1) e on e.account_id = a.id
-        where a.balance is distinct from coalesce(e.total, 0))`.as('mismatchedAccounts'),
+        left join (select account_id, sum(amount) as total from holds group by 1) h on h.account_id = a.id
+        where a.balance is distinct from coalesce(e.total, 0) or a.held <> coalesce(h.total, 0))`.as(
+        'mismatchedAccounts',
+      ),
     ])
     .executeTakeFirstOrThrow();
   return { balanced: counts.unbalancedTransactions + counts.mismatchedAccounts === 0, ...counts };

@@ -1,7 +1,7 @@
 import { Refusal } from '@lcs/contracts/refusal';
 import { sql } from 'kysely';
 import type { Db } from '../platform/database/tables';
-import { account } from './accounts';
+import { lockWallet } from './locks';
 import type { PaymentKey } from './posting';
 import type { TransactionRow } from './tables';
 
@@ -54,12 +54,7 @@ export async function findReplay(db: Db, key: PaymentKey): Promise<TransactionRo
 export function settleKey(db: Db, key: KeyName): Promise<TransactionRow | null> {
   return db.transaction().execute(async (trx) => {
     // Every payment holds this lock from looking its key up until it commits.
-    await trx
-      .selectFrom('accounts')
-      .select('id')
-      .where('id', '=', account.balance(key.userId))
-      .forNoKeyUpdate()
-      .execute();
+    await lockWallet(trx, key.userId);
     await trx
       .insertInto('paymentKeys')
       .values({ ...key, fingerprint: '' })

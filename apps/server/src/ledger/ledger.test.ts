@@ -8,6 +8,7 @@ import { newRow } from '../platform/effects';
 import { toUser } from '../platform/realtime/frames';
 import { payment, sharedLedger, transfer } from '../testing/bareLedger';
 import { account, openAccounts } from './accounts';
+import { placeHold } from './holds';
 import { MAX_WAITING } from './ledger';
 import { move } from './posting';
 
@@ -123,11 +124,32 @@ describe('the daily limit', () => {
     ]);
   });
 
-  it('leaves out payments that have no limit, and money from the gift balance', async () => {
+  it("leaves out payments that have no limit, and counts both of a wallet's balances", async () => {
     const [a, b] = await pair(100);
     await post({ ...payment(a, b, 50), legs: move(50, account.balance(a), account.gifts(a)) });
-    await post({ ...limited(a, b, 50), legs: move(50, account.gifts(a), account.balance(b)) });
-    expect(await together(limited(a, b, 10), limited(a, b, 1))).toEqual(['ok', 'limit_exceeded']);
+    await post({ ...limited(a, b, 4), legs: move(4, account.gifts(a), account.balance(b)) });
+    expect(await together(limited(a, b, 6), limited(a, b, 1))).toEqual(['ok', 'limit_exceeded']);
+  });
+
+  it('is freed by a refund of the same day, and only of that day', async () => {
+    const [a, b] = await pair(100);
+    const refund = ({ id }, amount) => ({ ...transfer(b, a, amount), reversesId: id });
+    const yesterdays = await post(limited(a, b, 10));
+    bare.advance(DAY_MS);
+    await together(refund(await post(limited(a, b, 10)), 3), refund(yesterdays, 5));
+    expect(await together(limited(a, b, 4), limited(a, b, 3))).toEqual(['limit_exceeded', 'ok']);
+  });
+
+  it('can count payments too, until midnight', async () => {
+    const [a, b] = await pair(100);
+    const counted = () => payment(a, b, 1, { maxPerDay: 2 });
+    expect(await together(counted(), payment(a, b, 1), counted())).toEqual(['ok', 'ok', 'ok']);
+    await expect(post(counted())).rejects.toMatchObject({
+      code: 'rate_limited',
+      details: { retryAfterSec: 12 * 3600 },
+    });
+    bare.advance(DAY_MS);
+    await post(counted());
   });
 
   it('starts again each day, but not when a clock steps back', async () => {
@@ -138,6 +160,27 @@ describe('the daily limit', () => {
     };
     expect([await after(0, 10), await after(1, 6), await after(-1, 4)]).toEqual(['ok', 'ok', 'ok']);
     expect([await after(0, 1), await after(1, 1)]).toEqual(['limit_exceeded', 'limit_exceeded']);
+  });
+});
+
+describe('returns', () => {
+  it('take held money first and never pass the original, within one batch too', async () => {
+    const [a, b] = [await bare.holder(10), await bare.holder(3)];
+    const { id } = await post(transfer(a, b, 10));
+    await bare.db.transaction().execute((trx) => placeHold(trx, id, account.balance(b)));
+    const back = (amount) => ({ ...transfer(b, a, amount), type: 'reversal', reversesId: id });
+    expect(await together(back(6), transfer(b, a, 4), transfer(b, a, 3), back(5), back(4))).toEqual(
+      ['ok', 'insufficient_balance', 'ok', 'return_too_large', 'ok'],
+    );
+    expect(await bare.balanceOf(a)).toBe(13);
+  });
+
+  it('are held to the original by the database itself', async () => {
+    const [a, b] = await pair(10);
+    const original = await post(transfer(a, b, 10));
+    const excess = { ...original, id: randomUUID(), amount: 11, reversesId: original.id };
+    const inserting = bare.db.insertInto('transactions').values(excess).execute();
+    await expect(inserting).rejects.toThrow('more was returned');
   });
 });
 

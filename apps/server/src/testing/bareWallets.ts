@@ -1,8 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import type { Updateable } from 'kysely';
 import type { Context } from '../context';
 import { hashPin } from '../core/identity/pin/pinHash';
+import { Sessions } from '../core/identity/signIn/sessions';
 import { userForPhone, type UserRow } from '../core/identity/users';
+import { PaymentPause } from '../core/payments/pause';
 import type { Tables } from '../platform/database/tables';
 import { sharedLedger, type BareLedger } from './bareLedger';
 
@@ -21,7 +22,16 @@ export class BareWallets {
   /** A new one each time, as another server process would have. */
   context(): Context {
     const { config, clock, db, bus, ledger } = this.bare;
-    return { config, clock, db, bus, ledger, receiptDescribers: new Map() } as Context;
+    const paymentPause = new PaymentPause(db, bus);
+    return {
+      config,
+      clock,
+      db,
+      bus,
+      ledger,
+      paymentPause,
+      receiptDescribers: new Map(),
+    } as Context;
   }
 
   /** A signed-in user with the PIN `PIN`, unless `state` says otherwise. */
@@ -32,7 +42,9 @@ export class BareWallets {
     this.pinHash ??= await hashPin(config, PIN);
     await this.set(user.id, { pinHash: this.pinHash, ...state });
     await this.bare.holder(balance, user.id);
-    return { ...user, sessionId: randomUUID() };
+    const sessions = new Sessions(db, this.bare.bus, clock, false);
+    const viewer = await sessions.authenticate(await sessions.create(db, user.id));
+    return { ...user, sessionId: viewer?.sessionId ?? '' };
   }
 
   async set(userId: string, state: WalletState): Promise<void> {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { amount, id, moment, money, pageOf, pageQuery, person, pinFields } from '../fields';
 import { route } from '../route';
-import { partsToRate, rateToParts } from '../rules/gifts';
+import { MAX_GIFT_QUANTITY, partsToRate, rateToParts } from '../rules/gifts';
 import { phrase, typedPhrase } from './fundingFields';
 
 export const GIFT_DRAWINGS = [
@@ -36,11 +36,12 @@ export const giftSend = z.object({
   toId: id,
   from: person,
   to: person,
-  name: phrase,
+  name: phrase.describe('As it was called when it was sent.'),
   context: z.string(),
-  price: money,
+  quantity: z.int(),
+  price: money.describe('Of one gift.'),
   cashRate: z.number(),
-  earned: money,
+  earned: money.describe('For the whole quantity.'),
   createdAt: moment,
 });
 export type GiftSend = z.infer<typeof giftSend>;
@@ -91,6 +92,7 @@ export const giftRoutes = {
       giftId: id,
       toId: id,
       context: giftContext,
+      quantity: z.int().min(1).max(MAX_GIFT_QUANTITY).optional().describe('One, if left out.'),
       price: amount.optional().describe('The price that was shown. Any other is refused.'),
       earned: money.optional().describe("Likewise, the recipient's share that was shown."),
       ...pinFields,
@@ -132,7 +134,8 @@ export const giftRoutes = {
     method: 'PUT',
     path: '/staff/gifts/:id',
     desks: ['finance'],
-    summary: 'Change a gift, or take it off offer. Gifts already sent keep their price and rate',
+    summary:
+      'Change a gift, or take it off offer. Gifts already sent keep their name, price and rate',
     body: giftDraft,
     reply: gift,
   }),

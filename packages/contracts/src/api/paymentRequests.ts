@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { empty, id, moment, money, pageOf, pageQuery, pinFields } from '../fields';
 import { route } from '../route';
-import { transaction, transferDetails } from './wallet';
+import { askedAmount, transaction, transferDetails } from './wallet';
 
 export const REQUEST_LIFE_DAYS = 7;
 
@@ -31,7 +31,7 @@ export const paymentRequestRoutes = {
     method: 'POST',
     path: '/wallet/requests',
     summary: 'Ask someone for an amount',
-    body: transferDetails,
+    body: transferDetails.extend({ amount: askedAmount }),
     reply: paymentRequest,
   }),
   pay: route({

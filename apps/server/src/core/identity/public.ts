@@ -38,3 +38,4 @@ export {
   type ApprovalKind,
 } from './staff/approvals';
 export { listOperators } from './staff/operators';
+export { frozen } from './pin/freezes';

@@ -79,7 +79,7 @@ describe('a payment', () => {
   it("counts toward its payer's own daily limit, unless it is outside it", async () => {
     const limit = DAILY_LIMIT.unverified;
     const [a, b] = [await wallets.user(3 * limit), await wallets.user()];
-    await send(a, b, limit, { options: { isOutsideLimit: true } });
+    await send(a, b, limit, { options: { dailyLimit: null } });
     await send(a, b, limit);
     expect(await refusalOf(send(a, b, 1))).toBe('limit_exceeded');
     await bare.db

@@ -9,6 +9,7 @@ import type { Posting } from '../../ledger/posting';
 import type { TransactionRow } from '../../ledger/tables';
 import type { Viewer } from '../../platform/http/handler';
 import { checkPin, type UserRow } from '../identity/public';
+import { paymentGuard } from './guard';
 
 export interface PaymentCall {
   viewer: Viewer;
@@ -19,6 +20,12 @@ export interface PaymentCall {
 }
 
 export type Payer = Pick<UserRow, 'id' | 'name' | 'kycStatus'>;
+
+interface Limits {
+  /** In place of the payer's personal limit. Null is outside any limit. */
+  dailyLimit?: number | null;
+  maxPerDay?: number;
+}
 
 function fingerprintOf({ request, params, body }: PaymentCall): string {
   const details = { ...body, pin: undefined, pinProof: undefined };
@@ -38,7 +45,7 @@ export async function pay(
   context: Context,
   call: PaymentCall,
   prepare: (payer: Payer) => Promise<Omit<Posting, 'payer' | 'fromId'>>,
-  { isOutsideLimit = false } = {},
+  limits: Limits = {},
 ): Promise<TransactionRow> {
   const { db, ledger } = context;
   const key = { userId: call.viewer.id, key: call.key, fingerprint: fingerprintOf(call) };
@@ -53,7 +60,13 @@ export async function pay(
     return await ledger.post({
       ...posting,
       fromId: payer.id,
-      payer: { ...key, dailyLimit: isOutsideLimit ? null : dailyLimitFor(payer.kycStatus) },
+      payer: {
+        ...key,
+        sessionId: call.viewer.sessionId,
+        dailyLimit: dailyLimitFor(payer.kycStatus),
+        ...limits,
+      },
+      guard: paymentGuard,
     });
   } catch (error) {
     // A twin of this request may have landed, and be the very cause of the refusal.

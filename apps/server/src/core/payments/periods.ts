@@ -1,6 +1,7 @@
 import { TIME_ZONE } from '@lcs/contracts/rules/calendar';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../platform/database/tables';
+import type { IdRange } from './receipts';
 
 const AFTER_EVERY_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 
@@ -19,4 +20,12 @@ export async function firstIdOf(db: Db, day: string, daysLater = 0): Promise<str
     .limit(1)
     .executeTakeFirst();
   return first?.id ?? AFTER_EVERY_ID;
+}
+
+/** The transactions of these days, both included. A missing end is open. */
+export async function idRangeOf(
+  db: Db,
+  { from, to }: { from?: string; to?: string },
+): Promise<IdRange> {
+  return { from: from && (await firstIdOf(db, from)), before: to && (await firstIdOf(db, to, 1)) };
 }

@@ -1,18 +1,22 @@
-export type { GiftContext } from './giftContexts';
-export { pay } from './pay';
-export { firstIdOf, midnightOf } from './periods';
+export type { GiftContext, GiftSubject } from './giftContexts';
+export { maskName } from './maskName';
+export { ofKind, paidTo, returnsOf } from './narrowings';
+export { pay, type PaymentCall } from './pay';
+export { firstIdOf, idRangeOf, midnightOf } from './periods';
 export {
   findReceipt,
-  ofType,
   walkReceipts,
   walletAccounts,
   within,
+  type IdRange,
   type Narrowing,
   type Receipt,
   type ReceiptDescriber,
   type ReceiptSource,
 } from './receipts';
+export { findRecipient, LOOK_UP_LIMIT, type Recipient } from './recipients';
 export { walletsChanged } from './signals';
 export { customerOfRow, matchesSlip, refuseUsedBankRef } from './slips';
 export { walletSummary } from './summary';
+export { describeTransfers, forgetTypedPhones, paymentNotice, transferPosting } from './transfers';
 export { PaymentPause } from './pause';

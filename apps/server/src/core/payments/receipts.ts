@@ -1,8 +1,9 @@
-import type { Transaction, TransactionType } from '@lcs/contracts/api/wallet';
+import type { Transaction } from '@lcs/contracts/api/wallet';
 import { notFound } from '@lcs/contracts/refusal';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../context';
 import { account } from '../../ledger/accounts';
+import { returnedOf } from '../../ledger/returns';
 import type { Db } from '../../platform/database/tables';
 
 /** A transaction as one user sees it. */
@@ -16,6 +17,7 @@ export type Receipt = Omit<Transaction, 'createdAt'> & {
 export type ReceiptDescriber = (
   db: Db,
   transactionIds: string[],
+  readerId: string,
 ) => Promise<(Pick<Receipt, 'id'> & Partial<Receipt>)[]>;
 
 export type ReceiptSource = Pick<Context, 'db' | 'receiptDescribers'>;
@@ -58,14 +60,15 @@ async function selectReceipts(
   userId: string,
   condition: RawBuilder<boolean>,
   firstOnes: RawBuilder<unknown>,
+  accountIds = walletAccounts(userId),
 ): Promise<Receipt[]> {
   // Each account is read on its own, in index order. One scan of both would sort all their entries.
-  const perAccount = walletAccounts(userId).map(
+  const perAccount = accountIds.map(
     (id) => sql`(select * from entries where account_id = ${id} and ${condition} ${firstOnes})`,
   );
   const { rows } = await sql<Receipt>`
     select t.*, e.amount as change, e.account_id, e.balance_after,
-      'done' as status,
+      'done' as status, ${returnedOf('t.id')} as returned,
       (select json_build_object('id', p.id, 'name', p.name) from users p
         where p.id = case when t.from_id = ${userId} then t.to_id else t.from_id end) as counterparty
     from (${sql.join(perAccount, sql` union all `)} ${firstOnes}) e
@@ -74,25 +77,10 @@ async function selectReceipts(
   for (const [type, describe] of receiptDescribers) {
     const ofThisType = new Map(rows.filter((row) => row.type === type).map((row) => [row.id, row]));
     if (ofThisType.size === 0) continue;
-    for (const details of await describe(db, [...ofThisType.keys()]))
+    for (const details of await describe(db, [...ofThisType.keys()], userId))
       Object.assign(ofThisType.get(details.id) ?? {}, details);
   }
   return rows;
-}
-
-/** Keeps to one kind, by that kind's indexes. Transfers are most of a history, and have none. */
-export function ofType(userId: string, type?: TransactionType): Narrowing | undefined {
-  if (!type || type === 'transfer') return undefined;
-  return (condition, firstOnes) => {
-    const sides = ['from_id', 'to_id'].map(
-      // A gift that earns nothing has no entry in its recipient's wallet.
-      (side) => sql`(select transaction_id
-        from (select id as transaction_id from transactions where ${sql.raw(side)} = ${userId} and type = ${type}) t
-        where ${condition} and (select true from entries e where e.transaction_id = t.transaction_id
-          and account_id = any(${walletAccounts(userId)}::text[]) limit 1) ${firstOnes})`,
-    );
-    return sql`transaction_id = any(array(${sql.join(sides, sql` union all `)}))`;
-  };
 }
 
 export async function findReceipt(
@@ -105,6 +93,8 @@ export async function findReceipt(
     userId,
     sql`transaction_id = ${id}`,
     first(1, 'desc'),
+    // An agent's payments settle like any other, but are no part of their own history.
+    [...walletAccounts(userId), account.float(userId)],
   );
   if (!receipt) throw notFound();
   return receipt;

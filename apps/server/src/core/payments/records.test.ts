@@ -6,7 +6,8 @@ import { newId } from '../../platform/ids';
 import { transfer } from '../../testing/bareLedger';
 import { sharedWallets } from '../../testing/bareWallets';
 import { firstIdOf } from './periods';
-import { findReceipt, ofType, walkReceipts } from './receipts';
+import { ofKind } from './narrowings';
+import { findReceipt, walkReceipts } from './receipts';
 import { customerOfRow, matchesSlip, refuseUsedBankRef } from './slips';
 
 const wallets = sharedWallets();
@@ -49,7 +50,8 @@ describe('receipts', () => {
     expect(await changesOf(a, { from: first.id }, 'desc', small)).toEqual([4, -3, 2, -1]);
     expect(await changesOf(a, { before: last.id }, 'asc', small)).toEqual([20, -1, 2, -3]);
     expect(await changesOf(a, { after: first.id, before: last.id })).toEqual([2, -3]);
-    const narrowed = (type) => changesOf(a, {}, 'desc', { ...small, narrow: ofType(a.id, type) });
+    const narrowed = (type) =>
+      changesOf(a, {}, 'desc', { ...small, narrow: ofKind(a.id, { type }) });
     expect(await narrowed('gift')).toEqual([4, 2, -1]);
     expect(await narrowed(undefined)).toEqual([4, -3, 2, -1, 20]);
   });

@@ -1,15 +1,15 @@
-import type { Wallet } from '@lcs/contracts/api/security';
+import type { WalletSummary } from '@lcs/contracts/api/wallet';
 import { notFound } from '@lcs/contracts/refusal';
 import { libyanDay } from '@lcs/contracts/rules/calendar';
 import { dailyLimitFor } from '@lcs/contracts/rules/money';
 import { PIN_MAX_TRIES } from '@lcs/contracts/rules/pin';
-import { sql, type Selectable } from 'kysely';
+import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { account } from '../../ledger/accounts';
-import { spentOn } from '../../ledger/book';
+import { isCounting, spentOn } from '../../ledger/days';
+import type { AccountRow } from '../../ledger/tables';
 import { secondsUntil } from '../../platform/clock';
 import { gathered } from '../../platform/database/gathered';
-import type { Tables } from '../../platform/database/tables';
 import type { WithDates } from '../../platform/http/handler';
 import {
   finishResets,
@@ -22,11 +22,13 @@ import {
 
 type SummaryRow = WalletRow &
   Pick<UserRow, 'kycStatus'> &
-  Pick<Selectable<Tables['accounts']>, 'balance' | 'spent' | 'spentDay'> & { giftBalance: number };
+  Pick<AccountRow, 'balance' | 'held' | 'spent' | 'day' | 'takings' | 'takingsCount'> & {
+    giftBalance: number;
+  };
 
 const loadSummary = gathered(
   (userIds) => sql<SummaryRow>`
-    select w.*, u.kyc_status, main.balance, main.spent, main.spent_day, gifts.balance as gift_balance
+    select w.*, u.kyc_status, main.balance, main.held, main.spent, main.day, main.takings, main.takings_count, gifts.balance as gift_balance
     from unnest(${userIds}::uuid[], ${userIds.map(account.balance)}::text[], ${userIds.map(account.gifts)}::text[])
       as asked (id, main, gifts)
     cross join lateral (select * from wallets where user_id = asked.id limit 1) w
@@ -36,7 +38,10 @@ const loadSummary = gathered(
   ({ userId }) => userId,
 );
 
-export async function walletSummary(context: Context, userId: string): Promise<WithDates<Wallet>> {
+export async function walletSummary(
+  context: Context,
+  userId: string,
+): Promise<WithDates<WalletSummary>> {
   const { db, clock } = context;
   const row = await loadSummary(db, userId);
   if (!row) throw notFound();
@@ -46,8 +51,11 @@ export async function walletSummary(context: Context, userId: string): Promise<W
   }
   const freezes = freezesOf(row, clock);
   const lock = pinLockOf(row, clock);
+  const today = libyanDay(clock.now());
   return {
     balance: row.balance,
+    held: row.held,
+    today,
     giftBalance: row.giftBalance,
     frozen: freezes.length > 0,
     frozenUntil: freezes[0]?.until ?? null,
@@ -55,7 +63,10 @@ export async function walletSummary(context: Context, userId: string): Promise<W
     pinLockSec: lock?.until ? secondsUntil(clock, lock.until) : null,
     triesLeft: lock ? 0 : PIN_MAX_TRIES - row.wrongTries,
     dailyLimit: dailyLimitFor(row.kycStatus),
-    spentToday: spentOn(libyanDay(clock.now()), row),
+    spentToday: spentOn(today, row),
+    takings: isCounting(today, row)
+      ? { count: row.takingsCount, total: row.takings }
+      : { count: 0, total: 0 },
     hasPin: row.pinHash !== null,
   };
 }

@@ -36,10 +36,8 @@ export function addGiftSends(context: Context): void {
   const { http, db, log } = context;
   const sends = db
     .selectFrom('giftSends')
-    .innerJoin('gifts', 'gifts.id', 'giftId')
     .selectAll('giftSends')
     .select([
-      'gifts.name',
       sql<number>`gift_sends.rate::float8 / ${sql.lit(RATE_SCALE)}`.as('cashRate'),
       personIn('fromId').as('from'),
       personIn('toId').as('to'),
@@ -54,7 +52,7 @@ export function addGiftSends(context: Context): void {
       .executeTakeFirstOrThrow(notFound);
 
   http.handle(giftRoutes.send, async (call) => {
-    const { giftId, toId } = call.body;
+    const { giftId, toId, quantity } = call.body;
     const place = findGiftPlace(context, call.body.context);
     let ownId: string | undefined;
     const { id } = await pay(context, call, async (sender) => {
@@ -63,7 +61,7 @@ export function addGiftSends(context: Context): void {
       const gift = await findGift(db, giftId);
       assertAsShown(gift, call.body);
       ownId = newId();
-      return giftPosting({ id: ownId, gift, sender, toId, place });
+      return giftPosting({ id: ownId, gift, quantity, sender, toId, place });
     });
     const sent = await findOwn(call.viewer.id, id);
     // The money has moved, so a failure here must not look like a refused gift.

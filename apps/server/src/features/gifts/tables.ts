@@ -18,6 +18,10 @@ export interface GiftSendRow {
   fromId: string;
   toId: string;
   context: string;
+  /** As the gift was called when it was sent. */
+  name: Phrase;
+  quantity: number;
+  /** Of one gift, while `earned` is for them all. */
   price: number;
   rate: number;
   earned: number;

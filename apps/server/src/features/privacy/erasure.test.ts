@@ -47,7 +47,7 @@ const KEPT_BY_LAW = [
   'transactions.note',
 ];
 /** Her bare id, which by then names an empty profile, outside the tables declared kept. */
-const POINTERS = ['notices.params', 'pgboss.job.data', 'rooms.pair'];
+const POINTERS = ['notices.merging', 'notices.params', 'pgboss.job.data', 'rooms.pair'];
 
 const world = sharedWorld();
 let life, her, friend, friendsVideo, friendsFiles;

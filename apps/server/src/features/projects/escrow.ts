@@ -60,6 +60,7 @@ async function refund(context: Context, holding: Selectable<Tables['holdings']>)
   try {
     await payFromEscrow(context, projectId, {
       type: 'share_refund',
+      reversesId: id,
       toId: userId,
       amount,
       async alongside(trx) {

@@ -3,6 +3,7 @@ import type { Context } from '../../context';
 import { registerContent, wordsOf } from '../../core/moderation/public';
 import { sweepProjects } from './escrow';
 import { addProposals } from './proposals';
+import { nameProjectsOnReceipts } from './receipts';
 import { wasApproved } from './records';
 import { addShares } from './shares';
 import { addStaffProjects } from './staff';
@@ -13,6 +14,7 @@ const SWEEP_EVERY_SEC = 5;
 export function projects(context: Context): void {
   addProposals(context);
   addShares(context);
+  nameProjectsOnReceipts(context);
   addStaffProjects(context);
   context.tasks.sweep('project endings and refunds', SWEEP_EVERY_SEC, () => sweepProjects(context));
 

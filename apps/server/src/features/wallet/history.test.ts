@@ -2,12 +2,13 @@ import { identityRoutes } from '@lcs/contracts/api/identity';
 import { giftRoutes } from '@lcs/contracts/api/gifts';
 import { privacyRoutes } from '@lcs/contracts/api/privacy';
 import { walletRoutes } from '@lcs/contracts/api/wallet';
-import { DAY_MS, HOUR_MS } from '@lcs/contracts/rules/calendar';
+import { DAY_MS, HOUR_MS, libyanDay } from '@lcs/contracts/rules/calendar';
 import { dinars } from '@lcs/contracts/rules/money';
 import { expect, it } from 'vitest';
 import { account } from '../../ledger/accounts';
 import { move } from '../../ledger/posting';
 import { send } from '../../testing/payments';
+import { exported } from '../../testing/posts';
 import { outcome, PIN, sharedWorld } from '../../testing/world';
 import { MAX_SCANNED } from './history';
 import { walletData } from './personalData';
@@ -53,6 +54,25 @@ it('filters by kind and direction, and searches names, notes, amounts and refere
   expect(await changesOf(a, { q: 'هديه' })).toEqual([dinars(7)]);
   for (const q of ['الشقه ايجار', '١٢٫٥', '12,500', ref.toLowerCase(), '%'])
     expect(await changesOf(a, { q })).toEqual([-12_500]);
+});
+
+it('finds a transfer however its amount, name, number or status is typed', async () => {
+  const a = await world.citizen({ balance: dinars(200) });
+  const b = await world.citizen({ name: 'أبو بكر الشريف' });
+  const params = await send(a, b, 137_250);
+  const local = b.user.phone.replace('+218', '0');
+  const typed = ['137', '137.25 LYD', '-137.25', '١٣٧٫٢٥ د.ل', 'ابوبكر', 'transfer sent', 'صادر'];
+  for (const q of [...typed, local, b.user.walletNumber])
+    expect(await changesOf(a, { q }), q).toEqual([-137_250]);
+  for (const q of ['13', '137.2', 'returned']) expect(await changesOf(a, { q }), q).toEqual([]);
+  expect(await changesOf(b, { q: a.user.phone })).toEqual([]);
+  await b.call(walletRoutes.transfer, { body: { to: a.user.walletNumber, amount: 1, pin: PIN } });
+  expect(await changesOf(b, { q: a.user.phone })).toEqual([]);
+
+  await b.call(walletRoutes.refund, { params, body: { amount: 250, pin: PIN } });
+  expect(await changesOf(a, { q: 'Partly returned' })).toEqual([-137_250]);
+  const csv = await statementOf(a, { from: '2027-03-01', to: '2027-03-01', language: 'en' });
+  expect(csv).toMatch(/137\.25,Main balance,62\.75,Partly returned/);
 });
 
 it('looks only so far back in one call, and goes on from its cursor', async () => {
@@ -166,13 +186,52 @@ it('cuts months and statements at midnight in Tripoli', async () => {
   ]);
 });
 
+it('filters, totals and prints by Libyan days, for each balance', async () => {
+  const a = await world.citizen({ balance: dinars(100), name: 'سالم علي' });
+  const b = await world.citizen();
+  const days = [];
+  for (const amount of [dinars(10), dinars(20), dinars(30)]) {
+    days.push(libyanDay(world.now));
+    await send(a, b, amount, { note: '<b>شاي</b>' });
+    await credit(a, 7);
+    await world.advance(2 * DAY_MS);
+  }
+  const query = { from: days[1], to: days[1] };
+  const quietDay = libyanDay(new Date(world.now.getTime() - 3 * DAY_MS));
+  const summaryOf = (period) => a.call(walletRoutes.summary, { query: period });
+  expect(await changesOf(a, query)).toEqual([7, -dinars(20)]);
+  expect(await changesOf(a, { from: days[1], direction: 'out' })).toEqual([-30_000, -20_000]);
+  expect(await summaryOf(query)).toEqual({
+    balance: { opening: dinars(90), moneyIn: 0, moneyOut: dinars(20), closing: dinars(70) },
+    giftBalance: { opening: 7, moneyIn: 7, moneyOut: 0, closing: 14 },
+  });
+  expect((await summaryOf({ from: quietDay, to: quietDay })).balance).toEqual({
+    opening: dinars(70),
+    moneyIn: 0,
+    moneyOut: 0,
+    closing: dinars(70),
+  });
+  expect((await summaryOf({})).balance).toMatchObject({ opening: 0, closing: dinars(40) });
+  expect((await a.call(walletRoutes.days, { query: { from: days[1] } })).items).toEqual([
+    { day: days[2], moneyIn: 7, moneyOut: dinars(30) },
+    { day: days[1], moneyIn: 7, moneyOut: dinars(20) },
+  ]);
+
+  const { html } = await a.call(walletRoutes.printedStatement, { query });
+  expect(html).toContain('dir="rtl"');
+  expect(html).toContain('&lt;b&gt;شاي');
+  const printed = html.replace(/<[^>]+>/g, ' ').replace(/\s+/g, ' ');
+  expect(printed).toMatch(/سالم علي رقم المحفظة \d{4} \d{4}/);
+  expect(printed).toMatch(/الافتتاحي 90 .* 20 70 المجموع 0 20 الرصيد الختامي 70 رصيد الهدايا/);
+});
+
 it('exports the history, and holds an account open while either balance has money', async () => {
   const { db } = world.context;
   const a = await world.citizen();
   expect(await walletData(world.context).holdsMoney(db, a.user.id)).toBe(false);
   const { id } = await credit(a, 1);
   expect(await walletData(world.context).holdsMoney(db, a.user.id)).toBe(true);
-  expect(await walletData(world.context).export(db, a.user.id)).toMatchObject({
+  expect(await exported(world, 'wallet', a.user.id)).toMatchObject({
     transactions: [{ id }],
   });
 });

@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@lcs/contracts/rules/calendar';
+import { MINUTE_MS } from '@lcs/contracts/rules/calendar';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import {
@@ -11,17 +11,18 @@ import { fromNow, type Clock } from '../../platform/clock';
 import { matchesSearch, unnest } from '../../platform/database/queries';
 import type { Db } from '../../platform/database/tables';
 import type { Queue } from '../../platform/tasks';
-import { noteAndKind, type Search } from './historySearch';
+import { lastingWords, mayNameStanding, type Search } from './historySearch';
 
 export const INDEX_HISTORY: Queue<{ userId: string }> = {
   name: 'index-history',
   timeLimitSec: 600,
 };
 const ROWS_A_STATEMENT = 500;
+const SETTLED_AFTER_MS = 5 * MINUTE_MS;
 
 /** A payment gets its id before it commits, so a lower id can still arrive for a short while. */
 export function isOldEnoughToIndex(clock: Clock, { createdAt }: Receipt): boolean {
-  return createdAt <= fromNow(clock, -HOUR_MS);
+  return createdAt <= fromNow(clock, -SETTLED_AFTER_MS);
 }
 
 /** Every transaction of the user's up to this one is in the index. */
@@ -37,15 +38,15 @@ export async function lastIndexedId(db: Db, userId: string): Promise<string | un
 }
 
 /** No index holds symbols or emoji. */
-export function canUseIndex({ words }: Search): boolean {
-  return words.some((word) => /[\p{L}\p{N}]/u.test(word));
+export function canUseIndex(search: Search): boolean {
+  return !mayNameStanding(search) && search.words.some((word) => /[\p{L}\p{N}]/u.test(word));
 }
 
 /** Keeps to the indexed transactions that a search may match. */
 export function foundInIndex(userId: string, { words, amounts }: Search, upTo: string): Narrowing {
   const tests = [
     matchesSearch('historyIndex', 'searchText', words.join(' ')),
-    ...amounts.map((amount) => sql`amount = ${amount}`),
+    ...amounts.map(([least, most]) => sql`amount between ${least} and ${most}`),
   ];
   return (condition, firstOnes) => sql`transaction_id = any(array(
     select transaction_id from history_index
@@ -58,7 +59,7 @@ async function insertIntoIndex(db: Db, userId: string, receipts: Receipt[]): Pro
     id: receipt.id,
     amount: Math.abs(receipt.change),
     counterpartyId: receipt.counterparty?.id ?? null,
-    words: `${noteAndKind(receipt)} ${receipt.ref.toLowerCase()}`,
+    words: `${lastingWords(receipt)} ${receipt.ref.toLowerCase()}`,
   }));
   // The lock makes a change of name wait, so that its trigger sees these rows.
   await sql`

@@ -5,11 +5,14 @@ import { addHistory } from './history';
 import { addHistoryIndex } from './historyIndex';
 import { addMistakeQueue } from './mistakeQueue';
 import { addMistakes } from './mistakes';
-import { addMonths } from './months';
 import { walletData } from './personalData';
+import { addPrintedStatements } from './printedStatement';
 import { addRecipients } from './recipients';
+import { addRefunds } from './refunds';
 import { addPaymentRequests } from './requests';
+import { addReversals } from './reversals';
 import { addStatements } from './statement';
+import { addTotals } from './totals';
 import { addTransfers } from './transfer';
 import { addWaiting } from './waiting';
 
@@ -19,12 +22,15 @@ export function wallet(context: Context): void {
   context.personalData.push(walletData(context));
   addHistory(context);
   addHistoryIndex(context);
-  addMonths(context);
+  addTotals(context);
   addStatements(context);
+  addPrintedStatements(context);
   addRecipients(context);
   addTransfers(context);
   addPaymentRequests(context);
+  addRefunds(context);
   addMistakes(context);
+  addReversals(context);
   addMistakeQueue(context);
   addWaiting(context);
 }

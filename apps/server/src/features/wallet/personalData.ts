@@ -1,19 +1,24 @@
 import { UNDECIDED_STATUSES } from '@lcs/contracts/api/mistakes';
+import { omit } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { PersonalData } from '../../core/identity/public';
 import {
+  forgetTypedPhones,
   walkReceipts,
   walletAccounts,
-  type Receipt,
   type ReceiptSource,
 } from '../../core/payments/public';
 import type { Db } from '../../platform/database/tables';
 
-async function exportWallet(source: ReceiptSource, userId: string): Promise<unknown> {
+/** Without the numbers that were paid, which are other people's. */
+async function* ownReceipts(source: ReceiptSource, userId: string): AsyncGenerator<unknown> {
+  for await (const receipt of walkReceipts(source, userId, {}, 'asc'))
+    yield omit(receipt, ['paidTo']);
+}
+
+function exportWallet(source: ReceiptSource, userId: string): unknown {
   const { db } = source;
-  const transactions: Receipt[] = [];
-  for await (const receipt of walkReceipts(source, userId, {}, 'asc')) transactions.push(receipt);
   const requests = db
     .selectFrom('paymentRequests')
     .select(['id', 'amount', 'note', 'status', 'transactionId', 'createdAt']);
@@ -22,14 +27,11 @@ async function exportWallet(source: ReceiptSource, userId: string): Promise<unkn
     .selectFrom('mistakes')
     .select(['transactionId', 'kind', 'status', 'dismissalReason', 'createdAt']);
   return {
-    transactions,
-    requestsSent: await requests.where('askerId', '=', userId).execute(),
-    requestsReceived: await requests.where('payerId', '=', userId).execute(),
-    mistakesReported: await mistakes.select('explanation').where('senderId', '=', userId).execute(),
-    mistakesAnswered: await mistakes
-      .select('objection')
-      .where('recipientId', '=', userId)
-      .execute(),
+    transactions: ownReceipts(source, userId),
+    requestsSent: requests.where('askerId', '=', userId),
+    requestsReceived: requests.where('payerId', '=', userId),
+    mistakesReported: mistakes.select('explanation').where('senderId', '=', userId),
+    mistakesAnswered: mistakes.select('objection').where('recipientId', '=', userId),
   };
 }
 
@@ -51,6 +53,7 @@ export const walletData = (context: Context): PersonalData => ({
     transactions: 'kept',
     entries: 'kept',
     paymentKeys: 'kept',
+    transfers: 'kept',
     mistakes: 'kept',
     paymentRequests: 'erased',
     // The user's own is erased. Other people's repeat the ledger's notes, without the name.
@@ -59,6 +62,7 @@ export const walletData = (context: Context): PersonalData => ({
   export: (db, userId) => exportWallet({ ...context, db }, userId),
   holdsMoney,
   async hide(trx, userId) {
+    await forgetTypedPhones(trx, userId);
     await trx
       .updateTable('paymentRequests')
       .set({ status: 'cancelled' })

@@ -7,17 +7,22 @@ import { links } from '@lcs/contracts/links';
 import { notFound, Refusal } from '@lcs/contracts/refusal';
 import { DAY_MS } from '@lcs/contracts/rules/calendar';
 import type { Context } from '../../context';
-import { assertNotBlocked, findUser, notBlocked } from '../../core/identity/public';
+import { areBlocked, assertNotBlocked, findUser, notBlocked } from '../../core/identity/public';
 import { notify } from '../../core/notices/public';
-import { findReceipt, pay, walletsChanged } from '../../core/payments/public';
+import {
+  findReceipt,
+  findRecipient,
+  maskName,
+  pay,
+  transferPosting,
+  walletsChanged,
+} from '../../core/payments/public';
 import { fromNow } from '../../platform/clock';
 import { mapPage, paginate } from '../../platform/database/queries';
 import type { Db } from '../../platform/database/tables';
 import type { WithDates } from '../../platform/http/handler';
 import { newId } from '../../platform/ids';
-import { findRecipient, maskName } from './recipients';
 import type { PaymentRequestRow } from './tables';
-import { transferPosting } from './transfer';
 
 function toRequest(
   row: PaymentRequestRow & { name: string },
@@ -67,8 +72,8 @@ function addAsking(context: Context): void {
   http.handle(
     paymentRequestRoutes.create,
     async ({ viewer, body: { to, amount, note } }) => {
-      const payer = await findRecipient(db, viewer.id, to);
-      await assertNotBlocked(db, viewer.id, payer.id);
+      const payer = await findRecipient(context, viewer.id, to);
+      if (payer.isBlocked) throw new Refusal('blocked');
       const asker = await findUser(db, viewer.id);
       return db.transaction().execute(async (trx) => {
         const request = await trx
@@ -116,8 +121,15 @@ function addAnswering(context: Context): void {
       const request = await findRequest(db, call.params.id, 'payerId', payer.id);
       if (request.status !== 'pending') throw new Refusal('request_closed');
       await assertNotBlocked(db, payer.id, request.askerId);
+      const recipient = { ...(await findUser(db, request.askerId)), isBlocked: false };
       return {
-        ...transferPosting(payer, request.askerId, request.amount, request.note),
+        ...transferPosting({
+          ...request,
+          sender: payer,
+          recipient,
+          typedPhone: null,
+          isAskedFor: true,
+        }),
         alongside: (trx, transaction) =>
           closeRequest(context, trx, request, { status: 'paid', transactionId: transaction.id }),
       };
@@ -127,12 +139,14 @@ function addAnswering(context: Context): void {
 
   http.handle(paymentRequestRoutes.decline, async ({ viewer, params }) => {
     const request = await findRequest(db, params.id, 'payerId', viewer.id);
+    const name = maskName((await findUser(db, viewer.id)).name);
     await db.transaction().execute(async (trx) => {
       await closeRequest(context, trx, request, { status: 'declined' });
+      if (await areBlocked(trx, viewer.id, request.askerId)) return;
       await notify(context, trx, {
         userId: request.askerId,
-        kind: 'payment_request_declined',
-        params: { amount: request.amount },
+        kind: 'payment_request_declined_by',
+        params: { amount: request.amount, name, personId: viewer.id },
         link: links.paymentRequests({ box: 'sent' }),
       });
     });

@@ -1,24 +1,25 @@
 import { pipeline, Readable } from 'node:stream';
 import { walletRoutes, type StatementQuery } from '@lcs/contracts/api/wallet';
 import type { Phrase } from '@lcs/contracts/messages/phrase';
-import { TRANSACTION_NAMES, TRANSACTION_STATUS_NAMES } from '@lcs/contracts/messages/transactions';
+import { BALANCE_NAMES, STANDING_NAMES, standingOf } from '@lcs/contracts/messages/receipts';
+import { TRANSACTION_NAMES } from '@lcs/contracts/messages/transactions';
 import { libyanDay, TIME_ZONE } from '@lcs/contracts/rules/calendar';
 import { formatAmount } from '@lcs/contracts/rules/money';
 import { cleanTyped } from '@lcs/contracts/rules/typedInput';
 import { stringify } from 'csv-stringify';
 import type { Context } from '../../context';
-import { firstIdOf, walkReceipts, type Receipt } from '../../core/payments/public';
+import { idRangeOf, walkReceipts, type Receipt } from '../../core/payments/public';
 import { walletPartOf } from '../../ledger/accounts';
 
 const SEPARATORS = { comma: ',', semicolon: ';' };
 const DECIMAL_MARKS = { point: '.', comma: ',' };
 
-const BALANCE_NAMES = {
-  balance: { en: 'Main balance', ar: 'الرصيد الأساسي' },
-  giftBalance: { en: 'Gift balance', ar: 'رصيد الهدايا' },
-};
+export const STATEMENT_LIMIT = { max: 20, perSec: 600 };
 
-const timeOfDay = new Intl.DateTimeFormat('en-GB', { timeZone: TIME_ZONE, timeStyle: 'medium' });
+export const timeOfDay = new Intl.DateTimeFormat('en-GB', {
+  timeZone: TIME_ZONE,
+  timeStyle: 'medium',
+});
 
 /** A sheet that splits on another separator starts cells in the middle of the text too. */
 const FORMULA_START = /(^|[,;\t\r\n])(?=[\s"]*[=+\-@＝＋－＠])/g;
@@ -64,7 +65,7 @@ const COLUMNS: [heading: Phrase, cell: (receipt: Receipt, format: StatementQuery
   ],
   [
     { en: 'Status', ar: 'الحالة' },
-    ({ status }, { language }) => TRANSACTION_STATUS_NAMES[status][language],
+    (receipt, { language }) => STANDING_NAMES[standingOf(receipt)][language],
   ],
 ];
 
@@ -82,7 +83,7 @@ export function addStatements(context: Context): void {
     walletRoutes.statement,
     async ({ viewer, query, reply }) => {
       const { from, to, separator } = query;
-      const range = { from: await firstIdOf(db, from), before: await firstIdOf(db, to, 1) };
+      const range = await idRangeOf(db, query);
       const csv = stringify({
         // Without the mark, Excel reads the file in the system's code page and garbles Arabic.
         bom: true,
@@ -99,6 +100,6 @@ export function addStatements(context: Context): void {
         .header('content-disposition', `attachment; filename="statement-${from}-${to}.csv"`)
         .send(csv);
     },
-    { limit: { max: 20, perSec: 600 }, isHeavy: true },
+    { limit: STATEMENT_LIMIT, isHeavy: true },
   );
 }

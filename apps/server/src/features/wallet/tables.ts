@@ -11,14 +11,17 @@ export interface PaymentRequestRow extends Pick<
   expiresAt: Date;
 }
 
-export interface MistakeRow extends Omit<Mistake, 'objectUntil' | 'createdAt'> {
+export interface MistakeRow extends Omit<
+  Mistake,
+  'objectUntil' | 'createdAt' | 'held' | 'heldUntil'
+> {
   senderId: string;
   recipientId: string;
-  amount: number;
   explanation: string | null;
   objection: string | null;
-  /** Who gave the first of a contested reversal's two approvals. */
-  firstOperatorId: string | null;
+  /** The report itself placed a hold, which counts toward its sender's few. */
+  wasHeldBySender: boolean;
+  heldUntil: Date | null;
   objectUntil: Date;
   createdAt: Date;
 }

@@ -1,54 +1,47 @@
-import { walletRoutes } from '@lcs/contracts/api/wallet';
-import type { Person } from '@lcs/contracts/fields';
-import { links } from '@lcs/contracts/links';
+import { addressKind, MAX_TRANSFERS_A_DAY, walletRoutes } from '@lcs/contracts/api/wallet';
 import type { Context } from '../../context';
-import { areBlocked } from '../../core/identity/public';
-import { noticeEffects } from '../../core/notices/public';
-import { findReceipt, pay } from '../../core/payments/public';
-import { account } from '../../ledger/accounts';
+import {
+  describeTransfers,
+  findReceipt,
+  findRecipient,
+  pay,
+  transferPosting,
+  type Recipient,
+} from '../../core/payments/public';
 import { settleKey } from '../../ledger/keys';
-import { move, type Posting } from '../../ledger/posting';
-import { limitedRecipientFinder } from './recipients';
-
-export function transferPosting(
-  sender: Person,
-  toId: string,
-  amount: number,
-  note: string | null,
-): Posting {
-  const params = { amount, name: sender.name, personId: sender.id };
-  return {
-    type: 'transfer',
-    toId,
-    amount,
-    note,
-    legs: move(amount, account.balance(sender.id), account.balance(toId)),
-    effects: ({ id, createdAt }) =>
-      noticeEffects(
-        { userId: toId, kind: 'money_received', params, link: links.receipt(id) },
-        createdAt,
-      ),
-  };
-}
+import { newId } from '../../platform/ids';
 
 export function addTransfers(context: Context): void {
   const { http, db } = context;
-  const findRecipient = limitedRecipientFinder(context);
+  context.receiptDescribers.set('transfer', describeTransfers);
 
   http.handle(walletRoutes.transfer, async (call) => {
-    const { to, amount, note } = call.body;
-    let counterparty: Person | undefined;
-    const transaction = await pay(context, call, async (sender) => {
-      const recipient = await findRecipient(sender.id, to);
-      counterparty = recipient;
-      // Money passes between people who have blocked each other; words do not.
-      const carriesNote = note && !(await areBlocked(db, sender.id, recipient.id));
-      return transferPosting(sender, recipient.id, amount, carriesNote ? note : null);
-    });
+    const { to, amount, note, isAskedFor = false } = call.body;
+    const typedPhone = addressKind(to) === 'phone' ? to : null;
+    let ownId: string | undefined;
+    let recipient: Recipient | undefined;
+    const transaction = await pay(
+      context,
+      call,
+      async (sender) => {
+        recipient = await findRecipient(context, sender.id, to);
+        const details = { amount, note: note || null, typedPhone, isAskedFor };
+        ownId = newId();
+        return { ...transferPosting({ sender, recipient, ...details }), id: ownId };
+      },
+      { maxPerDay: MAX_TRANSFERS_A_DAY },
+    );
     // Only a replay has to read its receipt back.
-    return counterparty?.id === transaction.toId
-      ? { ...transaction, change: -amount, status: 'done' as const, counterparty }
-      : findReceipt(context, call.viewer.id, transaction.id);
+    if (!recipient || transaction.id !== ownId)
+      return findReceipt(context, call.viewer.id, transaction.id);
+    return {
+      ...transaction,
+      change: -amount,
+      status: 'done' as const,
+      returned: 0,
+      counterparty: recipient,
+      paidTo: typedPhone ?? recipient.walletNumber,
+    };
   });
 
   http.handle(

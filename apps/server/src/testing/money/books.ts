@@ -25,6 +25,7 @@ export interface Holder {
   isFrozen: boolean;
   balance: number;
   giftBalance: number;
+  held: number;
   spentToday: number;
   toppedUpToday: number;
   history: Line[];
@@ -52,7 +53,7 @@ export class Books {
   }
 
   open(id: string, isVerified: boolean): Holder {
-    const amounts = { balance: 0, giftBalance: 0, spentToday: 0, toppedUpToday: 0 };
+    const amounts = { balance: 0, giftBalance: 0, held: 0, spentToday: 0, toppedUpToday: 0 };
     const holder = { id, isVerified, isFrozen: false, history: [], ...amounts };
     this.holders.push(holder);
     return holder;
@@ -81,10 +82,15 @@ export class Books {
 
   /** The last two checks of a payment, in their order. */
   spend(holder: Holder, amount: number, source: Source = 'balance'): void {
-    refuseIf(amount > holder[source], 'insufficient_balance');
-    if (source === 'giftBalance') return;
+    const held = source === 'balance' ? holder.held : 0;
+    refuseIf(amount > holder[source] - held, 'insufficient_balance');
     refuseIf(holder.spentToday + amount > dailyLimitOf(holder), 'limit_exceeded');
     holder.spentToday += amount;
+  }
+
+  /** Money that comes back on the day that it was spent frees its part of the limit. */
+  free(holder: Holder, amount: number, spentAt: number): void {
+    if (spentAt >= this.nextMidnight - DAY) holder.spentToday -= amount;
   }
 
   move(from: Holder, to: Holder, amount: number, type: TransactionType): void {

@@ -9,6 +9,7 @@ const MINIMUM = 20 * LYD;
 interface Held extends Pick<CashOut, 'id' | 'amount' | 'method' | 'source' | 'status'> {
   owner: Player;
   line: Line;
+  at: number;
   expiresAt?: number;
 }
 
@@ -48,7 +49,16 @@ function requestOperation(scene: Scene, cashOuts: Held[]): Operation {
       const line = books.change(owner, -amount, 'cashout', { source });
       line.status = 'pending';
       books.platform.held += amount;
-      cashOuts.push({ id, owner, amount, method, source, status: 'requested', line });
+      cashOuts.push({
+        id,
+        owner,
+        amount,
+        method,
+        source,
+        status: 'requested',
+        line,
+        at: books.now,
+      });
     },
   };
 }
@@ -68,6 +78,7 @@ export function cashOutOperations(scene: Scene): Operation[] {
 
   function refund(held: Held, status: RefundedStatus): void {
     books.platform[held.status === 'paid' ? 'bank' : 'held'] -= held.amount;
+    books.free(held.owner, held.amount, held.at);
     books.change(held.owner, held.amount, 'reversal', { source: held.source });
     scene.reached.add(`${held.status} cash-out: ${status}`).add(`refund: ${held.source}`);
     held.status = status;

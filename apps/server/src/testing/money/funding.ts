@@ -66,9 +66,11 @@ export function giftOperation(scene: Scene, catalogue: Gift[]): Operation {
     weight: 7,
     run(dice) {
       const [from, to] = scene.pair(dice);
-      const { id: giftId, price, cashRate } = nth(catalogue, dice.pick);
-      const earned = Math.floor((price * Math.round(cashRate * 100)) / 100);
-      const body = { giftId, toId: to.id, context: 'profile' };
+      const { id: giftId, price: each, cashRate } = nth(catalogue, dice.pick);
+      const quantity = dice.coin ? 1 : 10;
+      const price = each * quantity;
+      const earned = Math.floor((each * Math.round(cashRate * 100)) / 100) * quantity;
+      const body = { giftId, quantity, toId: to.id, context: 'profile' };
       return scene.pay(
         earned > 0 ? 'cashable gift' : 'plain gift',
         from,

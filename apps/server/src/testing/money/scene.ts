@@ -72,6 +72,13 @@ export class Scene {
     this.players.push(Object.assign(holder, { actor, pinProof }));
   }
 
+  moveClockTo(moment: number): Promise<void> {
+    const elapsed = moment - this.books.now;
+    this.books.moveClockTo(moment);
+    for (const meet of this.deadlines) meet();
+    return this.world.advance(elapsed);
+  }
+
   /** Two different players, unless the dice are wild. */
   pair({ one, other, isWild }: Dice): [Player, Player] {
     const first = nth(this.players, one);
@@ -83,7 +90,7 @@ export class Scene {
     if (typeof amount === 'number') return amount;
     const edge = amount.startsWith('limit')
       ? dailyLimitOf(holder) - holder.spentToday
-      : holder.balance;
+      : holder.balance - holder.held;
     return Math.max(1, edge + (amount.endsWith('+ 1') ? 1 : 0));
   }
 

@@ -12,7 +12,7 @@ interface Project {
   sharesLeft: number;
   closesAt: number;
   hasEnded: boolean;
-  holdings: { buyer: Player; paid: number }[];
+  holdings: { buyer: Player; paid: number; at: number }[];
 }
 
 export function shareOperations(scene: Scene): Operation[] {
@@ -25,7 +25,8 @@ export function shareOperations(scene: Scene): Operation[] {
 
   function refund(project: Project, cause: string): void {
     project.hasEnded = true;
-    for (const { buyer, paid } of project.holdings) {
+    for (const { buyer, paid, at } of project.holdings) {
+      books.free(buyer, paid, at);
       books.change(buyer, paid, 'share_refund');
       books.platform.escrow -= paid;
       scene.reached.add(`share refund: ${cause}`);
@@ -68,7 +69,7 @@ export function shareOperations(scene: Scene): Operation[] {
           books.change(buyer, -paid, 'share_buy');
           books.platform.escrow += paid;
           project.sharesLeft -= shares;
-          project.holdings.push({ buyer, paid });
+          project.holdings.push({ buyer, paid, at: books.now });
         },
         (key, pinProof) =>
           buyer.actor.call(projectRoutes.subscribe, {

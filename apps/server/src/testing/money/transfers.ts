@@ -1,26 +1,13 @@
-import { mistakeRoutes, type Mistake } from '@lcs/contracts/api/mistakes';
 import { paymentRequestRoutes } from '@lcs/contracts/api/paymentRequests';
 import { walletRoutes } from '@lcs/contracts/api/wallet';
-import type { Actor } from '../../demo/cast';
-import { DAY, HOUR, refuseIf } from './books';
-import { onOneOf, type Operation, type Player, type Scene } from './scene';
+import { DAY, LYD, refuseIf } from './books';
+import { returnOperations, type Transfer } from './returns';
+import { onOneOf, type Operation, type Scene } from './scene';
 
-interface Transfer {
-  id: string;
-  from: Player;
-  to: Player;
-  amount: number;
-}
-
-type Request = Transfer & { isPending: boolean; expiresAt: number };
-
-interface Report {
-  id: string;
-  transfer: Transfer;
-  status: Mistake['status'];
-  objectUntil: number;
-  approvedBy?: Actor;
-}
+type Request = Pick<Transfer, 'id' | 'from' | 'to' | 'amount'> & {
+  isPending: boolean;
+  expiresAt: number;
+};
 
 function requestOperations(scene: Scene, transfers: Transfer[]): Operation[] {
   const { books } = scene;
@@ -34,7 +21,7 @@ function requestOperations(scene: Scene, transfers: Transfer[]): Operation[] {
     const reply = await scene.agree(
       'ask',
       () => {
-        refuseIf(from === to, 'invalid');
+        refuseIf(from === to || amount > 50_000 * LYD, 'invalid');
         refuseIf(isWaiting, 'request_waiting');
       },
       () =>
@@ -60,7 +47,8 @@ function requestOperations(scene: Scene, transfers: Transfer[]): Operation[] {
         (key, pinProof) =>
           from.actor.call(paymentRequestRoutes.pay, { key, params: request, body: { pinProof } }),
       );
-      if (id) transfers.push({ id, from, to, amount });
+      if (id)
+        transfers.push({ id, from, to, amount, left: amount, at: books.now, isAskedFor: true });
     }),
     onOneOf(requests, isOpen, 2, (request, { coin }) =>
       scene.agree(
@@ -73,90 +61,6 @@ function requestOperations(scene: Scene, transfers: Transfer[]): Operation[] {
           coin
             ? request.from.actor.call(paymentRequestRoutes.decline, { params: request })
             : request.to.actor.call(paymentRequestRoutes.cancel, { params: request }),
-      ),
-    ),
-  ];
-}
-
-function mistakeOperations(scene: Scene, transfers: Transfer[]): Operation[] {
-  const { books, world } = scene;
-  const reports: Report[] = [];
-  const isUnreported = (transfer: Transfer): boolean =>
-    !reports.some((report) => report.transfer === transfer);
-  const isUndecided = ({ status }: Report): boolean =>
-    ['open', 'contested', 'awaiting_approval'].includes(status);
-
-  function sendBack(report: Report, status: 'returned' | 'reversed'): void {
-    const { from, to, amount } = report.transfer;
-    const short = status === 'returned' ? 'insufficient_balance' : 'recipient_cannot_cover';
-    refuseIf(to.balance < amount, short);
-    books.move(to, from, amount, 'reversal');
-    report.status = status;
-  }
-
-  function reverse(report: Report, operator: Actor): void {
-    refuseIf(!isUndecided(report), 'conflict');
-    refuseIf(report.status === 'open' && books.now < report.objectUntil, 'recipient_may_object');
-    refuseIf(report.approvedBy === operator, 'own_case');
-    if (report.status !== 'contested') return sendBack(report, 'reversed');
-    Object.assign(report, { status: 'awaiting_approval', approvedBy: operator });
-  }
-
-  return [
-    onOneOf(transfers, isUnreported, 4, async (transfer) => {
-      const body = { kind: 'wrong_person' } as const;
-      const reply = await scene.agree(
-        'report mistake',
-        () => refuseIf(!isUnreported(transfer), 'transfer_reported'),
-        () => transfer.from.actor.call(mistakeRoutes.report, { params: transfer, body }),
-      );
-      const objectUntil = books.now + 72 * HOUR;
-      if (reply) reports.push({ id: reply.id, transfer, status: 'open', objectUntil });
-    }),
-    onOneOf(reports, isUndecided, 2, (report) => {
-      const { id, to } = report.transfer;
-      return scene.pay(
-        'return mistake',
-        to,
-        () => {
-          refuseIf(!isUndecided(report), 'conflict');
-          sendBack(report, 'returned');
-        },
-        (key, pinProof) =>
-          to.actor.call(mistakeRoutes.giveBack, { key, params: { id }, body: { pinProof } }),
-      );
-    }),
-    onOneOf(reports, isUndecided, 3, (report) => {
-      const { id, to } = report.transfer;
-      return scene.agree(
-        'object',
-        () => {
-          refuseIf(report.status !== 'open', 'conflict');
-          refuseIf(books.now >= report.objectUntil, 'objection_late');
-          report.status = 'contested';
-        },
-        () => to.actor.call(mistakeRoutes.object, { params: { id }, body: { reason: 'حقي' } }),
-      );
-    }),
-    onOneOf(reports, isUndecided, 6, (report, { coin }) => {
-      const operator = coin ? world.operator : world.secondOperator;
-      return scene.agree(
-        `reverse ${report.status} mistake`,
-        () => reverse(report, operator),
-        () => operator.call(mistakeRoutes.reverse, { params: report, body: {} }),
-      );
-    }),
-    onOneOf(reports, isUndecided, 1, (report, { coin }) =>
-      scene.agree(
-        coin ? 'dismiss mistake' : 'withdraw mistake',
-        () => {
-          refuseIf(!isUndecided(report), 'conflict');
-          report.status = coin ? 'dismissed' : 'cancelled';
-        },
-        () =>
-          coin
-            ? world.operator.call(mistakeRoutes.dismiss, { params: report, body: { reason: 'لا' } })
-            : report.transfer.from.actor.call(mistakeRoutes.withdraw, { params: report.transfer }),
       ),
     ),
   ];
@@ -182,12 +86,13 @@ export function transferOperations(scene: Scene): Operation[] {
       (key, pinProof) =>
         from.actor.call(walletRoutes.transfer, { key, body: { to: address, amount, pinProof } }),
     );
-    if (id) transfers.push({ id, from, to, amount });
+    if (id)
+      transfers.push({ id, from, to, amount, left: amount, at: books.now, isAskedFor: false });
   };
 
   return [
     { weight: 9, run: transfer },
     ...requestOperations(scene, transfers),
-    ...mistakeOperations(scene, transfers),
+    ...returnOperations(scene, transfers),
   ];
 }
