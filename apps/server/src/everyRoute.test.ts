@@ -133,6 +133,7 @@ describe('every route', () => {
       'GET /emergency-numbers',
       'GET /health',
       'GET /media/{id}/{name}',
+      'GET /watch/{id}',
       'OPTIONS /media/uploads',
       'POST /auth/request-code',
       'POST /auth/verify',

@@ -24,6 +24,13 @@ export const newComment = z.object({
 export type NewComment = z.infer<typeof newComment>;
 
 export const commentRoutes = {
+  withheld: route({
+    method: 'GET',
+    path: '/videos/:id/withheld-comments',
+    summary: 'Comments that a block took off my video, so that I can still report them',
+    query: pageQuery,
+    reply: pageOf(comment),
+  }),
   list: route({
     method: 'GET',
     path: '/videos/:id/comments',

@@ -5,6 +5,7 @@ import { route } from '../route';
 export const MEDIA_PURPOSES = [
   'video',
   'listing',
+  'avatar',
   'chat',
   'licence',
   'document',

@@ -35,8 +35,30 @@ export const videoTopic = z.enum(VIDEO_TOPIC_IDS);
 export const videoStatus = z.enum(['processing', 'live', 'hidden', 'removed', 'failed']);
 export type VideoStatus = z.infer<typeof videoStatus>;
 
-export const rendition = z.object({ url: z.string(), width: z.int(), height: z.int() });
+export const rendition = z.object({
+  url: z.string(),
+  width: z.int(),
+  height: z.int(),
+  bytes: z.int().optional(),
+  headUrl: z.string().optional().describe("The file's index and first frames, gzipped."),
+});
 export type Rendition = z.infer<typeof rendition>;
+
+export const RANK_REASONS = [
+  'topic',
+  'creator',
+  'following',
+  'interest',
+  'city',
+  'popular',
+  'recent',
+  'discovery',
+  'again',
+] as const;
+export type RankReason = (typeof RANK_REASONS)[number];
+
+/** This much playing counts as a view. */
+export const VIEW_MS = 2000;
 
 export const video = z.object({
   id,
@@ -59,7 +81,10 @@ export const video = z.object({
   views: z.int().describe('How many people have watched it, besides its author.'),
   comments: z.int(),
   allowsComments: z.boolean(),
+  gifts: z.array(z.object({ giftId: id, count: z.int() })).describe('The most sent first.'),
   isLiked: z.boolean(),
+  isSaved: z.boolean(),
+  reason: z.enum(RANK_REASONS).optional().describe('Why For you chose it.'),
   isFollowing: z.boolean().describe('Whether the caller follows its author.'),
   createdAt: moment,
   liveAt: moment.nullable(),
@@ -80,7 +105,7 @@ export const feedQuery = searchQuery.extend({
   city: cityId.optional(),
   topic: videoTopic.optional(),
   authorId: id.optional(),
-  from: z.enum(['everyone', 'following']).optional(),
+  from: z.enum(['everyone', 'following', 'for_you', 'liked', 'saved']).optional(),
 });
 export type FeedQuery = z.infer<typeof feedQuery>;
 
@@ -95,7 +120,7 @@ export const videoRoutes = {
   feed: route({
     method: 'GET',
     path: '/videos',
-    summary: 'Live videos, the latest to go live first',
+    summary: 'Live videos: the latest first, ranked for me, or those that I liked or saved',
     query: feedQuery,
     reply: pageOf(video),
   }),
@@ -115,8 +140,8 @@ export const videoRoutes = {
   update: route({
     method: 'PATCH',
     path: '/videos/:id',
-    summary: "Turn my video's comments on or off",
-    body: z.object({ allowsComments: z.boolean() }),
+    summary: 'Edit my video. A new caption is screened like a new post',
+    body: newVideo.pick({ caption: true, topic: true, allowsComments: true }).partial(),
     reply: video,
   }),
   remove: route({
@@ -138,10 +163,26 @@ export const videoRoutes = {
     body: z.object({ isLiked: z.boolean() }),
     reply: video.pick({ isLiked: true, likes: true }),
   }),
+  save: route({
+    method: 'PUT',
+    path: '/videos/:id/save',
+    summary: 'Save a video for later, or stop keeping it. Nobody else sees this',
+    body: z.object({ isSaved: z.boolean() }),
+    reply: video.pick({ isSaved: true }),
+  }),
+  shared: route({
+    method: 'GET',
+    path: '/watch/:id',
+    summary: 'A page that plays a live video, with a preview for messaging apps',
+    isPublic: true,
+    reply: z.unknown(),
+    fileTypes: ['text/html'],
+  }),
   view: route({
     method: 'POST',
     path: '/videos/:id/views',
-    summary: 'Say that I watched a video. Each person counts once',
+    summary: `Say that I was shown a video. ${VIEW_MS} ms, or no figure, counts one view a person`,
+    body: z.object({ watchedMs: z.number().min(0).optional() }).nullish(),
     reply: empty,
   }),
 };

@@ -7,6 +7,11 @@ export const videosMessages = {
       en: 'Comments are turned off for this video.',
       ar: 'التعليقات متوقفة على هذا الفيديو.',
     },
+    introduction_in_review: {
+      status: 409,
+      en: 'This is hidden until it has been reviewed. You can change it after that.',
+      ar: 'هذا مخفي إلى حين مراجعته، ويمكنك تغييره بعد ذلك.',
+    },
     following_full: {
       status: 409,
       en: 'You follow as many people as you can. Unfollow someone first.',
@@ -23,6 +28,11 @@ export const videosMessages = {
     video_commented: {
       en: '{{name}} commented on your video.',
       ar: 'تعليق جديد من {{name}} على الفيديو الخاص بك.',
+    },
+    follower_new: { en: '{{name}} now follows you.', ar: 'متابعة جديدة من {{name}}.' },
+    followers_new: {
+      en: 'New followers: {{count}}. The latest is {{name}}.',
+      ar: 'متابعون جدد: {{count}}، آخرهم {{name}}.',
     },
     comment_answered: {
       en: '{{name}} replied to your comment.',

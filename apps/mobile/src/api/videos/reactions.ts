@@ -53,7 +53,7 @@ export function setFollowing(id: string, isFollowing: boolean): void {
 export function countView(id: string): void {
   if (watched.has(id)) return;
   watched.add(id);
-  call(videoRoutes.view, { params: { id } }).catch(() => watched.delete(id));
+  call(videoRoutes.view, { params: { id }, body: {} }).catch(() => watched.delete(id));
 }
 
 export function useCreator(id: string): UseQueryResult<Creator> {

@@ -3,13 +3,14 @@ import { notFound } from '@lcs/contracts/refusal';
 import { isBan } from '@lcs/contracts/rules/moderation';
 import type { Context } from '../../context';
 import { findUser } from '../../core/identity/public';
+import { addIntroductions, readIntroduction } from './introductions';
 
-export function people({ http, db }: Context): void {
+export function people(context: Context): void {
+  const { http, db } = context;
+  addIntroductions(context);
   http.handle(peopleRoutes.profile, async ({ viewer, params }) => {
-    const { id, name, city, status, kycStatus, createdAt, suspendedUntil } = await findUser(
-      db,
-      params.id,
-    );
+    const { id, name, photoUrl, city, status, kycStatus, createdAt, suspendedUntil } =
+      await findUser(db, params.id);
     if (status !== 'active' || (isBan(suspendedUntil) && id !== viewer.id)) throw notFound();
     const blocks = await db
       .selectFrom('blocks')
@@ -24,6 +25,8 @@ export function people({ http, db }: Context): void {
     return {
       id,
       name,
+      photoUrl,
+      ...(await readIntroduction(context, db, id, id === viewer.id)),
       city,
       isVerified: kycStatus === 'verified',
       joinedAt: createdAt,

@@ -1,10 +1,10 @@
-import { COMMENTS_TOPIC, commentsUpdated } from '@lcs/contracts/api/comments';
-import type { Selectable } from 'kysely';
-import type { Context } from '../../context';
+import { sql, type RawBuilder, type Selectable, type SqlBool, type UpdateObject } from 'kysely';
+import { unnest } from '../../platform/database/queries';
 import type { Db, Tables } from '../../platform/database/tables';
-import { toChannel } from '../../platform/realtime/frames';
-import { addToCount } from './reactions';
-import { lockVideo } from './reading';
+import { count } from './counts';
+
+// A video counts each listed head of a thread and its listed replies. Whatever changes a thread
+// locks its head first, so different threads never wait for one another.
 
 export type CommentRow = Selectable<Tables['videoComments']>;
 
@@ -12,44 +12,91 @@ export function findComment(db: Db, commentId: string): Promise<CommentRow | und
   return db.selectFrom('videoComments').selectAll().where('id', '=', commentId).executeTakeFirst();
 }
 
-/** How far a video's count moves when this comment comes or goes. A thread goes with its head. */
-async function moveThread(trx: Db, comment: CommentRow, step: 1 | -1): Promise<number> {
-  if (!comment.parentId) return step * (1 + comment.replies);
-  const head = await trx
-    .updateTable('videoComments')
-    .set((eb) => ({ replies: eb('replies', '+', step) }))
-    .where('id', '=', comment.parentId)
-    .returning('isListed')
-    .executeTakeFirstOrThrow();
-  return head.isListed ? step : 0;
+/** An array of everyone whom this person has blocked or is blocked by. */
+export function partedFrom(userId: string): RawBuilder<string[]> {
+  return sql`array(select blocked_id from blocks where blocker_id = ${userId}
+    union select blocker_id from blocks where blocked_id = ${userId})`;
 }
 
-/** Call with the video locked, after a comment came into sight or left it. */
-export async function countComment({ bus }: Context, trx: Db, comment: CommentRow): Promise<void> {
-  const { videoId } = comment;
-  const change = await moveThread(trx, comment, comment.isListed ? 1 : -1);
-  const comments = await addToCount(trx, videoId, 'comments', change);
-  await bus.send(trx, [
-    toChannel(`${COMMENTS_TOPIC}:${videoId}`, commentsUpdated, { videoId, comments }),
-  ]);
+/** How many of the counted comments of `videos` a viewer's blocks keep from them. */
+export function commentsHiddenFrom(viewerId: string): RawBuilder<number> {
+  return sql`(select coalesce(sum(1 + theirs.replies), 0) from unnest(${partedFrom(viewerId)}) parted
+    cross join lateral (select parent_id, replies from video_comments
+      where author_id = parted and video_id = videos.id and is_listed offset 0) theirs
+    where parent_id is null or (select is_listed and author_id <> all(${partedFrom(viewerId)})
+      from video_comments where id = theirs.parent_id))`;
 }
 
-/** Hides, restores or deletes a comment, keeping the counts true. */
-export async function changeComment(
-  context: Context,
+/** How many replies to a row of `videoComments` a viewer will find. */
+export function repliesFor(viewerId: string): RawBuilder<number> {
+  return sql`(replies - (select count(*)::int from unnest(${partedFrom(viewerId)}) parted
+    cross join lateral (select from video_comments reply where author_id = parted and is_listed
+      and video_id = video_comments.video_id and parent_id = video_comments.id offset 0) theirs))`;
+}
+
+/** Locks the heads of the threads that hold these comments. Answers what each adds to its video. */
+async function lockThreads(
   trx: Db,
-  commentId: string,
-  change: Partial<Pick<CommentRow, 'status' | 'deletedAt'>>,
+  which: RawBuilder<SqlBool>,
+): Promise<{ id: string; weight: number }[]> {
+  const { rows } = await sql<{ id: string; weight: number }>`
+    select id, is_listed::int * (1 + replies) weight from video_comments
+    where id = any(array(select coalesce(parent_id, id) from video_comments where ${which}))
+    order by id for no key update`.execute(trx);
+  return rows;
+}
+
+export async function lockThread(trx: Db, commentId: string): Promise<void> {
+  await lockThreads(trx, sql`id = ${commentId}`);
+}
+
+/** For a reply, call it with the thread locked. */
+export async function countNewComment(
+  trx: Db,
+  { videoId, parentId }: CommentRow,
+  creatorId: string,
 ): Promise<void> {
-  const found = await findComment(trx, commentId);
-  if (!found) return;
-  await lockVideo(trx, found.videoId);
-  const before = await findComment(trx, commentId);
-  const after = await trx
+  if (parentId)
+    await trx
+      .updateTable('videoComments')
+      .set((eb) => ({ replies: eb('replies', '+', 1) }))
+      .where('id', '=', parentId)
+      .execute();
+  await count(trx, { creatorId, videoId, comments: 1 });
+}
+
+type CommentChange = Pick<
+  UpdateObject<Tables, 'videoComments'>,
+  'status' | 'deletedAt' | 'isWithheld'
+>;
+
+/** Hides, restores or deletes any number of comments in three statements, keeping the counts true. */
+export async function changeComments(
+  trx: Db,
+  which: RawBuilder<SqlBool>,
+  change: CommentChange,
+): Promise<void> {
+  const heads = await lockThreads(trx, which);
+  if (heads.length === 0) return;
+  const before = unnest(heads, { id: 'uuid', weight: 'int' });
+  await trx
     .updateTable('videoComments')
     .set(change)
-    .where('id', '=', commentId)
-    .returningAll()
-    .executeTakeFirst();
-  if (after && after.isListed !== before?.isListed) await countComment(context, trx, after);
+    .where(
+      sql<boolean>`(${which}) and coalesce(parent_id, id) in (select id from ${before} head (id, weight))`,
+    )
+    .execute();
+  await sql`with recounted as (
+      update video_comments head
+      set replies = (select count(*) from video_comments where parent_id = head.id and is_listed)
+      from ${before} before (id, weight) where head.id = before.id
+      returning video_id, is_listed::int * (1 + replies) - weight as change
+    )
+    insert into count_changes (creator_id, video_id, comments)
+    select (select author_id from videos where id = video_id), video_id, sum(change) from recounted
+    group by video_id having sum(change) <> 0`.execute(trx);
+}
+
+export function changeComment(trx: Db, commentId: string, change: CommentChange): Promise<void> {
+  return changeComments(trx, sql`id = ${commentId}`, change);
 }

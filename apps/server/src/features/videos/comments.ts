@@ -1,26 +1,50 @@
 import { commentRoutes, type Comment, type NewComment } from '@lcs/contracts/api/comments';
 import { links } from '@lcs/contracts/links';
 import { notFound, Refusal } from '@lcs/contracts/refusal';
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Context } from '../../context';
-import { assertMayPost, assertNotBlocked, notBlocked, personIn } from '../../core/identity/public';
+import {
+  assertMayPost,
+  assertNotBlocked,
+  lockPair,
+  notBlocked,
+  personIn,
+} from '../../core/identity/public';
 import { screenText } from '../../core/moderation/public';
 import { notify, type NoticeDraft } from '../../core/notices/public';
 import { paginate } from '../../platform/database/queries';
 import type { Db, Tables } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
-import { changeComment, countComment, findComment, type CommentRow } from './commentCounts';
-import { findVideo, IS_LISTED, liveVideo, lockVideo } from './reading';
+import { about } from './about';
+import {
+  changeComment,
+  countNewComment,
+  findComment,
+  lockThread,
+  partedFrom,
+  repliesFor,
+  type CommentRow,
+} from './commentCounts';
+import { findVideo, IS_LISTED, liveVideo } from './reading';
+import { holdStanding } from './standing';
 
 const COMMENTS = { max: 20, perSec: 60 };
 
-type ShownComment = CommentRow & Pick<Comment, 'author' | 'replyTo'>;
+type ShownComment = Omit<Comment, 'createdAt'> & { createdAt: Date };
 
-function shownComments(db: Db): SelectQueryBuilder<Tables, 'videoComments', ShownComment> {
+function shownComments(
+  db: Db,
+  viewerId: string,
+): SelectQueryBuilder<Tables, 'videoComments', ShownComment> {
   return db
     .selectFrom('videoComments')
-    .selectAll()
     .select([
+      'id',
+      'videoId',
+      'parentId',
+      'text',
+      'createdAt',
+      repliesFor(viewerId).as('replies'),
       personIn('videoComments.authorId').as('author'),
       personIn('videoComments.replyToUserId').as('replyTo'),
     ]);
@@ -41,11 +65,14 @@ async function postComment(
   { text, replyToId, clientId }: NewComment,
 ): Promise<ShownComment> {
   const { clock } = context;
+  await holdStanding(trx, authorId);
   await assertMayPost(clock, trx, authorId);
-  const video = await liveVideo(trx, authorId, videoId)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(notFound);
+  const video = await liveVideo(trx, authorId, videoId).executeTakeFirstOrThrow(notFound);
+  // A block made meanwhile would miss this comment.
+  await lockPair(trx, authorId, video.authorId);
+  await assertNotBlocked(trx, authorId, video.authorId);
   if (!video.allowsComments) throw new Refusal('comments_off');
+  if (replyToId) await lockThread(trx, replyToId);
   const answered = replyToId ? await findAnswered(trx, videoId, replyToId) : undefined;
   if (answered) await assertNotBlocked(trx, authorId, answered.authorId);
 
@@ -64,22 +91,30 @@ async function postComment(
     .onConflict((conflict) => conflict.columns(['authorId', 'clientId']).doNothing())
     .returningAll()
     .executeTakeFirst();
-  const comment = await shownComments(trx)
+  const comment = await shownComments(trx, authorId)
     .where((eb) => eb.and(row ? { id: row.id } : { authorId, clientId }))
     .executeTakeFirstOrThrow();
   if (!row) return comment;
 
-  await countComment(context, trx, row);
+  await countNewComment(trx, row, video.authorId);
   await screenText(context, trx, { targetType: 'comment', targetId: row.id, authorId, text });
-  const told = new Map<string, NoticeDraft['kind']>([[video.authorId, 'video_commented']]);
-  if (answered) told.set(answered.authorId, 'comment_answered');
+  const told = new Map<string, { kind: NoticeDraft['kind']; theirWords: string }>([
+    [video.authorId, { kind: 'video_commented', theirWords: video.caption }],
+  ]);
+  if (answered)
+    told.set(answered.authorId, { kind: 'comment_answered', theirWords: answered.text });
   told.delete(authorId);
   const params = { name: comment.author.name, personId: authorId };
   const link = links.video(videoId, { show: 'comments' });
   await notify(
     context,
     trx,
-    ...[...told].map(([userId, kind]) => ({ userId, kind, params, link })),
+    ...[...told].map(([userId, { kind, theirWords }]) => ({
+      userId,
+      kind,
+      params: { ...params, ...about(theirWords) },
+      link,
+    })),
   );
   return comment;
 }
@@ -91,13 +126,22 @@ export function addComments(context: Context): void {
     const { parentId } = query;
     const video = await findVideo(db, viewer, params.id);
     if (!video.allowsComments) return { items: [], nextCursor: null };
-    const listed = shownComments(db)
+    const listed = shownComments(db, viewer.id)
       .where('videoId', '=', video.id)
       .where(IS_LISTED)
       .where(notBlocked(viewer.id, 'authorId'));
     if (!parentId) return paginate(listed.where('parentId', 'is', null), query);
     await findAnswered(db, video.id, parentId);
     return paginate(listed.where('parentId', '=', parentId), query, 'id', 'asc');
+  });
+
+  http.handle(commentRoutes.withheld, async ({ viewer, params, query }) => {
+    const video = await findVideo(db, viewer, params.id);
+    if (video.authorId !== viewer.id) throw new Refusal('forbidden');
+    const withheld = shownComments(db, viewer.id)
+      .where((eb) => eb.and({ videoId: video.id, status: 'live', deletedAt: null }))
+      .where(sql<boolean>`is_withheld and author_id = any(${partedFrom(viewer.id)})`);
+    return paginate(withheld, query);
   });
 
   http.handle(
@@ -115,10 +159,14 @@ export function addComments(context: Context): void {
     db.transaction().execute(async (trx) => {
       const comment = await findComment(trx, params.id);
       if (!comment || comment.deletedAt) throw notFound();
-      const video = await lockVideo(trx, comment.videoId);
+      const video = await trx
+        .selectFrom('videos')
+        .select('authorId')
+        .where('id', '=', comment.videoId)
+        .executeTakeFirst();
       if (viewer.id !== comment.authorId && viewer.id !== video?.authorId)
         throw new Refusal('forbidden');
-      await changeComment(context, trx, comment.id, { deletedAt: clock.now() });
+      await changeComment(trx, comment.id, { deletedAt: clock.now() });
       return {};
     }),
   );

@@ -1,41 +1,53 @@
 import { creatorRoutes, MAX_FOLLOWED, type Creator } from '@lcs/contracts/api/creators';
+import { links } from '@lcs/contracts/links';
 import { notFound, Refusal } from '@lcs/contracts/refusal';
-import { sql } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Context } from '../../context';
-import { notBlocked } from '../../core/identity/public';
-import { lockName } from '../../platform/database/queries';
-import type { Db } from '../../platform/database/tables';
-import { isFollowedBy } from './reading';
+import { findUser, lockPair, notBlocked } from '../../core/identity/public';
+import { notify } from '../../core/notices/public';
+import { lockName, matchesSearch, paginate } from '../../platform/database/queries';
+import type { Db, Tables } from '../../platform/database/tables';
+import { count } from './counts';
+import { isFollowedBy, isMutedBy } from './reading';
+import { holdStanding } from './standing';
 
 const FOLLOWS = { max: 60, perSec: 60 };
 
-function findCreator(db: Db, viewerId: string, creatorId: string): Promise<Creator> {
+function stored(column: keyof Tables['creators']): RawBuilder<number> {
+  return sql`coalesce((select ${sql.ref(column)} from creators where user_id = users.id), 0)`;
+}
+
+const FOLLOWERS = sql<number>`${stored('followers')}
+  + (select coalesce(sum(followers), 0)::int from count_changes where creator_id = users.id)`;
+const LIKES = sql<number>`${stored('likes')} + (select coalesce(sum(likes), 0)::int from count_changes
+  where creator_id = users.id and likes <> 0 and (select is_listed from videos where id = video_id))`;
+
+function creatorsSeenBy(db: Db, viewerId: string): SelectQueryBuilder<Tables, 'users', Creator> {
   return db
     .selectFrom('users')
-    .leftJoin('creators', 'creators.userId', 'users.id')
     .select([
       'id',
       'name',
+      'photoUrl',
       'city',
-      sql<number>`coalesce(followers, 0)`.as('followers'),
-      sql<number>`coalesce(videos, 0)`.as('videos'),
-      sql<number>`coalesce(likes, 0)`.as('likes'),
+      FOLLOWERS.as('followers'),
+      stored('videos').as('videos'),
+      LIKES.as('likes'),
       isFollowedBy(viewerId, 'users.id').as('isFollowing'),
+      isMutedBy(viewerId, 'users.id').as('isMuted'),
     ])
-    .where('id', '=', creatorId)
     .where('status', '=', 'active')
-    .where(notBlocked(viewerId, 'users.id'))
-    .executeTakeFirstOrThrow(notFound);
+    .where(notBlocked(viewerId, 'users.id'));
 }
 
-export async function addToFollowers(trx: Db, userId: string, change: 1 | -1): Promise<void> {
-  await trx
-    .insertInto('creators')
-    .values({ userId, followers: Math.max(0, change) })
-    .onConflict((conflict) =>
-      conflict.column('userId').doUpdateSet({ followers: sql`creators.followers + ${change}` }),
-    )
-    .execute();
+export function findCreator(db: Db, viewerId: string, creatorId: string): Promise<Creator> {
+  return creatorsSeenBy(db, viewerId).where('id', '=', creatorId).executeTakeFirstOrThrow(notFound);
+}
+
+export async function endFollows(trx: Db, which: RawBuilder<SqlBool>): Promise<void> {
+  await sql`with ended as (delete from follows where ${which} returning creator_id, is_counted)
+    insert into count_changes (creator_id, followers)
+    select creator_id, -count(*) from ended where is_counted group by creator_id`.execute(trx);
 }
 
 async function assertRoomToFollow(trx: Db, followerId: string): Promise<void> {
@@ -49,31 +61,72 @@ async function assertRoomToFollow(trx: Db, followerId: string): Promise<void> {
   if (lastAllowed) throw new Refusal('following_full');
 }
 
-export function addCreators({ http, db, clock }: Context): void {
+/** Following again and again tells the creator once. */
+async function tellOfFollower(
+  context: Context,
+  trx: Db,
+  personId: string,
+  creatorId: string,
+): Promise<void> {
+  const told = await trx
+    .selectFrom('notices')
+    .select('id')
+    .where(sql`(params ->> 'personId') collate "C"`, '=', personId)
+    .where('userId', '=', creatorId)
+    .where('kind', 'in', ['follower_new', 'followers_new'])
+    .executeTakeFirst();
+  if (told) return;
+  await notify(context, trx, {
+    userId: creatorId,
+    kind: 'follower_new',
+    params: { name: (await findUser(trx, personId)).name, personId },
+    link: links.creator(creatorId),
+    merge: { key: 'followers', kind: 'followers_new' },
+  });
+}
+
+async function follow(
+  context: Context,
+  trx: Db,
+  followerId: string,
+  creatorId: string,
+): Promise<void> {
+  await assertRoomToFollow(trx, followerId);
+  const { isBanned } = await holdStanding(trx, followerId);
+  await trx
+    .insertInto('follows')
+    .values({ followerId, creatorId, isCounted: !isBanned, createdAt: context.clock.now() })
+    .execute();
+  if (isBanned) return;
+  await count(trx, { creatorId, followers: 1 });
+  await tellOfFollower(context, trx, followerId, creatorId);
+}
+
+export function addCreators(context: Context): void {
+  const { http, db } = context;
   http.handle(creatorRoutes.one, ({ viewer, params }) => findCreator(db, viewer.id, params.id));
+
+  // Only people who have put themselves before the public can be looked up by name.
+  http.handle(creatorRoutes.search, ({ viewer, query }) =>
+    paginate(
+      creatorsSeenBy(db, viewer.id)
+        .where(sql<boolean>`id in (select user_id from creators where videos > 0)`)
+        .where(matchesSearch('users', 'searchName', query.q)),
+      query,
+    ),
+  );
 
   http.handle(
     creatorRoutes.follow,
     ({ viewer, params, body: { isFollowing } }) =>
       db.transaction().execute(async (trx) => {
-        const follow = { followerId: viewer.id, creatorId: params.id };
         if (viewer.id === params.id) throw new Refusal('forbidden');
         await lockName(trx, `follows:${viewer.id}`);
+        await lockPair(trx, viewer.id, params.id);
         const creator = await findCreator(trx, viewer.id, params.id);
         if (creator.isFollowing === isFollowing) return creator;
-        if (isFollowing) {
-          await assertRoomToFollow(trx, viewer.id);
-          await trx
-            .insertInto('follows')
-            .values({ ...follow, createdAt: clock.now() })
-            .execute();
-        } else {
-          await trx
-            .deleteFrom('follows')
-            .where((eb) => eb.and(follow))
-            .execute();
-        }
-        await addToFollowers(trx, creator.id, isFollowing ? 1 : -1);
+        if (isFollowing) await follow(context, trx, viewer.id, creator.id);
+        else await endFollows(trx, sql`follower_id = ${viewer.id} and creator_id = ${creator.id}`);
         return findCreator(trx, viewer.id, creator.id);
       }),
     { limit: FOLLOWS },

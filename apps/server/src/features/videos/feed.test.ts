@@ -1,12 +1,15 @@
+import { commentRoutes } from '@lcs/contracts/api/comments';
 import { creatorRoutes } from '@lcs/contracts/api/creators';
 import { giftRoutes } from '@lcs/contracts/api/gifts';
 import { peopleRoutes } from '@lcs/contracts/api/people';
 import { videoRoutes, type FeedQuery } from '@lcs/contracts/api/videos';
+import { DAY_MS } from '@lcs/contracts/rules/calendar';
 import { dinars } from '@lcs/contracts/rules/money';
 import { describe, expect, test } from 'vitest';
 import type { Actor } from '../../demo/cast';
 import { finishProcessing, postedVideo, waitingVideo } from '../../testing/videos';
 import { outcome, PIN, sharedWorld, tally } from '../../testing/world';
+import { lockVideo } from './reading';
 
 const world = sharedWorld();
 
@@ -135,6 +138,8 @@ describe('reactions', () => {
     expect(await stayer.call(creatorRoutes.one, { params: { id: author.user.id } })).toEqual({
       id: author.user.id,
       name: author.user.name,
+      photoUrl: null,
+      isMuted: false,
       city: 'tripoli',
       followers: 2,
       videos: 1,
@@ -142,6 +147,41 @@ describe('reactions', () => {
       isFollowing: true,
     });
     expect(await outcome(follow(author, author))).toMatchObject({ code: 'forbidden' });
+  });
+
+  test("no reaction waits for the video's row, and the counts catch up once it is free", async () => {
+    const [author, fan] = [await world.citizen(), await world.citizen()];
+    const params = { id: (await postedVideo(world, author)).id };
+    const counts = { likes: 1, views: 1, comments: 1 };
+    await world.context.db.transaction().execute(async (trx) => {
+      await lockVideo(trx, params.id);
+      await like(fan, params.id);
+      await fan.call(videoRoutes.view, { params });
+      await fan.call(commentRoutes.create, { params, body: { text: 'جميل' } });
+      await world.advance(0);
+      expect(await fan.call(videoRoutes.one, { params })).toMatchObject(counts);
+    });
+    await world.advance(0);
+    expect(await lockVideo(world.context.db, params.id)).toMatchObject(counts);
+    expect(await fan.call(videoRoutes.one, { params })).toMatchObject(counts);
+  });
+
+  test('liked and saved videos are listed, the last first, while they are live', async () => {
+    const [author, fan] = [await world.citizen(), await world.citizen()];
+    const [a, b, c] = [
+      await postedVideo(world, author),
+      await postedVideo(world, author),
+      await postedVideo(world, author),
+    ];
+    for (const { id } of [b, c, a]) await like(fan, id);
+    await fan.call(videoRoutes.save, { params: b, body: { isSaved: true } });
+    await author.call(videoRoutes.remove, { params: c });
+    const first = await fan.call(videoRoutes.feed, { query: { from: 'liked', limit: 1 } });
+    await like(fan, a.id, false);
+    expect(first.items).toMatchObject([{ id: a.id }]);
+    expect(await feedIds(fan, { from: 'liked', cursor: first.nextCursor })).toEqual([b.id]);
+    expect(await feedIds(fan, { from: 'saved' })).toEqual([b.id]);
+    expect(await feedIds(author, { from: 'saved' })).toEqual([]);
   });
 
   test("a gift goes only to a live video's author, and shows in their earnings", async () => {
@@ -172,5 +212,21 @@ describe('reactions', () => {
       { id: live.id, status: 'live', earned: dinars(14) },
     ]);
     expect((await fan.call(videoRoutes.mine)).items).toEqual([]);
+
+    await fan.call(videoRoutes.view, { params: live, body: { watchedMs: 4000 } });
+    await other.call(videoRoutes.view, { params: live, body: { watchedMs: 1000 } });
+    const figures = { views: 1, percentWatched: 50, earned: dinars(14) };
+    for (const day of [6, 5]) {
+      expect((await fan.call(videoRoutes.one, { params: live })).gifts).toEqual([
+        { giftId, count: 2 },
+      ]);
+      const week = await author.call(creatorRoutes.week);
+      expect([week, week.days[day], week.days[0]]).toMatchObject([
+        figures,
+        figures,
+        { views: 0, percentWatched: null },
+      ]);
+      await world.advance(DAY_MS);
+    }
   });
 });

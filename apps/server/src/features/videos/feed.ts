@@ -1,17 +1,20 @@
 import type { FeedQuery, Video } from '@lcs/contracts/api/videos';
 import type { Page } from '@lcs/contracts/fields';
+import { invalid } from '@lcs/contracts/refusal';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { notBlocked } from '../../core/identity/public';
 import { matchesSearch } from '../../platform/database/queries';
 import type { WithDates } from '../../platform/http/handler';
-import { IS_LISTED, toVideo, videosSeenBy } from './reading';
+import { readForYou } from './forYou/page';
+import { readKept } from './kept';
+import { IS_LISTED, isMutedBy, toVideo, videosSeenBy } from './reading';
 
 /**
  * The cursor is the `liveId` of the last video sent. A video that goes live later, however early
  * it was posted, sorts above every cursor, so pages have no repeats and no gaps.
  */
-export async function readFeed(
+async function readLatest(
   context: Context,
   viewerId: string,
   { cursor, limit, q, city, topic, authorId, from }: FeedQuery,
@@ -28,6 +31,7 @@ export async function readFeed(
   if (city) newest = newest.where('city', '=', city);
   if (topic) newest = newest.where('topic', '=', topic);
   if (authorId) newest = newest.where('authorId', '=', authorId);
+  else if (!q) newest = newest.where(sql<boolean>`not ${isMutedBy(viewerId, 'authorId')}`);
 
   // Merging each followed creator's newest few costs the same however many videos others post.
   const chosen =
@@ -51,4 +55,21 @@ export async function readFeed(
     items: page.map((row) => toVideo(context, row)),
     nextCursor: rows.length > limit ? (page.at(-1)?.liveId ?? null) : null,
   };
+}
+
+const FILTERS = ['q', 'city', 'topic', 'authorId'] as const;
+
+export function readFeed(
+  context: Context,
+  viewerId: string,
+  query: FeedQuery,
+): Promise<Page<WithDates<Video>>> {
+  const { from } = query;
+  if (!from || from === 'everyone' || from === 'following')
+    return readLatest(context, viewerId, query);
+  const filter = FILTERS.find((name) => query[name]);
+  if (filter) throw invalid(filter, 'bad_value');
+  return from === 'for_you'
+    ? readForYou(context, viewerId, query)
+    : readKept(context, viewerId, from, query);
 }

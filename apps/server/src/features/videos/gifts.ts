@@ -1,8 +1,10 @@
 import { videoRoutes } from '@lcs/contracts/api/videos';
 import { invalid, notFound } from '@lcs/contracts/refusal';
+import { libyanDay } from '@lcs/contracts/rules/calendar';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { mapPage, paginate } from '../../platform/database/queries';
+import { newRow } from '../../platform/effects';
 import { IS_LISTED, toVideo, videosSeenBy } from './reading';
 
 const EARNED = sql<number>`coalesce((select earned from video_earnings
@@ -22,6 +24,15 @@ export function addGifts(context: Context): void {
         .executeTakeFirstOrThrow(notFound);
       if (authorId !== toId) throw invalid('toId', 'bad_value');
     },
+    effects: ({ toId, giftId, earned, createdAt }, videoId) => [
+      newRow('countChanges', {
+        creatorId: toId,
+        videoId,
+        giftId,
+        earned,
+        day: libyanDay(createdAt),
+      }),
+    ],
   });
 
   http.handle(videoRoutes.mine, async ({ viewer, query }) => {

@@ -2,15 +2,21 @@ import { COMMENTS_TOPIC, commentsUpdated } from '@lcs/contracts/api/comments';
 import { FEED_TOPIC, videoRoutes, videosGone, videoUpdated } from '@lcs/contracts/api/videos';
 import type { Context } from '../../context';
 import { addComments } from './comments';
+import { foldCounts, FOLD_EVERY_SEC } from './counts';
 import { addCreators } from './creators';
 import { readFeed } from './feed';
+import { addSteering } from './forYou/steering';
 import { addGifts } from './gifts';
+import { addKeeping } from './kept';
+import { addPartings } from './partings';
 import { purgeDeleted, videoData } from './personalData';
 import { addPublishing } from './publishing';
-import { addReactions } from './reactions';
 import { findVideo, toVideo } from './reading';
 import { addReportables } from './reportables';
+import { addSharedPage } from './sharedPage';
 import { addTranscoding } from './transcoding/index';
+import { addViews } from './views';
+import { addWeek } from './week';
 
 export function videos(context: Context): void {
   const { http, db, hub, tasks, personalData } = context;
@@ -24,7 +30,12 @@ export function videos(context: Context): void {
     toVideo(context, await findVideo(db, viewer, params.id)),
   );
   addPublishing(context);
-  addReactions(context);
+  addKeeping(context);
+  addViews(context);
+  addSteering(context);
+  addPartings(context);
+  addSharedPage(context);
+  addWeek(context);
   addComments(context);
   addCreators(context);
   addGifts(context);
@@ -32,5 +43,6 @@ export function videos(context: Context): void {
   addTranscoding(context);
 
   personalData.push(videoData(context));
+  tasks.sweep('video counts', FOLD_EVERY_SEC, () => foldCounts(context));
   tasks.sweep('deleted videos and comments', 3600, () => purgeDeleted(context));
 }

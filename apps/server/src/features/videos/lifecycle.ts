@@ -10,7 +10,9 @@ import { asJson } from '../../platform/database/queries';
 import type { Db } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { toChannel, toUser } from '../../platform/realtime/frames';
+import { about } from './about';
 import { lockVideo, type VideoRow } from './reading';
+import { holdStanding } from './standing';
 import type { RenditionFile } from './tables';
 
 /** As many ids as fit one socket event. */
@@ -35,19 +37,57 @@ async function setStatus(
   context: Context,
   trx: Db,
   video: VideoRow,
-  status: VideoStatus,
-): Promise<void> {
+  wanted: VideoStatus,
+): Promise<VideoStatus> {
   const { id, authorId, mediaId, liveId } = video;
-  const isFirstShowing = status === 'live' && !liveId;
+  const isDownByBan = wanted === 'live' && (await holdStanding(trx, authorId)).isBanned;
+  const status = isDownByBan ? 'removed' : wanted;
+  const isFirstShowing = wanted === 'live' && !liveId;
   const { isListed } = await trx
     .updateTable('videos')
-    .set({ status, ...(isFirstShowing && { liveId: newId(), liveAt: context.clock.now() }) })
+    .set({
+      status,
+      isDownByBan,
+      ...(isFirstShowing && { liveId: newId(), liveAt: context.clock.now() }),
+    })
     .where('id', '=', id)
     .returning('isListed')
     .executeTakeFirstOrThrow();
   await setMediaPublic(trx, [mediaId], isListed);
   await context.bus.send(trx, [toUser(authorId, videoUpdated, { id, status })]);
   if (video.isListed && !isListed) await dropFromFeeds(context, trx, [id]);
+  return status;
+}
+
+/** `setStatus` for all that a ban takes down, or that lifting it brings back. */
+export async function followBan(
+  context: Context,
+  trx: Db,
+  authorId: string,
+  isBanned: boolean,
+): Promise<void> {
+  const status = isBanned ? 'removed' : 'live';
+  const videos = await trx
+    .updateTable('videos')
+    .set({ status, isDownByBan: isBanned })
+    .where((eb) =>
+      eb.and({
+        authorId,
+        deletedAt: null,
+        ...(isBanned ? { status: 'live' } : { isDownByBan: true }),
+      }),
+    )
+    .returning(['id', 'mediaId'])
+    .execute();
+  const ids = videos.map(({ id }) => id);
+  await setMediaPublic(
+    trx,
+    videos.map(({ mediaId }) => mediaId),
+    !isBanned,
+  );
+  // One event makes the author's app read all their videos again.
+  if (ids[0]) await context.bus.send(trx, [toUser(authorId, videoUpdated, { id: ids[0], status })]);
+  if (isBanned) await dropFromFeeds(context, trx, ids);
 }
 
 /** Runs once a video's first outcome is known; a repeated task or a deleted video changes nothing. */
@@ -90,11 +130,12 @@ export function publishVideo(
       .where('id', '=', videoId)
       .execute();
     if (video.status !== 'processing') return;
-    if (await isHeld(context, trx, video)) return setStatus(context, trx, video, 'hidden');
-    await setStatus(context, trx, video, 'live');
+    const wanted = (await isHeld(context, trx, video)) ? 'hidden' : 'live';
+    if ((await setStatus(context, trx, video, wanted)) !== 'live') return;
     await notify(context, trx, {
       userId: video.authorId,
       kind: 'video_live',
+      params: about(video.caption),
       link: links.video(videoId),
     });
   });
@@ -108,7 +149,7 @@ export async function setRenditions(
 ): Promise<void> {
   await db
     .updateTable('videos')
-    .set({ renditions: asJson(renditions) })
+    .set({ renditions: asJson(renditions), hasHeads: false })
     .where('id', '=', videoId)
     .execute();
 }
@@ -123,6 +164,7 @@ export function failVideo(context: Context, videoId: string, failure: VideoFailu
     await notify(context, trx, {
       userId: video.authorId,
       kind: 'video_failed',
+      params: about(video.caption),
       link: links.myVideos(),
     });
   });

@@ -1,13 +1,14 @@
 import { DAY_MS } from '@lcs/contracts/rules/calendar';
+import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { PersonalData } from '../../core/identity/public';
 import { deleteMedia } from '../../core/media/public';
 import { fromNow } from '../../platform/clock';
 import type { Db } from '../../platform/database/tables';
-import { changeComment } from './commentCounts';
-import { addToFollowers } from './creators';
+import { changeComments } from './commentCounts';
+import { endFollows } from './creators';
+import { forgetHistory } from './forYou/steering';
 import { dropFromFeeds } from './lifecycle';
-import { addToCount } from './reactions';
 
 /** Time enough for an operator to read what was reported and then deleted. */
 const DELETED_LIFE_MS = 30 * DAY_MS;
@@ -42,13 +43,7 @@ async function hideEverything(context: Context, trx: Db, userId: string): Promis
     trx,
     videos.map(({ id }) => id),
   );
-  const comments = await trx
-    .selectFrom('videoComments')
-    .select('id')
-    .where((eb) => eb.and({ authorId: userId, deletedAt: null }))
-    .orderBy('videoId')
-    .execute();
-  for (const { id } of comments) await changeComment(context, trx, id, { deletedAt });
+  await changeComments(trx, sql`author_id = ${userId} and deleted_at is null`, { deletedAt });
 }
 
 async function eraseEverything(context: Context, trx: Db, userId: string): Promise<void> {
@@ -60,21 +55,18 @@ async function eraseEverything(context: Context, trx: Db, userId: string): Promi
     .set({ replyToUserId: null })
     .where('replyToUserId', '=', userId)
     .execute();
-  await trx.deleteFrom('videoViews').where('userId', '=', userId).execute();
-  const likes = await trx
-    .deleteFrom('videoLikes')
-    .where('userId', '=', userId)
-    .returning('videoId')
+  await forgetHistory(trx, userId);
+  await sql`with unliked as (delete from video_likes where user_id = ${userId} returning video_id)
+    insert into count_changes (creator_id, video_id, likes)
+    select author_id, id, -1 from unliked join videos on id = video_id`.execute(trx);
+  await endFollows(trx, sql`follower_id = ${userId} or creator_id = ${userId}`);
+  await trx
+    .deleteFrom('mutedCreators')
+    .where((eb) => eb.or({ userId, creatorId: userId }))
     .execute();
-  for (const { videoId } of likes) await addToCount(trx, videoId, 'likes', -1);
-  const followed = await trx
-    .deleteFrom('follows')
-    .where('followerId', '=', userId)
-    .returning('creatorId')
-    .execute();
-  for (const { creatorId } of followed) await addToFollowers(trx, creatorId, -1);
-  await trx.deleteFrom('follows').where('creatorId', '=', userId).execute();
-  await trx.deleteFrom('creators').where('userId', '=', userId).execute();
+  await trx.deleteFrom('countChanges').where('creatorId', '=', userId).execute();
+  for (const table of ['videoSaves', 'creatorDays', 'creators'] as const)
+    await trx.deleteFrom(table).where('userId', '=', userId).execute();
 }
 
 export function videoData(context: Context): PersonalData {
@@ -85,6 +77,10 @@ export function videoData(context: Context): PersonalData {
       videoLikes: 'erased',
       videoViews: 'erased',
       videoComments: 'erased',
+      videoSaves: 'erased',
+      mutedCreators: 'erased',
+      feedPages: 'erased',
+      creatorDays: 'erased',
       follows: 'erased',
       creators: 'erased',
     },
@@ -96,6 +92,14 @@ export function videoData(context: Context): PersonalData {
         .where('authorId', '=', userId)
         .execute(),
       likes: await db.selectFrom('videoLikes').selectAll().where('userId', '=', userId).execute(),
+      saved: await db.selectFrom('videoSaves').selectAll().where('userId', '=', userId).execute(),
+      muted: await db
+        .selectFrom('mutedCreators')
+        .selectAll()
+        .where('userId', '=', userId)
+        .execute(),
+      offered: await db.selectFrom('feedPages').selectAll().where('userId', '=', userId).execute(),
+      days: await db.selectFrom('creatorDays').selectAll().where('userId', '=', userId).execute(),
       watched: await db.selectFrom('videoViews').selectAll().where('userId', '=', userId).execute(),
       following: await db
         .selectFrom('follows')

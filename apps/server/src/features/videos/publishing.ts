@@ -16,6 +16,10 @@ const POSTS = { max: 30, perSec: 600 };
 /** Folding spells out signs such as ﷺ, and the result must fit an index entry. */
 const MAX_SEARCHED_LENGTH = 800;
 
+function searchedText(caption: string): string {
+  return searchText(caption).slice(0, MAX_SEARCHED_LENGTH);
+}
+
 async function lockOwnVideo(trx: Db, userId: string, videoId: string): Promise<VideoRow> {
   const video = await lockVideo(trx, videoId);
   if (!video || video.deletedAt) throw notFound();
@@ -56,7 +60,7 @@ async function postVideo(
       authorId,
       mediaId,
       caption,
-      search: searchText(caption).slice(0, MAX_SEARCHED_LENGTH),
+      search: searchedText(caption),
       topic,
       city,
       allowsComments,
@@ -68,13 +72,38 @@ async function postVideo(
   return id;
 }
 
+/** An edit changes no status, so it lifts no hiding. */
+async function editVideo(
+  context: Context,
+  trx: Db,
+  video: VideoRow,
+  change: BodyOf<typeof videoRoutes.update>,
+): Promise<void> {
+  const { id, authorId } = video;
+  const {
+    caption = video.caption,
+    topic = video.topic,
+    allowsComments = video.allowsComments,
+  } = change;
+  const isReworded = caption !== video.caption;
+  if (isReworded || topic !== video.topic) await assertMayPost(context.clock, trx, authorId);
+  await trx
+    .updateTable('videos')
+    .set({ caption, search: searchedText(caption), topic, allowsComments })
+    .where('id', '=', id)
+    .execute();
+  if (isReworded)
+    await screenText(context, trx, { targetType: 'video', targetId: id, authorId, text: caption });
+}
+
 async function deleteVideo(context: Context, trx: Db, video: VideoRow): Promise<void> {
   const { clock } = context;
   const { id, mediaId, isListed } = video;
   await trx.updateTable('videos').set({ deletedAt: clock.now() }).where('id', '=', id).execute();
   const review = await findCase(trx, { targetType: 'video', targetId: id });
-  // Else deleting a reported video would leave its operator nothing to judge.
-  if (review?.openedAt) await setMediaPublic(trx, [mediaId], false);
+  // Else deleting a reported video would leave its operator, or its appeal, nothing to judge.
+  if (review?.openedAt || review?.visibility === 'removed')
+    await setMediaPublic(trx, [mediaId], false);
   else await deleteMedia(clock, trx, [mediaId]);
   if (isListed) await dropFromFeeds(context, trx, [id]);
 }
@@ -107,8 +136,7 @@ export function addPublishing(context: Context): void {
 
   http.handle(videoRoutes.update, ({ viewer, params: { id }, body }) =>
     db.transaction().execute(async (trx) => {
-      await lockOwnVideo(trx, viewer.id, id);
-      await trx.updateTable('videos').set(body).where('id', '=', id).execute();
+      await editVideo(context, trx, await lockOwnVideo(trx, viewer.id, id), body);
       return toVideo(context, await findVideo(trx, viewer, id));
     }),
   );

@@ -1,5 +1,4 @@
 import type { Video } from '@lcs/contracts/api/videos';
-import type { Person } from '@lcs/contracts/fields';
 import { notFound } from '@lcs/contracts/refusal';
 import { sql, type RawBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { Context } from '../../context';
@@ -7,9 +6,12 @@ import { notBlocked, personIn } from '../../core/identity/public';
 import { POSTER_FILE, publicUrl, signedUrl } from '../../core/media/public';
 import type { Db, Tables } from '../../platform/database/tables';
 import type { Viewer, WithDates } from '../../platform/http/handler';
+import { commentsHiddenFrom } from './commentCounts';
 
 export type VideoRow = Selectable<Tables['videos']>;
-export type SeenVideo = VideoRow & { author: Person; isLiked: boolean; isFollowing: boolean };
+type Counts = Pick<Video, 'likes' | 'views' | 'comments'>;
+export type SeenVideo = VideoRow &
+  Pick<Video, 'author' | 'isLiked' | 'isSaved' | 'isFollowing' | 'gifts'> & { counts: Counts };
 
 /** Written bare, as the partial indexes are, so that the planner matches them. */
 export const IS_LISTED = sql<boolean>`is_listed`;
@@ -19,20 +21,45 @@ export function isFollowedBy(viewerId: string, column: string): RawBuilder<boole
     where follower_id = ${viewerId} and creator_id = ${sql.ref(column)}), false)`;
 }
 
+export function isMutedBy(viewerId: string, column: string): RawBuilder<boolean> {
+  return sql<boolean>`(${sql.ref(column)} in (select creator_id from muted_creators where user_id = ${viewerId}))`;
+}
+
+/** The stored counts and the changes that wait to join them, so that a reply is never behind. */
+function countsFor(viewerId: string): RawBuilder<Counts> {
+  return sql<Counts>`(select json_build_object(
+      'likes', videos.likes + coalesce(sum(change.likes), 0),
+      'views', videos.views + coalesce(sum(change.views), 0),
+      'comments', videos.comments + coalesce(sum(change.comments), 0) - ${commentsHiddenFrom(viewerId)})
+    from count_changes change where change.video_id = videos.id)`;
+}
+
+const GIFTS = sql<Video['gifts']>`(select
+    coalesce(json_agg(json_build_object('giftId', gift_id, 'count', total) order by total desc, gift_id desc), '[]')
+  from (select gift_id, sum(count) total from (
+    select gift_id, count from video_gifts where video_id = videos.id
+    union all select gift_id, 1 from count_changes where video_id = videos.id and gift_id is not null
+  ) sent group by gift_id) kinds)`;
+
 /** Videos with what one viewer has to do with each. */
 export function videosSeenBy(
   db: Db,
   viewerId: string,
 ): SelectQueryBuilder<Tables, 'videos', SeenVideo> {
   // As `exists`, the planner may read all of a viewer's likes to answer for one page.
-  const isLiked = sql<boolean>`coalesce((select true from video_likes
+  const isKeptIn = (
+    table: string,
+  ): RawBuilder<boolean> => sql<boolean>`coalesce((select true from ${sql.table(table)}
     where user_id = ${viewerId} and video_id = videos.id), false)`;
   return db
     .selectFrom('videos')
     .selectAll('videos')
     .select([
       personIn('videos.authorId').as('author'),
-      isLiked.as('isLiked'),
+      isKeptIn('videoLikes').as('isLiked'),
+      isKeptIn('videoSaves').as('isSaved'),
+      countsFor(viewerId).as('counts'),
+      GIFTS.as('gifts'),
       isFollowedBy(viewerId, 'videos.authorId').as('isFollowing'),
     ]);
 }
@@ -43,9 +70,13 @@ export function toVideo<Row extends SeenVideo>(
 ): Omit<Row, 'renditions'> & WithDates<Video> {
   const urlOf = (name: string): string =>
     row.isListed ? publicUrl(row.mediaId, name) : signedUrl(context, row.mediaId, name);
-  const renditions = row.renditions.map(({ name, ...size }) => ({ ...size, url: urlOf(name) }));
+  const renditions = row.renditions.map(({ name, head, ...size }) => ({
+    ...size,
+    url: urlOf(name),
+    headUrl: head && urlOf(head),
+  }));
   const url = renditions.at(-1)?.url ?? null;
-  return { ...row, renditions, url, posterUrl: url && urlOf(POSTER_FILE) };
+  return { ...row, ...row.counts, renditions, url, posterUrl: url && urlOf(POSTER_FILE) };
 }
 
 /** A live video for anyone that its author has not blocked; any status for its author and staff. */
@@ -75,7 +106,7 @@ export function liveVideo(
     .where(notBlocked(userId, 'authorId'));
 }
 
-/** Makes changes to one video, its counters and its comments take turns. */
+/** Makes changes to one video take turns. */
 export function lockVideo(trx: Db, videoId: string): Promise<VideoRow | undefined> {
   return trx
     .selectFrom('videos')
@@ -83,4 +114,19 @@ export function lockVideo(trx: Db, videoId: string): Promise<VideoRow | undefine
     .where('id', '=', videoId)
     .forNoKeyUpdate()
     .executeTakeFirst();
+}
+
+/** Those of these videos that are still live, in the order given. */
+export async function videosInOrder(
+  context: Context,
+  viewerId: string,
+  ids: string[],
+): Promise<WithDates<Video>[]> {
+  const rows = await videosSeenBy(context.db, viewerId)
+    .where(sql<boolean>`id = any(${ids}::uuid[])`)
+    .execute();
+  return rows
+    .filter((row) => row.isListed)
+    .toSorted((one, other) => ids.indexOf(one.id) - ids.indexOf(other.id))
+    .map((row) => toVideo(context, row));
 }

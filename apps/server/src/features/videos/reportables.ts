@@ -26,6 +26,6 @@ export function addReportables(context: Context): void {
       const { authorId, text, videoId } = comment;
       return { authorId, text, mediaIds: [], link: links.video(videoId, { show: 'comments' }) };
     },
-    setVisibility: (trx, id, status) => changeComment(context, trx, id, { status }),
+    setVisibility: (trx, id, status) => changeComment(trx, id, { status }),
   });
 }

@@ -31,6 +31,7 @@ import { ModerationDesk } from '../moderation';
 import { IBAN, send } from '../payments';
 import { samplePhoto } from '../photo';
 import { askToVerify, CODE } from '../security';
+import { watchAndIntroduce } from './feed';
 import { TusSender } from '../tus';
 import { PIN, type World } from '../world';
 import { readNotices } from './identity';
@@ -127,7 +128,7 @@ export class FullLife {
 
     const params = { id: this.friendsVideoId };
     await her.call(videoRoutes.like, { params, body: { isLiked: true } });
-    await her.call(videoRoutes.view, { params });
+    this.publicUrls.push(await watchAndIntroduce(world, her, friend, params.id, this.words('bio')));
     await her.call(creatorRoutes.follow, { params: friend.user, body: { isFollowing: true } });
     await friend.call(creatorRoutes.follow, { params: her.user, body: { isFollowing: true } });
     await her.call(commentRoutes.create, { params, body: { text: this.words('comment') } });
