@@ -2,7 +2,7 @@ import boundaries from 'eslint-plugin-boundaries';
 
 const SOURCE = 'apps/server/src';
 /** Lowest first. Each may enter those before it. */
-const CORE = ['notices', 'identity', 'media', 'moderation', 'payments', 'rooms'];
+const CORE = ['notices', 'identity', 'media', 'moderation', 'payments', 'oversight', 'rooms'];
 
 const layer = (type) => ({ element: { type } });
 const core = (name) => ({ element: { type: 'core', captured: { name } } });

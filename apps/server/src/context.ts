@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 import type { Registry } from 'prom-client';
 import type { ApprovalKind, PersonalData, Sessions } from './core/identity/public';
 import type { Reportable } from './core/moderation/public';
+import type { RecordFinder, RiskSign, TimelineSource } from './core/oversight/public';
 import { PaymentPause, type GiftContext, type ReceiptDescriber } from './core/payments/public';
 import type { Ledger } from './ledger/ledger';
 import type { Clock } from './platform/clock';
@@ -35,6 +36,9 @@ export interface Context {
   paymentPause: PaymentPause;
   codeSender: CodeSender;
   approvalKinds: ApprovalKind[];
+  recordFinders: RecordFinder[];
+  timelines: TimelineSource[];
+  riskSigns: RiskSign[];
   reportables: Map<TargetType, Reportable>;
   /** By the kind of place, such as `video`. */
   giftContexts: Map<string, GiftContext>;

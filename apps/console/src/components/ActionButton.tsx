@@ -3,6 +3,7 @@ import { Plus } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
+import { useCan } from '../shell/desks';
 import { useOpener, type Action } from './ActionDialog';
 import { Button } from './Button';
 import { TextField } from './fields';
@@ -11,10 +12,13 @@ import { TextField } from './fields';
 export function ActionButton<Values extends object, Schema extends z.ZodType>(
   action: Action<Values, Schema>,
 ): ReactNode {
+  const open = useOpener(action);
   return (
-    <Button kind={action.kind} icon={action.icon} onClick={useOpener(action)}>
-      {action.label}
-    </Button>
+    useCan(action.route) && (
+      <Button kind={action.kind} icon={action.icon} onClick={open}>
+        {action.label}
+      </Button>
+    )
   );
 }
 

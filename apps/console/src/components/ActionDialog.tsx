@@ -1,15 +1,31 @@
 import { useSchemaForm, type Form, type FormSettings } from '@lcs/client/form';
 import { refresh } from '@lcs/client/queries';
-import { useEffect, useId, type ReactNode } from 'react';
+import { isRefusal } from '@lcs/contracts/refusal';
+import type { Route } from '@lcs/contracts/route';
+import {
+  createContext,
+  use,
+  useEffect,
+  useId,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner';
 import type { z } from 'zod';
 import { create } from 'zustand';
 import { useSession } from '../shell/session';
-import type { ButtonProps } from './Button';
+import { LastDeed, OutcomeBanner } from './ActionBanners';
+import { Button, type ButtonProps } from './Button';
 import { Dialog } from './Dialog';
 import { FormBody } from './fields';
 import { Banner } from './states';
+import { useFreshFigures } from './useFreshFigures';
+import { leavesDoubt, readLatest, useOutcome } from './useOutcome';
+
+const CONFLICT = 409;
 
 /** Its `onSubmit` may resolve to a text, which is shown as a warning in place of "Done". */
 export interface Action<Values, Schema extends z.ZodType>
@@ -17,10 +33,16 @@ export interface Action<Values, Schema extends z.ZodType>
   label: string;
   /** The dialog's heading, where the label says too little. */
   title?: string;
-  /** Says what is about to happen, and to whom. */
+  /** Says what is about to happen, and to whom. If its words change, the operator must read again. */
   summary?: ReactNode;
+  /** The action's target in the audit log. In a table it is the row's id, unless given. */
+  recordId?: string;
+  /** The button is hidden from desks that may not make this call. */
+  route?: Pick<Route, 'desks'>;
   children?: (form: Form<Values>) => ReactNode;
 }
+
+export const RowId = createContext<string | undefined>(undefined);
 
 interface Opened {
   openerId?: string;
@@ -37,37 +59,81 @@ function changeIfOpenedBy(openerId: string, change: Opened): void {
 }
 
 function ActionDialog<Values extends object, Schema extends z.ZodType>({
-  action: { label, title = label, summary, kind, schema, initial, onSubmit, children },
+  action: { label, title = label, summary, recordId, kind, schema, initial, onSubmit, children },
   onClose,
 }: {
   action: Action<Values, Schema>;
   onClose: () => void;
 }): ReactNode {
   const { t } = useTranslation();
+  const summaryBox = useRef<HTMLDivElement>(null);
+  const figures = useFreshFigures(summaryBox, initial);
+  const [outcome, doubt] = useOutcome(recordId);
+  const [hasClashed, setClashed] = useState(false);
+  const [untouched, setUntouched] = useState(initial);
   const form = useSchemaForm({
     schema,
     initial,
     async onSubmit(body) {
-      const warning = await onSubmit(body);
-      if (typeof warning === 'string') toast.warning(warning);
-      else toast.success(t('common.done'));
-      onClose();
-      await refresh('/');
+      const [before, stillStand] = await Promise.all([readLatest(recordId), figures.stillStand()]);
+      if (!stillStand || useOpened.getState().isOutdated) return;
+      doubt(undefined);
+      try {
+        const warning = await onSubmit(body);
+        if (typeof warning === 'string') toast.warning(warning);
+        else toast.success(t('common.done'));
+        onClose();
+      } catch (error) {
+        setClashed(isRefusal(error) && error.status === CONFLICT);
+        if (!leavesDoubt(error)) throw error;
+        doubt(before);
+      } finally {
+        void refresh('/');
+      }
     },
   });
+  const hasTyping = JSON.stringify(form.values) !== JSON.stringify(untouched);
+  // An entry that a colleague has just edited opens with their values.
+  useEffect(() => {
+    if (hasTyping || JSON.stringify(initial) === JSON.stringify(untouched)) return;
+    form.reset(initial);
+    setUntouched(initial);
+  }, [form, hasTyping, initial, untouched]);
+
+  const isRecorded = outcome.state === 'recorded';
+  const isSettling = form.isSubmitting || isRecorded || outcome.state === 'checking';
   // The operator's own decision reaches the socket before its reply does.
-  const isOutdated = useOpened((opened) => opened.isOutdated) && !form.isSubmitting;
-  const hasTyping = JSON.stringify(form.values) !== JSON.stringify(initial);
+  const isOutdated = useOpened((opened) => opened.isOutdated) && !isSettling;
+  const mustReread = figures.isChanged && !isSettling && !isOutdated;
   return (
-    <Dialog title={title} hasTyping={hasTyping} onClose={onClose}>
-      {summary && <div className="stack">{summary}</div>}
+    <Dialog title={title} hasTyping={hasTyping && !isRecorded} onClose={onClose}>
+      {summary && (
+        <div ref={summaryBox} className="stack" aria-busy={figures.isLoading}>
+          {summary}
+        </div>
+      )}
+      <OutcomeBanner outcome={outcome} />
       {isOutdated && <Banner tone="amber">{t('common.changedMeanwhile')}</Banner>}
+      {(isOutdated || hasClashed) && !isRecorded && recordId && <LastDeed recordId={recordId} />}
+      {mustReread && (
+        <Banner
+          tone="amber"
+          action={
+            <Button kind="secondary" onClick={figures.accept}>
+              {t('common.haveRead')}
+            </Button>
+          }
+        >
+          {t('common.figuresChanged')}
+        </Banner>
+      )}
       {/* With no fields there is nothing to lose by looking again. */}
-      {(children || !isOutdated) && (
+      {!isRecorded && (children || !isOutdated) && (
         <FormBody
           form={form}
           submit={t('common.confirm')}
           kind={kind === 'caution' ? kind : 'primary'}
+          isHeld={isOutdated || mustReread || outcome.state === 'checking'}
         >
           {children?.(form)}
         </FormBody>
@@ -77,24 +143,27 @@ function ActionDialog<Values extends object, Schema extends z.ZodType>({
 }
 
 /**
- * Returns a function that opens the action as it stands at that moment. The lists behind a dialog
- * are live, and must neither change what is being confirmed nor take it away.
+ * Returns a function that opens the action. The dialog follows its button, so that it shows fresh
+ * figures, and outlasts it, so that a list which changes behind it takes no typing away.
  */
 export function useOpener<Values extends object, Schema extends z.ZodType>(
   action: Action<Values, Schema>,
 ): () => void {
-  const openerId = useId();
+  const rowId = use(RowId);
+  const recordId = action.recordId ?? rowId;
+  // A button that is reused for another record counts as another button.
+  const openerId = `${useId()}:${recordId}`;
   useEffect(() => {
     // The button also leaves at the end of a shift, and comes back with the next.
     changeIfOpenedBy(openerId, { isOutdated: false });
     return () => changeIfOpenedBy(openerId, { isOutdated: true });
   }, [openerId]);
-  const close = (): void => changeIfOpenedBy(openerId, { dialog: undefined });
-  return () =>
-    useOpened.setState(
-      { openerId, dialog: <ActionDialog key={openerId} action={action} onClose={close} /> },
-      true,
-    );
+  const close = (): void => {
+    if (useOpened.getState().openerId === openerId) useOpened.setState({}, true);
+  };
+  const dialog = <ActionDialog key={openerId} action={{ ...action, recordId }} onClose={close} />;
+  useLayoutEffect(() => changeIfOpenedBy(openerId, { dialog }));
+  return () => useOpened.setState({ openerId, dialog }, true);
 }
 
 /** Where the open action's dialog is drawn. */

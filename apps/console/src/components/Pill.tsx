@@ -17,13 +17,13 @@ export function StatusTag({ status, label }: { status: Status; label?: string })
   return <Pill tone={STATUSES[status].tone}>{label ?? STATUSES[status][language]}</Pill>;
 }
 
-/** For a page's `Badge`: how many cases wait, from the first pages of its queues. */
+/** For a page's `Badge`: how many cases wait. A queue with no `total` counts its first page. */
 export function WaitingCount({
   queues,
 }: {
-  queues: { data?: unknown[]; hasNextPage: boolean }[];
+  queues: { data?: unknown[]; hasNextPage: boolean; total?: number }[];
 }): ReactNode {
-  const count = queues.reduce((sum, { data = [] }) => sum + data.length, 0);
-  const hasMore = queues.some((queue) => queue.hasNextPage);
+  const count = queues.reduce((sum, { data = [], total }) => sum + (total ?? data.length), 0);
+  const hasMore = queues.some((queue) => queue.hasNextPage && queue.total === undefined);
   return count > 0 && <Pill tone="accent">{isolateLtr(`${count}${hasMore ? '+' : ''}`)}</Pill>;
 }

@@ -154,12 +154,21 @@ interface FormBodyProps {
   form: Pick<Form<object>, 'submit' | 'isSubmitting' | 'error'>;
   submit: string;
   kind?: ButtonProps['kind'];
+  /** Something must be read or found out before it can be sent. */
+  isHeld?: boolean;
   /** More buttons, beside the one that submits. */
   extra?: ReactNode;
   children?: ReactNode;
 }
 
-export function FormBody({ form, submit, kind, extra, children }: FormBodyProps): ReactNode {
+export function FormBody({
+  form,
+  submit,
+  kind,
+  isHeld,
+  extra,
+  children,
+}: FormBodyProps): ReactNode {
   const element = useRef<HTMLFormElement>(null);
   const [attempts, setAttempts] = useState(0);
   // In a long form on a phone, the field at fault may be out of sight.
@@ -179,6 +188,7 @@ export function FormBody({ form, submit, kind, extra, children }: FormBodyProps)
       noValidate
       onSubmit={(event) => {
         event.preventDefault();
+        if (isHeld) return;
         form.submit();
         setAttempts(attempts + 1);
       }}
@@ -186,7 +196,12 @@ export function FormBody({ form, submit, kind, extra, children }: FormBodyProps)
       {children}
       {attempts > 0 && form.error && <Banner tone="red">{form.error}</Banner>}
       <div className="row">
-        <Button type="submit" kind={kind} busy={form.isSubmitting}>
+        <Button
+          type="submit"
+          kind={kind}
+          busy={form.isSubmitting}
+          aria-disabled={isHeld || form.isSubmitting}
+        >
           {submit}
         </Button>
         {extra}

@@ -1,11 +1,13 @@
 import { personName } from '@lcs/client/format';
 import { i18n } from '@lcs/client/language';
 import type { User } from '@lcs/contracts/api/identity';
+import { oversightRoutes } from '@lcs/contracts/api/oversight';
 import type { Person } from '@lcs/contracts/fields';
 import { formatPhone } from '@lcs/contracts/rules/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'wouter';
+import { useCan } from '../shell/desks';
 import { StatusTag } from './Pill';
 import { Code, Note } from './text';
 
@@ -22,13 +24,11 @@ export function Phone({ number }: { number: string | null }): ReactNode {
   return <Code>{number && formatPhone(number)}</Code>;
 }
 
-/** A name that opens the user's file, from any page. */
+/** A name that opens the user's file, from any page, for the desks that may read it. */
 export function UserLink({ person }: { person: Person }): ReactNode {
-  return (
-    <Link href={`~/console/users/${person.id}`}>
-      <bdi className="written">{personName(person)}</bdi>
-    </Link>
-  );
+  const name = <bdi className="written">{personName(person)}</bdi>;
+  const canOpen = useCan(oversightRoutes.user);
+  return canOpen ? <Link href={`~/console/users/${person.id}`}>{name}</Link> : name;
 }
 
 export function VerificationTag({ kycStatus }: Pick<User, 'kycStatus'>): ReactNode {

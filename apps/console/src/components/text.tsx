@@ -37,9 +37,9 @@ export function Facts({ facts }: { facts: [label: string, value: ReactNode][] })
   return (
     <dl className="facts">
       {facts.map(
-        ([label, value]) =>
+        ([label, value], index) =>
           value && (
-            <div key={label}>
+            <div key={index}>
               <dt className="muted">{label}</dt>
               <dd className="strong">
                 <bdi>{value}</bdi>

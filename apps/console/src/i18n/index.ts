@@ -1,21 +1,25 @@
 import type { Keys } from '@lcs/client/translations';
+import { approvals } from './approvals';
 import { commerce } from './commerce';
 import { common } from './common';
 import { funding } from './funding';
 import { mobility } from './mobility';
 import { moderation } from './moderation';
 import { oversight } from './oversight';
+import { risk } from './risk';
 import { shell } from './shell';
 import { wallet } from './wallet';
 
 /** The Arabic and the English are both model-written. */
 export const STRINGS = {
+  approvals,
   commerce,
   common,
   funding,
   mobility,
   moderation,
   oversight,
+  risk,
   shell,
   wallet,
 };

@@ -21,13 +21,11 @@ export const shell = {
     en: 'You cannot sign in here: this is not an operator’s number.',
     ar: 'لا تملك صلاحية الدخول: هذا الرقم ليس لموظف.',
   },
-  sessionEnded: {
-    en: 'Your session has ended. This desk hears no ambulance request until you sign in again.',
-    ar: 'انتهت جلستك. لن تصل طلبات الإسعاف إلى هذه اللوحة حتى تدخل من جديد.',
-  },
-  shiftEnded: {
-    en: 'Your shift has ended, and this desk no longer hears ambulance requests.',
-    ar: 'انتهت مناوبتك، ولم تعد طلبات الإسعاف تصل إلى هذه اللوحة.',
+  sessionEnded: { en: 'Your session has ended.', ar: 'انتهت جلستك.' },
+  shiftEnded: { en: 'Your shift has ended.', ar: 'انتهت مناوبتك.' },
+  deaf: {
+    en: 'This desk hears no ambulance request until you sign in again.',
+    ar: 'لن تصل طلبات الإسعاف إلى هذه اللوحة حتى تدخل من جديد.',
   },
   signIn: { en: 'Sign in', ar: 'دخول' },
   signOut: { en: 'Sign out', ar: 'تسجيل الخروج' },
@@ -44,12 +42,19 @@ export const shell = {
   },
   link: {
     polling: {
-      en: 'Live updates have stopped. Ambulance requests are still checked every {{seconds, wait}}; other lists wait for Refresh.',
-      ar: 'توقف التحديث الفوري. نتفقّد طلبات الإسعاف كل {{seconds, wait}}، أما بقية القوائم فحدّثها بنفسك.',
+      en: 'Live updates have stopped, so lists may lag behind.',
+      ar: 'توقف التحديث الفوري، فقد تتأخر القوائم.',
     },
-    cutOff: {
-      en: 'No answer from the server. New ambulance requests will not show or sound.',
-      ar: 'الخادم لا يجيب. لن تظهر طلبات الإسعاف الجديدة ولن يُسمع تنبيهها.',
+    cutOff: { en: 'No answer from the server.', ar: 'الخادم لا يجيب.' },
+    ambulance: {
+      polling: {
+        en: 'Ambulance requests are still checked every {{seconds, wait}}.',
+        ar: 'نتفقّد طلبات الإسعاف كل {{seconds, wait}}.',
+      },
+      cutOff: {
+        en: 'New ambulance requests will not show or sound.',
+        ar: 'لن تظهر طلبات الإسعاف الجديدة ولن يُسمع تنبيهها.',
+      },
     },
     lastHeard: { en: 'Last heard: {{heardAt, when}}.', ar: 'آخر اتصال: {{heardAt, when}}.' },
   },

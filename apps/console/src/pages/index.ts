@@ -1,3 +1,15 @@
+import { ambulanceRoutes } from '@lcs/contracts/api/ambulance';
+import { approvalRoutes } from '@lcs/contracts/api/approvals';
+import { cashOutRoutes } from '@lcs/contracts/api/cashouts';
+import { giftRoutes } from '@lcs/contracts/api/gifts';
+import { lineRoutes } from '@lcs/contracts/api/lines';
+import { mistakeRoutes } from '@lcs/contracts/api/mistakes';
+import { moderationRoutes } from '@lcs/contracts/api/moderation';
+import { oversightRoutes } from '@lcs/contracts/api/oversight';
+import { staffProjectRoutes } from '@lcs/contracts/api/projects';
+import { partnerRoutes, topUpRoutes } from '@lcs/contracts/api/topups';
+import { verificationRoutes } from '@lcs/contracts/api/verification';
+import type { Desks } from '@lcs/contracts/rules/desks';
 import type { ParseKeys } from 'i18next';
 import {
   Ambulance,
@@ -6,6 +18,7 @@ import {
   Banknote,
   Bus,
   ChartColumn,
+  CheckCheck,
   Gift,
   Landmark,
   ScrollText,
@@ -16,6 +29,7 @@ import {
   type LucideIcon,
 } from 'lucide-react';
 import { lazy, type ComponentType } from 'react';
+import { ApprovalsBadge, ApprovalsPage } from './approvals/ApprovalsPage';
 import { ProjectsBadge, ProjectsPage } from './commerce/ProjectsPage';
 import { CashOutsBadge, CashOutsPage } from './funding/CashOutsPage';
 import { GiftsPage } from './funding/GiftsPage';
@@ -34,6 +48,8 @@ export interface ConsolePage {
   /** The page also gets every path beneath this one. */
   path: string;
   title: ParseKeys;
+  /** Who sees it: the desks of the route that it lists. */
+  desks: Desks;
   icon: LucideIcon;
   Component: ComponentType;
   /** Beside the page's link: how many cases wait. */
@@ -45,13 +61,23 @@ export const QUEUES: ConsolePage[] = [
   {
     path: DISPATCH_PATH,
     title: 'mobility.dispatch',
+    desks: ambulanceRoutes.board.desks,
     icon: Ambulance,
     Component: DispatchPage,
     Badge: DispatchBadge,
   },
   {
+    path: '/approvals',
+    title: 'approvals.title',
+    desks: approvalRoutes.list.desks,
+    icon: CheckCheck,
+    Component: ApprovalsPage,
+    Badge: ApprovalsBadge,
+  },
+  {
     path: '/topups',
     title: 'funding.topUps.title',
+    desks: topUpRoutes.queue.desks,
     icon: ArrowDownToLine,
     Component: TopUpsPage,
     Badge: TopUpsBadge,
@@ -59,6 +85,7 @@ export const QUEUES: ConsolePage[] = [
   {
     path: '/cashouts',
     title: 'funding.cashOuts.title',
+    desks: cashOutRoutes.queue.desks,
     icon: Banknote,
     Component: CashOutsPage,
     Badge: CashOutsBadge,
@@ -66,6 +93,7 @@ export const QUEUES: ConsolePage[] = [
   {
     path: '/mistakes',
     title: 'wallet.title',
+    desks: mistakeRoutes.queue.desks,
     icon: Undo2,
     Component: MistakesPage,
     Badge: MistakesBadge,
@@ -73,6 +101,7 @@ export const QUEUES: ConsolePage[] = [
   {
     path: '/moderation',
     title: 'moderation.title',
+    desks: moderationRoutes.queue.desks,
     icon: ShieldAlert,
     Component: ModerationPage,
     Badge: ModerationBadge,
@@ -80,6 +109,7 @@ export const QUEUES: ConsolePage[] = [
   {
     path: '/projects',
     title: 'commerce.projects',
+    desks: staffProjectRoutes.list.desks,
     icon: Sprout,
     Component: ProjectsPage,
     Badge: ProjectsBadge,
@@ -87,6 +117,7 @@ export const QUEUES: ConsolePage[] = [
   {
     path: '/verification',
     title: 'oversight.verification.title',
+    desks: verificationRoutes.queue.desks,
     icon: BadgeCheck,
     Component: VerificationPage,
     Badge: VerificationBadge,
@@ -95,18 +126,49 @@ export const QUEUES: ConsolePage[] = [
 
 /** What staff look up, and the lists that they keep. */
 export const RECORDS: ConsolePage[] = [
-  { path: '/users', title: 'oversight.users.title', icon: Users, Component: UsersPage },
+  {
+    path: '/users',
+    title: 'oversight.users.title',
+    desks: oversightRoutes.users.desks,
+    icon: Users,
+    Component: UsersPage,
+  },
   {
     path: '/finance',
     title: 'oversight.finance.title',
+    desks: oversightRoutes.holdings.desks,
     icon: ChartColumn,
     // The chart library loads only for those who open this page.
     Component: lazy(async () => ({
       default: (await import('./oversight/FinancePage')).FinancePage,
     })),
   },
-  { path: '/audit', title: 'oversight.audit.title', icon: ScrollText, Component: AuditPage },
-  { path: '/gifts', title: 'funding.gifts.title', icon: Gift, Component: GiftsPage },
-  { path: '/partners', title: 'funding.partners.title', icon: Landmark, Component: PartnersPage },
-  { path: '/lines', title: 'mobility.lines', icon: Bus, Component: LinesPage },
+  {
+    path: '/audit',
+    title: 'oversight.audit.title',
+    desks: oversightRoutes.auditLog.desks,
+    icon: ScrollText,
+    Component: AuditPage,
+  },
+  {
+    path: '/gifts',
+    title: 'funding.gifts.title',
+    desks: giftRoutes.all.desks,
+    icon: Gift,
+    Component: GiftsPage,
+  },
+  {
+    path: '/partners',
+    title: 'funding.partners.title',
+    desks: partnerRoutes.add.desks,
+    icon: Landmark,
+    Component: PartnersPage,
+  },
+  {
+    path: '/lines',
+    title: 'mobility.lines',
+    desks: lineRoutes.add.desks,
+    icon: Bus,
+    Component: LinesPage,
+  },
 ];

@@ -3,11 +3,12 @@ import { keyOf, refresh } from '@lcs/client/queries';
 import { authenticatorRoutes } from '@lcs/contracts/api/authenticator';
 import { isRefusal } from '@lcs/contracts/refusal';
 import { MINUTE_MS } from '@lcs/contracts/rules/calendar';
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { Activity, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../components/Button';
 import { Banner, Loaded, type Read } from '../components/states';
+import { useDesks } from './desks';
 import { CodeForm, DeskClosed, Entrance } from './Entrance';
 import { signOut } from './session';
 
@@ -16,7 +17,7 @@ type Powers = 'granted' | 'needsCode' | 'withdrawn';
 /** A refusal is an answer, not a failure, so that losing the network cannot reopen the desk. */
 async function readPowers(): Promise<Powers> {
   try {
-    await call(authenticatorRoutes.powers);
+    useDesks.setState(await call(authenticatorRoutes.powers));
     return 'granted';
   } catch (error) {
     if (isRefusal(error, 'authenticator_required')) return 'needsCode';
@@ -59,14 +60,18 @@ function ShutGate({ powers, hasOpened }: { powers: Read<Powers>; hasOpened: bool
   );
 }
 
-/** Shows the console while the session has its powers. Production first asks for a TOTP code. */
-export function AuthenticatorGate({ children }: { children: ReactNode }): ReactNode {
-  const powers = useQuery({
+export function usePowers(): UseQueryResult<Powers> {
+  return useQuery({
     queryKey: keyOf(authenticatorRoutes.powers),
     queryFn: readPowers,
     refetchInterval: MINUTE_MS,
     refetchIntervalInBackground: true,
   });
+}
+
+/** Shows the console while the session has its powers. Production first asks for a TOTP code. */
+export function AuthenticatorGate({ children }: { children: ReactNode }): ReactNode {
+  const powers = usePowers();
   const isOpen = powers.data === 'granted';
   const [hasOpened, setOpened] = useState(false);
   if (isOpen && !hasOpened) setOpened(true);

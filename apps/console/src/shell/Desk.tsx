@@ -1,5 +1,6 @@
 import { refresh } from '@lcs/client/queries';
 import { keepSocketOpen, useServerEvent } from '@lcs/client/socket';
+import { ambulanceRoutes } from '@lcs/contracts/api/ambulance';
 import { staffQueueChanged } from '@lcs/contracts/api/staff';
 import { Suspense, useEffect, useRef, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
@@ -10,17 +11,23 @@ import { Button } from '../components/Button';
 import { Failed, Loading } from '../components/states';
 import { QUEUES, RECORDS, type ConsolePage } from '../pages/index';
 import { useUntaken } from '../pages/mobility/board';
-import { DISPATCH_PATH, DispatchAlarm } from '../pages/mobility/DispatchAlarm';
+import { DispatchAlarm } from '../pages/mobility/DispatchAlarm';
+import { PauseWarning } from '../pages/oversight/Pause';
+import { useCan, useMine } from './desks';
 import { LinkWarning } from './LinkWarning';
 import { Sidebar } from './Sidebar';
 
+function TitleWithAlarm({ text }: { text: string }): ReactNode {
+  const { length: untaken } = useUntaken();
+  return <title>{untaken > 0 ? `(${untaken}) ${text}` : text}</title>;
+}
+
 function OpenPage({ title, Component }: ConsolePage): ReactNode {
   const { t } = useTranslation();
-  const { length: untaken } = useUntaken();
-  const alarm = untaken > 0 ? `(${untaken}) ` : '';
+  const text = `${t(title)} · ${t('shell.title')}`;
   return (
     <>
-      <title>{`${alarm}${t(title)} · ${t('shell.title')}`}</title>
+      {useCan(ambulanceRoutes.board) ? <TitleWithAlarm text={text} /> : <title>{text}</title>}
       <h1>{t(title)}</h1>
       {/* A page that breaks, or whose code cannot be fetched, must not take the alarm with it. */}
       <ErrorBoundary
@@ -38,6 +45,8 @@ function OpenPage({ title, Component }: ConsolePage): ReactNode {
 export function Desk({ token }: { token: string }): ReactNode {
   const { t } = useTranslation();
   const [path] = useLocation();
+  const pages = useMine([...QUEUES, ...RECORDS]);
+  const isDispatcher = useCan(ambulanceRoutes.board);
   const main = useRef<HTMLElement>(null);
   const focusPage = (): void => main.current?.focus({ preventScroll: true });
   useEffect(() => keepSocketOpen(token), [token]);
@@ -53,16 +62,17 @@ export function Desk({ token }: { token: string }): ReactNode {
       <main ref={main} tabIndex={-1}>
         <div className="warnings" aria-live="assertive">
           <LinkWarning />
-          <DispatchAlarm />
+          {isDispatcher && <DispatchAlarm />}
+          <PauseWarning />
         </div>
         <div className="stack page">
           <Switch>
-            {[...QUEUES, ...RECORDS].map((page) => (
+            {pages.map((page) => (
               <Route key={page.path} path={page.path} nest>
                 <OpenPage key={page.path} {...page} />
               </Route>
             ))}
-            <Redirect to={DISPATCH_PATH} replace />
+            {pages[0] && <Redirect to={pages[0].path} replace />}
           </Switch>
         </div>
       </main>

@@ -1,4 +1,5 @@
 import { useSchemaForm } from '@lcs/client/form';
+import { ambulanceRoutes } from '@lcs/contracts/api/ambulance';
 import { code } from '@lcs/contracts/fields';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +7,7 @@ import { z } from 'zod';
 import { FormBody, TextField } from '../components/fields';
 import { Banner } from '../components/states';
 import { AppearanceButtons } from './AppearanceButtons';
+import { useCan } from './desks';
 import { playSound } from './sounds';
 
 /** The frame of every step before the desk. */
@@ -23,10 +25,18 @@ export function Entrance({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-/** A desk that closed by itself no longer hears the ambulance, so it says so aloud. */
+/** A dispatcher's desk that closed by itself no longer hears the ambulance, so it says so aloud. */
 export function DeskClosed({ why }: { why: string }): ReactNode {
-  useEffect(() => playSound('cutOff'), []);
-  return <Banner tone="amber">{why}</Banner>;
+  const { t } = useTranslation();
+  const isDispatcher = useCan(ambulanceRoutes.board);
+  useEffect(() => {
+    if (isDispatcher) playSound('cutOff');
+  }, [isDispatcher]);
+  return (
+    <Banner tone="amber">
+      {why} {isDispatcher && t('shell.deaf')}
+    </Banner>
+  );
 }
 
 interface CodeFormProps {

@@ -1,5 +1,6 @@
 import { refresh, useIsOnline } from '@lcs/client/queries';
 import { useIsLive } from '@lcs/client/socket';
+import { ambulanceRoutes } from '@lcs/contracts/api/ambulance';
 import { SECOND_MS } from '@lcs/contracts/rules/calendar';
 import { WifiOff } from 'lucide-react';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -7,6 +8,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../components/Button';
 import { Banner } from '../components/states';
 import { BOARD_CHECK_SEC, useBoard } from '../pages/mobility/board';
+import { usePowers } from './AuthenticatorGate';
+import { useCan } from './desks';
 import { useLinkState, type LinkState } from './link';
 import { playSound } from './sounds';
 
@@ -30,17 +33,22 @@ function useIsSocketLost(): boolean {
   return isOverdue;
 }
 
-/** Says, on every page, when what the console shows may be out of date. */
-export function LinkWarning(): ReactNode {
+interface Props {
+  /** A read that repeats by itself, and so shows whether the server still answers. */
+  pulse: { errorUpdatedAt: number; dataUpdatedAt: number; isPaused: boolean };
+  isDispatcher?: boolean;
+}
+
+function Warning({ pulse, isDispatcher }: Props): ReactNode {
   const { t } = useTranslation();
-  const { errorUpdatedAt: failedAt, dataUpdatedAt: heardAt, isPaused } = useBoard();
+  const { errorUpdatedAt: failedAt, dataUpdatedAt: heardAt, isPaused } = pulse;
   const isCutOff = !useIsOnline() || failedAt > heardAt || isPaused;
   const whileAnswered = useIsSocketLost() ? 'polling' : 'live';
   const state: LinkState = isCutOff ? 'cutOff' : whileAnswered;
   useEffect(() => {
     useLinkState.setState(state, true);
-    if (state === 'cutOff') playSound('cutOff');
-  }, [state]);
+    if (state === 'cutOff' && isDispatcher) playSound('cutOff');
+  }, [state, isDispatcher]);
 
   if (state === 'live') return null;
   return (
@@ -54,8 +62,19 @@ export function LinkWarning(): ReactNode {
         </Button>
       }
     >
-      {t(`shell.link.${state}`, { seconds: BOARD_CHECK_SEC })}{' '}
+      {t(`shell.link.${state}`)}{' '}
+      {isDispatcher && t(`shell.link.ambulance.${state}`, { seconds: BOARD_CHECK_SEC })}{' '}
       {isCutOff && heardAt > 0 && t('shell.link.lastHeard', { heardAt })}
     </Banner>
   );
+}
+
+function DispatchersWarning(): ReactNode {
+  return <Warning pulse={useBoard()} isDispatcher />;
+}
+
+/** Says, on every page, when what the console shows may be out of date. */
+export function LinkWarning(): ReactNode {
+  const powers = usePowers();
+  return useCan(ambulanceRoutes.board) ? <DispatchersWarning /> : <Warning pulse={powers} />;
 }

@@ -7,6 +7,7 @@ import { Phone } from '../components/people';
 import { Note } from '../components/text';
 import { QUEUES, RECORDS, type ConsolePage } from '../pages/index';
 import { AppearanceButtons } from './AppearanceButtons';
+import { useMine } from './desks';
 import { signOut, useOperator } from './session';
 
 /** The list of pages. On a phone it folds into a bar with a menu button. */
@@ -14,6 +15,7 @@ export function Sidebar({ onChoose }: { onChoose: () => void }): ReactNode {
   const { t } = useTranslation();
   const [location] = useLocation();
   const operator = useOperator();
+  const [queues, records] = [useMine(QUEUES), useMine(RECORDS)];
   const [isUnfolded, setUnfolded] = useState(false);
 
   const link = ({ path, title, icon: Icon, Badge }: ConsolePage): ReactNode => (
@@ -47,9 +49,9 @@ export function Sidebar({ onChoose }: { onChoose: () => void }): ReactNode {
         />
       </div>
       <nav aria-label={t('shell.menu')}>
-        {QUEUES.map(link)}
-        <hr />
-        {RECORDS.map(link)}
+        {queues.map(link)}
+        {queues.length > 0 && records.length > 0 && <hr />}
+        {records.map(link)}
       </nav>
       <div className="stack">
         <AppearanceButtons />

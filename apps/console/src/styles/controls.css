@@ -113,3 +113,18 @@
   min-height: 44px;
   accent-color: var(--accentFill);
 }
+.tick {
+  justify-content: center;
+  width: 44px;
+}
+.tick > input {
+  width: 18px;
+  height: 18px;
+}
+.dates > .field {
+  flex: 0 1 170px;
+}
+.dates > [role='alert'] {
+  flex-basis: 100%;
+  color: var(--red);
+}

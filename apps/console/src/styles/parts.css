@@ -7,6 +7,9 @@
   font-size: 12px;
   font-weight: 600;
 }
+.flags {
+  gap: 4px;
+}
 .banner {
   display: flex;
   flex-wrap: wrap;
@@ -23,6 +26,9 @@
   gap: 10px;
   min-width: 0;
   overflow-wrap: anywhere;
+}
+.banner strong {
+  color: inherit;
 }
 .banner svg {
   flex: none;
@@ -79,6 +85,9 @@ dialog.card {
 /* Wide enough to read an identity document. */
 dialog.card:has(.photos) {
   width: min(1000px, 100vw - 16px);
+}
+dialog [aria-busy='true'] {
+  opacity: 0.6;
 }
 dialog header {
   display: grid;

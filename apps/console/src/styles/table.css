@@ -91,3 +91,22 @@ tbody tr:hover {
     font-size: 13px;
   }
 }
+
+td:has(> .tick) {
+  width: 0;
+  padding-block: 0;
+  padding-inline: 4px 0;
+}
+thead td {
+  border: 0;
+}
+/* With no headings on show, the tick for every row stays. */
+@media (width < 1220px) {
+  thead:has(.tick) {
+    display: block;
+    border-bottom: 1px solid var(--outline);
+  }
+  thead th {
+    display: none;
+  }
+}

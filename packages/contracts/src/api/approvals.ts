@@ -1,18 +1,9 @@
 import { z } from 'zod';
-import { empty, id, moment, money, pageOf, pageQuery, person } from '../fields';
+import { empty, id, moment, pageQuery, person } from '../fields';
 import { route } from '../route';
-import { staffReason } from './staff';
+import { countedPageOf, dayRange, fact, phrase, staffReason, type Fact } from './staff';
 
-const phrase = z.object({ ar: z.string(), en: z.string() });
-
-/** One line of what the second operator reads. It has one of the three values. */
-export const approvalFact = z.object({
-  label: phrase,
-  amount: money.optional(),
-  text: z.string().optional(),
-  person: person.optional(),
-});
-export type ApprovalFact = z.infer<typeof approvalFact>;
+export type ApprovalFact = Fact;
 
 export const APPROVAL_VIEWS = ['for_me', 'mine', 'decided'] as const;
 
@@ -21,7 +12,7 @@ export const approval = z.object({
   kind: z.string(),
   title: phrase,
   targetId: z.string(),
-  facts: z.array(approvalFact).describe('The exact figures. They never change once proposed.'),
+  facts: z.array(fact).describe('The exact figures. They never change once proposed.'),
   status: z.enum(['pending', 'approved', 'rejected', 'cancelled']),
   proposer: person,
   decider: person.nullable(),
@@ -39,8 +30,8 @@ export const approvalRoutes = {
     path: '/staff/approvals',
     desks,
     summary: 'What waits for my approval, what I proposed and still waits, or what was decided',
-    query: pageQuery.extend({ view: z.enum(APPROVAL_VIEWS).default('for_me') }),
-    reply: pageOf(approval).extend({ total: z.int() }),
+    query: pageQuery.extend({ ...dayRange.shape, view: z.enum(APPROVAL_VIEWS).default('for_me') }),
+    reply: countedPageOf(approval),
   }),
   approve: route({
     method: 'POST',

@@ -12,9 +12,10 @@ import {
   text,
 } from '../fields';
 import { route } from '../route';
+import { DESKS } from '../rules/desks';
 import { user } from './identity';
 import { nationalNumber, wallet } from './security';
-import { staffReason } from './staff';
+import { countedPageOf, dayRange, fact, phrase, staffReason } from './staff';
 import { transaction, TRANSACTION_TYPES } from './wallet';
 
 export const USUAL_VOLUME_DAYS = 30;
@@ -23,13 +24,18 @@ export const MAX_VOLUME_DAYS = 90;
 export const userFile = z.object({ user, wallet, staffFreezeReason: z.string().nullable() });
 export type UserFile = z.infer<typeof userFile>;
 
-export const auditEntry = z.object({
-  id,
-  operator: person,
+/** Who did what, and when. */
+const deed = z.object({ id, operator: person, title: phrase, createdAt: moment });
+export type Deed = z.infer<typeof deed>;
+
+export const auditEntry = deed.extend({
   action: z.string(),
+  isRead: z.boolean().describe('The operator only searched for or looked at something.'),
   targetId: z.string(),
+  ref: z.string().nullable().describe("The record's reference, where it has one."),
+  people: z.array(person).describe('Whose case it was.'),
+  facts: z.array(fact),
   details: z.record(z.string(), z.unknown()),
-  createdAt: moment,
 });
 export type AuditEntry = z.infer<typeof auditEntry>;
 
@@ -94,13 +100,32 @@ export const oversightRoutes = {
     method: 'GET',
     path: '/staff/audit',
     desks: ['audit'],
-    summary: 'What staff have done, newest first',
+    summary: 'What staff have done and read, newest first. With `from`, the entries are counted',
     query: pageQuery.extend({
+      ...dayRange.shape,
+      only: z.enum(['changes', 'reads']).optional(),
+      userId: id.optional(),
       action: text(80).optional(),
       operatorId: id.optional(),
       targetId: text(80).optional(),
     }),
-    reply: pageOf(auditEntry),
+    reply: countedPageOf(auditEntry),
+  }),
+  auditActions: route({
+    method: 'GET',
+    path: '/staff/audit/actions',
+    desks: ['audit'],
+    summary: 'Every action that the log can hold, with its name',
+    reply: z.object({ actions: z.array(z.object({ action: z.string(), title: phrase })) }),
+  }),
+  latestDeeds: route({
+    method: 'GET',
+    path: '/staff/latest',
+    desks: DESKS,
+    summary:
+      'The last change that I made, and the last that my desks made to a record. Read before a call and again after its reply is lost, they tell whether it went through',
+    query: z.object({ recordId: text(80).optional() }),
+    reply: z.object({ mine: deed.nullable(), onRecord: deed.nullable() }),
   }),
   holdings: route({
     method: 'GET',

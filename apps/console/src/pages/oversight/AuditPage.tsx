@@ -1,70 +1,58 @@
-import { cityName, formatMoney, formatWhen } from '@lcs/client/format';
+import { formatWhen, metaLine, personName } from '@lcs/client/format';
 import { inLanguage } from '@lcs/client/language';
-import { usePages } from '@lcs/client/queries';
+import { useRecord } from '@lcs/client/queries';
 import { oversightRoutes, type AuditEntry } from '@lcs/contracts/api/oversight';
-import { TARGET_NAMES } from '@lcs/contracts/messages/moderation';
-import type { Phrase } from '@lcs/contracts/messages/phrase';
-import type { CityId } from '@lcs/contracts/rules/cities';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link, useSearchParams } from 'wouter';
 import { Button } from '../../components/Button';
-import { SelectField } from '../../components/fields';
-import { operatorName, UserLink } from '../../components/people';
+import { DateFilter, daysAgo, useDays } from '../../components/DateFilter';
+import { FactLines, factsText } from '../../components/facts';
+import { FilterChips, SelectField } from '../../components/fields';
+import { operatorName } from '../../components/people';
 import { Table } from '../../components/Table';
-import { Code, Written } from '../../components/text';
-import { ACTION_NAMES, ANSWER_NAMES, DETAIL_NAMES, UNSHOWN_DETAILS } from './auditNames';
+import { Code, Note } from '../../components/text';
+import { useList } from '../../components/useList';
 
-/** The end of an id is its random part. */
-const SHOWN_ID_LENGTH = 8;
-const MONEY_DETAILS = ['amount', 'price'];
-/** Actions whose target is an account. */
-const ON_ACCOUNTS = /^(user|verification|wallet)\./;
+const USUAL_DAYS = 30;
+const KINDS = [undefined, 'changes', 'reads'] as const;
+/** A search by name shows a whole page of people. */
+const SHOWN_PEOPLE = 3;
 
-function nameIn(names: Record<string, Phrase>, code: string): string {
-  return names[code] ? inLanguage(names[code]) : code;
-}
-
-function shortId(id: string): string {
-  return id.slice(-SHOWN_ID_LENGTH);
-}
-
-function wordingOf(name: string, value: unknown): string {
-  if (typeof value === 'number' && MONEY_DETAILS.includes(name)) return formatMoney(value);
-  // A name or an address, in both languages.
-  if (typeof value === 'object') return Object.values(value ?? {}).join('\n');
-  const text = String(value);
-  if (typeof value === 'boolean') return nameIn(ANSWER_NAMES, text);
-  if (name === 'city') return cityName(text as CityId);
-  return name === 'targetType' ? nameIn(TARGET_NAMES, text) : text;
-}
-
-function Details({ action, targetId, details }: AuditEntry): ReactNode {
-  const all = ON_ACCOUNTS.test(action) ? { userId: targetId, ...details } : details;
-  return Object.entries(all)
-    .filter(([name, value]) => !UNSHOWN_DETAILS.includes(name) && value !== null && value !== '')
-    .map(([name, value]) => (
-      <div key={name} className="row detail">
-        <span className="muted">{nameIn(DETAIL_NAMES, name)}:</span>
-        {name === 'userId' ? (
-          <UserLink person={{ id: String(value), name: shortId(String(value)) }} />
-        ) : (
-          <Written>{wordingOf(name, value)}</Written>
-        )}
-      </div>
-    ));
+/** Each name and reference narrows the log to itself. */
+function Concerned({ entry: { people, ref, targetId, isRead } }: { entry: AuditEntry }): ReactNode {
+  const { t } = useTranslation();
+  const unshown = people.length - SHOWN_PEOPLE;
+  const byRecord = `/?targetId=${encodeURIComponent(targetId)}`;
+  return (
+    <>
+      {people.slice(0, SHOWN_PEOPLE).map((person) => (
+        <div key={person.id}>
+          <Link href={`/?userId=${person.id}`}>
+            <bdi className="written">{personName(person)}</bdi>
+          </Link>
+        </div>
+      ))}
+      <Note>{unshown > 0 && t('oversight.audit.others', { number: unshown })}</Note>
+      {(ref || (people.length === 0 && !isRead)) && (
+        <Link href={byRecord}>{ref ? <Code>{ref}</Code> : t('oversight.audit.sameRecord')}</Link>
+      )}
+    </>
+  );
 }
 
 export function AuditPage(): ReactNode {
   const { t } = useTranslation();
   // In the address, so that a filtered view can be linked to.
   const [search, setSearch] = useSearchParams();
-  const { action, operatorId, targetId } = Object.fromEntries(search);
-  const options = Object.entries(ACTION_NAMES).map(([value, name]) => ({
-    value,
-    label: inLanguage(name),
-  }));
-  const isFiltered = Boolean(action || operatorId || targetId);
+  const { action, operatorId, targetId, userId } = Object.fromEntries(search);
+  const isFiltered = Boolean(action || operatorId || targetId || userId);
+  const days = useDays(isFiltered ? {} : { from: daysAgo(USUAL_DAYS) });
+  const [only, setOnly] = useState<(typeof KINDS)[number]>();
+  const options = (useRecord(oversightRoutes.auditActions).data?.actions ?? [])
+    .map(({ action: value, title }) => ({ value, label: inLanguage(title) }))
+    .sort((one, other) => one.label.localeCompare(other.label));
+  const query = { action: action || undefined, operatorId, targetId, userId, only, ...days.value };
   return (
     <>
       <p className="muted">{t('oversight.audit.help')}</p>
@@ -75,6 +63,17 @@ export function AuditPage(): ReactNode {
           value={action ?? ''}
           onChange={(chosen) => setSearch({ ...Object.fromEntries(search), action: chosen })}
         />
+        <DateFilter {...days} />
+      </div>
+      <div className="row spread">
+        <FilterChips
+          value={only}
+          onChange={setOnly}
+          options={KINDS.map((value) => ({
+            value,
+            label: value ? t(`oversight.audit.${value}`) : t('common.all'),
+          }))}
+        />
         {isFiltered && (
           <Button kind="secondary" onClick={() => setSearch({})}>
             {t('oversight.audit.clear')}
@@ -82,10 +81,8 @@ export function AuditPage(): ReactNode {
         )}
       </div>
       <Table
-        query={usePages(oversightRoutes.auditLog, {
-          query: { action: action || undefined, operatorId, targetId },
-        })}
-        empty={t(`oversight.audit.${isFiltered ? 'none' : 'noneYet'}`)}
+        query={useList(oversightRoutes.auditLog, { query })}
+        empty={t('oversight.audit.none')}
         columns={[
           [t('common.when'), ({ createdAt }) => formatWhen(createdAt)],
           [
@@ -96,20 +93,26 @@ export function AuditPage(): ReactNode {
               </Link>
             ),
           ],
-          [t('oversight.audit.action'), (entry) => nameIn(ACTION_NAMES, entry.action)],
           [
-            t('oversight.audit.target'),
-            (entry) => (
-              <Link
-                href={`/?targetId=${encodeURIComponent(entry.targetId)}`}
-                title={entry.targetId}
-              >
-                <Code>{shortId(entry.targetId)}</Code>
-              </Link>
+            t('oversight.audit.action'),
+            ({ title, isRead }) => (
+              <span className={isRead ? undefined : 'strong'}>{inLanguage(title)}</span>
             ),
           ],
-          [t('common.details'), (entry) => <Details {...entry} />],
+          [t('oversight.audit.target'), (entry) => <Concerned entry={entry} />],
+          [t('common.details'), ({ facts }) => <FactLines facts={facts} />],
         ]}
+        sheet={{
+          name: 'audit-log',
+          columns: [
+            [t('common.when'), ({ createdAt }) => ({ at: createdAt })],
+            [t('oversight.audit.operator'), ({ operator }) => operatorName(operator)],
+            [t('oversight.audit.action'), ({ title }) => inLanguage(title)],
+            [t('common.user'), ({ people }) => metaLine(...people.map(personName))],
+            [t('oversight.users.reference'), ({ ref }) => ref],
+            [t('common.details'), ({ facts }) => factsText(facts)],
+          ],
+        }}
       />
     </>
   );

@@ -8,7 +8,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { FilterChips } from '../../components/fields';
 import { Banner, Empty, Loaded } from '../../components/states';
+import { REREAD_MS } from '../../components/Table';
 import { Figures } from '../../components/text';
+import { PauseControl } from './Pause';
 import { VolumeChart } from './VolumeChart';
 
 const HOLDINGS = ['deposits', 'wallets', 'heldCashOuts', 'escrow', 'revenue'] as const;
@@ -46,7 +48,7 @@ export function FinancePage(): ReactNode {
   const [days, setDays] = useState(USUAL_VOLUME_DAYS);
   return (
     <>
-      <Loaded query={useRecord(oversightRoutes.holdings)}>
+      <Loaded query={useRecord(oversightRoutes.holdings, {}, { refetchInterval: REREAD_MS })}>
         {(holdings) => (
           <Figures
             figures={HOLDINGS.map((name) => [
@@ -57,6 +59,7 @@ export function FinancePage(): ReactNode {
         )}
       </Loaded>
       <LedgerCheck />
+      <PauseControl />
       <FilterChips
         value={days}
         onChange={setDays}

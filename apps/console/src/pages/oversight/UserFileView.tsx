@@ -90,7 +90,7 @@ export function UserFileView({ id }: { id: string }): ReactNode {
         <Link href="/" className="button secondary">
           {t('oversight.users.backToSearch')}
         </Link>
-        <Link href={`~/console/audit?targetId=${id}`}>{t('oversight.users.staffActions')}</Link>
+        <Link href={`~/console/audit?userId=${id}`}>{t('oversight.users.staffActions')}</Link>
       </div>
       <Loaded query={useRecord(oversightRoutes.user, { params: { id } })}>
         {(file) => (

@@ -10,7 +10,7 @@ export {
 } from './pin/freezes';
 export { checkPin, checkPinIfSet, readWallet } from './pin/pin';
 export { Sessions } from './signIn/sessions';
-export { audit } from './staff/audit';
+export { audit, auditRead } from './staff/audit';
 export { dismissOperator, makeOperator } from './staff/operators';
 export { enrol } from './staff/totp';
 export {

@@ -1,13 +1,8 @@
-import { TIME_ZONE } from '@lcs/contracts/rules/calendar';
-import { sql, type RawBuilder } from 'kysely';
+import { midnightOf } from '../../platform/database/staffLists';
 import type { Db } from '../../platform/database/tables';
 import type { IdRange } from './receipts';
 
 const AFTER_EVERY_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
-
-export function midnightOf(day: string, daysLater = 0): RawBuilder<Date> {
-  return sql`(${day}::date + ${daysLater}::int)::timestamp at time zone ${TIME_ZONE}`;
-}
 
 /** The id at which a Libyan day begins, or the day `daysLater` after it. Ids rise with time. */
 export async function firstIdOf(db: Db, day: string, daysLater = 0): Promise<string> {

@@ -3,7 +3,7 @@ import type { Person } from '@lcs/contracts/fields';
 import { notFound } from '@lcs/contracts/refusal';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Context } from '../../../context';
-import { mapPage, paginate } from '../../../platform/database/queries';
+import { paginateCounted, withinDays } from '../../../platform/database/staffLists';
 import type { WithDates } from '../../../platform/http/handler';
 import { personIn } from '../users';
 import { approve, reject, type ApprovalRow } from './approvals';
@@ -41,13 +41,11 @@ export function addApprovalQueue(context: Context): void {
     const shown = approvals
       .where(sql<SqlBool>`kind = any(${kinds.map(({ name }) => name)}::text[])`)
       .where(sql<SqlBool>`${viewer.id} <> all(subject_ids)`)
-      .where(inView(viewer.id, query.view));
-    const { total } = await shown
-      .clearSelect()
-      .select((eb) => eb.fn.countAll<number>().as('total'))
-      .executeTakeFirstOrThrow();
-    const page = await paginate(shown, query, 'id', query.view === 'decided' ? 'desc' : 'asc');
-    return { ...mapPage(page, titled), total };
+      .where(inView(viewer.id, query.view))
+      .where(withinDays('createdAt', query));
+    const direction = query.view === 'decided' ? 'desc' : 'asc';
+    const page = await paginateCounted(shown, query, { direction });
+    return { ...page, items: page.items.map(titled) };
   });
 
   http.handle(approvalRoutes.approve, async ({ viewer, params }) => {

@@ -131,7 +131,7 @@ async function recordDecision(
   context: Context,
   trx: Db,
   kind: NamedKind,
-  { id, targetId }: ApprovalRow,
+  { id, targetId, subjectIds }: ApprovalRow,
   decision: { status: 'approved' | 'rejected'; deciderId: string; reason?: string },
 ): Promise<void> {
   await trx
@@ -144,6 +144,7 @@ async function recordDecision(
     operatorId: decision.deciderId,
     action: `${kind.name}.${decision.status === 'approved' ? 'approve' : 'reject'}`,
     targetId,
+    subjectIds,
     details: { approvalId: id, reason: decision.reason },
   });
   await announceChange(context, trx, kind);

@@ -28,7 +28,10 @@ declare module '../../../platform/database/tables' {
       action: string;
       targetId: string;
       details: Generated<Record<string, unknown>>;
+      isRead: Generated<boolean>;
       createdAt: Date;
     };
+    /** Whose case each entry of the log was. */
+    auditSubjects: { userId: string; entryId: string };
   }
 }

@@ -1,0 +1,14 @@
+import type { AuditNames } from './names';
+
+export const mobilityAudit: AuditNames = {
+  desks: ['dispatch'],
+  actions: {
+    'ambulance.dispatched': { en: 'Dispatched an ambulance', ar: 'إرسال إسعاف' },
+    'ambulance.arrived': { en: "Recorded an ambulance's arrival", ar: 'تسجيل وصول إسعاف' },
+    'ambulance.closed': { en: 'Closed an ambulance request', ar: 'إغلاق طلب إسعاف' },
+    'line.add': { en: 'Added a public line', ar: 'إضافة خط نقل' },
+    'line.change': { en: 'Changed a public line', ar: 'تعديل خط نقل' },
+    'line.remove': { en: 'Removed a public line', ar: 'حذف خط نقل' },
+  },
+  details: {},
+};
