@@ -1,15 +1,9 @@
-<<<<<<< Updated upstream
 export type { GiftContext, GiftSubject } from './giftContexts';
 export { maskName } from './maskName';
 export { ofKind, paidTo, returnsOf } from './narrowings';
 export { pay, type PaymentCall } from './pay';
-export { firstIdOf, idRangeOf, midnightOf } from './periods';
-=======
-export type { GiftContext } from './giftContexts';
-export { pay } from './pay';
 export { midnightOf } from '../../platform/database/staffLists';
-export { firstIdOf } from './periods';
->>>>>>> Stashed changes
+export { firstIdOf, idRangeOf } from './periods';
 export {
   findReceipt,
   walkReceipts,
