@@ -9,6 +9,7 @@ import { chatRoutes } from '@lcs/contracts/api/chats';
 import { jobRoutes } from '@lcs/contracts/api/jobs';
 import { mistakeRoutes } from '@lcs/contracts/api/mistakes';
 import { oversightRoutes } from '@lcs/contracts/api/oversight';
+import { pollRoutes } from '@lcs/contracts/api/polls';
 import { verificationRoutes } from '@lcs/contracts/api/verification';
 import { videoRoutes } from '@lcs/contracts/api/videos';
 import { walletRoutes } from '@lcs/contracts/api/wallet';
@@ -113,4 +114,14 @@ it('finishes a PIN reset that was waiting', async () => {
   await world.advance(DAY_MS);
   const body = { to: stored.people.omar.phone, amount: 1000, pin: RESET_PIN };
   expect(await tarek.call(walletRoutes.transfer, { body })).toMatchObject({ change: -1000 });
+});
+
+it('searches stored posts by the new rules, and lists the public rooms that people wrote in', async () => {
+  const found = async (route, q) => (await person('salma').call(route, { query: { q } })).items;
+  expect(await found(jobRoutes.list, 'الشبكة، صيانة')).toMatchObject([
+    { title: 'صيانة حواسيب وشبكات' },
+  ]);
+  expect(await found(pollRoutes.list, 'الطرق')).toMatchObject([{ hasVotes: true }]);
+  const { items: rooms } = await person('omar').call(chatRoutes.mine);
+  expect(rooms.map(({ type }) => type)).toContain('public');
 });

@@ -1,5 +1,6 @@
 import { json } from 'node:stream/consumers';
 import type { TargetType, Visibility } from '@lcs/contracts/api/content';
+import { noticeRoutes } from '@lcs/contracts/api/notices';
 import type { PersonalData } from '../core/identity/personalDataRegistry';
 import type { Actor } from '../demo/cast';
 import { sectionJson } from '../features/privacy/sectionJson';
@@ -36,4 +37,12 @@ export function exported(world: World, section: string, userId: string): Promise
     .execute(async (trx) =>
       json(sectionJson(trx, await personalData(world, section).export(trx, userId))),
     );
+}
+
+/** What a person has been told of these kinds, newest first. */
+export async function toldTo(actor: Actor, kinds: RegExp): Promise<object[]> {
+  const { items } = await actor.call(noticeRoutes.list);
+  return items
+    .filter(({ kind }) => kinds.test(kind))
+    .map(({ kind, params }) => ({ kind, post: params.post }));
 }

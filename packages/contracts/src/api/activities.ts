@@ -3,7 +3,7 @@ import { cityId, empty, id, moment, pageOf, pageQuery, person, text, typedMoment
 import { route } from '../route';
 import { interest } from './identity';
 import { visibility } from './content';
-import { clientId } from './posts';
+import { draftFields, rankedCursor } from './posts';
 
 export const group = z.object({
   id: id.describe("Also the id of the group's room."),
@@ -26,17 +26,22 @@ export const groupEvent = z.object({
   title: z.string(),
   startsAt: moment,
   place: z.string(),
+  goingCount: z.int(),
+  isGoing: z.boolean(),
   visibility,
 });
 export type GroupEvent = z.infer<typeof groupEvent>;
 
-/** The cursor is `RANK_ID`, so it keeps its place when its row is deleted or changes rank. */
-const rankedPageQuery = pageQuery.extend({
-  cursor: z
-    .string()
-    .regex(/^\d{1,14}_[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/)
-    .optional(),
+const rankedPageQuery = pageQuery.extend({ cursor: rankedCursor.optional() });
+
+export const groupFields = z.object({
+  name: text(60),
+  interest,
+  city: cityId,
+  description: text(500, 0),
 });
+
+export const eventFields = z.object({ title: text(100), startsAt: typedMoment, place: text(120) });
 
 export const activityRoutes = {
   groups: route({
@@ -50,28 +55,51 @@ export const activityRoutes = {
     method: 'POST',
     path: '/groups',
     summary: 'Start a group, as its first member',
-    body: z.object({
-      name: text(60),
-      interest,
-      city: cityId,
-      description: text(500, 0).default(''),
-      clientId,
+    body: groupFields.extend({
+      description: groupFields.shape.description.default(''),
+      ...draftFields,
     }),
+    reply: group,
+  }),
+  editGroup: route({
+    method: 'PATCH',
+    path: '/groups/:id',
+    summary: 'Edit a group that I founded',
+    body: groupFields.partial(),
     reply: group,
   }),
   group: route({ method: 'GET', path: '/groups/:id', summary: 'One group', reply: group }),
   removeGroup: route({
     method: 'DELETE',
     path: '/groups/:id',
-    summary: 'Delete a group that I founded, with its events, and close its room',
+    summary: 'Delete a group that I founded, with its events, close its room and tell its members',
     reply: empty,
   }),
   join: route({ method: 'POST', path: '/groups/:id/join', summary: 'Join a group', reply: group }),
   leave: route({
     method: 'POST',
     path: '/groups/:id/leave',
-    summary: 'Leave a group and its room',
+    summary: 'Leave a group, its room and its events. Its founder cannot',
     reply: group,
+  }),
+  members: route({
+    method: 'GET',
+    path: '/groups/:id/members',
+    summary: 'The other members of a group that I founded or, with `removed`, those whom I removed',
+    query: pageQuery.extend({ removed: z.stringbool().default(false) }),
+    reply: pageOf(person),
+  }),
+  removeMember: route({
+    method: 'DELETE',
+    path: '/groups/:id/members/:userId',
+    summary: 'Remove a member from a group that I founded. They cannot join again by themselves',
+    reply: empty,
+  }),
+  readmit: route({
+    method: 'POST',
+    path: '/groups/:id/members/:userId/readmit',
+    summary: 'Let someone whom I removed join again',
+    reply: empty,
   }),
   events: route({
     method: 'GET',
@@ -83,14 +111,39 @@ export const activityRoutes = {
   createEvent: route({
     method: 'POST',
     path: '/groups/:id/events',
-    summary: 'Add an event to a group that I joined',
-    body: z.object({ title: text(100), startsAt: typedMoment, place: text(120), clientId }),
+    summary: 'Add an event to a group that I joined, and tell its members',
+    body: eventFields.extend(draftFields),
+    reply: groupEvent,
+  }),
+  event: route({
+    method: 'GET',
+    path: '/groups/events/:id',
+    summary: 'One event',
+    reply: groupEvent,
+  }),
+  editEvent: route({
+    method: 'PATCH',
+    path: '/groups/events/:id',
+    summary: 'Edit my event. Those who are going hear of a new time or place',
+    body: eventFields.partial(),
+    reply: groupEvent,
+  }),
+  joinEvent: route({
+    method: 'POST',
+    path: '/groups/events/:id/join',
+    summary: 'Say that I am going to an event of a group that I joined',
+    reply: groupEvent,
+  }),
+  leaveEvent: route({
+    method: 'POST',
+    path: '/groups/events/:id/leave',
+    summary: 'Say that I am no longer going',
     reply: groupEvent,
   }),
   removeEvent: route({
     method: 'DELETE',
     path: '/groups/events/:id',
-    summary: 'Delete my event',
+    summary: 'Delete my event, or any event of a group that I founded',
     reply: empty,
   }),
 };

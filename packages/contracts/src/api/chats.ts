@@ -44,7 +44,8 @@ export const chatRoutes = {
   mine: route({
     method: 'GET',
     path: '/rooms',
-    summary: 'My private chats and group rooms, the most recently active first',
+    summary:
+      'My private chats, group rooms and the public rooms I wrote in, the most recently active first',
     query: pageQuery,
     reply: pageOf(room),
   }),
@@ -89,6 +90,12 @@ export const chatRoutes = {
       .refine((body) => body.text || body.mediaId, { path: ['text'], message: 'required' }),
     reply: message,
   }),
+  takeBack: route({
+    method: 'DELETE',
+    path: '/rooms/messages/:id',
+    summary: 'Take back a message of mine, for everyone. A gift stays',
+    reply: empty,
+  }),
   markRead: route({
     method: 'POST',
     path: '/rooms/:id/read',
@@ -106,6 +113,7 @@ export const messageArrived = serverEvent({
 
 export const roomChanged = serverEvent({
   name: 'room.update',
-  summary: "A room's messages changed in a way that needs them fetched again",
+  summary:
+    "A room's messages changed in a way that needs them fetched again, or a group of mine has new ones",
   data: z.object({ roomId: id }),
 });

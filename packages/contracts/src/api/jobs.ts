@@ -2,6 +2,7 @@ import { z } from 'zod';
 import {
   amount,
   cityId,
+  empty,
   id,
   moment,
   money,
@@ -14,7 +15,7 @@ import {
   typedAmount,
 } from '../fields';
 import { route } from '../route';
-import { clientId, post, postText } from './posts';
+import { draftFields, post, postText } from './posts';
 
 export const jobKind = z.enum(['need', 'offer']);
 export type JobKind = z.infer<typeof jobKind>;
@@ -49,15 +50,26 @@ export const application = z.object({
 });
 export type Application = z.infer<typeof application>;
 
-const salaryInOrder = z.refine<{ salaryMin?: number | null; salaryMax?: number | null }>(
-  ({ salaryMin, salaryMax }) => !salaryMin || !salaryMax || salaryMin <= salaryMax,
-  { path: ['salaryMax'], message: 'salary_order' },
-);
+interface Pay {
+  salaryMin?: number | null;
+  salaryMax?: number | null;
+}
+
+export function isSalaryInOrder({ salaryMin, salaryMax }: Pay): boolean {
+  return !salaryMin || !salaryMax || salaryMin <= salaryMax;
+}
+
+const salaryInOrder = z.refine<Pay>(isSalaryInOrder, {
+  path: ['salaryMax'],
+  message: 'salary_order',
+});
+const salary = amount.nullable();
+const typedSalary = optionalTyped(typedAmount).transform((typed) => typed ?? null);
 
 const jobFields = postText.extend({ kind: jobKind, sector: jobSector, city: cityId });
 
 export const jobForm = jobFields
-  .extend({ salaryMin: optionalTyped(typedAmount), salaryMax: optionalTyped(typedAmount) })
+  .extend({ salaryMin: typedSalary, salaryMax: typedSalary })
   .check(salaryInOrder);
 
 export const jobRoutes = {
@@ -85,14 +97,33 @@ export const jobRoutes = {
     path: '/jobs',
     summary: 'Post a staffing need or offer a service',
     body: jobFields
-      .extend({ salaryMin: amount.nullish(), salaryMax: amount.nullish(), clientId })
+      .extend({ salaryMin: salary.default(null), salaryMax: salary.default(null), ...draftFields })
       .check(salaryInOrder),
+    reply: jobPost,
+  }),
+  edit: route({
+    method: 'PATCH',
+    path: '/jobs/:id',
+    summary: 'Edit my job post',
+    body: jobFields.extend({ salaryMin: salary, salaryMax: salary }).partial(),
+    reply: jobPost,
+  }),
+  remove: route({
+    method: 'DELETE',
+    path: '/jobs/:id',
+    summary: 'Delete my job post with its applications, and tell those who wait',
+    reply: empty,
+  }),
+  reopen: route({
+    method: 'POST',
+    path: '/jobs/:id/reopen',
+    summary: 'Open my closed job post again',
     reply: jobPost,
   }),
   close: route({
     method: 'POST',
     path: '/jobs/:id/close',
-    summary: 'Close my job post',
+    summary: 'Close my job post, and tell the applicants who wait',
     reply: jobPost,
   }),
   apply: route({

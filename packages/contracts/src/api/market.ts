@@ -15,7 +15,7 @@ import {
 } from '../fields';
 import { route } from '../route';
 import { discountPercent } from '../rules/discount';
-import { clientId, MAX_DESCRIPTION_LENGTH, post, postText } from './posts';
+import { draftFields, MAX_DESCRIPTION_LENGTH, post, postText, rankedCursor } from './posts';
 
 export const MAX_LISTING_PHOTOS = 6;
 
@@ -35,6 +35,9 @@ export type ListingCondition = z.infer<typeof listingCondition>;
 export const listingFilter = z.enum([...listingCondition.options, 'discounts']);
 export type ListingFilter = z.infer<typeof listingFilter>;
 
+export const listingSort = z.enum(['newest', 'cheapest', 'dearest']);
+export type ListingSort = z.infer<typeof listingSort>;
+
 export const listing = post.extend({
   sellerId: id,
   seller: person,
@@ -45,6 +48,7 @@ export const listing = post.extend({
   originalPrice: money.nullable(),
   discountPercent: z.int().nullable(),
   photos: z.array(z.string()).describe('URLs, in the order that the seller gave.'),
+  photoIds: z.array(id).describe('The same photos, as an edit names the ones to keep.'),
   thumbnails: z.array(z.string()).describe('The same photos, small.'),
   status: z.enum(['active', 'sold', 'removed']),
 });
@@ -56,17 +60,29 @@ const discountIsReal = z.refine<{ price: number; originalPrice?: number | null }
 );
 
 const listingFields = postText.extend({
-  description: text(MAX_DESCRIPTION_LENGTH, 0).default(''),
+  description: text(MAX_DESCRIPTION_LENGTH, 0),
   city: cityId,
   category: listingCategory,
   condition: listingCondition,
+  price: amount,
+  originalPrice: amount.nullable(),
+  photos: z.array(id).max(MAX_LISTING_PHOTOS),
 });
 
-/** Its photos are still files on the phone. */
+const priceBound = z.coerce.number().pipe(money.min(0)).optional();
+
+export const priceRangeForm = z
+  .object({ minPrice: optionalTyped(typedAmount), maxPrice: optionalTyped(typedAmount) })
+  .refine(({ minPrice, maxPrice }) => !minPrice || !maxPrice || minPrice <= maxPrice, {
+    path: ['maxPrice'],
+    message: 'price_order',
+  });
+
+/** Its new photos are still files on the phone. */
 export const listingForm = listingFields
   .extend({
     price: typedAmount,
-    originalPrice: optionalTyped(typedAmount),
+    originalPrice: optionalTyped(typedAmount).transform((typed) => typed ?? null),
     photos: z.array(z.string()).max(MAX_LISTING_PHOTOS),
   })
   .check(discountIsReal);
@@ -76,8 +92,23 @@ export const marketRoutes = {
   list: route({
     method: 'GET',
     path: '/listings',
-    summary: "One city's active listings, newest first. Without `city`, the caller's own",
-    query: searchQuery.extend({ city: cityId.optional(), filter: listingFilter.optional() }),
+    summary: "One city's active listings. Without `city`, the caller's own",
+    query: searchQuery
+      .extend({
+        city: cityId.optional(),
+        filter: listingFilter.optional(),
+        category: listingCategory.optional(),
+        minPrice: priceBound,
+        maxPrice: priceBound,
+        sort: listingSort.default('newest'),
+        cursor: z.union([id, rankedCursor]).optional(),
+      })
+      .refine(
+        ({ sort, cursor }) => !cursor || id.safeParse(cursor).success === (sort === 'newest'),
+        {
+          path: ['cursor'],
+        },
+      ),
     reply: pageOf(listing),
   }),
   mine: route({
@@ -94,18 +125,31 @@ export const marketRoutes = {
     summary: 'List something for sale',
     body: listingFields
       .extend({
-        price: amount,
-        originalPrice: amount.nullish(),
-        photos: z.array(id).max(MAX_LISTING_PHOTOS).default([]),
-        clientId,
+        description: listingFields.shape.description.default(''),
+        originalPrice: listingFields.shape.originalPrice.default(null),
+        photos: listingFields.shape.photos.default([]),
+        ...draftFields,
       })
       .check(discountIsReal),
+    reply: listing,
+  }),
+  edit: route({
+    method: 'PATCH',
+    path: '/listings/:id',
+    summary: 'Edit my listing. `photos` holds the ids of those that stay, and of new uploads',
+    body: listingFields.partial(),
     reply: listing,
   }),
   markSold: route({
     method: 'POST',
     path: '/listings/:id/sold',
     summary: 'Mark my listing as sold',
+    reply: listing,
+  }),
+  relist: route({
+    method: 'POST',
+    path: '/listings/:id/relist',
+    summary: 'Put my sold listing back on sale',
     reply: listing,
   }),
   remove: route({

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import {
   amount,
+  empty,
   id,
   moment,
   money,
@@ -15,9 +16,9 @@ import {
   typedMoment,
 } from '../fields';
 import { route } from '../route';
-import { MAX_AMOUNT } from '../rules/money';
+import { DAILY_LIMIT, MAX_AMOUNT } from '../rules/money';
 import { fundingGoal } from '../rules/shares';
-import { clientId, post, postText } from './posts';
+import { draftFields, post, postText, revision, SEEN_REVISION } from './posts';
 
 const MAX_SHARES = 10_000_000;
 export const shareCount = z.int().min(1).max(MAX_SHARES);
@@ -39,6 +40,7 @@ export const project = post.extend({
   status: projectStatus,
   outcome: projectOutcome.nullable(),
   reason: z.string().nullable().describe('Why staff rejected or cancelled it.'),
+  revision,
   myShares: z.int().describe('How many the caller has bought.'),
 });
 export type Project = z.infer<typeof project>;
@@ -64,10 +66,17 @@ const goalFits = z.refine<{ sharePrice: number; totalShares: number }>(
   { path: ['totalShares'], message: 'goal_too_big' },
 );
 
-const projectFields = postText.extend({ closesAt: typedMoment });
+/** One share is one payment, so a dearer one could never be bought. */
+const sharePrice = amount.max(DAILY_LIMIT.verified, 'share_over_limit');
+
+const projectFields = postText.extend({
+  closesAt: typedMoment,
+  sharePrice,
+  totalShares: shareCount,
+});
 
 export const projectForm = projectFields
-  .extend({ sharePrice: typedAmount, totalShares: typedCount.pipe(shareCount) })
+  .extend({ sharePrice: typedAmount.pipe(sharePrice), totalShares: typedCount.pipe(shareCount) })
   .check(goalFits);
 
 export const projectRoutes = {
@@ -98,10 +107,21 @@ export const projectRoutes = {
     method: 'POST',
     path: '/projects',
     summary: 'Propose a project for staff to review',
-    body: projectFields
-      .extend({ sharePrice: amount, totalShares: shareCount, clientId })
-      .check(goalFits),
+    body: projectFields.extend(draftFields).check(goalFits),
     reply: project,
+  }),
+  edit: route({
+    method: 'PATCH',
+    path: '/projects/:id',
+    summary: 'Edit my proposal, which then waits for staff, also after a refusal',
+    body: projectFields.partial(),
+    reply: project,
+  }),
+  remove: route({
+    method: 'DELETE',
+    path: '/projects/:id',
+    summary: 'Withdraw my proposal',
+    reply: empty,
   }),
   subscribe: route({
     method: 'POST',
@@ -133,6 +153,7 @@ export const staffProjectRoutes = {
     path: '/staff/projects/:id/approve',
     desks: ['finance'],
     summary: 'Approve a proposal, which opens its funding',
+    query: z.object({ revision: z.coerce.number().int().optional().describe(SEEN_REVISION) }),
     reply: project,
   }),
   reject: route({

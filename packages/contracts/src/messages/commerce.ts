@@ -7,6 +7,11 @@ export const commerceMessages = {
       en: 'Not that many shares are left. Available: {{sharesLeft}}.',
       ar: 'الأسهم المتبقية لا تكفي. المتاح: {{sharesLeft}}.',
     },
+    project_funding: {
+      status: 409,
+      en: 'A project cannot be changed or withdrawn once its funding has opened.',
+      ar: 'لا يمكن تعديل المشروع أو سحبه بعد فتح الاكتتاب.',
+    },
     owner_unverified: {
       status: 409,
       en: 'The owner must be verified before the money is released.',
@@ -23,6 +28,18 @@ export const commerceMessages = {
       en: 'This cannot be less than the lowest pay.',
       ar: 'لا يمكن أن يقلّ عن أدنى أجر.',
     },
+    price_order: {
+      en: 'This cannot be less than the lowest price.',
+      ar: 'لا يمكن أن يقلّ عن أدنى سعر.',
+    },
+    job_has_applicants: {
+      en: 'People have applied, so this stays a vacancy.',
+      ar: 'وصلت طلبات على هذا الإعلان، فلا يمكن تغيير نوعه.',
+    },
+    share_over_limit: {
+      en: 'Nobody may pay more than {{limit, money}} in a day. Lower the price and offer more shares.',
+      ar: 'لا يُسمح لأحد بدفع أكثر من {{limit, money}} في اليوم. خفّض السعر وزِد عدد الأسهم.',
+    },
     discount_not_lower: {
       en: 'The original price must be higher than the sale price.',
       ar: 'يجب أن يكون السعر الأصلي أعلى من سعر البيع.',
@@ -38,16 +55,20 @@ export const commerceMessages = {
       ar: 'وصلك طلب من {{name}} لوظيفة «{{title}}».',
     },
     application_shortlisted: {
-      en: '{{name}} shortlisted your application.',
-      ar: 'أصبح طلبك في القائمة القصيرة لدى {{name}}.',
+      en: '{{name}} shortlisted your application for “{{post}}”.',
+      ar: 'أصبح طلبك لوظيفة «{{post}}» في القائمة القصيرة لدى {{name}}.',
     },
     application_hired: {
-      en: 'Congratulations, {{name}} hired you.',
-      ar: 'مبارك! قُبل طلبك للعمل لدى {{name}}.',
+      en: 'Congratulations, {{name}} hired you for “{{post}}”.',
+      ar: 'مبارك! قُبل طلبك لوظيفة «{{post}}» لدى {{name}}.',
     },
     application_rejected: {
-      en: '{{name}} did not accept your application this time.',
-      ar: 'لم يُقبل طلبك لدى {{name}} هذه المرة.',
+      en: '{{name}} did not accept your application for “{{post}}”.',
+      ar: 'لم يُقبل طلبك لوظيفة «{{post}}» لدى {{name}}.',
+    },
+    job_closed: {
+      en: '“{{post}}”, which you applied for, is no longer open.',
+      ar: 'أُغلق إعلان «{{post}}» الذي تقدّمت إليه.',
     },
     project_approved: {
       en: '“{{title}}” was approved and is open for funding.',
@@ -77,6 +98,19 @@ export const commerceMessages = {
       en: '“{{title}}” was removed. Any shareholders are refunded.',
       ar: 'أُزيل مشروع «{{title}}»، وتُعاد أموال من ساهم فيه.',
     },
+    backed_project_funded: {
+      en: '“{{post}}”, which you backed, is fully funded.',
+      ar: 'اكتمل تمويل مشروع «{{post}}» الذي ساهمت فيه.',
+    },
+    backed_project_released: {
+      en: 'The money for “{{post}}”, which you backed, was released to its owner.',
+      ar: 'صُرف تمويل مشروع «{{post}}» الذي ساهمت فيه إلى صاحبه.',
+    },
+    backed_project_refunded: {
+      en: '“{{post}}” did not go ahead. {{amount, money}} is back in your wallet.',
+      ar: 'لم يكتمل مشروع «{{post}}»، وأُعيد إلى محفظتك {{amount, money}}.',
+    },
+    // For a project whose words were taken down.
     shares_refunded: {
       en: 'A project you backed did not go ahead. {{amount, money}} is back in your wallet.',
       ar: 'لم يكتمل مشروع ساهمت فيه، وأُعيد إلى محفظتك {{amount, money}}.',

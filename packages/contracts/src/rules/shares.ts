@@ -24,6 +24,14 @@ export function percentFunded({ soldShares, totalShares }: Offering): number {
   return Math.floor((soldShares * 100) / totalShares);
 }
 
+/** Its owner may change or withdraw it: it is not on sale, and nobody ever bought a share. */
+export function isProposal({
+  status,
+  soldShares,
+}: Pick<Offering, 'status' | 'soldShares'>): boolean {
+  return status !== 'funding' && soldShares === 0;
+}
+
 export function isOpenForSubscription(project: Offering, now: Date): boolean {
   return (
     project.status === 'funding' &&

@@ -27,7 +27,11 @@ export function ProjectActions({ project }: { project: StaffProject }): ReactNod
           key={yes}
           label={labels[yes]}
           summary={t(`commerce.summaries.${yes}`, values)}
-          onSubmit={() => call(routes[yes], { params })}
+          onSubmit={() =>
+            yes === 'approve'
+              ? call(routes.approve, { params, query: { revision: project.revision } })
+              : call(routes.release, { params })
+          }
         />
       )}
       <ReasonButton

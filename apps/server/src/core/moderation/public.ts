@@ -1,13 +1,15 @@
-export { findCase, showNewEvidence } from './cases';
+export { findCase, lockCase, showNewEvidence } from './cases';
 export { liveFor, registerContent, visibleTo } from './posts/content';
-export { delayDeletion, deleteOwnPost } from './posts/deletion';
 export {
-  publish,
+  assertAhead,
   PUBLISHING_LIMIT,
-  publishPost,
-  sentBefore,
+  withDate,
   wordsOf,
+  type DraftColumns,
   type PostColumns,
-} from './posts/posts';
+} from './posts/columns';
+export { isEvidence } from './posts/evidence';
+export { registerPosts, type Posts } from './posts/posts';
+export { notifyEach, tellOfPost } from './posts/telling';
 export type { Reportable } from './reportable';
 export { holdIfRemovedBefore, screenText } from './screening';

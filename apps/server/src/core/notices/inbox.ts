@@ -13,7 +13,10 @@ const EXPIRE_EVERY_SEC = 60;
 /** Small enough that a sweep holds its connection for a moment only. */
 const EXPIRED_PER_SWEEP = 20_000;
 
-export const NAMELESS = sql<NoticeRow['params']>`params || '{"name": ""}'`;
+/** `post` is the title of something that the same person wrote. */
+export const NAMELESS = sql<
+  NoticeRow['params']
+>`jsonb_set(params || '{"name": ""}', '{post}', '"…"', false)`;
 
 function readUpTo(userId: string): RawBuilder<string> {
   return sql`coalesce((select read_up_to from inboxes where user_id = ${userId}), ${sql.lit(NIL)})`;

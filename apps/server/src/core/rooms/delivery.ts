@@ -1,9 +1,11 @@
 import { messageArrived, roomChanged, roomTopic, type Message } from '@lcs/contracts/api/chats';
+import { sql } from 'kysely';
+import type { Context } from '../../context';
 import type { Db } from '../../platform/database/tables';
 import type { WithDates } from '../../platform/http/handler';
 import type { Signal } from '../../platform/realtime/bus';
-import { toChannel, userChannel } from '../../platform/realtime/frames';
-import { pairOf, type RoomRow } from './rooms';
+import { toChannel, toUser, userChannel } from '../../platform/realtime/frames';
+import { membersOf, pairOf, type RoomRow } from './rooms';
 
 const MAX_SIGNAL_BYTES = 7000;
 /** More ids than this cannot fit in a signal, so there is no need to read further. */
@@ -16,8 +18,32 @@ function channelsOf(room: Audience): string[] {
   return room.pair ? pairOf(room).map(userChannel) : [roomTopic(room.id)];
 }
 
-export function refetchSignals(room: Audience): Signal[] {
+function refetchSignals(room: Audience): Signal[] {
   return channelsOf(room).map((channel) => toChannel(channel, roomChanged, { roomId: room.id }));
+}
+
+/** Has open screens fetch a room's messages again. */
+export async function announceChange({ bus }: Context, trx: Db, roomId: string): Promise<void> {
+  const room = await trx
+    .selectFrom('rooms')
+    .select(['id', 'pair'])
+    .where('id', '=', roomId)
+    .executeTakeFirstOrThrow();
+  await bus.send(trx, refetchSignals(room));
+}
+
+/** For a group's members who had read it all. The others' badges already count this room. */
+export async function badgeSignals(db: Db, message: WithDates<Message>): Promise<Signal[]> {
+  const { id, roomId, sender } = message;
+  const caughtUp = await membersOf(db, roomId)
+    .where('userId', '!=', sender.id)
+    .where(
+      sql<boolean>`last_read_id >= all (select id from messages
+        where room_id = ${roomId} and id < ${id} and visibility = 'live' and not is_taken_back
+        order by id desc limit 1)`,
+    )
+    .execute();
+  return caughtUp.map(({ userId }) => toUser(userId, roomChanged, { roomId }));
 }
 
 async function blockedEitherWay(db: Db, userId: string): Promise<string[]> {

@@ -6,10 +6,10 @@ import type { Context } from '../../context';
 import type { Db, Tables } from '../../platform/database/tables';
 import type { WithDates } from '../../platform/http/handler';
 import { newId } from '../../platform/ids';
-import { assertMayPost, notBlocked, personIn } from '../identity/public';
+import { assertMayPost, holdAuthor, notBlocked, personIn } from '../identity/public';
 import { attachMedia, PHOTO_FILE, signedUrl, THUMBNAIL_FILE } from '../media/public';
 import { screenText } from '../moderation/public';
-import { arrivalSignals } from './delivery';
+import { arrivalSignals, badgeSignals } from './delivery';
 import { assertReachable, pairOf, requireRoom, type RoomRow } from './rooms';
 
 type MessageRow = Selectable<Tables['messages']> & { sender: Person };
@@ -32,6 +32,7 @@ export function messagesSeenBy(
 ): SelectQueryBuilder<Tables, 'messages', MessageRow> {
   return selectMessages(db)
     .where('messages.visibility', '=', 'live')
+    .where('messages.isTakenBack', '=', false)
     .where(
       // A private chat keeps its history after a block, so that it can still be reported.
       sql<boolean>`(${notBlocked(viewerId, 'messages.senderId')} or exists (
@@ -64,7 +65,8 @@ export async function announceMessage(
     .execute();
   const row = await selectMessages(db).where('id', '=', messageId).executeTakeFirstOrThrow();
   const message = toMessage(context, row);
-  await context.bus.send(db, await arrivalSignals(db, room, message));
+  const badges = room.type === 'group' ? await badgeSignals(db, message) : [];
+  await context.bus.send(db, [...(await arrivalSignals(db, room, message)), ...badges]);
   return message;
 }
 
@@ -87,8 +89,10 @@ export async function postMessage(
   if (first) return toMessage(context, first);
 
   const otherId = pairOf(room).find((userId) => userId !== senderId);
-  if (otherId) await assertReachable(trx, senderId, otherId);
-  else await assertMayPost(context.clock, trx, senderId);
+  if (otherId) {
+    await holdAuthor(trx, senderId);
+    await assertReachable(trx, senderId, otherId);
+  } else await assertMayPost(context.clock, trx, senderId);
 
   if (mediaId) {
     if (!otherId) throw invalid('mediaId', 'image_private_only');
@@ -105,6 +109,17 @@ export async function postMessage(
     .insertInto('messages')
     .values({ ...draft, id, createdAt: context.clock.now() })
     .execute();
+  if (room.type === 'public')
+    await trx
+      .insertInto('roomMembers')
+      .values({ roomId, userId: senderId, lastReadId: id, hasWritten: true })
+      .onConflict((conflict) =>
+        conflict
+          .columns(['roomId', 'userId'])
+          .doUpdateSet({ hasWritten: true })
+          .where('roomMembers.hasWritten', '=', false),
+      )
+      .execute();
   if (!otherId)
     await screenText(context, trx, {
       targetType: 'message',

@@ -5,7 +5,9 @@ export {
   joinRoom,
   leaveRoom,
   markRoomRead,
+  membersOf,
   openPrivateRoom,
   readableRoom,
   requireRoom,
 } from './rooms';
+export { takeBack } from './takeBack';

@@ -1,7 +1,7 @@
 import { links } from '@lcs/contracts/links';
 import type { Context } from '../../context';
 import { registerContent } from '../moderation/public';
-import { refetchSignals } from './delivery';
+import { announceChange } from './delivery';
 import { readableRoom } from './rooms';
 
 /** Hands messages to moderation, export and deletion. */
@@ -14,15 +14,11 @@ export function registerChatRecords(context: Context): void {
     link: (row) => links.chat(row.roomId),
     mediaIds: (row) => (row.mediaId ? [row.mediaId] : []),
     hasPrivateMedia: true,
-    mayRead: async (db, row, userId) => (await readableRoom(db, row.roomId, userId)) !== undefined,
-    async announce(trx, { roomId }) {
-      const room = await trx
-        .selectFrom('rooms')
-        .select(['id', 'pair'])
-        .where('id', '=', roomId)
-        .executeTakeFirstOrThrow();
-      await context.bus.send(trx, refetchSignals(room));
-    },
+    // A line that was taken back can be reported only while its words are kept.
+    mayRead: async (db, row, userId) =>
+      !(row.isTakenBack && !row.text && !row.mediaId) &&
+      (await readableRoom(db, row.roomId, userId)) !== undefined,
+    announce: (trx, { roomId }) => announceChange(context, trx, roomId),
   });
 
   context.personalData.push({

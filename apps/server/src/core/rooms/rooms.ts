@@ -1,8 +1,17 @@
+import { roomChanged, roomTopic } from '@lcs/contracts/api/chats';
 import { notFound, Refusal } from '@lcs/contracts/refusal';
 import { isBan } from '@lcs/contracts/rules/moderation';
-import { sql, type RawBuilder, type Selectable, type SqlBool } from 'kysely';
+import {
+  sql,
+  type RawBuilder,
+  type Selectable,
+  type SelectQueryBuilder,
+  type SqlBool,
+} from 'kysely';
+import type { Context } from '../../context';
 import type { Db, Tables } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
+import { toUser } from '../../platform/realtime/frames';
 import { assertNotBlocked, findUser } from '../identity/public';
 
 export type RoomRow = Selectable<Tables['rooms']>;
@@ -42,11 +51,27 @@ export async function joinRoom(trx: Db, roomId: string, userId: string): Promise
     .execute();
 }
 
-export async function leaveRoom(trx: Db, roomId: string, userId: string): Promise<void> {
+export function membersOf(
+  db: Db,
+  roomId: string,
+): SelectQueryBuilder<Tables, 'roomMembers', { userId: string }> {
+  return db.selectFrom('roomMembers').select('userId').where('roomId', '=', roomId);
+}
+
+export async function leaveRoom(
+  { bus }: Context,
+  trx: Db,
+  roomId: string,
+  userId: string,
+): Promise<void> {
   await trx
     .deleteFrom('roomMembers')
     .where((eb) => eb.and({ roomId, userId }))
     .execute();
+  await bus.send(trx, [
+    { kind: 'unsubscribe', userId, topic: roomTopic(roomId) },
+    toUser(userId, roomChanged, { roomId }),
+  ]);
 }
 
 export async function createGroupRoom(trx: Db, id: string, name: string): Promise<void> {

@@ -17,8 +17,13 @@ declare module '../../platform/database/tables' {
       /** Orders the inbox. Null keeps a private chat out of it until someone writes. */
       activityId: string | null;
     };
-    /** In a public room, a row only remembers how far its user has read. */
-    roomMembers: { roomId: string; userId: string; lastReadId: string };
+    /** In a public room, a row only remembers how far its user has read, and whether they wrote. */
+    roomMembers: {
+      roomId: string;
+      userId: string;
+      lastReadId: string;
+      hasWritten: Generated<boolean>;
+    };
     messages: {
       id: string;
       roomId: string;
@@ -27,6 +32,8 @@ declare module '../../platform/database/tables' {
       text: string;
       mediaId: string | null;
       giftId: string | null;
+      /** The row stays, so that a late resend does not bring the message back. */
+      isTakenBack: Generated<boolean>;
       visibility: Generated<Visibility>;
       createdAt: Date;
     };

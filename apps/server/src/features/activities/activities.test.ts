@@ -164,7 +164,7 @@ it('lets only its author delete an event, and only its founder a group', async (
   await member.call(activityRoutes.join, { params });
   const event = { params: { id: (await plan(founder, params.id, 'ملغاة', 1)).id } };
   await plan(member, params.id, 'باقية', 2);
-  expect((await outcome(member.call(activityRoutes.removeEvent, event))).code).toBe('not_found');
+  expect((await outcome(member.call(activityRoutes.removeEvent, event))).code).toBe('forbidden');
   await founder.call(activityRoutes.removeEvent, event);
   expect((await member.call(activityRoutes.events, { params })).items).toMatchObject([
     { title: 'باقية' },
@@ -172,6 +172,6 @@ it('lets only its author delete an event, and only its founder a group', async (
 
   const removeAs = async (actor: Actor) =>
     (await outcome(actor.call(activityRoutes.removeGroup, { params }))).code;
-  expect([await removeAs(member), await removeAs(founder)]).toEqual(['not_found', 'ok']);
+  expect([await removeAs(member), await removeAs(founder)]).toEqual(['forbidden', 'ok']);
   expect((await member.call(chatRoutes.mine)).items).toEqual([]);
 });

@@ -1,28 +1,29 @@
 import { INTERESTS, type Interest } from '@lcs/contracts/api/identity';
 import { activityRoutes, type Group } from '@lcs/contracts/api/activities';
 import type { Page } from '@lcs/contracts/fields';
+import { links } from '@lcs/contracts/links';
 import { notFound } from '@lcs/contracts/refusal';
 import type { QueryOf } from '@lcs/contracts/route';
 import { partition } from 'es-toolkit';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { Context } from '../../context';
 import { findUser, personIn } from '../../core/identity/public';
-import { deleteOwnPost, publish, sentBefore, visibleTo } from '../../core/moderation/public';
-import { createGroupRoom, isMember, joinRoom, leaveRoom } from '../../core/rooms/public';
+import {
+  PUBLISHING_LIMIT,
+  registerPosts,
+  tellOfPost,
+  visibleTo,
+  type Posts,
+} from '../../core/moderation/public';
+import { createGroupRoom, isMember, joinRoom, membersOf } from '../../core/rooms/public';
 import { paginate } from '../../platform/database/queries';
+import { fromCursor, toCursor, type Place } from '../../platform/database/ranked';
 import type { Db, Tables } from '../../platform/database/tables';
 import type { WithDates } from '../../platform/http/handler';
-import { fromCursor, toCursor, type Place } from './cursors';
-import { GROUPS } from './tables';
 
 const CREATE_LIMIT = { max: 10, perSec: 3600 };
-const JOIN_LIMIT = { max: 60, perSec: 3600 };
 
 type GroupRow = WithDates<Group>;
-
-export function groupText({ name, description }: Pick<Group, 'name' | 'description'>): string {
-  return `${name}\n${description}`.trim();
-}
 
 function groupsSeenBy(db: Db, viewerId: string): SelectQueryBuilder<Tables, 'groups', GroupRow> {
   const joined = isMember(viewerId, 'groups.id');
@@ -74,48 +75,60 @@ async function listGroups(
   return { items, nextCursor: last && found.length > limit ? toCursor(last) : null };
 }
 
-export function handleGroups(context: Context): void {
-  const { http, db } = context;
+export async function tellGroupIsGone(
+  context: Context,
+  trx: Db,
+  { id, name, ownerId, visibility }: Selectable<Tables['groups']>,
+): Promise<void> {
+  if (visibility === 'removed') return;
+  await tellOfPost(context, trx, membersOf(trx, id), {
+    kind: 'group_deleted',
+    title: name,
+    authorId: ownerId,
+    link: links.activities(),
+  });
+}
 
+export function registerGroups(context: Context): Posts<'groups'> {
+  return registerPosts(context, {
+    targetType: 'group',
+    table: 'groups',
+    author: 'ownerId',
+    text: ({ name, description }) => `${name}\n${description}`.trim(),
+    link: ({ id }) => links.activityGroup(id),
+    async prepare(trx, { id, name }, before) {
+      if (!before) await createGroupRoom(trx, id, name);
+    },
+    async onStored(trx, { id, ownerId }, before) {
+      if (!before) await joinRoom(trx, id, ownerId);
+    },
+    async onWithdrawal(trx, group) {
+      await tellGroupIsGone(context, trx, group);
+    },
+  });
+}
+
+export function handleGroups({ http, db }: Context, posts: Posts<'groups'>): void {
   http.handle(activityRoutes.groups, ({ viewer, query }) => listGroups(db, viewer.id, query));
   http.handle(activityRoutes.group, ({ viewer, params }) => findGroup(db, viewer.id, params.id));
 
   http.handle(
     activityRoutes.createGroup,
-    async ({ viewer: { id: authorId }, body }) => {
-      const findSent = sentBefore(GROUPS, authorId, body.clientId);
-      const draft = { targetType: 'group', authorId, text: groupText(body), findSent } as const;
-      const id = await publish(context, draft, async (trx, row) => {
-        await createGroupRoom(trx, row.id, body.name);
-        await trx
-          .insertInto('groups')
-          .values({ ...body, ...row, ownerId: authorId })
-          .execute();
-        await joinRoom(trx, row.id, authorId);
-      });
-      return findGroup(db, authorId, id);
-    },
+    async ({ viewer, body }) =>
+      findGroup(db, viewer.id, await posts.publish({ ...body, ownerId: viewer.id })),
     { limit: CREATE_LIMIT },
   );
 
-  http.handle(activityRoutes.removeGroup, ({ viewer, params }) =>
-    deleteOwnPost(db, GROUPS, params.id, viewer.id),
-  );
-
   http.handle(
-    activityRoutes.join,
-    async ({ viewer, params }) => {
-      await findGroup(db, viewer.id, params.id);
-      await joinRoom(db, params.id, viewer.id);
-      return findGroup(db, viewer.id, params.id);
+    activityRoutes.editGroup,
+    async ({ viewer, params: { id }, body }) => {
+      await posts.edit(viewer.id, id, body);
+      return findGroup(db, viewer.id, id);
     },
-    { limit: JOIN_LIMIT },
+    PUBLISHING_LIMIT,
   );
 
-  http.handle(activityRoutes.leave, async ({ viewer, params }) => {
-    const group = await findGroup(db, viewer.id, params.id);
-    await leaveRoom(db, params.id, viewer.id);
-    // Not read again: whoever has blocked its founder can no longer see it.
-    return { ...group, isMember: false, memberCount: group.memberCount - Number(group.isMember) };
-  });
+  http.handle(activityRoutes.removeGroup, ({ viewer, params }) =>
+    posts.withdraw(viewer.id, params.id),
+  );
 }

@@ -1,42 +1,53 @@
-import { links } from '@lcs/contracts/links';
 import type { Context } from '../../context';
-import { registerContent } from '../../core/moderation/public';
-import { eventText, handleEvents } from './events';
-import { groupText, handleGroups } from './groups';
-import { EVENTS, GROUPS } from './tables';
+import { handleEvents, registerEvents } from './events';
+import { handleGroups, registerGroups, tellGroupIsGone } from './groups';
+import { handleMembers } from './members';
 
 export function activities(context: Context): void {
-  handleGroups(context);
-  handleEvents(context);
-
-  const groups = registerContent(context, {
-    targetType: 'group',
-    ...GROUPS,
-    text: groupText,
-    link: (row) => links.activityGroup(row.id),
-  });
-  const events = registerContent(context, {
-    targetType: 'event',
-    ...EVENTS,
-    text: eventText,
-    link: (row) => links.activityGroup(row.groupId),
-  });
+  const groups = registerGroups(context);
+  const events = registerEvents(context, groups);
+  handleGroups(context, groups);
+  handleMembers(context, groups);
+  handleEvents(context, events);
 
   context.personalData.push(
     {
       section: 'groups',
-      tables: { groups: 'erased' },
-      ...groups,
+      tables: { groups: 'erased', removedMembers: 'erased' },
       export: async (db, userId) => ({
-        founded: await groups.export(db, userId),
+        founded: await groups.data.export(db, userId),
         joined: await db
           .selectFrom('roomMembers')
           .innerJoin('groups', 'groups.id', 'roomId')
           .select(['groups.id', 'name'])
           .where('userId', '=', userId)
           .execute(),
+        going: await db
+          .selectFrom('eventGuests')
+          .innerJoin('events', 'events.id', 'eventId')
+          .select(['events.id', 'title', 'startsAt'])
+          .where('userId', '=', userId)
+          .execute(),
       }),
+      async hide(trx, userId) {
+        const founded = trx.selectFrom('groups').selectAll().where('ownerId', '=', userId);
+        for (const group of await founded.execute()) await tellGroupIsGone(context, trx, group);
+        await groups.data.hide(trx, userId);
+      },
+      async erase(trx, userId) {
+        await trx.deleteFrom('removedMembers').where('userId', '=', userId).execute();
+        await groups.data.erase(trx, userId);
+      },
     },
-    { section: 'events', tables: { events: 'erased' }, ...events },
+    {
+      section: 'events',
+      tables: { events: 'erased', eventGuests: 'erased' },
+      export: events.data.export,
+      async hide(trx, userId) {
+        await trx.deleteFrom('eventGuests').where('userId', '=', userId).execute();
+        await events.data.hide(trx, userId);
+      },
+      erase: events.data.erase,
+    },
   );
 }

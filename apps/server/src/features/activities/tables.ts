@@ -1,36 +1,26 @@
 import type { Group } from '@lcs/contracts/api/activities';
-import type { Visibility } from '@lcs/contracts/api/content';
 import type { Generated } from 'kysely';
+import type { DraftColumns } from '../../core/moderation/public';
 
 declare module '../../platform/database/tables' {
   interface Tables {
     /** A group's members are its room's, in `roomMembers`. */
-    groups: {
-      id: string;
-      ownerId: string;
-      interest: Group['interest'];
-      city: Group['city'];
-      name: string;
-      description: string;
-      /** Kept by a trigger on `roomMembers`. */
-      memberCount: Generated<number>;
-      clientId: string | null;
-      visibility: Generated<Visibility>;
-      createdAt: Date;
-    };
-    events: {
-      id: string;
+    groups: DraftColumns &
+      Pick<Group, 'interest' | 'city' | 'name' | 'description'> & {
+        ownerId: string;
+        /** Kept by a trigger on `roomMembers`. */
+        memberCount: Generated<number>;
+      };
+    /** They cannot join again until the founder lets them. */
+    removedMembers: { groupId: string; userId: string };
+    events: DraftColumns & {
       groupId: string;
       authorId: string;
       title: string;
       startsAt: Date;
       place: string;
-      clientId: string | null;
-      visibility: Generated<Visibility>;
-      createdAt: Date;
     };
+    /** A row goes with its user's membership of the group. */
+    eventGuests: { eventId: string; groupId: string; userId: string };
   }
 }
-
-export const GROUPS = { table: 'groups', author: 'ownerId' } as const;
-export const EVENTS = { table: 'events', author: 'authorId' } as const;

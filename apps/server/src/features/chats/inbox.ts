@@ -28,8 +28,10 @@ function unreadCount(db: Db, viewerId: string): RawBuilder<number> {
 function myRooms(db: Db, viewerId: string): SelectQueryBuilder<Tables, 'rooms', object> {
   return db
     .selectFrom('rooms')
-    .where('id', 'in', db.selectFrom('roomMembers').select('roomId').where('userId', '=', viewerId))
-    .where('type', '!=', 'public')
+    .where(
+      sql<boolean>`exists (select from room_members where room_id = rooms.id
+        and user_id = ${viewerId} and (has_written or rooms.type != 'public'))`,
+    )
     .where('isOpen', '=', true)
     .where('activityId', 'is not', null);
 }
@@ -107,7 +109,11 @@ export async function listPublicRooms(
   return { items: await describeRooms(context, viewerId, ids), nextCursor };
 }
 
+/** A public room is rarely quiet, so it would keep the badge lit for good. */
 export function countUnreadRooms(db: Db, viewerId: string): Promise<{ count: number }> {
-  const withUnread = myRooms(db, viewerId).select('id').where(unreadCount(db, viewerId), '>', 0);
+  const withUnread = myRooms(db, viewerId)
+    .select('id')
+    .where('type', '!=', 'public')
+    .where(unreadCount(db, viewerId), '>', 0);
   return db.selectNoFrom(badgeCount(withUnread).as('count')).executeTakeFirstOrThrow();
 }

@@ -8,6 +8,7 @@ import {
   postMessage,
   readableRoom,
   requireRoom,
+  takeBack,
   toMessage,
 } from '../../core/rooms/public';
 import { mapPage, paginate } from '../../platform/database/queries';
@@ -62,6 +63,15 @@ export function chats(context: Context): void {
         .execute((trx) =>
           postMessage(context, trx, { ...body, roomId: params.id, senderId: viewer.id }),
         ),
+    { limit: SEND_LIMIT },
+  );
+
+  http.handle(
+    chatRoutes.takeBack,
+    async ({ viewer, params }) => {
+      await db.transaction().execute((trx) => takeBack(context, trx, viewer.id, params.id));
+      return {};
+    },
     { limit: SEND_LIMIT },
   );
 

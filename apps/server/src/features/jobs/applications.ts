@@ -4,14 +4,14 @@ import { notFound, Refusal } from '@lcs/contracts/refusal';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Context } from '../../context';
 import { assertMayPost, notBlocked, personIn } from '../../core/identity/public';
-import { liveFor, PUBLISHING_LIMIT } from '../../core/moderation/public';
+import { liveFor, PUBLISHING_LIMIT, type Posts } from '../../core/moderation/public';
 import { notify } from '../../core/notices/public';
 import { openPrivateRoom, postMessage } from '../../core/rooms/public';
 import { paginate } from '../../platform/database/queries';
 import type { Db, Tables } from '../../platform/database/tables';
 import type { WithDates } from '../../platform/http/handler';
 import { newId } from '../../platform/ids';
-import { findJob, findOwnJob } from './posts';
+import { findJob, findOwnJob } from './board';
 
 type Applications = SelectQueryBuilder<Tables, 'applications' | 'jobPosts', WithDates<Application>>;
 
@@ -31,13 +31,14 @@ function receivedBy(db: Db, ownerId: string): Applications {
     .where(sql`(select status from users where users.id = applicant_id)`, '=', 'active');
 }
 
-export function addApplications(context: Context): void {
+export function addApplications(context: Context, posts: Posts<'jobPosts'>): void {
   const { http, db, clock } = context;
 
   http.handle(
     jobRoutes.apply,
     ({ viewer, params, body: { message } }) =>
       db.transaction().execute(async (trx) => {
+        await posts.hold(trx, params.id);
         const job = await findJob(trx, viewer.id, params.id);
         if (job.kind !== 'need' || job.ownerId === viewer.id) throw new Refusal('forbidden');
         if (job.status === 'closed' && !job.applicationStatus) throw new Refusal('closed');
@@ -95,7 +96,7 @@ export function addApplications(context: Context): void {
         await notify(context, trx, {
           userId: received.applicantId,
           kind: `application_${status}`,
-          params: { name: received.owner.name, personId: viewer.id },
+          params: { name: received.owner.name, personId: viewer.id, post: received.jobTitle },
           link: links.job(received.jobId),
         });
         return { ...received, status };

@@ -1,36 +1,28 @@
-import { links } from '@lcs/contracts/links';
 import type { Context } from '../../context';
-import { registerContent, wordsOf } from '../../core/moderation/public';
 import { addApplications } from './applications';
-import { addJobPosts } from './posts';
-import { JOB_POSTS } from './tables';
+import { addJobBoard } from './board';
+import { registerJobPosts } from './posts';
 
 export function jobs(context: Context): void {
-  addJobPosts(context);
-  addApplications(context);
-
-  const posts = registerContent(context, {
-    targetType: 'job',
-    ...JOB_POSTS,
-    text: wordsOf,
-    link: ({ id }) => links.job(id),
-  });
+  const posts = registerJobPosts(context);
+  addJobBoard(context, posts);
+  addApplications(context, posts);
 
   context.personalData.push({
     section: 'jobs',
     tables: { jobPosts: 'erased', applications: 'erased' },
     export: async (db, userId) => ({
-      posts: await posts.export(db, userId),
+      posts: await posts.data.export(db, userId),
       applications: await db
         .selectFrom('applications')
         .selectAll()
         .where('applicantId', '=', userId)
         .execute(),
     }),
-    hide: posts.hide,
+    hide: posts.data.hide,
     async erase(trx, userId) {
       await trx.deleteFrom('applications').where('applicantId', '=', userId).execute();
-      await posts.erase(trx, userId);
+      await posts.data.erase(trx, userId);
     },
   });
 }

@@ -1,88 +1,51 @@
-import { jobRoutes, type JobPost } from '@lcs/contracts/api/jobs';
-import { notFound, Refusal } from '@lcs/contracts/refusal';
-import type { SelectQueryBuilder } from 'kysely';
+import { isSalaryInOrder } from '@lcs/contracts/api/jobs';
+import { links, type AppLink } from '@lcs/contracts/links';
+import { invalid } from '@lcs/contracts/refusal';
+import type { Selectable } from 'kysely';
 import type { Context } from '../../context';
-import { labelUser, personIn } from '../../core/identity/public';
-import {
-  liveFor,
-  PUBLISHING_LIMIT,
-  publishPost,
-  sentBefore,
-  visibleTo,
-} from '../../core/moderation/public';
-import { matchesSearch, paginate } from '../../platform/database/queries';
+import { labelUser } from '../../core/identity/public';
+import { registerPosts, tellOfPost, wordsOf, type Posts } from '../../core/moderation/public';
 import type { Db, Tables } from '../../platform/database/tables';
-import type { WithDates } from '../../platform/http/handler';
-import { JOB_POSTS } from './tables';
 
-type Job = WithDates<JobPost>;
+export function registerJobPosts(context: Context): Posts<'jobPosts'> {
+  async function tellWhoWaits(
+    trx: Db,
+    { id, title, ownerId, visibility }: Selectable<Tables['jobPosts']>,
+    link: AppLink,
+  ): Promise<void> {
+    if (visibility !== 'live') return;
+    const waiting = trx
+      .selectFrom('applications')
+      .select('applicantId')
+      .where('jobId', '=', id)
+      .where('status', 'in', ['sent', 'shortlisted']);
+    await tellOfPost(context, trx, waiting, { kind: 'job_closed', title, authorId: ownerId, link });
+  }
 
-function selectJobs(db: Db, viewerId: string): SelectQueryBuilder<Tables, 'jobPosts', Job> {
-  return db
-    .selectFrom('jobPosts')
-    .selectAll()
-    .select((eb) => [
-      personIn('jobPosts.ownerId').as('owner'),
-      eb
-        .selectFrom('applications')
-        .select('applications.status')
-        .whereRef('jobId', '=', 'jobPosts.id')
-        .where('applicantId', '=', viewerId)
-        .as('applicationStatus'),
-    ]);
-}
+  return registerPosts(context, {
+    targetType: 'job',
+    table: 'jobPosts',
+    author: 'ownerId',
+    text: wordsOf,
+    isSearched: true,
+    link: ({ id }) => links.job(id),
 
-export function findJob(db: Db, viewerId: string, id: string): Promise<Job> {
-  return selectJobs(db, viewerId)
-    .where('id', '=', id)
-    .where(visibleTo(viewerId, 'jobPosts', 'ownerId'))
-    .executeTakeFirstOrThrow(notFound);
-}
-
-export async function findOwnJob(db: Db, viewerId: string, id: string): Promise<Job> {
-  const job = await findJob(db, viewerId, id);
-  if (job.ownerId !== viewerId) throw new Refusal('forbidden');
-  return job;
-}
-
-export function addJobPosts(context: Context): void {
-  const { http, db } = context;
-
-  http.handle(jobRoutes.list, ({ viewer, query }) => {
-    const { city, sector, kind, q } = query;
-    const open = selectJobs(db, viewer.id)
-      .where((eb) => eb.and({ status: 'open', city, sector, kind }))
-      .where(liveFor(viewer.id, 'jobPosts', 'ownerId'))
-      .where(matchesSearch('jobPosts', 'search', q));
-    return paginate(open, query);
-  });
-
-  http.handle(jobRoutes.mine, ({ viewer, query }) =>
-    paginate(selectJobs(db, viewer.id).where('ownerId', '=', viewer.id), query),
-  );
-
-  http.handle(jobRoutes.one, ({ viewer, params }) => findJob(db, viewer.id, params.id));
-
-  http.handle(
-    jobRoutes.create,
-    async ({ viewer, body }) => {
-      const findSent = sentBefore(JOB_POSTS, viewer.id, body.clientId);
-      const draft = { targetType: 'job', authorId: viewer.id, text: body, findSent } as const;
-      const id = await publishPost(context, draft, async (trx, post) => {
-        await trx
-          .insertInto('jobPosts')
-          .values({ ...body, ...post, ownerId: viewer.id })
-          .execute();
-        if (body.kind === 'need') await labelUser(trx, viewer.id, 'business');
-      });
-      return findJob(db, viewer.id, id);
+    async prepare(trx, job, before) {
+      if (!isSalaryInOrder(job)) throw invalid('salaryMax', 'salary_order');
+      if (job.kind === before?.kind) return;
+      if (job.kind === 'need') await labelUser(trx, job.ownerId, 'business');
+      const applications = trx.selectFrom('applications').select('id').where('jobId', '=', job.id);
+      if (before && (await applications.limit(1).executeTakeFirst()))
+        throw invalid('kind', 'job_has_applicants');
     },
-    PUBLISHING_LIMIT,
-  );
 
-  http.handle(jobRoutes.close, async ({ viewer, params }) => {
-    const job = await findOwnJob(db, viewer.id, params.id);
-    await db.updateTable('jobPosts').set({ status: 'closed' }).where('id', '=', job.id).execute();
-    return { ...job, status: 'closed' as const };
+    async onStored(trx, job, before) {
+      if (before?.status === 'open' && job.status === 'closed')
+        await tellWhoWaits(trx, job, links.job(job.id));
+    },
+
+    async onWithdrawal(trx, job) {
+      if (job.status === 'open') await tellWhoWaits(trx, job, links.jobs());
+    },
   });
 }

@@ -6,7 +6,6 @@ declare module '../../platform/database/tables' {
   interface Tables {
     jobPosts: PostColumns &
       Pick<JobPost, 'ownerId' | 'kind' | 'sector' | 'city' | 'salaryMin' | 'salaryMax'> & {
-        clientId: string | null;
         status: Generated<JobPost['status']>;
       };
     applications: Pick<Application, 'id' | 'jobId' | 'applicantId' | 'message'> & {
@@ -15,5 +14,3 @@ declare module '../../platform/database/tables' {
     };
   }
 }
-
-export const JOB_POSTS = { table: 'jobPosts', author: 'ownerId' } as const;

@@ -129,3 +129,41 @@ test("a deleted seller's listing is hidden at once, cannot be restored, and is t
   await listings.erase(db, seller.user.id);
   expect(await listings.export(db, seller.user.id)).toEqual([]);
 });
+
+test('filters by category and price, and pages through equal prices in either order', async () => {
+  const seller = await world.citizen({ city: 'derna' });
+  const ids = [];
+  for (const price of [3000, 1000, 2000, 2000])
+    ids.push(
+      (await sell(seller, { city: 'derna', price, category: price > 2000 ? 'books' : 'food' })).id,
+    );
+  expect(await browse(seller, { category: 'books' })).toEqual([ids[0]]);
+  expect(await browse(seller, { minPrice: 2000, maxPrice: 2000 })).toEqual([ids[3], ids[2]]);
+
+  const cheapestFirst = [ids[1], ids[2], ids[3], ids[0]];
+  for (const sort of ['cheapest', 'dearest']) {
+    const first = await seller.call(marketRoutes.list, { query: { sort, limit: 2 } });
+    const cursor = first.nextCursor;
+    expect([...idsOf(first), ...(await browse(seller, { sort, cursor }))]).toEqual(
+      sort === 'cheapest' ? cheapestFirst : cheapestFirst.toReversed(),
+    );
+    expect(await outcome(browse(seller, { cursor }))).toMatchObject({ field: 'cursor' });
+  }
+});
+
+test('an edit is checked against what it leaves, is searched, and Sold can be undone', async () => {
+  const seller = await world.citizen({ city: 'sabha' });
+  const params = await sell(seller, { city: 'sabha', price: 1000, originalPrice: 300_000 });
+  expect(params.discountPercent).toBe(99);
+  const edit = (body) => seller.call(marketRoutes.edit, { params, body });
+  expect(await outcome(edit({ price: 300_000 }))).toMatchObject({ cause: 'discount_not_lower' });
+  expect(await edit({ title: 'طاولات', originalPrice: null })).toMatchObject({
+    price: 1000,
+    discountPercent: null,
+  });
+
+  await seller.call(marketRoutes.markSold, { params });
+  expect(await browse(seller)).toEqual([]);
+  await seller.call(marketRoutes.relist, { params });
+  expect(await browse(seller, { q: 'الطاولة' })).toEqual([params.id]);
+});

@@ -6,13 +6,12 @@ declare module '../../platform/database/tables' {
   interface Tables {
     listings: PostColumns &
       Pick<Listing, 'sellerId' | 'city' | 'category' | 'condition' | 'price' | 'originalPrice'> & {
-        clientId: string | null;
         /** Media ids. */
         photos: string[];
+        /** Those that an edit dropped while the listing was reported. */
+        droppedPhotos: Generated<string[]>;
         /** `removed` is the seller's own doing; an operator's is in `visibility`. */
         status: Generated<Listing['status']>;
       };
   }
 }
-
-export const LISTINGS = { table: 'listings', author: 'sellerId' } as const;

@@ -1,32 +1,17 @@
-import { links } from '@lcs/contracts/links';
 import type { Context } from '../../context';
-import { registerContent } from '../../core/moderation/public';
-import { handleAnswers } from './answers';
-import { handlePolls, pollText } from './polls';
-import { ANSWERS, POLLS } from './tables';
+import { addAnswers } from './answers';
+import { handlePolls, registerPolls } from './polls';
 
 export function polls(context: Context): void {
-  handlePolls(context);
-  handleAnswers(context);
-
-  const asked = registerContent(context, {
-    targetType: 'poll',
-    ...POLLS,
-    text: pollText,
-    link: (row) => links.poll(row.id),
-  });
-  const answered = registerContent(context, {
-    targetType: 'answer',
-    ...ANSWERS,
-    text: (row) => row.text,
-    link: (row) => links.poll(row.pollId),
-  });
+  const asked = registerPolls(context);
+  handlePolls(context, asked);
+  const answered = addAnswers(context, asked);
 
   context.personalData.push(
     {
       section: 'polls',
       tables: { polls: 'erased' },
-      ...asked,
+      ...asked.data,
       // Without the counts, which an export would otherwise show before one has voted.
       export: (db, userId) =>
         db
@@ -35,7 +20,7 @@ export function polls(context: Context): void {
           .where('authorId', '=', userId)
           .execute(),
     },
-    { section: 'answers', tables: { answers: 'erased' }, ...answered },
+    { section: 'answers', tables: { answers: 'erased' }, ...answered.data },
     {
       section: 'votes',
       tables: { pollVotes: 'erased' },

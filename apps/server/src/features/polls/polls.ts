@@ -1,29 +1,33 @@
 import { pollRoutes, type Poll } from '@lcs/contracts/api/polls';
+import { links } from '@lcs/contracts/links';
 import { invalid, notFound, Refusal } from '@lcs/contracts/refusal';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Context } from '../../context';
 import { personIn } from '../../core/identity/public';
 import {
-  delayDeletion,
-  deleteOwnPost,
-  publish,
-  sentBefore,
+  assertAhead,
+  registerPosts,
   visibleTo,
+  withDate,
+  type Posts,
 } from '../../core/moderation/public';
 import type { Clock } from '../../platform/clock';
 import { badgeCount } from '../../platform/database/counts';
-import { mapPage, paginate } from '../../platform/database/queries';
+import { mapPage, matchesSearch, paginate } from '../../platform/database/queries';
 import type { Db, Tables } from '../../platform/database/tables';
 import type { WithDates } from '../../platform/http/handler';
-import { POLLS } from './tables';
 
 const CREATE_LIMIT = { max: 20, perSec: 3600 };
+const EDIT_LIMIT = { max: 60, perSec: 3600 };
 const VOTE_LIMIT = { max: 120, perSec: 60 };
 
-type PollRow = Omit<WithDates<Poll>, 'isClosed' | 'closesAt'> & { closesAt: Date | null };
+type PollRow = Omit<WithDates<Poll>, 'isClosed' | 'hasVotes' | 'closesAt' | 'votes'> & {
+  closesAt: Date | null;
+  votes: number[];
+};
 
-export function pollText({ question, options }: Pick<Poll, 'question' | 'options'>): string {
-  return [question, ...options].join('\n');
+function hasVotes({ votes }: { votes: number[] }): boolean {
+  return votes.some((count) => count > 0);
 }
 
 function pollsSeenBy(db: Db, viewerId: string): SelectQueryBuilder<Tables, 'polls', PollRow> {
@@ -51,7 +55,8 @@ function pollsSeenBy(db: Db, viewerId: string): SelectQueryBuilder<Tables, 'poll
 
 function toPoll(clock: Clock, row: PollRow): WithDates<Poll> {
   const isClosed = row.closesAt !== null && row.closesAt <= clock.now();
-  return { ...row, isClosed, votes: isClosed || row.myVote !== null ? row.votes : null };
+  const votes = isClosed || row.myVote !== null ? row.votes : null;
+  return { ...row, isClosed, hasVotes: hasVotes(row), votes };
 }
 
 export async function findPoll(
@@ -68,13 +73,42 @@ export function assertOpen(poll: WithDates<Poll>): void {
   if (poll.isClosed || poll.visibility !== 'live') throw new Refusal('closed');
 }
 
-export function handlePolls(context: Context): void {
+export function registerPolls(context: Context): Posts<'polls'> {
+  return registerPosts(context, {
+    targetType: 'poll',
+    table: 'polls',
+    author: 'authorId',
+    text: ({ question, options }) => [question, ...options].join('\n'),
+    isSearched: true,
+    link: ({ id }) => links.poll(id),
+
+    async prepare(trx, { id, kind, options, closesAt }, before) {
+      if (before && hasVotes(before)) throw new Refusal('poll_has_votes');
+      if (before?.kind === 'question' && kind === 'poll') {
+        const answers = trx.selectFrom('answers').select('id').where('pollId', '=', id).limit(1);
+        if (await answers.executeTakeFirst()) throw new Refusal('conflict');
+      }
+      if (kind === 'question' && options.length > 0) throw invalid('options', 'bad_value');
+      if (kind === 'poll' && !closesAt) throw invalid('closesAt', 'required');
+      assertAhead(context.clock, 'closesAt', closesAt, before?.closesAt);
+      return { votes: options.map(() => 0) };
+    },
+
+    async onWithdrawal(_trx, poll) {
+      if (hasVotes(poll)) throw new Refusal('poll_has_votes');
+    },
+  });
+}
+
+export function handlePolls(context: Context, posts: Posts<'polls'>): void {
   const { http, db, clock } = context;
 
   http.handle(pollRoutes.list, async ({ viewer, query }) => {
-    const all = pollsSeenBy(db, viewer.id);
-    const page = await paginate(query.kind ? all.where('kind', '=', query.kind) : all, query);
-    return mapPage(page, (row) => toPoll(clock, row));
+    const { kind, mine, q } = query;
+    const wanted = pollsSeenBy(db, viewer.id)
+      .where((eb) => eb.and({ kind, authorId: mine ? viewer.id : undefined }))
+      .where(matchesSearch('polls', 'search', q));
+    return mapPage(await paginate(wanted, query), (row) => toPoll(clock, row));
   });
 
   http.handle(pollRoutes.poll, ({ viewer, params }) => findPoll(clock, db, viewer.id, params.id));
@@ -82,34 +116,31 @@ export function handlePolls(context: Context): void {
   http.handle(
     pollRoutes.create,
     async ({ viewer: { id: authorId }, body }) => {
-      const closesAt = body.closesAt ? new Date(body.closesAt) : null;
-      const options = body.kind === 'poll' ? body.options : [];
-      const poll = { ...body, authorId, options, closesAt, votes: options.map(() => 0) };
-      const findSent = sentBefore(POLLS, authorId, body.clientId);
-      const draft = { targetType: 'poll', authorId, text: pollText(poll), findSent } as const;
-      const id = await publish(context, draft, async (trx, row) => {
-        if (closesAt && closesAt <= clock.now()) throw invalid('closesAt', 'must_be_future');
-        await trx
-          .insertInto('polls')
-          .values({ ...poll, ...row })
-          .execute();
-      });
-      return findPoll(clock, db, authorId, id);
+      const poll = { options: [], ...body, closesAt: body.closesAt ?? null, authorId };
+      return findPoll(clock, db, authorId, await posts.publish(withDate(poll, 'closesAt')));
     },
     { limit: CREATE_LIMIT },
   );
 
-  http.handle(pollRoutes.remove, ({ viewer, params }) =>
-    deleteOwnPost(db, POLLS, params.id, viewer.id),
+  http.handle(
+    pollRoutes.edit,
+    async ({ viewer, params: { id }, body }) => {
+      await posts.edit(viewer.id, id, withDate(body, 'closesAt'));
+      return findPoll(clock, db, viewer.id, id);
+    },
+    { limit: EDIT_LIMIT },
   );
+
+  http.handle(pollRoutes.remove, ({ viewer, params }) => posts.withdraw(viewer.id, params.id));
 
   http.handle(
     pollRoutes.vote,
-    ({ viewer, params: { id }, body: { optionIndex } }) =>
+    ({ viewer, params: { id }, body: { optionIndex, revision } }) =>
       db.transaction().execute(async (trx) => {
-        await delayDeletion(trx, POLLS, id);
+        await posts.hold(trx, id);
         const poll = await findPoll(clock, trx, viewer.id, id);
         assertOpen(poll);
+        if ((revision ?? poll.revision) !== poll.revision) throw new Refusal('conflict');
         if (optionIndex >= poll.options.length) throw invalid('optionIndex', 'bad_value');
         await trx
           .insertInto('pollVotes')

@@ -8,7 +8,7 @@ import { noticeEffects } from '../../core/notices/public';
 import { account } from '../../ledger/accounts';
 import { move, type Posting } from '../../ledger/posting';
 import type { Db, Tables } from '../../platform/database/tables';
-import { announce, lockProject, type ProjectRow } from './records';
+import { announce, lockProject, refundNotice, type ProjectRow } from './records';
 
 const REFUND_BATCH = 200;
 
@@ -57,6 +57,7 @@ export async function payFromEscrow(
 
 async function refund(context: Context, holding: Selectable<Tables['holdings']>): Promise<boolean> {
   const { id, projectId, userId, paid: amount } = holding;
+  const notice = await refundNotice(context.db, projectId, amount);
   try {
     await payFromEscrow(context, projectId, {
       type: 'share_refund',
@@ -75,8 +76,7 @@ async function refund(context: Context, holding: Selectable<Tables['holdings']>)
         noticeEffects(
           {
             userId,
-            kind: 'shares_refunded',
-            params: { amount },
+            ...notice,
             link: links.receipt(transaction.id),
           },
           transaction.createdAt,

@@ -95,7 +95,11 @@ test('a past closing date and an impossible goal are refused', async () => {
   expect(await outcome(propose(owner, { closesAt: world.now.toISOString() }))).toMatchObject({
     cause: 'must_be_future',
   });
-  expect(await outcome(propose(owner, { sharePrice: MAX_AMOUNT }))).toMatchObject({
+  expect(
+    await outcome(
+      propose(owner, { sharePrice: 1_000_000, totalShares: MAX_AMOUNT / 1_000_000 + 1 }),
+    ),
+  ).toMatchObject({
     cause: 'goal_too_big',
   });
 });

@@ -1,15 +1,13 @@
 import { projectRoutes } from '@lcs/contracts/api/projects';
-import { invalid, notFound } from '@lcs/contracts/refusal';
+import { notFound } from '@lcs/contracts/refusal';
 import type { Context } from '../../context';
 import { areBlocked } from '../../core/identity/public';
-import { liveFor, PUBLISHING_LIMIT, publishPost, sentBefore } from '../../core/moderation/public';
-import { account, openAccounts } from '../../ledger/accounts';
+import { liveFor, PUBLISHING_LIMIT, withDate, type Posts } from '../../core/moderation/public';
 import { matchesSearch, paginate } from '../../platform/database/queries';
-import { findProject, QUEUE_CHANGED, selectProjects, wasApproved } from './records';
-import { PROJECTS } from './tables';
+import { findProject, selectProjects, wasApproved } from './records';
 
-export function addProposals(context: Context): void {
-  const { http, db, clock, bus } = context;
+export function addProposals(context: Context, posts: Posts<'projects'>): void {
+  const { http, db } = context;
 
   http.handle(projectRoutes.list, ({ viewer, query }) => {
     const listed = selectProjects(db, viewer.id)
@@ -38,20 +36,20 @@ export function addProposals(context: Context): void {
   http.handle(
     projectRoutes.create,
     async ({ viewer, body }) => {
-      const closesAt = new Date(body.closesAt);
-      if (closesAt <= clock.now()) throw invalid('closesAt', 'must_be_future');
-      const findSent = sentBefore(PROJECTS, viewer.id, body.clientId);
-      const draft = { targetType: 'project', authorId: viewer.id, text: body, findSent } as const;
-      const id = await publishPost(context, draft, async (trx, post) => {
-        await trx
-          .insertInto('projects')
-          .values({ ...body, ...post, closesAt, ownerId: viewer.id })
-          .execute();
-        await openAccounts(trx, [account.escrow(post.id)]);
-        await bus.send(trx, [QUEUE_CHANGED]);
-      });
+      const id = await posts.publish({ ...withDate(body, 'closesAt'), ownerId: viewer.id });
       return findProject(db, viewer.id, id);
     },
     PUBLISHING_LIMIT,
   );
+
+  http.handle(
+    projectRoutes.edit,
+    async ({ viewer, params: { id }, body }) => {
+      await posts.edit(viewer.id, id, withDate(body, 'closesAt'));
+      return findProject(db, viewer.id, id);
+    },
+    PUBLISHING_LIMIT,
+  );
+
+  http.handle(projectRoutes.remove, ({ viewer, params }) => posts.withdraw(viewer.id, params.id));
 }

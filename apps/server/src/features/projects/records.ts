@@ -4,6 +4,7 @@ import { notFound } from '@lcs/contracts/refusal';
 import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { Context } from '../../context';
 import { personIn } from '../../core/identity/public';
+import { notifyEach } from '../../core/moderation/public';
 import { notify, type NoticeDraft } from '../../core/notices/public';
 import type { Db, Tables } from '../../platform/database/tables';
 import type { WithDates } from '../../platform/http/handler';
@@ -53,7 +54,7 @@ export function lockProject(trx: Db, id: string): Promise<ProjectRow> {
     .executeTakeFirstOrThrow(notFound);
 }
 
-/** Tells the owner and the console that a project has moved on. */
+/** Tells the owner, the console and, of good news, the shareholders that a project has moved on. */
 export async function announce(
   context: Context,
   trx: Db,
@@ -67,4 +68,35 @@ export async function announce(
     link: links.project(id),
   });
   await context.bus.send(trx, [QUEUE_CHANGED]);
+  if (kind !== 'project_funded' && kind !== 'project_released') return;
+
+  // Not `tellOfPost`: a block does not keep people from news of their own money.
+  const holders = await trx
+    .selectFrom('holdings')
+    .select('userId')
+    .distinct()
+    .where('projectId', '=', id)
+    .execute();
+  await notifyEach(
+    context,
+    trx,
+    holders.map(({ userId }) => userId),
+    { kind: `backed_${kind}`, title, authorId: ownerId, link: links.project(id) },
+  );
+}
+
+/** What a refund's notice says. It does not repeat words that were taken down. */
+export async function refundNotice(
+  db: Db,
+  projectId: string,
+  amount: number,
+): Promise<Pick<NoticeDraft, 'kind' | 'params'>> {
+  const { title, ownerId, visibility } = await db
+    .selectFrom('projects')
+    .select(['title', 'ownerId', 'visibility'])
+    .where('id', '=', projectId)
+    .executeTakeFirstOrThrow();
+  return visibility === 'live'
+    ? { kind: 'backed_project_refunded', params: { amount, post: title, personId: ownerId } }
+    : { kind: 'shares_refunded', params: { amount } };
 }

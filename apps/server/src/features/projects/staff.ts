@@ -58,13 +58,14 @@ export function addStaffProjects(context: Context): void {
     return paginate(waiting, query, 'id', 'asc');
   });
 
-  http.handle(staffProjectRoutes.approve, ({ viewer, params: { id } }) =>
+  http.handle(staffProjectRoutes.approve, ({ viewer, params: { id }, query }) =>
     db.transaction().execute(async (trx) => {
       const project = await takeCase(context, trx, {
         action: 'approve',
         operatorId: viewer.id,
         id,
       });
+      if ((query.revision ?? project.revision) !== project.revision) throw new Refusal('conflict');
       await trx.updateTable('projects').set({ status: 'funding' }).where('id', '=', id).execute();
       await announce(context, trx, project, { kind: 'project_approved' });
       return findProject(trx, viewer.id, id);

@@ -9,7 +9,6 @@ declare module '../../platform/database/tables' {
         soldShares: Generated<number>;
         status: Generated<Project['status']>;
         closesAt: Date;
-        clientId: string | null;
       };
     holdings: Pick<Holding, 'id' | 'projectId' | 'userId' | 'shares' | 'paid'> & {
       status: Generated<Holding['status']>;
@@ -17,5 +16,3 @@ declare module '../../platform/database/tables' {
     };
   }
 }
-
-export const PROJECTS = { table: 'projects', author: 'ownerId' } as const;

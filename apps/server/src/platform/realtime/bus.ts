@@ -13,6 +13,7 @@ export type Signal =
   | { kind: 'task'; queue: string }
   | { kind: 'upload'; id: string; says: string }
   | { kind: 'setting'; name: string }
+  | { kind: 'unsubscribe'; userId: string; topic: string }
   | { kind: 'user'; userId: string };
 
 type Handler<Kind> = (signal: Extract<Signal, { kind: Kind }>) => void;

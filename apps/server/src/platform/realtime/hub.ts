@@ -51,6 +51,9 @@ export class Hub {
   ) {
     bus.on('frame', (signal) => this.channels.deliver(signal));
     bus.on('user', ({ userId }) => this.recheck(userId));
+    bus.on('unsubscribe', ({ userId, topic }) =>
+      this.channels.clientsOf(userChannel(userId)).forEach((client) => this.leave(client, topic)),
+    );
     // Clients refetch on reconnect, which covers whatever this process did not hear.
     bus.afterGap(() => this.clients.forEach(({ socket }) => socket.close(SERVICE_RESTART)));
   }

@@ -29,6 +29,7 @@ import type { Actor } from '../../demo/cast';
 import { fromNow } from '../../platform/clock';
 import { ModerationDesk } from '../moderation';
 import { IBAN, send } from '../payments';
+import { joinHisGroups } from './groups';
 import { samplePhoto } from '../photo';
 import { askToVerify, CODE } from '../security';
 import { watchAndIntroduce } from './feed';
@@ -197,6 +198,7 @@ export class FullLife {
       params,
       body: { title, place, startsAt: this.inAWeek() },
     });
+    await joinHisGroups(her, friend, this.inAWeek());
     sightings.groups = () => friend.call(activityRoutes.groups);
     sightings.group = () => friend.call(activityRoutes.group, { params });
     sightings.groupRoom = () => friend.call(chatRoutes.room, { params });

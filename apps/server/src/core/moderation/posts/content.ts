@@ -6,7 +6,7 @@ import type { Db, Tables } from '../../../platform/database/tables';
 import { findUser, notBlocked, type PersonalData } from '../../identity/public';
 import { deleteMedia, setMediaPublic } from '../../media/public';
 
-type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;
+export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;
 
 export type ContentTable = {
   [Table in keyof Tables]: Row<Table> extends { id: string; visibility: Visibility }
@@ -25,6 +25,8 @@ export interface ContentKind<Table extends ContentTable> {
   /** Public while the item is live, unless `hasPrivateMedia`, and erased with it. */
   mediaIds?: (row: Row<Table>) => string[];
   hasPrivateMedia?: true;
+  /** Files that an edit dropped while they were evidence. Only staff see them. */
+  droppedMediaIds?: (row: Row<Table>) => string[];
   /** True once its author has taken it down: restoring it must not serve its media again. */
   isWithdrawn?: (row: Row<Table>) => boolean;
   /** For content that only some may see, and so only they may report. */
@@ -47,6 +49,10 @@ export function registerContent<Table extends ContentTable>(
   const authorOf = (row: Row<Table>): string => String(row[kind.author]);
   const mediaOf = (rows: Row<Table>[]): string[] =>
     rows.flatMap((row) => kind.mediaIds?.(row) ?? []);
+  const everyFileOf = (rows: Row<Table>[]): string[] => [
+    ...mediaOf(rows),
+    ...rows.flatMap((row) => kind.droppedMediaIds?.(row) ?? []),
+  ];
 
   async function read(db: Db, where: RawBuilder<unknown>): Promise<Row<Table>[]> {
     return (await sql<Row<Table>>`select * from ${table} where ${where}`.execute(db)).rows;
@@ -68,7 +74,7 @@ export function registerContent<Table extends ContentTable>(
       return {
         authorId: authorOf(row),
         text: kind.text(row),
-        mediaIds: mediaOf([row]),
+        mediaIds: everyFileOf([row]),
         link: kind.link(row),
       };
     },
@@ -87,7 +93,7 @@ export function registerContent<Table extends ContentTable>(
     async erase(trx, userId) {
       const { rows } = await sql<Row<Table>>`
         delete from ${table} where ${writtenBy(userId)} returning *`.execute(trx);
-      await deleteMedia(clock, trx, mediaOf(rows));
+      await deleteMedia(clock, trx, everyFileOf(rows));
     },
   };
 }
