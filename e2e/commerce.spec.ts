@@ -1,3 +1,4 @@
+import { marketRoutes } from '@lcs/contracts/api/market';
 import { projectRoutes, staffProjectRoutes } from '@lcs/contracts/api/projects';
 import { verificationRoutes } from '@lcs/contracts/api/verification';
 import { walletRoutes } from '@lcs/contracts/api/wallet';
@@ -164,4 +165,53 @@ test('a job goes from its post, through an application and a chat, to hired', as
   await choose(employer, 'توظيف');
   await press(page, 'رجوع');
   await expect(shown(page, 'تم التوظيف')).toBeVisible();
+});
+
+test('a draft outlasts a lost reply and a restart with its photo, and makes one listing', async ({
+  citizen,
+  openApp,
+}) => {
+  const [seller, buyer] = [await citizen({ city: 'ghat' }), await citizen({ city: 'ghat' })];
+  const market = await openApp(buyer, '/market');
+  const page = await openApp(seller, '/market/new');
+  const picker = page.waitForEvent('filechooser');
+  await press(page, 'الصور: من الصور');
+  const photo = { name: 'car.jpg', mimeType: 'image/jpeg', buffer: await samplePhoto() };
+  await (await picker).setFiles([{ ...photo, buffer: Buffer.from('no photo') }, photo]);
+  await expect(shown(page, 'تعذّرت قراءة صورة واحدة')).toBeVisible();
+  await choose(page, 'مستعمل');
+  await press(page, 'الفئة');
+  await press(page, 'مركبات وقطع غيار');
+  await type(page, 'السعر', '2500');
+  await page.getByRole('button', { name: /^المدينة/ }).scrollIntoViewIfNeeded();
+  await press(page, 'نشر');
+  await expect(page.getByRole('textbox', { name: 'العنوان' })).toBeInViewport({ ratio: 1 });
+
+  await type(page, 'العنوان', 'سيارة');
+  await page.route('**/listings', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await press(page, 'نشر');
+  await expect(shown(page, 'تعذّر الوصول إلى الخادم')).toBeVisible();
+  await page.reload();
+  await expect(shown(page, 'فقد تكون منشورة')).toBeVisible();
+  await type(page, 'السعر', '25000');
+  await press(page, 'نشر');
+  await press(page, 'تعديل');
+  await type(page, 'العنوان', 'سيارة بيضاء');
+  await press(page, 'حفظ');
+  await expect(page.getByRole('button', { name: 'تم البيع' })).toBeVisible();
+  expect((await seller.call(marketRoutes.mine)).items).toMatchObject([
+    { title: 'سيارة بيضاء', price: dinars(25_000), photos: [expect.any(String)] },
+  ]);
+
+  for (const name of ['الرئيسية', 'السوق']) await market.getByRole('tab', { name }).click();
+  await shown(market, 'سيارة بيضاء').click();
+  await press(market, 'كبّر الصورة');
+  await press(market, 'إغلاق');
+  await press(market, 'راسل البائع');
+  await expect(market.getByRole('textbox', { name: 'اكتب رسالة' })).toHaveValue(/سيارة بيضاء/);
+  await press(market, 'إرسال');
+  await market.getByRole('button', { name: /السلام عليكم/ }).click();
+  await press(market, 'سحب الرسالة');
+  await press(market.getByRole('dialog', { name: 'سحب الرسالة' }), 'سحب الرسالة');
+  await expect(shown(market, 'لا رسائل بعد')).toBeVisible();
 });

@@ -134,6 +134,8 @@ test('a group gets an event, a second member and a live room', async ({ citizen,
   await expect(shown(guest, /20 مايو .* 17:30/)).toBeVisible();
   await expect(shown(guest, 'الجامع العتيق')).toBeVisible();
   await press(guest, 'انضم');
+  await press(guest, 'سجّل حضوري');
+  await expect(shown(guest, 'سيحضر: 1')).toBeVisible();
   await press(guest, 'غرفة المجموعة');
   await write(guest, 'سأحضر');
   await expect(shown(founder, 'سأحضر')).toBeVisible();

@@ -3,6 +3,7 @@ import { isRefusal } from '@lcs/contracts/refusal';
 import type { InputOf, ReplyOf, Route } from '@lcs/contracts/route';
 import { DAY_MS } from '@lcs/contracts/rules/calendar';
 import {
+  hashKey,
   onlineManager,
   QueryClient,
   useInfiniteQuery,
@@ -54,6 +55,29 @@ export function keyOf<R extends Route>(route: R, input?: Partial<InputOf<R>>): u
   return [route.path, input ?? {}];
 }
 
+const restored = new WeakSet<Query>();
+
+/** Call once the saved reads are loaded. Each is checked against its route before it is used. */
+export function distrustCache(): void {
+  for (const query of queryClient.getQueryCache().getAll()) restored.add(query);
+}
+
+/** Drops a saved reply that has not the shape of today's, as after an update of the app. */
+function dropIfOutdated(route: Route, query: Query | undefined, isPaged: boolean): void {
+  if (!query || !restored.delete(query)) return;
+  const { data } = query.state;
+  const replies = isPaged ? (data as Partial<InfiniteData<unknown>> | null)?.pages : [data];
+  if (!replies?.every((reply) => route.reply.safeParse(reply).success))
+    queryClient.getQueryCache().remove(query);
+}
+
+/** The key of a read that is about to be drawn. */
+function checkedKey(route: Route, input: object | undefined, isPaged = false): unknown[] {
+  const key = [route.path, input ?? {}];
+  dropIfOutdated(route, queryClient.getQueryCache().get(hashKey(key)), isPaged);
+  return key;
+}
+
 function send<R extends Route>(
   route: R,
   input: unknown,
@@ -69,7 +93,7 @@ export function useRecord<R extends Route>(
 ): UseQueryResult<ReplyOf<R>> {
   const { persist = true, ...rest } = options ?? {};
   return useQuery({
-    queryKey: keyOf(route, input),
+    queryKey: checkedKey(route, input),
     queryFn: ({ signal }) => send(route, input, signal),
     meta: { persist },
     ...rest,
@@ -82,9 +106,9 @@ function allItems<Item>({ pages }: { pages: Page<Item>[] }): Item[] {
 
 /** A record as each cached filter of a list has it, freshest first. */
 function listedCopies<Item>(list: Route, id: string): { item: Item; updatedAt: number }[] {
-  return queryClient
-    .getQueryCache()
-    .findAll({ queryKey: [list.path] })
+  const cached = (): Query[] => queryClient.getQueryCache().findAll({ queryKey: [list.path] });
+  for (const query of cached()) dropIfOutdated(list, query, true);
+  return cached()
     .flatMap(({ state: { data, dataUpdatedAt: updatedAt } }) => {
       const rows = data ? allItems(data as InfiniteData<Page<Item & { id: string }>>) : [];
       return rows.filter((row) => row.id === id).map((item) => ({ item, updatedAt }));
@@ -100,7 +124,7 @@ export function usePages<R extends Route>(
   const query: { q?: string } = input?.query ?? {};
   const { persist = !query.q, ...rest } = options ?? {};
   return useInfiniteQuery({
-    queryKey: keyOf(route, input),
+    queryKey: checkedKey(route, input, true),
     queryFn: ({ pageParam: cursor, signal }) =>
       send(route, { ...input, query: { ...query, cursor } }, signal) as Promise<Page<ItemOf<R>>>,
     initialPageParam: undefined as string | undefined,
@@ -126,7 +150,7 @@ export function useListedRecord<R extends Route, List extends Route>(
       queryClient.setQueryData(key, listed.item, { updatedAt: listed.updatedAt });
   }, [route, id, listed]);
   return useQuery({
-    queryKey: [route.path, input],
+    queryKey: checkedKey(route, input),
     queryFn: ({ signal }) => send(route, input, signal),
     initialData: listed?.item,
     initialDataUpdatedAt: listed?.updatedAt,

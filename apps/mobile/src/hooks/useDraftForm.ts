@@ -3,11 +3,11 @@ import { useEffect, useRef, useState } from 'react';
 import type { z } from 'zod';
 import { savedStore } from '../storage/savedStore';
 
-const useDrafts = savedStore<Record<string, object | undefined>>('user', 'drafts', {});
+export const useDrafts = savedStore<Record<string, object | undefined>>('user', 'drafts', {});
 
 /**
  * A form that comes back as it was left, after going back or a restart, until it is sent.
- * `unsaved` names the fields to leave out: secrets, and photos, whose local copies do not last.
+ * `unsaved` names the fields to leave out, such as secrets and identity photos.
  */
 export function useDraftForm<Values extends object, Schema extends z.ZodType>(
   name: string,
@@ -19,7 +19,8 @@ export function useDraftForm<Values extends object, Schema extends z.ZodType>(
   }: FormSettings<Values, Schema> & { unsaved?: (keyof Values)[] },
 ): Form<Values> {
   const isSent = useRef(false);
-  const [restored] = useState(() => ({ ...initial, ...useDrafts.getState()[name] }));
+  const [start] = useState(initial);
+  const [restored] = useState(() => ({ ...start, ...useDrafts.getState()[name] }));
   const form = useSchemaForm({
     schema,
     initial: restored,
@@ -33,7 +34,8 @@ export function useDraftForm<Values extends object, Schema extends z.ZodType>(
   // Only what was changed, so that a later default, such as another city, still applies.
   const changed = Object.entries(form.values).filter(
     ([field, value]) =>
-      !unsaved.includes(field as keyof Values) && value !== initial[field as keyof Values],
+      !unsaved.includes(field as keyof Values) &&
+      JSON.stringify(value) !== JSON.stringify(start[field as keyof Values]),
   );
   const draft = JSON.stringify(Object.fromEntries(changed));
   useEffect(() => {

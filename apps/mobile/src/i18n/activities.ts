@@ -45,14 +45,41 @@ export const activities = {
     en: 'Members can plan events and talk in the room.',
     ar: 'يستطيع الأعضاء تنظيم الفعاليات والحديث في الغرفة.',
   },
+  going: { en: 'Going: {{going}}', ar: 'سيحضر: {{going}}' },
+  youToo: { en: 'you are going', ar: 'سجّلت حضورك' },
+  joinEvent: { en: 'I am going', ar: 'سجّل حضوري' },
+  leaveEvent: { en: 'I cannot go', ar: 'ألغِ حضوري' },
+  memberViews: {
+    current: { en: 'Members', ar: 'الأعضاء' },
+    removed: { en: 'Removed', ar: 'من أزلتهم' },
+  },
+  memberStates: {
+    current: { en: 'Member', ar: 'عضو' },
+    removed: { en: 'Cannot join', ar: 'لا يمكنه الانضمام' },
+  },
+  noMembers: {
+    current: { en: 'Nobody else has joined yet', ar: 'لم ينضم أحد غيرك بعد' },
+    removed: { en: 'You have removed nobody', ar: 'لم تُزل أحدًا' },
+  },
+  noMembersHelp: {
+    en: 'Here you can remove a member, or let them back.',
+    ar: 'من هنا يمكنك إزالة عضو أو السماح له بالعودة.',
+  },
+  removeMember: { en: 'Remove', ar: 'إزالة' },
+  removeMemberHelp: {
+    en: 'They leave the room and its events, are told, and cannot join again unless you let them.',
+    ar: 'يخرج من الغرفة والفعاليات ويصله إشعار، ولا ينضم من جديد إلا إذا سمحت له.',
+  },
+  readmit: { en: 'Let back', ar: 'اسمح بالعودة' },
+  readmitHelp: { en: 'They will be able to join again.', ar: 'سيتمكن من الانضمام من جديد.' },
   deleteGroup: { en: 'Delete this group?', ar: 'حذف هذه المجموعة؟' },
   deleteGroupHelp: {
-    en: 'Its events go with it, and its room closes for every member. This cannot be undone.',
-    ar: 'ستُحذف معها فعالياتها وتُغلق غرفتها لكل الأعضاء، ولا يمكن التراجع عن ذلك.',
+    en: 'Its events go with it, and its room closes and every member is told. This cannot be undone.',
+    ar: 'ستُحذف معها فعالياتها وتُغلق غرفتها ويصل إشعار إلى أعضائها، ولا يمكن التراجع عن ذلك.',
   },
   deleteEvent: { en: 'Delete this event?', ar: 'حذف هذه الفعالية؟' },
   deleteEventHelp: {
-    en: "Members are not notified, so tell them in the group's room.",
-    ar: 'لن يصل إشعار إلى الأعضاء، فأخبرهم في غرفة المجموعة.',
+    en: 'Those who are going are told that it is cancelled.',
+    ar: 'يصل إشعار بإلغائها إلى من سيحضرها.',
   },
 } satisfies Strings;

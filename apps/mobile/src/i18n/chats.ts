@@ -27,6 +27,11 @@ export const chats = {
     en: 'Messages can no longer be sent in this chat.',
     ar: 'لم يعد إرسال الرسائل ممكنًا في هذه المحادثة.',
   },
+  takeBack: { en: 'Take back', ar: 'سحب الرسالة' },
+  takeBackHelp: {
+    en: 'It disappears for everyone, though it may already have been read.',
+    ar: 'تختفي الرسالة عند الجميع، وقد تكون قُرئت بالفعل.',
+  },
   copy: { en: 'Copy text', ar: 'نسخ النص' },
   notSent: { en: 'Not sent. {{reason}}', ar: 'لم تُرسل. {{reason}}' },
   newMessage: { en: 'New message from {{name}}', ar: 'رسالة جديدة من {{name}}' },

@@ -15,6 +15,7 @@ import { market } from './market';
 import { moderation } from './moderation';
 import { people } from './people';
 import { polls } from './polls';
+import { posts } from './posts';
 import { projects } from './projects';
 import { quran } from './quran';
 import { security } from './security';
@@ -41,6 +42,7 @@ export const STRINGS = {
   moderation,
   people,
   polls,
+  posts,
   projects,
   quran,
   security,

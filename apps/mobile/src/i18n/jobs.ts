@@ -94,8 +94,16 @@ export const jobs = {
     rejected: { en: 'Reject', ar: 'رفض' },
   },
   close: { en: 'Close post', ar: 'إغلاق الإعلان' },
+  rejectQuestion: { en: 'Reject {{name}}?', ar: 'رفض طلب {{name}}؟' },
+  rejectWarning: { en: 'They are told at once.', ar: 'يصل إشعار بالرفض إلى صاحب الطلب فورًا.' },
+  reopen: { en: 'Open again', ar: 'إعادة فتح الإعلان' },
+  remove: { en: 'Delete this post?', ar: 'حذف هذا الإعلان؟' },
+  removeWarning: {
+    en: 'Any applications go with it, for good, and those who wait are told.',
+    ar: 'تُحذف معه طلباته نهائيًا، ويصل إشعار إلى من ينتظر الرد.',
+  },
   closeWarning: {
-    en: 'It leaves the job list for good, and nobody else can apply.',
-    ar: 'يختفي من قائمة الوظائف نهائيًا، ولا تصلك طلبات جديدة.',
+    en: 'It leaves the job list, and applicants who wait are told. You can open it again.',
+    ar: 'يختفي من قائمة الوظائف، ويصل إشعار إلى من ينتظر الرد. يمكنك فتحه من جديد.',
   },
 } satisfies Strings;

@@ -31,6 +31,20 @@ export const market = {
     books: { en: 'Books', ar: 'كتب' },
     other: { en: 'Other', ar: 'أخرى' },
   },
+  anyCategory: { en: 'All categories', ar: 'كل الفئات' },
+  refine: { en: 'Filter', ar: 'تصفية' },
+  refined: { en: 'Filter ({{chosen}})', ar: 'تصفية ({{chosen}})' },
+  refineTitle: { en: 'Filter and sort', ar: 'التصفية والترتيب' },
+  sort: { en: 'Order', ar: 'الترتيب' },
+  sorts: {
+    newest: { en: 'Newest', ar: 'الأحدث' },
+    cheapest: { en: 'Lowest price', ar: 'الأقل سعرًا' },
+    dearest: { en: 'Highest price', ar: 'الأعلى سعرًا' },
+  },
+  minPrice: { en: 'Price from', ar: 'السعر من' },
+  maxPrice: { en: 'Price up to', ar: 'السعر حتى' },
+  showResults: { en: 'Show results', ar: 'اعرض النتائج' },
+  enlarge: { en: 'Enlarge the photo', ar: 'كبّر الصورة' },
   condition: { en: 'Condition', ar: 'حالة السلعة' },
   photos: { en: 'Photos', ar: 'الصور' },
   photosHint: {
@@ -51,10 +65,15 @@ export const market = {
   percentOff: { en: '{{percent}}% off', ar: 'خصم {{percent}}%' },
   seller: { en: 'Seller', ar: 'البائع' },
   chat: { en: 'Chat to seller', ar: 'راسل البائع' },
+  opening: {
+    en: 'Hello, is “{{title}}” at {{price, money}} still available?',
+    ar: 'السلام عليكم، هل ما زال عرض «{{title}}» بسعر {{price, money}} قائمًا؟',
+  },
+  relist: { en: 'Put back on sale', ar: 'أعده إلى السوق' },
   markSold: { en: 'Mark sold', ar: 'تم البيع' },
   markSoldWarning: {
-    en: 'It leaves the market and stays in your listings as sold.',
-    ar: 'تختفي السلعة من السوق وتبقى في إعلاناتك على أنها بيعت.',
+    en: 'It leaves the market and stays in your listings, where you can put it back on sale.',
+    ar: 'تختفي السلعة من السوق وتبقى في إعلاناتك، ويمكنك عرضها من جديد.',
   },
   remove: { en: 'Delete listing', ar: 'حذف الإعلان' },
   removeWarning: {

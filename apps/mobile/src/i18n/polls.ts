@@ -6,6 +6,13 @@ export const polls = {
   questions: { en: 'Questions', ar: 'أسئلة' },
   poll: { en: 'Poll', ar: 'استطلاع' },
   polls: { en: 'Polls', ar: 'استطلاعات' },
+  mine: { en: 'Mine', ar: 'ما طرحتُه' },
+  search: { en: 'Search questions and polls', ar: 'ابحث في الأسئلة والاستطلاعات' },
+  noneMine: { en: 'You have not asked anything yet', ar: 'لم تطرح شيئًا بعد' },
+  fixedByVotes: {
+    en: 'After the first vote, a poll cannot be edited or deleted.',
+    ar: 'بعد أول صوت لا يمكن تعديل الاستطلاع أو حذفه.',
+  },
   none: { en: 'Nothing asked yet', ar: 'لم يُطرح شيء بعد' },
   noneHelp: {
     en: 'Ask a question, or find out what people think.',
@@ -62,6 +69,6 @@ export const polls = {
   },
   deleteHelp: {
     question: { en: 'Its answers go with it, for good.', ar: 'ستُحذف معه إجاباته نهائيًا.' },
-    poll: { en: 'Its results go with it, for good.', ar: 'ستُحذف معه نتائجه نهائيًا.' },
+    poll: { en: 'Nobody has voted in it yet.', ar: 'لم يصوّت فيه أحد بعد.' },
   },
 } satisfies Strings;

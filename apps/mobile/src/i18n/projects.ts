@@ -29,6 +29,8 @@ export const projects = {
     en: 'Staff review each proposal. You get the money only if every share sells in time and your account is verified.',
     ar: 'تراجع الإدارة كل مقترح. لا يُصرف لك التمويل إلا إذا بيعت كل الأسهم قبل موعد الإغلاق وكان حسابك موثّقًا.',
   },
+  withdraw: { en: 'Withdraw this proposal?', ar: 'سحب هذا المقترح؟' },
+  withdrawWarning: { en: 'It is deleted for good.', ar: 'يُحذف المقترح نهائيًا.' },
   sendForReview: { en: 'Send for review', ar: 'أرسل للمراجعة' },
   funding: { en: 'Funding', ar: 'التمويل' },
   progress: { en: '{{percent}}% of {{goal}}', ar: '{{percent}}% من {{goal}}' },

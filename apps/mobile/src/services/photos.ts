@@ -24,8 +24,19 @@ async function shrink(uri: string): Promise<string> {
   return saved.uri;
 }
 
-/** The local addresses of the chosen photos; none if the user backed out. */
-export async function pickPhotos(source: PhotoSource, limit = 1): Promise<string[]> {
+function refuseUnreadable(): never {
+  throw invalid('file', 'file_unreadable');
+}
+
+/**
+ * The local addresses of the chosen photos; none if the user backed out. With `onUnreadable`,
+ * which is told how many could not be read, the others are still returned.
+ */
+export async function pickPhotos(
+  source: PhotoSource,
+  limit = 1,
+  onUnreadable: (count: number) => unknown = refuseUnreadable,
+): Promise<string[]> {
   if (source !== 'library') await requireCamera();
   const { assets = [], errorCode } = await (source === 'library'
     ? launchImageLibrary({ mediaType: 'photo', selectionLimit: limit })
@@ -36,15 +47,18 @@ export async function pickPhotos(source: PhotoSource, limit = 1): Promise<string
       : new Refusal('camera_denied');
 
   const originals = assets.flatMap(({ uri }) => uri ?? []);
-  try {
-    const photos: string[] = [];
-    // One at a time: a cheap phone cannot hold six full photos in memory.
-    for (const uri of originals.slice(0, limit)) photos.push(await shrink(uri));
-    return photos;
-  } catch {
-    throw invalid('file', 'file_unreadable');
-  } finally {
-    // Full size, and with the place where each was taken.
-    originals.forEach(eraseTemporary);
-  }
+  const chosen = originals.slice(0, limit);
+  const photos: string[] = [];
+  // One at a time: a cheap phone cannot hold six full photos in memory.
+  for (const uri of chosen)
+    photos.push(
+      ...(await shrink(uri).then(
+        (small) => [small],
+        () => [],
+      )),
+    );
+  // Full size, and with the place where each was taken.
+  originals.forEach(eraseTemporary);
+  if (photos.length < chosen.length) onUnreadable(chosen.length - photos.length);
+  return photos;
 }

@@ -12,6 +12,7 @@ export function replaceWith<Name extends keyof Screens>(
   return StackActions.replace(name, params);
 }
 
+/** Goes back to a screen or, where it is not beneath this one, takes this one's place with it. */
 export function backTo<Name extends keyof Screens>(
   ...[name, params]: Target<Name>
 ): StackActionType {

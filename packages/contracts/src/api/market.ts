@@ -86,7 +86,6 @@ export const listingForm = listingFields
     photos: z.array(z.string()).max(MAX_LISTING_PHOTOS),
   })
   .check(discountIsReal);
-export type ListingDraft = z.output<typeof listingForm>;
 
 export const marketRoutes = {
   list: route({

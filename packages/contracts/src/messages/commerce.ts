@@ -28,6 +28,10 @@ export const commerceMessages = {
       en: 'This cannot be less than the lowest pay.',
       ar: 'لا يمكن أن يقلّ عن أدنى أجر.',
     },
+    photo_gone: {
+      en: 'A photo is no longer on this phone. Remove it and choose it again.',
+      ar: 'لم تعد إحدى الصور موجودة على هذا الهاتف. أزلها ثم اخترها من جديد.',
+    },
     price_order: {
       en: 'This cannot be less than the lowest price.',
       ar: 'لا يمكن أن يقلّ عن أدنى سعر.',

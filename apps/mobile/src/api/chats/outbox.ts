@@ -2,15 +2,15 @@ import { call } from '@lcs/client/call';
 import { i18n } from '@lcs/client/language';
 import { errorText } from '@lcs/client/translations';
 import { chatRoutes } from '@lcs/contracts/api/chats';
-import { systemRoutes } from '@lcs/contracts/api/system';
 import { isRefusal, type Refusal } from '@lcs/contracts/refusal';
 import { SECOND_MS } from '@lcs/contracts/rules/calendar';
 import { onlineManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { toast } from 'sonner-native';
 import { savedStore } from '../../storage/savedStore';
-import { uploadFile } from '../media/upload';
-import { addToHistory } from './history';
+import { forgetUploads } from '../media/upload';
+import { uploadKept } from '../posts/photos';
+import { addToHistory, refetchHistory, refreshInbox } from './history';
 import { isWatching } from './rooms';
 
 const RETRY_SEC = 5;
@@ -21,6 +21,7 @@ export interface QueuedMessage {
   clientId: string;
   roomId: string;
   text: string;
+  /** A kept photo's name, or any local address. */
   photoUri?: string;
   mediaId?: string;
   createdAt: string;
@@ -54,20 +55,9 @@ function refuse({ clientId, roomId }: QueuedMessage, error: unknown): void {
     toast.error(i18n.t('chats.notSent', { reason: failure }), { id: roomId });
 }
 
-async function uploadPhoto(message: QueuedMessage, photoUri: string): Promise<void> {
-  try {
-    amend(message.clientId, { mediaId: await uploadFile('chat', photoUri) });
-  } catch (error) {
-    if (!isRefusal(error, 'unreachable')) throw error;
-    // A photo that the phone has lost looks like a dead network, and must not block the queue.
-    await call(systemRoutes.health);
-    refuse(message, error);
-  }
-}
-
 async function deliver(message: QueuedMessage): Promise<void> {
   const { clientId, roomId, text, photoUri, mediaId } = message;
-  if (photoUri && !mediaId) return uploadPhoto(message, photoUri);
+  if (photoUri && !mediaId) return amend(clientId, { mediaId: await uploadKept('chat', photoUri) });
   const body = { clientId, text, mediaId };
   addToHistory(await call(chatRoutes.send, { params: { id: roomId }, body }));
   discardMessage(clientId);
@@ -114,6 +104,16 @@ export function queueMessage(content: Pick<QueuedMessage, 'roomId' | 'text' | 'p
 
 /** Its photo goes up again, since the server keeps an unsent one only for a while. */
 export function retryMessage(clientId: string): void {
+  forgetUploads();
   amend(clientId, { failure: undefined, mediaId: undefined });
   void flushOutbox();
+}
+
+export async function takeBack(roomId: string, id: string, clientId: string): Promise<void> {
+  // Its reply may have been lost, and it must not be sent again.
+  discardMessage(clientId);
+  await call(chatRoutes.takeBack, { params: { id } }).finally(() => {
+    void refetchHistory(roomId);
+    refreshInbox();
+  });
 }

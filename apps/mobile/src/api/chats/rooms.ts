@@ -1,4 +1,3 @@
-import { call } from '@lcs/client/call';
 import { useListedRecord, usePages, useRecord, type PagedQuery } from '@lcs/client/queries';
 import { useServerEvent, useTopic } from '@lcs/client/socket';
 import { chatRoutes, roomTopic, type Message, type Room } from '@lcs/contracts/api/chats';
@@ -8,7 +7,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { focusManager, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { useBrowsedCity } from '../../context/session';
-import { forgetOlderPages, refetchHistory, refreshInbox } from './history';
+import { forgetOlderPages, refetchHistory } from './history';
+import { markRead } from './readMarks';
 
 /** An image's signed URL lasts at least 10 minutes. */
 const RENEW_IMAGES_MS = 9 * MINUTE_MS;
@@ -46,14 +46,8 @@ function useIsInView(): boolean {
 }
 
 function useReadMark({ id, other }: Room, messages: Message[], isInView: boolean): void {
-  const markRead = useEffectEvent(() => {
-    const upTo = messages[0]?.id;
-    // Offline, they simply stay unread until the next visit.
-    if (upTo)
-      call(chatRoutes.markRead, { params: { id }, body: { upTo } }).then(
-        refreshInbox,
-        () => undefined,
-      );
+  const markNewest = useEffectEvent(() => {
+    if (messages[0]) markRead(id, messages[0].id);
   });
 
   // A shared room is marked on entering and leaving, or each message would cost a call per listener.
@@ -61,14 +55,14 @@ function useReadMark({ id, other }: Room, messages: Message[], isInView: boolean
     ? messages.find(({ sender }) => sender.id === other.id)?.id
     : messages.length > 0;
   useEffect(() => {
-    if (isInView && progress) markRead();
+    if (isInView && progress) markNewest();
   }, [isInView, progress]);
   useEffect(() => {
     if (!isInView) return undefined;
     watchedRoomId = id;
     return () => {
       if (watchedRoomId === id) watchedRoomId = undefined;
-      markRead();
+      markNewest();
     };
   }, [isInView, id]);
 }

@@ -8,9 +8,7 @@ import {
 import { jobRoutes, type Application, type JobPost } from '@lcs/contracts/api/jobs';
 import type { QueryOf, Route } from '@lcs/contracts/route';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useRefreshOnNotice } from '../posts/useRefreshOnNotice';
-
-const JOBS = jobRoutes.list.path;
+import { JOBS } from '../posts/outdated';
 
 export function useJobs(query: Partial<QueryOf<typeof jobRoutes.list>>): PagedQuery<JobPost> {
   return usePages(jobRoutes.list, { query });
@@ -21,20 +19,17 @@ export function useMyJobs(): PagedQuery<JobPost> {
 }
 
 export function useJob(id: string): UseQueryResult<JobPost> {
-  useRefreshOnNotice(JOBS);
   return useListedRecord(jobRoutes.one, id, jobRoutes.list);
 }
 
 export function useApplicants(id: string): PagedQuery<Application> {
-  useRefreshOnNotice(JOBS);
   return usePages(jobRoutes.applicants, { params: { id } });
 }
 
 export function useMyApplications(): PagedQuery<Application> {
-  useRefreshOnNotice(JOBS);
   return usePages(jobRoutes.myApplications);
 }
 
 export function useJobAction<R extends Route>(route: R): Action<R> {
-  return useAction(route, [JOBS]);
+  return useAction(route, JOBS);
 }

@@ -1,18 +1,18 @@
-import { call } from '@lcs/client/call';
 import {
-  refresh,
   useAction,
   useListedRecord,
   usePages,
   type Action,
   type PagedQuery,
 } from '@lcs/client/queries';
-import { marketRoutes, type Listing, type ListingDraft } from '@lcs/contracts/api/market';
+import { marketRoutes, type Listing } from '@lcs/contracts/api/market';
+import { isRefusal } from '@lcs/contracts/refusal';
 import type { QueryOf, Route } from '@lcs/contracts/route';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { uploadFiles } from '../media/upload';
-
-const LISTINGS = marketRoutes.list.path;
+import { isKept } from '../../services/keptPhotos/types';
+import { forgetUploads } from '../media/upload';
+import { LISTINGS } from '../posts/outdated';
+import { uploadKept } from '../posts/photos';
 
 export function useListings(
   query: Partial<QueryOf<typeof marketRoutes.list>>,
@@ -29,12 +29,18 @@ export function useListing(id: string): UseQueryResult<Listing> {
 }
 
 export function useListingAction<R extends Route>(route: R): Action<R> {
-  return useAction(route, [LISTINGS]);
+  return useAction(route, LISTINGS);
 }
 
-export async function publishListing(draft: ListingDraft, clientId: string): Promise<Listing> {
-  const photos = await uploadFiles('listing', draft.photos);
-  const listing = await call(marketRoutes.create, { body: { ...draft, photos, clientId } });
-  void refresh(LISTINGS);
-  return listing;
+/** Uploads a form's new photos, then sends it with the ids of all of them. */
+export async function withPhotos(
+  photos: string[],
+  send: (ids: string[]) => Promise<Listing>,
+): Promise<Listing> {
+  const ids: string[] = [];
+  for (const photo of photos) ids.push(isKept(photo) ? await uploadKept('listing', photo) : photo);
+  return send(ids).catch((error: unknown) => {
+    if (isRefusal(error) && error.details.cause === 'upload_missing') forgetUploads();
+    throw error;
+  });
 }

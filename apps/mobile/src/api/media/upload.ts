@@ -23,8 +23,7 @@ export async function uploadFile(purpose: MediaPurpose, uri: string): Promise<st
   return id;
 }
 
-export async function uploadFiles(purpose: MediaPurpose, uris: string[]): Promise<string[]> {
-  const ids: string[] = [];
-  for (const uri of uris) ids.push(await uploadFile(purpose, uri));
-  return ids;
+/** For when the server no longer has an upload, which it keeps unused only for a while. */
+export function forgetUploads(): void {
+  uploadedIds.clear();
 }

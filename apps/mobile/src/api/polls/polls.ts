@@ -7,20 +7,21 @@ import {
   usePages,
   type PagedQuery,
 } from '@lcs/client/queries';
-import { pollRoutes, type Answer, type Poll, type PollKind } from '@lcs/contracts/api/polls';
-import type { BodyOf } from '@lcs/contracts/route';
+import { pollRoutes, type Answer, type Poll } from '@lcs/contracts/api/polls';
+import type { QueryOf } from '@lcs/contracts/route';
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { POLLS } from '../posts/outdated';
 import { sendOnce } from '../sendOnce';
 
-const refreshPolls = (): Promise<void> => refresh(pollRoutes.list.path);
+const refreshPolls = (): Promise<void> => refresh(...POLLS);
 
 function keepPoll(poll: Poll): void {
   queryClient.setQueryData(keyOf(pollRoutes.poll, { params: { id: poll.id } }), poll);
   void refreshPolls();
 }
 
-export function usePolls(kind: PollKind | undefined): PagedQuery<Poll> {
-  return usePages(pollRoutes.list, { query: { kind } });
+export function usePolls(query: Partial<QueryOf<typeof pollRoutes.list>>): PagedQuery<Poll> {
+  return usePages(pollRoutes.list, { query });
 }
 
 export function usePoll(id: string): UseQueryResult<Poll> {
@@ -32,35 +33,18 @@ export function useAnswers(id: string): PagedQuery<Answer> {
 }
 
 /** A refused vote stays busy until the poll is read again, since its results may now be shown. */
-export function useVote(id: string): UseMutationResult<Poll, Error, number> {
+export function useVote({ id, revision }: Poll): UseMutationResult<Poll, Error, number> {
   return useMutation({
-    mutationFn: (optionIndex) => call(pollRoutes.vote, { params: { id }, body: { optionIndex } }),
+    mutationFn: (optionIndex) =>
+      call(pollRoutes.vote, { params: { id }, body: { optionIndex, revision } }),
     onSuccess: keepPoll,
     onError: refreshPolls,
   });
 }
 
-export async function createPoll(body: BodyOf<typeof pollRoutes.create>): Promise<Poll> {
-  const poll = await sendOnce(body, (clientId) =>
-    call(pollRoutes.create, { body: { ...body, clientId } }),
-  );
-  keepPoll(poll);
-  return poll;
-}
-
+/** The box under a question keeps its text, and so its draft, under the question's id. */
 export async function postAnswer(id: string, text: string): Promise<void> {
-  await sendOnce([id, text], (clientId) =>
-    call(pollRoutes.answer, { params: { id }, body: { text, clientId } }),
-  );
-  void refreshPolls();
-}
-
-export async function deletePoll(id: string): Promise<void> {
-  await call(pollRoutes.remove, { params: { id } });
-  void refreshPolls();
-}
-
-export async function deleteAnswer(id: string): Promise<void> {
-  await call(pollRoutes.removeAnswer, { params: { id } });
-  void refreshPolls();
+  await sendOnce(id, (clientId, attempt) =>
+    call(pollRoutes.answer, { params: { id }, body: { text, clientId, attempt } }),
+  ).finally(() => void refreshPolls());
 }

@@ -1,15 +1,11 @@
-import { call } from '@lcs/client/call';
 import { refresh, useListedRecord, usePages, type PagedQuery } from '@lcs/client/queries';
 import { useServerEvent } from '@lcs/client/socket';
 import { projectRoutes, type Holding, type Project } from '@lcs/contracts/api/projects';
 import { walletUpdated } from '@lcs/contracts/api/wallet';
-import type { InputOf, QueryOf } from '@lcs/contracts/route';
+import type { QueryOf } from '@lcs/contracts/route';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useRefreshOnNotice } from '../posts/useRefreshOnNotice';
-import { sendOnce } from '../sendOnce';
+import { PROJECTS } from '../posts/outdated';
 import { requestPayment, type PaymentSummary } from '../wallet/payment';
-
-const PROJECTS = projectRoutes.list.path;
 
 export function useProjects(
   query: Partial<QueryOf<typeof projectRoutes.list>>,
@@ -18,7 +14,6 @@ export function useProjects(
 }
 
 export function useMyProjects(): PagedQuery<Project> {
-  useRefreshOnNotice(PROJECTS);
   return usePages(projectRoutes.mine);
 }
 
@@ -28,18 +23,7 @@ export function useHoldings(): PagedQuery<Holding> {
 }
 
 export function useProject(id: string): UseQueryResult<Project> {
-  useRefreshOnNotice(PROJECTS);
   return useListedRecord(projectRoutes.one, id, projectRoutes.list);
-}
-
-export async function proposeProject(
-  body: InputOf<typeof projectRoutes.create>['body'],
-): Promise<Project> {
-  const project = await sendOnce(body, (clientId) =>
-    call(projectRoutes.create, { body: { ...body, clientId } }),
-  );
-  void refresh(PROJECTS);
-  return project;
 }
 
 /** The transaction's id, or undefined if the buyer backed out. Either way, others may have bought. */
@@ -50,6 +34,6 @@ export function buyShares(
 ): Promise<string | undefined> {
   const input = { params: { id }, body: { shares } };
   return requestPayment(projectRoutes.subscribe, input, summary).finally(
-    () => void refresh(PROJECTS),
+    () => void refresh(...PROJECTS),
   );
 }

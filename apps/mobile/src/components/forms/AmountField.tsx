@@ -21,6 +21,11 @@ export function maskAmount(typed: string): string {
   );
 }
 
+/** A stored amount as the field holds it. */
+export function typedOrBlank(amount: number | null | undefined): string {
+  return amount ? amountToTyped(amount) : '';
+}
+
 /** Holds typed dinars; read it with `typedAmount`. It asks what `1,500` means. */
 export function AmountField({ onChange, ...field }: TextFieldProps): ReactNode {
   const { t } = useTranslation();

@@ -6,6 +6,7 @@ import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
+import { forgetSending } from '../../api/sendOnce';
 import { savedStore } from '../../storage/savedStore';
 import { Banner } from '../common/Banner';
 import { IconButton } from '../common/Button';
@@ -13,6 +14,13 @@ import { Row, Stack } from '../layout/Stack';
 import { TextBox } from './TextField';
 
 const useUnsent = savedStore<Record<string, string | undefined>>('user', 'unsent', {});
+
+/** Starts the box with these words, before anything that is already waiting in it. */
+export function startUnsent(draftId: string, opening: string): void {
+  const waiting = useUnsent.getState()[draftId] ?? '';
+  if (!waiting.includes(opening))
+    useUnsent.setState({ [draftId]: `${opening}\n${waiting}`.trim() });
+}
 
 interface Props {
   /** What is typed is kept under this id, through a restart too, until it is sent. */
@@ -36,7 +44,11 @@ export function Composer({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const text = useUnsent((unsent) => unsent[draftId] ?? '');
-  const setText = (typed: string): void => useUnsent.setState({ [draftId]: typed || undefined });
+  function setText(typed: string): void {
+    useUnsent.setState({ [draftId]: typed || undefined });
+    // What is written into an emptied box is new, and no correction of what was sent before.
+    if (!typed) forgetSending(draftId);
+  }
   const sending = useMutation({
     async mutationFn(typed: string) {
       await onSend(typed.trim());

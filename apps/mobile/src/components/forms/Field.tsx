@@ -1,11 +1,12 @@
 import { labelled } from '@lcs/client/format';
 import { RADIUS, SIZE, SPACE } from '@lcs/client/tokens';
-import type { ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { use, useEffect, useRef, type ReactNode } from 'react';
+import type { StyleProp, View, ViewStyle } from 'react-native';
 import { makeStyles } from '../../theme/theme';
 import { useSpokenOnIos } from '../common/announce';
 import { Text } from '../common/Text';
 import { Stack } from '../layout/Stack';
+import { PageFaults } from './faultFinder';
 
 export interface FieldProps {
   label: string;
@@ -21,8 +22,11 @@ export function Field({
   children,
 }: FieldProps & { children: ReactNode }): ReactNode {
   useSpokenOnIos(error && labelled(label, error));
+  const faults = use(PageFaults);
+  const field = useRef<View>(null);
+  useEffect(() => (error ? faults?.add(field) : undefined), [error, faults]);
   return (
-    <Stack gap="xs">
+    <Stack gap="xs" ref={field} collapsable={false}>
       <Text variant="label" ink="body">
         {label}
       </Text>

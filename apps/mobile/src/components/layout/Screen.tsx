@@ -4,6 +4,7 @@ import { use, useRef, useState, type ReactNode } from 'react';
 import { Platform, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../../theme/theme';
+import { FaultFinder, PageFaults } from '../forms/faultFinder';
 import { Glow } from './Glow';
 import { TopBar } from './headers';
 import { KeyboardSafeView } from './KeyboardSafeView';
@@ -69,27 +70,33 @@ export function Screen({
   const bottom = useBottomInset();
   const pull = usePullToRefresh(onRefresh);
   const scroller = useRef<ScrollView>(null);
+  const top = useRef<View>(null);
+  const [faults] = useState(() => new FaultFinder(scroller, top));
   return (
-    <Frame {...frame}>
-      <TabScrollsToTop target={scroller} />
-      <ScrollView
-        ref={scroller}
-        tabIndex={SCROLLER_TAB_INDEX}
-        keyboardShouldPersistTaps="handled"
-        refreshControl={onRefresh && <RefreshControl {...pull} />}
-        contentContainerStyle={[
-          styles.content,
-          { paddingBottom: SPACE.section + (frame.footer ? 0 : bottom) },
-        ]}
-      >
-        {children}
-      </ScrollView>
-    </Frame>
+    <PageFaults value={faults}>
+      <Frame {...frame}>
+        <TabScrollsToTop target={scroller} />
+        <ScrollView
+          ref={scroller}
+          tabIndex={SCROLLER_TAB_INDEX}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={onRefresh && <RefreshControl {...pull} />}
+          contentContainerStyle={[
+            styles.content,
+            { paddingBottom: SPACE.section + (frame.footer ? 0 : bottom) },
+          ]}
+        >
+          <View ref={top} collapsable={false} style={styles.top} />
+          {children}
+        </ScrollView>
+      </Frame>
+    </PageFaults>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.page },
+  top: { position: 'absolute', top: 0 },
   body: { flex: 1, overflow: 'hidden' },
   content: { flexGrow: 1, paddingHorizontal: SPACE.gutter, paddingTop: SPACE.md, gap: SPACE.md },
   footer: {

@@ -1,8 +1,9 @@
 import { SPACE } from '@lcs/client/tokens';
-import { Children, type ReactNode } from 'react';
+import { Children, type ReactNode, type Ref } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 
 interface Props extends ViewProps {
+  ref?: Ref<View>;
   gap?: keyof typeof SPACE | 'none';
   /** Takes the room that its siblings leave. */
   fill?: boolean;

@@ -1,8 +1,9 @@
 import { formatDay } from '@lcs/client/format';
 import type { PagedQuery } from '@lcs/client/queries';
 import { SPACE } from '@lcs/client/tokens';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef, type ReactNode } from 'react';
+import { use, useRef, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { Loaded, OfflineStrip, usableData } from '../common/Loaded';
@@ -15,6 +16,7 @@ import { Stack } from '../layout/Stack';
 import { TabScrollsToTop } from '../layout/TabScrollsToTop';
 import { ControlsBar } from './ControlsBar';
 import { NextPage } from './NextPage';
+import { TabRefreshes } from './TabRefreshes';
 import { useSlidingBar } from './useSlidingBar';
 
 // A browser would do it for any scroll, even the one that a search's shorter list causes.
@@ -54,6 +56,7 @@ export function ListScreen<Item extends { id: string }>({
   const bottom = useBottomInset() + SPACE.section + (add ? ADD_BUTTON_SIZE : 0);
   const pull = usePullToRefresh(onRefresh ?? query.refetch);
   const list = useRef<FlashListRef<Item>>(null);
+  const isTab = use(BottomTabBarHeightContext) !== undefined;
   const bar = useSlidingBar();
   // Enlarged, the controls would cover most of a small screen.
   const slides = !useIsLargeText() && controls !== undefined;
@@ -63,6 +66,7 @@ export function ListScreen<Item extends { id: string }>({
   return (
     <Frame {...frame}>
       <TabScrollsToTop target={list} />
+      {isTab && <TabRefreshes query={query} />}
       {slides && <ControlsBar bar={bar}>{controls}</ControlsBar>}
       <FlashList
         ref={list}

@@ -2,58 +2,56 @@ import { SIZE } from '@lcs/client/tokens';
 import type { Visibility } from '@lcs/contracts/api/content';
 import type { Person } from '@lcs/contracts/fields';
 import Flag from 'lucide-react-native/icons/flag';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openReport } from '../../api/moderation/reportSheet';
 import { useMe } from '../../context/session';
 import { IconButton } from '../common/Button';
 import { Card } from '../common/Card';
-import { confirm } from '../common/confirm';
 import { Bone, Skeleton } from '../common/Skeleton';
-import { toastError } from '../common/toasts';
 import { VisibilityBanner } from '../common/VisibilityBanner';
 import { Row, Stack } from '../layout/Stack';
+import { OwnerActions, type Ownership } from '../post/OwnerActions';
 import { AuthorLine, AVATAR_SIZE } from './AuthorLine';
 
 interface Props {
   targetType: 'poll' | 'answer' | 'group' | 'event';
   post: { id: string; author: Person; visibility: Visibility };
   meta: string;
-  /** What its author is asked before `onDelete`. */
-  deleteQuestion: { title: string; message?: string };
-  onDelete: () => Promise<unknown>;
+  /** How its author edits and deletes it, while they can. */
+  ownership: Ownership | undefined;
+  /** For someone other than its author who may delete it. */
+  isOverseen?: boolean;
   children: ReactNode;
 }
 
-/** Something a person posted, which they can delete and anyone else can report. */
+/** Something a person posted, which they can edit or delete and anyone else can report. */
 export function PostCard({
   targetType,
   post: { id, author, visibility },
   meta,
-  deleteQuestion,
-  onDelete,
+  ownership,
+  isOverseen,
   children,
 }: Props): ReactNode {
   const { t } = useTranslation();
   const isMine = useMe().id === author.id;
-
-  async function askToDelete(): Promise<void> {
-    if (await confirm({ ...deleteQuestion, action: t('common.delete'), danger: true }))
-      await onDelete().catch(toastError);
-  }
-
-  const action = isMine
-    ? { glyph: Trash, label: t('common.delete'), onPress: askToDelete }
-    : {
-        glyph: Flag,
-        label: t('common.report'),
-        onPress: () => openReport({ targetType, targetId: id }),
-      };
+  const editLink = isMine && visibility !== 'removed' ? ownership?.editLink : undefined;
   return (
     <Card>
       <AuthorLine author={author} meta={meta}>
-        <IconButton bare ink="muted" {...action} />
+        {(isMine || isOverseen) && ownership && (
+          <OwnerActions bare {...ownership} editLink={editLink} />
+        )}
+        {!isMine && (
+          <IconButton
+            bare
+            ink="muted"
+            glyph={Flag}
+            label={t('common.report')}
+            onPress={() => openReport({ targetType, targetId: id })}
+          />
+        )}
       </AuthorLine>
       <VisibilityBanner visibility={visibility} />
       {children}

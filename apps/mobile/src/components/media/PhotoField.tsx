@@ -6,6 +6,8 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
+import { toast } from 'sonner-native';
+import { keptPhotos } from '../../services/keptPhotos/store';
 import { pickPhotos, type PhotoSource } from '../../services/photos';
 import { makeStyles } from '../../theme/theme';
 import { Icon, type Glyph } from '../common/Icon';
@@ -19,21 +21,35 @@ import { Photo } from './Photo';
 
 const TILE = 96;
 
-/** Holds local photos, already shrunk. Send them with `uploadFiles` when the form is submitted. */
+interface Props extends FieldProps, Binding<string[]> {
+  limit?: number;
+  selfie?: boolean;
+  /** Its photos outlast a restart, as names for `uploadKept`. Not for identity documents. */
+  keeps?: boolean;
+  /** Pictures for the values that are not local photos. */
+  urls?: Record<string, string>;
+}
+
+/** Holds local photos, already shrunk. Send each with `uploadFile` when the form is submitted. */
 export function PhotoField({
   value,
   onChange,
   limit = 1,
   selfie,
+  keeps,
+  urls,
   ...field
-}: FieldProps & Binding<string[]> & { limit?: number; selfie?: boolean }): ReactNode {
+}: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const [isPicking, setPicking] = useState(false);
 
   function add(source: PhotoSource): void {
     setPicking(true);
-    pickPhotos(source, limit - value.length)
+    pickPhotos(source, limit - value.length, (count) =>
+      toast.error(t('posts.photosUnreadable', { count })),
+    )
+      .then((uris) => (keeps ? Promise.all(uris.map((uri) => keptPhotos.keep(uri))) : uris))
       .then((photos) => onChange([...value, ...photos]), toastError)
       .finally(() => setPicking(false));
   }
@@ -57,7 +73,7 @@ export function PhotoField({
       <Row wrap>
         {value.map((uri) => (
           <View key={uri}>
-            <Photo url={uri} style={styles.tile} />
+            <Photo url={urls?.[uri] ?? uri} style={styles.tile} />
             <Touchable
               aria-label={t('common.removePhoto')}
               disabled={isPicking}

@@ -9,7 +9,7 @@ interface Props extends Pick<ButtonProps, 'label' | 'kind' | 'icon' | 'style'> {
   onConfirm: () => Promise<unknown>;
 }
 
-/** A button for a change to one's own post that cannot be undone. */
+/** A button for a change that other people will hear of. */
 export function ConfirmButton({ warning, onConfirm, ...button }: Props): ReactNode {
   const [isBusy, setBusy] = useState(false);
   const { label, kind } = button;

@@ -10,7 +10,7 @@ interface Props {
   descriptionHint: string;
 }
 
-/** The title and description of a new post. */
+/** The title and description of a post. */
 export function PostFields({ form, titleExample, descriptionHint }: Props): ReactNode {
   const { t } = useTranslation();
   return (

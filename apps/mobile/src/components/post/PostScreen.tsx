@@ -16,6 +16,8 @@ import { VisibilityBanner } from '../common/VisibilityBanner';
 import { Screen } from '../layout/Screen';
 import { Row } from '../layout/Stack';
 import { PersonRow } from '../list/PersonRow';
+import { OwnerActions, type Ownership } from './OwnerActions';
+import { useLeaveDeleted } from './useLeaveDeleted';
 
 /** A moderation state matters more than the post's own. */
 export function shownStatus({ visibility }: Post, status: Status): Status {
@@ -30,6 +32,8 @@ export interface PostParts {
   /** Goes above the title. */
   cover?: ReactNode;
   facts: ReactNode;
+  /** How its author edits and deletes it, while they can. */
+  ownership: Ownership | undefined;
   /** The buttons for this reader, if any. */
   footer?: ReactNode;
 }
@@ -52,14 +56,20 @@ export function PostScreen<Item extends Post>({
   const myId = useMe().id;
   const item = usableData(query);
   const parts = item && partsOf(item, myId);
-  const isReportable = item?.visibility === 'live' && parts?.author.id !== myId;
+  const leave = useLeaveDeleted();
+  const own = parts?.ownership;
+  const actions =
+    parts?.author.id === myId
+      ? own && (
+          <OwnerActions
+            {...own}
+            editLink={item?.visibility === 'removed' ? undefined : own.editLink}
+            onDelete={() => own.onDelete().then(leave)}
+          />
+        )
+      : item?.visibility === 'live' && <ReportButton targetType={targetType} targetId={item.id} />;
   return (
-    <Screen
-      title={title}
-      onRefresh={query.refetch}
-      actions={isReportable && <ReportButton targetType={targetType} targetId={item.id} />}
-      footer={parts?.footer}
-    >
+    <Screen title={title} onRefresh={query.refetch} actions={actions} footer={parts?.footer}>
       <Loaded query={query}>
         {(post) =>
           parts && (

@@ -1,19 +1,30 @@
 import { personName } from '@lcs/client/format';
+import { refresh } from '@lcs/client/queries';
 import { onConnected, useServerEvent } from '@lcs/client/socket';
 import { messageArrived, roomChanged } from '@lcs/contracts/api/chats';
+import { noticeArrived } from '@lcs/contracts/api/notices';
 import { links } from '@lcs/contracts/links';
 import { onlineManager } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 import { addToHistory, refetchHistory, refreshInbox } from '../../api/chats/history';
-import { flushOutbox } from '../../api/chats/outbox';
+import { flushOutbox, useOutbox } from '../../api/chats/outbox';
+import { flushReadMarks } from '../../api/chats/readMarks';
 import { isWatching } from '../../api/chats/rooms';
+import { outdatedBy } from '../../api/posts/outdated';
+import { prunePhotos } from '../../api/posts/photos';
 import { usePreferences } from '../../context/preferences';
 import { useMe } from '../../context/session';
+import { useDrafts } from '../../hooks/useDraftForm';
 import { useOpenLink } from '../../hooks/useOpenLink';
 
-/** Files arriving messages, and sends what was written offline. */
+function sendWhatWaits(): void {
+  void flushOutbox();
+  void flushReadMarks();
+}
+
+/** Files arriving messages, refreshes what a notice is about, and sends what was done offline. */
 export function CommunityLive(): ReactNode {
   const { t } = useTranslation();
   const me = useMe();
@@ -35,12 +46,12 @@ export function CommunityLive(): ReactNode {
     void refetchHistory(roomId);
     refreshInbox();
   });
+  useServerEvent(noticeArrived, (notice) => void refresh(...outdatedBy(notice)));
   useEffect(() => {
-    void flushOutbox();
+    void prunePhotos(useDrafts.getState(), useOutbox.getState());
+    sendWhatWaits();
     // Some networks pass calls but no socket.
-    const stops = [onConnected, onlineManager.subscribe].map((listen) =>
-      listen(() => void flushOutbox()),
-    );
+    const stops = [onConnected, onlineManager.subscribe].map((listen) => listen(sendWhatWaits));
     return () => stops.forEach((stop) => stop());
   }, []);
   return null;

@@ -8,10 +8,11 @@ import { focusManager } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
+import { usePostingBar } from '../../api/posts/usePostingBar';
 import { startCourier } from '../../api/upload/courier';
 import { recoverRecording } from '../../api/upload/draft';
 import { standingOf, useActivity, useOutbox } from '../../api/upload/outbox';
-import { checkOutcomes } from '../../api/upload/outcome';
+import { checkOutcomes, retryOutgoing } from '../../api/upload/outcome';
 import { refreshVideoLists } from '../../api/videos/cache';
 import { confirm } from '../../components/common/confirm';
 import { StayAwake } from '../../components/common/StayAwake';
@@ -62,6 +63,12 @@ export function UploadLive(): ReactNode {
     const stops = [onConnected(check), focusManager.subscribe((isBack) => isBack && check())];
     return () => stops.forEach((stop) => stop());
   }, []);
+  const isBarred = usePostingBar() !== undefined;
+  useEffect(() => {
+    if (isBarred) return;
+    for (const { id, failure } of useOutbox.getState().items)
+      if (failure?.code === 'suspended' || failure?.code === 'banned') retryOutgoing(id);
+  }, [isBarred]);
   useEffect(() => void (needsWifi && askAboutData()), [needsWifi]);
   useEffect(() => {
     recoverRecording().then(

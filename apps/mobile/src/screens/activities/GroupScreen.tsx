@@ -1,70 +1,34 @@
-import { formatDate, formatTime, metaLine } from '@lcs/client/format';
-import type { Group, GroupEvent } from '@lcs/contracts/api/activities';
+import { activityRoutes, type Group } from '@lcs/contracts/api/activities';
 import { links } from '@lcs/contracts/links';
 import type { StaticScreenProps } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  deleteEvent,
-  deleteGroup,
-  useEvents,
-  useGroup,
-  useMembership,
-} from '../../api/activities/groups';
+import { useEvents, useGroup, useMembership } from '../../api/activities/groups';
+import { GROUPS } from '../../api/posts/outdated';
+import { withdraw } from '../../api/posts/withdraw';
 import { Button } from '../../components/common/Button';
 import { confirm } from '../../components/common/confirm';
-import { Icon, type Glyph } from '../../components/common/Icon';
 import { Loaded, usableData } from '../../components/common/Loaded';
 import { Text } from '../../components/common/Text';
 import { toastError } from '../../components/common/toasts';
 import { SectionTitle } from '../../components/layout/headers';
 import { Screen } from '../../components/layout/Screen';
-import { Row, Stack } from '../../components/layout/Stack';
+import { Row } from '../../components/layout/Stack';
 import { ListScreen } from '../../components/list/ListScreen';
 import { PostCard, PostSkeleton } from '../../components/list/PostCard';
 import { useLeaveDeleted } from '../../components/post/useLeaveDeleted';
+import { useMe } from '../../context/session';
 import { useOpenLink } from '../../hooks/useOpenLink';
+import { EventCard } from './EventCard';
 import { groupFacts } from './groups.model';
 
-function EventCard({ event }: { event: GroupEvent }): ReactNode {
-  const { t } = useTranslation();
-  const { title, startsAt, place } = event;
-  const detail = (glyph: Glyph, text: string): ReactNode => (
-    <Row>
-      <Icon glyph={glyph} ink="accent" size={18} />
-      <Stack fill>
-        <Text selectable>{text}</Text>
-      </Stack>
-    </Row>
-  );
-  return (
-    <PostCard
-      targetType="event"
-      post={event}
-      meta={t('activities.organiser')}
-      deleteQuestion={{
-        title: t('activities.deleteEvent'),
-        message: t('activities.deleteEventHelp'),
-      }}
-      onDelete={() => deleteEvent(event.id)}
-    >
-      <Text variant="rowTitle">{title}</Text>
-      {detail(
-        CalendarDays,
-        metaLine(formatDate(startsAt, 'dddd D MMMM YYYY'), formatTime(startsAt)),
-      )}
-      {detail(MapPin, place)}
-    </PostCard>
-  );
-}
-
-function Membership({ group: { id, isMember } }: { group: Group }): ReactNode {
+function Membership({ group: { id, isMember, owner } }: { group: Group }): ReactNode {
   const { t } = useTranslation();
   const openLink = useOpenLink();
   const membership = useMembership(id);
+  const isFounder = useMe().id === owner.id;
 
   async function leave(): Promise<void> {
     const agreed = await confirm({
@@ -92,12 +56,20 @@ function Membership({ group: { id, isMember } }: { group: Group }): ReactNode {
         style={{ flexGrow: 1 }}
         onPress={() => openLink(links.chat(id))}
       />
-      <Button
-        kind="secondary"
-        label={t('activities.leave')}
-        busy={membership.isPending}
-        onPress={leave}
-      />
+      {isFounder ? (
+        <Button
+          kind="secondary"
+          label={t('activities.memberViews.current')}
+          onPress={() => openLink(links.activityMembers(id))}
+        />
+      ) : (
+        <Button
+          kind="secondary"
+          label={t('activities.leave')}
+          busy={membership.isPending}
+          onPress={leave}
+        />
+      )}
     </Row>
   );
 }
@@ -110,11 +82,14 @@ function GroupCard({ group }: { group: Group }): ReactNode {
       targetType="group"
       post={{ ...group, author: group.owner }}
       meta={t('activities.founder')}
-      deleteQuestion={{
-        title: t('activities.deleteGroup'),
-        message: t('activities.deleteGroupHelp'),
+      ownership={{
+        editLink: links.editActivityGroup(group.id),
+        deleteQuestion: {
+          title: t('activities.deleteGroup'),
+          message: t('activities.deleteGroupHelp'),
+        },
+        onDelete: () => withdraw(activityRoutes.removeGroup, group.id, ...GROUPS).then(leave),
       }}
-      onDelete={() => deleteGroup(group.id).then(leave)}
     >
       <Text variant="heading">{group.name}</Text>
       {group.description !== '' && <Text selectable>{group.description}</Text>}
@@ -155,7 +130,7 @@ export function GroupScreen({ route }: StaticScreenProps<{ id: string }>): React
           <SectionTitle title={t('activities.events')} action={group.isMember ? add : undefined} />
         </>
       }
-      renderItem={(event) => <EventCard event={event} />}
+      renderItem={(event) => <EventCard event={event} group={group} />}
       empty={{
         icon: CalendarDays,
         title: t('activities.noEvents'),

@@ -3,7 +3,9 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePrivateRoom } from '../../api/chats/rooms';
 import { Loaded } from '../../components/common/Loaded';
+import { startUnsent } from '../../components/forms/Composer';
 import { Screen } from '../../components/layout/Screen';
+import { takeOpening } from '../../components/post/ChatButton';
 import { replaceWith } from '../../utils/stackActions';
 import { ChatSkeleton } from './ChatSkeleton';
 
@@ -11,11 +13,15 @@ import { ChatSkeleton } from './ChatSkeleton';
 export function ChatWithScreen({ route }: StaticScreenProps<{ userId: string }>): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const room = usePrivateRoom(route.params.userId);
+  const { userId } = route.params;
+  const room = usePrivateRoom(userId);
   const id = room.data?.id;
   useEffect(() => {
-    if (id) navigation.dispatch(replaceWith('ChatRoom', { id }));
-  }, [id, navigation]);
+    if (!id) return;
+    const opening = takeOpening(userId);
+    if (opening) startUnsent(id, opening);
+    navigation.dispatch(replaceWith('ChatRoom', { id }));
+  }, [id, userId, navigation]);
   return (
     <Screen title={t('home.sections.Chats')}>
       <Loaded query={room} skeleton={<ChatSkeleton />}>

@@ -69,6 +69,7 @@ export function MessageList({ room }: { room: Room }): ReactNode {
       />
       {chosen && (
         <MessageSheet
+          roomId={room.id}
           line={lines.find(({ key }) => key === chosen.line.key) ?? chosen.line}
           visible={chosen.isOpen}
           onClose={() => setChosen({ ...chosen, isOpen: false })}

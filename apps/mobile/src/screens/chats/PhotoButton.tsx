@@ -8,7 +8,7 @@ import { PhotoField } from '../../components/media/PhotoField';
 
 const MAX_PHOTOS_AT_ONCE = 4;
 
-/** Shows the chosen photos before they are sent, since a message cannot be taken back. */
+/** Shows the chosen photos before they are sent. */
 export function PhotoButton({ roomId }: { roomId: string }): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
@@ -25,6 +25,7 @@ export function PhotoButton({ roomId }: { roomId: string }): ReactNode {
       <IconButton glyph={ImagePlus} label={t('chats.sendPhoto')} onPress={() => setOpen(true)} />
       <Sheet visible={isOpen} title={t('chats.sendPhoto')} onClose={() => setOpen(false)}>
         <PhotoField
+          keeps
           label={t('chats.photos')}
           hint={t('chats.photoHint')}
           limit={MAX_PHOTOS_AT_ONCE}

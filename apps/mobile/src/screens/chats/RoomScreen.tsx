@@ -16,6 +16,7 @@ import { IconButton } from '../../components/common/Button';
 import { Loaded, usableData } from '../../components/common/Loaded';
 import { Composer } from '../../components/forms/Composer';
 import { Frame, Screen } from '../../components/layout/Screen';
+import { MayPost } from '../../components/post/MayPost';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { roomTitle } from './chats.model';
 import { ChatSkeleton } from './ChatSkeleton';
@@ -83,7 +84,11 @@ export function RoomScreen({ route }: StaticScreenProps<{ id: string }>): ReactN
       actions={<RoomActions room={room} />}
       footer={
         room.isReachable ? (
-          composer
+          room.other ? (
+            composer
+          ) : (
+            <MayPost>{composer}</MayPost>
+          )
         ) : (
           <Banner tone="grey" icon={Ban} text={t('chats.unreachable')} />
         )

@@ -1,4 +1,4 @@
-import { formatWhen } from '@lcs/client/format';
+import { formatWhen, personName } from '@lcs/client/format';
 import { hiringDecision, jobRoutes, type Application } from '@lcs/contracts/api/jobs';
 import type { StaticScreenProps } from '@react-navigation/native';
 import Users from 'lucide-react-native/icons/users';
@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApplicants, useJobAction } from '../../api/jobs/jobs';
 import { Card } from '../../components/common/Card';
+import { confirm } from '../../components/common/confirm';
 import { StatusTag } from '../../components/common/Pill';
 import { Text } from '../../components/common/Text';
 import { toastError } from '../../components/common/toasts';
@@ -18,6 +19,22 @@ function ApplicantCard({ application }: { application: Application }): ReactNode
   const { t } = useTranslation();
   const decide = useJobAction(jobRoutes.decide);
   const { id, applicant, message, status, createdAt } = application;
+
+  async function choose(next: Application['status']): Promise<void> {
+    if (next === 'sent') return;
+    const isAgreed =
+      next !== 'rejected' ||
+      status === 'rejected' ||
+      (await confirm({
+        title: t('jobs.rejectQuestion', { name: personName(applicant) }),
+        message: t('jobs.rejectWarning'),
+        action: t('jobs.decisions.rejected'),
+        danger: true,
+      }));
+    if (isAgreed)
+      decide.mutate({ params: { id }, body: { status: next } }, { onError: toastError });
+  }
+
   return (
     <Card>
       <AuthorLine author={applicant} meta={formatWhen(createdAt)}>
@@ -32,10 +49,7 @@ function ApplicantCard({ application }: { application: Application }): ReactNode
         }))}
         // On a slow network the tap shows before the list is read again.
         value={(!decide.isError && decide.variables?.body.status) || status}
-        onChange={(next) =>
-          next !== 'sent' &&
-          decide.mutate({ params: { id }, body: { status: next } }, { onError: toastError })
-        }
+        onChange={(next) => void choose(next)}
       />
       <ChatButton compact kind="secondary" userId={applicant.id} label={t('jobs.contact')} />
     </Card>

@@ -6,21 +6,26 @@ import Briefcase from 'lucide-react-native/icons/briefcase';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useJob, useJobAction } from '../../api/jobs/jobs';
+import { JOBS } from '../../api/posts/outdated';
+import { withdraw } from '../../api/posts/withdraw';
 import { Button } from '../../components/common/Button';
 import { Card, Fact } from '../../components/common/Card';
+import { toastError } from '../../components/common/toasts';
 import { ButtonRow } from '../../components/layout/Stack';
 import { ChatButton } from '../../components/post/ChatButton';
 import { ConfirmButton } from '../../components/post/ConfirmButton';
+import { MayPost } from '../../components/post/MayPost';
 import { PostScreen } from '../../components/post/PostScreen';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { ApplicationTag } from './ApplicationTag';
 import { ApplyButton } from './ApplyButton';
 import { jobMove, salaryText } from './jobs.model';
 
-function OwnerButtons({ job: { id, kind, status } }: { job: JobPost }): ReactNode {
+function OwnerButtons({ job: { id, kind, status, visibility } }: { job: JobPost }): ReactNode {
   const { t } = useTranslation();
   const openLink = useOpenLink();
   const close = useJobAction(jobRoutes.close);
+  const reopen = useJobAction(jobRoutes.reopen);
   return (
     <ButtonRow>
       {kind === 'need' && (
@@ -32,6 +37,14 @@ function OwnerButtons({ job: { id, kind, status } }: { job: JobPost }): ReactNod
           label={t('jobs.close')}
           warning={t('jobs.closeWarning')}
           onConfirm={() => close.mutateAsync({ params: { id } })}
+        />
+      )}
+      {status === 'closed' && visibility !== 'removed' && (
+        <Button
+          kind="secondary"
+          label={t('jobs.reopen')}
+          busy={reopen.isPending}
+          onPress={() => reopen.mutate({ params: { id } }, { onError: toastError })}
         />
       )}
     </ButtonRow>
@@ -62,9 +75,18 @@ export function JobDetailScreen({ route }: StaticScreenProps<{ id: string }>): R
             <Fact total label={t('jobs.salary')} value={salaryText(t, job)} />
           </Card>
         ),
+        ownership: {
+          editLink: links.editJob(job.id),
+          deleteQuestion: { title: t('jobs.remove'), message: t('jobs.removeWarning') },
+          onDelete: () => withdraw(jobRoutes.remove, job.id, ...JOBS),
+        },
         footer: {
           manage: <OwnerButtons job={job} />,
-          apply: <ApplyButton job={job} />,
+          apply: (
+            <MayPost>
+              <ApplyButton job={job} />
+            </MayPost>
+          ),
           contact: <ChatButton userId={job.ownerId} label={t('jobs.contact')} />,
           none: null,
         }[jobMove(job, myId)],

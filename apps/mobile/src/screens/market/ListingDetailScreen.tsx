@@ -1,39 +1,39 @@
 import { cityName, formatMoney } from '@lcs/client/format';
 import { marketRoutes, type Listing } from '@lcs/contracts/api/market';
+import { links } from '@lcs/contracts/links';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useListing, useListingAction } from '../../api/market/market';
+import { LISTINGS } from '../../api/posts/outdated';
+import { withdraw } from '../../api/posts/withdraw';
+import { Button } from '../../components/common/Button';
 import { Card, Fact } from '../../components/common/Card';
-import { ButtonRow, Row } from '../../components/layout/Stack';
+import { toastError } from '../../components/common/toasts';
+import { Row } from '../../components/layout/Stack';
 import { ChatButton } from '../../components/post/ChatButton';
 import { ConfirmButton } from '../../components/post/ConfirmButton';
 import { PostScreen } from '../../components/post/PostScreen';
-import { useLeaveDeleted } from '../../components/post/useLeaveDeleted';
 import { Gallery } from './Gallery';
 import { Discount, listingStatus } from './ListingRow';
 
-function SellerButtons({ listing: { id, status } }: { listing: Listing }): ReactNode {
+function SoldButton({ listing: { id, status } }: { listing: Listing }): ReactNode {
   const { t } = useTranslation();
-  const markSold = useListingAction(marketRoutes.markSold);
-  const remove = useListingAction(marketRoutes.remove);
-  const leave = useLeaveDeleted();
-  return (
-    <ButtonRow>
-      {status === 'active' && (
-        <ConfirmButton
-          label={t('market.markSold')}
-          warning={t('market.markSoldWarning')}
-          onConfirm={() => markSold.mutateAsync({ params: { id } })}
-        />
-      )}
-      <ConfirmButton
-        kind="caution"
-        label={t('market.remove')}
-        warning={t('market.removeWarning')}
-        onConfirm={() => remove.mutateAsync({ params: { id } }).then(leave)}
-      />
-    </ButtonRow>
+  const step = status === 'sold' ? 'relist' : 'markSold';
+  const change = useListingAction(marketRoutes[step]);
+  return step === 'markSold' ? (
+    <ConfirmButton
+      label={t('market.markSold')}
+      warning={t('market.markSoldWarning')}
+      onConfirm={() => change.mutateAsync({ params: { id } })}
+    />
+  ) : (
+    <Button
+      kind="secondary"
+      label={t('market.relist')}
+      busy={change.isPending}
+      onPress={() => change.mutate({ params: { id } }, { onError: toastError })}
+    />
   );
 }
 
@@ -67,14 +67,21 @@ export function ListingDetailScreen({ route }: StaticScreenProps<{ id: string }>
             <Fact label={t('common.city')} value={cityName(listing.city)} />
           </Card>
         ),
+        ownership: {
+          editLink: links.editListing(listing.id),
+          deleteQuestion: { title: t('market.remove'), message: t('market.removeWarning') },
+          onDelete: () => withdraw(marketRoutes.remove, listing.id, ...LISTINGS),
+        },
         footer:
-          listing.sellerId === myId ? (
-            <SellerButtons listing={listing} />
-          ) : (
-            listing.status === 'active' && (
-              <ChatButton userId={listing.sellerId} label={t('market.chat')} />
-            )
-          ),
+          listing.sellerId === myId
+            ? listing.status !== 'removed' && <SoldButton listing={listing} />
+            : listing.status === 'active' && (
+                <ChatButton
+                  userId={listing.sellerId}
+                  label={t('market.chat')}
+                  opening={t('market.opening', { title: listing.title, price: listing.price })}
+                />
+              ),
       })}
     />
   );

@@ -13,6 +13,7 @@ import { useNoMatches } from '../../components/post/useNoMatches';
 import { useBrowsedCity } from '../../context/session';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { ListingRow } from './ListingRow';
+import { countOf, RefineChip, type Refinement } from './RefineChip';
 
 export function MarketScreen(): ReactNode {
   const { t } = useTranslation();
@@ -21,17 +22,18 @@ export function MarketScreen(): ReactNode {
   const search = useSearch();
   const noMatches = useNoMatches();
   const [filter, setFilter] = useState<ListingFilter>();
+  const [refinement, setRefinement] = useState<Refinement>({});
   const filters = listingFilter.options.map((value) => ({
     value,
     label: t(`market.filters.${value}`),
   }));
   return (
     <ListScreen
-      query={useListings({ city, filter, q: search.q })}
+      query={useListings({ city, filter, q: search.q, ...refinement })}
       renderItem={(listing) => <ListingRow listing={listing} />}
       add={{ label: t('market.sell'), onPress: () => openLink(links.newListing()) }}
       empty={
-        (search.q ?? filter)
+        (search.q ?? filter) || countOf(refinement) > 0
           ? noMatches
           : {
               icon: Store,
@@ -49,7 +51,9 @@ export function MarketScreen(): ReactNode {
             options={[{ value: undefined, label: t('common.all') }, ...filters]}
             value={filter}
             onChange={setFilter}
-          />
+          >
+            <RefineChip value={refinement} onChange={setRefinement} />
+          </FilterChips>
         </CityTabHeader>
       }
     />

@@ -42,8 +42,10 @@ function Results({ poll }: { poll: Poll }): ReactNode {
 export function Ballot({ poll }: { poll: Poll }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [choice, setChoice] = useState<number>();
-  const voting = useVote(poll.id);
+  // By its words, since an edit may move or drop the option that was chosen.
+  const [chosen, setChosen] = useState<string>();
+  const choice = poll.options.findIndex((option) => option === chosen);
+  const voting = useVote(poll);
   const { votes, closesAt, isClosed } = poll;
 
   const options = poll.options.map((option, index) => {
@@ -53,7 +55,7 @@ export function Ballot({ poll }: { poll: Poll }): ReactNode {
         key={option}
         role="radio"
         aria-checked={isChosen}
-        onPress={() => setChoice(index)}
+        onPress={() => setChosen(option)}
         style={[styles.option, isChosen && styles.chosen]}
       >
         <Icon glyph={isChosen ? CircleDot : Circle} ink={isChosen ? 'accent' : 'muted'} />
@@ -77,9 +79,9 @@ export function Ballot({ poll }: { poll: Poll }): ReactNode {
       {!votes && (
         <Button
           label={t('polls.vote')}
-          disabled={choice === undefined || poll.visibility !== 'live'}
+          disabled={choice < 0 || poll.visibility !== 'live'}
           busy={voting.isPending}
-          onPress={() => choice !== undefined && voting.mutate(choice)}
+          onPress={() => voting.mutate(choice)}
         />
       )}
       <Text variant="caption">

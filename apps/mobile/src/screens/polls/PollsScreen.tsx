@@ -1,4 +1,5 @@
 import { metaLine, personName } from '@lcs/client/format';
+import { useSearch } from '@lcs/client/useSearch';
 import type { Poll, PollKind } from '@lcs/contracts/api/polls';
 import { links } from '@lcs/contracts/links';
 import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
@@ -8,8 +9,10 @@ import { useTranslation } from 'react-i18next';
 import { usePolls } from '../../api/polls/polls';
 import { FilterChips } from '../../components/common/Chips';
 import { Pill, StatusTag } from '../../components/common/Pill';
+import { SearchBox } from '../../components/forms/TextField';
 import { RowCard } from '../../components/list/ListRow';
 import { ListScreen } from '../../components/list/ListScreen';
+import { useNoMatches } from '../../components/post/useNoMatches';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { tallyOf } from './polls.model';
 
@@ -42,26 +45,41 @@ function PollRow({ poll }: { poll: Poll }): ReactNode {
 export function PollsScreen(): ReactNode {
   const { t } = useTranslation();
   const openLink = useOpenLink();
-  const [kind, setKind] = useState<PollKind>();
+  const search = useSearch();
+  const noMatches = useNoMatches();
+  const [view, setView] = useState<PollKind | 'mine'>();
   const add = { label: t('polls.new'), onPress: () => openLink(links.newPoll()) };
   return (
     <ListScreen
       title={t('polls.title')}
-      query={usePolls(kind)}
+      query={usePolls({ ...(view === 'mine' ? { mine: true } : { kind: view }), q: search.q })}
       controls={
-        <FilterChips
-          value={kind}
-          onChange={setKind}
-          options={[
-            { value: undefined, label: t('common.all') },
-            { value: 'question', label: t('polls.questions') },
-            { value: 'poll', label: t('polls.polls') },
-          ]}
-        />
+        <>
+          <SearchBox {...search} label={t('polls.search')} />
+          <FilterChips
+            value={view}
+            onChange={setView}
+            options={[
+              { value: undefined, label: t('common.all') },
+              { value: 'question', label: t('polls.questions') },
+              { value: 'poll', label: t('polls.polls') },
+              { value: 'mine', label: t('polls.mine') },
+            ]}
+          />
+        </>
       }
       momentOf={(poll) => poll.createdAt}
       renderItem={(poll) => <PollRow poll={poll} />}
-      empty={{ icon: Vote, title: t('polls.none'), help: t('polls.noneHelp'), action: add }}
+      empty={
+        search.q
+          ? noMatches
+          : {
+              icon: Vote,
+              title: t(view === 'mine' ? 'polls.noneMine' : 'polls.none'),
+              help: t('polls.noneHelp'),
+              action: add,
+            }
+      }
       add={add}
     />
   );

@@ -2,14 +2,16 @@ import { formatMoney, formatWhen } from '@lcs/client/format';
 import type { Status } from '@lcs/client/statuses';
 import type { Tone } from '@lcs/client/tokens';
 import { useServerNow } from '@lcs/client/useNow';
-import type { Project } from '@lcs/contracts/api/projects';
+import { projectRoutes, type Project } from '@lcs/contracts/api/projects';
 import { links } from '@lcs/contracts/links';
 import { MINUTE_MS } from '@lcs/contracts/rules/calendar';
-import { isOpenForSubscription, sharesLeft } from '@lcs/contracts/rules/shares';
+import { isOpenForSubscription, isProposal, sharesLeft } from '@lcs/contracts/rules/shares';
 import type { StaticScreenProps } from '@react-navigation/native';
 import Sprout from 'lucide-react-native/icons/sprout';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PROJECTS } from '../../api/posts/outdated';
+import { withdraw } from '../../api/posts/withdraw';
 import { useProject } from '../../api/projects/projects';
 import { Banner } from '../../components/common/Banner';
 import { Card, Fact } from '../../components/common/Card';
@@ -89,6 +91,16 @@ export function ProjectDetailScreen({ route }: StaticScreenProps<{ id: string }>
         authorRole: t('projects.owner'),
         status: project.outcome ?? project.status,
         facts: <ProjectFacts project={project} />,
+        ownership: isProposal(project)
+          ? {
+              editLink: links.editProject(project.id),
+              deleteQuestion: {
+                title: t('projects.withdraw'),
+                message: t('projects.withdrawWarning'),
+              },
+              onDelete: () => withdraw(projectRoutes.remove, project.id, ...PROJECTS),
+            }
+          : undefined,
         footer: project.ownerId !== myId && isOpenForSubscription(project, now) && (
           <SubscribeButton project={project} />
         ),

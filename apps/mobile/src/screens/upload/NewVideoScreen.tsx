@@ -2,10 +2,12 @@ import { links } from '@lcs/contracts/links';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { usePostingBar } from '../../api/posts/usePostingBar';
 import { useVideoDraft } from '../../api/upload/draft';
 import { Button } from '../../components/common/Button';
 import { PageTitle } from '../../components/layout/headers';
 import { Screen } from '../../components/layout/Screen';
+import { PostingBarred } from '../../components/post/PostingBarred';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { ContentRules } from './ContentRules';
 import { VideoChooser } from './VideoChooser';
@@ -16,8 +18,10 @@ export function NewVideoScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openLink = useOpenLink();
+  const bar = usePostingBar();
   const { video, hasReadRules } = useVideoDraft();
 
+  if (bar) return <PostingBarred title={t('upload.title')} reason={bar} />;
   if (!hasReadRules) {
     const agree = (): void => useVideoDraft.setState({ hasReadRules: true });
     return (

@@ -14,20 +14,18 @@ export function activities(context: Context): void {
     {
       section: 'groups',
       tables: { groups: 'erased', removedMembers: 'erased' },
-      export: async (db, userId) => ({
-        founded: await groups.data.export(db, userId),
-        joined: await db
+      export: (db, userId) => ({
+        founded: groups.data.export(db, userId),
+        joined: db
           .selectFrom('roomMembers')
           .innerJoin('groups', 'groups.id', 'roomId')
           .select(['groups.id', 'name'])
-          .where('userId', '=', userId)
-          .execute(),
-        going: await db
+          .where('userId', '=', userId),
+        going: db
           .selectFrom('eventGuests')
           .innerJoin('events', 'events.id', 'eventId')
           .select(['events.id', 'title', 'startsAt'])
-          .where('userId', '=', userId)
-          .execute(),
+          .where('userId', '=', userId),
       }),
       async hide(trx, userId) {
         const founded = trx.selectFrom('groups').selectAll().where('ownerId', '=', userId);

@@ -2,9 +2,10 @@ import { activityRoutes, type Group } from '@lcs/contracts/api/activities';
 import { links } from '@lcs/contracts/links';
 import { Refusal } from '@lcs/contracts/refusal';
 import type { Context } from '../../context';
+import { personIn } from '../../core/identity/public';
 import { tellOfPost, type Posts } from '../../core/moderation/public';
 import { joinRoom, leaveRoom, membersOf } from '../../core/rooms/public';
-import { lockName, paginate } from '../../platform/database/queries';
+import { lockName, mapPage, paginate } from '../../platform/database/queries';
 import type { Db } from '../../platform/database/tables';
 import type { WithDates } from '../../platform/http/handler';
 import { findGroup } from './groups';
@@ -64,11 +65,11 @@ export function handleMembers(context: Context, groups: Posts<'groups'>): void {
     const removed = db.selectFrom('removedMembers').select('userId').where('groupId', '=', id);
     const people = db
       .selectFrom('users')
-      .select(['id', 'name'])
+      .select(['id', personIn('users.id').as('person')])
       .where('id', 'in', query.removed ? removed : membersOf(db, id))
       .where('id', '!=', viewer.id)
       .where('status', '=', 'active');
-    return paginate(people, query);
+    return mapPage(await paginate(people, query), ({ person }) => person);
   });
 
   http.handle(activityRoutes.removeMember, ({ viewer, params: { id: groupId, userId } }) =>

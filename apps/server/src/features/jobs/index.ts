@@ -11,13 +11,9 @@ export function jobs(context: Context): void {
   context.personalData.push({
     section: 'jobs',
     tables: { jobPosts: 'erased', applications: 'erased' },
-    export: async (db, userId) => ({
-      posts: await posts.data.export(db, userId),
-      applications: await db
-        .selectFrom('applications')
-        .selectAll()
-        .where('applicantId', '=', userId)
-        .execute(),
+    export: (db, userId) => ({
+      posts: posts.data.export(db, userId),
+      applications: db.selectFrom('applications').selectAll().where('applicantId', '=', userId),
     }),
     hide: posts.data.hide,
     async erase(trx, userId) {

@@ -17,15 +17,13 @@ export function polls(context: Context): void {
         db
           .selectFrom('polls')
           .select(['id', 'kind', 'question', 'options', 'closesAt', 'visibility', 'createdAt'])
-          .where('authorId', '=', userId)
-          .execute(),
+          .where('authorId', '=', userId),
     },
     { section: 'answers', tables: { answers: 'erased' }, ...answered.data },
     {
       section: 'votes',
       tables: { pollVotes: 'erased' },
-      export: (db, userId) =>
-        db.selectFrom('pollVotes').selectAll().where('userId', '=', userId).execute(),
+      export: (db, userId) => db.selectFrom('pollVotes').selectAll().where('userId', '=', userId),
       async erase(trx, userId) {
         await trx.deleteFrom('pollVotes').where('userId', '=', userId).execute();
       },

@@ -20,9 +20,9 @@ export function projects(context: Context): void {
     section: 'projects',
     // Both explain ledger entries, so only a project's words are erased.
     tables: { projects: 'kept', holdings: 'kept' },
-    export: async (db, userId) => ({
-      projects: await posts.data.export(db, userId),
-      holdings: await db.selectFrom('holdings').selectAll().where('userId', '=', userId).execute(),
+    export: (db, userId) => ({
+      projects: posts.data.export(db, userId),
+      holdings: db.selectFrom('holdings').selectAll().where('userId', '=', userId),
     }),
     hide: posts.data.hide,
     async holdsMoney(db, userId) {

@@ -8,6 +8,7 @@ import { IconButton } from '../../../components/common/Button';
 import { Text } from '../../../components/common/Text';
 import { Composer } from '../../../components/forms/Composer';
 import { Row, Stack } from '../../../components/layout/Stack';
+import { MayPost } from '../../../components/post/MayPost';
 
 interface Props {
   videoId: string;
@@ -34,15 +35,17 @@ export function CommentBox({ videoId, answering, onStopAnswering, onSent }: Prop
           />
         </Row>
       )}
-      <Composer
-        // A new input for each comment answered, which is how it takes the focus.
-        key={answering?.id}
-        autoFocus={answering !== undefined}
-        draftId={videoId}
-        label={t('videos.comments.write')}
-        maxLength={MAX_COMMENT_LENGTH}
-        onSend={(text) => sendComment(videoId, { text, replyToId: answering?.id }).then(onSent)}
-      />
+      <MayPost>
+        <Composer
+          // A new input for each comment answered, which is how it takes the focus.
+          key={answering?.id}
+          autoFocus={answering !== undefined}
+          draftId={videoId}
+          label={t('videos.comments.write')}
+          maxLength={MAX_COMMENT_LENGTH}
+          onSend={(text) => sendComment(videoId, { text, replyToId: answering?.id }).then(onSent)}
+        />
+      </MayPost>
     </Stack>
   );
 }

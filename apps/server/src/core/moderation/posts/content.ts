@@ -88,7 +88,8 @@ export function registerContent<Table extends ContentTable>(
   });
 
   return {
-    export: (db, userId) => read(db, writtenBy(userId)),
+    export: (db, userId) =>
+      db.selectFrom(table.as('content')).selectAll().where(sql.ref(kind.author), '=', userId),
     hide: (trx, userId) => show(trx, writtenBy(userId), 'removed'),
     async erase(trx, userId) {
       const { rows } = await sql<Row<Table>>`

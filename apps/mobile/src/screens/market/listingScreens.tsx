@@ -1,58 +1,66 @@
+import { call } from '@lcs/client/call';
 import {
   listingCategory,
   listingCondition,
   listingForm,
   MAX_LISTING_PHOTOS,
-  type ListingCategory,
-  type ListingCondition,
+  marketRoutes,
+  type Listing,
 } from '@lcs/contracts/api/market';
 import { discountPercent } from '@lcs/contracts/rules/discount';
-import { randomUUID } from 'expo-crypto';
-import { useState, type ReactNode } from 'react';
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { publishListing } from '../../api/market/market';
-import { AmountField } from '../../components/forms/AmountField';
+import { useListing, withPhotos } from '../../api/market/market';
+import { LISTINGS } from '../../api/posts/outdated';
+import { AmountField, typedOrBlank } from '../../components/forms/AmountField';
 import { ChoiceField } from '../../components/forms/ChoiceField';
 import { CityField } from '../../components/forms/cityPickers';
 import { SelectField } from '../../components/forms/SelectField';
-import { SubmitButton } from '../../components/forms/SubmitButton';
-import { Screen } from '../../components/layout/Screen';
 import { PhotoField } from '../../components/media/PhotoField';
 import { PostFields } from '../../components/post/PostFields';
-import { useShowPublished } from '../../components/post/useShowPublished';
+import { EditScreen, PostFormScreen } from '../../components/post/PostFormScreen';
+import { usePostForm } from '../../components/post/usePostForm';
 import { useBrowsedCity } from '../../context/session';
-import { useDraftForm } from '../../hooks/useDraftForm';
+import { backTo, replaceWith } from '../../utils/stackActions';
 
 const prices = listingForm.shape;
 
-export function NewListingScreen(): ReactNode {
+function ListingForm({ listing }: { listing?: Listing }): ReactNode {
   const { t } = useTranslation();
-  const showPublished = useShowPublished('ListingDetail');
-  const [clientId] = useState(() => randomUUID());
-  const form = useDraftForm('listing', {
+  const city = useBrowsedCity();
+  const form = usePostForm({
+    name: 'listing',
+    id: listing?.id,
     schema: listingForm,
-    unsaved: ['photos'],
     initial: {
-      photos: [] as string[],
-      title: '',
-      description: '',
-      condition: '' as ListingCondition | '',
-      category: '' as ListingCategory | '',
-      price: '',
-      originalPrice: '',
-      city: useBrowsedCity(),
+      photos: listing?.photoIds ?? [],
+      title: listing?.title ?? '',
+      description: listing?.description ?? '',
+      condition: listing?.condition ?? '',
+      category: listing?.category ?? '',
+      price: typedOrBlank(listing?.price),
+      originalPrice: typedOrBlank(listing?.originalPrice),
+      city: listing?.city ?? city,
     },
-    onSubmit: (draft) => publishListing(draft, clientId).then(showPublished),
+    create: (body) =>
+      withPhotos(body.photos, (photos) => call(marketRoutes.create, { body: { ...body, photos } })),
+    edit: ({ params, body }) =>
+      withPhotos(body.photos, (photos) =>
+        call(marketRoutes.edit, { params, body: { ...body, photos } }),
+      ),
+    outdates: LISTINGS,
+    show: ({ id }) => (listing ? backTo : replaceWith)('ListingDetail', { id }),
   });
+  const urls = listing?.photoIds.map((id, index) => [id, listing.thumbnails[index]]) ?? [];
   const price = prices.price.safeParse(form.values.price).data;
   const percent =
     price && discountPercent(price, prices.originalPrice.safeParse(form.values.originalPrice).data);
   return (
-    <Screen
-      title={t('market.sell')}
-      footer={<SubmitButton form={form} isLong label={t('common.publish')} />}
-    >
+    <PostFormScreen title={t('market.sell')} form={form}>
       <PhotoField
+        keeps
+        urls={Object.fromEntries(urls) as Record<string, string>}
         label={t('market.photos')}
         hint={t('market.photosHint', { limit: MAX_LISTING_PHOTOS })}
         limit={MAX_LISTING_PHOTOS}
@@ -87,6 +95,18 @@ export function NewListingScreen(): ReactNode {
         {...form.field('originalPrice')}
       />
       <CityField {...form.field('city')} />
-    </Screen>
+    </PostFormScreen>
+  );
+}
+
+export function NewListingScreen(): ReactNode {
+  return <ListingForm />;
+}
+
+export function EditListingScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
+  return (
+    <EditScreen query={useListing(route.params.id)}>
+      {(listing) => <ListingForm listing={listing} />}
+    </EditScreen>
   );
 }

@@ -1,34 +1,47 @@
+import { call } from '@lcs/client/call';
 import { formatMoney } from '@lcs/client/format';
-import { projectForm } from '@lcs/contracts/api/projects';
+import { projectForm, projectRoutes, type Project } from '@lcs/contracts/api/projects';
 import { DAILY_LIMIT } from '@lcs/contracts/rules/money';
+import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { proposeProject } from '../../api/projects/projects';
+import { PROJECTS } from '../../api/posts/outdated';
+import { useProject } from '../../api/projects/projects';
 import { Banner } from '../../components/common/Banner';
 import { Fact } from '../../components/common/Card';
-import { AmountField } from '../../components/forms/AmountField';
+import { AmountField, typedOrBlank } from '../../components/forms/AmountField';
 import { DateField } from '../../components/forms/DateField';
-import { SubmitButton } from '../../components/forms/SubmitButton';
 import { TextField } from '../../components/forms/TextField';
-import { Screen } from '../../components/layout/Screen';
 import { PostFields } from '../../components/post/PostFields';
-import { useShowPublished } from '../../components/post/useShowPublished';
-import { useDraftForm } from '../../hooks/useDraftForm';
+import { EditScreen, PostFormScreen } from '../../components/post/PostFormScreen';
+import { usePostForm } from '../../components/post/usePostForm';
+import { backTo, replaceWith } from '../../utils/stackActions';
 
-export function NewProjectScreen(): ReactNode {
+function ProjectForm({ project }: { project?: Project }): ReactNode {
   const { t } = useTranslation();
-  const showPublished = useShowPublished('ProjectDetail');
-  const form = useDraftForm('project', {
+  const form = usePostForm({
+    name: 'project',
+    id: project?.id,
     schema: projectForm,
-    initial: { title: '', description: '', sharePrice: '', totalShares: '', closesAt: '' },
-    onSubmit: (body) => proposeProject(body).then(showPublished),
+    initial: {
+      title: project?.title ?? '',
+      description: project?.description ?? '',
+      sharePrice: typedOrBlank(project?.sharePrice),
+      totalShares: String(project?.totalShares ?? ''),
+      closesAt: project?.closesAt ?? '',
+    },
+    create: (body) => call(projectRoutes.create, { body }),
+    edit: (input) => call(projectRoutes.edit, input),
+    outdates: PROJECTS,
+    show: ({ id }) => (project ? backTo : replaceWith)('ProjectDetail', { id }),
   });
   const typed = (name: 'sharePrice' | 'totalShares'): number =>
     projectForm.shape[name].safeParse(form.values[name]).data ?? 0;
   return (
-    <Screen
+    <PostFormScreen
       title={t('projects.propose')}
-      footer={<SubmitButton form={form} isLong label={t('projects.sendForReview')} />}
+      submitLabel={t('projects.sendForReview')}
+      form={form}
     >
       <Banner text={t('projects.proposalTerms')} />
       <PostFields
@@ -61,6 +74,18 @@ export function NewProjectScreen(): ReactNode {
         min={new Date()}
         {...form.field('closesAt')}
       />
-    </Screen>
+    </PostFormScreen>
+  );
+}
+
+export function NewProjectScreen(): ReactNode {
+  return <ProjectForm />;
+}
+
+export function EditProjectScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
+  return (
+    <EditScreen query={useProject(route.params.id)}>
+      {(project) => <ProjectForm project={project} />}
+    </EditScreen>
   );
 }
