@@ -31,7 +31,7 @@ test('verification is refused with a reason, then approved, and raises the limit
   openConsole,
 }) => {
   const user = await citizen();
-  const nationalNumber = user.user.phone.slice(1);
+  const nationalNumber = `11994${user.user.phone.slice(-7)}`;
   const app = await openApp(user, '/wallet/verification');
   const desk = await openConsole('/verification');
   const row = desk.getByRole('row', { name: nationalNumber });

@@ -13,8 +13,9 @@ export function newPhone() {
 export async function signInAs(origin, phone) {
   const guest = httpClient(origin);
   const { id } = await guest.call(identityRoutes.requestCode, { body: { phone } });
-  const { token, user } = await guest.call(identityRoutes.verify, { body: { id, code: '000000' } });
-  return { ...httpClient(origin, token), user };
+  const { token } = await guest.call(identityRoutes.verify, { body: { id, code: '000000' } });
+  const client = httpClient(origin, token);
+  return { ...client, user: await client.call(identityRoutes.unlock, { body: { pin: PIN } }) };
 }
 
 export async function newCitizen(

@@ -8,7 +8,7 @@ import type { RecordFinder, RiskSign, TimelineSource } from './core/oversight/pu
 import { PaymentPause, type GiftContext, type ReceiptDescriber } from './core/payments/public';
 import type { Ledger } from './ledger/ledger';
 import type { Clock } from './platform/clock';
-import type { CodeSender } from './platform/codeSender';
+import type { Sender } from './platform/senders/sender';
 import type { Config } from './platform/config';
 import type { Db } from './platform/database/tables';
 import type { Scratch } from './platform/files/scratch';
@@ -34,7 +34,7 @@ export interface Context {
   sessions: Sessions;
   ledger: Ledger;
   paymentPause: PaymentPause;
-  codeSender: CodeSender;
+  sender: Sender;
   approvalKinds: ApprovalKind[];
   recordFinders: RecordFinder[];
   timelines: TimelineSource[];

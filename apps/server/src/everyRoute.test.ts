@@ -134,6 +134,7 @@ describe('every route', () => {
       'GET /health',
       'GET /media/{id}/{name}',
       'GET /watch/{id}',
+      'GET /support',
       'OPTIONS /media/uploads',
       'POST /auth/request-code',
       'POST /auth/verify',

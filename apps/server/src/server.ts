@@ -7,7 +7,6 @@ import { PaymentPause } from './core/payments/public';
 import { FEATURES } from './features/index';
 import { Ledger } from './ledger/ledger';
 import { systemClock, type Clock } from './platform/clock';
-import { standInCodeSender, type CodeSender } from './platform/codeSender';
 import type { Config } from './platform/config';
 import { claimDatabase } from './platform/database/installation';
 import { migrate, openDatabase } from './platform/database/open';
@@ -20,13 +19,14 @@ import { Pacer } from './platform/pacer';
 import { measureQueues } from './platform/queueMetrics';
 import { Bus } from './platform/realtime/bus';
 import { Hub } from './platform/realtime/hub';
+import { measured, standInSender, type Sender } from './platform/senders/sender';
 import { Tasks } from './platform/tasks';
 
 const DRAIN_MS = 10_000;
 
 export interface ServerParts {
   clock?: Clock;
-  codeSender?: CodeSender;
+  sender?: Sender;
   logDestination?: DestinationStream;
   /** False for a command that only needs the database. */
   runsTasks?: boolean;
@@ -40,7 +40,7 @@ export interface Server {
 }
 
 export async function createServer(config: Config, parts: ServerParts = {}): Promise<Server> {
-  const { clock = systemClock, codeSender = standInCodeSender, runsTasks = true } = parts;
+  const { clock = systemClock, sender = standInSender, runsTasks = true } = parts;
   const log = createLog(config, parts.logDestination);
   const { files, scratch } = await openFiles(config);
   if (runsTasks) await files.prepare();
@@ -70,9 +70,9 @@ export async function createServer(config: Config, parts: ServerParts = {}): Pro
     bus,
     hub,
     sessions,
-    codeSender,
-    http: new Router(app, sessions.authenticate, new Admission(pacer, config.minAppVersion)),
+    sender: measured(sender, metrics),
     tasks: new Tasks(engine.taskStore, bus, log, config.role),
+    http: new Router(app, sessions, new Admission(pacer, config.minAppVersion)),
     ledger: new Ledger(urgentDb, bus, clock),
     paymentPause: new PaymentPause(urgentDb, bus),
     approvalKinds: [],
@@ -104,7 +104,7 @@ export async function createServer(config: Config, parts: ServerParts = {}): Pro
       const cutOff = setTimeout(() => app.server.closeAllConnections(), DRAIN_MS);
       await app.close().finally(() => clearTimeout(cutOff));
       if (runsTasks) await context.tasks.stop();
-      codeSender.close?.();
+      await sender.close?.();
       files.close();
       await engine.close();
     },

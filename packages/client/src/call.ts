@@ -28,7 +28,16 @@ function toRefusal(error: unknown): Refusal {
 }
 
 /** Makes one call. Every failure is thrown as a `Refusal`. */
-export async function call<R extends Route>(
+export function call<R extends Route>(
+  route: R,
+  ...args: InputArgs<R, AxiosRequestConfig>
+): Promise<ReplyOf<R>> {
+  return callAs(connection.token, route, ...args);
+}
+
+/** The same, for a session that may not be the present one. Its 401 signs no other out. */
+export async function callAs<R extends Route>(
+  token: string | undefined,
   route: R,
   ...[input, config]: InputArgs<R, AxiosRequestConfig>
 ): Promise<ReplyOf<R>> {
@@ -38,7 +47,7 @@ export async function call<R extends Route>(
     body?: object;
     key?: string;
   };
-  const { token, origin } = connection;
+  const { origin } = connection;
   try {
     const { data, headers } = await http.request<ReplyOf<R>>({
       method: route.method,

@@ -40,6 +40,9 @@ function link<Path extends `/${string}`, Name extends string = never>(
 export const links = {
   home: link('/'),
   signIn: link('/sign-in'),
+  help: link('/help', 'topic'),
+  terms: link('/terms'),
+  privacyPolicy: link('/privacy'),
   notices: link('/notices'),
   person: link('/people/:id'),
 

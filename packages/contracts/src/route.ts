@@ -18,6 +18,8 @@ export interface Route {
   isUrgent?: true;
   /** Stays open to an account that is closing but still holds money. */
   allowClosing?: true;
+  /** Stays open to a session whose PIN has yet to be entered. It must show nothing of the account. */
+  allowLocked?: true;
   /** Without it, every `:name` in the path is an id. */
   params?: z.ZodType;
   query?: z.ZodType;

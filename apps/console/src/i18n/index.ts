@@ -3,6 +3,7 @@ import { approvals } from './approvals';
 import { commerce } from './commerce';
 import { common } from './common';
 import { funding } from './funding';
+import { identity } from './identity';
 import { mobility } from './mobility';
 import { moderation } from './moderation';
 import { oversight } from './oversight';
@@ -16,6 +17,7 @@ export const STRINGS = {
   commerce,
   common,
   funding,
+  identity,
   mobility,
   moderation,
   oversight,

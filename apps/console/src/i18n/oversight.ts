@@ -59,6 +59,10 @@ export const oversight = {
   },
   frozen: {
     staff: { en: 'Frozen by staff: {{reason}}', ar: 'جمّدها الموظفون: {{reason}}' },
+    disputed: {
+      en: 'Frozen from an older device while a new PIN was waiting. Find out who the owner is before lifting it.',
+      ar: 'جُمّدت من جهاز أقدم أثناء انتظار رمز سري جديد. تحقّق من صاحب الحساب قبل رفع التجميد.',
+    },
     owner: { en: 'Frozen by its owner.', ar: 'جمّدها صاحبها.' },
     wrong_pins: {
       en: 'Frozen by wrong PINs, for another {{seconds, wait}}.',

@@ -1,3 +1,4 @@
+import { accountCareRoutes } from '@lcs/contracts/api/accountCare';
 import { ambulanceRoutes } from '@lcs/contracts/api/ambulance';
 import { approvalRoutes } from '@lcs/contracts/api/approvals';
 import { cashOutRoutes } from '@lcs/contracts/api/cashouts';
@@ -23,6 +24,7 @@ import {
   Landmark,
   ScrollText,
   ShieldAlert,
+  Signature,
   Sprout,
   Undo2,
   Users,
@@ -35,6 +37,7 @@ import { CashOutsBadge, CashOutsPage } from './funding/CashOutsPage';
 import { GiftsPage } from './funding/GiftsPage';
 import { PartnersPage } from './funding/PartnersPage';
 import { TopUpsBadge, TopUpsPage } from './funding/TopUpsPage';
+import { ReservedNamesPage } from './identity/ReservedNamesPage';
 import { DISPATCH_PATH, DispatchBadge } from './mobility/DispatchAlarm';
 import { DispatchPage } from './mobility/DispatchPage';
 import { LinesPage } from './mobility/LinesPage';
@@ -163,6 +166,13 @@ export const RECORDS: ConsolePage[] = [
     desks: partnerRoutes.add.desks,
     icon: Landmark,
     Component: PartnersPage,
+  },
+  {
+    path: '/names',
+    title: 'identity.reserved.title',
+    desks: accountCareRoutes.reservedNames.desks,
+    icon: Signature,
+    Component: ReservedNamesPage,
   },
   {
     path: '/lines',

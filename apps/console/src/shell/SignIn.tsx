@@ -1,7 +1,7 @@
 import { call } from '@lcs/client/call';
 import { useSchemaForm } from '@lcs/client/form';
 import { useRecord } from '@lcs/client/queries';
-import { identityRoutes } from '@lcs/contracts/api/identity';
+import { identityRoutes, type User } from '@lcs/contracts/api/identity';
 import { systemRoutes } from '@lcs/contracts/api/system';
 import { phone } from '@lcs/contracts/fields';
 import { formatPhone } from '@lcs/contracts/rules/phone';
@@ -12,6 +12,7 @@ import { z } from 'zod';
 import { Button } from '../components/Button';
 import { FormBody, TextField } from '../components/fields';
 import { Banner } from '../components/states';
+import { PinStep } from '../pages/identity/PinStep';
 import { CodeForm, DeskClosed, Entrance } from './Entrance';
 import { revoke, setSession, useSession } from './session';
 
@@ -65,18 +66,39 @@ function PhoneStep({ attempt, onChange }: StepProps): ReactNode {
 function CodeStep({ id, attempt, onChange }: StepProps & { id: string }): ReactNode {
   const { t } = useTranslation();
   const { data: health } = useRecord(systemRoutes.health);
+  const [attemptId] = useState(() => crypto.randomUUID?.());
+  const [lockedToken, setLockedToken] = useState<string>();
+  const back = (
+    <Button
+      kind="secondary"
+      onClick={() => {
+        if (lockedToken) revoke(lockedToken);
+        onChange({ phone: attempt.phone });
+      }}
+    >
+      {t('common.back')}
+    </Button>
+  );
 
-  async function verify(body: { code: string }): Promise<void> {
-    const verified = await call(identityRoutes.verify, {
-      body: { ...body, id, deviceName: 'Console' },
-    });
-    if ('token' in verified) {
-      if (verified.user.role === 'operator') return setSession({ token: verified.token });
-      revoke(verified.token);
-    }
+  function enter(token: string, { role }: User): void {
+    if (role === 'operator') return setSession({ token });
+    revoke(token);
     onChange({ phone: attempt.phone, isRefused: true });
   }
 
+  async function verify(body: { code: string }): Promise<void> {
+    const verified = await call(identityRoutes.verify, {
+      body: { ...body, id, attemptId, deviceName: 'Console' },
+    });
+    if (!('token' in verified)) return;
+    if ('role' in verified.user) enter(verified.token, verified.user);
+    else setLockedToken(verified.token);
+  }
+
+  if (lockedToken)
+    return (
+      <PinStep token={lockedToken} onUnlocked={(user) => enter(lockedToken, user)} extra={back} />
+    );
   return (
     <>
       {health?.standIn && <Banner>{t('shell.standIn')}</Banner>}
@@ -84,11 +106,7 @@ function CodeStep({ id, attempt, onChange }: StepProps & { id: string }): ReactN
         label={t('shell.code')}
         hint={t('shell.codeHint', { phone: isolateLtr(attempt.phone) })}
         onSubmit={verify}
-        extra={
-          <Button kind="secondary" onClick={() => onChange({ phone: attempt.phone })}>
-            {t('common.back')}
-          </Button>
-        }
+        extra={back}
       />
     </>
   );

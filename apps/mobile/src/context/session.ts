@@ -1,21 +1,30 @@
-import { call } from '@lcs/client/call';
 import { connection } from '@lcs/client/connection';
-import { i18n } from '@lcs/client/language';
-import { identityRoutes, type User } from '@lcs/contracts/api/identity';
+import { type User } from '@lcs/contracts/api/identity';
 import type { CityId } from '@lcs/contracts/rules/cities';
 import { randomUUID } from 'expo-crypto';
-import { toast } from 'sonner-native';
 import { create } from 'zustand';
 import { clearQueryCache } from '../storage/queryCache';
 import { clearUserStores, savedStore } from '../storage/savedStore';
 import { secrets } from '../storage/secrets';
 import { usePreferences } from './preferences';
+import {
+  endSession,
+  learnWhyEnded,
+  resumeEndingSessions,
+  useSignedOutReason,
+} from './sessionEnding';
 
 const TOKEN_KEY = 'token';
-const FAREWELL_MS = 15_000;
+
+interface Account {
+  user?: User;
+  /** Signed in by a code, with the PIN yet to be entered. There is no `user` until then. */
+  isLocked?: boolean;
+  browsedCity?: CityId;
+}
 
 export const useToken = create<string | undefined>(() => undefined);
-export const useAccount = savedStore<{ user?: User; browsedCity?: CityId }>('user', 'account', {});
+export const useAccount = savedStore<Account>('user', 'account', {});
 
 const signOutListeners: (() => unknown)[] = [];
 
@@ -30,16 +39,18 @@ function setToken(token: string | undefined): void {
 }
 
 export function rememberUser(user: User): void {
-  useAccount.setState({ user });
+  useAccount.setState({ user, isLocked: false });
 }
 
-export async function signIn(token: string, user: User): Promise<void> {
+/** With no user, the session is locked. */
+export async function signIn(token: string, user?: User): Promise<void> {
   // Someone else's data is still here if the keystore could not be read at start.
   const earlier = useAccount.getState().user;
-  if (earlier && earlier.id !== user.id) await forgetSession();
+  if (earlier && earlier.id !== user?.id) await forgetSession();
   // Some cheap phones' keystores are broken. The session then lasts until the app is closed.
   await secrets.set(TOKEN_KEY, token).catch(() => undefined);
-  rememberUser(user);
+  useAccount.setState({ user, isLocked: !user });
+  useSignedOutReason.setState({}, true);
   setToken(token);
 }
 
@@ -55,33 +66,38 @@ export async function forgetSession(): Promise<void> {
 }
 
 export async function signOut(): Promise<void> {
-  // Offline, the phone still forgets; the session can then be ended from another device.
-  void call(identityRoutes.signOut).catch(() => undefined);
+  const { token } = connection;
+  // First, so that the session's own end is not taken for someone else's doing.
+  setToken(undefined);
+  if (token) await endSession({ token, userId: useAccount.getState().user?.id });
   await forgetSession();
 }
 
-/** The server has ended the session, which is also how a closing account learns that it has closed. */
 function leaveEndedSession(): void {
-  const { user } = useAccount.getState();
-  if (user?.status === 'closing') toast(i18n.t('settings.closingEnded'), { duration: FAREWELL_MS });
+  const { token } = connection;
+  if (!token) return;
   void forgetSession();
+  void learnWhyEnded(token);
 }
 
 export async function restoreSession(): Promise<void> {
   connection.onSignedOut = leaveEndedSession;
   if (!usePreferences.getState().deviceId) usePreferences.setState({ deviceId: randomUUID() });
+  await resumeEndingSessions();
   const token = await secrets.get(TOKEN_KEY);
   // iOS keeps the keychain through a reinstall, so a token with no account beside it is stale.
-  const { user } = useAccount.getState();
-  if (token && user) setToken(token);
-  else if (token || user) await forgetSession();
+  const { user, isLocked } = useAccount.getState();
+  if (token && (user || isLocked)) setToken(token);
+  else if (token || user || isLocked) await forgetSession();
 }
 
-export type SessionStage = 'signedOut' | 'needsProfile' | 'closing' | 'signedIn';
+export type SessionStage = 'signedOut' | 'locked' | 'needsProfile' | 'closing' | 'signedIn';
 
 export function useSessionStage(): SessionStage {
   const token = useToken();
   const user = useAccount((account) => account.user);
+  const isLocked = useAccount((account) => account.isLocked);
+  if (token && isLocked) return 'locked';
   if (!token || !user) return 'signedOut';
   if (user.status === 'closing') return 'closing';
   return user.name ? 'signedIn' : 'needsProfile';

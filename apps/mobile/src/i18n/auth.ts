@@ -21,6 +21,65 @@ export const auth = {
     en: 'We sent 6 digits to {{destination}}. Never share them with anyone.',
     ar: 'أرسلنا 6 أرقام إلى {{destination}}. لا تشاركها مع أحد.',
   },
+  accountPhone: { en: "the account's mobile number", ar: 'رقم الهاتف المسجّل في الحساب' },
+  accountsOnly: {
+    en: 'New accounts are paused for a short while. A code is on its way only if you already have an account.',
+    ar: 'فتح الحسابات الجديدة متوقف لفترة قصيرة. سيصلك الرمز فقط إن كان لديك حساب من قبل.',
+  },
+  signedOut: {
+    unknown: {
+      en: 'Your session has ended. Sign in again.',
+      ar: 'انتهت جلستك. سجّل الدخول من جديد.',
+    },
+    expired: {
+      en: 'You were signed out because the app went unused for a long time.',
+      ar: 'سُجّل خروجك لأن التطبيق لم يُستخدم مدة طويلة.',
+    },
+    other_device: {
+      en: 'This device was signed out from another one. If that was not you, sign in and freeze your wallet.',
+      ar: 'أُنهيت جلسة هذا الجهاز من جهاز آخر. إن لم تكن أنت فادخل وجمّد محفظتك.',
+    },
+    pin_reset: {
+      en: 'You were signed out because a new PIN was set on another device. If that was not you, call support now.',
+      ar: 'سُجّل خروجك لأن رمزًا سريًا جديدًا عُيّن من جهاز آخر. إن لم تكن أنت فاتصل بالدعم الآن.',
+    },
+    staff: {
+      en: 'Our staff signed your account out to protect it.',
+      ar: 'أنهى فريقنا جلسات حسابك لحمايته.',
+    },
+    closed: { en: 'Your account is now closed.', ar: 'أُغلق حسابك.' },
+  },
+  locked: {
+    title: { en: 'Enter your PIN', ar: 'أدخل رمزك السري' },
+    help: {
+      en: 'A code alone does not open your account, so nobody who takes your SIM can either.',
+      ar: 'رمز التحقق وحده لا يفتح حسابك، فلا يفتحه من يأخذ شريحتك.',
+    },
+    open: { en: 'Open my account', ar: 'افتح حسابي' },
+    oldPin: { en: 'Old PIN', ar: 'الرمز السري القديم' },
+    cancelAndOpen: { en: 'Cancel the reset and open', ar: 'ألغِ إعادة التعيين وافتح' },
+    ownReset: {
+      en: 'Your new PIN works in {{time}}. Come back then, or enter the old one if you remember it.',
+      ar: 'يعمل رمزك الجديد بعد {{time}}. عُد حينها، أو أدخل الرمز القديم إن تذكرته.',
+    },
+    otherReset: {
+      en: 'A new PIN was requested from another device, and works in {{time}}. Your old PIN cancels it.',
+      ar: 'طُلب رمز سري جديد من جهاز آخر، وسيعمل بعد {{time}}. إدخال رمزك القديم يلغيه.',
+    },
+    wrong_pins: {
+      en: 'Too many wrong PINs. Try again in {{time}}.',
+      ar: 'تكرّر إدخال رمز خاطئ. حاول مجددًا بعد {{time}}.',
+    },
+    needs_reset: {
+      en: 'Too many wrong PINs. Reset your PIN, or change it on a phone that is already signed in.',
+      ar: 'تكرّر إدخال رمز خاطئ. أعد تعيين رمزك، أو غيّره من هاتف حسابك مفتوح عليه.',
+    },
+    freezeHelp: { en: 'If your phone was lost or stolen', ar: 'إن ضاع هاتفك أو سُرق' },
+    leaveReset: {
+      en: 'Your new PIN goes on waiting. Sign in again once it works.',
+      ar: 'يبقى رمزك الجديد في الانتظار. سجّل الدخول من جديد حين يصبح فعّالًا.',
+    },
+  },
   code: { en: 'Code', ar: 'رمز التحقق' },
   pin: { en: 'Wallet PIN', ar: 'الرمز السري للمحفظة' },
   pinToLink: {

@@ -9,6 +9,7 @@ import { common } from './common';
 import { device } from './device';
 import { funding } from './funding';
 import { gifts } from './gifts';
+import { help } from './help';
 import { home } from './home';
 import { jobs } from './jobs';
 import { market } from './market';
@@ -36,6 +37,7 @@ export const STRINGS = {
   device,
   funding,
   gifts,
+  help,
   home,
   jobs,
   market,

@@ -15,6 +15,10 @@ export const security = {
   repeatPin: { en: 'Repeat the PIN', ar: 'أعد كتابة الرمز' },
   savePin: { en: 'Save PIN', ar: 'احفظ الرمز' },
   pinSaved: { en: 'Your PIN is set.', ar: 'تم حفظ رمزك السري.' },
+  pinWaits: {
+    en: 'Your PIN is saved, and works after a wait.',
+    ar: 'حُفظ رمزك السري، وسيعمل بعد مهلة.',
+  },
   forgotPin: { en: 'Forgot your PIN?', ar: 'نسيت رمزك السري؟' },
   useFingerprint: { en: 'Use fingerprint or face', ar: 'استخدم بصمة الإصبع أو الوجه' },
   fingerprintStaysOff: {
@@ -34,6 +38,14 @@ export const security = {
     reset_hold: {
       en: 'Your wallet is frozen while its PIN is reset. The new PIN works in {{time}}.',
       ar: 'محفظتك مجمّدة أثناء إعادة تعيين رمزها. يعمل الرمز الجديد بعد {{time}}.',
+    },
+    first_pin: {
+      en: 'Your wallet held money before its first PIN was chosen, so the PIN works in {{time}}. If you did not choose it, freeze the wallet.',
+      ar: 'كان في محفظتك رصيد قبل اختيار رمزها الأول، لذلك يعمل الرمز بعد {{time}}. إن لم تختره أنت فجمّد المحفظة.',
+    },
+    disputed: {
+      en: 'Your wallet was frozen while a new PIN was waiting. Only support can lift this. You can still receive money.',
+      ar: 'جُمّدت محفظتك أثناء انتظار رمز سري جديد، ولا يرفع التجميد إلا الدعم. ما زال بإمكانك استلام الأموال.',
     },
     owner: {
       en: 'Your wallet is frozen at your request. You can still receive money.',
@@ -71,13 +83,14 @@ export const security = {
   reset: {
     title: { en: 'Reset the PIN', ar: 'إعادة تعيين الرمز السري' },
     help: {
-      en: 'We send a code to your phone, then you choose a new PIN. To protect you, it works only after {{seconds, wait}}, and no money can leave until then.',
-      ar: 'نرسل رمز تحقق إلى هاتفك ثم تختار رمزًا سريًا جديدًا. لحمايتك لا يعمل إلا بعد {{seconds, wait}}، ولا يخرج أي مبلغ من محفظتك حتى ذلك الحين.',
+      en: 'We send a code to your phone, then you choose a new PIN. To protect you, it works only after {{seconds, wait}}, and no money can leave until then. Every other device is then signed out.',
+      ar: 'نرسل رمز تحقق إلى هاتفك ثم تختار رمزًا سريًا جديدًا. لحمايتك لا يعمل إلا بعد {{seconds, wait}}، ولا يخرج أي مبلغ من محفظتك حتى ذلك الحين. ثم تنتهي جلسات الأجهزة الأخرى.',
     },
     cancel: { en: 'Cancel the reset', ar: 'إلغاء إعادة التعيين' },
+    cancelled: { en: 'Your old PIN stays.', ar: 'بقي رمزك السري القديم.' },
     cancelHelp: {
-      en: 'Your old PIN stays. If you did not ask for this reset, end the sessions that you do not know as well.',
-      ar: 'يبقى رمزك السري القديم. إن لم تطلب إعادة التعيين فأنهِ أيضًا الجلسات التي لا تعرفها.',
+      en: 'Enter your old PIN to keep it. If you did not ask for this reset, end the sessions that you do not know as well.',
+      ar: 'أدخل رمزك القديم ليبقى هو رمزك. إن لم تطلب إعادة التعيين فأنهِ أيضًا الجلسات التي لا تعرفها.',
     },
   },
   freeze: {
@@ -87,6 +100,11 @@ export const security = {
       en: 'All payments stop at once, and money still comes in. To lift the freeze you need your PIN and a code sent to your phone.',
       ar: 'تتوقف كل المدفوعات فورًا ويستمر استلام الأموال. لرفع التجميد تحتاج إلى رمزك السري ورمز تحقق يصل إلى هاتفك.',
     },
+    disputeQuestion: {
+      en: 'If you did not ask for the new PIN, freeze now: whoever did will not be able to pay. You may then need to call support to lift the freeze.',
+      ar: 'إن لم تطلب الرمز الجديد فجمّد الآن، ولن يستطيع من طلبه الدفع. قد تحتاج بعدها إلى الاتصال بالدعم لرفع التجميد.',
+    },
+    done: { en: 'No money can leave now.', ar: 'لن يخرج أي مبلغ الآن.' },
     action: { en: 'Freeze now', ar: 'جمّد الآن' },
     lift: { en: 'Lift the freeze', ar: 'رفع التجميد' },
     liftQuestion: { en: 'Is your account safe again?', ar: 'هل عاد حسابك آمنًا؟' },
@@ -108,8 +126,8 @@ export const security = {
   email: {
     title: { en: 'Link an e-mail', ar: 'ربط بريد إلكتروني' },
     help: {
-      en: 'A second way to sign in, for when texts do not arrive.',
-      ar: 'طريقة ثانية للدخول حين لا تصلك الرسائل النصية.',
+      en: 'A second way to sign in, for when texts do not arrive. Security alerts go there too.',
+      ar: 'طريقة ثانية للدخول حين لا تصلك الرسائل النصية، وتصلك عليه تنبيهات الأمان.',
     },
     none: { en: 'Not linked', ar: 'غير مربوط' },
     current: { en: 'Linked now', ar: 'البريد الحالي' },
@@ -132,6 +150,10 @@ export const security = {
     current: { en: 'This device', ar: 'هذا الجهاز' },
     since: { en: 'Signed in: {{time, when}}', ar: 'الدخول: {{time, when}}' },
     seen: { en: 'Last active: {{time, when}}', ar: 'آخر نشاط: {{time, when}}' },
+    locked: {
+      en: 'The PIN has not been entered on this device, so it sees nothing.',
+      ar: 'لم يُدخل الرمز السري على هذا الجهاز، فهو لا يرى شيئًا.',
+    },
     frozeWallet: {
       en: 'Wrong PINs from this device froze your wallet.',
       ar: 'جُمّدت محفظتك بسبب رموز خاطئة من هذا الجهاز.',

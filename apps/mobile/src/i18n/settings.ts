@@ -19,6 +19,11 @@ export const settings = {
     en: 'Security alerts always pop up, and every notice reaches your inbox.',
     ar: 'تظهر تنبيهات الأمان دائمًا، وتصل كل الإشعارات إلى صندوقك.',
   },
+  moneyAlerts: { en: 'Texts about money', ar: 'رسائل نصية عن الأموال' },
+  moneyAlertsHelp: {
+    en: 'When money arrives or a cash-out is decided while the app is closed, up to {{limit}} a day. Security alerts are always sent.',
+    ar: 'حين يصلك مبلغ أو يُبتّ في طلب سحب والتطبيق مغلق، حتى {{limit}} رسائل في اليوم. تُرسل تنبيهات الأمان دائمًا.',
+  },
   dataSaver: { en: 'Data saver', ar: 'توفير البيانات' },
   dataSaverHelp: { en: 'Videos play at a lower quality.', ar: 'يُعرض الفيديو بجودة أقل.' },
   about: { en: 'About', ar: 'حول' },
@@ -31,13 +36,13 @@ export const settings = {
   privacy: { en: 'Privacy and my data', ar: 'الخصوصية وبياناتي' },
   held: { en: 'What we hold', ar: 'ما نحتفظ به' },
   heldText: {
-    en: 'Your profile, payments, messages, photos and videos, any documents you send, and your location during a trip, an ambulance call or a shift as a driver. It all travels encrypted. Other users never see your number, e-mail, birth date or documents.',
-    ar: 'ملفك الشخصي ومدفوعاتك ورسائلك وصورك ومقاطعك وما ترسله من وثائق، وموقعك أثناء الرحلة أو طلب الإسعاف أو عملك سائقًا. تُنقل كلها مشفّرة. لا يرى المستخدمون الآخرون رقمك أو بريدك أو تاريخ ميلادك أو وثائقك.',
+    en: 'Your profile, payments, messages, photos and videos, any documents you send, and your location during a trip, an ambulance call or a shift as a driver. It all travels encrypted, and your national number and documents are stored encrypted. Other users never see your number, e-mail, birth date or documents.',
+    ar: 'ملفك الشخصي ومدفوعاتك ورسائلك وصورك ومقاطعك وما ترسله من وثائق، وموقعك أثناء الرحلة أو طلب الإسعاف أو عملك سائقًا. تُنقل كلها مشفّرة، ويُحفظ رقمك الوطني ووثائقك مشفّرة. لا يرى المستخدمون الآخرون رقمك أو بريدك أو تاريخ ميلادك أو وثائقك.',
   },
   shared: { en: 'Who else gets any of it', ar: 'من يطّلع على شيء منها' },
   sharedText: {
-    en: 'Only three others: Google, which draws the map you look at; the carrier that delivers your codes; and the bank that pays your cash-out.',
-    ar: 'ثلاث جهات فقط: Google التي تعرض الخريطة، وشركة الاتصالات التي توصل رموز التحقق، والمصرف الذي يدفع لك مبلغ السحب.',
+    en: 'Only three others: Google, which draws the map you look at; the carrier that delivers your codes and alerts; and the bank that pays your cash-out.',
+    ar: 'ثلاث جهات فقط: Google التي تعرض الخريطة، وشركة الاتصالات التي توصل رموز التحقق والتنبيهات، والمصرف الذي يدفع لك مبلغ السحب.',
   },
   export: { en: 'A copy of my data', ar: 'نسخة من بياناتي' },
   exportText: {
@@ -74,10 +79,6 @@ export const settings = {
   shutWhileClosing: {
     en: 'This cannot be opened while your account is closing.',
     ar: 'لا يمكن فتح هذا وحسابك قيد الإغلاق.',
-  },
-  closingEnded: {
-    en: 'You have been signed out. If all your money has been paid out, your account is now closed.',
-    ar: 'تم تسجيل خروجك. إن كنت قد استلمت كل أموالك فقد أُغلق حسابك.',
   },
   closingWaits: {
     en: 'There is nothing to cash out now. The account closes by itself once any cash-out, shares, top-up or reported transfer is settled.',

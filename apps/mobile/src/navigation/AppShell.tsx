@@ -35,7 +35,7 @@ export function AppShell({ children }: { children: ReactNode }): ReactNode {
         <ForcedScheme value={sheetScheme}>
           <EachGuarded>
             <WorshipLive />
-            {stage !== 'signedOut' && <AccountLive />}
+            {stage !== 'signedOut' && stage !== 'locked' && <AccountLive />}
             {(stage === 'signedIn' || stage === 'closing') && (
               <EachGuarded>
                 <WalletLive />

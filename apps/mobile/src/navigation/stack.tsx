@@ -17,8 +17,8 @@ import { communityScreens } from './routes/community';
 import { fundingScreens } from './routes/funding';
 import { ambulanceScreens, mobilityScreens } from './routes/mobility';
 import { moderationScreens } from './routes/moderation';
-import { securityScreens } from './routes/security';
-import { closingScreens, settingsScreens } from './routes/settings';
+import { recoveryScreens, securityScreens } from './routes/security';
+import { closingScreens, helpScreens, lockedScreens, settingsScreens } from './routes/settings';
 import { uploadScreens } from './routes/upload';
 import { videosScreens } from './routes/videos';
 import { walletScreens } from './routes/wallet';
@@ -60,6 +60,7 @@ export const RootStack = createNativeStackNavigator({
         Code: CodeScreen,
       },
     },
+    Locked: { if: during('locked'), screens: lockedScreens },
     NeedsProfile: { if: during('needsProfile'), screens: { ProfileSetup: ProfileSetupScreen } },
     Closing: { if: during('closing'), screens: closingScreens },
     SignedIn: {
@@ -75,18 +76,21 @@ export const RootStack = createNativeStackNavigator({
         ...settingsScreens,
       },
     },
-    // An account that is closing can still take its money out, and call an ambulance.
+    // An account that is closing can still take its money out.
     Money: {
       if: during('signedIn', 'closing'),
       screens: {
         ...walletScreens,
         ...securityScreens,
         ...fundingScreens,
-        ...ambulanceScreens,
         Notices: { screen: NoticesScreen, linking: links.notices.pattern },
       },
     },
-    Open: { screens: worshipOpenScreens },
+    Urgent: {
+      if: during('signedIn', 'closing', 'locked'),
+      screens: { ...ambulanceScreens, ...recoveryScreens },
+    },
+    Open: { screens: { ...worshipOpenScreens, ...helpScreens } },
   },
 });
 

@@ -10,6 +10,7 @@ import {
   printOperators,
   removeOperator,
   reportLedger,
+  rewrapKeys,
   serve,
 } from './production';
 
@@ -49,6 +50,13 @@ operator
   .command('remove <phone>')
   .description("end an operator's powers at once")
   .action(removeOperator);
+
+program
+  .command('secret')
+  .description('manage APP_SECRET')
+  .command('replace')
+  .description('put NEW_APP_SECRET in its place; PINs, sessions and stored data stay')
+  .action(rewrapKeys);
 
 program
   .command('ledger')

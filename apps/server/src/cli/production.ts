@@ -3,11 +3,11 @@ import { formatPhone, parsePhone } from '@lcs/contracts/rules/phone';
 import type { Context } from '../context';
 import { dismissOperator, enrol, listOperators, makeOperator } from '../core/identity/public';
 import { checkLedger } from '../ledger/check';
-import { productionConfig, servingConfig } from '../platform/config';
-import { assertOurs } from '../platform/database/installation';
+import { newSecret, productionConfig, servingConfig } from '../platform/config';
+import { assertOurs, replaceSecret } from '../platform/database/installation';
 import { openDatabase } from '../platform/database/open';
 import { createLog } from '../platform/log';
-import { carrierCodeSender } from '../platform/senders/carriers';
+import { carrierSender } from '../platform/senders/carriers';
 import { createServer } from '../server';
 import { requireFfmpeg } from './programs';
 import { stopOnSignal } from './shutdown';
@@ -16,7 +16,7 @@ export async function serve({ web }: { web?: string }): Promise<void> {
   const config = { ...servingConfig(process.env), webRoot: web };
   await requireFfmpeg();
   const server = await createServer(config, {
-    codeSender: carrierCodeSender(config, createLog(config)),
+    sender: carrierSender(config, createLog(config)),
   });
   stopOnSignal(server.close);
   console.log(`Ready at ${await server.listen()}`);
@@ -43,6 +43,14 @@ function phoneOf(typed: string): string {
 
 export function migrate(): Promise<void> {
   return withDatabase(() => console.log('The database is up to date.'));
+}
+
+export function rewrapKeys(): Promise<void> {
+  const secret = newSecret(process.env);
+  return withDatabase(async ({ db, config }) => {
+    await replaceSecret(db, config, secret);
+    console.log('Now set APP_SECRET to the new secret, and restart every process.');
+  });
 }
 
 function desksOf(typed: string[]): Desk[] {

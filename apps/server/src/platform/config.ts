@@ -27,17 +27,23 @@ const everywhere = z.object({
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('warn'),
   METRICS_PORT: port.optional(),
   TRIP_WAIT_SEC: z.coerce.number().int().positive().default(180),
+  SUPPORT_PHONE: z
+    .string()
+    .regex(/^\+?\d+$/, 'expected a phone number, with no spaces')
+    .optional(),
   EMERGENCY_NUMBERS: z
     .string()
     .regex(/^\+?\d+(,\+?\d+)*$/, 'expected phone numbers separated by commas')
     .optional(),
 });
 
+const secret = z
+  .string()
+  .min(MIN_SECRET_LENGTH, `expected ${MIN_SECRET_LENGTH} or more random characters`);
+
 const production = everywhere.extend({
   DATABASE_URL: databaseUrl,
-  APP_SECRET: z
-    .string()
-    .min(MIN_SECRET_LENGTH, `expected ${MIN_SECRET_LENGTH} or more random characters`),
+  APP_SECRET: secret,
   ALLOW_CLEAR_TEXT: z
     .string()
     .regex(
@@ -58,6 +64,9 @@ const serving = production
     SMPP_SENDER: z
       .string()
       .regex(/^([\w ]{1,11}|\d{1,15})$/, 'expected up to 11 Latin letters, or a number'),
+    SMPP_PER_SECOND: z.coerce.number().positive().default(10),
+    CODES_PER_HOUR: z.coerce.number().int().positive().default(1000),
+    CODES_PER_DAY: z.coerce.number().int().positive().default(10_000),
     SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
     MAIL_FROM: z.email().optional(),
   })
@@ -97,7 +106,7 @@ export interface Config extends FileSettings {
   appleTeamId: string | undefined;
   /** Keeps the embedded database in memory. */
   inMemory: boolean;
-  /** Every signature and keyed hash derives from this. It never enters the database. */
+  /** Signs, and wraps the database's keys. It never enters the database. */
   secret: string;
   logLevel: z.infer<typeof everywhere>['LOG_LEVEL'];
   /** The folder with the built `app/` and `console/`. Unset serves the API alone. */
@@ -105,10 +114,13 @@ export interface Config extends FileSettings {
   tripWaitSec: number;
   /** Unset means the numbers bundled with the app. */
   emergencyNumbers: string[] | undefined;
+  supportPhone: string | undefined;
+  /** For each of SMS and mail. Unset where no code is really sent. */
+  codeBudget?: { perHour: number; perDay: number };
 }
 
 export interface CarrierSettings {
-  smpp: { url: string; sender: string };
+  smpp: { url: string; sender: string; perSecond: number };
   smtp?: { url: string; from: string };
 }
 
@@ -142,6 +154,7 @@ export function standInConfig(env: NodeJS.ProcessEnv, overrides: Partial<Config>
     webRoot: undefined,
     tripWaitSec: settings.TRIP_WAIT_SEC,
     emergencyNumbers: settings.EMERGENCY_NUMBERS?.split(','),
+    supportPhone: settings.SUPPORT_PHONE,
     ...overrides,
   };
 }
@@ -160,6 +173,10 @@ export function storingConfig(env: NodeJS.ProcessEnv): Config {
   return productionConfig(env);
 }
 
+export function newSecret(env: NodeJS.ProcessEnv): string {
+  return read(z.object({ NEW_APP_SECRET: secret }), env).NEW_APP_SECRET;
+}
+
 export function servingConfig(env: NodeJS.ProcessEnv): Config & CarrierSettings {
   const {
     HOST,
@@ -168,6 +185,9 @@ export function servingConfig(env: NodeJS.ProcessEnv): Config & CarrierSettings 
     TLS_PROXY,
     SMPP_URL,
     SMPP_SENDER,
+    SMPP_PER_SECOND,
+    CODES_PER_HOUR,
+    CODES_PER_DAY,
     SMTP_URL,
     MAIL_FROM,
     ALLOW_CLEAR_TEXT,
@@ -182,7 +202,8 @@ export function servingConfig(env: NodeJS.ProcessEnv): Config & CarrierSettings 
         ? { certFile: TLS_CERT_FILE, keyFile: TLS_KEY_FILE }
         : undefined,
     tlsProxy: TLS_PROXY,
-    smpp: { url: SMPP_URL, sender: SMPP_SENDER },
+    smpp: { url: SMPP_URL, sender: SMPP_SENDER, perSecond: SMPP_PER_SECOND },
+    codeBudget: { perHour: CODES_PER_HOUR, perDay: CODES_PER_DAY },
     smtp: SMTP_URL && MAIL_FROM ? { url: SMTP_URL, from: MAIL_FROM } : undefined,
   };
 }

@@ -7,7 +7,7 @@ const MAX_UNWRITTEN_BYTES = 1024 * 1024;
 const ignore = (): void => undefined;
 
 /** pino's own output ends the process on a full disk, and freezes it on a pipe that nobody reads. */
-function standardOutput(): DestinationStream {
+export function standardOutput(): DestinationStream {
   const { stdout } = process;
   if (!stdout.listeners('error').includes(ignore)) stdout.on('error', ignore);
   return { write: (line) => stdout.writableLength < MAX_UNWRITTEN_BYTES && stdout.write(line) };

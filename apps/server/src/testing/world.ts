@@ -116,6 +116,8 @@ export class World {
   /** Moves the clock on, and runs whatever has fallen due. */
   async advance(ms: number): Promise<void> {
     this.now = new Date(this.now.getTime() + ms);
+    // Everyone goes on using their phone meanwhile, or their sessions would expire.
+    await this.context.db.updateTable('sessions').set({ lastSeenAt: this.now }).execute();
     await this.context.tasks.sweepNow();
   }
 

@@ -57,6 +57,7 @@ export const ambulanceRoutes = {
     summary:
       'Call an ambulance, free, to coordinates or an address. It updates my open request, if any',
     allowClosing: true,
+    allowLocked: true,
     body: ambulanceDetails,
     reply: ambulanceRequest,
   }),

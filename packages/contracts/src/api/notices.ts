@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { empty, id, moment, pageOf, pageQuery } from '../fields';
+import { LANGUAGES } from '../messages/phrase';
 import { route, serverEvent } from '../route';
 
 export const notice = z.object({
@@ -16,7 +17,30 @@ export type Notice = z.infer<typeof notice>;
 export const MAX_UNREAD_COUNT = 99;
 export const NOTICE_LIFE_DAYS = 180;
 
+export const MONEY_ALERTS_PER_DAY = 10;
+
+export const alertSettings = z.object({
+  language: z.enum(LANGUAGES).describe('Of texts and mails.'),
+  wantsMoneyAlerts: z.boolean().describe('Security alerts cannot be turned off.'),
+});
+export type AlertSettings = z.infer<typeof alertSettings>;
+
 export const noticeRoutes = {
+  alerts: route({
+    method: 'GET',
+    path: '/me/alerts',
+    summary: 'How I am told by SMS and mail',
+    allowClosing: true,
+    reply: alertSettings,
+  }),
+  changeAlerts: route({
+    method: 'PATCH',
+    path: '/me/alerts',
+    summary: 'Change how I am told by SMS and mail',
+    allowClosing: true,
+    body: alertSettings.partial(),
+    reply: alertSettings,
+  }),
   list: route({
     method: 'GET',
     path: '/notices',

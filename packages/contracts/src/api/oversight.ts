@@ -1,20 +1,9 @@
 import { z } from 'zod';
-import {
-  empty,
-  id,
-  moment,
-  money,
-  pageOf,
-  pageQuery,
-  person,
-  phone,
-  searchQuery,
-  text,
-} from '../fields';
+import { empty, id, moment, money, pageOf, pageQuery, person, searchQuery, text } from '../fields';
 import { route } from '../route';
 import { DESKS } from '../rules/desks';
 import { user } from './identity';
-import { nationalNumber, wallet } from './security';
+import { wallet } from './security';
 import { countedPageOf, dayRange, fact, phrase, staffReason } from './staff';
 import { transaction, TRANSACTION_TYPES } from './wallet';
 
@@ -86,14 +75,6 @@ export const oversightRoutes = {
     desks: ['support'],
     summary: 'Lift a staff freeze',
     body: staffReason,
-    reply: empty,
-  }),
-  moveNumber: route({
-    method: 'POST',
-    path: '/staff/users/:id/phone',
-    desks: ['support'],
-    summary: 'Move a verified user who lost their number to a new one, and end their sessions',
-    body: staffReason.extend({ phone, nationalNumber }),
     reply: empty,
   }),
   auditLog: route({

@@ -2,10 +2,17 @@ import { z } from 'zod';
 import { empty, id, moment, pageOf, pageQuery, pinFields } from '../fields';
 import { route } from '../route';
 
+export const SESSION_IDLE_DAYS = 90;
+
+/** The `reason` of a 401, when the server still knows the session. */
+export const SESSION_ENDINGS = ['expired', 'other_device', 'pin_reset', 'staff', 'closed'] as const;
+export type SessionEnding = (typeof SESSION_ENDINGS)[number];
+
 export const session = z.object({
   id,
   deviceName: z.string(),
   isCurrent: z.boolean(),
+  isLocked: z.boolean().describe('Its PIN has not been entered, so it sees nothing.'),
   frozeWallet: z.boolean().describe('Its wrong PINs locked the PIN, so ending it needs none.'),
   createdAt: moment,
   lastSeenAt: moment,

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { empty, id, moment, pageOf, pageQuery, person, pinFields } from '../fields';
+import { empty, id, moment, pageQuery, person, pinFields } from '../fields';
 import { route } from '../route';
-import { nationalNumber } from './security';
-import { staffReason } from './staff';
+import { attemptField, newNationalNumber } from './security';
+import { countedPageOf, dayRange, staffReason } from './staff';
 
 export const VERIFICATION_STATUSES = ['pending', 'verified', 'rejected'] as const;
 const status = z.enum(VERIFICATION_STATUSES);
@@ -20,6 +20,7 @@ export const verificationCase = z.object({
   status,
   user: person.extend({ birthDate: z.iso.date().nullable() }),
   nationalNumber: z.string(),
+  isYearDifferent: z.boolean().describe("The number's year of birth is not the profile's."),
   isNumberTaken: z.boolean().describe('Another account is verified with this number.'),
   documentUrl: z.string().nullable().describe('Signed. Null once a refusal has erased it.'),
   selfieUrl: z.string().nullable(),
@@ -41,7 +42,13 @@ export const verificationRoutes = {
     path: '/me/verification',
     summary:
       'Ask to be verified, with the PIN once one is set. The photos are uploads of purpose `document` and `selfie`',
-    body: z.object({ nationalNumber, document: id, selfie: id, ...pinFields }),
+    body: z.object({
+      nationalNumber: newNationalNumber,
+      document: id,
+      selfie: id,
+      ...pinFields,
+      ...attemptField,
+    }),
     reply: verification,
   }),
   queue: route({
@@ -49,8 +56,16 @@ export const verificationRoutes = {
     path: '/staff/verifications',
     desks: ['support'],
     summary: 'Requests for verification: waiting ones oldest first, decided ones newest first',
-    query: pageQuery.extend({ status: status.default('pending') }),
-    reply: pageOf(verificationCase),
+    query: pageQuery.extend({ ...dayRange.shape, status: status.default('pending') }),
+    reply: countedPageOf(verificationCase),
+  }),
+  waiting: route({
+    method: 'GET',
+    path: '/staff/verifications/waiting',
+    desks: ['support'],
+    summary: "How many requests wait. It reads nobody's documents",
+    query: pageQuery,
+    reply: countedPageOf(z.object({ id })),
   }),
   approve: route({
     method: 'POST',

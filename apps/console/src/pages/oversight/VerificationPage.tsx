@@ -2,7 +2,6 @@ import { call } from '@lcs/client/call';
 import { absoluteUrl } from '@lcs/client/connection';
 import { formatDate, formatWhen, personName } from '@lcs/client/format';
 import { inLanguage } from '@lcs/client/language';
-import { usePages, type PagedQuery } from '@lcs/client/queries';
 import { STATUSES } from '@lcs/client/statuses';
 import {
   VERIFICATION_STATUSES,
@@ -14,21 +13,19 @@ import { MINUTE_MS } from '@lcs/contracts/rules/calendar';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmButton, ReasonButton } from '../../components/ActionButton';
+import { DateFilter, useDays } from '../../components/DateFilter';
 import { FilterChips } from '../../components/fields';
 import { UserLink } from '../../components/people';
 import { Pill, WaitingCount } from '../../components/Pill';
 import { Table } from '../../components/Table';
 import { Facts, Written } from '../../components/text';
+import { useList } from '../../components/useList';
 
 /** Sooner than the photos' signed URLs run out. */
 const REFETCH_MS = 5 * MINUTE_MS;
 
-function useCases(status: VerificationStatus): PagedQuery<VerificationCase> {
-  return usePages(verificationRoutes.queue, { query: { status } }, { refetchInterval: REFETCH_MS });
-}
-
 export function VerificationBadge(): ReactNode {
-  return <WaitingCount queues={[useCases('pending')]} />;
+  return <WaitingCount queues={[useList(verificationRoutes.waiting, { query: { limit: 1 } })]} />;
 }
 
 /** Each opens at full size in a tab of its own. */
@@ -54,6 +51,17 @@ function Photos({ item }: { item: VerificationCase }): ReactNode {
   );
 }
 
+function NationalNumber({ item }: { item: VerificationCase }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <div>{item.nationalNumber}</div>
+      {item.isNumberTaken && <Pill tone="red">{t('oversight.verification.taken')}</Pill>}
+      {item.isYearDifferent && <Pill tone="amber">{t('identity.yearDiffers')}</Pill>}
+    </>
+  );
+}
+
 function Decisions({ item }: { item: VerificationCase }): ReactNode {
   const { t } = useTranslation();
   const params = { id: item.id };
@@ -64,7 +72,7 @@ function Decisions({ item }: { item: VerificationCase }): ReactNode {
       <Facts
         facts={[
           [t('common.name'), name],
-          [t('oversight.nationalNumber'), item.nationalNumber],
+          [t('oversight.nationalNumber'), <NationalNumber key="number" item={item} />],
           [t('oversight.birthDate'), item.user.birthDate && formatDate(item.user.birthDate)],
         ]}
       />
@@ -75,12 +83,14 @@ function Decisions({ item }: { item: VerificationCase }): ReactNode {
     <>
       {!item.isNumberTaken && (
         <ConfirmButton
+          recordId={item.user.id}
           label={t('common.approve')}
           summary={summary}
           onSubmit={() => call(verificationRoutes.approve, { params })}
         />
       )}
       <ReasonButton
+        recordId={item.user.id}
         label={t('common.reject')}
         summary={t('oversight.verification.reject', { name })}
         schema={verificationRoutes.reject.body}
@@ -93,6 +103,12 @@ function Decisions({ item }: { item: VerificationCase }): ReactNode {
 export function VerificationPage(): ReactNode {
   const { t } = useTranslation();
   const [status, setStatus] = useState<VerificationStatus>('pending');
+  const days = useDays();
+  const cases = useList(
+    verificationRoutes.queue,
+    { query: { status, ...days.value } },
+    { refetchInterval: REFETCH_MS },
+  );
   return (
     <>
       <FilterChips
@@ -103,20 +119,13 @@ export function VerificationPage(): ReactNode {
           label: inLanguage(STATUSES[value]),
         }))}
       />
+      <DateFilter {...days} />
       <Table
-        query={useCases(status)}
+        query={cases}
         columns={[
           [t('common.user'), ({ user }) => <UserLink person={user} />],
           [t('oversight.birthDate'), ({ user }) => user.birthDate && formatDate(user.birthDate)],
-          [
-            t('oversight.nationalNumber'),
-            ({ nationalNumber, isNumberTaken }) => (
-              <>
-                <div>{nationalNumber}</div>
-                {isNumberTaken && <Pill tone="red">{t('oversight.verification.taken')}</Pill>}
-              </>
-            ),
-          ],
+          [t('oversight.nationalNumber'), (item) => <NationalNumber item={item} />],
           status === 'rejected'
             ? [t('common.reason'), ({ reason }) => <Written>{reason}</Written>]
             : [t('oversight.verification.photos'), (item) => <Photos item={item} />],

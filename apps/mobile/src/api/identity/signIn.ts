@@ -2,11 +2,14 @@ import { call } from '@lcs/client/call';
 import { useRecord } from '@lcs/client/queries';
 import { identityRoutes, MAX_DEVICE_NAME } from '@lcs/contracts/api/identity';
 import { systemRoutes } from '@lcs/contracts/api/system';
+import type { ReplyOf } from '@lcs/contracts/route';
 import { Platform } from 'react-native';
 import { create } from 'zustand';
 import { usePreferences } from '../../context/preferences';
 import { signIn } from '../../context/session';
+import { callOnce } from './callOnce';
 
+export type SentCode = ReplyOf<typeof identityRoutes.requestCode>;
 export type Destination = { phone: string } | { email: string };
 
 /**
@@ -23,9 +26,9 @@ export function addressOf(destination: Destination): string {
   return 'phone' in destination ? destination.phone : destination.email;
 }
 
-export function requestCode(destination: Destination): Promise<{ id: string }> {
-  const { deviceId } = usePreferences.getState();
-  return call(identityRoutes.requestCode, { body: { ...destination, deviceId } });
+export function requestCode(destination: Destination): Promise<SentCode> {
+  const { deviceId, language } = usePreferences.getState();
+  return call(identityRoutes.requestCode, { body: { ...destination, deviceId, language } });
 }
 
 /** What the app calls itself when it signs in from a browser. */
@@ -47,12 +50,12 @@ export async function verifyCode(answer: {
   pin?: string;
 }): Promise<'signedIn' | 'needsPhone'> {
   const body = { ...answer, ...useEmailLink.getState(), deviceName: deviceName() };
-  const verified = await call(identityRoutes.verify, { body });
+  const verified = await callOnce(identityRoutes.verify, body);
   if ('linkId' in verified) {
     useEmailLink.setState(verified);
     return 'needsPhone';
   }
-  await signIn(verified.token, verified.user);
+  await signIn(verified.token, 'name' in verified.user ? verified.user : undefined);
   dropEmailLink();
   return 'signedIn';
 }

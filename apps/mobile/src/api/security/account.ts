@@ -5,6 +5,7 @@ import { contactRoutes } from '@lcs/contracts/api/contact';
 import { sessionRoutes, type Session } from '@lcs/contracts/api/sessions';
 import type { PinFields } from '@lcs/contracts/fields';
 import { rememberUser } from '../../context/session';
+import { callOnce } from '../identity/callOnce';
 import type { Destination } from '../identity/signIn';
 import { refreshAndRethrow } from './pin';
 
@@ -23,7 +24,7 @@ export function requestContactCode(body: Destination): Promise<{ id: string }> {
 
 export async function confirmContact(destination: Destination, body: CodeAnswer): Promise<void> {
   const route = 'phone' in destination ? contactRoutes.changePhone : contactRoutes.linkEmail;
-  remember(await call(route, { body }).catch(refreshAndRethrow));
+  remember(await callOnce(route, body).catch(refreshAndRethrow));
 }
 
 export async function removeEmail(body: PinFields): Promise<void> {

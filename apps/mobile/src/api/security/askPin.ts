@@ -9,6 +9,8 @@ export interface PinRequest {
   title: string;
   /** What will happen. With no PIN to ask for, the user is asked to agree to it instead. */
   message?: string;
+  /** Asks for the old PIN while a new one waits, which no freeze stands in the way of. */
+  cancelsReset?: boolean;
   run: (fields: PinFields) => Promise<unknown>;
 }
 

@@ -1,8 +1,11 @@
 import { call } from '@lcs/client/call';
-import { keyOf, queryClient } from '@lcs/client/queries';
+import { keyOf, queryClient, refresh } from '@lcs/client/queries';
+import { identityRoutes } from '@lcs/contracts/api/identity';
 import { securityRoutes, type Wallet } from '@lcs/contracts/api/security';
 import { walletRoutes } from '@lcs/contracts/api/wallet';
+import type { PinFields } from '@lcs/contracts/fields';
 import type { InputOf } from '@lcs/contracts/route';
+import { callOnce } from '../identity/callOnce';
 
 const WALLET_KEY = keyOf(walletRoutes.wallet);
 
@@ -29,23 +32,23 @@ export function refreshAndRethrow(error: unknown): never {
 
 async function changeWallet(change: Promise<unknown>): Promise<void> {
   await change.catch(refreshAndRethrow);
-  await refreshWallet();
+  await Promise.all([refreshWallet(), refresh(identityRoutes.lock.path)]);
 }
 
 export function savePin(body: Body<'setPin'>): Promise<void> {
-  return changeWallet(call(securityRoutes.setPin, { body }));
+  return changeWallet(callOnce(securityRoutes.setPin, body));
 }
 
-export function requestResetCode(): Promise<{ id: string }> {
+export function requestResetCode(): Promise<{ id: string; needsNationalNumber: boolean }> {
   return call(securityRoutes.requestResetCode);
 }
 
 export function resetPin(body: Body<'resetPin'>): Promise<void> {
-  return changeWallet(call(securityRoutes.resetPin, { body }));
+  return changeWallet(callOnce(securityRoutes.resetPin, body));
 }
 
-export function cancelReset(): Promise<void> {
-  return changeWallet(call(securityRoutes.cancelReset));
+export function cancelReset(body: PinFields): Promise<void> {
+  return changeWallet(callOnce(securityRoutes.cancelReset, body));
 }
 
 export function freezeWallet(): Promise<void> {
@@ -57,5 +60,5 @@ export function requestUnfreezeCode(): Promise<{ id: string }> {
 }
 
 export function unfreezeWallet(body: Body<'unfreeze'>): Promise<void> {
-  return changeWallet(call(securityRoutes.unfreeze, { body }));
+  return changeWallet(callOnce(securityRoutes.unfreeze, body));
 }

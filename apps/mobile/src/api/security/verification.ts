@@ -1,9 +1,9 @@
-import { call } from '@lcs/client/call';
 import { i18n } from '@lcs/client/language';
 import { refresh, useRecord } from '@lcs/client/queries';
 import { identityRoutes } from '@lcs/contracts/api/identity';
 import { verificationRoutes, type Verification } from '@lcs/contracts/api/verification';
 import type { UseQueryResult } from '@tanstack/react-query';
+import { callOnce } from '../identity/callOnce';
 import { uploadFile } from '../media/upload';
 import { askPin } from './askPin';
 
@@ -25,7 +25,7 @@ export async function sendVerification(request: {
   await askPin({
     title: i18n.t('security.verification.send'),
     run: (pinFields) =>
-      call(verificationRoutes.submit, { body: { ...papers, ...pinFields } })
+      callOnce(verificationRoutes.submit, { ...papers, ...pinFields })
         // After a failure too: the request may have arrived and only its reply been lost.
         .finally(() => refresh(identityRoutes.me.path)),
   });

@@ -9,9 +9,11 @@ import { DigitBoxes } from '../forms/DigitBoxes';
 import type { DigitRow } from './useDigitsForm';
 
 /** Where the code went stays in sight beside an error, as a mistyped number is its usual cause. */
-export function CodeField({ sentTo, ...row }: DigitRow & { sentTo: string }): ReactNode {
+export function CodeField({ sentTo, ...row }: DigitRow & { sentTo?: string }): ReactNode {
   const { t } = useTranslation();
-  const destination = isolateLtr(formatPhone(sentTo).replaceAll(' ', '\u00A0'));
+  const destination = sentTo
+    ? isolateLtr(formatPhone(sentTo).replaceAll(' ', '\u00A0'))
+    : t('auth.accountPhone');
   return (
     <>
       <Text>{t('auth.codeSent', { destination })}</Text>

@@ -25,16 +25,23 @@ interface Props {
   onLeave?: () => void;
   /** For what is not a payment, which a freeze by the owner or by staff does not stop. */
   forAccount?: boolean;
+  cancelsReset?: boolean;
 }
 
 /** Asks for the PIN or the fingerprint, setting a PIN first when there is none. */
-export function PinPrompt({ onSubmit, action, onLeave, forAccount }: Props): ReactNode {
+export function PinPrompt({
+  onSubmit,
+  action,
+  onLeave,
+  forAccount,
+  cancelsReset,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const openLink = useOpenLink();
   const { data: wallet } = useWallet();
   const hasFingerprint = useFingerprint(({ isOn }) => isOn);
   const entry = usePinEntry(onSubmit);
-  const freeze = blockingFreeze(wallet, forAccount);
+  const freeze = cancelsReset ? undefined : blockingFreeze(wallet, forAccount);
   const offersFingerprint = hasFingerprint && (!freeze || (forAccount && freeze !== 'reset_hold'));
   const offersReset = !freeze || freeze === 'wrong_pins' || freeze === 'needs_reset';
 
@@ -47,7 +54,7 @@ export function PinPrompt({ onSubmit, action, onLeave, forAccount }: Props): Rea
   return (
     <Stack>
       {freeze ? (
-        <FreezeBanner reason={freeze} />
+        <FreezeBanner reason={freeze} onLeave={onLeave} />
       ) : (
         <DigitBoxes
           label={t('auth.pin')}

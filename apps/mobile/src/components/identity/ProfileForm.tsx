@@ -19,6 +19,7 @@ import { DateField } from '../forms/DateField';
 import { SubmitButton } from '../forms/SubmitButton';
 import { TextField } from '../forms/TextField';
 import { IdentityCard } from './IdentityCard';
+import { TermsNotice } from './TermsNotice';
 
 const A_LIKELY_BIRTH_DATE = new Date(2000, 0, 1);
 const WITHOUT_IDENTITY = profile.omit({ name: true, birthDate: true });
@@ -66,6 +67,7 @@ export function ProfileForm({ onSaved }: { onSaved?: () => void }): ReactNode {
         options={interests}
         {...form.field('interests')}
       />
+      <TermsNotice />
       <SubmitButton form={form} isLong label={t('common.save')} />
     </>
   );

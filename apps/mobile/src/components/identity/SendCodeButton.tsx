@@ -13,30 +13,31 @@ import { secondsLeft } from './pin.view';
 
 const RESEND_AFTER_SEC = 30;
 
-interface CodeSending {
-  /** The id of the latest code, once one was sent. */
+interface CodeSending<Sent = { id: string }> {
+  /** The id of the latest code, once one was sent, and all that the server said of it. */
   id: string | undefined;
+  latest: Sent | undefined;
   sentAt: number;
   send: () => void;
   isBusy: boolean;
   error: unknown;
 }
 
-/** `firstId` is for a code that an earlier step has just sent. */
-export function useCodeSending(
-  request: () => Promise<{ id: string }>,
-  firstId?: string,
-): CodeSending {
+/** `first` is for a code that an earlier step has just sent. */
+export function useCodeSending<Sent extends { id: string }>(
+  request: () => Promise<Sent>,
+  first?: Sent,
+): CodeSending<Sent> {
   const { t } = useTranslation();
-  const [sent, setSent] = useState(() => ({ id: firstId, sentAt: firstId ? Date.now() : 0 }));
+  const [sent, setSent] = useState(() => ({ latest: first, sentAt: first ? Date.now() : 0 }));
   const { mutate, isPending, error } = useMutation({
     mutationFn: request,
-    onSuccess({ id }) {
-      if (sent.id) toast.success(t('auth.resent'));
-      setSent({ id, sentAt: Date.now() });
+    onSuccess(latest) {
+      if (sent.latest) toast.success(t('auth.resent'));
+      setSent({ latest, sentAt: Date.now() });
     },
   });
-  return { ...sent, send: () => mutate(), isBusy: isPending, error };
+  return { ...sent, id: sent.latest?.id, send: () => mutate(), isBusy: isPending, error };
 }
 
 /** Sends the first code, and after a wait another. */

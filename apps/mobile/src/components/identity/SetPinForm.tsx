@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
-import { savePin } from '../../api/security/pin';
+import { cachedWallet, savePin } from '../../api/security/pin';
 import { Text } from '../common/Text';
 import { SubmitButton } from '../forms/SubmitButton';
 import { Stack } from '../layout/Stack';
@@ -16,7 +16,9 @@ export function SetPinForm({ onDone }: { onDone?: () => void }): ReactNode {
     rows: [...NEW_PIN_ROWS],
     async onSubmit({ pin }) {
       await savePin({ pin });
-      toast.success(t('security.pinSaved'));
+      toast.success(
+        t(cachedWallet()?.hasPin === false ? 'security.pinWaits' : 'security.pinSaved'),
+      );
       onDone?.();
     },
   });

@@ -6,6 +6,8 @@ import type { Notice } from '@lcs/contracts/api/notices';
 import { receivedLink } from '@lcs/contracts/links';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { toast } from 'sonner-native';
+import { useAlertLanguage } from '../../api/identity/alerts';
+import { useSupportPhone } from '../../api/identity/support';
 import { mayPopUp } from '../../api/news/news';
 import { rememberUser, useToken } from '../../context/session';
 import { useOpenLink } from '../../hooks/useOpenLink';
@@ -16,6 +18,8 @@ export function AccountLive(): ReactNode {
   const token = useToken();
   const openLink = useOpenLink();
   const { data: user } = useRecord(identityRoutes.me, {}, { persist: false });
+  useAlertLanguage();
+  useSupportPhone();
 
   const announce = useEffectEvent((notice: Notice) => {
     const { link } = notice;

@@ -16,6 +16,7 @@ export function SecurityLive(): ReactNode {
       {request.message !== undefined && <Text>{request.message}</Text>}
       <PinPrompt
         forAccount
+        cancelsReset={request.cancelsReset}
         onLeave={dismiss}
         onSubmit={async (fields) => {
           await request.run(fields);

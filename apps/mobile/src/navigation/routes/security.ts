@@ -9,9 +9,12 @@ import { UnfreezeScreen } from '../../screens/security/UnfreezeScreen';
 export const securityScreens = {
   SecurityHub: { screen: SecurityHubScreen, linking: links.security.pattern },
   ChangePin: { screen: ChangePinScreen, linking: links.changePin.pattern },
-  ResetPin: { screen: ResetPinScreen, linking: links.resetPin.pattern },
   Unfreeze: { screen: UnfreezeScreen, linking: links.unfreeze.pattern },
   ChangePhone: { screen: ChangePhoneScreen, linking: links.changePhone.pattern },
   LinkEmail: { screen: LinkEmailScreen, linking: links.linkEmail.pattern },
   Sessions: { screen: SessionsScreen, linking: links.sessions.pattern },
+};
+
+export const recoveryScreens = {
+  ResetPin: { screen: ResetPinScreen, linking: links.resetPin.pattern },
 };

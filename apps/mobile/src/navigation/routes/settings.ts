@@ -1,10 +1,13 @@
 import { links } from '@lcs/contracts/links';
+import { HelpScreen } from '../../screens/help/HelpScreen';
+import { PrivacyPolicyScreen, TermsScreen } from '../../screens/help/policyScreens';
 import { ClosingScreen } from '../../screens/settings/ClosingScreen';
 import { CreditsScreen } from '../../screens/settings/CreditsScreen';
 import { EditProfileScreen } from '../../screens/settings/EditProfileScreen';
 import { NotificationsScreen } from '../../screens/settings/NotificationsScreen';
 import { PrivacyScreen } from '../../screens/settings/PrivacyScreen';
 import { SettingsScreen } from '../../screens/settings/SettingsScreen';
+import { UnlockScreen } from '../../screens/settings/UnlockScreen';
 import { VerificationScreen } from '../../screens/verification/VerificationScreen';
 
 export const settingsScreens = {
@@ -17,3 +20,11 @@ export const settingsScreens = {
 };
 
 export const closingScreens = { Closing: ClosingScreen };
+
+export const lockedScreens = { Unlock: UnlockScreen };
+
+export const helpScreens = {
+  Help: { screen: HelpScreen, linking: links.help.pattern },
+  Terms: { screen: TermsScreen, linking: links.terms.pattern },
+  PrivacyPolicy: { screen: PrivacyPolicyScreen, linking: links.privacyPolicy.pattern },
+};

@@ -9,10 +9,13 @@ import {
   requestCode,
   verifyCode,
   type Destination,
+  type SentCode,
 } from '../../api/identity/signIn';
+import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
 import { toastError } from '../../components/common/toasts';
 import { CodeAndPinForm } from '../../components/identity/CodeAndPinForm';
+import { HelpButton } from '../../components/identity/HelpButton';
 import { SendCodeButton, useCodeSending } from '../../components/identity/SendCodeButton';
 import { Screen } from '../../components/layout/Screen';
 
@@ -22,11 +25,11 @@ const LINK_FAILURES = ['email_link_expired', 'email_taken'] as const;
 
 export function CodeScreen({
   route,
-}: StaticScreenProps<{ id: string; destination: Destination }>): ReactNode {
+}: StaticScreenProps<SentCode & { destination: Destination }>): ReactNode {
   const { destination } = route.params;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const sending = useCodeSending(() => requestCode(destination), route.params.id);
+  const sending = useCodeSending<SentCode>(() => requestCode(destination), route.params);
   const id = sending.id ?? route.params.id;
   const [needsPin, setNeedsPin] = useState(false);
   const [hasLinkFailed, setLinkFailed] = useState(false);
@@ -53,6 +56,7 @@ export function CodeScreen({
 
   return (
     <Screen glow title={t('auth.codeTitle')}>
+      <Banner tone="amber" text={sending.latest?.isForAccountsOnly && t('auth.accountsOnly')} />
       <CodeAndPinForm
         sentTo={addressOf(destination)}
         needsPin={needsPin && !hasLinkFailed}
@@ -69,6 +73,7 @@ export function CodeScreen({
         />
       )}
       <SendCodeButton sending={sending} />
+      <HelpButton topic="code" />
     </Screen>
   );
 }

@@ -1,9 +1,7 @@
 import { useLanguage } from '@lcs/client/language';
 import { SPACE } from '@lcs/client/tokens';
 import { useNavigation } from '@react-navigation/native';
-import BookOpen from 'lucide-react-native/icons/book-open';
 import Languages from 'lucide-react-native/icons/languages';
-import Sunrise from 'lucide-react-native/icons/sunrise';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -18,9 +16,12 @@ import { Chip } from '../../components/common/Chips';
 import { EmergencyCalls } from '../../components/common/EmergencyCalls';
 import { Text } from '../../components/common/Text';
 import { AddressForm } from '../../components/identity/AddressForm';
+import { HelpButton } from '../../components/identity/HelpButton';
+import { WorshipButtons } from '../../components/identity/WorshipButtons';
 import { PageTitle } from '../../components/layout/headers';
 import { Screen } from '../../components/layout/Screen';
-import { ButtonRow, Row, Stack } from '../../components/layout/Stack';
+import { Row, Stack } from '../../components/layout/Stack';
+import { useSignedOutReason } from '../../context/sessionEnding';
 import { changeLanguage, LANGUAGE_NAMES } from '../../services/language';
 import { Emblem } from './Emblem';
 
@@ -29,6 +30,7 @@ export function SignInScreen(): ReactNode {
   const navigation = useNavigation();
   const otherLanguage = useLanguage() === 'ar' ? 'en' : 'ar';
   const { linkId } = useEmailLink();
+  const { reason } = useSignedOutReason();
   const [prefersEmail, setPrefersEmail] = useState(false);
   const byEmail = prefersEmail && !linkId;
   const channel = byEmail ? 'email' : 'phone';
@@ -54,6 +56,7 @@ export function SignInScreen(): ReactNode {
         <PageTitle title={t('auth.welcome')} caption={t('auth.tagline')} />
       </Stack>
       <Stack style={{ flexGrow: 1, marginTop: SPACE.md }}>
+        <Banner tone="amber" text={reason && t(`auth.signedOut.${reason}`)} />
         <Banner tone="green" text={linkId && t('auth.linkPhone')} />
         <AddressForm
           key={channel}
@@ -67,20 +70,8 @@ export function SignInScreen(): ReactNode {
           onPress={linkId ? dropEmailLink : () => setPrefersEmail(!byEmail)}
         />
       </Stack>
-      <ButtonRow>
-        <Button
-          kind="secondary"
-          icon={BookOpen}
-          label={t('home.sections.Quran')}
-          onPress={() => navigation.navigate('Quran')}
-        />
-        <Button
-          kind="secondary"
-          icon={Sunrise}
-          label={t('home.sections.Adhkar')}
-          onPress={() => navigation.navigate('Adhkar')}
-        />
-      </ButtonRow>
+      <WorshipButtons />
+      <HelpButton />
       <EmergencyCalls />
     </Screen>
   );

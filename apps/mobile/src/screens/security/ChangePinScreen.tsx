@@ -13,7 +13,10 @@ import { Screen } from '../../components/layout/Screen';
 import { PinGate } from './PinGate';
 import { useBackToHub } from './useBackToHub';
 
-const SCHEMA = NEW_PIN.safeExtend({ currentPin: pin });
+const SCHEMA = NEW_PIN.safeExtend({ currentPin: pin }).refine(
+  (typed) => typed.pin !== typed.currentPin,
+  { path: ['pin'], message: 'pin_unchanged' },
+);
 
 function ChangePinForm({ onDone }: { onDone: () => void }): ReactNode {
   const { t } = useTranslation();

@@ -14,22 +14,26 @@ import { NEW_PIN, NEW_PIN_ROWS, NewPinFields } from '../../components/identity/N
 import { SendCodeButton, useCodeSending } from '../../components/identity/SendCodeButton';
 import { useDigitsForm } from '../../components/identity/useDigitsForm';
 import { Screen } from '../../components/layout/Screen';
-import { useMe } from '../../context/session';
+import { useAccount } from '../../context/session';
 import { useBackToHub } from './useBackToHub';
 
 const HOLD_SEC = (PIN_RESET_HOLD_HOURS * HOUR_MS) / SECOND_MS;
 const SCHEMA = NEW_PIN.safeExtend({ code, nationalNumber: optionalTyped(nationalNumber) });
 
-function ResetForm({ codeId }: { codeId: string }): ReactNode {
+function ResetForm({
+  id,
+  needsNationalNumber: isVerified,
+}: {
+  id: string;
+  needsNationalNumber: boolean;
+}): ReactNode {
   const { t } = useTranslation();
-  const { phone, kycStatus } = useMe();
+  const phone = useAccount(({ user }) => user?.phone);
   const backToHub = useBackToHub();
-  const isVerified = kycStatus === 'verified';
   const form = useDigitsForm({
     schema: SCHEMA,
     rows: isVerified ? ['nationalNumber', 'code', ...NEW_PIN_ROWS] : ['code', ...NEW_PIN_ROWS],
-    onSubmit: ({ repeated: _repeated, ...body }) =>
-      resetPin({ ...body, id: codeId }).then(backToHub),
+    onSubmit: ({ repeated: _repeated, ...body }) => resetPin({ ...body, id }).then(backToHub),
   });
   return (
     <>
@@ -46,8 +50,8 @@ export function ResetPinScreen(): ReactNode {
   const sending = useCodeSending(requestResetCode);
   return (
     <Screen title={t('security.reset.title')}>
-      {sending.id ? (
-        <ResetForm codeId={sending.id} />
+      {sending.latest ? (
+        <ResetForm {...sending.latest} />
       ) : (
         <Placard
           icon={KeyRound}

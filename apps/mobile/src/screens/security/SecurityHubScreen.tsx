@@ -16,13 +16,11 @@ import {
   turnFingerprintOn,
   useFingerprint,
 } from '../../api/security/fingerprint';
-import { freezeWallet } from '../../api/security/pin';
 import { useWallet } from '../../api/wallet/wallet';
 import { RowGroup } from '../../components/common/Card';
-import { confirm } from '../../components/common/confirm';
 import { Loaded } from '../../components/common/Loaded';
 import { RowsSkeleton } from '../../components/common/Skeleton';
-import { toastError } from '../../components/common/toasts';
+import { askToFreeze } from '../../components/identity/askToFreeze';
 import { SectionTitle } from '../../components/layout/headers';
 import { Screen } from '../../components/layout/Screen';
 import { ListRow, SwitchRow } from '../../components/list/ListRow';
@@ -35,6 +33,7 @@ function WalletRows({ wallet: { hasPin, freezes } }: { wallet: Wallet }): ReactN
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasFingerprint = useFingerprint(({ isOn }) => isOn);
+  const isPinWaiting = freezes.includes('reset_hold');
 
   function offerFingerprint(): Promise<unknown> {
     return askPin({
@@ -42,16 +41,6 @@ function WalletRows({ wallet: { hasPin, freezes } }: { wallet: Wallet }): ReactN
       message: t('security.fingerprintWarning'),
       run: ({ pin = '' }) => turnFingerprintOn(pin),
     });
-  }
-
-  async function freeze(): Promise<void> {
-    const isSure = await confirm({
-      title: t('security.freeze.title'),
-      message: t('security.freeze.question'),
-      action: t('security.freeze.action'),
-      danger: true,
-    });
-    if (isSure) await freezeWallet().catch(toastError);
   }
 
   return (
@@ -70,21 +59,20 @@ function WalletRows({ wallet: { hasPin, freezes } }: { wallet: Wallet }): ReactN
           onChange={(isOn) => void (isOn ? offerFingerprint() : turnFingerprintOff())}
         />
       )}
-      {/* Another reset would only start the wait again. */}
-      {hasPin && !freezes.includes('reset_hold') && (
+      {hasPin && (
         <ListRow
           icon={KeyRound}
           title={t('security.forgotPin')}
           onPress={() => navigation.navigate('ResetPin')}
         />
       )}
-      {!freezes.includes('owner') && (
+      {!freezes.includes(isPinWaiting ? 'disputed' : 'owner') && (
         <ListRow
           icon={Snowflake}
           tone="red"
           title={t('security.freeze.title')}
           meta={t('security.freeze.help')}
-          onPress={freeze}
+          onPress={() => askToFreeze(isPinWaiting)}
         />
       )}
     </RowGroup>

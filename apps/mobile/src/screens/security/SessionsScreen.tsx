@@ -17,7 +17,7 @@ import { ListScreen } from '../../components/list/ListScreen';
 
 function SessionCard({ session }: { session: Session }): ReactNode {
   const { t } = useTranslation();
-  const { id, deviceName, isCurrent, frozeWallet } = session;
+  const { id, deviceName, isCurrent, isLocked, frozeWallet } = session;
   const isBrowser = deviceName === BROWSER;
   const device = isBrowser
     ? t('security.sessions.browser')
@@ -45,6 +45,7 @@ function SessionCard({ session }: { session: Session }): ReactNode {
       metaLines={0}
       trailing={isCurrent && <Pill tone="green" label={t('security.sessions.current')} />}
     >
+      <Banner text={isLocked && t('security.sessions.locked')} />
       <Banner tone="amber" text={frozeWallet && t('security.sessions.frozeWallet')} />
       {!isCurrent && (
         <Button kind="secondary" compact label={t('security.sessions.end')} onPress={end} />

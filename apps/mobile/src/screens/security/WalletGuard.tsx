@@ -5,12 +5,12 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner-native';
+import { askPin } from '../../api/security/askPin';
 import { cancelReset } from '../../api/security/pin';
 import { Banner } from '../../components/common/Banner';
 import { Button, type ButtonProps } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
-import { confirm } from '../../components/common/confirm';
-import { toastError } from '../../components/common/toasts';
 import { FreezeBanner } from '../../components/identity/FreezeBanner';
 import { RowCard } from '../../components/list/ListRow';
 
@@ -22,8 +22,9 @@ export function WalletGuard({ wallet }: { wallet: Wallet }): ReactNode {
 
   async function keepOldPin(): Promise<void> {
     const title = t('security.reset.cancel');
-    if (await confirm({ title, message: t('security.reset.cancelHelp'), action: title }))
-      await cancelReset().catch(toastError);
+    const message = t('security.reset.cancelHelp');
+    if (await askPin({ title, message, cancelsReset: true, run: cancelReset }))
+      toast.success(t('security.reset.cancelled'));
   }
 
   const waysOut: Partial<Record<FreezeReason, ButtonProps>> = {
@@ -32,7 +33,9 @@ export function WalletGuard({ wallet }: { wallet: Wallet }): ReactNode {
       label: t('security.reset.title'),
       onPress: () => navigation.navigate('ResetPin'),
     },
-    reset_hold: { kind: 'secondary', label: t('security.reset.cancel'), onPress: keepOldPin },
+    reset_hold: hasPin
+      ? { kind: 'secondary', label: t('security.reset.cancel'), onPress: keepOldPin }
+      : undefined,
   };
 
   if (freezes.length > 0) {

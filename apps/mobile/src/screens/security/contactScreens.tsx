@@ -26,7 +26,7 @@ interface ConfirmProps {
 function ConfirmContact({ channel, destination, firstId, onEdit }: ConfirmProps): ReactNode {
   const { t } = useTranslation();
   const backToHub = useBackToHub();
-  const sending = useCodeSending(() => requestContactCode(destination), firstId);
+  const sending = useCodeSending(() => requestContactCode(destination), { id: firstId });
   const id = sending.id ?? firstId;
   return (
     <PinGate>

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { useSessionStage } from '../../context/session';
 import { backTo } from '../../utils/stackActions';
 
 /** Leaves a finished step for the hub, which shows the new state, however the step was reached. */
 export function useBackToHub(): () => void {
   const navigation = useNavigation();
-  return () => navigation.dispatch(backTo('SecurityHub'));
+  const hub = useSessionStage() === 'locked' ? 'Unlock' : 'SecurityHub';
+  return () => navigation.dispatch(backTo(hub));
 }

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
 import { RowGroup } from '../../components/common/Card';
+import { HelpButton } from '../../components/identity/HelpButton';
 import { PageTitle } from '../../components/layout/headers';
 import { Screen } from '../../components/layout/Screen';
 import { ListRow } from '../../components/list/ListRow';
@@ -58,6 +59,7 @@ export function ClosingScreen(): ReactNode {
           onPress={() => openLink(links.security())}
         />
       </RowGroup>
+      <HelpButton />
       <SignOutButton />
     </Screen>
   );

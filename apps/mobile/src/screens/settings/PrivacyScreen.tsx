@@ -2,9 +2,7 @@ import { formatDate } from '@lcs/client/format';
 import { SIZE } from '@lcs/client/tokens';
 import type { DataExport } from '@lcs/contracts/api/privacy';
 import { useMutation } from '@tanstack/react-query';
-import Database from 'lucide-react-native/icons/database';
 import Download from 'lucide-react-native/icons/download';
-import Share2 from 'lucide-react-native/icons/share-2';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,6 +21,7 @@ import { Loaded } from '../../components/common/Loaded';
 import { Bone, Skeleton } from '../../components/common/Skeleton';
 import { Text } from '../../components/common/Text';
 import { toastError } from '../../components/common/toasts';
+import { PrivacyFacts } from '../../components/identity/PrivacyFacts';
 import { Screen } from '../../components/layout/Screen';
 
 function ExportSteps({ latest }: { latest: DataExport | null }): ReactNode {
@@ -70,12 +69,7 @@ export function PrivacyScreen(): ReactNode {
 
   return (
     <Screen title={t('settings.privacy')}>
-      <Card icon={Database} title={t('settings.held')}>
-        <Text>{t('settings.heldText')}</Text>
-      </Card>
-      <Card icon={Share2} title={t('settings.shared')}>
-        <Text>{t('settings.sharedText')}</Text>
-      </Card>
+      <PrivacyFacts />
       <Card icon={Download} title={t('settings.export')}>
         <Text>{t('settings.exportText')}</Text>
         <Loaded

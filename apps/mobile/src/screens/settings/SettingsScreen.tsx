@@ -10,7 +10,9 @@ import FileLock from 'lucide-react-native/icons/file-lock';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Info from 'lucide-react-native/icons/info';
 import Languages from 'lucide-react-native/icons/languages';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Scale from 'lucide-react-native/icons/scale';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { useState, type ReactNode } from 'react';
@@ -110,6 +112,13 @@ export function SettingsScreen(): ReactNode {
 
       <SectionTitle title={t('settings.about')} />
       <RowGroup>
+        <ListRow icon={LifeBuoy} tone="blue" title={t('help.title')} onPress={to(links.help())} />
+        <ListRow
+          icon={ScrollText}
+          tone="grey"
+          title={t('help.terms.title')}
+          onPress={to(links.terms())}
+        />
         <ListRow
           icon={FileLock}
           tone="grey"

@@ -1,7 +1,12 @@
 import { useSchemaForm } from '@lcs/client/form';
 import { formatMoney } from '@lcs/client/format';
-import { nationalNumber } from '@lcs/contracts/api/security';
+import { errorText } from '@lcs/client/translations';
+import { useServerNow } from '@lcs/client/useNow';
+import { newNationalNumber } from '@lcs/contracts/api/security';
 import type { Verification } from '@lcs/contracts/api/verification';
+import { Refusal } from '@lcs/contracts/refusal';
+import { ageOn, MIN_VERIFIED_AGE } from '@lcs/contracts/rules/age';
+import { libyanDay } from '@lcs/contracts/rules/calendar';
 import { DAILY_LIMIT } from '@lcs/contracts/rules/money';
 import { useNavigation } from '@react-navigation/native';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
@@ -21,12 +26,17 @@ import { IdentityCard } from '../../components/identity/IdentityCard';
 import { NationalNumberField } from '../../components/identity/NationalNumberField';
 import { Screen } from '../../components/layout/Screen';
 import { PhotoField } from '../../components/media/PhotoField';
+import { useMe } from '../../context/session';
 
 const onePhoto = z
   .array(z.string())
   .min(1, 'required')
   .transform(([uri = '']) => uri);
-const SCHEMA = z.object({ nationalNumber, document: onePhoto, selfie: onePhoto });
+const SCHEMA = z.object({
+  nationalNumber: newNationalNumber,
+  document: onePhoto,
+  selfie: onePhoto,
+});
 
 /** Keeps no draft: a national number does not belong in the phone's plain storage. */
 function RequestForm({ reason }: Pick<Verification, 'reason'>): ReactNode {
@@ -79,6 +89,13 @@ function RequestForm({ reason }: Pick<Verification, 'reason'>): ReactNode {
 
 function Standing({ status, reason }: Verification): ReactNode {
   const { t } = useTranslation();
+  const now = useServerNow();
+  const { birthDate } = useMe();
+  const isTooYoung = birthDate && ageOn(birthDate, libyanDay(new Date(now))) < MIN_VERIFIED_AGE;
+  if (isTooYoung && status !== 'verified' && status !== 'pending') {
+    const why = errorText(new Refusal('too_young_to_verify', { age: MIN_VERIFIED_AGE }));
+    return <Placard icon={Hourglass} tone="grey" title={why} />;
+  }
   if (status === 'none' || status === 'rejected') return <RequestForm reason={reason} />;
   return (
     <Placard

@@ -10,7 +10,8 @@ import { SetPinForm } from '../../components/identity/SetPinForm';
 /** Opens the PIN form when a wallet has none. It can be put off, as receiving needs no PIN. */
 export function FirstPin(): ReactNode {
   const { t } = useTranslation();
-  const needsPin = useWallet().data?.hasPin === false;
+  const { data: wallet } = useWallet();
+  const needsPin = wallet?.hasPin === false && !wallet.freezes.includes('reset_hold');
   const isFocused = useIsFocused();
   const [isPutOff, setPutOff] = useState(false);
   return (

@@ -1,12 +1,15 @@
 import type { User } from '@lcs/contracts/api/identity';
 import { ERASE_AFTER_DAYS, LATE_MONEY_DAYS } from '@lcs/contracts/api/privacy';
+import { Refusal } from '@lcs/contracts/refusal';
 import { DAY_MS } from '@lcs/contracts/rules/calendar';
 import type { Selectable } from 'kysely';
 import type { Context } from '../../context';
+import { lockWallet } from '../../ledger/locks';
 import { fromNow } from '../../platform/clock';
 import { lockName } from '../../platform/database/queries';
 import type { Db, Tables } from '../../platform/database/tables';
-import { findUser, stopPosting, type UserRow } from './users';
+import { endSessions } from './signIn/ending';
+import { findByAddress, findUser, stopPosting, type UserRow } from './users';
 
 type Deletion = Selectable<Tables['deletions']>;
 
@@ -43,11 +46,6 @@ function lockDeletion(trx: Db, userId: string): Promise<Deletion | undefined> {
     .executeTakeFirst();
 }
 
-/** True once an account is erased for good, when nobody could collect money put into it. */
-export async function isBeyondReach(trx: Db, userId: string): Promise<boolean> {
-  return (await findUser(trx, userId)).status === 'deleted' && !(await lockDeletion(trx, userId));
-}
-
 async function holdsMoney({ personalData }: Context, trx: Db, userId: string): Promise<boolean> {
   for (const data of personalData) {
     if (await data.holdsMoney?.(trx, userId)) return true;
@@ -57,7 +55,7 @@ async function holdsMoney({ personalData }: Context, trx: Db, userId: string): P
 
 /** Frees the number at once, and remembers it in case money comes back. */
 async function close({ clock }: Context, trx: Db, { id, phone }: UserRow): Promise<UserRow> {
-  await trx.deleteFrom('sessions').where('userId', '=', id).execute();
+  await endSessions(clock, trx, id, 'closed');
   if (phone) await trx.updateTable('deletions').set({ phone }).where('userId', '=', id).execute();
   return anonymise(trx, id, { status: 'deleted', phone: null, deletedAt: clock.now() });
 }
@@ -65,16 +63,24 @@ async function close({ clock }: Context, trx: Db, { id, phone }: UserRow): Promi
 /** With its number in another's hands, the account waits without one, for staff to move it. */
 async function reopen(trx: Db, { userId, phone }: Deletion): Promise<UserRow> {
   await lockName(trx, `phone:${phone}`);
-  const holder = await trx
-    .selectFrom('users')
-    .select('id')
-    .where('phone', '=', phone)
-    .executeTakeFirst();
+  const holder = phone && (await findByAddress(trx, phone));
   return anonymise(trx, userId, {
     status: 'closing',
     phone: holder ? null : phone,
     deletedAt: null,
   });
+}
+
+/**
+ * Call as money from outside reaches an account. A deleted one opens again at once, before a new
+ * sign-in can take its number, and one whose owner could never collect the money refuses it.
+ */
+export async function admitLateMoney(trx: Db, userId: string): Promise<void> {
+  const { status, kycStatus } = await findUser(trx, userId);
+  if (status !== 'deleted') return;
+  const deletion = await lockDeletion(trx, userId);
+  const reopened = deletion && (await reopen(trx, deletion));
+  if (!reopened || (!reopened.phone && kycStatus !== 'verified')) throw new Refusal('closed');
 }
 
 /** Content goes on its day. What a cash-out needs goes once no money can be expected back. */
@@ -102,6 +108,7 @@ export async function advanceDeletion(
   trx: Db,
   userId: string,
 ): Promise<{ status: User['status']; hasChanged: boolean }> {
+  await lockWallet(trx, userId);
   const deletion = await lockDeletion(trx, userId);
   if (!deletion) return { status: 'deleted', hasChanged: false };
   const before = await findUser(trx, userId);
@@ -116,6 +123,7 @@ export async function advanceDeletion(
 
 export async function beginDeletion(context: Context, trx: Db, userId: string): Promise<void> {
   const { clock, personalData } = context;
+  await lockWallet(trx, userId);
   await stopPosting(trx, userId);
   const isNew = await trx
     .insertInto('deletions')

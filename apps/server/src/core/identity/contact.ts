@@ -1,10 +1,14 @@
 import { contactRoutes } from '@lcs/contracts/api/contact';
+import type { User } from '@lcs/contracts/api/identity';
 import { invalid, Refusal } from '@lcs/contracts/refusal';
 import type { Context } from '../../context';
 import { isUniqueViolation, lockName } from '../../platform/database/queries';
 import type { Db } from '../../platform/database/tables';
-import type { Call } from '../../platform/http/handler';
+import type { Call, WithDates } from '../../platform/http/handler';
+import { alertFormerAddress, alertSettingsOf } from '../notices/public';
+import { once } from './attempts';
 import { announce } from './pin/freezes';
+import { checkOwner } from './pin/lateSessions';
 import { checkPinIfSet } from './pin/pin';
 import { redeemCode, sendCode } from './signIn/codes';
 import { findUser, toUserRecord, type UserRow } from './users';
@@ -28,6 +32,7 @@ export async function setContact(
 ): Promise<UserRow> {
   // The lock that a first sign-in takes before it makes an account for a number.
   await lockName(trx, `${channel}:${address}`);
+  const former = (await findUser(trx, userId))[channel];
   const user = await trx
     .updateTable('users')
     .set(channel, address)
@@ -38,21 +43,34 @@ export async function setContact(
       throw isUniqueViolation(error) ? new Refusal(`${channel}_taken`) : error;
     });
   if (channel === 'phone') for (const hook of context.signInHooks) await hook(trx, user);
-  await announce(context, trx, userId, channel === 'phone' ? 'phone_changed' : 'email_linked');
+  const kind = channel === 'phone' ? 'phone_changed' : 'email_linked';
+  await announce(context, trx, userId, kind);
+  if (former && former !== address) await alertFormerAddress(context, trx, userId, kind, former);
   return user;
 }
 
+export async function unlinkEmail(context: Context, trx: Db, userId: string): Promise<void> {
+  const { email } = await findUser(trx, userId);
+  if (!email) return;
+  await trx.updateTable('users').set({ email: null }).where('id', '=', userId).execute();
+  await announce(context, trx, userId, 'email_removed');
+  await alertFormerAddress(context, trx, userId, 'email_removed', email);
+}
+
 /** That an address is taken is told only here, to someone who has proved that it is theirs. */
-async function confirmContact(
+function confirmContact(
   context: Context,
   channel: Channel,
   { viewer, body }: Call<typeof contactRoutes.changePhone | typeof contactRoutes.linkEmail>,
-): Promise<ReturnType<typeof toUserRecord>> {
-  await checkPinIfSet(context, viewer, body);
+): Promise<WithDates<User>> {
   const answer = { id: body.id, code: body.code, purpose: purposeOf(channel, viewer.id) };
-  return redeemCode(context, answer, async (trx, { destination }) =>
-    toUserRecord(await setContact(context, trx, viewer.id, channel, destination)),
-  );
+  const action = `${answer.purpose} ${body.id}`;
+  return once<User>(context, { ...body, action }, async (remember) => {
+    await checkOwner(context, viewer, body);
+    return redeemCode(context, answer, async (trx, { destination }) =>
+      remember(trx, toUserRecord(await setContact(context, trx, viewer.id, channel, destination))),
+    );
+  });
 }
 
 export function addContact(context: Context): void {
@@ -61,9 +79,11 @@ export function addContact(context: Context): void {
     channel: Channel,
     userId: string,
     destination: string,
-  ): Promise<{ id: string }> => ({
-    id: await sendCode(context, { purpose: purposeOf(channel, userId), destination }),
-  });
+  ): Promise<{ id: string }> => {
+    const { language } = await alertSettingsOf(db, userId);
+    const purpose = purposeOf(channel, userId);
+    return sendCode(context, { purpose, destination, language, standing: 'stranger' });
+  };
 
   http.handle(
     contactRoutes.requestPhoneCode,
@@ -86,14 +106,7 @@ export function addContact(context: Context): void {
   http.handle(contactRoutes.removeEmail, async ({ viewer, body }) => {
     await checkPinIfSet(context, viewer, body);
     return db.transaction().execute(async (trx) => {
-      const removed = await trx
-        .updateTable('users')
-        .set({ email: null })
-        .where('id', '=', viewer.id)
-        .where('email', 'is not', null)
-        .returning('id')
-        .executeTakeFirst();
-      if (removed) await announce(context, trx, viewer.id, 'email_removed');
+      await unlinkEmail(context, trx, viewer.id);
       return toUserRecord(await findUser(trx, viewer.id));
     });
   });

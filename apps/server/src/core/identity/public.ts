@@ -1,4 +1,4 @@
-export { advanceDeletion, beginDeletion, isBeyondReach } from './closing';
+export { admitLateMoney, advanceDeletion, beginDeletion } from './closing';
 export type { PersonalData } from './personalDataRegistry';
 export {
   announce,
@@ -39,3 +39,10 @@ export {
 } from './staff/approvals';
 export { listOperators } from './staff/operators';
 export { frozen } from './pin/freezes';
+export { once } from './attempts';
+export { checkOwner } from './pin/lateSessions';
+export {
+  nationalNumberIndex,
+  nationalNumberOf,
+  sealNationalNumber,
+} from './verification/nationalNumbers';

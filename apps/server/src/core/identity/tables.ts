@@ -1,4 +1,5 @@
 import type { User } from '@lcs/contracts/api/identity';
+import type { SessionEnding } from '@lcs/contracts/api/sessions';
 import type { Desk } from '@lcs/contracts/rules/desks';
 import type { Generated } from 'kysely';
 
@@ -24,6 +25,8 @@ declare module '../../platform/database/tables' {
       status: Generated<User['status']>;
       walletNumber: string;
       suspendedUntil: Date | null;
+      termsVersion: string | null;
+      termsAcceptedAt: Date | null;
       createdAt: Date;
       deletedAt: Date | null;
     };
@@ -33,9 +36,15 @@ declare module '../../platform/database/tables' {
       tokenHash: string;
       deviceName: string;
       deviceHash: string | null;
+      isLocked: Generated<boolean>;
       createdAt: Date;
       lastSeenAt: Date;
     };
+    /** Kept for a while, to tell a phone why it was signed out. */
+    endedSessions: { tokenHash: string; reason: SessionEnding; endedAt: Date };
+    /** What an action answered, for a caller who lost the reply. */
+    attempts: { key: string; sealed: string; createdAt: Date };
+    reservedNames: { id: string; phrase: string };
     knownDevices: { userId: string; deviceHash: string };
     codes: {
       id: string;
@@ -51,6 +60,7 @@ declare module '../../platform/database/tables' {
       createdAt: Date;
     };
     wrongCodes: { budget: string; createdAt: Date };
+    codeCounts: { channel: 'sms' | 'mail'; hour: Date; sent: number };
     /** A deletion that is not finished. The row goes once everything is erased. */
     deletions: {
       userId: string;

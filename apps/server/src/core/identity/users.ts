@@ -10,6 +10,7 @@ import type { Clock } from '../../platform/clock';
 import { lockName, tryShareName } from '../../platform/database/queries';
 import type { Db, Tables } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
+import { isEmail } from '../../platform/senders/sender';
 
 export type UserRow = Selectable<Tables['users']>;
 
@@ -21,6 +22,15 @@ export function findUser(db: Db, userId: string): Promise<UserRow> {
     .executeTakeFirstOrThrow(notFound);
 }
 
+/** The account that a phone number or an e-mail address opens. */
+export function findByAddress(db: Db, address: string): Promise<UserRow | undefined> {
+  return db
+    .selectFrom('users')
+    .selectAll()
+    .where(isEmail(address) ? 'email' : 'phone', '=', address)
+    .executeTakeFirst();
+}
+
 /** For replies to the user themselves, or to staff. */
 export function toUserRecord(row: UserRow): UserRow & Pick<User, 'phone'> {
   return { ...row, phone: row.phone ?? '' };
@@ -29,11 +39,7 @@ export function toUserRecord(row: UserRow): UserRow & Pick<User, 'phone'> {
 /** Finds the account that holds a phone number, or makes it with an empty wallet. */
 export async function userForPhone(clock: Clock, trx: Db, phone: string): Promise<UserRow> {
   await lockName(trx, `phone:${phone}`);
-  let user = await trx
-    .selectFrom('users')
-    .selectAll()
-    .where('phone', '=', phone)
-    .executeTakeFirst();
+  let user = await findByAddress(trx, phone);
   if (user) return user;
   while (!user) {
     // Never starting with 0 or 9 keeps it apart from a mobile number.

@@ -6,6 +6,7 @@ import type { Db } from '../../platform/database/tables';
 import { applyEffects, newRow, type Effect } from '../../platform/effects';
 import { newId } from '../../platform/ids';
 import { toUser } from '../../platform/realtime/frames';
+import { alertEffects } from './alerts/queue';
 import type { Merging } from './tables';
 
 export interface NoticeDraft {
@@ -17,7 +18,7 @@ export interface NoticeDraft {
   merge?: Merging;
 }
 
-/** A stored notice and its live event, for a posting's `effects`. */
+/** A stored notice, its live event and any SMS or mail that its kind calls for, for a posting's `effects`. */
 export function noticeEffects(
   { userId, kind, params = {}, link, merge }: NoticeDraft,
   createdAt: Date,
@@ -26,6 +27,7 @@ export function noticeEffects(
   return [
     newRow('notices', { ...notice, userId, merging: merge ?? null }),
     toUser(userId, noticeArrived, { ...notice, isRead: false }),
+    ...alertEffects({ userId, kind, amount: params.amount }, createdAt),
   ];
 }
 

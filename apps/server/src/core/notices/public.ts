@@ -1,1 +1,3 @@
 export { noticeEffects, notify, type NoticeDraft } from './notify';
+export { alertFormerAddress } from './alerts/queue';
+export { alertSettingsOf } from './alerts/settings';

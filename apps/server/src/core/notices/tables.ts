@@ -21,6 +21,19 @@ declare module '../../platform/database/tables' {
       merging: Merging | null;
       createdAt: Date;
     };
+    /** A notice on its way out by SMS or mail. The row goes once it is sent or dropped. */
+    alerts: {
+      id: string;
+      userId: string;
+      kind: NoticeKind;
+      amount: number | null;
+      isOptional: boolean;
+      /** Null until it is due, when it becomes a row for each of the user's addresses. */
+      address: string | null;
+      tries: Generated<number>;
+      dueAt: Date;
+      createdAt: Date;
+    };
     /** A user has none until they first read or choose something. */
     inboxes: {
       userId: string;

@@ -67,7 +67,7 @@ function addCalls(context: Context): void {
     Promise.resolve({ numbers: config.emergencyNumbers ?? BUNDLED_EMERGENCY_NUMBERS }),
   );
 
-  http.handle(ambulanceRoutes.request, ({ viewer: { id: userId }, body }) => {
+  http.handle(ambulanceRoutes.request, ({ viewer: { id: userId, isLocked }, body }) => {
     const details = checked(body);
     if (details.lat === undefined && !details.address) throw invalid('address', 'required');
     return db.transaction().execute(async (trx) => {
@@ -91,7 +91,9 @@ function addCalls(context: Context): void {
       };
       const row = open ?? fresh;
       // Asking again with the note left empty must not wipe what the dispatcher has.
-      return save(context, trx, row, { ...details, note: details.note || row.note });
+      const saved = await save(context, trx, row, { ...details, note: details.note || row.note });
+      // A locked session is told only what it said itself.
+      return isLocked ? { ...fresh, ...details, id: saved.id, status: saved.status } : saved;
     });
   });
 

@@ -17,7 +17,7 @@ import { findUser } from '../../core/identity/users';
 import { ModerationDesk } from '../../testing/moderation';
 import { balancesOf, IBAN, send } from '../../testing/payments';
 import { columnsHolding } from '../../testing/privacy/traces';
-import { CODE, signInAgain, verifiedCitizen } from '../../testing/security';
+import { CODE, moveNumber, signInAgain, verifiedCitizen } from '../../testing/security';
 import { outcome, PIN, sharedWorld } from '../../testing/world';
 
 const world = sharedWorld();
@@ -151,10 +151,7 @@ it("keeps late money from the number's next holder, for staff to hand to its own
   expect(await balancesOf(await signInAgain(world, next.user.phone))).toEqual([0]);
 
   const phone = world.newPhone();
-  await world.operator.call(oversightRoutes.moveNumber, {
-    params: owner.user,
-    body: { ...body, phone, nationalNumber },
-  });
+  await moveNumber(world, owner, { phone, nationalNumber });
   expect(await codeOf(cashOut(await signInAgain(world, phone), dinars(100)))).toBe('ok');
 });
 

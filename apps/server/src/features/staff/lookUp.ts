@@ -4,13 +4,23 @@ import { recipientAddress } from '@lcs/contracts/api/wallet';
 import { email, id, type Page, type PageQuery } from '@lcs/contracts/fields';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Context } from '../../context';
-import { findUser, readWallet, toUserRecord, type UserRow } from '../../core/identity/public';
+import {
+  findUser,
+  nationalNumberIndex,
+  readWallet,
+  toUserRecord,
+  type UserRow,
+} from '../../core/identity/public';
 import { walletSummary } from '../../core/payments/public';
+import type { Config } from '../../platform/config';
 import { mapPage, matchesSearch, paginate, searchText } from '../../platform/database/queries';
 import type { Db } from '../../platform/database/tables';
 
 /** Nothing when what was typed cannot be a phone, a number, an address or an id. */
-function matchesIdentifier(typed: string | undefined): RawBuilder<SqlBool> | undefined {
+function matchesIdentifier(
+  config: Config,
+  typed: string | undefined,
+): RawBuilder<SqlBool> | undefined {
   const address = recipientAddress.safeParse(typed).data;
   const national = nationalNumber.safeParse(typed).data;
   const [emailAddress, userId] = [email, id].map((field) => field.safeParse(typed).data);
@@ -19,7 +29,7 @@ function matchesIdentifier(typed: string | undefined): RawBuilder<SqlBool> | und
   return sql<SqlBool>`(phone = ${address ?? null} or wallet_number = ${address ?? null}
     or email = ${emailAddress ?? null} or id = ${userId ?? null}
     or id = (select user_id from verifications
-      where status = 'verified' and national_number = ${national ?? null}))`;
+      where status = 'verified' and number_index = ${national ? nationalNumberIndex(config, national) : null}))`;
 }
 
 /**
@@ -51,7 +61,7 @@ export function addLookUp(context: Context): void {
   const { http, db } = context;
 
   http.handle(oversightRoutes.users, async ({ query }) => {
-    const identified = matchesIdentifier(query.q);
+    const identified = matchesIdentifier(context.config, query.q);
     const found = identified
       ? paginate(db.selectFrom('users').selectAll().where(identified), query)
       : findByName(db, query.q ?? '', query);

@@ -4,7 +4,7 @@ import { libyanDay } from '@lcs/contracts/rules/calendar';
 import { UNCHECKED_TOPUPS } from '@lcs/contracts/rules/funding';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
-import { audit, isBeyondReach } from '../../core/identity/public';
+import { admitLateMoney, audit } from '../../core/identity/public';
 import { noticeEffects } from '../../core/notices/public';
 import { account } from '../../ledger/accounts';
 import { move } from '../../ledger/posting';
@@ -57,7 +57,7 @@ export async function creditDeposit(
       noticeEffects({ userId, kind: 'topup_credited', params: { amount }, link }, createdAt),
     // Every top-up holds the bank account's lock here, so the day's totals cannot be raced.
     async alongside(trx, { id: transactionId, createdAt: creditedAt }) {
-      if (await isBeyondReach(trx, userId)) throw new Refusal('closed');
+      await admitLateMoney(trx, userId);
       await audit(context.clock, trx, {
         operatorId: approvedBy ?? enteredBy,
         action: approvedBy ? 'topup.approve' : 'topup.credit',

@@ -6,5 +6,5 @@ import { addReview } from './review';
 export function verification(context: Context): void {
   addRequests(context);
   addReview(context);
-  context.personalData.push(verificationData(context.clock));
+  context.personalData.push(verificationData(context));
 }

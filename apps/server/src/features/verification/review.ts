@@ -1,12 +1,19 @@
 import { verificationRoutes } from '@lcs/contracts/api/verification';
 import { links } from '@lcs/contracts/links';
 import { notFound, Refusal } from '@lcs/contracts/refusal';
+import { birthYearIn } from '@lcs/contracts/rules/age';
 import { DAILY_LIMIT } from '@lcs/contracts/rules/money';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
-import { announce, audit, closeVerification } from '../../core/identity/public';
+import {
+  announce,
+  audit,
+  auditRead,
+  closeVerification,
+  nationalNumberOf,
+} from '../../core/identity/public';
 import { deleteMedia, PHOTO_FILE, signedUrl } from '../../core/media/public';
-import { mapPage, paginate } from '../../platform/database/queries';
+import { paginateCounted, withinDays } from '../../platform/database/staffLists';
 import { staffRefresh } from '../../platform/realtime/frames';
 
 /** Refuses when there is a reason, and approves when there is none. */
@@ -48,7 +55,7 @@ function decide(context: Context, operatorId: string, id: string, reason?: strin
 export function addReview(context: Context): void {
   const { http, db } = context;
 
-  http.handle(verificationRoutes.queue, async ({ query }) => {
+  http.handle(verificationRoutes.queue, async ({ viewer, query }) => {
     const cases = db
       .selectFrom('verifications as v')
       .innerJoin('users', 'users.id', 'userId')
@@ -56,21 +63,41 @@ export function addReview(context: Context): void {
       .select(['name', 'birthDate'])
       .select(
         sql<boolean>`exists (select from verifications other where other.status = 'verified'
-          and other.national_number = v.national_number and other.user_id <> v.user_id)`.as(
+          and other.number_index = v.number_index and other.user_id <> v.user_id)`.as(
           'isNumberTaken',
         ),
       )
-      .where('v.status', '=', query.status);
-    const page = await paginate(cases, query, 'v.id', query.status === 'pending' ? 'asc' : 'desc');
+      .where('v.status', '=', query.status)
+      .where(withinDays('v.createdAt', query));
+    const page = await paginateCounted(cases, query, {
+      idColumn: 'v.id',
+      direction: query.status === 'pending' ? 'asc' : 'desc',
+    });
+    const subjectIds = page.items.map(({ userId }) => userId).filter((id) => id !== viewer.id);
+    const read = { operatorId: viewer.id, action: 'verification.read', targetId: query.status };
+    if (subjectIds.length > 0) await auditRead(context, { ...read, subjectIds });
     const urlOf = (mediaId: string): string | null =>
       query.status === 'rejected' ? null : signedUrl(context, mediaId, PHOTO_FILE);
-    return mapPage(page, (row) => ({
-      ...row,
-      user: { id: row.userId, name: row.name, birthDate: row.birthDate },
-      documentUrl: urlOf(row.documentId),
-      selfieUrl: urlOf(row.selfieId),
-    }));
+    const items = page.items.map((row) => {
+      const nationalNumber = nationalNumberOf(context.config, row);
+      return {
+        ...row,
+        nationalNumber,
+        isYearDifferent: !row.birthDate?.startsWith(`${birthYearIn(nationalNumber)}-`),
+        user: { id: row.userId, name: row.name, birthDate: row.birthDate },
+        documentUrl: urlOf(row.documentId),
+        selfieUrl: urlOf(row.selfieId),
+      };
+    });
+    return { ...page, items };
   });
+
+  http.handle(verificationRoutes.waiting, ({ query }) =>
+    paginateCounted(
+      db.selectFrom('verifications').select('id').where('status', '=', 'pending'),
+      query,
+    ),
+  );
 
   http.handle(verificationRoutes.approve, async ({ viewer, params }) => {
     await decide(context, viewer.id, params.id);

@@ -11,9 +11,17 @@ export interface Viewer {
   /** An operator in production who has yet to give an authenticator code. */
   needsAuthenticator: boolean;
   isClosing: boolean;
+  /** Signed in by a code, with the account's PIN yet to be entered. */
+  isLocked: boolean;
 }
 
 export type Authenticate = (token: string) => Promise<Viewer | undefined>;
+
+export interface SessionFinder {
+  authenticate: Authenticate;
+  /** Why a token that once worked no longer does. */
+  whyEnded(token: string): Promise<string | undefined>;
+}
 
 type MomentField = `${string}At` | `${string}Until`;
 

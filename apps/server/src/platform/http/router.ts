@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { inLane, type Lane } from '../lanes';
 import type { Hub } from '../realtime/hub';
 import { Admission, laneOf } from './admission';
-import type { Authenticate, Call, Handler, RouteOptions, Viewer } from './handler';
+import type { Call, Handler, RouteOptions, SessionFinder, Viewer } from './handler';
 import { fileReply, REFUSALS_REPLY, SESSION_SECURITY } from './reference';
 
 declare module 'fastify' {
@@ -72,7 +72,7 @@ function schemaOf(route: Route): FastifySchema {
 export class Router {
   constructor(
     readonly app: FastifyInstance,
-    private readonly authenticate: Authenticate,
+    private readonly sessions: SessionFinder,
     private readonly admission: Admission,
   ) {
     app.decorateRequest('viewer');
@@ -108,8 +108,10 @@ export class Router {
   /** The caller, if they may use this path. Also guards routes that a library mounts. */
   async admit(request: FastifyRequest, route: Partial<Route>): Promise<Viewer> {
     await this.admission.enter(request, route);
-    const viewer = await inLane(laneOf(route), () => this.authenticate(tokenOf(request)));
-    if (!viewer) throw new Refusal('signed_out');
+    const token = tokenOf(request);
+    const viewer = await inLane(laneOf(route), () => this.sessions.authenticate(token));
+    if (!viewer) throw new Refusal('signed_out', { reason: await this.sessions.whyEnded(token) });
+    if (viewer.isLocked && !route.allowLocked) throw new Refusal('session_locked');
     if (route.desks && !hasDesk(viewer.desks, route.desks)) {
       throw new Refusal(viewer.needsAuthenticator ? 'authenticator_required' : 'forbidden');
     }
@@ -129,7 +131,7 @@ export class Router {
         const token = tokenOf(request);
         if (request.viewer)
           hub.accept({ socket, wire: request.raw.socket }, request.viewer, () =>
-            this.authenticate(token),
+            this.sessions.authenticate(token),
           );
       },
     );

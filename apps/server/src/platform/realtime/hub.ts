@@ -58,6 +58,11 @@ export class Hub {
     bus.afterGap(() => this.clients.forEach(({ socket }) => socket.close(SERVICE_RESTART)));
   }
 
+  /** Whether this process has a socket of that user's. */
+  reaches(userId: string): boolean {
+    return this.channels.clientsOf(userChannel(userId)).length > 0;
+  }
+
   describe(...events: ServerEvent[]): void {
     this.events.push(...events);
   }

@@ -14,7 +14,9 @@ declare module 'smpp' {
     bind_transmitter: Command;
     submit_sm: Command;
     enquire_link: Command;
+    unbind: Command;
     send(pdu: Pdu): boolean;
+    close(): void;
     destroy(): void;
   }
 

@@ -10,6 +10,7 @@ import { secondsUntil, type Clock } from '../../../platform/clock';
 import type { Db, Tables } from '../../../platform/database/tables';
 import { toUser } from '../../../platform/realtime/frames';
 import { notify, type NoticeDraft } from '../../notices/public';
+import { endSessions } from '../signIn/ending';
 
 export type WalletRow = Selectable<Tables['wallets']>;
 
@@ -23,12 +24,37 @@ export function isResetDue({ resetHeldUntil }: WalletRow, clock: Clock): boolean
   return resetHeldUntil !== null && resetHeldUntil <= clock.now();
 }
 
-/** The lock that wrong PINs have put on the wallet, while it lasts. */
-export function guessingLockOf(wallet: WalletRow, clock: Clock): Freeze<PinLock> | undefined {
-  if (wallet.pinFreezes >= PIN_MAX_FREEZES) return { reason: 'needs_reset' };
-  if (wallet.frozenUntil && wallet.frozenUntil > clock.now())
-    return { reason: 'wrong_pins', until: wallet.frozenUntil };
-  return undefined;
+/** The columns of a count of wrong PINs. Locked sessions have their own, so a stranger freezes no one. */
+export const PAYING_COUNT = {
+  tries: 'wrongTries',
+  freezes: 'pinFreezes',
+  until: 'frozenUntil',
+} as const;
+export const LOCKED_COUNT = {
+  tries: 'lockedTries',
+  freezes: 'lockedFreezes',
+  until: 'lockedUntil',
+} as const;
+export type Count = typeof PAYING_COUNT | typeof LOCKED_COUNT;
+
+/** Guesses at an earlier PIN say nothing about a new one. */
+export const NO_LOCKED_TRIES = { lockedTries: 0, lockedFreezes: 0, lockedUntil: null };
+export const NO_RESET = {
+  resetPinHash: null,
+  resetHeldUntil: null,
+  resetSessionId: null,
+  cancelTries: 0,
+};
+
+/** The lock that wrong PINs have put on a count, while it lasts. */
+export function guessingLockOf(
+  wallet: WalletRow,
+  clock: Clock,
+  count: Count = PAYING_COUNT,
+): Freeze<Exclude<PinLock, 'reset_hold'>> | undefined {
+  if (wallet[count.freezes] >= PIN_MAX_FREEZES) return { reason: 'needs_reset' };
+  const until = wallet[count.until];
+  return until && until > clock.now() ? { reason: 'wrong_pins', until } : undefined;
 }
 
 /** Why no PIN may be checked now, if so. */
@@ -41,6 +67,7 @@ export function pinLockOf(wallet: WalletRow, clock: Clock): Freeze<PinLock> | un
 export function freezesOf(wallet: WalletRow, clock: Clock): Freeze[] {
   const freezes: Freeze[] = [];
   if (wallet.staffFreezeReason !== null) freezes.push({ reason: 'staff' });
+  if (wallet.isDisputed) freezes.push({ reason: 'disputed' });
   if (wallet.isFrozenByOwner) freezes.push({ reason: 'owner' });
   const lock = pinLockOf(wallet, clock);
   return lock ? [...freezes, lock] : freezes;
@@ -66,24 +93,36 @@ export async function announce(
   await context.bus.send(db, [toUser(userId, walletUpdated, {})]);
 }
 
+/** True when it also ended sessions. A reset that names no session of its own ends none. */
+async function finishReset(context: Context, trx: Db, wallet: WalletRow): Promise<boolean> {
+  const { userId, resetPinHash: pinHash, resetSessionId: except } = wallet;
+  const noWrongTries = { wrongTries: 0, pinFreezes: 0, frozenUntil: null, ...NO_LOCKED_TRIES };
+  await trx
+    .updateTable('wallets')
+    .set({ pinHash, ...NO_RESET, ...noWrongTries })
+    .where('userId', '=', userId)
+    .execute();
+  await announce(context, trx, userId, 'pin_reset_finished');
+  return (
+    except !== null && (await endSessions(context.clock, trx, userId, 'pin_reset', { except })) > 0
+  );
+}
+
 /** Puts in force the new PINs whose hold has passed: everyone's, or one user's. */
-export function finishResets(context: Context, userId?: string): Promise<void> {
-  return context.db.transaction().execute(async (trx) => {
-    const finished = await trx
-      .updateTable('wallets')
-      .set(({ ref }) => ({
-        pinHash: ref('resetPinHash'),
-        resetPinHash: null,
-        resetHeldUntil: null,
-        wrongTries: 0,
-        pinFreezes: 0,
-        frozenUntil: null,
-      }))
+export async function finishResets(context: Context, userId?: string): Promise<void> {
+  const signedOut = await context.db.transaction().execute(async (trx) => {
+    const due = await trx
+      .selectFrom('wallets')
+      .selectAll()
       .where('resetHeldUntil', '<=', context.clock.now())
       .where((eb) => eb.and(userId ? { userId } : {}))
-      .returning('userId')
+      .orderBy('userId')
+      .forNoKeyUpdate()
       .execute();
-    for (const wallet of finished)
-      await announce(context, trx, wallet.userId, 'pin_reset_finished');
+    const userIds: string[] = [];
+    for (const wallet of due)
+      if (await finishReset(context, trx, wallet)) userIds.push(wallet.userId);
+    return userIds;
   });
+  for (const id of signedOut) await context.sessions.refresh(id);
 }

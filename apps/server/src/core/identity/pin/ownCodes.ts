@@ -1,10 +1,11 @@
 import type { Context } from '../../../context';
 import type { Db } from '../../../platform/database/tables';
+import { alertSettingsOf } from '../../notices/public';
 import { redeemCode, sendCode, type CodeAnswer } from '../signIn/codes';
 import { findUser, toUserRecord } from '../users';
 
 /** Each has counts of its own, which no stranger asking for sign-in codes can use up. */
-type Purpose = 'pin reset' | 'unfreeze';
+export type OwnPurpose = 'pin reset' | 'locked pin reset' | 'unfreeze';
 
 async function phoneOf({ db }: Context, userId: string): Promise<string> {
   return toUserRecord(await findUser(db, userId)).phone;
@@ -14,16 +15,18 @@ async function phoneOf({ db }: Context, userId: string): Promise<string> {
 export async function sendOwnCode(
   context: Context,
   userId: string,
-  purpose: Purpose,
+  purpose: OwnPurpose,
 ): Promise<{ id: string }> {
-  return { id: await sendCode(context, { purpose, destination: await phoneOf(context, userId) }) };
+  const destination = await phoneOf(context, userId);
+  const { language } = await alertSettingsOf(context.db, userId);
+  return sendCode(context, { purpose, destination, language, standing: 'trusted' });
 }
 
-export async function redeemOwnCode(
+export async function redeemOwnCode<Result>(
   context: Context,
   userId: string,
-  answer: CodeAnswer & { purpose: Purpose },
-  use: (trx: Db) => Promise<void>,
-): Promise<void> {
-  await redeemCode(context, { ...answer, destination: await phoneOf(context, userId) }, use);
+  answer: CodeAnswer & { purpose: OwnPurpose },
+  use: (trx: Db) => Promise<Result>,
+): Promise<Result> {
+  return redeemCode(context, { ...answer, destination: await phoneOf(context, userId) }, use);
 }

@@ -1,4 +1,5 @@
 import type { PersonalData } from '../personalDataRegistry';
+import { NO_RESET } from './freezes';
 
 /** The row stays beside the ledger's accounts, with nothing personal left in it. */
 export const walletData: PersonalData = {
@@ -9,14 +10,14 @@ export const walletData: PersonalData = {
     db
       .selectFrom('wallets')
       .select(['wrongTries', 'frozenUntil', 'resetHeldUntil'])
-      .select(['isFrozenByOwner', 'staffFreezeReason'])
+      .select(['isFrozenByOwner', 'isDisputed', 'staffFreezeReason'])
       .select((eb) => eb('pinHash', 'is not', null).as('hasPin'))
       .where('userId', '=', userId)
       .executeTakeFirst(),
   async erase(trx, userId) {
     await trx
       .updateTable('wallets')
-      .set({ pinHash: null, resetPinHash: null, resetHeldUntil: null, staffFreezeReason: null })
+      .set({ pinHash: null, ...NO_RESET, staffFreezeReason: null })
       .where('userId', '=', userId)
       .execute();
   },

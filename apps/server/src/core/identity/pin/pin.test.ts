@@ -4,12 +4,13 @@ import { sessionRoutes } from '@lcs/contracts/api/sessions';
 import { walletRoutes } from '@lcs/contracts/api/wallet';
 import type { PinFields } from '@lcs/contracts/fields';
 import { HOUR_MS, MINUTE_MS } from '@lcs/contracts/rules/calendar';
+import { hash } from '@node-rs/argon2';
 import { describe, expect, it } from 'vitest';
 import type { Actor } from '../../../demo/cast';
 import { CODE, signInAgain, verifiedCitizen } from '../../../testing/security';
 import { outcome, PIN, sharedWorld, tally } from '../../../testing/world';
 import { checkPin } from './pin';
-import { hashPin, matchesPin } from './pinHash';
+import { hashPin, matchesPin, MAX_WAITING_HASHES } from './pinHash';
 
 const world = sharedWorld();
 const WRONG = '905172';
@@ -48,6 +49,8 @@ describe('the PIN', () => {
       expect(await set(weak)).toMatchObject({ cause: 'pin_weak' });
     expect(await set('٤٨٢ ٩١٣')).toEqual({ code: 'ok' });
     expect(await set(NEW_PIN)).toMatchObject({ code: 'pin_required' });
+    const same = actor.call(securityRoutes.setPin, { body: { pin: PIN, currentPin: PIN } });
+    expect(await outcome(same)).toMatchObject({ field: 'pin', cause: 'pin_unchanged' });
     expect(await pay(actor, { pin: PIN })).toMatchObject({ code: 'insufficient_balance' });
   });
 
@@ -100,12 +103,22 @@ describe('the PIN', () => {
     expect(answers).toEqual(pins.map((pin) => pin === PIN));
   });
 
+  it('refuses at once past a bounded backlog, and takes more once that has gone', async () => {
+    // The cheapest settings that there are, since only the queue is on trial.
+    const cheap = await hash(PIN, { memoryCost: 8, timeCost: 1 });
+    const check = () => matchesPin(world.context.config, cheap, PIN);
+    const counts = await tally(Array.from({ length: MAX_WAITING_HASHES + 50 }, check));
+    expect(counts.ok).toBeGreaterThanOrEqual(MAX_WAITING_HASHES);
+    expect(counts.unavailable).toBeGreaterThan(40);
+    expect(await outcome(check())).toEqual({ code: 'ok' });
+  });
+
   it('needs a reset after a third freeze, which cancelling a reset does not undo', async () => {
     const actor = await payer();
     await freezeThrice(actor);
     expect(await pay(actor, { pin: PIN })).toMatchObject({ code: 'frozen', reason: 'needs_reset' });
     await reset(actor);
-    await actor.call(securityRoutes.cancelReset);
+    await actor.call(securityRoutes.cancelReset, { body: { pin: PIN } });
     expect(await pay(actor, { pin: PIN })).toMatchObject({ reason: 'needs_reset' });
     await reset(actor);
     await world.advance(24 * HOUR_MS);
@@ -152,7 +165,7 @@ describe('a reset', () => {
       expect(await outcome(actor.call(sessionRoutes.endOthers, { body }))).toMatchObject(held);
     // With no sweep: the check itself must notice.
     world.now = new Date(world.now.getTime() + MINUTE_MS);
-    expect(await outcome(actor.call(securityRoutes.cancelReset))).toMatchObject({
+    expect(await outcome(actor.call(securityRoutes.cancelReset, { body: proof }))).toMatchObject({
       code: 'conflict',
     });
     expect(await pay(actor, { pin: NEW_PIN })).toEqual({ code: 'ok' });
@@ -163,7 +176,7 @@ describe('a reset', () => {
     const owner = await payer();
     await reset(await signInAgain(world, owner.user.phone));
     expect(await noticesOf(owner)).toContain('pin_reset_started');
-    await owner.call(securityRoutes.cancelReset);
+    await owner.call(securityRoutes.cancelReset, { body: { pin: PIN } });
     await world.advance(25 * HOUR_MS);
     expect(await pay(owner, { pin: NEW_PIN })).toMatchObject({ code: 'wrong_pin' });
     expect(await pay(owner, { pin: PIN })).toEqual({ code: 'ok' });

@@ -1,12 +1,11 @@
 import type { PinFields } from '@lcs/contracts/fields';
+import { links } from '@lcs/contracts/links';
 import { notFound, Refusal } from '@lcs/contracts/refusal';
-import { MINUTE_MS } from '@lcs/contracts/rules/calendar';
-import { PIN_FREEZE_MINUTES, PIN_MAX_FREEZES, PIN_MAX_TRIES } from '@lcs/contracts/rules/pin';
-import { sql, type RawBuilder } from 'kysely';
+import { PIN_MAX_TRIES } from '@lcs/contracts/rules/pin';
+import { sql } from 'kysely';
 import type { Context } from '../../../context';
-import { fromNow } from '../../../platform/clock';
+import { lockWallet } from '../../../ledger/locks';
 import { gathered } from '../../../platform/database/gathered';
-import { PLAN_ONCE } from '../../../platform/database/queries';
 import { sameHash } from '../../../platform/secrets';
 import type { UserRow } from '../users';
 import {
@@ -14,11 +13,15 @@ import {
   finishResets,
   freezesOf,
   frozen,
+  guessingLockOf,
   isResetDue,
+  LOCKED_COUNT,
+  PAYING_COUNT,
   pinLockOf,
   type WalletRow,
 } from './freezes';
-import { matchesPin, pinProofFor } from './pinHash';
+import { leaveRoomForPayments, matchesPin, pinProofFor } from './pinHash';
+import { recordTry } from './tries';
 import { inTurn } from './turns';
 
 export interface PinHolder {
@@ -54,39 +57,6 @@ function assertOpen({ clock }: Context, wallet: WalletRow, use: Use): void {
   if (freeze) throw frozen(clock, freeze);
 }
 
-/**
- * Counts a try in one statement, whose result is the answer. It finds no row when the PIN was
- * locked or changed during the hashing, so a guess in another process that came too late tells nothing.
- */
-function recordTry(
-  { db, clock }: Context,
-  holder: PinHolder,
-  pinHash: string,
-  isRight: boolean,
-): Promise<WalletRow | undefined> {
-  const onLastTry = <Value>(value: unknown, otherwise: RawBuilder<unknown>): RawBuilder<Value> =>
-    sql`case when wrong_tries + 1 >= ${PIN_MAX_TRIES} then ${value} else ${otherwise} end`;
-  const update = db.updateTable('wallets');
-  const counted = isRight
-    ? update.set({ wrongTries: 0, pinFreezes: 0 })
-    : update.set({
-        wrongTries: onLastTry<number>(sql`0`, sql`wrong_tries + 1`),
-        pinFreezes: onLastTry<number>(sql`pin_freezes + 1`, sql`pin_freezes`),
-        frozenUntil: onLastTry<Date>(
-          fromNow(clock, PIN_FREEZE_MINUTES * MINUTE_MS),
-          sql`frozen_until`,
-        ),
-        frozenBySessionId: onLastTry<string>(holder.sessionId ?? null, sql`frozen_by_session_id`),
-      });
-  return counted
-    .where((eb) => eb.and({ userId: holder.id, pinHash, resetHeldUntil: null }))
-    .where('pinFreezes', '<', PIN_MAX_FREEZES)
-    .where((eb) => eb('frozenUntil', 'is', null).or('frozenUntil', '<=', clock.now()))
-    .returningAll()
-    .modifyEnd(PLAN_ONCE)
-    .executeTakeFirst();
-}
-
 async function checkTyped(
   context: Context,
   holder: PinHolder,
@@ -96,18 +66,31 @@ async function checkTyped(
   const before = await readWallet(context, holder.id);
   assertOpen(context, before, use);
   if (!before.pinHash) throw new Refusal('pin_not_set');
-  const isRight = await matchesPin(context.config, before.pinHash, pin);
-  const after = await recordTry(context, holder, before.pinHash, isRight);
+  const { userId, pinHash } = before;
+  const isRight = await matchesPin(context.config, pinHash, pin);
+  const tried = { userId, sessionId: holder.sessionId, pinHash, isRight };
+  const after = await recordTry(context, PAYING_COUNT, tried);
   if (!after) return checkTyped(context, holder, pin, use);
 
   const lock = pinLockOf(after, context.clock);
   if (lock) {
     const kind = lock.reason === 'needs_reset' ? 'pin_needs_reset' : 'wallet_frozen';
     await announce(context, context.db, holder.id, kind);
+    await lockWallet(context.db, userId);
   }
   assertOpen(context, after, use);
   if (!isRight) throw new Refusal('wrong_pin', { triesLeft: PIN_MAX_TRIES - after.wrongTries });
   return { ...before, ...after };
+}
+
+export function isProofOf(
+  { config }: Context,
+  { pinHash }: WalletRow,
+  sessionId: string | undefined,
+  pinProof: string | undefined,
+): boolean {
+  if (!pinHash || !pinProof || !sessionId) return false;
+  return sameHash(pinProofFor(config, sessionId, pinHash), pinProof);
 }
 
 async function checkProof(
@@ -118,16 +101,14 @@ async function checkProof(
 ): Promise<OwnedWallet> {
   const wallet = await readWallet(context, id);
   const { pinHash } = wallet;
-  const isValid =
-    pinHash &&
-    pinProof &&
-    sessionId &&
-    sameHash(pinProofFor(context.config, sessionId, pinHash), pinProof);
+  const isValid = isProofOf(context, wallet, sessionId, pinProof);
   // A proof is no guess, so someone else's wrong PINs cannot keep its holder from their account.
   if (!isValid || use === 'payment' || wallet.resetHeldUntil) assertOpen(context, wallet, use);
   if (!pinHash) throw new Refusal('pin_not_set');
   if (!isValid) throw new Refusal(pinProof ? 'pin_proof_void' : 'pin_required');
-  if (wallet.wrongTries + wallet.pinFreezes > 0) await recordTry(context, { id }, pinHash, true);
+  if (wallet.wrongTries + wallet.pinFreezes > 0)
+    await recordTry(context, PAYING_COUNT, { userId: id, pinHash, isRight: true });
+  if (use === 'payment') leaveRoomForPayments();
   return wallet;
 }
 
@@ -158,5 +139,35 @@ export async function checkPinIfSet(
   given: PinFields,
 ): Promise<OwnedWallet> {
   const wallet = await readWallet(context, holder.id);
-  return wallet.pinHash ? check(context, holder, given, 'account') : wallet;
+  return wallet.pinHash || wallet.resetHeldUntil
+    ? check(context, holder, given, 'account')
+    : wallet;
+}
+
+async function checkLocked(context: Context, userId: string, pin?: string): Promise<void> {
+  const { db, clock, config } = context;
+  const before = await readWallet(context, userId);
+  const standing = guessingLockOf(before, clock, LOCKED_COUNT);
+  if (standing) throw frozen(clock, standing);
+  const { pinHash } = before;
+  if (!pinHash) throw new Refusal('pin_not_set');
+  if (!pin) throw new Refusal('pin_required');
+  const isRight = await matchesPin(config, pinHash, pin);
+  const after = await recordTry(context, LOCKED_COUNT, { userId, pinHash, isRight });
+  if (!after) return checkLocked(context, userId, pin);
+
+  const lock = guessingLockOf(after, clock, LOCKED_COUNT);
+  if (lock) {
+    await announce(context, db, userId, 'unlock_blocked', { link: links.sessions() });
+    throw frozen(clock, lock);
+  }
+  if (!isRight) throw new Refusal('wrong_pin', { triesLeft: PIN_MAX_TRIES - after.lockedTries });
+}
+
+/**
+ * For a caller who has shown only a code. It takes the old PIN while a new one waits, and no freeze
+ * stops it, so the owner gets in whatever someone else has done.
+ */
+export function checkLockedPin(context: Context, userId: string, pin?: string): Promise<void> {
+  return inTurn(context, `locked ${userId}`, () => checkLocked(context, userId, pin));
 }

@@ -155,7 +155,11 @@ describe('a typed PIN', () => {
   });
 
   it('still matches a hash that is stored, as does the keyed hash that a phone keeps', async () => {
-    const config = { ...bare.config, secret: 'a fixed secret' };
+    const config = {
+      ...bare.config,
+      secret: 'a fixed secret',
+      keys: { hashing: 'a fixed secret' },
+    };
     const stored =
       '$argon2id$v=19$m=19456,t=2,p=1$bBL7GGDeVvyKuzswxoeY/w$jjyLcuHZyBhbdysNoOudZqTbJYp/CF4o+32ZkFPiITo';
     expect(await matchesPin(config, stored, PIN)).toBe(true);

@@ -1,8 +1,9 @@
 import { availableParallelism } from 'node:os';
 import { hash, verify } from '@node-rs/argon2';
+import { Refusal } from '@lcs/contracts/refusal';
 import pLimit from 'p-limit';
 import type { Config } from '../../../platform/config';
-import { keyedHash } from '../../../platform/secrets';
+import { keyedHash, signature } from '../../../platform/secrets';
 
 /** OWASP's settings for argon2id, the library's default algorithm. */
 export const ARGON2 = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
@@ -10,7 +11,27 @@ const GROUP_SIZE = 16;
 /** Node's pool of threads also reads files, which must not queue behind a backlog of hashes. */
 const POOL_THREADS = 4;
 /** More at once than there are cores would only take CPU from other requests. */
-const inHashingTurn = pLimit(Math.min(availableParallelism(), POOL_THREADS));
+const THREADS = Math.min(availableParallelism(), POOL_THREADS);
+/** About a second of work. Past it a PIN is refused at once, and no try is used. */
+export const MAX_WAITING_HASHES = 64 * THREADS;
+const BUSY_RETRY_SEC = 2;
+const SHARING_MS = 1000;
+
+const queue = pLimit(THREADS);
+let sharesUntil = 0;
+
+/** While payments that need no hash keep arriving, hashes take only half of the threads. */
+export function leaveRoomForPayments(): void {
+  sharesUntil = performance.now() + SHARING_MS;
+}
+
+function inHashingTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+  if (queue.pendingCount >= MAX_WAITING_HASHES)
+    return Promise.reject(new Refusal('unavailable', { retryAfterSec: BUSY_RETRY_SEC }));
+  const threads = performance.now() < sharesUntil ? Math.ceil(THREADS / 2) : THREADS;
+  if (queue.concurrency !== threads) queue.concurrency = threads;
+  return queue(work);
+}
 
 function pepper(config: Config): Buffer {
   return Buffer.from(keyedHash(config, 'pin', ''));
@@ -43,5 +64,5 @@ export async function matchesPin(config: Config, pinHash: string, pin: string): 
 
 /** Every PIN's hash has a new salt, so any change of PIN voids this with nothing to delete. */
 export function pinProofFor(config: Config, sessionId: string, pinHash: string): string {
-  return keyedHash(config, 'pin proof', `${sessionId}\n${pinHash}`);
+  return signature(config, 'pin proof', `${sessionId}\n${pinHash}`);
 }

@@ -14,6 +14,15 @@ declare module '../../../platform/database/tables' {
       /** A reset's new PIN waits here, so that cancelling leaves the old one and its counts. */
       resetPinHash: string | null;
       resetHeldUntil: Date | null;
+      /** The session that asked for it, and so the one that outlasts it. */
+      resetSessionId: string | null;
+      /** Unlocked sessions' wrong tries at cancelling it. */
+      cancelTries: Generated<number>;
+      /** The same three counts, for all of the account's locked sessions together. */
+      lockedTries: Generated<number>;
+      lockedFreezes: Generated<number>;
+      lockedUntil: Date | null;
+      isDisputed: Generated<boolean>;
       isFrozenByOwner: Generated<boolean>;
       staffFreezeReason: string | null;
     };

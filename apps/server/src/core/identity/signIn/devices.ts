@@ -1,22 +1,21 @@
 import type { Db } from '../../../platform/database/tables';
+import { isEmail } from '../../../platform/senders/sender';
+import type { Standing } from './codeBudget';
 
 /** Each has counts of its own, so their number bounds the guesses at a code. */
 const MAX_KNOWN_DEVICES = 10;
 
-export async function isKnownDevice(
-  db: Db,
-  channel: 'phone' | 'email',
-  address: string,
-  deviceHash: string,
-): Promise<boolean> {
-  const known = await db
-    .selectFrom('knownDevices')
-    .innerJoin('users', 'users.id', 'userId')
-    .select('userId')
-    .where(channel, '=', address)
-    .where('deviceHash', '=', deviceHash)
+export async function standingOf(db: Db, address: string, deviceHash = ''): Promise<Standing> {
+  const account = await db
+    .selectFrom('users')
+    .leftJoin('knownDevices', (join) =>
+      join.onRef('userId', '=', 'users.id').on('deviceHash', '=', deviceHash),
+    )
+    .select('deviceHash')
+    .where(isEmail(address) ? 'email' : 'phone', '=', address)
     .executeTakeFirst();
-  return known !== undefined;
+  if (!account) return 'stranger';
+  return account.deviceHash ? 'trusted' : 'account';
 }
 
 /** A device that was thrown out must not keep guesses of its own. */
@@ -49,7 +48,6 @@ export async function rememberDevice(trx: Db, userId: string, deviceHash: string
     .execute();
 }
 
-/** Call `sessions.refresh` once this has committed. */
 export async function forgetDevices(trx: Db, userId: string): Promise<void> {
   await trx.deleteFrom('sessions').where('userId', '=', userId).execute();
   await forgetSignedOutDevices(trx, userId);

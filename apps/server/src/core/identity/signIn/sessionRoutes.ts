@@ -3,8 +3,10 @@ import { notFound } from '@lcs/contracts/refusal';
 import type { Context } from '../../../context';
 import { mapPage, paginate } from '../../../platform/database/queries';
 import { guessingLockOf } from '../pin/freezes';
-import { checkPinIfSet, readWallet } from '../pin/pin';
-import { forgetSignedOutDevices } from './devices';
+import { checkOwner } from '../pin/lateSessions';
+import { readWallet } from '../pin/pin';
+import { endSessions } from './ending';
+import { idleLimit } from './sessions';
 
 /**
  * The session whose guesses locked the PIN. It can be ended without one, or a thief could stay
@@ -15,23 +17,14 @@ async function guessingSession(context: Context, userId: string): Promise<string
   return guessingLockOf(wallet, context.clock) ? wallet.frozenBySessionId : null;
 }
 
-/** Ends that session, or all but that one, and says how many ended. */
-async function endSessions(
-  { db, sessions }: Context,
+async function endFromHere(
+  { db, clock, sessions }: Context,
   userId: string,
-  match: '=' | '!=',
-  sessionId: string,
+  which: { only: string } | { except: string },
 ): Promise<number> {
-  const ended = await db.transaction().execute(async (trx) => {
-    const rows = await trx
-      .deleteFrom('sessions')
-      .where('userId', '=', userId)
-      .where('id', match, sessionId)
-      .returning('id')
-      .execute();
-    await forgetSignedOutDevices(trx, userId);
-    return rows.length;
-  });
+  const ended = await db
+    .transaction()
+    .execute((trx) => endSessions(clock, trx, userId, 'other_device', which));
   await sessions.refresh(userId);
   return ended;
 }
@@ -43,8 +36,9 @@ export function addSessions(context: Context): void {
     const guessingId = await guessingSession(context, viewer.id);
     const mine = db
       .selectFrom('sessions')
-      .select(['id', 'deviceName', 'createdAt', 'lastSeenAt'])
-      .where('userId', '=', viewer.id);
+      .select(['id', 'deviceName', 'isLocked', 'createdAt', 'lastSeenAt'])
+      .where('userId', '=', viewer.id)
+      .where('lastSeenAt', '>', idleLimit(context.clock));
     return mapPage(await paginate(mine, query), (session) => ({
       ...session,
       isCurrent: session.id === viewer.sessionId,
@@ -54,14 +48,14 @@ export function addSessions(context: Context): void {
 
   http.handle(sessionRoutes.end, async ({ viewer, params, body }) => {
     const endsFreely = [viewer.sessionId, await guessingSession(context, viewer.id)];
-    if (!endsFreely.includes(params.id)) await checkPinIfSet(context, viewer, body);
-    if ((await endSessions(context, viewer.id, '=', params.id)) === 0) throw notFound();
+    if (!endsFreely.includes(params.id)) await checkOwner(context, viewer, body);
+    if ((await endFromHere(context, viewer.id, { only: params.id })) === 0) throw notFound();
     return {};
   });
 
   http.handle(sessionRoutes.endOthers, async ({ viewer, body }) => {
-    await checkPinIfSet(context, viewer, body);
-    await endSessions(context, viewer.id, '!=', viewer.sessionId);
+    await checkOwner(context, viewer, body);
+    await endFromHere(context, viewer.id, { except: viewer.sessionId });
     return {};
   });
 }

@@ -1,6 +1,10 @@
 import { hash, randomBytes } from 'node:crypto';
+import { SESSION_IDLE_DAYS, type SessionEnding } from '@lcs/contracts/api/sessions';
+import { DAY_MS, MINUTE_MS } from '@lcs/contracts/rules/calendar';
+import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import type { Clock } from '../../../platform/clock';
+import { lockWallet } from '../../../ledger/locks';
+import { fromNow, type Clock } from '../../../platform/clock';
 import type { Db } from '../../../platform/database/tables';
 import type { Viewer } from '../../../platform/http/handler';
 import { newId } from '../../../platform/ids';
@@ -8,7 +12,18 @@ import type { Bus } from '../../../platform/realtime/bus';
 
 const CACHED_SESSIONS = 50_000;
 /** Also how stale a session's "last seen" may be. */
-const CACHE_MS = 5 * 60_000;
+const CACHE_MS = 5 * MINUTE_MS;
+
+interface NewSession {
+  deviceName?: string;
+  deviceHash?: string | null;
+  isLocked?: boolean;
+}
+
+/** A session last seen before this has expired. */
+export function idleLimit(clock: Clock): Date {
+  return fromNow(clock, -SESSION_IDLE_DAYS * DAY_MS);
+}
 
 function hashToken(token: string): string {
   return hash('sha256', token, 'base64url');
@@ -16,7 +31,9 @@ function hashToken(token: string): string {
 
 /** Session tokens: random, stored hashed, and remembered for a while so most calls need no query. */
 export class Sessions {
-  private readonly viewers = new LRUCache<string, Viewer>({ max: CACHED_SESSIONS, ttl: CACHE_MS });
+  private readonly viewers = new LRUCache<string, { viewer: Viewer; staleAt: Date }>({
+    max: CACHED_SESSIONS,
+  });
   /** Rises with every change, so a look-up that a change overtook is not cached. */
   private changes = 0;
 
@@ -33,7 +50,11 @@ export class Sessions {
     });
   }
 
-  async create(db: Db, userId: string, deviceName = '', deviceHash?: string): Promise<string> {
+  async create(
+    db: Db,
+    userId: string,
+    { deviceName = '', ...rest }: NewSession = {},
+  ): Promise<string> {
     const token = randomBytes(32).toString('base64url');
     const now = this.clock.now();
     await db
@@ -43,7 +64,7 @@ export class Sessions {
         userId,
         tokenHash: hashToken(token),
         deviceName,
-        deviceHash,
+        ...rest,
         createdAt: now,
         lastSeenAt: now,
       })
@@ -54,13 +75,35 @@ export class Sessions {
   readonly authenticate = async (token: string): Promise<Viewer | undefined> => {
     if (!token) return undefined;
     const tokenHash = hashToken(token);
-    return this.viewers.get(tokenHash) ?? this.lookUp(tokenHash);
+    const cached = this.viewers.get(tokenHash);
+    return cached && cached.staleAt > this.clock.now() ? cached.viewer : this.lookUp(tokenHash);
   };
 
-  /** Call once a change to a user's sessions, role or status has committed. */
+  async whyEnded(token: string): Promise<SessionEnding | undefined> {
+    if (!token) return undefined;
+    const tokenHash = hashToken(token);
+    const ended = await this.db
+      .selectFrom('endedSessions')
+      .select('reason')
+      .where('tokenHash', '=', tokenHash)
+      .unionAll((eb) =>
+        eb
+          .selectFrom('sessions')
+          .select(sql.lit<SessionEnding>('expired').as('reason'))
+          .where('tokenHash', '=', tokenHash),
+      )
+      .executeTakeFirst();
+    return ended?.reason;
+  }
+
+  /**
+   * Call once a change to a user's sessions, role or status has committed. It waits out any
+   * payment that was let through before the change.
+   */
   async refresh(userId: string): Promise<void> {
     this.forget(userId);
     await this.bus.send(this.db, [{ kind: 'user', userId }]);
+    await lockWallet(this.db, userId);
   }
 
   private async lookUp(tokenHash: string): Promise<Viewer | undefined> {
@@ -71,9 +114,11 @@ export class Sessions {
       .set({ lastSeenAt: this.clock.now() })
       .whereRef('users.id', '=', 'sessions.userId')
       .where('tokenHash', '=', tokenHash)
+      .where('lastSeenAt', '>', idleLimit(this.clock))
       .where('users.status', '!=', 'deleted')
       .returning([
         'sessions.id as sessionId',
+        'isLocked',
         'users.id',
         'users.role',
         'users.desks',
@@ -93,17 +138,19 @@ export class Sessions {
     const viewer = {
       id: row.id,
       sessionId: row.sessionId,
-      desks: row.role === 'operator' && !needsAuthenticator ? row.desks : [],
+      desks: row.role === 'operator' && !needsAuthenticator && !row.isLocked ? row.desks : [],
       needsAuthenticator,
       isClosing: row.status === 'closing',
+      isLocked: row.isLocked,
     };
-    if (this.changes === changesBefore) this.viewers.set(tokenHash, viewer);
+    if (this.changes === changesBefore)
+      this.viewers.set(tokenHash, { viewer, staleAt: fromNow(this.clock, CACHE_MS) });
     return viewer;
   }
 
   private forget(userId: string): void {
     this.changes++;
-    for (const [tokenHash, viewer] of this.viewers) {
+    for (const [tokenHash, { viewer }] of this.viewers) {
       if (viewer.id === userId) this.viewers.delete(tokenHash);
     }
   }

@@ -2,28 +2,27 @@ import { randomUUID } from 'node:crypto';
 import { identityRoutes } from '@lcs/contracts/api/identity';
 import { links } from '@lcs/contracts/links';
 import { Refusal } from '@lcs/contracts/refusal';
-import type { BodyOf } from '@lcs/contracts/route';
+import type { BodyOf, ReplyOf } from '@lcs/contracts/route';
 import type { Context } from '../../../context';
 import { fromNow } from '../../../platform/clock';
 import type { Db } from '../../../platform/database/tables';
+import type { WithDates } from '../../../platform/http/handler';
 import { keyedHash } from '../../../platform/secrets';
+import { isEmail } from '../../../platform/senders/sender';
 import { notify } from '../../notices/public';
+import { once, type Remember } from '../attempts';
 import { setContact } from '../contact';
-import { checkPinIfSet } from '../pin/pin';
-import { toUserRecord, userForPhone, type UserRow } from '../users';
+import { checkLockedPin } from '../pin/pin';
+import { findByAddress, toUserRecord, userForPhone } from '../users';
 import { CODE_LIFE_MS, redeemCode, sendCode, type CodeRow } from './codes';
-import { isKnownDevice, rememberDevice } from './devices';
+import { rememberDevice, standingOf } from './devices';
 
 const PURPOSE = 'sign-in';
 // Loose, because a mobile network puts many people behind one address.
 const PER_ADDRESS = { limit: { max: 1200, perSec: 60 } };
 
 type Verification = BodyOf<typeof identityRoutes.verify>;
-type Verified = { token: string; user: ReturnType<typeof toUserRecord> } | { linkId: string };
-
-function isEmail(destination: string): boolean {
-  return destination.includes('@');
-}
+type Reply = ReplyOf<typeof identityRoutes.verify>;
 
 /** The e-mail address that an earlier step proved. It can be claimed once. */
 async function claimEmail({ clock }: Context, trx: Db, linkId: string): Promise<string> {
@@ -37,47 +36,13 @@ async function claimEmail({ clock }: Context, trx: Db, linkId: string): Promise<
   return destination;
 }
 
-async function openSession(
-  context: Context,
-  trx: Db,
-  user: UserRow,
-  code: CodeRow,
-  deviceName?: string,
-): Promise<Verified> {
-  for (const hook of context.signInHooks) await hook(trx, user);
-  const other = await trx
-    .selectFrom('sessions')
-    .select('id')
-    .where('userId', '=', user.id)
-    .limit(1)
-    .executeTakeFirst();
-  if (other)
-    await notify(context, trx, {
-      userId: user.id,
-      kind: 'new_sign_in',
-      link: links.sessions(),
-    });
-  const deviceHash = code.deviceHash ?? undefined;
-  if (deviceHash) await rememberDevice(trx, user.id, deviceHash);
-  const token = await context.sessions.create(trx, user.id, deviceName, deviceHash);
-  return { token, user: toUserRecord(user) };
-}
-
-async function signInByEmail(
-  context: Context,
-  trx: Db,
-  code: CodeRow,
-  body: Verification,
-): Promise<Verified> {
-  const user = await trx
-    .selectFrom('users')
-    .selectAll()
-    .where('email', '=', code.destination)
-    .executeTakeFirst();
-  if (user) return openSession(context, trx, user, code, body.deviceName);
-  const linkId = randomUUID();
-  await trx.updateTable('codes').set({ linkId }).where('id', '=', code.id).execute();
-  return { linkId };
+async function hasPin(trx: Db, userId: string): Promise<boolean> {
+  const { pinHash } = await trx
+    .selectFrom('wallets')
+    .select('pinHash')
+    .where('userId', '=', userId)
+    .executeTakeFirstOrThrow();
+  return pinHash !== null;
 }
 
 /** Thrown to leave the code unspent while the PIN is checked outside its transaction. */
@@ -87,22 +52,43 @@ class PinNeeded extends Error {
   }
 }
 
-function verify(context: Context, body: Verification, pinCheckedFor?: string): Promise<Verified> {
-  return redeemCode(context, { ...body, purpose: PURPOSE }, async (trx, code) => {
-    if (isEmail(code.destination)) return signInByEmail(context, trx, code, body);
-    let user = await userForPhone(context.clock, trx, code.destination);
-    if (body.linkId) {
-      const { pinHash } = await trx
-        .selectFrom('wallets')
-        .select('pinHash')
-        .where('userId', '=', user.id)
-        .executeTakeFirstOrThrow();
-      if (pinHash && pinCheckedFor !== user.id) throw new PinNeeded(user.id);
-      const email = await claimEmail(context, trx, body.linkId);
-      user = await setContact(context, trx, user.id, 'email', email);
-    }
-    return openSession(context, trx, user, code, body.deviceName);
-  });
+async function signInWith(
+  context: Context,
+  trx: Db,
+  { id, destination, deviceHash }: CodeRow,
+  { linkId, deviceName }: Verification,
+  pinCheckedFor?: string,
+): Promise<WithDates<Reply>> {
+  const known = await findByAddress(trx, destination);
+  if (!known && isEmail(destination)) {
+    const proof = { linkId: randomUUID() };
+    await trx.updateTable('codes').set(proof).where('id', '=', id).execute();
+    return proof;
+  }
+  let user = known ?? (await userForPhone(context.clock, trx, destination));
+  const isLocked = pinCheckedFor !== user.id && (await hasPin(trx, user.id));
+  if (linkId && !isEmail(destination)) {
+    if (isLocked) throw new PinNeeded(user.id);
+    user = await setContact(context, trx, user.id, 'email', await claimEmail(context, trx, linkId));
+  }
+
+  for (const hook of context.signInHooks) await hook(trx, user);
+  if (known)
+    await notify(context, trx, { userId: user.id, kind: 'new_sign_in', link: links.sessions() });
+  if (deviceHash) await rememberDevice(trx, user.id, deviceHash);
+  const token = await context.sessions.create(trx, user.id, { deviceName, deviceHash, isLocked });
+  return { token, locked: isLocked, user: isLocked ? { id: user.id } : toUserRecord(user) };
+}
+
+function verify(
+  context: Context,
+  body: Verification,
+  remember: Remember<Reply>,
+  pinCheckedFor?: string,
+): Promise<WithDates<Reply>> {
+  return redeemCode(context, { ...body, purpose: PURPOSE }, async (trx, code) =>
+    remember(trx, await signInWith(context, trx, code, body, pinCheckedFor)),
+  );
 }
 
 export function addSignIn(context: Context): void {
@@ -113,17 +99,9 @@ export function addSignIn(context: Context): void {
     async ({ body }) => {
       const destination = body.phone ?? body.email ?? '';
       const deviceHash = body.deviceId && keyedHash(config, 'device', body.deviceId);
-      const isKnown =
-        deviceHash !== undefined &&
-        (await isKnownDevice(db, body.phone ? 'phone' : 'email', destination, deviceHash));
-      return {
-        id: await sendCode(context, {
-          purpose: PURPOSE,
-          destination,
-          deviceHash,
-          isKnownDevice: isKnown,
-        }),
-      };
+      const standing = await standingOf(db, destination, deviceHash);
+      const request = { purpose: PURPOSE, destination, deviceHash, language: body.language };
+      return sendCode(context, { ...request, standing, hidesStanding: true });
     },
     PER_ADDRESS,
   );
@@ -131,11 +109,13 @@ export function addSignIn(context: Context): void {
   http.handle(
     identityRoutes.verify,
     ({ body }) =>
-      verify(context, body).catch(async (error: unknown) => {
-        if (!(error instanceof PinNeeded)) throw error;
-        await checkPinIfSet(context, { id: error.userId }, body);
-        return verify(context, body, error.userId);
-      }),
+      once<Reply>(context, { ...body, action: `sign in ${body.id}` }, (remember) =>
+        verify(context, body, remember).catch(async (error: unknown) => {
+          if (!(error instanceof PinNeeded)) throw error;
+          await checkLockedPin(context, error.userId, body.pin);
+          return verify(context, body, remember, error.userId);
+        }),
+      ),
     PER_ADDRESS,
   );
 

@@ -1,41 +1,41 @@
+import { accountCareRoutes } from '@lcs/contracts/api/accountCare';
 import { oversightRoutes } from '@lcs/contracts/api/oversight';
-import { invalid, Refusal } from '@lcs/contracts/refusal';
+import { Refusal } from '@lcs/contracts/refusal';
 import type { Context } from '../../../context';
+import { lockWallet } from '../../../ledger/locks';
 import type { Db } from '../../../platform/database/tables';
 import { staffRefresh } from '../../../platform/realtime/frames';
-import { setContact } from '../contact';
 import { announce } from '../pin/freezes';
 import { cancelReset } from '../pin/reset';
-import { forgetDevices } from '../signIn/devices';
-import { findUser, type UserRow } from '../users';
-import { verifiedNumberOf } from '../verification/nationalNumbers';
+import { endSessions } from '../signIn/ending';
+import { findUser } from '../users';
 import { audit, type StaffAction } from './audit';
-
-/** The audit log can never be erased, so it keeps only this much of a number. */
-const LOGGED_DIGITS = 3;
 
 /** One audited change to the account that `targetId` names. */
 function actOnUser(
   { db, clock, bus }: Context,
   action: StaffAction,
-  change: (trx: Db, user: UserRow) => Promise<void>,
+  change: (trx: Db) => Promise<void>,
 ): Promise<void> {
   return db.transaction().execute(async (trx) => {
+    await lockWallet(trx, action.targetId);
     const user = await findUser(trx, action.targetId);
     await audit(clock, trx, { ...action, subjectIds: [user.id] });
-    await change(trx, user);
+    await change(trx);
     await bus.send(trx, [staffRefresh(oversightRoutes.users)]);
   });
 }
 
+/** Lifting also lifts a freeze that was left for staff to judge. */
 async function setStaffFreeze(trx: Db, userId: string, reason: string | null): Promise<void> {
-  await trx
-    .updateTable('wallets')
-    .set({ staffFreezeReason: reason })
-    .where('userId', '=', userId)
-    .where('staffFreezeReason', reason === null ? 'is not' : 'is', null)
-    .returning('userId')
-    .executeTakeFirstOrThrow(() => new Refusal('conflict'));
+  const wallet = trx.updateTable('wallets').where('userId', '=', userId);
+  const change =
+    reason === null
+      ? wallet
+          .set({ staffFreezeReason: null, isDisputed: false })
+          .where((eb) => eb('staffFreezeReason', 'is not', null).or('isDisputed', '=', true))
+      : wallet.set({ staffFreezeReason: reason }).where('staffFreezeReason', 'is', null);
+  await change.returning('userId').executeTakeFirstOrThrow(() => new Refusal('conflict'));
 }
 
 export function addUserActions(context: Context): void {
@@ -59,20 +59,12 @@ export function addUserActions(context: Context): void {
     return {};
   });
 
-  http.handle(oversightRoutes.moveNumber, async ({ viewer, params: { id }, body }) => {
-    const details = { reason: body.reason, phoneEnding: body.phone.slice(-LOGGED_DIGITS) };
-    const action = { operatorId: viewer.id, action: 'user.move_number', targetId: id, details };
-    await actOnUser(context, action, async (trx, user) => {
-      // Taking a colleague's account would let one person give both of two approvals.
-      if (user.role === 'operator' || user.status === 'deleted') throw new Refusal('forbidden');
-      if (user.phone === body.phone) throw invalid('phone', 'phone_unchanged');
-      if ((await verifiedNumberOf(trx, id)) !== body.nationalNumber)
-        throw invalid('nationalNumber', 'national_number_wrong');
-      // Whoever holds the lost SIM may have signed in, linked an address or begun a reset.
-      await forgetDevices(trx, id);
-      await trx.updateTable('users').set({ email: null }).where('id', '=', id).execute();
+  http.handle(accountCareRoutes.endSessions, async ({ viewer, params: { id }, body: details }) => {
+    const action = { operatorId: viewer.id, action: 'user.end_sessions', targetId: id, details };
+    await actOnUser(context, action, async (trx) => {
       await cancelReset(context, trx, id);
-      await setContact(context, trx, id, 'phone', body.phone);
+      await endSessions(context.clock, trx, id, 'staff');
+      await announce(context, trx, id, 'sessions_ended_by_staff');
     });
     await sessions.refresh(id);
     return {};

@@ -6,7 +6,9 @@ declare module '../../../platform/database/tables' {
     verifications: {
       id: string;
       userId: string;
-      nationalNumber: string;
+      /** The national number, encrypted, and a keyed hash to find it by. */
+      sealedNumber: string;
+      numberIndex: string;
       documentId: string;
       selfieId: string;
       status: Generated<VerificationStatus>;
