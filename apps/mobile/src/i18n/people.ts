@@ -6,6 +6,22 @@ export const people = {
   message: { en: 'Message', ar: 'مراسلة' },
   gift: { en: 'Gift', ar: 'إهداء' },
   videos: { en: 'Videos', ar: 'الفيديوهات' },
+  introduction: { en: 'Photo and bio', ar: 'الصورة والنبذة' },
+  editIntroduction: { en: 'Edit photo and bio', ar: 'تعديل الصورة والنبذة' },
+  introductionHelp: {
+    en: 'Everyone can see these. Both are optional.',
+    ar: 'يراهما الجميع، وكلاهما اختياري.',
+  },
+  photo: { en: 'Profile photo', ar: 'الصورة الشخصية' },
+  bio: { en: 'Bio', ar: 'نبذة عنك' },
+  bioExample: {
+    en: 'A carpenter from Gharyan, sharing what I know',
+    ar: 'نجّار من غريان، أشارك ما تعلّمته',
+  },
+  report: {
+    photo: { en: 'Report the photo', ar: 'الإبلاغ عن الصورة' },
+    bio: { en: 'Report the bio', ar: 'الإبلاغ عن النبذة' },
+  },
   ownProfile: {
     en: 'This is how others see you. They never see your phone number, e-mail or date of birth.',
     ar: 'هكذا يراك الآخرون. لا يظهر لهم رقم هاتفك ولا بريدك ولا تاريخ ميلادك.',

@@ -3,14 +3,20 @@ import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 
-/** Whether data is being paid for by the megabyte. A browser does not say. */
+/** Whether data is being paid for by the megabyte. */
 export const useLink = create(() => ({ isCellular: false }));
+
+/** expo-network never says so on the web, but Chromium does. */
+function isBrowserOnCellular(): boolean {
+  return (navigator as { connection?: { type?: string } }).connection?.type === 'cellular';
+}
 
 /** Tells cached reads and the socket when the phone goes offline or the app comes back. */
 export function watchNetwork(): void {
   const report = ({ isConnected, type }: NetworkState): void => {
     // First, so that whatever wakes on coming online knows the price.
-    if (isConnected !== false) useLink.setState({ isCellular: type === 'CELLULAR' });
+    if (isConnected !== false)
+      useLink.setState({ isCellular: type === 'CELLULAR' || isBrowserOnCellular() });
     onlineManager.setOnline(isConnected !== false);
   };
   const ask = (): void => void getNetworkStateAsync().then(report, () => undefined);

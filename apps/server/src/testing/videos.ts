@@ -1,10 +1,12 @@
 import { videoRoutes, type Video, type VideoTopic } from '@lcs/contracts/api/videos';
+import type { Context } from '../context';
 import { POSTER_FILE, writeMedia } from '../core/media/public';
 import type { Actor } from '../demo/cast';
 import { publishVideo } from '../features/videos/lifecycle';
 import { searchText } from '../platform/database/queries';
 import { newId } from '../platform/ids';
-import type { World } from './world';
+
+type World = { context: Context };
 
 const RENDITION = { name: '360.mp4', width: 360, height: 640 };
 

@@ -7,6 +7,7 @@ import type { Person } from '@lcs/contracts/fields';
 import { toast } from 'sonner-native';
 import { confirm } from '../../components/common/confirm';
 import { toastError } from '../../components/common/toasts';
+import { dropVideos } from '../videos/cache';
 
 async function changeBlock(change: 'block' | 'unblock', person: Person): Promise<boolean> {
   const name = personName(person);
@@ -24,6 +25,7 @@ async function changeBlock(change: 'block' | 'unblock', person: Person): Promise
     return false;
   }
   toast.success(i18n.t(`people.${change}.done`, { name }));
+  if (change === 'block') dropVideos(({ authorId }) => authorId === person.id);
   // Any list may hold something of theirs.
   void refresh('/');
   return true;

@@ -18,11 +18,19 @@ function editLists({ path }: Route, edit: (videos: Video[]) => Video[]): void {
   }
 }
 
-export function patchVideo(id: string, change: Partial<Video>): void {
+/** Rises with each change, so that a reply which set out before a tap does not undo it. */
+let changes = 0;
+
+export function patchVideos(isMeant: (video: Video) => boolean, change: Partial<Video>): void {
+  changes += 1;
   for (const route of [videoRoutes.feed, videoRoutes.mine])
     editLists(route, (videos) =>
-      videos.map((video) => (video.id === id ? { ...video, ...change } : video)),
+      videos.map((video) => (isMeant(video) ? { ...video, ...change } : video)),
     );
+}
+
+export function patchVideo(id: string, change: Partial<Video>): void {
+  patchVideos((video) => video.id === id, change);
 }
 
 export function dropVideos(isGone: (video: Video) => boolean): void {
@@ -37,7 +45,16 @@ export function refreshVideoLists(): Promise<void> {
 /** Brings one video up to date, or drops it: this covers whatever the socket missed. */
 export async function recheckVideo(id: string): Promise<void> {
   try {
-    patchVideo(id, await call(videoRoutes.one, { params: { id } }));
+    const before = changes;
+    const video = await call(videoRoutes.one, { params: { id } });
+    const {
+      isLiked: _liked,
+      likes: _likes,
+      isSaved: _saved,
+      isFollowing: _following,
+      ...untapped
+    } = video;
+    patchVideo(id, changes === before ? video : untapped);
   } catch (error) {
     if (isRefusal(error, 'not_found')) dropVideos((video) => video.id === id);
   }

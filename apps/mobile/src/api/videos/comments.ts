@@ -10,7 +10,7 @@ import {
 } from '@lcs/contracts/api/comments';
 import { useEffect, useRef } from 'react';
 import { sendOnce } from '../sendOnce';
-import { patchVideo, recheckVideo } from './cache';
+import { recheckVideo } from './cache';
 
 /** On a busy video, others' comments are fetched in batches this far apart. */
 const BATCH_MS = 1000;
@@ -28,15 +28,20 @@ export function useComments(videoId: string, parentId?: string): PagedQuery<Comm
   );
 }
 
+export function useWithheldComments(videoId: string): PagedQuery<Comment> {
+  return usePages(commentRoutes.withheld, { params: { id: videoId } }, { persist: false });
+}
+
 /** Keeps a video's comments and their count current while mounted. */
 export function useLiveComments(videoId: string): void {
   const batch = useRef<ReturnType<typeof setTimeout>>(undefined);
   useTopic(`${COMMENTS_TOPIC}:${videoId}`);
-  useServerEvent(commentsUpdated, (update) => {
-    patchVideo(update.videoId, { comments: update.comments });
+  // The event's count is everyone's. This viewer's leaves out people on either side of a block.
+  useServerEvent(commentsUpdated, () => {
     batch.current ??= setTimeout(() => {
       batch.current = undefined;
       void refreshComments();
+      void recheckVideo(videoId);
     }, BATCH_MS);
   });
   useEffect(() => () => clearTimeout(batch.current), []);

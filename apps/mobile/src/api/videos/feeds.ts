@@ -5,27 +5,38 @@ import {
   FEED_TOPIC,
   videoRoutes,
   videosGone,
+  videoUpdated,
   type FeedQuery,
   type OwnVideo,
   type Video,
 } from '@lcs/contracts/api/videos';
 import type { Page } from '@lcs/contracts/fields';
 import { MINUTE_MS } from '@lcs/contracts/rules/calendar';
-import { onlineManager, useInfiniteQuery } from '@tanstack/react-query';
+import {
+  onlineManager,
+  skipToken,
+  useInfiniteQuery,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useId } from 'react';
 import { dropVideos, type VideoPages } from './cache';
 
 /** Four rows of a grid, and small enough to arrive quickly on a slow link. */
 const PAGE_SIZE = 12;
+/** Short, so that what was just watched soon shapes what comes next. */
+const RANKED_PAGE_SIZE = 5;
 /** A list younger than this opens the feed without waiting for the server. */
 const FRESH_MS = MINUTE_MS;
+
+export const KEPT_LISTS = ['saved', 'liked'] as const;
 
 export type FeedFilter = Omit<FeedQuery, 'cursor' | 'limit'>;
 /** What the full-screen feed goes through: live videos, or one's own in every status. */
 export type Playlist = FeedFilter | 'mine';
 
 function inputOf(filter: FeedFilter): { query: Partial<FeedQuery> } {
-  return { query: { ...filter, limit: PAGE_SIZE } };
+  return { query: { ...filter, limit: filter.from === 'for_you' ? RANKED_PAGE_SIZE : PAGE_SIZE } };
 }
 
 function useDroppedVideos(): void {
@@ -44,6 +55,9 @@ export function useMyVideos(): PagedQuery<OwnVideo> {
 }
 
 function listToOpenWith(playlist: Playlist, startId?: string): VideoPages | undefined {
+  // A ranked page is never kept. Offline, the latest videos may at least be on the phone.
+  if (playlist !== 'mine' && playlist.from === 'for_you')
+    return onlineManager.isOnline() ? undefined : listToOpenWith({});
   const list = queryClient.getQueryState<VideoPages>(
     playlist === 'mine' ? keyOf(videoRoutes.mine) : keyOf(videoRoutes.feed, inputOf(playlist)),
   );
@@ -81,14 +95,40 @@ function withoutRepeats({ pages }: VideoPages): Video[] {
  */
 export function useReel(playlist: Playlist, startId?: string): PagedQuery<Video> {
   const visit = useId();
+  const queryKey = [videoRoutes.feed.path, playlist, startId, visit];
   useDroppedVideos();
+  // Someone who posts from an empty feed expects to find their video there.
+  useServerEvent(videoUpdated, ({ id, status }) => {
+    const shown = queryClient.getQueryData<VideoPages>(queryKey);
+    if (status !== 'live' || !shown || withoutRepeats(shown).length > 0) return;
+    call(videoRoutes.one, { params: { id } }).then(
+      (video) =>
+        queryClient.setQueryData<VideoPages>(queryKey, {
+          pages: [{ items: [video], nextCursor: null }],
+          pageParams: [undefined],
+        }),
+      () => undefined,
+    );
+  });
   return useInfiniteQuery({
-    queryKey: [videoRoutes.feed.path, playlist, startId, visit],
+    queryKey,
     queryFn: ({ pageParam }) => readPage(playlist, pageParam, startId),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     initialData: () => listToOpenWith(playlist, startId),
     select: withoutRepeats,
+    staleTime: 'static',
+    gcTime: 0,
+  });
+}
+
+/** Asks once whether a linked video is still there, since the list in hand may be older than its end. */
+export function useLinkCheck(id: string | undefined): UseQueryResult<Video> {
+  return useQuery({
+    queryKey: [videoRoutes.one.path, id, useId()],
+    queryFn: id ? () => call(videoRoutes.one, { params: { id } }) : skipToken,
+    refetchOnWindowFocus: false,
+    refetchOnReconnect: false,
     staleTime: 'static',
     gcTime: 0,
   });

@@ -29,7 +29,7 @@ export function AuthorLine({ author, meta, children }: Props): ReactNode {
     <SplitRow leastWidth={LEAST_WIDTH} end={<Row>{children}</Row>}>
       <Touchable onPress={() => openLink(links.person(author.id))} style={styles.opener}>
         <Row>
-          <Avatar name={name} size={AVATAR_SIZE} />
+          <Avatar name={name} photoUrl={author.photoUrl} size={AVATAR_SIZE} />
           <Stack gap="none" fill>
             <Text variant="label" numberOfLines={2}>
               {name}

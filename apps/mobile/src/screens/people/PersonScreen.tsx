@@ -30,6 +30,7 @@ import { useMe } from '../../context/session';
 import { useOpenLink } from '../../hooks/useOpenLink';
 
 const AVATAR_SIZE = 88;
+const PARTS = ['photo', 'bio'] as const;
 
 function ProfileSkeleton(): ReactNode {
   return (
@@ -49,7 +50,7 @@ function Identity({ person }: { person: PublicProfile }): ReactNode {
   const { t } = useTranslation();
   return (
     <Stack gap="sm" style={styles.identity}>
-      <Avatar name={personName(person)} size={AVATAR_SIZE} />
+      <Avatar name={personName(person)} photoUrl={person.photoUrl} size={AVATAR_SIZE} />
       <Text variant="title" centered>
         {personName(person)}
       </Text>
@@ -59,6 +60,7 @@ function Identity({ person }: { person: PublicProfile }): ReactNode {
           t('people.joined', { date: formatDate(person.joinedAt, 'MMMM YYYY') }),
         )}
       </Text>
+      {person.bio?.visibility === 'live' && <Text centered>{person.bio.text}</Text>}
       {person.isVerified && <StatusTag status="verified" />}
     </Stack>
   );
@@ -72,6 +74,13 @@ function Profile({ person }: { person: PublicProfile }): ReactNode {
   return (
     <>
       <Identity person={person} />
+      {isMe && (
+        <Button
+          kind="secondary"
+          label={t('people.editIntroduction')}
+          onPress={() => openLink(links.editIntroduction())}
+        />
+      )}
       <Banner text={isMe && t('people.ownProfile')} />
       <Banner
         tone="amber"
@@ -114,6 +123,20 @@ function Profile({ person }: { person: PublicProfile }): ReactNode {
             title={t('common.report')}
             onPress={() => openReport({ targetType: 'profile', targetId: id })}
           />
+          {PARTS.map((name) => {
+            const part = person[name];
+            return (
+              part && (
+                <ListRow
+                  key={name}
+                  icon={Flag}
+                  tone="amber"
+                  title={t(`people.report.${name}`)}
+                  onPress={() => openReport({ targetType: 'introduction', targetId: part.id })}
+                />
+              )
+            );
+          })}
         </RowGroup>
       )}
     </>

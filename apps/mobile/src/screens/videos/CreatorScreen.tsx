@@ -3,6 +3,7 @@ import { SPACE } from '@lcs/client/tokens';
 import type { Creator } from '@lcs/contracts/api/creators';
 import { links } from '@lcs/contracts/links';
 import type { StaticScreenProps } from '@react-navigation/native';
+import Ban from 'lucide-react-native/icons/ban';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import Gift from 'lucide-react-native/icons/gift';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -11,14 +12,21 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { openGiftSheet } from '../../api/gifts/giftSheet';
+import { unblockPerson } from '../../api/people/blocks';
+import { usePublicProfile } from '../../api/people/profile';
 import { refreshVideoLists } from '../../api/videos/cache';
-import { setFollowing, useChoice, useCreator } from '../../api/videos/reactions';
+import { useCreator } from '../../api/videos/creators';
+import { setFollowing, useChoice } from '../../api/videos/reactions';
+import { setMuted } from '../../api/videos/steering';
 import { Avatar } from '../../components/common/Avatar';
+import { Banner } from '../../components/common/Banner';
 import { Button, IconButton } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { Loaded, usableData } from '../../components/common/Loaded';
+import { Placard } from '../../components/common/Placard';
 import { RowsSkeleton } from '../../components/common/Skeleton';
 import { Text } from '../../components/common/Text';
+import { toastError } from '../../components/common/toasts';
 import { Screen } from '../../components/layout/Screen';
 import { Row, Stack } from '../../components/layout/Stack';
 import { useMe } from '../../context/session';
@@ -39,22 +47,30 @@ function Figure({ count, label }: { count: number; label: string }): ReactNode {
   );
 }
 
-function CreatorCard({ creator }: { creator: Creator }): ReactNode {
+function CreatorCard({ creator, bio }: { creator: Creator; bio?: string }): ReactNode {
   const { t } = useTranslation();
   const openLink = useOpenLink();
   const { id } = creator;
   const isMe = useMe().id === id;
-  const follow = useChoice(id, creator.isFollowing, creator.followers);
+  const follow = useChoice('follow', id, creator.isFollowing, creator.followers);
   const name = personName(creator);
   return (
     <Card>
       <Row gap="md">
-        <Avatar name={name} size={64} />
+        <Avatar name={name} photoUrl={creator.photoUrl} size={64} />
         <Stack gap="none" fill>
           <Text variant="heading">{name}</Text>
           {creator.city && <Text variant="caption">{cityName(creator.city)}</Text>}
         </Stack>
       </Row>
+      {bio !== undefined && <Text>{bio}</Text>}
+      <Banner
+        text={creator.isMuted && t('videos.isMuted')}
+        action={{
+          label: t('videos.unmuteCreator'),
+          onPress: () => setMuted(id, false).catch(toastError),
+        }}
+      />
       <Row style={styles.figures}>
         <Figure count={creator.videos} label={t('videos.figures.videos')} />
         <Figure count={follow.count} label={t('videos.figures.followers')} />
@@ -64,8 +80,8 @@ function CreatorCard({ creator }: { creator: Creator }): ReactNode {
         <Button
           compact
           kind="secondary"
-          label={t('videos.mine')}
-          onPress={() => openLink(links.myVideos())}
+          label={t('people.editIntroduction')}
+          onPress={() => openLink(links.editIntroduction())}
         />
       ) : (
         <Row>
@@ -98,10 +114,21 @@ export function CreatorScreen({ route }: StaticScreenProps<{ id: string }>): Rea
   const { id } = route.params;
   const query = useCreator(id);
   const creator = usableData(query);
+  const profile = usableData(usePublicProfile(id));
+  const bio = profile?.bio?.visibility === 'live' ? profile.bio.text : undefined;
   if (!creator && query.error)
     return (
       <Screen title={t('videos.creator')}>
-        <Loaded query={query}>{() => null}</Loaded>
+        {profile?.isBlocked ? (
+          <Placard
+            icon={Ban}
+            tone="amber"
+            title={t('people.youBlocked')}
+            action={{ label: t('people.unblock.action'), onPress: () => unblockPerson(profile) }}
+          />
+        ) : (
+          <Loaded query={query}>{() => null}</Loaded>
+        )}
       </Screen>
     );
   return (
@@ -115,7 +142,7 @@ export function CreatorScreen({ route }: StaticScreenProps<{ id: string }>): Rea
           onPress={() => openLink(links.person(id))}
         />
       }
-      header={creator ? <CreatorCard creator={creator} /> : <RowsSkeleton count={1} />}
+      header={creator ? <CreatorCard creator={creator} bio={bio} /> : <RowsSkeleton count={1} />}
       empty={{ icon: Clapperboard, title: t('videos.none'), help: t('videos.noneByCreator') }}
       onRefresh={refreshVideoLists}
     />

@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { FilterChips } from '../../components/common/Chips';
 import { SearchBox } from '../../components/forms/TextField';
 import { useOpenLink } from '../../hooks/useOpenLink';
+import { FoundCreators } from './FoundCreators';
 import { VideoGrid } from './VideoGrid';
 
 export function ExploreScreen(): ReactNode {
@@ -32,9 +33,10 @@ export function ExploreScreen(): ReactNode {
           />
         </>
       }
+      header={q ? <FoundCreators q={q} /> : undefined}
       empty={
         q || topic
-          ? { icon: Search, title: t('common.noMatches'), help: t('common.noMatchesHelp') }
+          ? { icon: Search, title: t('videos.noMatches'), help: t('common.noMatchesHelp') }
           : {
               icon: Clapperboard,
               title: t('videos.none'),

@@ -12,7 +12,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { refreshVideoLists } from '../../api/videos/cache';
-import type { Playlist } from '../../api/videos/feeds';
+import { KEPT_LISTS, type Playlist } from '../../api/videos/feeds';
 import { Banner } from '../../components/common/Banner';
 import type { PlacardProps } from '../../components/common/Placard';
 import { UploadProgress } from '../../components/media/UploadProgress';
@@ -30,7 +30,12 @@ type Link = { id: string } & Partial<Record<'authorId' | 'q' | 'topic' | 'list' 
 /** Undefined for the main feed, which has its tabs. */
 function playlistOf({ list, authorId, q, topic }: Link): Playlist | undefined {
   if (list === 'mine') return list;
-  const filter = { authorId, q, topic: videoTopic.safeParse(topic).data };
+  const filter = {
+    from: KEPT_LISTS.find((kept) => kept === list),
+    authorId,
+    q,
+    topic: videoTopic.safeParse(topic).data,
+  };
   return Object.values(filter).some(Boolean) ? filter : undefined;
 }
 
@@ -43,7 +48,7 @@ function Feed({ link }: { link?: Link }): ReactNode {
   useDarkSheets();
   const city = useBrowsedCity();
   const [visit, setVisit] = useState<{ tab: FeedTab; number: number }>({
-    tab: 'latest',
+    tab: link ? 'latest' : 'forYou',
     number: 0,
   });
   const { tab, number } = visit;
@@ -51,6 +56,7 @@ function Feed({ link }: { link?: Link }): ReactNode {
 
   const linkedList = link && playlistOf(link);
   const playlists: Record<FeedTab, Playlist> = {
+    forYou: { from: 'for_you' },
     latest: linkedList ?? {},
     city: { city },
     following: { from: 'following' },
@@ -68,7 +74,7 @@ function Feed({ link }: { link?: Link }): ReactNode {
           icon: Users,
           title: t('videos.noFollowed'),
           help: t('videos.noFollowedHelp'),
-          action: { label: t('videos.watchOthers'), onPress: () => open('latest') },
+          action: { label: t('videos.watchOthers'), onPress: () => open('forYou') },
         }
       : {
           icon: Clapperboard,

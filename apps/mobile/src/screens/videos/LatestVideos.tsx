@@ -6,16 +6,21 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useVideoList } from '../../api/videos/feeds';
 import { SectionTitle } from '../../components/layout/headers';
 import { useOpenLink } from '../../hooks/useOpenLink';
+import { prepareSources } from './player/source';
+import { useAfter } from './player/useAfter';
 import { VideoTile } from './VideoTile';
 
 const TILES = 6;
+/** By then Home's own requests are done. */
+const IDLE_MS = 1500;
 const EVERYTHING = {};
 
-/** Home's strip. Its list is also what lets the feed open without waiting for the server. */
+/** Home's strip. Its list is also what lets a tile play without waiting for the server. */
 export function LatestVideos(): ReactNode {
   const { t } = useTranslation();
   const openLink = useOpenLink();
   const { data: videos = [] } = useVideoList(EVERYTHING);
+  useAfter(IDLE_MS, true, prepareSources);
   if (videos.length === 0) return null;
   return (
     <>

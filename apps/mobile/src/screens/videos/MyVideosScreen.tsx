@@ -15,6 +15,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isWaiting, useOutbox } from '../../api/upload/outbox';
+import { refreshVideoLists } from '../../api/videos/cache';
 import { useMyVideos } from '../../api/videos/feeds';
 import { Banner } from '../../components/common/Banner';
 import { IconButton } from '../../components/common/Button';
@@ -32,6 +33,7 @@ import { Poster } from './Poster';
 import { useCountText } from './useCountText';
 import { VideoMenu } from './VideoMenu';
 import { VideoStatusTag } from './VideoStatusTag';
+import { WeekCard } from './WeekCard';
 
 function Figure({
   glyph,
@@ -141,7 +143,13 @@ export function MyVideosScreen(): ReactNode {
           />
         }
         query={videos}
-        header={<UploadProgress />}
+        header={
+          <>
+            <UploadProgress />
+            {videos.data?.some(({ liveAt }) => liveAt) && <WeekCard />}
+          </>
+        }
+        onRefresh={refreshVideoLists}
         renderItem={(video) => (
           <MyVideo video={video} onMenu={() => setMenu({ id: video.id, isOpen: true })} />
         )}

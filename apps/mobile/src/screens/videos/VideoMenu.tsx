@@ -1,27 +1,23 @@
-import { personName } from '@lcs/client/format';
 import type { Video } from '@lcs/contracts/api/videos';
 import { links } from '@lcs/contracts/links';
-import Ban from 'lucide-react-native/icons/ban';
-import Flag from 'lucide-react-native/icons/flag';
-import Gauge from 'lucide-react-native/icons/gauge';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Scale from 'lucide-react-native/icons/scale';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
-import { openReport } from '../../api/moderation/reportSheet';
-import { blockPerson } from '../../api/people/blocks';
-import { dropVideos } from '../../api/videos/cache';
-import { allowComments, deleteVideo } from '../../api/videos/ownVideos';
+import { deleteVideo } from '../../api/videos/ownVideos';
+import { setSaved, useChoice } from '../../api/videos/reactions';
 import { RowGroup } from '../../components/common/Card';
 import { confirm } from '../../components/common/confirm';
 import { Sheet } from '../../components/common/Sheet';
 import { toastError } from '../../components/common/toasts';
 import { ListRow, SwitchRow } from '../../components/list/ListRow';
-import { usePreferences } from '../../context/preferences';
 import { useMe } from '../../context/session';
 import { useOpenLink } from '../../hooks/useOpenLink';
+import { DataSaverRow } from './DataSaverRow';
+import { ViewerRows } from './ViewerRows';
 
 interface Props {
   video: Video;
@@ -33,7 +29,7 @@ interface Props {
 export function VideoMenu({ video, visible, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const openLink = useOpenLink();
-  const dataSaver = usePreferences((preferences) => preferences.dataSaver);
+  const isSaved = useChoice('save', video.id, video.isSaved).isOn;
   const isMine = useMe().id === video.authorId;
   const isDown = video.status === 'hidden' || video.status === 'removed';
 
@@ -49,28 +45,25 @@ export function VideoMenu({ video, visible, onClose }: Props): ReactNode {
     toast.success(t('videos.deleted'));
   }
 
-  async function block(): Promise<void> {
-    if (await blockPerson(video.author)) dropVideos(({ authorId }) => authorId === video.authorId);
-  }
-
   return (
     <Sheet visible={visible} title={t('videos.options')} onClose={onClose}>
       <RowGroup>
-        <SwitchRow
-          icon={Gauge}
-          tone="teal"
-          title={t('videos.dataSaver')}
-          meta={t('videos.dataSaverHelp')}
-          value={dataSaver}
-          onChange={(value) => usePreferences.setState({ dataSaver: value })}
-        />
-        {isMine && video.status !== 'failed' && (
+        <DataSaverRow />
+        {video.status === 'live' && (
           <SwitchRow
-            icon={MessageCircle}
+            icon={Bookmark}
+            tone="accent"
+            title={t('videos.saveForLater')}
+            value={isSaved}
+            onChange={(isOn) => setSaved(video, isOn)}
+          />
+        )}
+        {isMine && video.status !== 'failed' && (
+          <ListRow
+            icon={Pencil}
             tone="blue"
-            title={t('videos.comments.allow')}
-            value={video.allowsComments}
-            onChange={(value) => void allowComments(video.id, value).catch(toastError)}
+            title={t('videos.edit')}
+            onPress={closing(() => openLink(links.editVideo(video.id)))}
           />
         )}
         {isMine && isDown && (
@@ -84,23 +77,8 @@ export function VideoMenu({ video, visible, onClose }: Props): ReactNode {
         {isMine && (
           <ListRow icon={Trash} tone="red" title={t('videos.delete')} onPress={closing(remove)} />
         )}
-        {!isMine && (
-          <ListRow
-            icon={Flag}
-            tone="amber"
-            title={t('common.report')}
-            onPress={closing(() => openReport({ targetType: 'video', targetId: video.id }))}
-          />
-        )}
-        {!isMine && (
-          <ListRow
-            icon={Ban}
-            tone="red"
-            title={t('videos.block', { name: personName(video.author) })}
-            onPress={closing(block)}
-          />
-        )}
       </RowGroup>
+      {!isMine && <ViewerRows video={video} closing={closing} />}
     </Sheet>
   );
 }

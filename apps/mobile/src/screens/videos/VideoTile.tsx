@@ -16,7 +16,7 @@ import { Poster } from './Poster';
 import { Shade, STAGE_COLOR } from './Shade';
 import { useCountText } from './useCountText';
 
-export type ListFilter = Pick<FeedFilter, 'authorId' | 'q' | 'topic'>;
+export type ListFilter = Pick<FeedFilter, 'authorId' | 'q' | 'topic' | 'from'>;
 
 export const TILE_SHAPE = { aspectRatio: 0.62 };
 
@@ -34,7 +34,9 @@ export function VideoTile({ video, filter, style }: Props): ReactNode {
   return (
     <Touchable
       aria-label={metaLine(video.caption, name)}
-      onPress={() => openLink(links.video(video.id, { ...filter, q: filter.q || undefined }))}
+      onPress={() =>
+        openLink(links.video(video.id, { ...filter, list: filter.from, q: filter.q || undefined }))
+      }
       style={[styles.tile, style]}
     >
       <Poster video={video} />

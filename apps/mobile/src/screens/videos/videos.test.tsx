@@ -1,13 +1,18 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createVideoPlayer } from 'expo-video';
 import { useState } from 'react';
+import { reportWatching } from '../../api/videos/reactions';
 import { usePreferences } from '../../context/preferences';
+import { useLink } from '../../services/network';
 import { renderInApp } from '../../testing/render';
+import { withSentReplies } from './comments/thread.model';
 import { Clip } from './player/Clip';
 import { useCue, usePlayback } from './player/players';
 import { doubtAfter, FIRST_DOUBT, PATIENCE_MS, PROBE } from './player/quality.model';
+import { forgetResume } from './player/resume';
 import { fitOf, inRowsOf, placeIn, shortCount } from './videos.model';
 
+jest.mock('../../api/videos/reactions', () => ({ reportWatching: jest.fn() }));
 jest.mock('expo-video', () => ({
   VideoView: (props) =>
     require('react').createElement('VideoView', { ...props, testID: 'picture' }),
@@ -72,6 +77,9 @@ describe('on a phone', () => {
     jest.useFakeTimers();
     usePlayback.setState({ doubt: FIRST_DOUBT });
     usePreferences.setState({ dataSaver: false });
+    useLink.setState({ isCellular: false });
+    forgetResume();
+    reportWatching.mockClear();
   });
   afterEach(() => jest.useRealTimers());
 
@@ -87,12 +95,12 @@ describe('on a phone', () => {
     expect(players().map(({ uri }) => uri)).toEqual([undefined, undefined, undefined]);
   });
 
-  test('a swipe starts its clip before anything is drawn, and a swipe back stops it', async () => {
+  test('a swipe starts its clip and stops the last before anything is drawn', async () => {
     const show = openClips();
     await show([1, 2], 1);
     const uris = () => playing().map(({ uri }) => uri);
     useCue.setState({ pageId: '2' });
-    expect(uris()).toContain('/2/360');
+    expect(uris()).toEqual(['/2/360']);
     useCue.setState({ pageId: '1' });
     expect(uris()).toEqual(['/1/360']);
   });
@@ -125,6 +133,39 @@ describe('on a phone', () => {
     expect(playing()).toMatchObject([{ uri: '/2/360', currentTime: 7 }]);
   });
 
+  test('on a cellular link the saver is on, and fetches further ahead only as a clip is watched', async () => {
+    usePlayback.setState({ doubt: 0 });
+    useLink.setState({ isCellular: true });
+    const show = openClips();
+    await show([1], 1);
+    const [player] = playing();
+    expect(player).toMatchObject({
+      uri: '/1/360',
+      bufferOptions: { preferredForwardBufferDuration: 1 },
+    });
+    player.currentTime = 20;
+    await pass(20_000);
+    expect(player.bufferOptions.preferredForwardBufferDuration).toBe(5);
+  });
+
+  test('the time watched is sent once it is a view, and on leaving, even for a skip', async () => {
+    const show = openClips();
+    for (const [id, ms] of [
+      [21, 3000],
+      [22, 500],
+    ]) {
+      await show([id], id);
+      fireEvent(screen.getByTestId('picture'), 'firstFrameRender');
+      await pass(ms);
+    }
+    await show([]);
+    expect(reportWatching.mock.calls).toEqual([
+      ['21', 2000],
+      ['21', 3000],
+      ['22', 500],
+    ]);
+  });
+
   test('a clip that keeps up stays large, unless the data saver is on', async () => {
     usePlayback.setState({ doubt: 0 });
     const show = openClips();
@@ -136,6 +177,21 @@ describe('on a phone', () => {
     await show([2], 2);
     expect(playing()).toMatchObject([{ uri: '/2/360' }]);
   });
+});
+
+test('a reply that was just sent shows once, beneath what it answers, whichever pages are loaded', () => {
+  const [a, b, mine] = ['a', 'b', 'mine'].map((id) => ({ id, parentId: 'head' }));
+  expect(withSentReplies('head', [a, b], [{ reply: mine, answeredId: 'head' }])).toEqual([
+    mine,
+    a,
+    b,
+  ]);
+  expect(withSentReplies('head', [a, b, mine], [{ reply: mine, answeredId: 'a' }])).toEqual([
+    a,
+    mine,
+    b,
+  ]);
+  expect(withSentReplies('other', [], [{ reply: mine, answeredId: 'a' }])).toEqual([]);
 });
 
 test('after a stall, one quick load is not enough', () => {

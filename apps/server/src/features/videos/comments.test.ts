@@ -7,6 +7,7 @@ import { peopleRoutes } from '@lcs/contracts/api/people';
 import { videoRoutes } from '@lcs/contracts/api/videos';
 import { expect, test } from 'vitest';
 import type { Actor } from '../../demo/cast';
+import { exported } from '../../testing/posts';
 import { postedVideo } from '../../testing/videos';
 import { outcome, sharedWorld, tally } from '../../testing/world';
 
@@ -143,7 +144,7 @@ test("deleting an account hides its videos and comments, and erasing it corrects
   await asker.call(creatorRoutes.follow, { ...creator, body: { isFollowing: true } });
   const { db, personalData } = world.context;
   const data = personalData.find(({ section }) => section === 'videos');
-  expect(await data.export(db, asker.user.id)).toMatchObject({
+  expect(await exported(world, 'videos', asker.user.id)).toMatchObject({
     videos: [{ id: own.id }],
     comments: [{ text: 'جواب' }],
   });
@@ -155,7 +156,7 @@ test("deleting an account hides its videos and comments, and erasing it corrects
   expect(await texts(helper, question.id)).toEqual(['شكرًا']);
 
   await db.transaction().execute((trx) => data.erase(trx, asker.user.id));
-  expect(Object.values(await data.export(db, asker.user.id)).flat()).toEqual([]);
+  expect(Object.values(await exported(world, 'videos', asker.user.id)).flat()).toEqual([]);
   expect(await helper.call(videoRoutes.one, { params })).toMatchObject({ likes: 0, comments: 2 });
   expect(await helper.call(creatorRoutes.one, creator)).toMatchObject({ followers: 0 });
 });

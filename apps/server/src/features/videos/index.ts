@@ -7,6 +7,7 @@ import { addCreators } from './creators';
 import { readFeed } from './feed';
 import { addSteering } from './forYou/steering';
 import { addGifts } from './gifts';
+import { HEADS_EVERY_SEC, makeHeads } from './heads';
 import { addKeeping } from './kept';
 import { addPartings } from './partings';
 import { purgeDeleted, videoData } from './personalData';
@@ -44,5 +45,6 @@ export function videos(context: Context): void {
 
   personalData.push(videoData(context));
   tasks.sweep('video counts', FOLD_EVERY_SEC, () => foldCounts(context));
+  tasks.sweep('video heads', HEADS_EVERY_SEC, () => makeHeads(context));
   tasks.sweep('deleted videos and comments', 3600, () => purgeDeleted(context));
 }

@@ -85,27 +85,15 @@ export function videoData(context: Context): PersonalData {
       creators: 'erased',
     },
     export: async (db, userId) => ({
-      videos: await db.selectFrom('videos').selectAll().where('authorId', '=', userId).execute(),
-      comments: await db
-        .selectFrom('videoComments')
-        .selectAll()
-        .where('authorId', '=', userId)
-        .execute(),
-      likes: await db.selectFrom('videoLikes').selectAll().where('userId', '=', userId).execute(),
-      saved: await db.selectFrom('videoSaves').selectAll().where('userId', '=', userId).execute(),
-      muted: await db
-        .selectFrom('mutedCreators')
-        .selectAll()
-        .where('userId', '=', userId)
-        .execute(),
-      offered: await db.selectFrom('feedPages').selectAll().where('userId', '=', userId).execute(),
-      days: await db.selectFrom('creatorDays').selectAll().where('userId', '=', userId).execute(),
-      watched: await db.selectFrom('videoViews').selectAll().where('userId', '=', userId).execute(),
-      following: await db
-        .selectFrom('follows')
-        .selectAll()
-        .where('followerId', '=', userId)
-        .execute(),
+      videos: db.selectFrom('videos').selectAll().where('authorId', '=', userId),
+      comments: db.selectFrom('videoComments').selectAll().where('authorId', '=', userId),
+      likes: db.selectFrom('videoLikes').selectAll().where('userId', '=', userId),
+      saved: db.selectFrom('videoSaves').selectAll().where('userId', '=', userId),
+      muted: db.selectFrom('mutedCreators').selectAll().where('userId', '=', userId),
+      offered: db.selectFrom('feedPages').selectAll().where('userId', '=', userId),
+      days: db.selectFrom('creatorDays').selectAll().where('userId', '=', userId),
+      watched: db.selectFrom('videoViews').selectAll().where('userId', '=', userId),
+      following: db.selectFrom('follows').selectAll().where('followerId', '=', userId),
     }),
     hide: (trx, userId) => hideEverything(context, trx, userId),
     erase: (trx, userId) => eraseEverything(context, trx, userId),

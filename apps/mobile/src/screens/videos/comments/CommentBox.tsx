@@ -10,9 +10,11 @@ import { Composer } from '../../../components/forms/Composer';
 import { Row, Stack } from '../../../components/layout/Stack';
 import { MayPost } from '../../../components/post/MayPost';
 
+export type Answered = Pick<Comment, 'id' | 'author'>;
+
 interface Props {
   videoId: string;
-  answering: Comment | undefined;
+  answering: Answered | undefined;
   onStopAnswering: () => void;
   onSent: (comment: Comment) => void;
 }

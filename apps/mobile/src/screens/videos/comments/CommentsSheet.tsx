@@ -13,9 +13,16 @@ import { Sheet } from '../../../components/common/Sheet';
 import { Bone, Skeleton } from '../../../components/common/Skeleton';
 import { Row, Stack } from '../../../components/layout/Stack';
 import { NextPage } from '../../../components/list/NextPage';
+import { useMe } from '../../../context/session';
 import { useOpenLink } from '../../../hooks/useOpenLink';
-import { CommentBox } from './CommentBox';
+import { savedStore } from '../../../storage/savedStore';
+import { CommentBox, type Answered } from './CommentBox';
+import type { SentReply } from './thread.model';
 import { Thread, type ThreadActions } from './Thread';
+import { Withheld } from './Withheld';
+
+/** By video. It is kept as long as the draft is, which would otherwise turn into a plain comment. */
+const useAnswering = savedStore<Record<string, Answered | undefined>>('user', 'answering', {});
 
 const BONE_WIDTHS = ['85%', '60%', '75%', '50%'] as const;
 
@@ -42,16 +49,21 @@ function Comments({
   const { t } = useTranslation();
   const comments = useComments(video.id);
   const list = useRef<ComponentRef<typeof BottomSheetFlatList<Comment>>>(null);
-  const [answering, setAnswering] = useState<Comment>();
+  const isMine = useMe().id === video.authorId;
+  const answering = useAnswering((byVideo) => byVideo[video.id]);
+  const setAnswering = (comment: Answered | undefined): void =>
+    useAnswering.setState({ [video.id]: comment && { id: comment.id, author: comment.author } });
+  const [sent, setSent] = useState<SentReply[]>([]);
   const [openThreads, setOpenThreads] = useState<Record<string, boolean>>({});
   const setOpen = (id: string, isOpen: boolean): void =>
     setOpenThreads((threads) => ({ ...threads, [id]: isOpen }));
   useLiveComments(video.id);
 
-  function showSent({ parentId }: Comment): void {
+  function showSent(reply: Comment): void {
     setAnswering(undefined);
-    if (parentId) setOpen(parentId, true);
-    else list.current?.scrollToOffset({ offset: 0 });
+    if (!reply.parentId) return list.current?.scrollToOffset({ offset: 0 });
+    setOpen(reply.parentId, true);
+    setSent((earlier) => [...earlier, { reply, answeredId: answering?.id }]);
   }
 
   return (
@@ -63,12 +75,23 @@ function Comments({
         renderItem={({ item }) => (
           <Thread
             head={item}
+            sent={sent}
             isOpen={openThreads[item.id] ?? false}
             onOpen={(isOpen) => setOpen(item.id, isOpen)}
-            actions={{ videoAuthorId: video.authorId, onReply: setAnswering, onPerson }}
+            actions={{
+              videoAuthorId: video.authorId,
+              onReply: setAnswering,
+              onDeleted: (id) => setSent((all) => all.filter(({ reply }) => reply.id !== id)),
+              onPerson,
+            }}
           />
         )}
-        ListHeaderComponent={comments.data?.length ? <OfflineStrip query={comments} /> : null}
+        ListHeaderComponent={
+          <>
+            {comments.data?.length ? <OfflineStrip query={comments} /> : null}
+            {isMine && <Withheld videoId={video.id} />}
+          </>
+        }
         ListEmptyComponent={
           <Loaded query={comments} skeleton={<CommentsSkeleton />}>
             {() => (

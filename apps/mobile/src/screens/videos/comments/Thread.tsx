@@ -14,10 +14,12 @@ import { Touchable } from '../../../components/common/Touchable';
 import { Row, Stack } from '../../../components/layout/Stack';
 import { useMe } from '../../../context/session';
 import { useTheme } from '../../../theme/theme';
+import { withSentReplies, type SentReply } from './thread.model';
 
 export interface ThreadActions {
   videoAuthorId: string;
   onReply: (comment: Comment) => void;
+  onDeleted: (commentId: string) => void;
   onPerson: (userId: string) => void;
 }
 
@@ -49,7 +51,7 @@ function CommentRow({ comment, actions }: { comment: Comment; actions: ThreadAct
     const message = comment.replies > 0 ? t('videos.comments.deleteHelp') : undefined;
     const question = { title: t('videos.comments.deleteTitle'), message };
     if (await confirm({ ...question, action: t('common.delete'), danger: true }))
-      await deleteComment(comment).catch(toastError);
+      await deleteComment(comment).then(() => actions.onDeleted(id), toastError);
   }
 
   return (
@@ -59,7 +61,7 @@ function CommentRow({ comment, actions }: { comment: Comment; actions: ThreadAct
         onPress={() => actions.onPerson(author.id)}
         style={styles.avatar}
       >
-        <Avatar name={name} size={parentId ? 28 : 36} />
+        <Avatar name={name} photoUrl={author.photoUrl} size={parentId ? 28 : 36} />
       </Touchable>
       <Stack gap="none" fill>
         <Row>
@@ -104,14 +106,14 @@ function CommentRow({ comment, actions }: { comment: Comment; actions: ThreadAct
   );
 }
 
-function Replies({ head, actions }: { head: Comment; actions: ThreadActions }): ReactNode {
+function Replies({ head, sent, actions }: Pick<Props, 'head' | 'sent' | 'actions'>): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const replies = useComments(head.videoId, head.id);
   return (
     <>
       <View role="list">
-        {replies.data?.map((reply) => (
+        {withSentReplies(head.id, replies.data ?? [], sent).map((reply) => (
           <CommentRow key={reply.id} comment={reply} actions={actions} />
         ))}
       </View>
@@ -134,20 +136,21 @@ function Replies({ head, actions }: { head: Comment; actions: ThreadActions }): 
 
 interface Props {
   head: Comment;
+  sent: SentReply[];
   isOpen: boolean;
   onOpen: (isOpen: boolean) => void;
   actions: ThreadActions;
 }
 
 /** A comment and, once asked for, its replies. */
-export function Thread({ head, isOpen, onOpen, actions }: Props): ReactNode {
+export function Thread({ head, sent, isOpen, onOpen, actions }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <View role="list">
       <CommentRow comment={head} actions={actions} />
       {head.replies > 0 && (
         <View role="listitem" style={styles.replies}>
-          {isOpen && <Replies head={head} actions={actions} />}
+          {isOpen && <Replies head={head} sent={sent} actions={actions} />}
           <Link
             label={
               isOpen

@@ -15,13 +15,14 @@ import { useMe } from '../../../context/session';
 import { useOpenLink } from '../../../hooks/useOpenLink';
 import { makeStyles } from '../../../theme/theme';
 import { VideoStatusTag } from '../VideoStatusTag';
+import { GiftStrip } from './GiftStrip';
 import { Rail, type VideoActions } from './Rail';
 
 /** It stays after the tap, as "Following", so that a slip can be undone. */
 function FollowPill({ video }: { video: Video }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isOn } = useChoice(video.authorId, video.isFollowing);
+  const { isOn } = useChoice('follow', video.authorId, video.isFollowing);
   const [wasTapped, setTapped] = useState(false);
   if (isOn && !wasTapped) return null;
   return (
@@ -86,10 +87,11 @@ export const Overlay = memo(function Overlay({
   return (
     <View style={styles.overlay}>
       <View style={styles.words}>
+        <GiftStrip gifts={video.gifts} />
         <Row style={styles.through}>
           <Touchable style={styles.author} onPress={() => openLink(links.creator(video.authorId))}>
             <View style={styles.avatar}>
-              <Avatar name={name} size={34} />
+              <Avatar name={name} photoUrl={video.author.photoUrl} size={34} />
             </View>
             <Text variant="rowTitle" numberOfLines={1} style={styles.name}>
               {name}

@@ -5,8 +5,9 @@ import { FlashList } from '@shopify/flash-list';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useMemo, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
+import { useGiftSheet } from '../../../api/gifts/giftSheet';
 import { recheckVideo } from '../../../api/videos/cache';
-import { usePreferences } from '../../../context/preferences';
+import { useIsSavingData } from '../../../api/videos/dataSaver';
 import type { Size } from '../videos.model';
 import { LastPage } from './LastPage';
 import { PageFrame } from './PageFrame';
@@ -15,8 +16,8 @@ import { usePlace } from './usePlace';
 import { VideoPage, type Standing } from './VideoPage';
 
 /** The next page is asked for with this many videos still to watch. */
-const VIDEOS_IN_HAND = 4;
-/** A video is checked with the server once it has been on screen this long. */
+const VIDEOS_IN_HAND = 3;
+/** A video is checked with the server once it has been on screen, or given a gift, this long. */
 const RECHECK_MS = 600;
 
 interface Props {
@@ -40,7 +41,8 @@ function Pages({
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const isAppOpen = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
-  const dataSaver = usePreferences((preferences) => preferences.dataSaver);
+  const dataSaver = useIsSavingData();
+  const isGifting = useGiftSheet((sheet) => sheet.isOpen);
   const [settledId, setSettledId] = useState<string>();
 
   // The last page's id changes as videos arrive, so that the first of them takes its place.
@@ -54,10 +56,10 @@ function Pages({
       void fetchNextPage({ cancelRefetch: false });
   }, [isOnline, hasNextPage, fetchNextPage, dataUpdatedAt, videos.length, index]);
   useEffect(() => {
-    if (!videoId || !isFocused) return undefined;
+    if (!videoId || !isFocused || isGifting) return undefined;
     const timer = setTimeout(() => void recheckVideo(videoId), RECHECK_MS);
     return () => clearTimeout(timer);
-  }, [videoId, isFocused]);
+  }, [videoId, isFocused, isGifting]);
 
   function standingOf(position: number): Standing {
     if (position === index) return 'active';

@@ -1,6 +1,7 @@
 import { personName } from '@lcs/client/format';
 import { RADIUS, SIZE, SPACE } from '@lcs/client/tokens';
 import type { Video } from '@lcs/contracts/api/videos';
+import Bookmark from 'lucide-react-native/icons/bookmark';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Gift from 'lucide-react-native/icons/gift';
 import Heart from 'lucide-react-native/icons/heart';
@@ -8,15 +9,18 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { openGiftSheet } from '../../../api/gifts/giftSheet';
-import { setLiked, useChoice } from '../../../api/videos/reactions';
+import { setLiked, setSaved, useChoice } from '../../../api/videos/reactions';
 import { Icon, type Glyph } from '../../../components/common/Icon';
 import { Text } from '../../../components/common/Text';
 import { Touchable } from '../../../components/common/Touchable';
 import { shareVideo } from '../shareVideo';
 import { STAGE_COLOR } from '../Shade';
 import { useCountText } from '../useCountText';
+
+/** On a shorter screen, Save is only in the options. */
+const TALL_SCREEN = 640;
 
 /** The sheets that a video's buttons open. */
 export interface VideoActions {
@@ -64,7 +68,9 @@ export function Rail({
 }): ReactNode {
   const { t } = useTranslation();
   const countText = useCountText();
-  const like = useChoice(video.id, video.isLiked, video.likes);
+  const like = useChoice('like', video.id, video.isLiked, video.likes);
+  const isSaved = useChoice('save', video.id, video.isSaved).isOn;
+  const hasRoomToSave = useWindowDimensions().height >= TALL_SCREEN;
   const isLive = video.status === 'live';
   const gift = {
     toId: video.authorId,
@@ -88,6 +94,15 @@ export function Rail({
             text={video.allowsComments ? countText(video.comments) : t('videos.comments.offShort')}
             onPress={() => actions.showComments(video.id)}
           />
+          {hasRoomToSave && (
+            <RailButton
+              glyph={Bookmark}
+              label={t(isSaved ? 'videos.unsave' : 'videos.save')}
+              text={t(isSaved ? 'videos.saved' : 'videos.save')}
+              isOn={isSaved}
+              onPress={() => setSaved(video, !isSaved)}
+            />
+          )}
           {!isMine && (
             <RailButton
               glyph={Gift}

@@ -1,12 +1,14 @@
 import { isRefusal } from '@lcs/contracts/refusal';
 import { useIsFocused } from '@react-navigation/native';
 import VideoOff from 'lucide-react-native/icons/video-off';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useReel, type Playlist } from '../../../api/videos/feeds';
+import { useLinkCheck, useReel, type Playlist } from '../../../api/videos/feeds';
 import { FailedPlacard, Placard, type PlacardProps } from '../../../components/common/Placard';
 import { CommentsSheet } from '../comments/CommentsSheet';
+import { forgetResume } from '../player/resume';
+import { prepareSources } from '../player/source';
 import { VideoMenu } from '../VideoMenu';
 import { PageSkeleton } from './LastPage';
 import { Pager } from './Pager';
@@ -29,7 +31,17 @@ interface OpenSheet {
 export function Reel({ playlist, startId, opensComments, empty, onRefresh }: Props): ReactNode {
   const { t } = useTranslation();
   const reel = useReel(playlist, startId);
-  const { data: videos, error, hasNextPage } = reel;
+  const link = useLinkCheck(startId);
+  const isLinkDead = isRefusal(link.error, 'not_found');
+  // No other video may stand in for the linked one.
+  const isLinkInDoubt = link.isLoading && !reel.data?.some(({ id }) => id === startId);
+  const videos = isLinkDead || isLinkInDoubt ? undefined : reel.data;
+  const error = isLinkDead ? link.error : reel.error;
+  const { hasNextPage } = reel;
+  useEffect(() => {
+    prepareSources();
+    return forgetResume;
+  }, []);
   const isFocused = useIsFocused();
   const [sheet, setSheet] = useState<OpenSheet>(
     opensComments ? { videoId: startId, kind: 'comments' } : {},

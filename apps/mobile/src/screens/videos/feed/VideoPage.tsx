@@ -7,6 +7,7 @@ import VideoOff from 'lucide-react-native/icons/video-off';
 import { memo, useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsSavingData } from '../../../api/videos/dataSaver';
 import { Placard } from '../../../components/common/Placard';
 import { Clip } from '../player/Clip';
 import { Poster } from '../Poster';
@@ -58,6 +59,7 @@ export const VideoPage = memo(function VideoPage({
   actions,
   onSettled,
 }: Props): ReactNode {
+  const isSaving = useIsSavingData();
   const isActive = standing === 'active';
   const [hadClip, setHadClip] = useState(false);
   const [wasWanted, setWanted] = useState(false);
@@ -72,7 +74,7 @@ export const VideoPage = memo(function VideoPage({
   const fit = fitOf(video, size);
   return (
     <>
-      <Poster video={video} fit={fit} isDeferred={!wasWanted} />
+      <Poster video={video} fit={fit} isDeferred={!wasWanted || isSaving} />
       {hasClip ? (
         <Clip
           key={video.status}

@@ -1,14 +1,16 @@
 import { RADIUS, SIZE, SPACE } from '@lcs/client/tokens';
 import { links, type AppLink } from '@lcs/contracts/links';
+import Bookmark from 'lucide-react-native/icons/bookmark';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import UserRound from 'lucide-react-native/icons/user-round';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOutbox } from '../../../api/upload/outbox';
 import { IconButton } from '../../../components/common/Button';
@@ -17,13 +19,17 @@ import { CountBadge } from '../../../components/common/Pill';
 import { Text } from '../../../components/common/Text';
 import { Touchable } from '../../../components/common/Touchable';
 import { Row } from '../../../components/layout/Stack';
+import { useMe } from '../../../context/session';
 import { useGoBack } from '../../../hooks/useGoBack';
 import { useOpenLink } from '../../../hooks/useOpenLink';
 import { makeStyles } from '../../../theme/theme';
 import { usePlayback } from '../player/players';
 
-const TABS = ['latest', 'city', 'following'] as const;
+const TABS = ['forYou', 'following', 'city', 'latest'] as const;
 export type FeedTab = (typeof TABS)[number];
+
+/** Four tabs in large letters need this much. */
+const ROOMY_WIDTH = 380;
 
 interface HeaderProps {
   /** Undefined for a creator's videos or a search, which have no tabs. */
@@ -37,6 +43,7 @@ export function FeedHeader({ tab, onTab, children }: HeaderProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const goBack = useGoBack();
+  const isNarrow = useWindowDimensions().width < ROOMY_WIDTH;
   const isMuted = usePlayback((playback) => playback.isMuted);
   return (
     <View style={[styles.header, { top: useSafeAreaInsets().top }]}>
@@ -59,7 +66,7 @@ export function FeedHeader({ tab, onTab, children }: HeaderProps): ReactNode {
                 style={styles.tab}
               >
                 <Text
-                  variant="rowTitle"
+                  variant={isNarrow ? 'small' : 'rowTitle'}
                   ink={each === tab ? 'strong' : 'body'}
                   numberOfLines={1}
                   maxFontSizeMultiplier={1.2}
@@ -112,10 +119,12 @@ export function FeedFooter(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const openLink = useOpenLink();
+  const myId = useMe().id;
   const failedUploads = useOutbox(({ items }) => items.filter(({ failure }) => failure).length);
   return (
-    <Row style={[styles.footer, { paddingBottom: useSafeAreaInsets().bottom }]}>
+    <Row gap="none" style={[styles.footer, { paddingBottom: useSafeAreaInsets().bottom }]}>
       <Place glyph={Search} label={t('videos.explore')} path={links.exploreVideos()} />
+      <Place glyph={Bookmark} label={t('videos.library.title')} path={links.videoLibrary()} />
       <Touchable
         aria-label={t('videos.post')}
         onPress={() => openLink(links.newVideo())}
@@ -131,6 +140,7 @@ export function FeedFooter(): ReactNode {
         path={links.myVideos()}
         waiting={failedUploads}
       />
+      <Place glyph={UserRound} label={t('videos.myPageShort')} path={links.creator(myId)} />
     </Row>
   );
 }
@@ -145,7 +155,7 @@ const useStyles = makeStyles(({ colors }) => ({
     pointerEvents: 'box-none',
   },
   through: { pointerEvents: 'box-none' },
-  tabs: { flex: 1, maxWidth: 260, flexDirection: 'row' },
+  tabs: { flex: 1, maxWidth: 320, flexDirection: 'row' },
   tab: {
     flexGrow: 1,
     flexShrink: 1,

@@ -1,5 +1,5 @@
 import { useIsOnline } from '@lcs/client/queries';
-import type { Video } from '@lcs/contracts/api/videos';
+import type { Rendition, Video } from '@lcs/contracts/api/videos';
 import { VideoView } from 'expo-video';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Play from 'lucide-react-native/icons/play';
@@ -8,21 +8,22 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { recheckVideo } from '../../../api/videos/cache';
-import { countView, setLiked } from '../../../api/videos/reactions';
+import { useIsSavingData } from '../../../api/videos/dataSaver';
+import { setLiked } from '../../../api/videos/reactions';
 import { Icon } from '../../../components/common/Icon';
 import { Placard } from '../../../components/common/Placard';
-import { usePreferences } from '../../../context/preferences';
 import { makeStyles, useTheme } from '../../../theme/theme';
 import { Shade } from '../Shade';
 import type { Fit } from '../videos.model';
 import { noteLink, usePlayback } from './players';
 import { PATIENCE_MS, pickRendition, PROBE } from './quality.model';
+import { noteResume, resumeOf, type Resume } from './resume';
 import { Scrubber } from './Scrubber';
 import { TapLayer } from './TapLayer';
 import { useAfter } from './useAfter';
 import { useClipPlayer } from './useClipPlayer';
+import { useWatching } from './useWatching';
 
-const WATCHED_MS = 2000;
 /** A shorter wait would only make the spinner flash. */
 const SPINNER_DELAY_MS = 400;
 /** Opening a neighbour's decoder would hold up the first moving frames. */
@@ -41,26 +42,22 @@ interface Props {
 
 interface Attempt {
   number: number;
-  url: string;
+  rendition: Rendition | undefined;
   isSmallest: boolean;
-  startSec: number;
+  start?: Resume;
 }
 
-/** Where the last clip had got to, for coming back from another screen or changing quality. */
-let lastPosition = { videoId: '', seconds: 0 };
-
-function notePosition(videoId: string, seconds: number): void {
-  lastPosition = { videoId, seconds };
-}
-
-function attemptAt({ id, renditions }: Video, isActive: boolean, number: number): Attempt {
-  const { doubt } = usePlayback.getState();
-  const chosen = pickRendition(renditions, { ...usePreferences.getState(), doubt });
+function attemptAt(
+  { video: { id, renditions }, isActive }: Props,
+  dataSaver: boolean,
+  number: number,
+): Attempt {
+  const rendition = pickRendition(renditions, { dataSaver, doubt: usePlayback.getState().doubt });
   return {
     number,
-    url: chosen?.url ?? '',
-    isSmallest: chosen === renditions[0],
-    startSec: isActive && lastPosition.videoId === id ? lastPosition.seconds : 0,
+    rendition,
+    isSmallest: rendition === renditions[0],
+    start: isActive ? resumeOf(id) : undefined,
   };
 }
 
@@ -71,14 +68,16 @@ function Playing({
   mayPlay,
   onSettled,
   onHold,
-  attempt: { url, startSec, isSmallest },
+  attempt: { start, isSmallest },
+  rendition,
   retry,
-}: Props & { attempt: Attempt; retry: () => void }): ReactNode {
+}: Props & { attempt: Attempt; rendition: Rendition; retry: () => void }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
   const isOnline = useIsOnline();
-  const [isPaused, setPaused] = useState(false);
+  const isSaving = useIsSavingData();
+  const [isPaused, setPaused] = useState(start?.isPaused ?? false);
   const [isSlow, setSlow] = useState(false);
   const [hasSought, setSought] = useState(false);
   if (isPaused && !isActive) setPaused(false);
@@ -86,19 +85,25 @@ function Playing({
   const shouldPlay = isActive && mayPlay && !isPaused;
   const { player, view, phase, onFirstFrame } = useClipPlayer({
     videoId: video.id,
-    url,
+    rendition,
+    durationSec: video.durationSec,
     isActive,
     shouldPlay,
-    startSec,
+    startSec: start?.seconds ?? 0,
   });
   const isWaiting = shouldPlay && phase === 'loading';
   if (isSlow && !isWaiting) setSlow(false);
 
   useAfter(SPINNER_DELAY_MS, isWaiting, () => setSlow(true));
-  useAfter(WATCHED_MS, shouldPlay && phase === 'ready' && video.status === 'live', () =>
-    countView(video.id),
+  useWatching(
+    video.id,
+    isActive && mayPlay,
+    shouldPlay && phase === 'ready' && video.status === 'live',
   );
-  useAfter(PROBE.withinMs, isSmallest && player !== undefined, () => {
+  useEffect(() => {
+    if (isActive) noteResume(video.id, { isPaused });
+  }, [isActive, isPaused, video.id]);
+  useAfter(PROBE.withinMs, isSmallest && !isSaving && player !== undefined, () => {
     const enough = Math.min(PROBE.bufferedSec, video.durationSec - 1);
     noteLink((player?.bufferedPosition ?? 0) > enough ? 'quick' : 'slow');
   });
@@ -170,8 +175,9 @@ function Playing({
         <Scrubber
           player={player}
           durationSec={video.durationSec}
+          startSec={start?.seconds ?? 0}
           isPlaying={shouldPlay}
-          onMove={(seconds) => notePosition(video.id, seconds)}
+          onMove={(seconds) => noteResume(video.id, { seconds })}
           onSeek={() => setSought(true)}
         />
       )}
@@ -179,12 +185,14 @@ function Playing({
   );
 }
 
-/** A video's moving picture and its controls. It keeps its first URL unless that fails or stalls. */
+/** A video's moving picture and its controls. It keeps its first size unless that fails, stalls or costs too much. */
 export function Clip(props: Props): ReactNode {
-  const { video, isActive } = props;
-  const [attempt, setAttempt] = useState(() => attemptAt(video, isActive, 0));
-  const retry = (): void => setAttempt(attemptAt(video, isActive, attempt.number + 1));
-  return <Playing key={attempt.number} {...props} attempt={attempt} retry={retry} />;
+  const isSaving = useIsSavingData();
+  const [attempt, setAttempt] = useState(() => attemptAt(props, isSaving, 0));
+  const { number, rendition, isSmallest } = attempt;
+  const retry = (): void => setAttempt(attemptAt(props, isSaving, number + 1));
+  if (isSaving && !isSmallest) retry();
+  return rendition && <Playing key={number} {...props} {...{ attempt, rendition, retry }} />;
 }
 
 const useStyles = makeStyles(({ colors }) => ({

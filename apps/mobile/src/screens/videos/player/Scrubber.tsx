@@ -18,17 +18,25 @@ const SLOP = [-8, 8] as [number, number];
 interface Props {
   player: VideoPlayer;
   durationSec: number;
+  startSec: number;
   isPlaying: boolean;
   onMove: (seconds: number) => void;
   onSeek: () => void;
 }
 
 /** The timeline along the bottom edge. Like any player's, it runs left to right in Arabic too. */
-export function Scrubber({ player, durationSec, isPlaying, onMove, onSeek }: Props): ReactNode {
+export function Scrubber({
+  player,
+  durationSec,
+  startSec,
+  isPlaying,
+  onMove,
+  onSeek,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const [width, setWidth] = useState(1);
-  const [played, setPlayed] = useState(0);
+  const [played, setPlayed] = useState(startSec / durationSec);
   const [dragged, setDragged] = useState<number>();
 
   // The stored length is rounded, so the player's own is better once it has one.
@@ -47,6 +55,7 @@ export function Scrubber({ player, durationSec, isPlaying, onMove, onSeek }: Pro
   function jumpTo(fraction: number): void {
     seek(player, within(fraction) * length());
     setPlayed(within(fraction));
+    onMove(within(fraction) * length());
     onSeek();
   }
   const drag = Gesture.Pan()

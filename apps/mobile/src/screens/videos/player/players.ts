@@ -1,10 +1,8 @@
-import { absoluteUrl } from '@lcs/client/connection';
+import { SECOND_MS } from '@lcs/contracts/rules/calendar';
 import { createVideoPlayer, type VideoPlayer } from 'expo-video';
 import { create } from 'zustand';
-import { doubtAfter, FIRST_DOUBT, type Doubt, type LinkEvent } from './quality.model';
-
-/** Seconds to fetch ahead. Most clips are swiped away, and every megabyte is paid for. */
-const AHEAD_SEC = { playing: 12, waiting: 4 };
+import { onSignOut } from '../../../context/session';
+import { doubtAfter, FIRST_DOUBT, secondsAhead, type Doubt, type LinkEvent } from './quality.model';
 
 /** What all clips share: the sound, and what they have learned about the connection. */
 export const usePlayback = create<{ isMuted: boolean; doubt: Doubt }>(() => ({
@@ -22,12 +20,18 @@ export const useCue = create<{ pageId?: string }>(() => ({}));
 // Only the visible clip and its two neighbours hold a player, so no more than three are ever made.
 const idle: VideoPlayer[] = [];
 
+// Android clears its disk cache only while no player exists. The feed gives them back as it closes.
+onSignOut(
+  () => void setTimeout(() => idle.splice(0).forEach((player) => player.release()), SECOND_MS),
+);
+
 export function borrowPlayer(): VideoPlayer {
   const player = idle.shift() ?? createVideoPlayer(null);
   player.loop = true;
   // iOS would otherwise stop another app's sound even for a muted clip.
   player.audioMixingMode = 'auto';
-  tunePlayer(player, { isActive: false, isMuted: true });
+  mutePlayer(player, true);
+  fetchAhead(player, secondsAhead({ playedSec: 0, starvedSec: 0, isSaving: true }));
   return player;
 }
 
@@ -38,18 +42,13 @@ export function returnPlayer(player: VideoPlayer): void {
   setTimeout(() => idle.includes(player) && player.replaceAsync(null).catch(() => undefined));
 }
 
-/** The disk cache makes loops and swipes back free. It would only fill up with signed URLs. */
-export function loadInto(player: VideoPlayer, url: string): Promise<void> {
-  return player.replaceAsync({ uri: absoluteUrl(url), useCaching: !url.includes('?') });
+export function mutePlayer(player: VideoPlayer, isMuted: boolean): void {
+  player.muted = isMuted;
 }
 
-export function tunePlayer(
-  player: VideoPlayer,
-  { isActive, isMuted }: { isActive: boolean; isMuted: boolean },
-): void {
-  player.muted = isMuted;
+export function fetchAhead(player: VideoPlayer, seconds: number): void {
   player.bufferOptions = {
-    preferredForwardBufferDuration: AHEAD_SEC[isActive ? 'playing' : 'waiting'],
+    preferredForwardBufferDuration: seconds,
     minBufferForPlayback: 0.5,
     prioritizeTimeOverSizeThreshold: true,
   };

@@ -1,16 +1,11 @@
+import type { Rendition } from '@lcs/contracts/api/videos';
 import type { VideoPlayer, VideoView } from 'expo-video';
 import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
-import {
-  borrowPlayer,
-  loadInto,
-  returnPlayer,
-  seek,
-  tunePlayer,
-  useCue,
-  usePlayback,
-} from './players';
+import { borrowPlayer, mutePlayer, returnPlayer, seek, useCue, usePlayback } from './players';
+import { openSource } from './source';
 import { cleanUpFor, startPlaying } from './surface';
 import { useAfter } from './useAfter';
+import { usePacing } from './usePacing';
 
 /** By then a clip that was swiped away has left the screen, and the next one is moving. */
 const REWIND_MS = 400;
@@ -25,14 +20,22 @@ export interface ClipPlayer {
 
 interface Wish {
   videoId: string;
-  url: string;
+  rendition: Rendition;
+  durationSec: number;
   isActive: boolean;
   shouldPlay: boolean;
   startSec: number;
 }
 
-/** Holds one of the three players while mounted. Remount it for another URL. */
-export function useClipPlayer({ videoId, url, isActive, shouldPlay, startSec }: Wish): ClipPlayer {
+/** Holds one of the three players while mounted. Remount it for another rendition. */
+export function useClipPlayer({
+  videoId,
+  rendition,
+  durationSec,
+  isActive,
+  shouldPlay,
+  startSec,
+}: Wish): ClipPlayer {
   const view = useRef<VideoView>(null);
   const [player, setPlayer] = useState<VideoPlayer>();
   const [hasFrame, setHasFrame] = useState(false);
@@ -42,21 +45,26 @@ export function useClipPlayer({ videoId, url, isActive, shouldPlay, startSec }: 
 
   useEffect(() => {
     const borrowed = borrowPlayer();
-    let isHeld = true;
+    const leaving = new AbortController();
+    const { signal } = leaving;
+    const onFailed = (): void => setFailed(true);
     const listener = borrowed.addListener('statusChange', ({ status }) => {
       setStarved(status === 'loading');
       if (status === 'error') setFailed(true);
     });
-    loadInto(borrowed, url).then(
-      () => isHeld && setPlayer(borrowed),
-      () => setFailed(true),
-    );
+    openSource({ rendition, player: borrowed, signal, onFailed })
+      .then(async (source) => {
+        // By now another clip may have the player.
+        if (!signal.aborted) await borrowed.replaceAsync(source);
+        if (!signal.aborted) setPlayer(borrowed);
+      })
+      .catch(onFailed);
     return () => {
-      isHeld = false;
+      leaving.abort();
       listener.remove();
       returnPlayer(borrowed);
     };
-  }, [url]);
+  }, [rendition]);
 
   useEffect(() => player && cleanUpFor(view.current), [player]);
 
@@ -64,17 +72,19 @@ export function useClipPlayer({ videoId, url, isActive, shouldPlay, startSec }: 
     if (player && startSec > 0) seek(player, startSec);
   }, [player, startSec]);
 
-  useEffect(() => player && tunePlayer(player, { isActive, isMuted }), [player, isActive, isMuted]);
+  useEffect(() => player && mutePlayer(player, isMuted), [player, isMuted]);
+  usePacing(player, { rendition, durationSec, isPlaying: shouldPlay, isStarved });
 
   const setPlaying = useEffectEvent((isPlaying: boolean) => {
     if (player && isPlaying) startPlaying(player, view.current).catch(() => setFailed(true));
     else player?.pause();
   });
   useEffect(() => setPlaying(shouldPlay), [player, shouldPlay, isActive]);
-  useEffect(() => {
-    if (!isActive) return useCue.subscribe(({ pageId }) => setPlaying(pageId === videoId));
-    return undefined;
-  }, [videoId, isActive]);
+  // The clip that is left stops in the same instant as the next one starts.
+  const onCue = useEffectEvent((pageId?: string) =>
+    setPlaying(pageId === videoId && (shouldPlay || !isActive)),
+  );
+  useEffect(() => useCue.subscribe(({ pageId }) => onCue(pageId)), []);
   // Swiping back to a clip starts it again.
   useAfter(REWIND_MS, !isActive, () => player && player.currentTime > 0 && seek(player, 0));
 
