@@ -31,7 +31,7 @@ function playing(page) {
     .evaluateAll((all) =>
       all
         .filter((each) => !each.paused && each.currentTime > 0)
-        .map((each) => each.closest('[role=article]') !== null),
+        .map((each) => each.closest('[aria-hidden=true]') === null),
     );
 }
 

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 import { z } from 'zod';
-import { uploadFiles } from '../../api/media/upload';
+import { uploadFile } from '../../api/media/upload';
 import { changeIntroduction, usePublicProfile } from '../../api/people/profile';
 import { Loaded } from '../../components/common/Loaded';
 import { Text } from '../../components/common/Text';
@@ -26,9 +26,9 @@ function IntroductionForm({ me: { photo, bio } }: { me: PublicProfile }): ReactN
     schema: SCHEMA,
     initial: { bio: bio?.text ?? '', photos: shownUrl ? [shownUrl] : [] },
     unsaved: ['photos'],
-    async onSubmit({ photos, ...words }) {
+    async onSubmit({ photos: [chosen], ...words }) {
       const photoId =
-        photos[0] === shownUrl ? undefined : ((await uploadFiles('avatar', photos))[0] ?? null);
+        chosen === shownUrl ? undefined : chosen ? await uploadFile('avatar', chosen) : null;
       await changeIntroduction({ ...words, photoId });
       toast.success(t('common.saved'));
       goBack();
