@@ -27,3 +27,8 @@ export function WaitingCount({
   const hasMore = queues.some((queue) => queue.hasNextPage && queue.total === undefined);
   return count > 0 && <Pill tone="accent">{isolateLtr(`${count}${hasMore ? '+' : ''}`)}</Pill>;
 }
+
+/** For a status that any feature may have sent. One with no name shows nothing. */
+export function AnyStatusTag({ status = '' }: { status?: string }): ReactNode {
+  return Object.hasOwn(STATUSES, status) && <StatusTag status={status as Status} />;
+}

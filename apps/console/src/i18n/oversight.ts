@@ -20,12 +20,18 @@ export const oversight = {
     },
   },
   users: {
-    title: { en: 'Users', ar: 'المستخدمون' },
+    title: { en: 'Users and search', ar: 'المستخدمون والبحث' },
     searchHint: {
-      en: 'A name, mobile number, wallet number, national number or e-mail',
-      ar: 'بالاسم أو رقم الهاتف أو رقم المحفظة أو الرقم الوطني أو البريد',
+      en: 'A name, mobile number, wallet number, national number, e-mail, or any reference that a customer quotes',
+      ar: 'بالاسم أو رقم الهاتف أو رقم المحفظة أو الرقم الوطني أو البريد، أو بأي رقم مرجعي يذكره الزبون',
     },
-    none: { en: 'No user matches.', ar: 'لا يوجد مستخدم مطابق.' },
+    none: {
+      en: 'No user or record matches. A number or a reference must be typed whole.',
+      ar: 'لا مستخدم ولا سجل مطابق. اكتب الرقم أو المرجع كاملًا.',
+    },
+    newest: { en: 'Newest accounts', ar: 'أحدث الحسابات' },
+    open: { en: 'Open', ar: 'فتح' },
+    timeline: { en: 'Timeline', ar: 'تسلسل الأحداث' },
     backToSearch: { en: 'Back to the search', ar: 'رجوع إلى البحث' },
     walletNumber: { en: 'Wallet number', ar: 'رقم المحفظة' },
     email: { en: 'E-mail', ar: 'البريد الإلكتروني' },
@@ -35,7 +41,7 @@ export const oversight = {
     spentToday: { en: 'Spent today', ar: 'المصروف اليوم' },
     dailyLimit: { en: 'Daily limit', ar: 'الحد اليومي' },
     history: { en: 'Transactions', ar: 'العمليات' },
-    noHistory: { en: 'No transactions yet.', ar: 'لا عمليات بعد.' },
+    noHistory: { en: 'No transactions to show.', ar: 'لا عمليات لعرضها.' },
     type: { en: 'Type', ar: 'النوع' },
     counterparty: { en: 'Other party', ar: 'الطرف الآخر' },
     reference: { en: 'Reference', ar: 'المرجع' },
@@ -55,7 +61,7 @@ export const oversight = {
       ar: 'طابِق الشخص مع مستند هويته أولًا. تنتهي كل الجلسات ويُفصل البريد الإلكتروني، ويبقى الرمز السري.',
     },
     newPhone: { en: 'New mobile number', ar: 'رقم الهاتف الجديد' },
-    staffActions: { en: 'Staff actions on this account', ar: 'إجراءات الموظفين على هذا الحساب' },
+    staffActions: { en: 'This account in the audit log', ar: 'هذا الحساب في سجل التدقيق' },
   },
   frozen: {
     staff: { en: 'Frozen by staff: {{reason}}', ar: 'جمّدها الموظفون: {{reason}}' },
@@ -75,6 +81,79 @@ export const oversight = {
     reset_hold: {
       en: 'The PIN is being reset. The new one works in {{seconds, wait}}.',
       ar: 'يُعاد تعيين الرمز السري، ويعمل الجديد بعد {{seconds, wait}}.',
+    },
+  },
+  timeline: {
+    none: { en: 'Nothing of this kind has happened.', ar: 'لا أحداث من هذا النوع.' },
+    sections: {
+      money: { en: 'Money', ar: 'الأموال' },
+      sessions: { en: 'Sessions', ar: 'الجلسات' },
+      security: { en: 'PIN and safety', ar: 'الرمز والأمان' },
+      disputes: { en: 'Disputes', ar: 'النزاعات' },
+      moderation: { en: 'Strikes', ar: 'المخالفات' },
+      driving: { en: 'Trips', ar: 'الرحلات' },
+      alerts: { en: 'Alerts', ar: 'التنبيهات' },
+      staff: { en: 'Staff actions', ar: 'إجراءات الموظفين' },
+    },
+  },
+  notes: {
+    title: { en: 'Private notes', ar: 'ملاحظات داخلية' },
+    help: {
+      en: 'Only support and finance staff read these.',
+      ar: 'لا يقرؤها إلا موظفو خدمة المستخدمين والمالية.',
+    },
+    add: { en: 'Add a note', ar: 'إضافة ملاحظة' },
+    text: { en: 'Note', ar: 'الملاحظة' },
+  },
+  alerts: {
+    title: { en: 'Fraud alerts', ar: 'تنبيهات الاحتيال' },
+    help: {
+      en: "An alert is a reason to look, not proof. It stops no payment, but flags the user's cash-outs until it is cleared.",
+      ar: 'التنبيه داعٍ للتحقق وليس دليلًا. لا يوقف أي دفع، لكنه يضع علامة على طلبات سحب المستخدم حتى تنتفي الشبهة.',
+    },
+    none: { en: 'No alerts in these days.', ar: 'لا تنبيهات في هذه المدة.' },
+    finding: { en: 'What was noticed', ar: 'ما لوحظ' },
+    signs: { en: 'Other signs', ar: 'مؤشرات أخرى' },
+    findings: {
+      new_senders: {
+        en: 'New accounts: {{number}}. They sent {{amount, money}} in a day.',
+        ar: 'الحسابات الجديدة: {{number}}. أرسلت {{amount, money}} في يوم.',
+      },
+      passed_through: {
+        en: '{{amount, money}} left soon after it arrived. Payments: {{number}}.',
+        ar: 'خرج {{amount, money}} بُعيد وصوله. عدد العمليات: {{number}}.',
+      },
+      near_limit: {
+        en: 'Payments: {{number}}. Together {{amount, money}} in a week.',
+        ar: 'عدد العمليات: {{number}}. مجموعها {{amount, money}} في أسبوع.',
+      },
+      float_to_new: {
+        en: 'New accounts: {{number}}. They got {{amount, money}} in a day.',
+        ar: 'الحسابات الجديدة: {{number}}. استلمت {{amount, money}} في يوم.',
+      },
+      float_split: {
+        en: 'Deposits: {{number}}. Together {{amount, money}} in a day.',
+        ar: 'عدد الإيداعات: {{number}}. مجموعها {{amount, money}} في يوم.',
+      },
+    },
+    steps: {
+      cleared: { en: 'Clear', ar: 'لا شبهة' },
+      confirmed: { en: 'Mark as fraud', ar: 'تأكيد الاحتيال' },
+      open: { en: 'Reopen', ar: 'إعادة فتح' },
+    },
+    effects: {
+      cleared: {
+        en: "This alert stops flagging the user's cash-outs. Later payments can raise a new one.",
+        ar: 'يُرفع أثر هذا التنبيه عن طلبات السحب، وقد تثير العمليات اللاحقة تنبيهًا جديدًا.',
+      },
+      confirmed: {
+        en: "The user's cash-outs stay flagged. This freezes nothing: support does that from the user's file.",
+        ar: 'تبقى العلامة على طلبات السحب. هذا لا يجمّد المحفظة، فالتجميد تجريه خدمة المستخدمين من ملف المستخدم.',
+      },
+      open: {
+        en: 'The alert goes back to the queue, to be decided again.',
+        ar: 'يعود التنبيه إلى القائمة ليُبتّ فيه من جديد.',
+      },
     },
   },
   audit: {

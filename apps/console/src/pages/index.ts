@@ -1,4 +1,5 @@
 import { accountCareRoutes } from '@lcs/contracts/api/accountCare';
+import { alertRoutes } from '@lcs/contracts/api/alerts';
 import { ambulanceRoutes } from '@lcs/contracts/api/ambulance';
 import { approvalRoutes } from '@lcs/contracts/api/approvals';
 import { cashOutRoutes } from '@lcs/contracts/api/cashouts';
@@ -25,6 +26,7 @@ import {
   ScrollText,
   ShieldAlert,
   Signature,
+  Siren,
   Sprout,
   Undo2,
   Users,
@@ -42,6 +44,7 @@ import { DISPATCH_PATH, DispatchBadge } from './mobility/DispatchAlarm';
 import { DispatchPage } from './mobility/DispatchPage';
 import { LinesPage } from './mobility/LinesPage';
 import { ModerationBadge, ModerationPage } from './moderation/ModerationPage';
+import { AlertsBadge, AlertsPage } from './oversight/AlertsPage';
 import { AuditPage } from './oversight/AuditPage';
 import { UsersPage } from './oversight/UsersPage';
 import { VerificationBadge, VerificationPage } from './oversight/VerificationPage';
@@ -100,6 +103,14 @@ export const QUEUES: ConsolePage[] = [
     icon: Undo2,
     Component: MistakesPage,
     Badge: MistakesBadge,
+  },
+  {
+    path: '/alerts',
+    title: 'oversight.alerts.title',
+    desks: alertRoutes.list.desks,
+    icon: Siren,
+    Component: AlertsPage,
+    Badge: AlertsBadge,
   },
   {
     path: '/moderation',

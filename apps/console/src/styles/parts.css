@@ -53,6 +53,49 @@
   font-size: clamp(16px, 4vw, 20px);
 }
 
+.tabs > .row {
+  gap: 0;
+  border-bottom: 1px solid var(--outline);
+}
+.tabs .chip {
+  border-width: 0 0 3px;
+  border-radius: 0;
+  background: none;
+  font-size: 17px;
+}
+.tabs .chip[aria-pressed='false'] {
+  border-color: transparent;
+}
+.timeline {
+  margin: 0;
+  padding-block: 4px;
+  list-style: none;
+}
+.timeline > li {
+  display: grid;
+  grid-template-columns: auto minmax(0, 1fr);
+  gap: 12px;
+  padding-block: 12px;
+}
+.timeline > li + li {
+  border-top: 1px solid var(--outline);
+}
+.timeline > li > svg {
+  box-sizing: content-box;
+  padding: 10px;
+  border-radius: 12px;
+  background: color-mix(in srgb, currentcolor 12%, transparent);
+}
+.timeline .row:not(.detail) {
+  row-gap: 0;
+}
+.timeline time {
+  margin-inline-start: auto;
+}
+.timeline .lines {
+  column-gap: 20px;
+}
+
 .photos {
   display: flex;
   gap: 8px;

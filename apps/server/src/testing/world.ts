@@ -15,6 +15,7 @@ import { move } from '../ledger/posting';
 import { standInConfig, type Config } from '../platform/config';
 import { LocalClient } from '../platform/http/localClient';
 import { createServer, type Server, type ServerParts } from '../server';
+import { expectNamedActions } from './auditNames';
 import { createDatabase } from './cluster';
 import { openSocket, type TestSocket } from './socket';
 
@@ -140,7 +141,7 @@ export class World {
 export function sharedWorld(overrides: Partial<Config> = {}, parts: ServerParts = {}): World {
   const world = new World(overrides, parts);
   beforeAll(() => world.open());
-  afterAll(() => world.close());
+  afterAll(() => expectNamedActions(world.context).finally(() => world.close()));
   return world;
 }
 

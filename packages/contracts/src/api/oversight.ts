@@ -5,7 +5,7 @@ import { DESKS } from '../rules/desks';
 import { user } from './identity';
 import { wallet } from './security';
 import { countedPageOf, dayRange, fact, phrase, staffReason } from './staff';
-import { transaction, TRANSACTION_TYPES } from './wallet';
+import { historyQuery, transaction, TRANSACTION_TYPES } from './wallet';
 
 export const USUAL_VOLUME_DAYS = 30;
 export const MAX_VOLUME_DAYS = 90;
@@ -58,7 +58,7 @@ export const oversightRoutes = {
     path: '/staff/users/:id/transactions',
     desks: ['support', 'finance'],
     summary: "A user's transactions, newest first",
-    query: pageQuery,
+    query: historyQuery,
     reply: pageOf(transaction),
   }),
   freeze: route({

@@ -13,6 +13,9 @@ export const RISK = {
   newSenders: 3,
 };
 
+/** A smaller payment counts, but does not by itself make the rules look at an older account. */
+export const NOTICED_AMOUNT = dinars(50);
+
 /** What fills the alert queue. Each rule reads the last `days`. */
 export const ALERT_RULES = {
   new_senders: { days: 1, toNewAccount: RISK.newSenders, toOlderAccount: 10 },

@@ -1,23 +1,30 @@
-import { cityName, formatDate, formatMoney, formatWhen, personName } from '@lcs/client/format';
-import { inLanguage } from '@lcs/client/language';
-import { usePages, useRecord } from '@lcs/client/queries';
+import { cityName, formatDate, formatMoney, personName } from '@lcs/client/format';
+import { useRecord } from '@lcs/client/queries';
 import { oversightRoutes, type UserFile } from '@lcs/contracts/api/oversight';
-import { TRANSACTION_NAMES, TRANSACTION_STATUS_NAMES } from '@lcs/contracts/messages/transactions';
 import { formatPhone } from '@lcs/contracts/rules/phone';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'wouter';
-import { UserLink, VerificationTag } from '../../components/people';
+import { RowId } from '../../components/ActionDialog';
+import { FilterChips } from '../../components/fields';
+import { VerificationTag } from '../../components/people';
 import { StatusTag } from '../../components/Pill';
 import { Banner, Loaded } from '../../components/states';
-import { Table } from '../../components/Table';
-import { Code, Facts, Figures } from '../../components/text';
+import { REREAD_MS } from '../../components/Table';
+import { Facts, Figures } from '../../components/text';
+import { useCan } from '../../shell/desks';
+import { useOperator } from '../../shell/session';
+import { History } from './History';
+import { Notes } from './Notes';
+import { Timeline } from './Timeline';
 import { UserActions } from './UserActions';
 
+const VIEWS = ['timeline', 'history'] as const;
 const FIGURES = ['balance', 'giftBalance', 'spentToday', 'dailyLimit'] as const;
 
 function Summary(file: UserFile): ReactNode {
   const { t } = useTranslation();
+  const canAct = useCan(oversightRoutes.freeze);
   const { user, wallet, staffFreezeReason: reason } = file;
   return (
     <>
@@ -28,7 +35,7 @@ function Summary(file: UserFile): ReactNode {
             <StatusTag status={user.status} />
             <VerificationTag kycStatus={user.kycStatus} />
           </div>
-          {user.status !== 'deleted' && <UserActions {...file} />}
+          {canAct && user.status !== 'deleted' && <UserActions {...file} />}
         </div>
         {wallet.freezes.map((freeze) => (
           <Banner key={freeze} tone="amber">
@@ -53,50 +60,46 @@ function Summary(file: UserFile): ReactNode {
   );
 }
 
-function History({ id }: { id: string }): ReactNode {
+function Records({ id, isDeleted }: { id: string; isDeleted: boolean }): ReactNode {
   const { t } = useTranslation();
+  const [view, setView] = useState<(typeof VIEWS)[number]>('timeline');
+  // Notes, alerts and colleagues' decisions are not for the person whom they are about.
+  if (useOperator()?.id === id) return <History id={id} />;
   return (
     <>
-      <h2>{t('oversight.users.history')}</h2>
-      <Table
-        query={usePages(oversightRoutes.history, { params: { id } })}
-        empty={t('oversight.users.noHistory')}
-        columns={[
-          [t('common.when'), ({ createdAt }) => formatWhen(createdAt)],
-          [t('oversight.users.type'), ({ type }) => inLanguage(TRANSACTION_NAMES[type])],
-          [
-            t('oversight.users.counterparty'),
-            ({ counterparty }) => counterparty && <UserLink person={counterparty} />,
-          ],
-          [t('common.amount'), ({ change }) => formatMoney(change, { signed: true })],
-          [
-            t('common.status'),
-            ({ status }) => (
-              <StatusTag status={status} label={inLanguage(TRANSACTION_STATUS_NAMES[status])} />
-            ),
-          ],
-          [t('oversight.users.reference'), ({ ref }) => <Code>{ref}</Code>],
-        ]}
-      />
+      <Notes id={id} canAdd={!isDeleted} />
+      <div className="tabs">
+        <FilterChips
+          value={view}
+          onChange={setView}
+          options={VIEWS.map((value) => ({ value, label: t(`oversight.users.${value}`) }))}
+        />
+      </div>
+      {view === 'timeline' ? <Timeline id={id} /> : <History id={id} />}
     </>
   );
 }
 
 export function UserFileView({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
+  const file = useRecord(oversightRoutes.user, { params: { id } }, { refetchInterval: REREAD_MS });
   return (
     <>
       <div className="row spread">
         <Link href="/" className="button secondary">
           {t('oversight.users.backToSearch')}
         </Link>
-        <Link href={`~/console/audit?userId=${id}`}>{t('oversight.users.staffActions')}</Link>
+        {useCan(oversightRoutes.auditLog) && (
+          <Link href={`~/console/audit?userId=${id}`}>{t('oversight.users.staffActions')}</Link>
+        )}
       </div>
-      <Loaded query={useRecord(oversightRoutes.user, { params: { id } })}>
-        {(file) => (
+      <Loaded query={file}>
+        {(loaded) => (
           <>
-            <Summary {...file} />
-            <History id={id} />
+            <RowId value={id}>
+              <Summary {...loaded} />
+            </RowId>
+            <Records id={id} isDeleted={loaded.user.status === 'deleted'} />
           </>
         )}
       </Loaded>

@@ -1,4 +1,5 @@
 export { isNewAccount, recentMoves } from './moves';
+export { auditUserRead } from './reads';
 export type {
   FoundRecord,
   RecordFinder,

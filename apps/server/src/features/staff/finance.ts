@@ -3,6 +3,7 @@ import { DAY_MS, HOUR_MS, libyanDay } from '@lcs/contracts/rules/calendar';
 import { sql, type AliasedRawBuilder } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context';
+import { audit } from '../../core/identity/public';
 import { midnightOf } from '../../core/payments/public';
 import { account } from '../../ledger/accounts';
 import { checkLedger } from '../../ledger/check';
@@ -38,7 +39,20 @@ function volumeOn(db: Db, day: string): Promise<Volume['totals']> {
 }
 
 export function addFinance({ http, db, clock }: Context): void {
-  http.handle(oversightRoutes.checkLedger, () => checkLedger(db), CHECK_LIMIT);
+  http.handle(
+    oversightRoutes.checkLedger,
+    async ({ viewer }) => {
+      const check = await checkLedger(db);
+      await audit(clock, db, {
+        operatorId: viewer.id,
+        action: 'ledger.check',
+        targetId: 'ledger',
+        details: { ...check },
+      });
+      return check;
+    },
+    CHECK_LIMIT,
+  );
 
   http.handle(oversightRoutes.holdings, async () => {
     const { bank, ...owed } = await db

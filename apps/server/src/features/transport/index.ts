@@ -8,6 +8,7 @@ import { addLines } from './lines';
 import { addOffers } from './offers';
 import { transportData } from './personalData';
 import { addRides } from './rides';
+import { DRIVING_TIMELINES } from './timeline';
 import { findTrip } from './tripRecords';
 
 export function transport(context: Context): void {
@@ -17,6 +18,7 @@ export function transport(context: Context): void {
   addDriving(context);
   addOffers(context);
   addLines(context);
+  context.timelines.push(...DRIVING_TIMELINES);
   context.personalData.push(transportData(context));
   context.giftContexts.set('trip', {
     async check(db, id, { fromId, toId }) {

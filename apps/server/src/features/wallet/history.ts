@@ -2,6 +2,7 @@ import { oversightRoutes } from '@lcs/contracts/api/oversight';
 import { walletRoutes, type HistoryQuery } from '@lcs/contracts/api/wallet';
 import type { Page } from '@lcs/contracts/fields';
 import type { Context } from '../../context';
+import { auditUserRead } from '../../core/oversight/public';
 import {
   findReceipt,
   idRangeOf,
@@ -95,9 +96,10 @@ export function addHistory(context: Context): void {
   http.handle(walletRoutes.history, ({ viewer, query }) => readHistory(context, viewer.id, query), {
     limit: { max: 600, perSec: 60 },
   });
-  http.handle(oversightRoutes.history, ({ params, query }) =>
-    readHistory(context, params.id, query),
-  );
+  http.handle(oversightRoutes.history, async ({ viewer, params, query }) => {
+    await auditUserRead(context, viewer.id, 'lookup.history', params.id);
+    return readHistory(context, params.id, query);
+  });
   http.handle(walletRoutes.receipt, ({ viewer, params }) =>
     findReceipt(context, viewer.id, params.id),
   );

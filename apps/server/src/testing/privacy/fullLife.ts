@@ -36,6 +36,7 @@ import { watchAndIntroduce } from './feed';
 import { TusSender } from '../tus';
 import { PIN, type World } from '../world';
 import { readNotices } from './identity';
+import { beLookedInto } from './staff';
 
 export const HERS = {
   name: 'Qzxleila',
@@ -113,6 +114,7 @@ export class FullLife {
     await world.operator.call(verificationRoutes.approve, { params });
     await her.call(peopleRoutes.block, { params: world.secondOperator.user });
     await readNotices(her);
+    await beLookedInto(world, her, HERS.name);
     await her.call(worshipRoutes.syncQuran, { body: { marked: [187] } });
     await her.call(worshipRoutes.syncAdhkar, { body: { date: libyanDay(world.now), counts: {} } });
     sightings.profile = () => friend.call(peopleRoutes.profile, { params: her.user });

@@ -63,18 +63,13 @@ export function addApprovalQueue(context: Context): void {
     section: 'staff-approvals',
     tables: { approvals: 'kept' },
     export: (reader, userId) =>
-      reader
-        .selectFrom('approvals')
-        .select(['kind', 'status', 'createdAt'])
-        .where(about(userId))
-        .execute(),
+      reader.selectFrom('approvals').select(['kind', 'status', 'createdAt']).where(about(userId)),
     // The amounts stay as the record of what staff agreed to. Names and words go.
     async erase(trx, userId) {
       await trx
         .updateTable('approvals')
         .set({ facts: sql`jsonb_path_query_array(facts, '$[*] ? (exists (@.amount))')` })
         .where(about(userId))
-        .where('status', '!=', 'pending')
         .execute();
     },
   });

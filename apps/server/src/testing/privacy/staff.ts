@@ -1,0 +1,11 @@
+import { oversightRoutes } from '@lcs/contracts/api/oversight';
+import { userFileRoutes } from '@lcs/contracts/api/userFile';
+import type { Actor } from '../../demo/cast';
+import type { World } from '../world';
+
+/** The part of the privacy story in which staff look her up and write about her by name. */
+export async function beLookedInto({ operator }: World, her: Actor, name: string): Promise<void> {
+  for (const q of [name, her.user.phone ?? ''])
+    await operator.call(oversightRoutes.users, { query: { q } });
+  await operator.call(userFileRoutes.addNote, { params: her.user, body: { text: name } });
+}
