@@ -1,7 +1,7 @@
 import { existsSync, readdirSync, realpathSync } from 'node:fs';
 import { delimiter, dirname, join } from 'node:path';
 import { createInterface } from 'node:readline/promises';
-import { announce, fail, run } from './shell.mjs';
+import { announce, fail, ROOT, run } from './shell.mjs';
 
 function onPath(name) {
   return process.env.PATH.split(delimiter)
@@ -29,7 +29,45 @@ export function chromiumPath() {
   return process.env.CHROMIUM ?? BROWSERS.map(onPath).find(Boolean);
 }
 
-const FINDERS = { ffmpeg: () => onPath('ffmpeg'), postgresql: postgresBin, chromium: chromiumPath };
+/** @returns {string | undefined} */
+export function nginxPath() {
+  // Debian keeps it off an ordinary user's PATH.
+  return onPath('nginx') ?? ['/usr/sbin/nginx'].find(existsSync);
+}
+
+const SEAWEED_FOLDER = join(ROOT, '.cache', 'seaweedfs');
+
+/** @returns {string | undefined} SeaweedFS, an S3 server */
+export function seaweedPath() {
+  return onPath('weed') ?? [join(SEAWEED_FOLDER, 'bin', 'weed')].find(existsSync);
+}
+
+/** Few systems package it, so it comes from conda-forge, into a folder of this checkout. */
+export async function ensureSeaweed() {
+  if (seaweedPath()) return;
+  const conda = ['micromamba', 'mamba', 'conda'].find(onPath);
+  if (!conda)
+    fail("Install micromamba, or put SeaweedFS's `weed` on the PATH, then run this again.");
+  announce('Installing SeaweedFS');
+  const channel = ['--override-channels', '--channel', 'conda-forge'];
+  await run(conda, [
+    'create',
+    '--yes',
+    '--quiet',
+    '--prefix',
+    SEAWEED_FOLDER,
+    ...channel,
+    'seaweedfs=4',
+  ]);
+}
+
+const FINDERS = {
+  ffmpeg: () => onPath('ffmpeg'),
+  postgresql: postgresBin,
+  chromium: chromiumPath,
+  nginx: nginxPath,
+  openssl: () => onPath('openssl'),
+};
 
 const MANAGERS = [
   {
@@ -45,7 +83,13 @@ const MANAGERS = [
     packages: { postgresql: ['postgresql-server', 'postgresql-contrib'] },
   },
   { name: 'pacman', install: ['pacman', '-S', '--noconfirm'] },
-  { name: 'brew', needsNoRoot: true, install: ['brew', 'install'] },
+  // Homebrew's plain ffmpeg has no zscale.
+  {
+    name: 'brew',
+    needsNoRoot: true,
+    install: ['brew', 'install'],
+    packages: { ffmpeg: 'ffmpeg-full' },
+  },
 ];
 
 const quoted = (word) => (/^[\w-]+$/.test(word) ? word : `'${word}'`);

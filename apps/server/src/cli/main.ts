@@ -3,7 +3,9 @@ import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { DESKS } from '@lcs/contracts/rules/desks';
 import { Command, Option } from 'commander';
+import { backUp, restore } from './backup';
 import { runDemo } from './demo';
+import { checkFiles } from './fileCheck';
 import {
   addOperator,
   migrate,
@@ -13,6 +15,7 @@ import {
   rewrapKeys,
   serve,
 } from './production';
+import { work } from './worker';
 
 // The packaged command carries the built app and console beside it.
 const carriedWeb = [fileURLToPath(new URL('web', import.meta.url))].find(existsSync);
@@ -35,8 +38,29 @@ program
 program
   .command('serve')
   .description('run for real; it names any setting that is missing')
+  .option('--no-worker', 'leave videos, photos and exports to `lcs worker`')
   .addOption(webOption)
   .action(serve);
+program
+  .command('worker')
+  .description('prepare videos, photos and exports for the servers')
+  .action(work);
+program
+  .command('backup <folder>')
+  .description('copy the database and its files to a new folder; the servers may keep running')
+  .option('--link-to <earlier>', "share unchanged files with an earlier backup's folder")
+  .action(backUp);
+program
+  .command('restore <folder>')
+  .description('fill an empty database and the file store from a backup')
+  .action(restore);
+program
+  .command('files')
+  .description('inspect the file store')
+  .command('check')
+  .description('compare the files with their records; exits 1 if any is missing')
+  .option('--remove-strays', 'delete files that belong to no record')
+  .action(checkFiles);
 program.command('migrate').description('bring the production database up to date').action(migrate);
 
 const operator = program.command('operator').description('grant or end staff powers');

@@ -2,6 +2,7 @@ import { DESKS, type Desk } from '@lcs/contracts/rules/desks';
 import { formatPhone, parsePhone } from '@lcs/contracts/rules/phone';
 import type { Context } from '../context';
 import { dismissOperator, enrol, listOperators, makeOperator } from '../core/identity/public';
+import { assertFfmpegIsWhole } from '../features/videos/transcoding/abilities';
 import { checkLedger } from '../ledger/check';
 import { newSecret, productionConfig, servingConfig } from '../platform/config';
 import { assertOurs, replaceSecret } from '../platform/database/installation';
@@ -9,12 +10,15 @@ import { openDatabase } from '../platform/database/open';
 import { createLog } from '../platform/log';
 import { carrierSender } from '../platform/senders/carriers';
 import { createServer } from '../server';
-import { requireFfmpeg } from './programs';
 import { stopOnSignal } from './shutdown';
 
-export async function serve({ web }: { web?: string }): Promise<void> {
-  const config = { ...servingConfig(process.env), webRoot: web };
-  await requireFfmpeg();
+export async function serve({ web, worker }: { web?: string; worker: boolean }): Promise<void> {
+  const config = {
+    ...servingConfig(process.env),
+    webRoot: web,
+    role: worker ? undefined : ('api' as const),
+  };
+  if (worker) await assertFfmpegIsWhole();
   const server = await createServer(config, {
     sender: carrierSender(config, createLog(config)),
   });

@@ -20,4 +20,35 @@ create table spent_files (
 );
 
 alter table videos add poster text not null default 'poster.jpg', add cover_ms integer;
+
+alter table transcodings
+  add trim jsonb,
+  add measured jsonb,
+  add turn integer not null default 0,
+  add faults integer not null default 0,
+  add rests_until timestamptz;
+create index on transcodings (stage, turn, video_id);
+
+create table fingerprints (
+  -- No foreign key: a removed video's outlasts the video.
+  video_id uuid primary key,
+  is_removed boolean not null default false,
+  frames bytea,
+  keys integer[] not null default '{}'
+);
+-- A search looks up thousands of keys, and would read the list of pending entries for each.
+create index on fingerprints using gin (keys) with (fastupdate = off) where is_removed;
+create index on fingerprints using gin (keys) with (fastupdate = off) where not is_removed;
+create index on fingerprints (is_removed) where frames is null;
+insert into fingerprints (video_id, is_removed)
+select id, exists (select from moderation_cases
+  where target_type = 'video' and target_id = videos.id and visibility = 'removed')
+from videos where renditions <> '[]';
+
+create table video_copies (
+  video_id uuid not null references videos on delete cascade,
+  original_id uuid not null references fingerprints on delete cascade,
+  primary key (video_id, original_id)
+);
+create index on video_copies (original_id);
 `;

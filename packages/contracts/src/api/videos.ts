@@ -74,6 +74,7 @@ export const video = z.object({
     .describe('Why it failed, as a key that clients translate.'),
   url: z.string().nullable().describe('The largest rendition. Signed unless the video is live.'),
   posterUrl: z.string().nullable(),
+  coverMs: z.int().nullable().describe('The moment that its author chose as the cover, if any.'),
   placeholder: z.string().nullable().describe('A tiny picture to show until the poster loads.'),
   renditions: z.array(rendition).describe('Smallest first.'),
   durationSec: z.int(),
@@ -141,7 +142,9 @@ export const videoRoutes = {
     method: 'PATCH',
     path: '/videos/:id',
     summary: 'Edit my video. A new caption is screened like a new post',
-    body: newVideo.pick({ caption: true, topic: true, allowsComments: true }).partial(),
+    body: newVideo
+      .pick({ caption: true, topic: true, allowsComments: true, coverMs: true })
+      .partial(),
     reply: video,
   }),
   remove: route({

@@ -29,7 +29,7 @@ export const GROUND_NAMES = {
   misleading: { en: 'False information', ar: 'معلومات مضللة' },
   privacy: { en: 'Breach of privacy', ar: 'انتهاك الخصوصية' },
   other: { en: 'Something else', ar: 'سبب آخر' },
-  same_file: { en: 'File taken down before', ar: 'ملف حُجب سابقًا' },
+  same_file: { en: 'Copy of something taken down', ar: 'نسخة من محتوى حُجب سابقًا' },
   word_list: { en: 'Word list', ar: 'قائمة الكلمات' },
 } satisfies Record<Ground, Phrase>;
 

@@ -3,6 +3,7 @@ export {
   FRAMES_FILE,
   HIGH_VIDEO_FILE,
   LOW_VIDEO_FILE,
+  MEDIA_FOLDER,
   mediaFolder,
   mediaKey,
   PDF_FILE,
@@ -13,5 +14,5 @@ export {
   SOURCE_FILE,
   THUMBNAIL_FILE,
 } from './files';
-export { removeIfDeleted, removeSpentFiles, retireMediaFile } from './removal';
+export { BACKUP_LOCK, removeIfDeleted, removeSpentFiles, retireMediaFile } from './removal';
 export { mediaFiles, openMedia, readMedia, writeMedia } from './stored';

@@ -1,4 +1,6 @@
 export { findCase, lockCase, showNewEvidence } from './cases';
+export { lastRemovalOf, openCopyCase } from './copies';
+export { evidenceOf } from './evidence';
 export { liveFor, registerContent, visibleTo } from './posts/content';
 export {
   assertAhead,

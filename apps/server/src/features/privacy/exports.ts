@@ -23,8 +23,10 @@ const BUILD: Queue<{ userId: string; id: string }> = {
 const REQUEST_LIMIT = { limit: { max: 10, perSec: 3600 } };
 const SWEEP_EVERY_SEC = 600;
 
+export const EXPORTS_FOLDER = 'exports';
+
 function folderOf(userId: string): string {
-  return `exports/${userId}`;
+  return `${EXPORTS_FOLDER}/${userId}`;
 }
 
 function fileOf({ userId, id }: { userId: string; id: string }): string {

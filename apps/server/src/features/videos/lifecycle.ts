@@ -11,6 +11,7 @@ import type { Db } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { toChannel, toUser } from '../../platform/realtime/frames';
 import { about } from './about';
+import { holdIfCopy, noteVerdict } from './copies/matching';
 import { lockVideo, type VideoRow } from './reading';
 import { holdStanding } from './standing';
 import type { RenditionFile } from './tables';
@@ -104,6 +105,7 @@ function settle(
 }
 
 async function isHeld(context: Context, trx: Db, video: VideoRow): Promise<boolean> {
+  if (await holdIfCopy(context, trx, video)) return true;
   const { id: targetId, authorId, mediaId } = video;
   const { sha256 } = await trx
     .selectFrom('media')
@@ -182,6 +184,7 @@ export async function setVideoVisibility(
   visibility: Visibility,
 ): Promise<void> {
   const video = await lockVideo(trx, videoId);
+  await noteVerdict(context, trx, videoId, visibility);
   if (video)
     await setStatus(
       context,

@@ -10,6 +10,7 @@ import type { Db } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { dropFromFeeds } from './lifecycle';
 import { findVideo, lockVideo, toVideo, type VideoRow } from './reading';
+import { changeCover } from './transcoding/cover';
 import { startTranscoding } from './transcoding/queue';
 
 const POSTS = { max: 30, perSec: 600 };
@@ -43,7 +44,7 @@ async function postVideo(
   context: Context,
   trx: Db,
   authorId: string,
-  { mediaId, caption, topic = 'other', allowsComments }: BodyOf<typeof videoRoutes.create>,
+  { mediaId, caption, topic = 'other', allowsComments, ...cut }: BodyOf<typeof videoRoutes.create>,
 ): Promise<string> {
   const { clock } = context;
   const firstId = await lockPostOf(trx, authorId, mediaId);
@@ -68,7 +69,7 @@ async function postVideo(
     })
     .execute();
   await screenText(context, trx, { targetType: 'video', targetId: id, authorId, text: caption });
-  await startTranscoding(context, trx, { videoId: id, mediaId });
+  await startTranscoding(context, trx, { videoId: id, mediaId }, cut);
   return id;
 }
 
@@ -92,6 +93,7 @@ async function editVideo(
     .set({ caption, search: searchedText(caption), topic, allowsComments })
     .where('id', '=', id)
     .execute();
+  if (change.coverMs !== undefined) await changeCover(context, trx, id, change.coverMs);
   if (isReworded)
     await screenText(context, trx, { targetType: 'video', targetId: id, authorId, text: caption });
 }

@@ -3,7 +3,7 @@ import { notFound } from '@lcs/contracts/refusal';
 import { sql, type RawBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { Context } from '../../context';
 import { notBlocked, personIn } from '../../core/identity/public';
-import { POSTER_FILE, publicUrl, signedUrl } from '../../core/media/public';
+import { publicUrl, signedUrl } from '../../core/media/public';
 import type { Db, Tables } from '../../platform/database/tables';
 import type { Viewer, WithDates } from '../../platform/http/handler';
 import { commentsHiddenFrom } from './commentCounts';
@@ -76,7 +76,7 @@ export function toVideo<Row extends SeenVideo>(
     headUrl: head && urlOf(head),
   }));
   const url = renditions.at(-1)?.url ?? null;
-  return { ...row, ...row.counts, renditions, url, posterUrl: url && urlOf(POSTER_FILE) };
+  return { ...row, ...row.counts, renditions, url, posterUrl: url && urlOf(row.poster) };
 }
 
 /** A live video for anyone that its author has not blocked; any status for its author and staff. */

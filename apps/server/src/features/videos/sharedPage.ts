@@ -3,7 +3,7 @@ import { links, webPath } from '@lcs/contracts/links';
 import { escape } from 'es-toolkit';
 import type { Context } from '../../context';
 import { personIn } from '../../core/identity/public';
-import { POSTER_FILE, publicUrl } from '../../core/media/public';
+import { publicUrl } from '../../core/media/public';
 import { IS_LISTED, type VideoRow } from './reading';
 
 const TEXTS = {
@@ -54,7 +54,7 @@ function playing(language: Language, origin: string, video: VideoRow, name: stri
     renditions: [smallest],
   } = video;
   if (!smallest) return gone(language);
-  const [url, poster] = [publicUrl(mediaId, smallest.name), publicUrl(mediaId, POSTER_FILE)];
+  const [url, poster] = [publicUrl(mediaId, smallest.name), publicUrl(mediaId, video.poster)];
   const title = caption || name;
   return {
     title,

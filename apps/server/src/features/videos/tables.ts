@@ -34,6 +34,9 @@ declare module '../../platform/database/tables' {
       failure: Video['failure'];
       durationSec: Generated<number>;
       placeholder: string | null;
+      /** The cover's file in the media's folder, and the moment that its author chose for it. */
+      poster: Generated<string>;
+      coverMs: number | null;
       /** Smallest first. Empty until the video can be played. */
       renditions: Generated<RenditionFile[]>;
       allowsComments: Generated<boolean>;

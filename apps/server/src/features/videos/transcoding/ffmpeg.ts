@@ -1,7 +1,8 @@
-import { execFile } from 'node:child_process';
+import { execFile, type ExecFileException } from 'node:child_process';
 import { availableParallelism, getPriority, setPriority } from 'node:os';
 import type { VideoFailure } from '@lcs/contracts/api/uploads';
 import { MINUTE_MS } from '@lcs/contracts/rules/calendar';
+import { assertFfmpegIsWhole } from './abilities';
 
 export const FFMPEG_THREADS = Math.min(availableParallelism(), 4);
 /** Unix niceness. Both leave the CPU to the wallet, and a waiting author comes before polish. */
@@ -14,8 +15,15 @@ const MAX_PIXELS = 8192 * 4352;
 /** Containers that hold their own media. A playlist could name other files on the server. */
 const FORMATS = 'mov,matroska,avi,mpegts,mpeg,flv,asf,ogg';
 
-/** What ffmpeg prints when the server is at fault, so that another try may work. */
-const SERVER_FAULT = /No space left|Cannot allocate memory|Too many open files/;
+/** What ffmpeg prints when the server is at fault. After some of these it still exits with 0. */
+const SERVER_FAULT =
+  /No space left|quota exceeded|Cannot allocate memory|Too many open files|Read-only file system|Permission denied|No such file|Resource temporarily unavailable/;
+/** How ffmpeg exits when it is asked to stop. */
+const INTERRUPTED = 255;
+const STOP_SIGNALS = ['SIGTERM', 'SIGINT', 'SIGHUP'];
+
+/** ffmpeg died or ran out of time. Either the file or the server may be at fault. */
+export class Crash extends Error {}
 
 /** This upload will never become a video. */
 export class BadClip extends Error {
@@ -30,6 +38,7 @@ export class BadClip extends Error {
 export interface RunOptions {
   signal: AbortSignal;
   niceness: number;
+  cwd?: string;
 }
 
 /** ffmpeg's options, as `{crf: 27}` for `-crf 27`. */
@@ -63,25 +72,37 @@ function lowerPriority(pid: number, niceness: number): void {
   }
 }
 
-/** Throws `BadClip` when the file is at fault, and any other error when the server is. */
-export function run(
-  program: 'ffmpeg' | 'ffprobe',
+type Program = 'ffmpeg' | 'ffprobe';
+
+/** The file is blamed only when nothing else explains the failure. */
+async function explain(program: Program, error: ExecFileException, log: string): Promise<Error> {
+  if (error.code === 'ERR_CHILD_PROCESS_STDIO_MAXBUFFER') return new BadClip('not_processed');
+  if (error.signal)
+    return STOP_SIGNALS.includes(error.signal) ? error : new Crash(`${error.signal} ${log}`);
+  if (typeof error.code !== 'number' || error.code === INTERRUPTED) return error;
+  await assertFfmpegIsWhole();
+  return new BadClip(failureIn(log, program === 'ffprobe' ? 'unreadable' : 'damaged'), log);
+}
+
+/** Throws `BadClip` when the file is at fault, and any other error when the server may be. */
+export async function run(
+  program: Program,
   args: string[],
-  { signal, niceness }: RunOptions,
+  { signal, niceness, cwd }: RunOptions,
 ): Promise<{ output: string; log: string }> {
-  return new Promise((resolve, reject) => {
-    const child = execFile(
-      program,
-      ['-v', 'error', ...args],
-      { signal, timeout: TIME_LIMIT_MS, killSignal: 'SIGKILL', maxBuffer: MAX_OUTPUT_BYTES },
-      (error, output, log) => {
-        if (!error) return resolve({ output, log });
-        if (signal.aborted || SERVER_FAULT.test(log)) return reject(error);
-        if (child.killed) return reject(new BadClip('not_processed', 'over its limits'));
-        if (typeof error.code !== 'number') return reject(error);
-        reject(new BadClip(failureIn(log, program === 'ffprobe' ? 'unreadable' : 'damaged'), log));
-      },
-    );
-    if (child.pid) lowerPriority(child.pid, niceness);
-  });
+  const [error, output, log] = await new Promise<[ExecFileException | null, string, string]>(
+    (resolve) => {
+      const child = execFile(
+        program,
+        ['-v', 'error', ...args],
+        { signal, cwd, timeout: TIME_LIMIT_MS, killSignal: 'SIGKILL', maxBuffer: MAX_OUTPUT_BYTES },
+        (...ending) => resolve(ending),
+      );
+      if (child.pid) lowerPriority(child.pid, niceness);
+    },
+  );
+  signal.throwIfAborted();
+  if (SERVER_FAULT.test(log)) throw new Error(`${program}: ${log}`);
+  if (error) throw await explain(program, error, log);
+  return { output, log };
 }

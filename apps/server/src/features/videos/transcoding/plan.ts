@@ -1,5 +1,6 @@
 import { HD_SHORT_EDGE, MAX_COPIED_BITS_PER_SEC } from '@lcs/contracts/api/uploads';
 import { HIGH_VIDEO_FILE, LOW_VIDEO_FILE } from '../../../core/media/public';
+import { hasFalseTags, isHdr } from './colours';
 import type { Clip, Size, Stream } from './probe';
 
 export interface Quality {
@@ -40,7 +41,7 @@ const COPIED_PROFILES = ['Constrained Baseline', 'Baseline', 'Main', 'High'];
 
 export interface Rendition extends Size {
   quality: Quality;
-  /** The upload's own streams in a clean container. */
+  /** The upload's own picture in a clean container. */
   isCopy: boolean;
 }
 
@@ -48,10 +49,6 @@ export interface Plan {
   /** The video goes live with this. */
   first: Rendition;
   second: Rendition | undefined;
-}
-
-export function isHdr({ color_transfer }: Stream): boolean {
-  return color_transfer === 'arib-std-b67' || color_transfer === 'smpte2084';
 }
 
 export function isInterlaced({ field_order = 'progressive' }: Stream): boolean {
@@ -83,12 +80,13 @@ function conforms(clip: Clip): boolean {
     COPIED_PROFILES.includes(picture.profile ?? '') &&
     (picture.level ?? Infinity) <= MAX_COPIED_LEVEL &&
     !isHdr(picture) &&
+    !hasFalseTags(picture) &&
     !isInterlaced(picture);
   return (
     clip.container.includes('mp4') &&
     isPlainH264 &&
     (!sound || (sound.codec_name === 'aac' && sound.channels <= HIGH.maxChannels)) &&
-    !(clip.isRotated || clip.isStretched || clip.hasHiddenFrames) &&
+    !(clip.isRotated || clip.isStretched || clip.hasHiddenFrames || clip.trim) &&
     fitsAsItIs(clip, HIGH) &&
     clip.frameRate <= MAX_COPIED_FRAME_RATE &&
     clip.pictureBitsPerSec <= MAX_COPIED_BITS_PER_SEC &&

@@ -1,4 +1,5 @@
-import { MAX_VIDEO_SEC } from '@lcs/contracts/api/uploads';
+import { MAX_VIDEO_SEC, type VideoTrim } from '@lcs/contracts/api/uploads';
+import { SECOND_MS } from '@lcs/contracts/rules/calendar';
 import { maxBy, median, minBy, sumBy, windowed } from 'es-toolkit';
 import { z } from 'zod';
 import { BadClip, flags, run, untrustedInput, type RunOptions } from './ffmpeg';
@@ -9,6 +10,9 @@ const READ_SEC = MAX_VIDEO_SEC + 5;
 const SOUND_PADDING_SEC = 0.25;
 /** A file that ends before this share of its stated length was cut. */
 const WHOLE_SHARE = 0.95;
+
+/** Stands for a file whose frames share their times. */
+const MAX_FRAME_RATE = 1000;
 
 const numeric = z.coerce.number().optional();
 
@@ -43,7 +47,7 @@ const packetReport = z.object({
 type Packet = z.infer<typeof packetReport> & { time: number };
 
 const fileReport = z.object({
-  format: z.object({ format_name: z.string(), duration: numeric }),
+  format: z.object({ format_name: z.string(), start_time: numeric, duration: numeric }),
   streams: z.array(streamReport),
   packets: z.array(packetReport).default([]),
 });
@@ -55,10 +59,12 @@ export interface Size {
 
 /** What an upload really holds, measured from its packets. The size is as it is shown. */
 export interface Clip extends Size {
-  path: string;
+  /** The part that is posted. Every other figure is about that part. */
+  trim: VideoTrim | null;
   container: string;
   picture: Stream;
-  sound: Stream | undefined;
+  sound?: Stream;
+  isSoundFirst: boolean;
   durationSec: number;
   /** The usual pace. A screen recording pauses whenever nothing moves. */
   frameRate: number;
@@ -91,12 +97,27 @@ function shapeOf(picture: Stream): Size & Pick<Clip, 'isRotated' | 'isStretched'
   };
 }
 
-export async function probe(path: string, options: RunOptions): Promise<Clip> {
-  const entries = `packet=${Object.keys(packetReport.shape).join()}:format=format_name,duration`;
+/** The input options that read only the posted part, from `fromSec` into it. */
+export function trimFlags(trim: VideoTrim | null, fromSec = 0): string[] {
+  const startSec = (trim?.startMs ?? 0) / SECOND_MS + fromSec;
+  return flags({ ss: startSec || undefined, to: trim ? trim.endMs / SECOND_MS : undefined });
+}
+
+export async function probe(
+  path: string,
+  trim: VideoTrim | null,
+  options: RunOptions,
+): Promise<Clip> {
+  const entries = `packet=${Object.keys(packetReport.shape).join()}:format=format_name,start_time,duration`;
+  const [startSec, endSec] = trim
+    ? [trim.startMs / SECOND_MS, trim.endMs / SECOND_MS]
+    : [0, Infinity];
+  // A seek lands on the keyframe before, which may be far back.
+  const part = startSec ? `+${startSec}%+${2 * READ_SEC}` : `%+${READ_SEC}`;
   const { output, log } = await run(
     'ffprobe',
     [
-      ...flags({ of: 'json=compact=1', read_intervals: `%+${READ_SEC}`, show_entries: entries }),
+      ...flags({ of: 'json=compact=1', read_intervals: part, show_entries: entries }),
       '-show_streams',
       ...untrustedInput(path),
     ],
@@ -111,11 +132,14 @@ export async function probe(path: string, options: RunOptions): Promise<Clip> {
     ({ codec_type, disposition }) => codec_type === 'video' && !disposition.attached_pic,
   );
   if (!picture) throw new BadClip('no_picture');
+  const origin = report.format.start_time ?? 0;
+  const isPosted = (time: number): boolean =>
+    trim ? time >= origin + startSec && time < origin + endSec : Number.isFinite(time);
   const packetsOf = (stream: Stream): Packet[] =>
     report.packets
       .filter((packet) => packet.stream_index === stream.index)
       .map((packet) => ({ ...packet, time: packet.pts_time ?? packet.dts_time ?? NaN }))
-      .filter(({ time }) => Number.isFinite(time));
+      .filter(({ time }) => isPosted(time));
   const isShown = (packet: Packet): boolean => !packet.flags.includes('D');
   const sound = known.find(
     (stream) =>
@@ -128,13 +152,14 @@ export async function probe(path: string, options: RunOptions): Promise<Clip> {
   const timeOf = ({ time }: Packet): number => time;
   const first = minBy(packets, timeOf);
   const last = maxBy(packets, timeOf);
+  if (trim && frames.length < 2 && !log) throw new BadClip('empty_trim');
   if (!first || !last) throw new BadClip('damaged');
   const end = last.time + (last.duration_time ?? 0);
-  const durationSec = end - first.time;
+  const durationSec = Math.min(end - first.time, endSec - startSec);
 
   if (durationSec > MAX_VIDEO_SEC + SOUND_PADDING_SEC) throw new BadClip('too_long');
   // ffprobe only complains of a cut file, and still exits with 0.
-  if (log && durationSec < WHOLE_SHARE * (report.format.duration ?? 0))
+  if (log && durationSec < WHOLE_SHARE * (Math.min(report.format.duration ?? 0, endSec) - startSec))
     throw new BadClip('damaged', log);
   if (frames.length < 2 || durationSec <= 0) throw new BadClip('no_picture');
   if (picture.width === 0 || picture.height === 0) throw new BadClip('damaged', log);
@@ -142,13 +167,14 @@ export async function probe(path: string, options: RunOptions): Promise<Clip> {
   const rateOf = (some: Packet[]): number => (8 * sumBy(some, ({ size }) => size)) / durationSec;
   const keyframes = frames.filter((frame) => frame.flags.includes('K'));
   return {
-    path,
+    trim,
     container: report.format.format_name,
     picture,
     sound,
+    isSoundFirst: sound === report.streams.find(({ codec_type }) => codec_type === 'audio'),
     durationSec,
     ...shapeOf(picture),
-    frameRate: 1 / median(gapsBetween(frames.map(timeOf))),
+    frameRate: Math.min(MAX_FRAME_RATE, 1 / median(gapsBetween(frames.map(timeOf)))),
     pictureBitsPerSec: rateOf(stored),
     totalBitsPerSec: rateOf(packets),
     longestKeyframeGapSec:

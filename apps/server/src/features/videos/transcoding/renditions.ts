@@ -1,15 +1,21 @@
+import { SMALL_FRAME_FILTERS, SMALL_FRAME_FORMAT } from '../copies/fingerprint';
+import { tagRepairFlags, toPlainPicture } from './colours';
 import { FFMPEG_THREADS, flags, run, untrustedInput, type RunOptions } from './ffmpeg';
-import { toPlainPicture } from './filters';
+import { isEven, toEvenSound } from './loudness';
+import type { Measured } from './measure';
 import { isInterlaced, type Rendition } from './plan';
-import type { Clip } from './probe';
+import { trimFlags, type Clip } from './probe';
 
 const MAX_FRAME_RATE = 30;
 const KEYFRAME_GAP_SEC = 2;
-const SAMPLE_RATE = 44_100;
 /** Real clips have the odd bad frame. More than this share is a damaged file. */
 const MAX_BAD_FRAME_SHARE = 0.2;
 /** H.264's notes (SEI), where cameras and drones write their serial number and position. */
 const SEI_UNIT = 6;
+/** A camera's picture has so few blocks at this rate that none show once it is halved. */
+const CAMERA_BITS_PER_PIXEL = 0.1;
+/** From this pace, the frames that others refer to are enough to recognise a video by. */
+const SMOOTH_FRAME_RATE = 23;
 
 /** Drops every second frame of 50 or 60 a second, so that motion stays even. */
 function servedFrameRate({ frameRate }: Clip): number {
@@ -18,69 +24,105 @@ function servedFrameRate({ frameRate }: Clip): number {
   return whole === 48 || whole === 50 ? whole / 2 : MAX_FRAME_RATE;
 }
 
-function encodeFlags(clip: Clip, rendition: Rendition): string[] {
-  const { crf, maxBitsPerSec, soundBitsPerSec, maxChannels } = rendition.quality;
-  const frameRate = servedFrameRate(clip);
-  const filters = [
+/** Deblocking is a large part of decoding, and shrinking the picture smooths it as well. */
+function shortcuts(clip: Clip, { width, isCopy }: Rendition): string[] {
+  if (isCopy) {
+    const isSmooth = clip.frameRate >= SMOOTH_FRAME_RATE;
+    return flags({ skip_loop_filter: 'all', skip_frame: isSmooth ? 'noref' : undefined });
+  }
+  if (width > clip.width / 2) return [];
+  const bitsPerPixel = clip.pictureBitsPerSec / (clip.width * clip.height * clip.frameRate);
+  const isFromCamera =
+    bitsPerPixel >= CAMERA_BITS_PER_PIXEL && clip.longestKeyframeGapSec <= KEYFRAME_GAP_SEC;
+  return flags({ skip_loop_filter: isFromCamera ? 'all' : 'noref' });
+}
+
+function pictureFilters(clip: Clip, rendition: Rendition): string[] {
+  return [
     ...(isInterlaced(clip.picture) ? ['yadif'] : []),
-    `fps=${frameRate}:start_time=0`,
+    `fps=${servedFrameRate(clip)}:start_time=0`,
     ...toPlainPicture(clip, rendition),
     // Else a rotation or an HDR note could follow the frames into the new file.
     'sidedata=delete',
   ];
+}
+
+function pictureFlags(clip: Clip, { quality, isCopy }: Rendition): string[] {
+  if (isCopy) return flags({ map: `0:${clip.picture.index}`, 'c:v': 'copy' });
   return flags({
-    vf: filters.join(),
+    map: '[served]',
     'c:v': 'libx264',
     preset: 'veryfast',
     threads: FFMPEG_THREADS,
-    crf,
-    maxrate: maxBitsPerSec,
-    bufsize: 2 * maxBitsPerSec,
-    g: KEYFRAME_GAP_SEC * frameRate,
+    crf: quality.crf,
+    maxrate: quality.maxBitsPerSec,
+    bufsize: 2 * quality.maxBitsPerSec,
+    g: KEYFRAME_GAP_SEC * servedFrameRate(clip),
     colorspace: 'bt709',
     color_primaries: 'bt709',
     color_trc: 'bt709',
     color_range: 'tv',
-    max_error_rate: MAX_BAD_FRAME_SHARE,
-    ...(clip.sound && {
-      // A browser's recording has gaps in its sound, which would pull it ahead of the picture.
-      af: `aresample=${SAMPLE_RATE}:async=1:first_pts=0`,
-      'c:a': 'aac',
-      aac_coder: 'fast',
-      'b:a': soundBitsPerSec,
-      ac: Math.min(clip.sound.channels, maxChannels),
-    }),
   });
 }
 
-/** Writes a fast-start MP4 that holds one picture track, at most one of sound, and nothing else. */
+function soundFlags({ sound, loudness }: Measured, { quality, isCopy }: Rendition): string[] {
+  if (!sound || !loudness) return [];
+  const map = `0:${sound.index}`;
+  if (isCopy && isEven(loudness)) return flags({ map, 'c:a': 'copy' });
+  return flags({
+    map,
+    af: toEvenSound(loudness, Math.min(sound.channels, quality.maxChannels)).join(),
+    'c:a': 'aac',
+    aac_coder: 'fast',
+    'b:a': quality.soundBitsPerSec,
+  });
+}
+
+function graphOf(clip: Clip, rendition: Rendition, hasSmallFrames: boolean): string | undefined {
+  const input = `[0:${clip.picture.index}]`;
+  const small = `${SMALL_FRAME_FILTERS}[small]`;
+  if (rendition.isCopy) return hasSmallFrames ? input + small : undefined;
+  const served = input + pictureFilters(clip, rendition).join();
+  return hasSmallFrames ? `${served},split[served][spare];[spare]${small}` : `${served}[served]`;
+}
+
+/**
+ * Writes a fast-start MP4 that holds one picture track, at most one of sound, and nothing else.
+ * The same decoding can also give the small frames that a fingerprint is made from.
+ */
 export async function writeRendition(
-  clip: Clip,
+  clip: Measured & { path: string },
   rendition: Rendition,
-  path: string,
+  paths: { video: string; smallFrames?: string },
   options: RunOptions,
 ): Promise<void> {
-  const { picture, sound, durationSec } = clip;
-  // Deblocking is a large part of decoding, and halving the picture smooths it as well.
-  const isHalved = rendition.width <= clip.width / 2;
+  // Only what was measured, whatever else the file holds.
+  const length = flags({ t: Math.ceil(clip.durationSec) + 1 });
   await run(
     'ffmpeg',
     [
-      ...flags({ skip_loop_filter: isHalved ? 'noref' : undefined }),
+      ...shortcuts(clip, rendition),
+      ...trimFlags(clip.trim),
+      ...(await tagRepairFlags(clip.picture)),
       ...untrustedInput(clip.path),
-      ...flags({ map: `0:${picture.index}` }),
-      ...flags({ map: sound && `0:${sound.index}` }),
-      ...(rendition.isCopy ? flags({ c: 'copy' }) : encodeFlags(clip, rendition)),
       ...flags({
-        // Only what was measured, whatever else the file holds.
-        t: Math.ceil(durationSec) + 1,
+        max_error_rate: MAX_BAD_FRAME_SHARE,
+        filter_complex: graphOf(clip, rendition, paths.smallFrames !== undefined),
+      }),
+      ...pictureFlags(clip, rendition),
+      ...soundFlags(clip, rendition),
+      ...length,
+      ...flags({
         'bsf:v': `filter_units=remove_types=${SEI_UNIT}`,
         map_metadata: -1,
         map_chapters: -1,
         fflags: '+bitexact',
         movflags: '+faststart',
       }),
-      path,
+      paths.video,
+      ...(paths.smallFrames
+        ? [...flags({ map: '[small]', ...SMALL_FRAME_FORMAT }), ...length, paths.smallFrames]
+        : []),
     ],
     options,
   );

@@ -1,22 +1,37 @@
-import { mkdtemp, readdir, rename, rm } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Context } from '../../../context';
-import { FRAMES_FILE, mediaFolder, POSTER_FILE, SOURCE_FILE } from '../../../core/media/public';
+import {
+  FRAMES_FILE,
+  HIGH_VIDEO_FILE,
+  LOW_VIDEO_FILE,
+  mediaKey,
+  POSTER_FILE,
+  SOURCE_FILE,
+} from '../../../core/media/public';
 import { showNewEvidence } from '../../../core/moderation/public';
+import { asJson } from '../../../platform/database/queries';
+import { fingerprintOf } from '../copies/fingerprint';
+import { recordFingerprint } from '../copies/matching';
 import { publishVideo, setRenditions } from '../lifecycle';
+import type { VideoRow } from '../reading';
 import type { RenditionFile } from '../tables';
+import { queueCover } from './cover';
 import { NICENESS, type RunOptions } from './ffmpeg';
+import { measure, type Measured } from './measure';
 import { LOW, planFor, type Plan, type Rendition } from './plan';
-import { probe, type Clip } from './probe';
-import type { VideoTask } from './queue';
+import type { Transcoding } from './queue';
 import { writeRendition } from './renditions';
 import { writeFrameStrip, writePoster } from './stills';
 import type { Stage } from './tables';
 
-const SCRATCH_PREFIX = '.work-';
+/** A backup copied while a video finished may lack its upload, and hold what was made from it. */
+const INPUTS = [SOURCE_FILE, HIGH_VIDEO_FILE, LOW_VIDEO_FILE];
 
 interface Work extends Plan {
-  clip: Clip;
+  task: Transcoding;
+  clip: Measured & { path: string };
+  /** A scratch folder. */
   folder: string;
   options: RunOptions;
 }
@@ -25,88 +40,118 @@ function fileOf({ quality, width, height }: Rendition): RenditionFile {
   return { name: quality.name, width, height };
 }
 
-/** Files appear in the folder whole or not at all, even with two runs of one task at once. */
-async function inScratch<Result>(
-  folder: string,
-  write: (scratch: string) => Promise<Result>,
-): Promise<Result> {
-  const scratch = await mkdtemp(join(folder, SCRATCH_PREFIX));
-  try {
-    const result = await write(scratch);
-    for (const name of await readdir(scratch))
-      await rename(join(scratch, name), join(folder, name));
-    return result;
-  } finally {
-    await rm(scratch, { recursive: true, force: true });
-  }
+function findVideo(
+  { db }: Context,
+  { videoId }: Transcoding,
+): Promise<Pick<VideoRow, 'renditions' | 'coverMs'> | undefined> {
+  return db
+    .selectFrom('videos')
+    .select(['renditions', 'coverMs'])
+    .where('id', '=', videoId)
+    .executeTakeFirst();
+}
+
+/** A repeated stage leaves a listed file alone, since viewers are reading it by ranges. */
+async function store(context: Context, { task, folder }: Work, ...names: string[]): Promise<void> {
+  const listed = (await findVideo(context, task))?.renditions.map(({ name }) => name) ?? [];
+  await Promise.all(
+    names
+      .filter((name) => !listed.includes(name))
+      .map((name) => context.files.adopt(mediaKey(task.mediaId, name), join(folder, name))),
+  );
 }
 
 /** Only the small size is cheap enough to read in full. An uploader can choose the keyframes. */
-async function drawStrip(
-  context: Context,
-  videoId: string,
-  { clip, folder, options }: Work,
-  from: Rendition,
-): Promise<void> {
-  const video = { ...from, path: join(folder, from.quality.name), durationSec: clip.durationSec };
+async function drawStrip(context: Context, work: Work, from: Rendition): Promise<void> {
+  const { task, clip, folder, options } = work;
+  const path = await context.files.localPath(mediaKey(task.mediaId, from.quality.name), folder);
   const read = from.quality === LOW ? 'every frame' : 'keyframes';
-  const unhurried = { ...options, niceness: NICENESS.background };
-  await inScratch(folder, (scratch) =>
-    writeFrameStrip(video, join(scratch, FRAMES_FILE), read, unhurried),
+  await writeFrameStrip(
+    { ...from, path, durationSec: clip.durationSec },
+    join(folder, FRAMES_FILE),
+    read,
+    { ...options, niceness: NICENESS.background },
   );
-  await showNewEvidence(context, { targetType: 'video', targetId: videoId });
+  await store(context, work, FRAMES_FILE);
+  await showNewEvidence(context, { targetType: 'video', targetId: task.videoId });
 }
 
-async function goLive(context: Context, videoId: string, work: Work): Promise<void> {
-  const { clip, first, folder, options } = work;
+async function goLive(context: Context, work: Work): Promise<void> {
+  const { task, clip, first, folder, options } = work;
   const { durationSec } = clip;
-  const placeholder = await inScratch(folder, async (scratch) => {
-    const video = writeRendition(clip, first, join(scratch, first.quality.name), options);
-    const poster = writePoster(clip, join(scratch, POSTER_FILE), options);
-    // Neither may outlive the scratch folder when the other fails.
-    await Promise.allSettled([video, poster]);
-    await video;
-    return poster;
+  const coverMs = (await findVideo(context, task))?.coverMs ?? null;
+  const paths = { video: join(folder, first.quality.name), smallFrames: join(folder, 'small') };
+  const video = writeRendition(clip, first, paths, options);
+  const poster = writePoster(clip, coverMs, join(folder, POSTER_FILE), options);
+  // Neither may outlive the scratch folder when the other fails.
+  await Promise.allSettled([video, poster]);
+  await video;
+  const placeholder = await poster;
+
+  const fingerprint = await fingerprintOf(await readFile(paths.smallFrames));
+  await Promise.all([
+    store(context, work, first.quality.name, POSTER_FILE),
+    recordFingerprint(context, task.videoId, fingerprint),
+  ]);
+  await publishVideo(context, task.videoId, {
+    durationSec,
+    placeholder,
+    renditions: [fileOf(first)],
   });
-  await publishVideo(context, videoId, { durationSec, placeholder, renditions: [fileOf(first)] });
+  // Its author may have chosen another cover meanwhile.
+  if ((await findVideo(context, task))?.coverMs !== coverMs)
+    await queueCover(context, context.db, task.videoId);
   // It takes longer than a copy does, and only operators look at it.
-  await drawStrip(context, videoId, work, first);
+  await drawStrip(context, work, first);
 }
 
-async function complete(context: Context, videoId: string, work: Work): Promise<void> {
-  const { clip, first, second, folder, options } = work;
+async function complete(context: Context, work: Work): Promise<void> {
+  const { task, clip, first, second, folder, options } = work;
   if (!second) return;
-  await inScratch(folder, (scratch) =>
-    writeRendition(clip, second, join(scratch, second.quality.name), options),
-  );
+  await writeRendition(clip, second, { video: join(folder, second.quality.name) }, options);
+  await store(context, work, second.quality.name);
   const both = first.quality === LOW ? [first, second] : [second, first];
-  await setRenditions(context, videoId, both.map(fileOf));
-  if (second.quality === LOW) await drawStrip(context, videoId, work, second);
+  await setRenditions(context, task.videoId, both.map(fileOf));
+  if (second.quality === LOW) await drawStrip(context, work, second);
+}
+
+async function openInput(
+  { db, files }: Context,
+  { mediaId, trim, measured }: Transcoding,
+  folder: string,
+  options: RunOptions,
+): Promise<Work['clip']> {
+  for (const name of INPUTS) {
+    if (!(await files.find(mediaKey(mediaId, name)))) continue;
+    const path = await files.localPath(mediaKey(mediaId, name), folder);
+    if (name !== SOURCE_FILE) return { ...(await measure(path, null, folder, options)), path };
+    if (measured) return { ...measured, path };
+    const found = await measure(path, trim, folder, options);
+    await db
+      .updateTable('transcodings')
+      .set({ measured: asJson(found) })
+      .where('mediaId', '=', mediaId)
+      .execute();
+    return { ...found, path };
+  }
+  throw new Error('The store does not hold this upload.');
 }
 
 /** Does one stage, and resolves to the next. Doing a stage twice is harmless. */
-export async function runStage(
+export function runStage(
   context: Context,
-  { videoId, mediaId }: VideoTask,
-  stage: Stage,
+  task: Transcoding,
   signal: AbortSignal,
 ): Promise<Stage | undefined> {
-  const folder = join(context.config.dataDir, mediaFolder(mediaId));
+  const { stage } = task;
   const niceness = stage === 'complete' ? NICENESS.background : NICENESS.awaited;
   const options = { signal, niceness };
-  const clip = await probe(join(folder, SOURCE_FILE), options);
-  const work = { ...planFor(clip), clip, folder, options };
-
-  if (stage === 'complete') return void (await complete(context, videoId, work));
-  if (stage === 'inspect' && !work.first.isCopy) return 'encode';
-  await goLive(context, videoId, work);
-  return work.second && 'complete';
-}
-
-/** Removes the upload, with whatever location it held, and what a killed run left behind. */
-export async function clearLeftovers({ config }: Context, mediaId: string): Promise<void> {
-  const folder = join(config.dataDir, mediaFolder(mediaId));
-  for (const name of await readdir(folder).catch(() => []))
-    if (name === SOURCE_FILE || name.startsWith(SCRATCH_PREFIX))
-      await rm(join(folder, name), { recursive: true, force: true });
+  return context.scratch.use(async (folder) => {
+    const clip = await openInput(context, task, folder, options);
+    const work = { ...planFor(clip), task, clip, folder, options };
+    if (stage === 'complete') return void (await complete(context, work));
+    if (stage === 'inspect' && !work.first.isCopy) return 'encode';
+    await goLive(context, work);
+    return work.second && 'complete';
+  });
 }

@@ -1,12 +1,15 @@
 import { existsSync } from 'node:fs';
+import { SECOND_MS } from '@lcs/contracts/rules/calendar';
 import sharp, { type Sharp } from 'sharp';
+import { tagRepairFlags, toPlainPicture } from './colours';
 import { BadClip, flags, run, untrustedInput, type RunOptions } from './ffmpeg';
-import { toPlainPicture } from './filters';
 import { fit } from './plan';
-import type { Clip, Size } from './probe';
+import { trimFlags, type Clip, type Size } from './probe';
 
 const POSTER_SHORT_EDGE = 540;
 const FRAME_SHORT_EDGE = 180;
+/** Keeps a cover at the very end clear of the padding that follows the last frame. */
+const END_MARGIN_SEC = 0.15;
 const FRAME_COUNT = 8;
 const PLACEHOLDER_EDGE = 16;
 /** A picture with no value brighter than this, of 255, is a black lead-in. */
@@ -35,20 +38,35 @@ function tiny(poster: string): Sharp {
 }
 
 /**
- * Writes the first frame, so that playback starts without a jump, or a later one if that is black.
- * Resolves to the same picture as a data URI of about 150 bytes.
+ * Writes the chosen frame. With no choice it is the first, so that playback starts without a jump,
+ * or a later one if that is black. Resolves to the same picture as a data URI of about 150 bytes.
  */
-export async function writePoster(clip: Clip, path: string, options: RunOptions): Promise<string> {
-  const writeAt = (ss?: number): Promise<boolean> =>
+export async function writePoster(
+  clip: Clip & { path: string },
+  coverMs: number | null,
+  path: string,
+  options: RunOptions,
+): Promise<string> {
+  const repair = await tagRepairFlags(clip.picture);
+  const writeAt = (sec: number): Promise<boolean> =>
     writeJpeg(
-      [...flags({ ss }), ...untrustedInput(clip.path), '-map', `0:${clip.picture.index}`],
+      [
+        ...trimFlags(clip.trim, sec),
+        ...repair,
+        ...untrustedInput(clip.path),
+        ...flags({ map: `0:${clip.picture.index}` }),
+      ],
       toPlainPicture(clip, fit(clip, POSTER_SHORT_EDGE)),
       path,
       options,
     );
-  if (!(await writeAt())) throw new BadClip('damaged');
+  const lastSec = Math.max(0, clip.durationSec - 1 / clip.frameRate - END_MARGIN_SEC);
+  const chosenSec = Math.min((coverMs ?? 0) / SECOND_MS, lastSec);
+  // The sound may outlast the picture.
+  if (!(await writeAt(chosenSec)) && !(await writeAt(0))) throw new BadClip('damaged');
   const pixels = await tiny(path).raw().toBuffer();
-  if (pixels.every((value) => value <= BLACK_LEVEL)) await writeAt(clip.durationSec / 3);
+  if (coverMs === null && pixels.every((value) => value <= BLACK_LEVEL))
+    await writeAt(clip.durationSec / 3);
   const placeholder = await tiny(path).webp({ quality: 40 }).toBuffer();
   return `data:image/webp;base64,${placeholder.toString('base64')}`;
 }

@@ -6,18 +6,13 @@ import { basename, join } from 'node:path';
 import { promisify } from 'node:util';
 import { videoRoutes } from '@lcs/contracts/api/videos';
 import sharp from 'sharp';
-import { beforeAll, describe, expect, it, vi } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { FRAMES_FILE, mediaFolder, POSTER_FILE, SOURCE_FILE } from '../../../core/media/files';
 import { renderClip } from '../../../demo/clips';
 import { samplePhoto } from '../../../testing/photo';
-import { sharedWorld } from '../../../testing/world';
+import { outcome, sharedWorld } from '../../../testing/world';
 
 const world = sharedWorld();
-const authors = {};
-beforeAll(async () => {
-  // One person may not post all of these in a row.
-  for (const fate of ['live', 'failed']) authors[fate] = await world.citizen();
-});
 
 const H264 = '-c:v libx264 -preset ultrafast -pix_fmt yuv420p';
 const TONE = '-f lavfi -i sine=d=1';
@@ -28,16 +23,20 @@ const halves = (width, height, rate = 4) =>
 const RED = [0xc0, 0x30, 0x30];
 const BLUE = [0x30, 0x50, 0xb0];
 
+/** Without the side files that the feed adds. */
+const madeIn = (folder) => readdirSync(folder).filter((name) => !name.endsWith('.head'));
+
 async function output(program, args) {
   const options = { encoding: 'buffer', maxBuffer: 1e8 } as const;
   return (await promisify(execFile)(program, `-v error ${args}`.split(' '), options)).stdout;
 }
 
 /** Posts the file, and waits until nothing is left to do for it. */
-async function post(bytes, author = authors.live) {
+async function post(bytes, cut = {}) {
+  const author = await world.citizen();
   const { db, config } = world.context;
   const { id: mediaId } = await author.upload('video', await bytes);
-  const { id } = await author.call(videoRoutes.create, { body: { mediaId, caption: '' } });
+  const { id } = await author.call(videoRoutes.create, { body: { mediaId, caption: '', ...cut } });
   const folder = join(config.dataDir, mediaFolder(mediaId));
   const pending = db.selectFrom('transcodings').selectAll().where('videoId', '=', id);
   await vi.waitFor(async () => {
@@ -47,7 +46,7 @@ async function post(bytes, author = authors.live) {
   const video = await author.call(videoRoutes.one, { params: { id } });
   const files = video.renditions.map(({ url }) => join(folder, basename(url)));
   const sizes = video.renditions.map(({ width, height }) => `${width}x${height}`);
-  return { ...video, folder, files, sizes };
+  return { ...video, author, folder, files, sizes };
 }
 
 async function onDisk(bytes) {
@@ -86,7 +85,7 @@ describe.concurrent('a clip goes live', () => {
       expect(file?.indexOf('moov')).toBeLessThan(file?.indexOf('mdat') ?? 0);
     expect(placeholder).toMatch(/^data:image\/webp;base64,.{20,400}$/);
     expect(await sharp(join(folder, FRAMES_FILE)).metadata()).toMatchObject({ width: 8 * 180 });
-    expect(readdirSync(folder)).toEqual([FRAMES_FILE, 'high.mp4', 'low.mp4', POSTER_FILE]);
+    expect(madeIn(folder)).toEqual([FRAMES_FILE, 'high.mp4', 'low.mp4', POSTER_FILE]);
   });
 
   it('upright, poster too, from 1920×1080 with a 90° flag', async () => {
@@ -187,9 +186,127 @@ describe.concurrent('a clip goes live', () => {
     const clip = await renderClip(`${picture()} ${TONE} ${H264} -pix_fmt ${format} ${tags}`);
     expect(clip.includes('32.8872')).toBe(true);
     const { folder } = await post(clip);
-    expect(readdirSync(folder)).toHaveLength(3);
-    for (const name of readdirSync(folder))
+    expect(madeIn(folder)).toHaveLength(3);
+    for (const name of madeIn(folder))
       expect(readFileSync(join(folder, name), 'latin1')).not.toMatch(/32\.8872|location|loci|©xyz/);
+  });
+});
+
+describe.concurrent('false colour tags', () => {
+  const tagged = (clip, tags) => retag(clip, `-bsf:v h264_metadata=${tags} -movflags -write_colr`);
+
+  it('leave HLG in BT.2020 with a reserved matrix in true colours', async () => {
+    const toHlg = `format=gbrpf32le,zscale=tin=bt709:pin=bt709:min=gbr:t=arib-std-b67:p=bt2020:m=bt2020nc:r=tv:npl=203,format=yuv420p10le`;
+    const clip = renderClip(`${halves(64, 64, 2)} -vf ${toHlg} -c:v libx264 -preset ultrafast`);
+    const bytes = await tagged(
+      clip,
+      'colour_primaries=9:transfer_characteristics=18:matrix_coefficients=3',
+    );
+    expect(await streamsOf(await onDisk(bytes))).toMatchObject([{ color_space: 'reserved' }]);
+    const { files, folder } = await post(bytes);
+    for (const file of [files[0], join(folder, POSTER_FILE)])
+      await expectCorners(file, [RED, BLUE]);
+  });
+
+  it('leave smpte170m with reserved primaries in true colours', async () => {
+    const bytes = await tagged(
+      renderClip(`${halves(64, 64)} ${H264}`),
+      'colour_primaries=0:transfer_characteristics=0:matrix_coefficients=6',
+    );
+    expect(await streamsOf(await onDisk(bytes))).toMatchObject([{ color_primaries: 'reserved' }]);
+    const { files } = await post(bytes);
+    expect(await streamsOf(files[0])).toMatchObject([{ color_primaries: 'bt709' }]);
+    await expectCorners(files[0], [RED, BLUE]);
+  });
+});
+
+describe.concurrent('the sound', () => {
+  const withSound = (left, right = left, size = '400x400') =>
+    renderClip(
+      `${picture(size, 'r=2:d=2')} -f lavfi -i aevalsrc=${left}*sin(6283*t)|${right}*sin(6283*t):d=2 ${H264}`,
+    );
+  async function lufsOf(file, mix = 'anull') {
+    const readings = await output(
+      'ffmpeg',
+      `-i ${file} -vn -af ${mix},ebur128=metadata=1,ametadata=print:key=lavfi.r128.I:file=- -f null -`,
+    );
+    return Number(String(readings).trim().split('=').at(-1));
+  }
+
+  it.each([
+    [-32, -16],
+    [-5, -16],
+    [-50, -30],
+  ])('goes from %d LUFS to %d in every rendition', async (from, to) => {
+    const { files } = await post(withSound(10 ** (from / 20)));
+    expect(files).toHaveLength(2);
+    // The same rise leaves one channel 3 LU below two.
+    for (const file of files)
+      expect(Math.abs((await lufsOf(file)) - to)).toBeLessThan(to === -16 ? 1 : 3.5);
+  });
+
+  it("stays audible on a phone's one speaker when a channel is inverted", async () => {
+    const { files } = await post(withSound(0.158, -0.158));
+    expect(files).toHaveLength(2);
+    for (const file of files)
+      expect(await lufsOf(file, 'aformat=channel_layouts=mono')).toBeGreaterThan(-20);
+  });
+});
+
+describe.concurrent('an author', () => {
+  /** Red, but blue from `from` to `to`. */
+  const blueBetween = (from, to, seconds, sound = '') =>
+    renderClip(
+      `-f lavfi -i color=0xc03030:s=32x32:r=2:d=${seconds},drawbox=c=0x3050b0:t=fill:enable=gte(t\\,${from})*lt(t\\,${to}) ${sound} ${H264} -g 40`,
+    );
+  const trim = (start, end) => ({ startMs: start * 1000, endMs: end * 1000 });
+  const posterOf = ({ folder }, { posterUrl }) => join(folder, basename(posterUrl));
+
+  it('trims a clip of 3:10, and nothing else of it is served', async () => {
+    const video = await post(blueBetween(7, 187, 190), { trim: trim(7, 187) });
+    expect(video).toMatchObject({ status: 'live', durationSec: 180 });
+    const pixels = await output(
+      'ffmpeg',
+      `-i ${video.files[0]} -vf scale=2:2,format=rgb24 -f rawvideo -`,
+    );
+    expect(pixels.length).toBe(360 * 12);
+    expect(Math.max(...pixels.filter((_, at) => at % 3 === 0))).toBeLessThan(0x40);
+    await expectCorners(posterOf(video, video), [BLUE, BLUE]);
+  });
+
+  it('is told when a trim is too short, too long or past the end', async () => {
+    const { failure, author } = await post(blueBetween(0, 1, 2), { trim: trim(5, 8) });
+    const causeOf = async (trim) =>
+      (
+        await outcome(
+          author.call(videoRoutes.create, { body: { mediaId: randomUUID(), caption: '', trim } }),
+        )
+      ).cause;
+    expect([failure, await causeOf(trim(3, 3.5)), await causeOf(trim(0, 182))]).toEqual([
+      'empty_trim',
+      'trim_too_short',
+      'video_too_long',
+    ]);
+  });
+
+  it('chooses the cover within the trimmed part, and changes it afterwards', async () => {
+    const video = await post(blueBetween(3, 4, 6, '-f lavfi -i sine=d=6'), {
+      trim: trim(2, 9),
+      coverMs: 1000,
+    });
+    expect(video).toMatchObject({ durationSec: 4, coverMs: 1000 });
+    await expectCorners(posterOf(video, video), [BLUE, BLUE]);
+    const params = { id: video.id };
+    const read = () => video.author.call(videoRoutes.one, { params });
+    await video.author.call(videoRoutes.update, { params, body: { coverMs: 60_000 } });
+    await vi.waitFor(
+      async () => expect((await read()).posterUrl).not.toBe(video.posterUrl),
+      50_000,
+    );
+    const changed = await read();
+    await expectCorners(posterOf(video, changed), [RED, RED]);
+    expect(changed.placeholder).not.toBe(video.placeholder);
+    expect((await fetch(world.origin + changed.posterUrl)).status).toBe(200);
   });
 });
 
@@ -227,7 +344,7 @@ describe.concurrent('a file fails with a reason', () => {
         ),
     ],
   ])('%s: %s', async (_name, failure, make) => {
-    expect(await post(make(), authors.failed)).toMatchObject({
+    expect(await post(make())).toMatchObject({
       status: 'failed',
       failure,
       url: null,
