@@ -12,6 +12,10 @@ export const staffAudit: AuditNames = {
     'lookup.file': { en: "Opened a user's file", ar: 'فتح ملف مستخدم' },
     'lookup.history': { en: "Read a user's transactions", ar: 'اطّلاع على عمليات مستخدم' },
     'lookup.timeline': { en: "Read a user's timeline", ar: 'اطّلاع على تسلسل أحداث مستخدم' },
+    'lookup.private_file': {
+      en: 'Viewed a licence or a chat image',
+      ar: 'اطّلاع على رخصة أو صورة من محادثة',
+    },
     'ledger.check': { en: 'Checked the ledger', ar: 'فحص الدفتر' },
     'note.add': { en: 'Wrote a private note', ar: 'كتابة ملاحظة داخلية' },
     'note.remove': { en: 'Withdrew a private note', ar: 'سحب ملاحظة داخلية' },

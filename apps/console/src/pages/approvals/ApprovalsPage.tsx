@@ -18,7 +18,7 @@ import { useList } from '../../components/useList';
 type View = (typeof APPROVAL_VIEWS)[number];
 
 function Count({ view }: { view: View }): ReactNode {
-  return <WaitingCount queues={[useList(approvalRoutes.list, { query: { view } })]} />;
+  return <WaitingCount queues={[useList(approvalRoutes.list, { query: { view, limit: 1 } })]} />;
 }
 
 export function ApprovalsBadge(): ReactNode {

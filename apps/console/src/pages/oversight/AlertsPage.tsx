@@ -64,7 +64,9 @@ function Actions({ alert }: { alert: Listed }): ReactNode {
 }
 
 export function AlertsBadge(): ReactNode {
-  return <WaitingCount queues={[useList(alertRoutes.list, { query: { status: 'open' } })]} />;
+  return (
+    <WaitingCount queues={[useList(alertRoutes.list, { query: { status: 'open', limit: 1 } })]} />
+  );
 }
 
 export function AlertsPage(): ReactNode {

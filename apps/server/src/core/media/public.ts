@@ -16,3 +16,4 @@ export {
 } from './files';
 export { BACKUP_LOCK, removeIfDeleted, removeSpentFiles, retireMediaFile } from './removal';
 export { mediaFiles, openMedia, readMedia, writeMedia } from './stored';
+export { filesForStaff } from './staffAccess';

@@ -7,8 +7,9 @@ import type { Context } from '../../context';
 import { fromNow } from '../../platform/clock';
 import { paginate } from '../../platform/database/queries';
 import type { Db, Tables } from '../../platform/database/tables';
-import type { WithDates } from '../../platform/http/handler';
+import type { Viewer, WithDates } from '../../platform/http/handler';
 import { findUser, personIn } from '../identity/public';
+import { filesForStaff } from '../media/public';
 import { describeTarget, refreshConsole, type CaseRow } from './cases';
 import { notPartyTo, selectDecisions } from './decisions';
 import { evidenceOf } from './evidence';
@@ -55,7 +56,11 @@ async function reportsOn(db: Db, caseId: string): Promise<WithDates<CaseFile['re
   return reports.map((report) => ({ ...report, status: reportStatus(report) }));
 }
 
-async function fileOf(context: Context, item: ShownCase): Promise<WithDates<CaseFile>> {
+async function fileOf(
+  context: Context,
+  viewer: Viewer,
+  item: ShownCase,
+): Promise<WithDates<CaseFile>> {
   const { db } = context;
   const current = await describeTarget(context, db, item);
   const evidence = await evidenceOf(context, current?.mediaIds ?? []);
@@ -66,7 +71,7 @@ async function fileOf(context: Context, item: ShownCase): Promise<WithDates<Case
   return {
     ...item,
     currentText: current && !hasLostFiles ? current.text : null,
-    evidence,
+    evidence: await filesForStaff(context, viewer, evidence),
     reports: await reportsOn(db, item.id),
     decisions: await decisions.where('d.caseId', '=', item.id).limit(MAX_PAGE_SIZE).execute(),
     authorStanding: {
@@ -98,6 +103,7 @@ export function addQueue(context: Context): void {
   http.handle(moderationRoutes.case, async ({ viewer, params }) =>
     fileOf(
       context,
+      viewer,
       await selectCases(context, viewer.id)
         .where('id', '=', params.id)
         .where('authorId', '!=', viewer.id)
