@@ -41,8 +41,8 @@ export const commerceMessages = {
       ar: 'وصلت طلبات على هذا الإعلان، فلا يمكن تغيير نوعه.',
     },
     share_over_limit: {
-      en: 'Nobody may pay more than {{limit, money}} in a day. Lower the price and offer more shares.',
-      ar: 'لا يُسمح لأحد بدفع أكثر من {{limit, money}} في اليوم. خفّض السعر وزِد عدد الأسهم.',
+      en: 'This is more than anyone may pay in a day. Lower the price and offer more shares.',
+      ar: 'هذا أكثر مما يُسمح لأي مشترٍ بدفعه في اليوم. خفّض السعر وزِد عدد الأسهم.',
     },
     discount_not_lower: {
       en: 'The original price must be higher than the sale price.',

@@ -1,7 +1,8 @@
 import { errorText } from '@lcs/client/translations';
 import { useServerNow } from '@lcs/client/useNow';
 import { Refusal } from '@lcs/contracts/refusal';
-import { useMyStanding } from '../moderation/decisions';
+import { useEffect } from 'react';
+import { refreshDecisions, useMyStanding } from '../moderation/decisions';
 
 const CHECK_EVERY_MS = 15_000;
 
@@ -9,8 +10,10 @@ const CHECK_EVERY_MS = 15_000;
 export function usePostingBar(): string | undefined {
   const { isBanned, suspendedUntil: until } = useMyStanding().data ?? {};
   const now = useServerNow(CHECK_EVERY_MS);
+  const hasRunOut = !!until && Date.parse(until) <= now;
+  useEffect(() => {
+    if (hasRunOut) void refreshDecisions();
+  }, [hasRunOut]);
   if (isBanned) return errorText(new Refusal('banned'));
-  return until && Date.parse(until) > now
-    ? errorText(new Refusal('suspended', { until }))
-    : undefined;
+  return until && !hasRunOut ? errorText(new Refusal('suspended', { until })) : undefined;
 }

@@ -1,9 +1,10 @@
 import { formatDay } from '@lcs/client/format';
 import type { PagedQuery } from '@lcs/client/queries';
 import { SPACE } from '@lcs/client/tokens';
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { MAX_PAGE_SIZE } from '@lcs/contracts/fields';
+import { MINUTE_MS } from '@lcs/contracts/rules/calendar';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { use, useRef, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { Loaded, OfflineStrip, usableData } from '../common/Loaded';
@@ -13,10 +14,10 @@ import { Text } from '../common/Text';
 import { ADD_BUTTON_SIZE, AddButton, type AddButtonProps } from '../layout/AddButton';
 import { Frame, useBottomInset, usePullToRefresh, type FrameProps } from '../layout/Screen';
 import { Stack } from '../layout/Stack';
+import { TabRefreshes } from '../layout/TabRefreshes';
 import { TabScrollsToTop } from '../layout/TabScrollsToTop';
 import { ControlsBar } from './ControlsBar';
 import { NextPage } from './NextPage';
-import { TabRefreshes } from './TabRefreshes';
 import { useSlidingBar } from './useSlidingBar';
 
 // A browser would do it for any scroll, even the one that a search's shorter list causes.
@@ -56,17 +57,22 @@ export function ListScreen<Item extends { id: string }>({
   const bottom = useBottomInset() + SPACE.section + (add ? ADD_BUTTON_SIZE : 0);
   const pull = usePullToRefresh(onRefresh ?? query.refetch);
   const list = useRef<FlashListRef<Item>>(null);
-  const isTab = use(BottomTabBarHeightContext) !== undefined;
   const bar = useSlidingBar();
   // Enlarged, the controls would cover most of a small screen.
   const slides = !useIsLargeText() && controls !== undefined;
   const dayOf = (item: Item | undefined): string | undefined =>
     item && momentOf && formatDay(momentOf(item));
 
+  // Every loaded page is fetched, which is too much to pay for each look at one row of a long list.
+  function refetchIfWorthIt(): void {
+    if (items.length <= MAX_PAGE_SIZE || Date.now() - query.dataUpdatedAt > MINUTE_MS)
+      void query.refetch({ cancelRefetch: false });
+  }
+
   return (
     <Frame {...frame}>
       <TabScrollsToTop target={list} />
-      {isTab && <TabRefreshes query={query} />}
+      <TabRefreshes onReturn={refetchIfWorthIt} />
       {slides && <ControlsBar bar={bar}>{controls}</ControlsBar>}
       <FlashList
         ref={list}

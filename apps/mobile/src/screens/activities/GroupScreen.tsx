@@ -15,7 +15,7 @@ import { Text } from '../../components/common/Text';
 import { toastError } from '../../components/common/toasts';
 import { SectionTitle } from '../../components/layout/headers';
 import { Screen } from '../../components/layout/Screen';
-import { Row } from '../../components/layout/Stack';
+import { ButtonRow } from '../../components/layout/Stack';
 import { ListScreen } from '../../components/list/ListScreen';
 import { PostCard, PostSkeleton } from '../../components/list/PostCard';
 import { useLeaveDeleted } from '../../components/post/useLeaveDeleted';
@@ -49,11 +49,10 @@ function Membership({ group: { id, isMember, owner } }: { group: Group }): React
       />
     );
   return (
-    <Row wrap>
+    <ButtonRow>
       <Button
         icon={MessagesSquare}
         label={t('activities.room')}
-        style={{ flexGrow: 1 }}
         onPress={() => openLink(links.chat(id))}
       />
       {isFounder ? (
@@ -70,7 +69,7 @@ function Membership({ group: { id, isMember, owner } }: { group: Group }): React
           onPress={leave}
         />
       )}
-    </Row>
+    </ButtonRow>
   );
 }
 

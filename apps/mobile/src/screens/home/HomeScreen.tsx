@@ -1,6 +1,9 @@
 import { formatDate } from '@lcs/client/format';
 import { queryClient } from '@lcs/client/queries';
 import { useServerNow } from '@lcs/client/useNow';
+import { chatRoutes } from '@lcs/contracts/api/chats';
+import { noticeRoutes } from '@lcs/contracts/api/notices';
+import { walletRoutes } from '@lcs/contracts/api/wallet';
 import { links } from '@lcs/contracts/links';
 import { MINUTE_MS } from '@lcs/contracts/rules/calendar';
 import { useNavigation } from '@react-navigation/native';
@@ -14,6 +17,7 @@ import { CitySwitch } from '../../components/forms/cityPickers';
 import { PageTitle, SectionTitle } from '../../components/layout/headers';
 import { Screen } from '../../components/layout/Screen';
 import { Row } from '../../components/layout/Stack';
+import { TabRefreshes } from '../../components/layout/TabRefreshes';
 import { useMe } from '../../context/session';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { SosButton } from '../ambulance/public';
@@ -21,6 +25,12 @@ import { LatestVideos } from '../videos/public';
 import { BalanceCard, RecentTransactions } from '../wallet/public';
 import { givenName } from './home.model';
 import { SectionGrid } from './SectionGrid';
+
+/** The balance and the badges. Pulling down reads everything, which costs far more data. */
+function refreshFigures(): void {
+  for (const { path } of [walletRoutes.wallet, noticeRoutes.unread, chatRoutes.unread])
+    void queryClient.invalidateQueries({ queryKey: [path] });
+}
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
@@ -31,6 +41,7 @@ export function HomeScreen(): ReactNode {
   const now = useServerNow(MINUTE_MS);
   return (
     <Screen glow onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+      <TabRefreshes onReturn={refreshFigures} />
       <Row spread>
         <CitySwitch />
         <Row>

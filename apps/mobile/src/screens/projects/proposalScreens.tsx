@@ -1,7 +1,9 @@
 import { call } from '@lcs/client/call';
 import { formatMoney } from '@lcs/client/format';
 import { projectForm, projectRoutes, type Project } from '@lcs/contracts/api/projects';
+import { typedAmount, typedCount } from '@lcs/contracts/fields';
 import { DAILY_LIMIT } from '@lcs/contracts/rules/money';
+import { fundingGoal } from '@lcs/contracts/rules/shares';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -35,8 +37,8 @@ function ProjectForm({ project }: { project?: Project }): ReactNode {
     outdates: PROJECTS,
     show: ({ id }) => (project ? backTo : replaceWith)('ProjectDetail', { id }),
   });
-  const typed = (name: 'sharePrice' | 'totalShares'): number =>
-    projectForm.shape[name].safeParse(form.values[name]).data ?? 0;
+  const sharePrice = typedAmount.safeParse(form.values.sharePrice).data ?? 0;
+  const totalShares = typedCount.safeParse(form.values.totalShares).data ?? 0;
   return (
     <PostFormScreen
       title={t('projects.propose')}
@@ -53,8 +55,7 @@ function ProjectForm({ project }: { project?: Project }): ReactNode {
       <Banner
         tone="amber"
         text={
-          typed('sharePrice') > DAILY_LIMIT.unverified &&
-          t('projects.priceOverLimit', { ...DAILY_LIMIT })
+          sharePrice > DAILY_LIMIT.unverified && t('projects.priceOverLimit', { ...DAILY_LIMIT })
         }
       />
       <TextField
@@ -66,7 +67,7 @@ function ProjectForm({ project }: { project?: Project }): ReactNode {
       <Fact
         total
         label={t('projects.goal')}
-        value={formatMoney(typed('sharePrice') * typed('totalShares'))}
+        value={formatMoney(fundingGoal({ sharePrice, totalShares }))}
       />
       <DateField
         mode="datetime"

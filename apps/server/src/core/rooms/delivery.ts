@@ -32,15 +32,15 @@ export async function announceChange({ bus }: Context, trx: Db, roomId: string):
   await bus.send(trx, refetchSignals(room));
 }
 
-/** For a group's members who had read it all. The others' badges already count this room. */
+/** For a group's members who had read it all, or wrote last. The others' badges already count this room. */
 export async function badgeSignals(db: Db, message: WithDates<Message>): Promise<Signal[]> {
   const { id, roomId, sender } = message;
   const caughtUp = await membersOf(db, roomId)
     .where('userId', '!=', sender.id)
     .where(
-      sql<boolean>`last_read_id >= all (select id from messages
+      sql<boolean>`coalesce((select last_read_id >= id or sender_id = user_id from messages
         where room_id = ${roomId} and id < ${id} and visibility = 'live' and not is_taken_back
-        order by id desc limit 1)`,
+        order by id desc limit 1), true)`,
     )
     .execute();
   return caughtUp.map(({ userId }) => toUser(userId, roomChanged, { roomId }));

@@ -4,10 +4,12 @@ import type { NoticeKind } from '@lcs/contracts/messages/index';
 import { notFound, Refusal } from '@lcs/contracts/refusal';
 import { HOUR_MS } from '@lcs/contracts/rules/calendar';
 import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
+import { NIL } from 'uuid';
 import type { Context } from '../../context';
 import { personIn } from '../../core/identity/public';
 import {
   assertAhead,
+  liveFor,
   registerPosts,
   tellOfPost,
   visibleTo,
@@ -29,18 +31,25 @@ const WRITE_LIMIT = { max: 20, perSec: 3600 };
 type ShownEvent = WithDates<GroupEvent>;
 
 function eventsSeenBy(db: Db, viewerId: string): SelectQueryBuilder<Tables, 'events', ShownEvent> {
-  return db
-    .selectFrom('events')
-    .selectAll()
-    .select([
-      personIn('events.authorId').as('author'),
-      sql<number>`(select count(*)::int from event_guests where event_id = events.id)`.as(
-        'goingCount',
-      ),
-      sql<boolean>`exists (select from event_guests
+  return (
+    db
+      .selectFrom('events')
+      .selectAll()
+      .select([
+        personIn('events.authorId').as('author'),
+        sql<number>`(select count(*)::int from event_guests where event_id = events.id)`.as(
+          'goingCount',
+        ),
+        sql<boolean>`exists (select from event_guests
         where event_id = events.id and user_id = ${viewerId})`.as('isGoing'),
-    ])
-    .where(visibleTo(viewerId, 'events', 'authorId'));
+      ])
+      // Blocking the founder must not put an event beyond their reach. A ban still hides it.
+      .where(
+        sql<boolean>`(${visibleTo(viewerId, 'events', 'authorId')}
+        or ${liveFor(NIL, 'events', 'authorId')}
+        and exists (select from groups where id = group_id and owner_id = ${viewerId}))`,
+      )
+  );
 }
 
 async function findEvent(db: Db, viewerId: string, id: string): Promise<ShownEvent> {

@@ -35,10 +35,12 @@ test('members hear of an event and join it, and its founder can remove it', asyn
 
   await one.call(routes.editEvent, { ...event, body: { place: 'المقهى' } });
   expect(await outcome(two.call(routes.removeEvent, event))).toMatchObject({ code: 'forbidden' });
+  await block(world, one, founder);
+  expect(idsOf(await founder.call(routes.events, { params }))).toEqual([event.params.id]);
   await founder.call(routes.removeEvent, event);
   const heard = (...kinds) => kinds.map((kind) => ({ kind: `event_${kind}`, post: title }));
   expect(await toldTo(two, /event/)).toEqual(heard('cancelled', 'changed', 'added'));
-  expect(await toldTo(one, /event/)).toEqual(heard('cancelled'));
+  expect(await toldTo(one, /event/)).toEqual([]);
   expect(await toldTo(founder, /event/)).toEqual(heard('added'));
   expect(await toldTo(blocker, /event/)).toEqual([]);
 });

@@ -10,6 +10,7 @@ import { BANNED_UNTIL } from '@lcs/contracts/rules/moderation';
 import { describe, expect, it } from 'vitest';
 import type { Actor } from '../../demo/cast';
 import { samplePhoto } from '../../testing/photo';
+import { exported } from '../../testing/posts';
 import { outcome, PIN, sharedWorld } from '../../testing/world';
 
 const world = sharedWorld();
@@ -174,7 +175,7 @@ describe('a private chat', () => {
     await one.call(privacyRoutes.deleteMe, { body: { pin: PIN } });
     expect(await texts(other, id)).toEqual(['يبقى']);
     await records.erase!(db, one.user.id);
-    expect(await records.export(db, one.user.id)).toEqual([]);
+    expect(await exported(world, 'messages', one.user.id)).toEqual([]);
     expect((await other.call(chatRoutes.mine)).items).toMatchObject([
       { id, other: { id: one.user.id }, isReachable: false },
     ]);

@@ -4,7 +4,7 @@ import { jobRoutes } from '@lcs/contracts/api/jobs';
 import { noticeRoutes } from '@lcs/contracts/api/notices';
 import { expect, test } from 'vitest';
 import type { Actor } from '../../demo/cast';
-import { block, idsOf, moderate, personalData } from '../../testing/posts';
+import { exported, block, idsOf, moderate, personalData } from '../../testing/posts';
 import { outcome, sharedWorld } from '../../testing/world';
 
 const world = sharedWorld();
@@ -133,10 +133,10 @@ test('erasing an owner takes their posts and the applications to them', async ()
   const { db } = world.context;
   const jobs = personalData(world, 'jobs');
   await apply(applicant, (await post(owner)).id);
-  expect(await jobs.export(db, applicant.user.id)).toMatchObject({
+  expect(await exported(world, 'jobs', applicant.user.id)).toMatchObject({
     applications: [{ status: 'sent' }],
   });
   await jobs.erase(db, owner.user.id);
   for (const { user } of [owner, applicant])
-    expect(await jobs.export(db, user.id)).toEqual({ posts: [], applications: [] });
+    expect(await exported(world, 'jobs', user.id)).toEqual({ posts: [], applications: [] });
 });

@@ -3,7 +3,7 @@ import { marketRoutes } from '@lcs/contracts/api/market';
 import { expect, test } from 'vitest';
 import type { Actor } from '../../demo/cast';
 import { samplePhoto } from '../../testing/photo';
-import { block, idsOf, moderate, personalData } from '../../testing/posts';
+import { exported, block, idsOf, moderate, personalData } from '../../testing/posts';
 import { outcome, sharedWorld } from '../../testing/world';
 
 const world = sharedWorld();
@@ -127,7 +127,7 @@ test("a deleted seller's listing is hidden at once, cannot be restored, and is t
   expect(await browse(other)).not.toContain(id);
   expect(await statusOf(photos[0])).toBe(404);
   await listings.erase(db, seller.user.id);
-  expect(await listings.export(db, seller.user.id)).toEqual([]);
+  expect(await exported(world, 'listings', seller.user.id)).toEqual([]);
 });
 
 test('filters by category and price, and pages through equal prices in either order', async () => {

@@ -7,7 +7,7 @@ import { dinars, MAX_AMOUNT } from '@lcs/contracts/rules/money';
 import { expect, test, vi } from 'vitest';
 import type { Actor } from '../../demo/cast';
 import { account } from '../../ledger/accounts';
-import { block, idsOf, moderate, personalData } from '../../testing/posts';
+import { block, idsOf, moderate, personalData, toldTo } from '../../testing/posts';
 import { outcome, PIN, sharedWorld, tally } from '../../testing/world';
 import { endProject, sweepProjects } from './escrow';
 import { lockProject } from './records';
@@ -172,6 +172,7 @@ test('escrow is released once, even past the closing date, and then cannot be re
     START + 5 * PRICE,
     START - 5 * PRICE,
   ]);
+  expect(await toldTo(buyer, /released/)).toMatchObject([{ kind: 'backed_project_released' }]);
   expect(await holdsMoney(world.context.db, buyer.user.id)).toBe(false);
 });
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { activityRoutes } from '@lcs/contracts/api/activities';
 import { chatRoutes } from '@lcs/contracts/api/chats';
+import { commentRoutes } from '@lcs/contracts/api/comments';
 import { jobRoutes } from '@lcs/contracts/api/jobs';
 import { marketRoutes } from '@lcs/contracts/api/market';
 import { moderationRoutes } from '@lcs/contracts/api/moderation';
@@ -8,6 +9,7 @@ import { pollRoutes } from '@lcs/contracts/api/polls';
 import { privacyRoutes } from '@lcs/contracts/api/privacy';
 import { projectRoutes } from '@lcs/contracts/api/projects';
 import { reportRoutes } from '@lcs/contracts/api/reports';
+import { videoRoutes } from '@lcs/contracts/api/videos';
 import { DAY_MS } from '@lcs/contracts/rules/calendar';
 import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
@@ -169,6 +171,8 @@ test('a deletion waits for a post that is being stored, and refuses those that c
     await expect.poll(waiting, { timeout: 20_000 }).toHaveLength(1);
     for (const [route, input] of [
       [marketRoutes.create, { body: CAR }],
+      [videoRoutes.create, { body: { mediaId: randomUUID(), caption: 'وداعًا' } }],
+      [commentRoutes.create, { params: { id: randomUUID() }, body: { text: 'وداعًا' } }],
       [chatRoutes.send, { params: room, body: { text: 'وداعًا' } }],
     ])
       expect(await outcome(leaver.call(route, input))).toMatchObject({ code: 'account_closing' });
