@@ -98,7 +98,10 @@ export function startTranslations(strings: Strings, language: Language): void {
     interpolation: { escape: isolate },
   });
   const { formatter } = i18n.services;
-  formatter?.add('money', (amount: number) => formatMoney(amount));
+  // A hidden amount arrives as the text that stands in for it.
+  formatter?.add('money', (amount: number | string) =>
+    typeof amount === 'string' ? amount : formatMoney(amount),
+  );
   formatter?.add('wait', formatWait);
   formatter?.add('when', formatWhen);
 }

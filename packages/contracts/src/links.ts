@@ -56,6 +56,7 @@ export const links = {
   partners: link('/wallet/partners', 'kind'),
   receipt: link('/wallet/receipt/:id', 'just'),
   objectToMistake: link('/wallet/receipt/:id/object'),
+  refund: link('/wallet/receipt/:id/refund'),
   reportMistake: link('/wallet/receipt/:id/report'),
   receive: link('/wallet/receive'),
   paymentRequests: link('/wallet/requests', 'box'),
@@ -63,7 +64,7 @@ export const links = {
   statement: link('/wallet/statement'),
   newTopUp: link('/wallet/topup'),
   topUp: link('/wallet/topup/:id'),
-  transfer: link('/wallet/transfer', 'to', 'by'),
+  transfer: link('/wallet/transfer', 'to', 'by', 'amount', 'note'),
   verification: link('/wallet/verification'),
 
   videos: link('/videos'),

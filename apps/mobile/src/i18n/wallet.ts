@@ -1,4 +1,5 @@
 import type { Strings } from '@lcs/client/translations';
+import { receive, refund } from './walletCounter';
 import { mistake, requests, statement } from './walletMatters';
 
 export const wallet = {
@@ -6,10 +7,11 @@ export const wallet = {
   myNumber: { en: 'Wallet number {{number}}', ar: 'رقم محفظتك {{number}}' },
   balance: { en: 'Available balance', ar: 'الرصيد المتاح' },
   giftBalance: { en: 'Gift balance', ar: 'رصيد الهدايا' },
+  held: { en: 'On hold', ar: 'محجوز' },
   hideAmounts: { en: 'Hide amounts', ar: 'إخفاء المبالغ' },
   showAmounts: { en: 'Show amounts', ar: 'إظهار المبالغ' },
   leftToday: { en: "Left of today's limit", ar: 'المتبقي من حدّ اليوم' },
-  leftOf: { en: '{{left}} of {{limit, money}}', ar: '{{left}} من {{limit, money}}' },
+  leftOf: { en: '{{left}} of {{limit}}', ar: '{{left}} من {{limit}}' },
   security: { en: 'Wallet security', ar: 'أمان المحفظة' },
   protect: { en: 'Protect your wallet', ar: 'احمِ محفظتك' },
   pinNeeded: { en: 'You need a PIN before you can pay.', ar: 'تحتاج إلى رمز سري قبل أن تدفع.' },
@@ -28,7 +30,10 @@ export const wallet = {
   actionsHelp: {
     requests: { en: 'Ask for money, or answer a request', ar: 'اطلب مبلغًا، أو ردّ على طلب وصلك' },
     gifts: { en: 'What you sent and received', ar: 'ما أرسلته وما وصلك' },
-    statement: { en: 'Your transactions as a file for Excel', ar: 'عملياتك في ملف يُفتح في Excel' },
+    statement: {
+      en: 'To print, or as a PDF or a spreadsheet',
+      ar: 'للطباعة، أو ملف PDF أو جدول بيانات',
+    },
     verification: {
       en: 'A verified account has a higher daily limit',
       ar: 'للحساب الموثّق حدّ يومي أعلى',
@@ -36,12 +41,12 @@ export const wallet = {
   },
   alerts: {
     checking: {
-      en: 'We are checking your payment of {{amount, money}}.',
-      ar: 'نتحقق من عمليتك بمبلغ {{amount, money}}.',
+      en: 'We are checking your payment of {{amount}}. Do not pay it again.',
+      ar: 'نتحقق من عمليتك بمبلغ {{amount}}. لا تُعِد الدفع.',
     },
     mistake: {
-      en: 'A transfer to you was reported as a mistake.',
-      ar: 'وصلنا بلاغ بأن مبلغًا حُوّل إليك بالخطأ.',
+      en: 'A transfer to you was reported, and waits for your answer.',
+      ar: 'وصلنا بلاغ عن تحويل إليك، وهو ينتظر ردّك.',
     },
     request: { en: 'You have a payment request to answer.', ar: 'لديك طلب دفع ينتظر ردّك.' },
   },
@@ -52,7 +57,7 @@ export const wallet = {
   },
   history: { en: 'Transactions', ar: 'سجل العمليات' },
   recent: { en: 'Recent transactions', ar: 'آخر العمليات' },
-  searchHint: { en: 'Name, note or amount', ar: 'اسم أو ملاحظة أو مبلغ' },
+  searchHint: { en: 'Name, number, note or amount', ar: 'اسم أو رقم أو ملاحظة أو مبلغ' },
   filters: {
     all: { en: 'All', ar: 'الكل' },
     moneyIn: { en: 'Money in', ar: 'الوارد' },
@@ -61,6 +66,7 @@ export const wallet = {
     gift: { en: 'Gifts', ar: 'الهدايا' },
     topup: { en: 'Top-ups', ar: 'الشحن' },
     cashout: { en: 'Cash-outs', ar: 'السحب' },
+    reversal: { en: 'Returns', ar: 'المُعاد' },
     share_buy: { en: 'Shares', ar: 'الأسهم' },
   },
   noHistory: { en: 'No transactions yet', ar: 'لا عمليات بعد' },
@@ -71,18 +77,23 @@ export const wallet = {
   topUpNow: { en: 'Top up the wallet', ar: 'اشحن المحفظة' },
   searchingOlder: { en: 'Searching older transactions…', ar: 'نبحث في العمليات الأقدم…' },
   noneSoFar: { en: 'Nothing found so far', ar: 'لم نجد شيئًا حتى الآن' },
-  kinds: {
-    transfer: {
-      in: { en: 'Transfer received', ar: 'تحويل وارد' },
-      out: { en: 'Transfer sent', ar: 'تحويل صادر' },
-    },
-    gift: {
-      in: { en: 'Gift received', ar: 'هدية واردة' },
-      out: { en: 'Gift sent', ar: 'هدية مرسلة' },
-    },
+  dates: {
+    title: { en: 'Dates', ar: 'التاريخ' },
+    show: { en: 'Show these days', ar: 'اعرض هذه الأيام' },
+    any: { en: 'All dates', ar: 'كل التواريخ' },
   },
   receipt: { en: 'Receipt', ar: 'الإيصال' },
   sent: { en: 'Money sent', ar: 'تم التحويل بنجاح' },
+  paid: { en: 'Payment complete', ar: 'تم الدفع بنجاح' },
+  toName: { en: 'To {{name}}', ar: 'إلى {{name}}' },
+  fromName: { en: 'From {{name}}', ar: 'من {{name}}' },
+  payThem: { en: 'Send money', ar: 'تحويل مبلغ' },
+  sendBack: { en: 'Send them money', ar: 'حوّل إلى المُرسل' },
+  returned: { en: 'Returned so far', ar: 'المُعاد حتى الآن' },
+  returns: { en: 'What went back', ar: 'المبالغ المُعادة' },
+  phone: { en: 'Mobile number', ar: 'رقم الهاتف' },
+  video: { en: 'Video', ar: 'الفيديو' },
+  project: { en: 'Project', ar: 'المشروع' },
   sendAgain: { en: 'Send again', ar: 'حوّل مرة أخرى' },
   viewProfile: { en: 'View their profile', ar: 'عرض الملف الشخصي' },
   copyReference: { en: 'Copy the reference', ar: 'نسخ الرقم المرجعي' },
@@ -94,7 +105,7 @@ export const wallet = {
   note: { en: 'Note', ar: 'الملاحظة' },
   related: {
     topup: { en: 'View the top-up', ar: 'عرض طلب الشحن' },
-    transfer: { en: 'View details', ar: 'عرض التفاصيل' },
+    other: { en: 'View details', ar: 'عرض التفاصيل' },
     share_buy: { en: 'View the project', ar: 'عرض المشروع' },
     share_release: { en: 'View the project', ar: 'عرض المشروع' },
     share_refund: { en: 'View the project', ar: 'عرض المشروع' },
@@ -110,6 +121,26 @@ export const wallet = {
   change: { en: 'Change', ar: 'تغيير' },
   noteOptional: { en: 'Note (optional)', ar: 'ملاحظة (اختياري)' },
   overBalance: { en: 'This is more than your balance.', ar: 'المبلغ أكبر من رصيدك.' },
+  overUnheld: {
+    en: 'Part of your balance is on hold over a report, and the rest does not cover this.',
+    ar: 'جزء من رصيدك محجوز بسبب بلاغ، والباقي لا يغطي هذا المبلغ.',
+  },
+  repeat: {
+    title: { en: 'Send it again?', ar: 'هل تريد التحويل مرة أخرى؟' },
+    help: {
+      en: 'You already sent {{amount, money}} to {{name}} at {{time}}.',
+      ar: 'سبق أن حوّلت {{amount, money}} إلى {{name}} عند الساعة {{time}}.',
+    },
+    action: { en: 'Yes, send it again', ar: 'نعم، حوّل مرة أخرى' },
+  },
+  contacts: {
+    pick: { en: 'Choose from contacts', ar: 'اختر من جهات الاتصال' },
+    which: { en: 'Which number?', ar: 'أي رقم تقصد؟' },
+    noMobile: {
+      en: 'This contact has no Libyan mobile number.',
+      ar: 'ليس لجهة الاتصال هذه رقم نقّال ليبي.',
+    },
+  },
   overLimit: {
     en: "This is more than is left of today's limit.",
     ar: 'المبلغ أكبر من المتبقي من حدّ اليوم.',
@@ -131,19 +162,8 @@ export const wallet = {
     noCode: { en: 'We found no QR code in this photo.', ar: 'لم نجد رمز QR في هذه الصورة.' },
     notWallet: { en: "This is not a wallet's code.", ar: 'هذا ليس رمز محفظة.' },
   },
-  receive: {
-    title: { en: 'Receive money', ar: 'استلام أموال' },
-    code: { en: "Your wallet's QR code", ar: 'رمز QR لمحفظتك' },
-    number: { en: 'Wallet number', ar: 'رقم المحفظة' },
-    help: {
-      en: 'Show this code or share the number. Neither reveals your phone number.',
-      ar: 'اعرض هذا الرمز أو شارك الرقم، فكلاهما لا يكشف رقم هاتفك.',
-    },
-    message: {
-      en: 'To pay {{name}} in Citizen Services, send to wallet {{number}}',
-      ar: 'للتحويل إلى {{name}} في تطبيق خدمات المواطن، استخدم رقم المحفظة {{number}}',
-    },
-  },
+  receive,
+  refund,
   requests,
   mistake,
   statement,

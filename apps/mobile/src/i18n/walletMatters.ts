@@ -33,13 +33,21 @@ export const requests = {
 } satisfies Strings;
 
 export const mistake = {
-  title: { en: 'Mistaken transfer report', ar: 'بلاغ تحويل بالخطأ' },
-  report: { en: 'Sent this by mistake?', ar: 'حوّلت بالخطأ؟' },
+  title: { en: 'Transfer report', ar: 'بلاغ عن تحويل' },
+  report: { en: 'A mistake, or a scam?', ar: 'حوّلت بالخطأ أو تعرّضت لاحتيال؟' },
   reportHelp: {
-    en: 'We ask the recipient to return the money. They have {{hours}} hours to object. After that our staff can reverse the transfer, if the money is still there.',
-    ar: 'سنطلب من المستلم إعادة المبلغ، وله {{hours}} ساعة للاعتراض. بعدها يستطيع موظفونا عكس التحويل إن كان رصيده يغطيه.',
+    en: 'We ask the recipient to return the money, and if you report quickly we usually hold what is left of it. They have {{hours}} hours to object. Our staff can then reverse all or part of the transfer.',
+    ar: 'سنطلب من المستلم إعادة المبلغ، وإن أبلغت سريعًا نحجز عادةً ما تبقّى منه. له {{hours}} ساعة للاعتراض، وبعدها يستطيع موظفونا إعادة التحويل كله أو بعضه.',
   },
-  kind: { en: 'What went wrong?', ar: 'ما الخطأ الذي حدث؟' },
+  heldThere: {
+    en: "{{held, money}} is on hold in the recipient's wallet, until {{until, when}} at the latest.",
+    ar: 'حجزنا {{held, money}} في محفظة المستلم، حتى {{until, when}} على أبعد تقدير.',
+  },
+  heldHere: {
+    en: '{{held, money}} is on hold, until {{until, when}} at the latest. The rest of your balance is free.',
+    ar: '{{held, money}} محجوز حتى {{until, when}} على أبعد تقدير. باقي رصيدك متاح لك.',
+  },
+  kind: { en: 'What happened?', ar: 'ما الذي حدث؟' },
   explanation: { en: 'Tell us more (optional)', ar: 'تفاصيل إضافية (اختياري)' },
   staffOnly: { en: 'Only our staff read this.', ar: 'لا يقرأ هذا إلا موظفونا.' },
   sendReport: { en: 'Send the report', ar: 'أرسل البلاغ' },
@@ -49,22 +57,22 @@ export const mistake = {
     ar: 'سيبقى المبلغ لدى المستلم، ولن تستطيع الإبلاغ عن هذا التحويل مرة أخرى.',
   },
   giveBack: { en: 'Return the money', ar: 'إعادة المبلغ' },
+  giveSome: { en: 'Return part', ar: 'إعادة جزء' },
   object: { en: 'Object to the report', ar: 'الاعتراض على البلاغ' },
   objectHelp: {
-    en: 'The money stays with you while staff review both sides. Reversing it then takes two of them.',
-    ar: 'يبقى المبلغ لديك بينما يراجع موظفونا أقوال الطرفين، ولا يُعكس التحويل إلا بموافقة اثنين منهم.',
+    en: 'The money stays in your wallet while staff review both sides. Reversing it then takes two of them.',
+    ar: 'يبقى المبلغ في محفظتك بينما يراجع موظفونا أقوال الطرفين، ولا يُعكس التحويل إلا بموافقة اثنين منهم.',
   },
   whyYours: { en: 'Why is this money yours?', ar: 'لماذا هذا المبلغ من حقك؟' },
   sendObjection: { en: 'Send the objection', ar: 'أرسل الاعتراض' },
-  viewReturn: { en: "View the return's receipt", ar: 'عرض إيصال الإعادة' },
   story: {
     waiting: {
       en: 'We asked the recipient to return the money. With no answer by {{until, when}}, our staff decide.',
       ar: 'طلبنا من المستلم إعادة المبلغ. إن لم يرد حتى {{until, when}} يبتّ موظفونا في البلاغ.',
     },
     answer: {
-      en: 'The sender says this was a mistake. Return it with this button only, never by a new transfer, or object by {{until, when}}.',
-      ar: 'يقول المرسل إن هذا التحويل تم بالخطأ. أعد المبلغ من هذا الزر فقط لا بتحويل جديد، أو اعترض قبل {{until, when}}.',
+      en: 'The sender reported this transfer. Return it with these buttons only, never by a new transfer, or object by {{until, when}}.',
+      ar: 'أبلغ المرسل عن هذا التحويل. أعد المبلغ من هنا فقط لا بتحويل جديد، أو اعترض قبل {{until, when}}.',
     },
     late: {
       en: 'The time to object has passed, and staff may reverse this transfer. You can still return it yourself.',
@@ -75,13 +83,13 @@ export const mistake = {
       ar: 'اعترض المستلم على البلاغ. يراجعه موظفونا وسيبلغون الطرفين بالقرار.',
     },
     objected: {
-      en: 'We have your objection. The money stays with you while our staff review it, and they will tell you both.',
-      ar: 'وصلنا اعتراضك. يبقى المبلغ لديك بينما يراجعه موظفونا، وسيبلغون الطرفين بالقرار.',
+      en: 'We have your objection. The money stays in your wallet while our staff review it, and they will tell you both.',
+      ar: 'وصلنا اعتراضك. يبقى المبلغ في محفظتك بينما يراجعه موظفونا، وسيبلغون الطرفين بالقرار.',
     },
     returned: { en: 'The money went back to its sender.', ar: 'أُعيد المبلغ إلى مرسله.' },
     reversed: {
-      en: 'Our staff reversed the transfer, and the money went back to its sender.',
-      ar: 'عكس موظفونا التحويل وعاد المبلغ إلى مرسله.',
+      en: 'Our staff reversed the transfer. What went back to its sender is listed below.',
+      ar: 'عكس موظفونا التحويل، وتجد أدناه ما عاد إلى مرسله.',
     },
     dismissed: {
       en: 'The transfer stands. The reason:',
@@ -95,10 +103,29 @@ export const mistake = {
 } satisfies Strings;
 
 export const statement = {
-  help: {
-    en: 'A CSV file of every transaction in a period, which opens in Excel.',
-    ar: 'ملف CSV بكل عملياتك خلال فترة تختارها، يُفتح في Excel.',
+  format: { en: 'Form', ar: 'الصيغة' },
+  pdf: {
+    name: { en: 'PDF', ar: 'ملف PDF' },
+    help: {
+      en: 'Your name and wallet number, and for each balance its rows and totals.',
+      ar: 'فيه اسمك ورقم محفظتك، وعمليات كل رصيد ومجاميعه.',
+    },
+    action: { en: 'Share the PDF', ar: 'مشاركة ملف PDF' },
   },
+  paper: {
+    name: { en: 'Print', ar: 'طباعة' },
+    help: {
+      en: 'The print dialog can also save it as a PDF.',
+      ar: 'يمكنك من نافذة الطباعة حفظه ملف PDF أيضًا.',
+    },
+    action: { en: 'Print the statement', ar: 'طباعة الكشف' },
+  },
+  sheet: {
+    name: { en: 'Spreadsheet', ar: 'جدول بيانات' },
+    help: { en: 'A CSV file, which opens in Excel.', ar: 'ملف CSV يُفتح في Excel.' },
+    action: { en: 'Download the statement', ar: 'تنزيل الكشف' },
+  },
+  today: { en: 'Today', ar: 'اليوم' },
   period: { en: 'Period', ar: 'الفترة' },
   thisMonth: { en: 'This month', ar: 'هذا الشهر' },
   lastMonth: { en: 'Last month', ar: 'الشهر الماضي' },
@@ -122,5 +149,4 @@ export const statement = {
     en: 'You are offline. Connect to download the statement.',
     ar: 'أنت غير متصل. اتصل بالإنترنت لتنزيل الكشف.',
   },
-  download: { en: 'Download the statement', ar: 'تنزيل الكشف' },
 } satisfies Strings;

@@ -76,6 +76,9 @@ alter table mistakes
   add held_until timestamptz,
   add was_held_by_sender boolean not null default false;
 update mistakes set returned = amount where reversal_id is not null;
+drop index mistakes_sender_id_idx, mistakes_recipient_id_idx;
+create index on mistakes (sender_id, id);
+create index on mistakes (recipient_id, id);
 create index on mistakes (held_until) where held_until is not null;
 
 -- A reversal that had one operator's approval waits for its second in the common queue.

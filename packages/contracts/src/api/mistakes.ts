@@ -1,18 +1,8 @@
 import { z } from 'zod';
-import {
-  amount,
-  empty,
-  id,
-  moment,
-  money,
-  pageOf,
-  pageQuery,
-  person,
-  pinFields,
-  text,
-} from '../fields';
+import { amount, empty, id, moment, money, person, pinFields, text } from '../fields';
 import type { Phrase } from '../messages/phrase';
 import { route } from '../route';
+import { countedPageOf, staffListQuery } from './staff';
 import { transaction } from './wallet';
 
 export const OBJECTION_HOURS = 72;
@@ -102,6 +92,7 @@ export const mistakeRoutes = {
     path: '/wallet/transactions/:id/mistake/return',
     summary: 'Return a reported transfer, or part of it, outside my daily limit',
     isPayment: true,
+    allowClosing: true,
     body: z.object({ amount: amount.optional(), ...pinFields }),
     reply: transaction,
   }),
@@ -117,9 +108,10 @@ export const mistakeRoutes = {
     method: 'GET',
     path: '/staff/mistaken-transfers',
     desks: ['finance'],
-    summary: 'Undecided reports, oldest first, or decided ones, newest first',
-    query: pageQuery.extend({ view: z.enum(['undecided', 'decided']).default('undecided') }),
-    reply: pageOf(mistakeCase),
+    summary:
+      'Undecided reports, oldest first, or decided ones, newest first. A reference finds either',
+    query: staffListQuery.extend({ view: z.enum(['undecided', 'decided']).default('undecided') }),
+    reply: countedPageOf(mistakeCase),
   }),
   reverse: route({
     method: 'POST',

@@ -11,7 +11,7 @@ const DIRECTED_NAMES: Partial<Record<Transaction['type'], Record<'in' | 'out', P
   },
   gift: {
     in: { en: 'Gift received', ar: 'هدية واردة' },
-    out: { en: 'Gift sent', ar: 'هدية مُرسلة' },
+    out: { en: 'Gift sent', ar: 'هدية مرسلة' },
   },
 };
 

@@ -84,6 +84,11 @@ export const walletMessages = {
       en: 'Nothing was sent, because this phone could not save the payment. Free some space and try again.',
       ar: 'لم نرسل شيئًا لأن الهاتف لم يتمكن من حفظ العملية. أفرغ بعض المساحة وحاول مرة أخرى.',
     },
+    contacts_denied: {
+      status: 403,
+      en: 'Allow contacts in your phone settings, or type the number.',
+      ar: 'اسمح بالوصول إلى جهات الاتصال من إعدادات الهاتف، أو اكتب الرقم.',
+    },
     download_failed: {
       status: 504,
       en: 'The file did not download. Check your connection and try again in a moment.',

@@ -1,6 +1,6 @@
-import { formatMoney, formatWhen } from '@lcs/client/format';
+import { formatMoney, formatWhen, personName } from '@lcs/client/format';
 import { inLanguage } from '@lcs/client/language';
-import { usePages, type PagedQuery } from '@lcs/client/queries';
+import { STATUSES } from '@lcs/client/statuses';
 import {
   isUndecided,
   MISTAKE_KINDS,
@@ -9,29 +9,29 @@ import {
 } from '@lcs/contracts/api/mistakes';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FilterChips } from '../../components/fields';
+import { DateFilter, useDays } from '../../components/DateFilter';
+import { FilterChips, SearchField } from '../../components/fields';
 import { operatorName, UserWithPhone } from '../../components/people';
 import { Pill, StatusTag, WaitingCount } from '../../components/Pill';
 import { Table } from '../../components/Table';
 import { Code, Note, Written } from '../../components/text';
+import { useLinkedSearch } from '../../components/useLinkedSearch';
+import { useList } from '../../components/useList';
 import { Decisions } from './Decisions';
 
 const VIEWS = ['undecided', 'decided'] as const;
 type View = (typeof VIEWS)[number];
 
-function useCases(view: View): PagedQuery<MistakeCase> {
-  return usePages(mistakeRoutes.queue, { query: { view } });
-}
-
 export function MistakesBadge(): ReactNode {
-  return <WaitingCount queues={[useCases('undecided')]} />;
+  return <WaitingCount queues={[useList(mistakeRoutes.queue, { query: { view: 'undecided' } })]} />;
 }
 
 function TransferCell({
-  item: { amount, ref: reference, sentAt },
+  item: { amount, ref: reference, sentAt, note, isAskedFor },
 }: {
   item: MistakeCase;
 }): ReactNode {
+  const { t } = useTranslation();
   return (
     <>
       <strong>{formatMoney(amount)}</strong>
@@ -39,6 +39,8 @@ function TransferCell({
         <Code>{reference}</Code>
       </Note>
       <Note>{formatWhen(sentAt)}</Note>
+      <Written>{note}</Written>
+      {isAskedFor && <Pill tone="blue">{t('wallet.askedFor')}</Pill>}
     </>
   );
 }
@@ -62,7 +64,9 @@ function RecipientCell({ item }: { item: MistakeCase }): ReactNode {
       {isUndecided(item) && (
         <div className="muted">
           {t('wallet.balance', { amount: item.recipientBalance })}{' '}
-          {item.recipientBalance < item.amount && <Pill tone="red">{t('wallet.short')}</Pill>}
+          {item.recoverable < item.amount - item.returned && (
+            <Pill tone="red">{t('wallet.short')}</Pill>
+          )}
         </div>
       )}
     </>
@@ -72,11 +76,17 @@ function RecipientCell({ item }: { item: MistakeCase }): ReactNode {
 function StatusCell({ item }: { item: MistakeCase }): ReactNode {
   const { t } = useTranslation();
   const { status, isAwaitingRecipient, objectUntil, firstOperator, dismissalReason } = item;
+  const { held, heldUntil, returned, proposedAmount } = item;
   return (
     <>
       <StatusTag status={status} />
+      <Note>{held > 0 && t('wallet.held', { held, until: heldUntil })}</Note>
+      <Note>{returned > 0 && t('wallet.returned', { returned })}</Note>
       <Note>{isAwaitingRecipient && t('wallet.until', { until: objectUntil })}</Note>
-      <Note>{firstOperator && t('wallet.approvedBy', { name: operatorName(firstOperator) })}</Note>
+      <Note>
+        {firstOperator &&
+          t('wallet.proposedBy', { name: operatorName(firstOperator), amount: proposedAmount })}
+      </Note>
       <Written tone="muted">{dismissalReason}</Written>
     </>
   );
@@ -85,22 +95,42 @@ function StatusCell({ item }: { item: MistakeCase }): ReactNode {
 export function MistakesPage(): ReactNode {
   const { t } = useTranslation();
   const [view, setView] = useState<View>('undecided');
+  const days = useDays();
+  const search = useLinkedSearch();
+  const { q } = search;
   return (
     <>
-      <FilterChips
-        value={view}
-        onChange={setView}
-        options={VIEWS.map((value) => ({ value, label: t(`wallet.${value}`) }))}
-      />
+      <SearchField label={t('wallet.search')} search={search} />
+      {!q && (
+        <FilterChips
+          value={view}
+          onChange={setView}
+          options={VIEWS.map((value) => ({ value, label: t(`wallet.${value}`) }))}
+        />
+      )}
+      <DateFilter {...days} />
       <Table
-        query={useCases(view)}
+        query={useList(mistakeRoutes.queue, { query: { view, q, ...days.value } })}
         columns={[
           [t('wallet.transfer'), (item) => <TransferCell item={item} />],
           [t('wallet.sender'), (item) => <SenderCell item={item} />],
           [t('wallet.recipient'), (item) => <RecipientCell item={item} />],
           [t('common.status'), (item) => <StatusCell item={item} />],
         ]}
-        actions={view === 'undecided' ? (item) => <Decisions item={item} /> : undefined}
+        actions={(item) => isUndecided(item) && <Decisions item={item} />}
+        sheet={{
+          name: 'reported-transfers',
+          columns: [
+            [t('common.when'), ({ createdAt }) => ({ at: createdAt })],
+            [t('wallet.transfer'), ({ ref }) => ref],
+            [t('wallet.from'), ({ sender }) => personName(sender)],
+            [t('wallet.to'), ({ recipient }) => personName(recipient)],
+            [t('common.reason'), ({ kind }) => inLanguage(MISTAKE_KINDS[kind])],
+            [t('common.amount'), ({ amount }) => ({ amount })],
+            [t('wallet.amountBack'), ({ returned }) => ({ amount: returned })],
+            [t('common.status'), ({ status }) => inLanguage(STATUSES[status])],
+          ],
+        }}
       />
     </>
   );

@@ -5,7 +5,7 @@ import { walletUpdated } from '@lcs/contracts/api/wallet';
 import type { QueryOf } from '@lcs/contracts/route';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { PROJECTS } from '../posts/outdated';
-import { requestPayment, type PaymentSummary } from '../wallet/payment';
+import { requestSpending, type PaymentSummary } from '../wallet/payment';
 
 export function useProjects(
   query: Partial<QueryOf<typeof projectRoutes.list>>,
@@ -33,7 +33,7 @@ export function buyShares(
   summary: PaymentSummary,
 ): Promise<string | undefined> {
   const input = { params: { id }, body: { shares } };
-  return requestPayment(projectRoutes.subscribe, input, summary).finally(
+  return requestSpending(projectRoutes.subscribe, input, summary).finally(
     () => void refresh(...PROJECTS),
   );
 }

@@ -1,25 +1,28 @@
+import { call } from '@lcs/client/call';
 import { keyOf, queryClient } from '@lcs/client/queries';
 import { walletRoutes } from '@lcs/contracts/api/wallet';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
+import { waitFor } from '@testing-library/react-native';
 import { forgetSession, signIn } from '../../context/session';
 import { answerCalls } from '../../testing/render';
 import {
   closePayment,
   requestPayment,
+  requestSpending,
   settlePayment,
   submitPayment,
   usePaymentSheet,
 } from './payment';
-import { forgetPayment, pendingPaymentOf } from './pendingPayment';
+import { forgetPayment, pendingPaymentOf, rememberPayment } from './pendingPayment';
 
 const PIN = { pin: '482913' };
 const TRANSFER = 'POST /wallet/transfer';
-const open = () =>
+const open = (more) =>
   requestPayment(
     walletRoutes.transfer,
     { body: { to: '0912345678', amount: 40_000 } },
-    { title: 'Transfer', amount: 40_000 },
+    { title: 'Transfer', amount: 40_000, ...more },
   );
 const refuse = (refusal) => answerCalls({ [TRANSFER]: () => Promise.reject(refusal) });
 
@@ -104,4 +107,46 @@ it('keeps a payment in doubt through a sign-out, and starts no other until it is
     isOpen: true,
     stage: { name: 'settled', transaction: { id: 'landed' } },
   });
+});
+
+it('tells a form whose sheet was closed in doubt, only once its payment is known to be paid', async () => {
+  const onPaidLater = jest.fn();
+  for (const fate of [null, { id: 'landed' }]) {
+    answerCalls({});
+    void open({ onPaidLater });
+    await submitPayment(PIN);
+    closePayment();
+    await settleAs(fate);
+  }
+  expect(onPaidLater.mock.calls).toEqual([['landed']]);
+});
+
+it('settles a payment in doubt that the first release saved', async () => {
+  const saved = { a: { userId: 'a', key: 'from-before', title: 'Transfer', amount: 40_000 } };
+  await jest.isolateModulesAsync(async () => {
+    const storage = require('@react-native-async-storage/async-storage');
+    await storage.setItem('device/pendingPayments', JSON.stringify(saved));
+    const pending = require('./pendingPayment');
+    await require('../../storage/savedStore').savedStoresLoaded();
+    await rememberPayment(pending.pendingPaymentOf('a'));
+  });
+  await settleAs({ id: 'landed' });
+  expect(usePaymentSheet.getState().stage).toMatchObject({ transaction: { id: 'landed' } });
+});
+
+it('asks for no PIN when fresh figures say that the amount is too high', async () => {
+  const wallet = { balance: 10_000, held: 0, dailyLimit: 50_000, spentToday: 0 };
+  answerCalls({ 'GET /wallet': () => ({ ...wallet }) });
+  await queryClient.fetchQuery({
+    queryKey: keyOf(walletRoutes.wallet),
+    queryFn: () => call(walletRoutes.wallet),
+  });
+  const spend = () => requestSpending(walletRoutes.transfer, {}, { amount: 40_000 });
+  await expect(spend()).rejects.toMatchObject({ code: 'insufficient_balance' });
+  Object.assign(wallet, { balance: 90_000, spentToday: 20_000 });
+  await expect(spend()).rejects.toMatchObject({ details: { remaining: 30_000 } });
+  expect(usePaymentSheet.getState().isOpen).toBe(false);
+  wallet.spentToday = 0;
+  void spend();
+  await waitFor(() => expect(usePaymentSheet.getState().isOpen).toBe(true));
 });

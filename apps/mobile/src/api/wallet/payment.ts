@@ -1,13 +1,15 @@
 import { call, type InputArgs } from '@lcs/client/call';
 import { keyOf, queryClient, refresh } from '@lcs/client/queries';
-import { walletRoutes, type Transaction } from '@lcs/contracts/api/wallet';
+import { walletRoutes, type Transaction, type WalletSummary } from '@lcs/contracts/api/wallet';
 import type { PinFields } from '@lcs/contracts/fields';
+import { links } from '@lcs/contracts/links';
 import type { RefusalCode } from '@lcs/contracts/messages/index';
 import { isRefusal, Refusal } from '@lcs/contracts/refusal';
 import type { InputOf, Route } from '@lcs/contracts/route';
 import { onlineManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
+import { refusalToSpend } from '../../components/money/spending.model';
 import { useAccount } from '../../context/session';
 import {
   forgetPayment,
@@ -23,6 +25,8 @@ export interface PaymentSummary {
   facts?: { label: string; value: string }[];
   /** What the PIN will do, such as "Send". */
   action?: string;
+  /** Called if the user closed the sheet in doubt and it was paid after all, to clear the form. */
+  onPaidLater?: (transactionId: string) => void;
 }
 
 export type PaymentStage =
@@ -53,6 +57,8 @@ export const usePaymentSheet = create<PaymentSheet>(() => ({
 }));
 
 let caller: Caller | undefined;
+/** The last payment sent since the app started. */
+let lastSent: Pick<PaymentSummary, 'onPaidLater'> & { key?: string; transactionId?: string } = {};
 
 function show(stage: PaymentStage, summary = usePaymentSheet.getState().summary): void {
   usePaymentSheet.setState({ isOpen: true, stage, summary });
@@ -104,6 +110,36 @@ export function requestPayment<R extends Route & { isPayment: true }>(
   });
 }
 
+/** The cached figures may be stale, so it asks for new ones before it says no. */
+async function assertAffordable(amount: number): Promise<void> {
+  const refusal = (): Refusal | undefined => {
+    const wallet = queryClient.getQueryData<WalletSummary>(keyOf(walletRoutes.wallet));
+    return wallet && refusalToSpend(wallet, amount);
+  };
+  if (refusal()) await queryClient.refetchQueries({ queryKey: keyOf(walletRoutes.wallet) });
+  const fresh = refusal();
+  if (fresh) throw fresh;
+}
+
+/** `requestPayment` from the main balance. It asks for no PIN when the amount is known to be too high. */
+export async function requestSpending<R extends Route & { isPayment: true }>(
+  route: R,
+  input: Omit<InputOf<R>, 'key'>,
+  summary: PaymentSummary,
+): Promise<string | undefined> {
+  if (!isPaymentInDoubt()) await assertAffordable(summary.amount);
+  return requestPayment(route, input, summary);
+}
+
+export function isPaymentInDoubt(): boolean {
+  return pendingPaymentOf(signedInId() ?? '') !== undefined;
+}
+
+/** A payment's notice can arrive before its reply, or after. */
+export function isPaidFromHere(receiptLink: string | null): boolean {
+  return isPaymentInDoubt() || receiptLink === links.receipt(lastSent.transactionId ?? '');
+}
+
 export function showChecking({ title, amount }: PendingPayment): void {
   show({ name: 'checking' }, { title, amount });
 }
@@ -141,10 +177,12 @@ export async function submitPayment(pin: PinFields): Promise<void> {
   const { userId, send } = asker;
   const payment = { userId, key: randomUUID(), title: summary.title, amount: summary.amount };
 
+  lastSent = { key: payment.key, onPaidLater: summary.onPaidLater };
   usePaymentSheet.setState({ isSending: true, stage: { name: 'confirm', wasVoided: false } });
   try {
     await rememberPayment(payment).catch(() => Promise.reject(new Refusal('payment_not_saved')));
     const { id } = await send(payment.key, pin);
+    lastSent.transactionId = id;
     // With nobody waiting, the key stays: settling it fetches the receipt to show.
     if (caller !== asker) return;
     forgetPayment(payment);
@@ -171,6 +209,7 @@ export async function settlePayment(payment: PendingPayment): Promise<void> {
   if (transaction) keepReceipt(transaction);
   forgetPayment(payment);
   void refresh('/wallet');
+  if (!caller && transaction && lastSent.key === key) lastSent.onPaidLater?.(transaction.id);
   if (!caller) show({ name: 'settled', transaction }, { title, amount });
   else if (transaction) release()?.resolve(transaction.id);
   else show({ name: 'confirm', wasVoided: true });

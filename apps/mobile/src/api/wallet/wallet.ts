@@ -7,15 +7,15 @@ import {
   usePages,
   useRecord,
   type PagedQuery,
-  type ReadOptions,
 } from '@lcs/client/queries';
-import type { Wallet } from '@lcs/contracts/api/security';
 import {
   walletRoutes,
+  type DayTotals,
   type HistoryQuery,
   type RecentRecipient,
   type StatementQuery,
   type Transaction,
+  type WalletSummary,
 } from '@lcs/contracts/api/wallet';
 import type { Page } from '@lcs/contracts/fields';
 import type { ReplyOf } from '@lcs/contracts/route';
@@ -23,9 +23,9 @@ import type { InfiniteData, UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { shareDownload } from '../../services/share';
 
-export type HistoryFilter = Pick<HistoryQuery, 'type' | 'direction' | 'q'>;
+export type HistoryFilter = Pick<HistoryQuery, 'type' | 'direction' | 'q' | 'from' | 'to'>;
 
-export function useWallet(): UseQueryResult<Wallet> {
+export function useWallet(): UseQueryResult<WalletSummary> {
   return useRecord(walletRoutes.wallet);
 }
 
@@ -46,6 +46,16 @@ export function useReceipt(id: string): UseQueryResult<Transaction> {
   return useListedRecord(walletRoutes.receipt, id, walletRoutes.history);
 }
 
+export function useReturns(id: string): PagedQuery<Transaction> {
+  return usePages(walletRoutes.returns, { params: { id } });
+}
+
+export function useDayTotals(day: string | undefined): DayTotals | undefined {
+  const query = { from: day, to: day };
+  const options = { enabled: day !== undefined, persist: false };
+  return useRecord(walletRoutes.days, { query }, options).data?.items[0];
+}
+
 export function useMonths(): UseQueryResult<ReplyOf<typeof walletRoutes.months>> {
   return useRecord(walletRoutes.months);
 }
@@ -54,12 +64,12 @@ export function useWaiting(): ReplyOf<typeof walletRoutes.waiting> | undefined {
   return useRecord(walletRoutes.waiting).data;
 }
 
-export function useRecentRecipients(options?: ReadOptions): RecentRecipient[] {
-  return useRecord(walletRoutes.recentRecipients, undefined, options).data?.items ?? [];
+export function useRecentRecipients(): RecentRecipient[] {
+  return useRecord(walletRoutes.recentRecipients).data?.items ?? [];
 }
 
 export interface Recipient {
-  /** A phone in E.164 form, or a wallet number. */
+  /** A phone in E.164 form, a wallet number or a person's id. */
   address: string;
   name: string;
   isVerified?: boolean;
@@ -68,6 +78,16 @@ export interface Recipient {
 export async function lookUpRecipient(address: string): Promise<Recipient> {
   const { maskedName, isVerified } = await call(walletRoutes.lookUp, { body: { to: address } });
   return { address, name: maskedName, isVerified };
+}
+
+/** When this same amount went to this person a moment ago, from any of the user's devices. */
+export async function lastRepeatedAt(to: string, amount: number): Promise<string | null> {
+  return (await call(walletRoutes.lookUp, { body: { to, amount } })).repeatedAt;
+}
+
+export async function statementPage({ from, to }: StatementQuery): Promise<string> {
+  const query = { from, to, language: currentLanguage() };
+  return (await call(walletRoutes.printedStatement, { query })).html;
 }
 
 export function shareStatement({ from, to, ...format }: StatementQuery): Promise<void> {

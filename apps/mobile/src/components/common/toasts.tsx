@@ -1,9 +1,13 @@
-import { RADIUS } from '@lcs/client/tokens';
+import { RADIUS, SIZE, SPACE } from '@lcs/client/tokens';
 import { errorText } from '@lcs/client/translations';
 import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
 import { useTheme } from '../../theme/theme';
 import { announce } from './announce';
+
+/** Toasts go beneath it, clear of the back button. */
+const TOP_BAR_HEIGHT = SIZE.target + 2 * SPACE.sm;
 
 /** The library's toasts say nothing to a screen reader. */
 export function toastFailure(text: string, ...options: [{ id: string }] | []): void {
@@ -18,8 +22,10 @@ export function toastError(error: unknown): void {
 
 export function Toasts(): ReactNode {
   const { scheme, colors, type, textStart, isRtl } = useTheme();
+  const { top } = useSafeAreaInsets();
   return (
     <Toaster
+      offset={top + TOP_BAR_HEIGHT}
       theme={scheme}
       visibleToasts={2}
       toastOptions={{

@@ -6,7 +6,8 @@ import { useMe } from '../../context/session';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { Banner } from '../common/Banner';
 import { FreezeBanner } from '../identity/FreezeBanner';
-import { leftToday } from './spending.model';
+import { PaymentDoubt } from './PaymentDoubt';
+import { leftToday, spendable } from './spending.model';
 
 interface Props {
   /** In dirhams, from the main balance. */
@@ -15,14 +16,14 @@ interface Props {
   onLeave?: () => void;
 }
 
-/** Why a payment would be refused. It never blocks: these figures may be stale, and the server decides. */
+/** Why a payment would be refused. It never blocks by itself, since these figures may be stale. */
 export function SpendingWarnings({ amount, onLeave }: Props): ReactNode {
   const { t } = useTranslation();
   const openLink = useOpenLink();
   const isVerified = useMe().kycStatus === 'verified';
   const { data: wallet } = useWallet();
   if (!wallet) return null;
-  const isShort = amount > wallet.balance;
+  const isShort = amount > spendable(wallet);
   const leaveFor = (path: AppLink) => (): void => {
     onLeave?.();
     openLink(path);
@@ -31,10 +32,11 @@ export function SpendingWarnings({ amount, onLeave }: Props): ReactNode {
   const viewFreeze = { label: t('wallet.view'), onPress: leaveFor(links.security()) };
   return (
     <>
+      <PaymentDoubt />
       {wallet.freezes[0] && <FreezeBanner reason={wallet.freezes[0]} action={viewFreeze} />}
       <Banner
         tone="amber"
-        text={isShort && t('wallet.overBalance')}
+        text={isShort && t(amount > wallet.balance ? 'wallet.overBalance' : 'wallet.overUnheld')}
         action={{ label: t('wallet.actions.topup'), onPress: leaveFor(links.newTopUp()) }}
       />
       <Banner

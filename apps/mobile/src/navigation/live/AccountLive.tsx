@@ -1,6 +1,5 @@
 import { refresh, useRecord } from '@lcs/client/queries';
 import { keepSocketOpen } from '@lcs/client/socket';
-import { noticeText } from '@lcs/client/translations';
 import { identityRoutes } from '@lcs/contracts/api/identity';
 import type { Notice } from '@lcs/contracts/api/notices';
 import { receivedLink } from '@lcs/contracts/links';
@@ -9,6 +8,8 @@ import { toast } from 'sonner-native';
 import { useAlertLanguage } from '../../api/identity/alerts';
 import { useSupportPhone } from '../../api/identity/support';
 import { mayPopUp } from '../../api/news/news';
+import { isShownLarge } from '../../api/wallet/arrivals';
+import { usePrivateNoticeText } from '../../context/hiddenAmounts';
 import { rememberUser, useToken } from '../../context/session';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { push } from '../../services/push';
@@ -17,6 +18,7 @@ import { push } from '../../services/push';
 export function AccountLive(): ReactNode {
   const token = useToken();
   const openLink = useOpenLink();
+  const noticeText = usePrivateNoticeText();
   const { data: user } = useRecord(identityRoutes.me, {}, { persist: false });
   useAlertLanguage();
   useSupportPhone();
@@ -24,7 +26,7 @@ export function AccountLive(): ReactNode {
   const announce = useEffectEvent((notice: Notice) => {
     const { link } = notice;
     void refresh('/notices', '/me');
-    if (mayPopUp(notice))
+    if (mayPopUp(notice) && !isShownLarge(notice))
       toast(noticeText(notice), { onPress: () => link && openLink(receivedLink(link)) });
   });
 

@@ -1,6 +1,8 @@
 import { refresh, useIsOnline } from '@lcs/client/queries';
 import { useServerEvent } from '@lcs/client/socket';
+import { useServerNow } from '@lcs/client/useNow';
 import { walletUpdated } from '@lcs/contracts/api/wallet';
+import { libyanDay, MINUTE_MS } from '@lcs/contracts/rules/calendar';
 import { useEffect, type ReactNode } from 'react';
 import {
   closePayment,
@@ -9,6 +11,7 @@ import {
   usePaymentSheet,
 } from '../../api/wallet/payment';
 import { pendingPaymentOf, usePendingPayment } from '../../api/wallet/pendingPayment';
+import { useWallet } from '../../api/wallet/wallet';
 import { useMe } from '../../context/session';
 import { PaymentSheet } from '../../screens/wallet/PaymentSheet';
 
@@ -22,6 +25,13 @@ export function WalletLive(): ReactNode {
   const isOnline = useIsOnline();
 
   useServerEvent(walletUpdated, () => void refresh('/wallet'));
+
+  const countedDay = useWallet().data?.today;
+  const now = useServerNow(MINUTE_MS);
+  useEffect(() => {
+    // The limit and the takings start again at midnight, and no event says so.
+    if (countedDay && countedDay < libyanDay(new Date(now))) void refresh('/wallet');
+  }, [countedDay, now]);
 
   useEffect(() => {
     const fromLastRun = pendingPaymentOf(userId);

@@ -4,6 +4,7 @@ import { HistoryScreen } from '../../screens/wallet/HistoryScreen';
 import { ObjectionScreen, ReportMistakeScreen } from '../../screens/wallet/mistakeScreens';
 import { ReceiptScreen } from '../../screens/wallet/ReceiptScreen';
 import { ReceiveScreen } from '../../screens/wallet/ReceiveScreen';
+import { RefundScreen } from '../../screens/wallet/RefundScreen';
 import { RequestsScreen } from '../../screens/wallet/RequestsScreen';
 import { StatementScreen } from '../../screens/wallet/StatementScreen';
 import { TransferScreen } from '../../screens/wallet/TransferScreen';
@@ -19,6 +20,7 @@ export const walletScreens = {
     // A receipt that leads to another stays beneath it, for the back button.
     getId: ({ params }: { params?: { id?: string } }): string | undefined => params?.id,
   },
+  WalletRefund: { screen: RefundScreen, linking: links.refund.pattern },
   ReportMistake: { screen: ReportMistakeScreen, linking: links.reportMistake.pattern },
   ObjectToMistake: { screen: ObjectionScreen, linking: links.objectToMistake.pattern },
   PaymentRequests: { screen: RequestsScreen, linking: links.paymentRequests.pattern },

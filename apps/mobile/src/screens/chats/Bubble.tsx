@@ -10,6 +10,7 @@ import { Touchable } from '../../components/common/Touchable';
 import { Row } from '../../components/layout/Stack';
 import { Photo } from '../../components/media/Photo';
 import { GiftArt } from '../../components/money/GiftArt';
+import { SentGiftName } from '../../components/money/SentGiftName';
 import { makeStyles } from '../../theme/theme';
 import type { Line } from './chats.model';
 
@@ -62,6 +63,7 @@ export function Bubble({ line, showsSender, onPress }: Props): ReactNode {
           <View style={styles.gift}>
             <GiftArt giftId={giftId} size={GIFT_SIZE} />
             <Text variant="label">{t(isMine ? 'chats.giftSent' : 'chats.giftReceived')}</Text>
+            <SentGiftName id={line.id} />
           </View>
         )}
         {text !== '' && (

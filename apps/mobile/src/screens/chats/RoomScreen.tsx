@@ -16,6 +16,7 @@ import { IconButton } from '../../components/common/Button';
 import { Loaded, usableData } from '../../components/common/Loaded';
 import { Composer } from '../../components/forms/Composer';
 import { Frame, Screen } from '../../components/layout/Screen';
+import { PayButton } from '../../components/money/PayButton';
 import { MayPost } from '../../components/post/MayPost';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { roomTitle } from './chats.model';
@@ -38,6 +39,7 @@ function RoomActions({ room: { id, type, other, isReachable } }: { room: Room })
   const giftTarget = { toId: other.id, name: personName(other), context: `chat:${id}` };
   return (
     <>
+      {isReachable && <PayButton iconOnly userId={other.id} />}
       {isReachable && (
         <IconButton
           glyph={Gift}

@@ -1,5 +1,4 @@
 import { formatMoney, formatWhen, personName } from '@lcs/client/format';
-import { inLanguage } from '@lcs/client/language';
 import type { GiftSend } from '@lcs/contracts/api/gifts';
 import type { StaticScreenProps } from '@react-navigation/native';
 import Gift from 'lucide-react-native/icons/gift';
@@ -15,7 +14,7 @@ import { Screen } from '../../components/layout/Screen';
 import { PersonRow } from '../../components/list/PersonRow';
 import { useMe } from '../../context/session';
 import { useOpenLink } from '../../hooks/useOpenLink';
-import { placeOf, worthOf } from './gift.model';
+import { placeOf, wholeOf, worthOf } from './gift.model';
 import { GiftBurst } from './GiftBurst';
 
 function GiftDetail({ sent }: { sent: GiftSend }): ReactNode {
@@ -32,13 +31,13 @@ function GiftDetail({ sent }: { sent: GiftSend }): ReactNode {
     <>
       <GiftBurst giftId={sent.giftId} />
       <Text variant="title" centered>
-        {inLanguage(sent.name)}
+        {wholeOf(sent).name}
       </Text>
       {isActive && <PersonRow person={other} meta={role} />}
       <Card>
         {!isActive && <Fact label={role} value={personName(other)} />}
         <Fact label={t('common.date')} value={formatWhen(sent.createdAt)} />
-        <Fact label={t('gifts.price')} value={formatMoney(sent.price)} />
+        <Fact label={t('gifts.price')} value={formatMoney(wholeOf(sent).price)} />
         <Fact label={t(isMine ? 'gifts.recipientGot' : 'gifts.youGot')} value={worthOf(t, sent)} />
       </Card>
       {isActive && other.name !== '' && (

@@ -3,12 +3,13 @@ import { useIsOnline } from '@lcs/client/queries';
 import { errorText } from '@lcs/client/translations';
 import { giftRoutes, type Gift } from '@lcs/contracts/api/gifts';
 import { links } from '@lcs/contracts/links';
+import { countedGiftName } from '@lcs/contracts/rules/gifts';
 import GiftIcon from 'lucide-react-native/icons/gift';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCatalogue } from '../../api/gifts/gifts';
 import { closeGiftSheet, type GiftTarget } from '../../api/gifts/giftSheet';
-import { requestPayment } from '../../api/wallet/payment';
+import { requestSpending } from '../../api/wallet/payment';
 import { useWallet } from '../../api/wallet/wallet';
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
@@ -16,15 +17,18 @@ import { Card, Fact } from '../../components/common/Card';
 import { Loaded } from '../../components/common/Loaded';
 import { Placard } from '../../components/common/Placard';
 import { OfflineBlock } from '../../components/money/OfflineBlock';
+import { spendable } from '../../components/money/spending.model';
 import { SpendingWarnings } from '../../components/money/SpendingWarnings';
 import { usePrivateMoney } from '../../context/hiddenAmounts';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { worthOf } from './gift.model';
 import { GiftGrid, GiftGridSkeleton } from './GiftGrid';
+import { QuantityPicker } from './QuantityPicker';
 
 interface Props {
   target: GiftTarget;
-  onSent: (gift: Gift) => void;
+  /** With the name, price and share of the whole quantity. */
+  onSent: (gifts: Gift) => void;
 }
 
 function Checkout({
@@ -41,23 +45,34 @@ function Checkout({
   const { t } = useTranslation();
   const openLink = useOpenLink();
   const isOnline = useIsOnline();
-  const balance = useWallet().data?.balance;
+  const { data: wallet } = useWallet();
+  const balance = wallet && spendable(wallet);
   const money = usePrivateMoney();
-  const { id: giftId, price, earned } = gift;
-  const worth = { label: t('gifts.recipientGets'), value: worthOf(t, gift) };
+  const [quantity, setQuantity] = useState(1);
+  const price = gift.price * quantity;
+  const all = {
+    ...gift,
+    name: countedGiftName(gift.name, quantity),
+    price,
+    earned: gift.earned * quantity,
+  };
+  const worth = { label: t('gifts.recipientGets'), value: worthOf(t, all) };
 
   function send(): void {
     const { toId, context, name } = target;
-    requestPayment(
+    requestSpending(
       giftRoutes.send,
-      { body: { giftId, toId, context, price, earned } },
       {
-        title: inLanguage(gift.name),
+        body: { giftId: gift.id, toId, context, quantity, price: gift.price, earned: gift.earned },
+      },
+      {
+        title: inLanguage(all.name),
         amount: price,
         facts: [{ label: t('gifts.to'), value: name }, worth],
         action: t('gifts.send'),
+        onPaidLater: () => onSent(all),
       },
-    ).then((id) => id && onSent(gift), onFailed);
+    ).then((id) => id && onSent(all), onFailed);
   }
 
   function topUp(): void {
@@ -68,6 +83,7 @@ function Checkout({
   const isShort = balance !== undefined && balance < price;
   return (
     <>
+      <QuantityPicker value={quantity} onChange={setQuantity} />
       <Card>
         <Fact {...worth} />
         {balance !== undefined && <Fact label={t('gifts.yourBalance')} value={money(balance)} />}
@@ -106,11 +122,16 @@ export function GiftPicker(props: Props): ReactNode {
 
   function offer(offered: Gift[]): ReactNode {
     const gifts = [...offered].sort((one, other) => one.price - other.price);
-    const gift = gifts.find(({ id }) => id === chosenId) ?? gifts[0];
-    if (!gift) return <Placard icon={GiftIcon} title={t('gifts.noneOffered')} />;
+    // A keepsake pays its recipient nothing, so it is never chosen for the sender.
+    const gift = gifts.find(({ id }) => id === chosenId) ?? gifts.find(({ earned }) => earned > 0);
+    if (gifts.length === 0) return <Placard icon={GiftIcon} title={t('gifts.noneOffered')} />;
     return (
       <>
-        <GiftGrid gifts={gifts} chosenId={gift.id} onChoose={(id) => setChoice({ chosenId: id })} />
+        <GiftGrid
+          gifts={gifts}
+          chosenId={gift?.id}
+          onChoose={(id) => setChoice({ chosenId: id })}
+        />
         {catalogue.hasNextPage && (
           <Button
             kind="quiet"
@@ -120,7 +141,7 @@ export function GiftPicker(props: Props): ReactNode {
             onPress={() => catalogue.fetchNextPage()}
           />
         )}
-        <Checkout {...props} gift={gift} failure={failure} onFailed={fail} />
+        {gift && <Checkout {...props} gift={gift} failure={failure} onFailed={fail} />}
       </>
     );
   }

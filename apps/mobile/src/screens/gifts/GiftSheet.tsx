@@ -1,6 +1,5 @@
 import { inLanguage } from '@lcs/client/language';
 import type { Gift } from '@lcs/contracts/api/gifts';
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { closeGiftSheet, useGiftSheet, type GiftTarget } from '../../api/gifts/giftSheet';
@@ -8,6 +7,7 @@ import { Button } from '../../components/common/Button';
 import { Sheet } from '../../components/common/Sheet';
 import { Text } from '../../components/common/Text';
 import { Stack } from '../../components/layout/Stack';
+import { vibrateForGoodNews } from '../../components/money/Celebration';
 import { GiftBurst } from './GiftBurst';
 import { GiftPicker } from './GiftPicker';
 
@@ -17,8 +17,7 @@ function Giving({ target }: { target: GiftTarget }): ReactNode {
 
   function celebrate(gift: Gift): void {
     setSent(gift);
-    // Not every phone can vibrate.
-    notificationAsync(NotificationFeedbackType.Success).catch(() => undefined);
+    vibrateForGoodNews();
   }
 
   if (!sent) return <GiftPicker target={target} onSent={celebrate} />;

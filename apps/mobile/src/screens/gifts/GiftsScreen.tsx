@@ -1,5 +1,4 @@
 import { formatTime, personName } from '@lcs/client/format';
-import { inLanguage } from '@lcs/client/language';
 import type { GiftSend } from '@lcs/contracts/api/gifts';
 import { links } from '@lcs/contracts/links';
 import { cashOutTerms } from '@lcs/contracts/rules/funding';
@@ -23,6 +22,7 @@ import { RowAmount } from '../../components/money/RowAmount';
 import { usePrivateMoney } from '../../context/hiddenAmounts';
 import { useMe } from '../../context/session';
 import { useOpenLink } from '../../hooks/useOpenLink';
+import { wholeOf } from './gift.model';
 
 const SIDES: GiftSide[] = ['received', 'sent'];
 
@@ -56,12 +56,12 @@ function GiftRow({ sent }: { sent: GiftSend }): ReactNode {
   const openLink = useOpenLink();
   const money = usePrivateMoney();
   const isMine = sent.fromId === useMe().id;
-  const change = isMine ? -sent.price : sent.earned;
+  const change = isMine ? -wholeOf(sent).price : sent.earned;
   const name = personName(isMine ? sent.to : sent.from);
   return (
     <RowCard
       leading={<GiftArt giftId={sent.giftId} size={48} />}
-      title={inLanguage(sent.name)}
+      title={wholeOf(sent).name}
       detail={
         // The name is a text of its own, so that it is cut at its own end in either script.
         <Row gap="xs">

@@ -1,10 +1,18 @@
+import { inLanguage } from '@lcs/client/language';
 import type { GiftSend } from '@lcs/contracts/api/gifts';
 import { links, type AppLink } from '@lcs/contracts/links';
+import { countedGiftName } from '@lcs/contracts/rules/gifts';
 import type { TFunction } from 'i18next';
 
 /** What a gift is worth to whoever receives it. */
 export function worthOf(t: TFunction, { earned }: { earned: number }): string {
   return earned > 0 ? t('gifts.cashable', { earned }) : t('gifts.keepsake');
+}
+
+/** A gift that an earlier version of the app cached has no quantity. */
+export function wholeOf({ name, price, quantity }: GiftSend): { name: string; price: number } {
+  const count = quantity || 1;
+  return { name: inLanguage(countedGiftName(name, count)), price: price * count };
 }
 
 const PLACE_LINKS = { video: links.video, chat: links.chat, trip: links.trip };

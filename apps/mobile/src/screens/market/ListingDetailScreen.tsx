@@ -10,7 +10,8 @@ import { withdraw } from '../../api/posts/withdraw';
 import { Button } from '../../components/common/Button';
 import { Card, Fact } from '../../components/common/Card';
 import { toastError } from '../../components/common/toasts';
-import { Row } from '../../components/layout/Stack';
+import { ButtonRow, Row } from '../../components/layout/Stack';
+import { PayButton } from '../../components/money/PayButton';
 import { ChatButton } from '../../components/post/ChatButton';
 import { ConfirmButton } from '../../components/post/ConfirmButton';
 import { PostScreen } from '../../components/post/PostScreen';
@@ -76,11 +77,14 @@ export function ListingDetailScreen({ route }: StaticScreenProps<{ id: string }>
           listing.sellerId === myId
             ? listing.status !== 'removed' && <SoldButton listing={listing} />
             : listing.status === 'active' && (
-                <ChatButton
-                  userId={listing.sellerId}
-                  label={t('market.chat')}
-                  opening={t('market.opening', { title: listing.title, price: listing.price })}
-                />
+                <ButtonRow>
+                  <ChatButton
+                    userId={listing.sellerId}
+                    label={t('market.chat')}
+                    opening={t('market.opening', { title: listing.title, price: listing.price })}
+                  />
+                  <PayButton userId={listing.sellerId} note={listing.title} />
+                </ButtonRow>
               ),
       })}
     />

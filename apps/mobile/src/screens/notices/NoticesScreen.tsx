@@ -1,5 +1,4 @@
 import { formatTime } from '@lcs/client/format';
-import { noticeText } from '@lcs/client/translations';
 import type { Notice } from '@lcs/contracts/api/notices';
 import { receivedLink } from '@lcs/contracts/links';
 import Bell from 'lucide-react-native/icons/bell';
@@ -14,6 +13,7 @@ import { Text } from '../../components/common/Text';
 import { Touchable } from '../../components/common/Touchable';
 import { Row, Stack } from '../../components/layout/Stack';
 import { ListScreen } from '../../components/list/ListScreen';
+import { usePrivateNoticeText } from '../../context/hiddenAmounts';
 import { useIsLinkShut, useOpenLink } from '../../hooks/useOpenLink';
 import { noticeLook } from './notice.view';
 
@@ -21,6 +21,7 @@ function NoticeRow({ notice }: { notice: Notice }): ReactNode {
   const { t } = useTranslation();
   const openLink = useOpenLink();
   const isShut = useIsLinkShut();
+  const noticeText = usePrivateNoticeText();
   const { link, isRead } = notice;
   const opens = link && !isShut(receivedLink(link));
   const { icon, tone } = noticeLook(notice.kind);

@@ -1,5 +1,6 @@
 import type { Tone } from '@lcs/client/tokens';
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Bell from 'lucide-react-native/icons/bell';
@@ -19,6 +20,8 @@ type Look = { icon: Glyph; tone: Tone };
 
 /** A notice's kind begins with its subject, and takes the icon that the subject has elsewhere. */
 const LOOKS: [kinds: RegExp, Look][] = [
+  [/^money_sent/, { icon: ArrowUpRight, tone: 'accent' }],
+  [/^(money_held|hold_)/, { icon: Undo, tone: 'amber' }],
   [/^money_/, { icon: ArrowDownLeft, tone: 'green' }],
   [/^topup_/, { icon: CirclePlus, tone: 'blue' }],
   [/^cashout_/, { icon: Banknote, tone: 'purple' }],

@@ -27,6 +27,7 @@ import { ButtonRow, Stack } from '../../components/layout/Stack';
 import { ListRow } from '../../components/list/ListRow';
 import { ChatButton } from '../../components/post/ChatButton';
 import { useMe } from '../../context/session';
+import { PayButton } from '../../components/money/PayButton';
 import { useOpenLink } from '../../hooks/useOpenLink';
 
 const AVATAR_SIZE = 88;
@@ -98,6 +99,7 @@ function Profile({ person }: { person: PublicProfile }): ReactNode {
               openGiftSheet({ toId: id, name: personName(person), context: 'profile' })
             }
           />
+          <PayButton userId={id} />
         </ButtonRow>
       )}
       {isReachable && (

@@ -16,8 +16,8 @@ export function AskScreen(): ReactNode {
       title={t('wallet.requests.ask')}
       action={t('wallet.requests.send')}
       advice={() => <Banner text={t('wallet.requests.help', { days: REQUEST_LIFE_DAYS })} />}
-      onSubmit={async (body) => {
-        await askForMoney(body);
+      onSubmit={async ({ details }) => {
+        await askForMoney(details);
         toast.success(t('wallet.requests.wasSent'));
         navigation.dispatch(backTo('PaymentRequests', { box: 'sent' }));
       }}

@@ -2,17 +2,18 @@ import { links } from '@lcs/contracts/links';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import QrCode from 'lucide-react-native/icons/qr-code';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWallet } from '../../api/wallet/wallet';
-import { Button } from '../../components/common/Button';
+import { Button, IconButton } from '../../components/common/Button';
 import { OfflineStrip } from '../../components/common/Loaded';
-import { ButtonRow } from '../../components/layout/Stack';
+import { ButtonRow, Row, Stack } from '../../components/layout/Stack';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { Balances } from './Balances';
 import { WalletAlerts } from './WalletAlerts';
 
-/** Home's card: the balance, and the two things most likely to be done with it. */
+/** Home's card: the balance, and the things most likely to be done with it. */
 export function BalanceCard(): ReactNode {
   const { t } = useTranslation();
   const openLink = useOpenLink();
@@ -20,21 +21,30 @@ export function BalanceCard(): ReactNode {
     <>
       <Balances>
         {({ balance }) => (
-          <ButtonRow>
-            <Button
-              compact
-              icon={balance > 0 ? ArrowUpRight : CirclePlus}
-              label={t(balance > 0 ? 'wallet.actions.transfer' : 'wallet.actions.topup')}
-              onPress={() => openLink(balance > 0 ? links.transfer() : links.newTopUp())}
+          <Row>
+            <Stack fill>
+              <ButtonRow>
+                <Button
+                  compact
+                  icon={balance > 0 ? ArrowUpRight : CirclePlus}
+                  label={t(balance > 0 ? 'wallet.actions.transfer' : 'wallet.actions.topup')}
+                  onPress={() => openLink(balance > 0 ? links.transfer() : links.newTopUp())}
+                />
+                <Button
+                  compact
+                  kind="secondary"
+                  icon={QrCode}
+                  label={t('wallet.actions.receive')}
+                  onPress={() => openLink(links.receive())}
+                />
+              </ButtonRow>
+            </Stack>
+            <IconButton
+              glyph={ScanLine}
+              label={t('wallet.scan.open')}
+              onPress={() => openLink(links.transfer({ by: 'scan' }))}
             />
-            <Button
-              compact
-              kind="secondary"
-              icon={QrCode}
-              label={t('wallet.actions.receive')}
-              onPress={() => openLink(links.receive())}
-            />
-          </ButtonRow>
+          </Row>
         )}
       </Balances>
       <OfflineStrip query={useWallet()} />

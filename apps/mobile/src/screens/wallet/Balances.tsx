@@ -1,8 +1,9 @@
 import { errorText } from '@lcs/client/translations';
-import type { Wallet } from '@lcs/contracts/api/security';
+import type { WalletSummary } from '@lcs/contracts/api/wallet';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Gift from 'lucide-react-native/icons/gift';
+import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWallet } from '../../api/wallet/wallet';
@@ -14,10 +15,11 @@ import { Bone, Skeleton } from '../../components/common/Skeleton';
 import { Text } from '../../components/common/Text';
 import { CardGlow } from '../../components/layout/Glow';
 import { Row, Stack } from '../../components/layout/Stack';
+import { spendable } from '../../components/money/spending.model';
 import { toggleAmounts, useAmountsHidden, usePrivateMoney } from '../../context/hiddenAmounts';
 import { makeStyles } from '../../theme/theme';
 
-function Figures({ wallet }: { wallet: Wallet }): ReactNode {
+function Figures({ wallet }: { wallet: WalletSummary }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isHidden } = useAmountsHidden();
@@ -35,7 +37,7 @@ function Figures({ wallet }: { wallet: Wallet }): ReactNode {
         />
       </Row>
       <Text testID="balance" variant="display" role="none">
-        {money(wallet.balance)}
+        {money(spendable(wallet))}
       </Text>
       <Row wrap>
         <Icon glyph={Gift} ink="pink" size={16} />
@@ -44,12 +46,25 @@ function Figures({ wallet }: { wallet: Wallet }): ReactNode {
           {money(wallet.giftBalance)}
         </Text>
       </Row>
+      {wallet.held > 0 && (
+        <Row wrap>
+          <Icon glyph={Lock} ink="amber" size={16} />
+          <Text variant="caption">{t('wallet.held')}</Text>
+          <Text testID="held" variant="label">
+            {money(wallet.held)}
+          </Text>
+        </Row>
+      )}
     </Stack>
   );
 }
 
 /** A card with both balances. It never shows a zero in place of a balance that did not load. */
-export function Balances({ children }: { children: (wallet: Wallet) => ReactNode }): ReactNode {
+export function Balances({
+  children,
+}: {
+  children: (wallet: WalletSummary) => ReactNode;
+}): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { data: wallet, error, refetch } = useWallet();

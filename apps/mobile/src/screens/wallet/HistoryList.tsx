@@ -5,13 +5,18 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useHistory, type HistoryFilter } from '../../api/wallet/wallet';
+import { useDayTotals, useHistory, type HistoryFilter } from '../../api/wallet/wallet';
 import { FilterChips } from '../../components/common/Chips';
 import type { PlacardProps } from '../../components/common/Placard';
 import type { FrameProps } from '../../components/layout/Screen';
+import { Stack } from '../../components/layout/Stack';
 import { ListScreen } from '../../components/list/ListScreen';
 import { useOpenLink } from '../../hooks/useOpenLink';
+import { DayHeading } from './DayHeading';
+import { PeriodChip } from './PeriodChip';
+import { dayHeadings, dayOf } from './transaction.model';
 import { TransactionRow } from './TransactionRow';
+import type { DayRange } from './wallet.model';
 
 const FILTERS = {
   all: {},
@@ -21,6 +26,7 @@ const FILTERS = {
   gift: { type: 'gift' },
   topup: { type: 'topup' },
   cashout: { type: 'cashout' },
+  reversal: { type: 'reversal' },
   share_buy: { type: 'share_buy' },
 } satisfies Record<string, HistoryFilter>;
 type FilterName = keyof typeof FILTERS;
@@ -36,7 +42,13 @@ export function HistoryList({ q, place, children, ...frame }: Props): ReactNode 
   const { t } = useTranslation();
   const openLink = useOpenLink();
   const [filter, setFilter] = useState<FilterName>('all');
-  const history = useHistory({ ...FILTERS[filter], q });
+  const [period, setPeriod] = useState<DayRange>();
+  const history = useHistory({ ...FILTERS[filter], ...period, q });
+  const showsEveryRow = filter === 'all' && !q;
+  const lastRow = history.hasNextPage ? history.data?.at(-1) : undefined;
+  const cutDay = lastRow && dayOf(lastRow);
+  const totals = useDayTotals(showsEveryRow ? cutDay : undefined);
+  const headings = dayHeadings(history.data ?? [], cutDay ? { day: cutDay, totals } : undefined);
 
   const nothingYet: PlacardProps = {
     icon: ReceiptText,
@@ -58,7 +70,9 @@ export function HistoryList({ q, place, children, ...frame }: Props): ReactNode 
           value,
           label: t(`wallet.filters.${value}`),
         }))}
-      />
+      >
+        <PeriodChip value={period} onChange={setPeriod} />
+      </FilterChips>
     </>
   );
 
@@ -67,9 +81,16 @@ export function HistoryList({ q, place, children, ...frame }: Props): ReactNode 
       {...frame}
       query={history}
       onRefresh={() => refresh('/wallet')}
-      momentOf={({ createdAt }) => createdAt}
-      renderItem={(each) => <TransactionRow transaction={each} when={formatTime(each.createdAt)} />}
-      empty={filter === 'all' && !q ? nothingYet : noMatches}
+      renderItem={(each) => {
+        const heading = headings.get(each.id);
+        return (
+          <Stack gap="sm">
+            {heading && <DayHeading {...heading} />}
+            <TransactionRow transaction={each} when={formatTime(each.createdAt)} />
+          </Stack>
+        );
+      }}
+      empty={showsEveryRow && !period ? nothingYet : noMatches}
       {...{ [place]: top }}
     />
   );

@@ -3,19 +3,23 @@ import { inLanguage } from '@lcs/client/language';
 import { isUndecided, MISTAKE_KINDS, mistakeRoutes } from '@lcs/contracts/api/mistakes';
 import type { Transaction } from '@lcs/contracts/api/wallet';
 import { links } from '@lcs/contracts/links';
+import Lock from 'lucide-react-native/icons/lock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMistake, useMistakeStep } from '../../api/wallet/mistakes';
 import { requestPayment } from '../../api/wallet/payment';
+import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
 import { Card, Fact } from '../../components/common/Card';
 import { confirm } from '../../components/common/confirm';
 import { StatusTag } from '../../components/common/Pill';
 import { Text } from '../../components/common/Text';
 import { toastError } from '../../components/common/toasts';
+import { ButtonRow } from '../../components/layout/Stack';
 import { RowCard } from '../../components/list/ListRow';
 import { useOpenLink } from '../../hooks/useOpenLink';
+import { leftToReturn } from './transaction.model';
 
 function WithdrawButton({ transactionId }: { transactionId: string }): ReactNode {
   const { t } = useTranslation();
@@ -28,23 +32,35 @@ function WithdrawButton({ transactionId }: { transactionId: string }): ReactNode
   return <Button kind="secondary" label={label} busy={isPending} onPress={withdraw} />;
 }
 
-function ReturnButton({
-  transfer: { id, amount, counterparty },
+function ReturnButtons({
+  transfer,
   hasObjected,
 }: {
   transfer: Transaction;
   hasObjected: boolean;
 }): ReactNode {
   const { t } = useTranslation();
+  const openLink = useOpenLink();
+  const { id, counterparty } = transfer;
+  const amount = leftToReturn(transfer);
   const label = t('wallet.mistake.giveBack');
   const facts = [{ label: t('wallet.to'), value: personName(counterparty ?? { name: '' }) }];
   const giveBack = (): Promise<unknown> =>
     requestPayment(
       mistakeRoutes.giveBack,
-      { params: { id }, body: {} },
+      { params: { id }, body: { amount } },
       { title: label, amount, facts, action: label },
     ).catch(toastError);
-  return <Button kind={hasObjected ? 'secondary' : 'primary'} label={label} onPress={giveBack} />;
+  return (
+    <ButtonRow>
+      <Button kind={hasObjected ? 'secondary' : 'primary'} label={label} onPress={giveBack} />
+      <Button
+        kind="secondary"
+        label={t('wallet.mistake.giveSome')}
+        onPress={() => openLink(links.refund(id))}
+      />
+    </ButtonRow>
+  );
 }
 
 /** Where a report on this transfer stands, and what this side can do about it. */
@@ -54,7 +70,7 @@ export function MistakeCard({ transfer }: { transfer: Transaction }): ReactNode 
   const { mistake, mayObject } = useMistake(transfer.id).data ?? {};
   const isSender = transfer.change < 0;
 
-  if (mistake === null && isSender)
+  if (mistake === null && isSender && leftToReturn(transfer) > 0)
     return (
       <RowCard
         icon={TriangleAlert}
@@ -65,7 +81,7 @@ export function MistakeCard({ transfer }: { transfer: Transaction }): ReactNode 
     );
   if (!mistake) return null;
 
-  const { kind, objectUntil, dismissalReason, reversalId } = mistake;
+  const { kind, objectUntil, dismissalReason, held, heldUntil } = mistake;
   // Which operator has approved is the staff's own matter.
   const status = mistake.status === 'awaiting_approval' ? 'contested' : mistake.status;
   const openStory = isSender ? 'waiting' : mayObject ? 'answer' : 'late';
@@ -75,25 +91,26 @@ export function MistakeCard({ transfer }: { transfer: Transaction }): ReactNode 
     <Card title={t('wallet.mistake.title')} icon={TriangleAlert}>
       <Fact label={inLanguage(MISTAKE_KINDS[kind])} value={<StatusTag status={status} />} />
       <Text>{t(`wallet.mistake.story.${story}`, { until: objectUntil })}</Text>
+      <Banner
+        tone={isSender ? 'green' : 'amber'}
+        icon={Lock}
+        text={
+          held > 0 &&
+          t(`wallet.mistake.${isSender ? 'heldThere' : 'heldHere'}`, { held, until: heldUntil })
+        }
+      />
       {dismissalReason !== null && <Text ink="strong">{dismissalReason}</Text>}
       {isUndecided(mistake) &&
         (isSender ? (
           <WithdrawButton transactionId={transfer.id} />
         ) : (
-          <ReturnButton transfer={transfer} hasObjected={hasObjected} />
+          <ReturnButtons transfer={transfer} hasObjected={hasObjected} />
         ))}
       {mayObject && (
         <Button
           kind="secondary"
           label={t('wallet.mistake.object')}
           onPress={() => openLink(links.objectToMistake(transfer.id))}
-        />
-      )}
-      {reversalId !== null && (
-        <Button
-          kind="secondary"
-          label={t('wallet.mistake.viewReturn')}
-          onPress={() => openLink(links.receipt(reversalId))}
         />
       )}
     </Card>

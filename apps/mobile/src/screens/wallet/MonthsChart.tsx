@@ -11,11 +11,13 @@ import { Bone, Skeleton } from '../../components/common/Skeleton';
 import { Text } from '../../components/common/Text';
 import { Touchable } from '../../components/common/Touchable';
 import { Row, Stack } from '../../components/layout/Stack';
-import { usePrivateMoney } from '../../context/hiddenAmounts';
+import { useAmountsHidden, usePrivateMoney } from '../../context/hiddenAmounts';
 import { makeStyles } from '../../theme/theme';
 import { busiestAmount } from './wallet.model';
 
 const BAR_HEIGHT = 120;
+/** While amounts are hidden, every bar is this much of the full height. */
+const HIDDEN_SHARE = 0.5;
 const SERIES = ['moneyIn', 'moneyOut'] as const;
 
 function monthName(month: string, pattern: string): string {
@@ -26,6 +28,7 @@ function Chart({ months }: { months: MonthTotals[] }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const money = usePrivateMoney();
+  const { isHidden } = useAmountsHidden();
   const [chosen, choose] = useState<string>();
   const shown = months.find(({ month }) => month === chosen) ?? months.at(-1);
   const busiest = busiestAmount(months);
@@ -66,8 +69,8 @@ function Chart({ months }: { months: MonthTotals[] }): ReactNode {
                   key={series}
                   style={[
                     styles.bar,
-                    totals[series] > 0 && styles[series],
-                    { height: (totals[series] / busiest) * BAR_HEIGHT },
+                    !isHidden && totals[series] > 0 && styles[series],
+                    { height: (isHidden ? HIDDEN_SHARE : totals[series] / busiest) * BAR_HEIGHT },
                   ]}
                 />
               ))}

@@ -1,7 +1,6 @@
 import { useIsOnline } from '@lcs/client/queries';
 import type { Transaction } from '@lcs/contracts/api/wallet';
 import { links } from '@lcs/contracts/links';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -14,11 +13,14 @@ import {
   type PaymentSummary,
 } from '../../api/wallet/payment';
 import { Banner } from '../../components/common/Banner';
+import { Button } from '../../components/common/Button';
 import { Card, Fact } from '../../components/common/Card';
 import { Placard } from '../../components/common/Placard';
 import { Sheet } from '../../components/common/Sheet';
+import { Text } from '../../components/common/Text';
 import { PinPrompt } from '../../components/identity/PinPrompt';
 import { BigAmount } from '../../components/money/BigAmount';
+import { Celebration } from '../../components/money/Celebration';
 import { OfflineBlock } from '../../components/money/OfflineBlock';
 import { useOpenLink } from '../../hooks/useOpenLink';
 
@@ -82,13 +84,16 @@ function Settled({ transaction }: { transaction: Transaction | null }): ReactNod
     openLink(links.receipt(transaction.id));
   };
   return (
-    <Placard
-      icon={CircleCheck}
-      tone="green"
-      title={t('wallet.payment.landed')}
-      help={t('wallet.payment.landedHelp', { ref: transaction.ref })}
-      action={{ label: t('wallet.viewReceipt'), onPress: openReceipt }}
-    />
+    <>
+      <Celebration />
+      <Text variant="heading" ink="green" centered>
+        {t('wallet.payment.landed')}
+      </Text>
+      <Text ink="muted" centered>
+        {t('wallet.payment.landedHelp', { ref: transaction.ref })}
+      </Text>
+      <Button label={t('wallet.viewReceipt')} onPress={openReceipt} />
+    </>
   );
 }
 

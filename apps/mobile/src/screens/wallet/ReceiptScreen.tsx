@@ -1,68 +1,98 @@
+import { personName } from '@lcs/client/format';
 import { refresh } from '@lcs/client/queries';
-import { MOTION_MS, SPACE } from '@lcs/client/tokens';
+import { SPACE } from '@lcs/client/tokens';
 import type { Transaction } from '@lcs/contracts/api/wallet';
+import { standingOf } from '@lcs/contracts/messages/receipts';
 import type { StaticScreenProps } from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Share from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import Animated, { ZoomIn } from 'react-native-reanimated';
 import { useMistake } from '../../api/wallet/mistakes';
 import { useReceipt } from '../../api/wallet/wallet';
 import { Button } from '../../components/common/Button';
 import { Card, Fact } from '../../components/common/Card';
 import { IconSquare } from '../../components/common/Icon';
 import { Loaded, usableData } from '../../components/common/Loaded';
-import { StatusTag } from '../../components/common/Pill';
 import { Text } from '../../components/common/Text';
 import { toastError } from '../../components/common/toasts';
+import { HelpButton } from '../../components/identity/HelpButton';
 import { Screen } from '../../components/layout/Screen';
 import { ButtonRow, Stack } from '../../components/layout/Stack';
 import { BigAmount } from '../../components/money/BigAmount';
+import { Celebration } from '../../components/money/Celebration';
 import { useMe } from '../../context/session';
 import { useGoBack } from '../../hooks/useGoBack';
 import { shareText } from '../../services/share';
 import { MistakeCard } from './MistakeCard';
 import { ReceiptActions } from './ReceiptActions';
-import { kindOf, receiptFacts, receiptText, statusOf } from './transaction.model';
-import { lookOf } from './TransactionRow';
+import { Returns } from './Returns';
+import { kindOf, receiptFacts, receiptText } from './transaction.model';
+import { lookOf, StandingTag } from './TransactionRow';
+
+/** The moment after paying, which should feel like good news. */
+function JustPaid({
+  receipt: { type, amount, counterparty },
+}: {
+  receipt: Transaction;
+}): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Stack gap="xs" role="status" style={styles.head}>
+      <Celebration />
+      <Text variant="heading" ink="green" centered>
+        {t(
+          type === 'transfer'
+            ? 'wallet.sent'
+            : type === 'reversal'
+              ? 'wallet.refund.done'
+              : 'wallet.paid',
+        )}
+      </Text>
+      <BigAmount amount={amount} />
+      {counterparty && (
+        <Text centered>{t('wallet.toName', { name: personName(counterparty) })}</Text>
+      )}
+    </Stack>
+  );
+}
+
+function Head({ receipt }: { receipt: Transaction }): ReactNode {
+  const { icon, tone } = lookOf(receipt);
+  const { change } = receipt;
+  const stands = standingOf(receipt) !== 'returned';
+  return (
+    <Stack gap="sm" style={styles.head}>
+      <IconSquare glyph={icon} tone={tone} size={64} />
+      <Text variant="heading" centered>
+        {kindOf(receipt)}
+      </Text>
+      <BigAmount amount={change} signed ink={!stands ? 'muted' : change > 0 ? 'green' : 'strong'} />
+    </Stack>
+  );
+}
 
 function Receipt({ receipt, isFresh }: { receipt: Transaction; isFresh: boolean }): ReactNode {
   const { t } = useTranslation();
   const { name } = useMe();
-  const { id, type, change, status } = receipt;
+  const { id, type, returned } = receipt;
   const isTransfer = type === 'transfer';
   const isReported = Boolean(useMistake(id, { enabled: isTransfer }).data?.mistake);
-  const { icon, tone } = isFresh ? { icon: Check, tone: 'green' as const } : lookOf(receipt);
   return (
     <>
-      <Stack gap="sm" style={styles.head}>
-        <Animated.View entering={isFresh ? ZoomIn.duration(MOTION_MS) : undefined}>
-          <IconSquare glyph={icon} tone={tone} size={64} />
-        </Animated.View>
-        <Text variant="heading" centered>
-          {isFresh ? t('wallet.sent') : kindOf(t, receipt)}
-        </Text>
-        {isFresh ? (
-          <BigAmount amount={Math.abs(change)} />
-        ) : (
-          <BigAmount amount={change} signed ink={change > 0 ? 'green' : 'strong'} />
-        )}
-      </Stack>
+      {isFresh ? <JustPaid receipt={receipt} /> : <Head receipt={receipt} />}
       {isReported && <MistakeCard transfer={receipt} />}
       <Card title={t('common.details')} icon={ReceiptText}>
-        <Fact
-          label={t('common.status')}
-          value={<StatusTag status={status} label={statusOf(receipt)} />}
-        />
+        <Fact label={t('common.status')} value={<StandingTag transaction={receipt} />} />
         {receiptFacts(t, receipt, name).map((fact) => (
           <Fact key={fact.label} {...fact} />
         ))}
       </Card>
+      {returned > 0 && <Returns id={id} />}
       {isTransfer && !isReported && <MistakeCard transfer={receipt} />}
       {!isFresh && <ReceiptActions receipt={receipt} isReported={isReported} />}
+      <HelpButton topic="receipt" />
     </>
   );
 }
@@ -75,7 +105,8 @@ export function ReceiptScreen({
   const { name } = useMe();
   const query = useReceipt(params.id);
   const receipt = usableData(query);
-  const isFresh = params.just === 'paid' && receipt?.type === 'transfer' && receipt.change < 0;
+  const isFresh =
+    params.just === 'paid' && receipt !== undefined && receipt.change < 0 && !receipt.returned;
   const footer = receipt && (
     <ButtonRow>
       {isFresh && <Button label={t('common.done')} onPress={goBack} />}

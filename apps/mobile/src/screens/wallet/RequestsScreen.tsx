@@ -6,7 +6,7 @@ import HandCoins from 'lucide-react-native/icons/hand-coins';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { requestPayment } from '../../api/wallet/payment';
+import { requestSpending } from '../../api/wallet/payment';
 import { closeRequest, usePaymentRequests, type RequestBox } from '../../api/wallet/requests';
 import { Avatar } from '../../components/common/Avatar';
 import { Button, IconButton } from '../../components/common/Button';
@@ -34,7 +34,7 @@ function Answers({ request }: { request: PaymentRequest }): ReactNode {
       { label: t('wallet.to'), value: name },
       ...(note ? [{ label: t('wallet.note'), value: note }] : []),
     ];
-    const paidId = await requestPayment(
+    const paidId = await requestSpending(
       paymentRequestRoutes.pay,
       { params: { id }, body: {} },
       { title: t('wallet.requests.payTitle'), amount, facts, action: t('wallet.requests.pay') },

@@ -1,16 +1,17 @@
 import { useSchemaForm } from '@lcs/client/form';
-import { serverNow } from '@lcs/client/serverClock';
-import { statementQuery } from '@lcs/contracts/api/wallet';
-import { libyanDay } from '@lcs/contracts/rules/calendar';
+import { statementQuery, type StatementQuery } from '@lcs/contracts/api/wallet';
 import Download from 'lucide-react-native/icons/download';
+import Printer from 'lucide-react-native/icons/printer';
+import Share from 'lucide-react-native/icons/share-2';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { shareStatement } from '../../api/wallet/wallet';
-import { Text } from '../../components/common/Text';
+import { shareStatement, statementPage } from '../../api/wallet/wallet';
 import { ChoiceField } from '../../components/forms/ChoiceField';
-import { DateField } from '../../components/forms/DateField';
 import { Screen } from '../../components/layout/Screen';
-import { OnlineSubmit } from './OnlineSubmit';
+import { OnlineSubmit } from '../../components/money/OnlineSubmit';
+import { todayInLibya } from '../../components/money/spending.model';
+import { printPage, sharePdf } from '../../services/print';
+import { PeriodFields } from './PeriodFields';
 import { statementPeriods } from './wallet.model';
 
 const SEPARATORS = statementQuery.shape.separator.unwrap().options;
@@ -19,20 +20,30 @@ const DECIMAL_EXAMPLES = [
   { value: 'comma', label: '12,5' },
 ];
 
+const FORMATS = {
+  pdf: {
+    icon: Share,
+    make: async (query: StatementQuery) =>
+      sharePdf?.(await statementPage(query), `statement-${query.from}-${query.to}.pdf`),
+  },
+  paper: { icon: Printer, make: (query: StatementQuery) => statementPage(query).then(printPage) },
+  sheet: { icon: Download, make: shareStatement },
+};
+type Format = keyof typeof FORMATS;
+const OFFERED: [Format, ...Format[]] = sharePdf ? ['pdf', 'paper', 'sheet'] : ['paper', 'sheet'];
+
 export function StatementScreen(): ReactNode {
   const { t } = useTranslation();
-  const [now] = useState(() => new Date(serverNow()));
-  const periods = statementPeriods(libyanDay(now));
-  const names = Object.keys(periods) as (keyof typeof periods)[];
+  const [format, setFormat] = useState(OFFERED[0]);
   const form = useSchemaForm({
     schema: statementQuery,
-    initial: { ...periods.thisMonth, separator: 'comma', decimal: 'point' },
-    onSubmit: shareStatement,
+    initial: {
+      ...statementPeriods(todayInLibya()).thisMonth,
+      separator: 'comma',
+      decimal: 'point',
+    },
+    onSubmit: FORMATS[format].make,
   });
-  // In January two periods are the same days, so the chip that was tapped is remembered.
-  const [tapped, setTapped] = useState<keyof typeof periods>('thisMonth');
-  const isAsTapped =
-    periods[tapped].from === form.values.from && periods[tapped].to === form.values.to;
 
   return (
     <Screen
@@ -40,36 +51,36 @@ export function StatementScreen(): ReactNode {
       footer={
         <OnlineSubmit
           form={form}
-          icon={Download}
-          label={t('wallet.statement.download')}
+          icon={FORMATS[format].icon}
+          label={t(`wallet.statement.${format}.action`)}
           offlineText={t('wallet.statement.offline')}
         />
       }
     >
-      <Text>{t('wallet.statement.help')}</Text>
+      <PeriodFields from={form.field('from')} to={form.field('to')} />
       <ChoiceField
-        label={t('wallet.statement.period')}
-        options={names.map((value) => ({ value, label: t(`wallet.statement.${value}`) }))}
-        value={isAsTapped ? tapped : undefined}
-        onChange={(name = tapped) => {
-          setTapped(name);
-          form.reset({ ...form.values, ...periods[name] });
-        }}
+        label={t('wallet.statement.format')}
+        hint={t(`wallet.statement.${format}.help`)}
+        options={OFFERED.map((value) => ({ value, label: t(`wallet.statement.${value}.name`) }))}
+        value={format}
+        onChange={setFormat}
       />
-      <DateField label={t('wallet.statement.from')} max={now} {...form.field('from')} />
-      <DateField label={t('wallet.statement.to')} max={now} {...form.field('to')} />
-      <ChoiceField
-        label={t('wallet.statement.separator')}
-        hint={t('wallet.statement.separatorHelp')}
-        options={SEPARATORS.map((value) => ({ value, label: t(`wallet.statement.${value}`) }))}
-        {...form.field('separator')}
-      />
-      <ChoiceField
-        label={t('wallet.statement.decimal')}
-        hint={t('wallet.statement.decimalHelp')}
-        options={DECIMAL_EXAMPLES}
-        {...form.field('decimal')}
-      />
+      {format === 'sheet' && (
+        <>
+          <ChoiceField
+            label={t('wallet.statement.separator')}
+            hint={t('wallet.statement.separatorHelp')}
+            options={SEPARATORS.map((value) => ({ value, label: t(`wallet.statement.${value}`) }))}
+            {...form.field('separator')}
+          />
+          <ChoiceField
+            label={t('wallet.statement.decimal')}
+            hint={t('wallet.statement.decimalHelp')}
+            options={DECIMAL_EXAMPLES}
+            {...form.field('decimal')}
+          />
+        </>
+      )}
     </Screen>
   );
 }

@@ -1,15 +1,17 @@
+import { useLanguage } from '@lcs/client/language';
 import type { Tone } from '@lcs/client/tokens';
 import type { Transaction, TransactionType } from '@lcs/contracts/api/wallet';
 import { links } from '@lcs/contracts/links';
+import { standingOf } from '@lcs/contracts/messages/receipts';
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Building from 'lucide-react-native/icons/building';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import Gift from 'lucide-react-native/icons/gift';
+import Landmark from 'lucide-react-native/icons/landmark';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Glyph } from '../../components/common/Icon';
 import { StatusTag } from '../../components/common/Pill';
 import { Text } from '../../components/common/Text';
@@ -21,7 +23,8 @@ import { rowTexts, statusOf } from './transaction.model';
 
 type Look = { icon: Glyph; tone: Tone };
 
-const LOOKS: Record<TransactionType, Look> = {
+const PLAIN: Look = { icon: Landmark, tone: 'grey' };
+const LOOKS: Partial<Record<TransactionType, Look>> = {
   transfer: { icon: ArrowUpRight, tone: 'accent' },
   topup: { icon: CirclePlus, tone: 'blue' },
   cashout: { icon: Banknote, tone: 'purple' },
@@ -33,7 +36,15 @@ const LOOKS: Record<TransactionType, Look> = {
 };
 
 export function lookOf({ type, change }: Transaction): Look {
-  return type === 'transfer' && change > 0 ? { icon: ArrowDownLeft, tone: 'green' } : LOOKS[type];
+  return type === 'transfer' && change > 0
+    ? { icon: ArrowDownLeft, tone: 'green' }
+    : (LOOKS[type] ?? PLAIN);
+}
+
+export function StandingTag({ transaction }: { transaction: Transaction }): ReactNode {
+  const { status } = transaction;
+  const wentBack = standingOf(transaction) !== status;
+  return <StatusTag status={wentBack ? 'reversed' : status} label={statusOf(transaction)} />;
 }
 
 interface Props {
@@ -46,25 +57,25 @@ interface Props {
 }
 
 export function TransactionRow({ transaction, when, bare, inert }: Props): ReactNode {
-  const { t } = useTranslation();
+  useLanguage();
   const openLink = useOpenLink();
   const money = usePrivateMoney();
-  const { id, change, status } = transaction;
+  const { id, change } = transaction;
   const Row = bare ? ListRow : RowCard;
   return (
     <Row
       {...lookOf(transaction)}
-      {...rowTexts(t, transaction)}
+      {...rowTexts(transaction)}
       titleLines={1}
       metaLines={1}
       onPress={inert ? undefined : () => openLink(links.receipt(id))}
       trailing={
         <>
           <RowAmount figures={money(change, { signed: true })} isIn={change > 0} />
-          {status === 'done' ? (
+          {standingOf(transaction) === 'done' ? (
             <Text variant="caption">{when}</Text>
           ) : (
-            <StatusTag status={status} label={statusOf(transaction)} />
+            <StandingTag transaction={transaction} />
           )}
         </>
       }

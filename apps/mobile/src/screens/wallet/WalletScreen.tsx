@@ -1,4 +1,4 @@
-import type { Wallet } from '@lcs/contracts/api/security';
+import type { WalletSummary } from '@lcs/contracts/api/wallet';
 import { links } from '@lcs/contracts/links';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ScanLine from 'lucide-react-native/icons/scan-line';
@@ -14,7 +14,8 @@ import { Text } from '../../components/common/Text';
 import { PageTitle } from '../../components/layout/headers';
 import { Row, SplitRow, Stack } from '../../components/layout/Stack';
 import { leftToday } from '../../components/money/spending.model';
-import { usePrivateMoney } from '../../context/hiddenAmounts';
+import { formatAddress } from '../../components/money/walletCode.model';
+import { useAmountsHidden, usePrivateMoney } from '../../context/hiddenAmounts';
 import { useMe } from '../../context/session';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { Balances } from './Balances';
@@ -22,20 +23,22 @@ import { FirstPin } from './FirstPin';
 import { HistoryList } from './HistoryList';
 import { MonthsChart } from './MonthsChart';
 import { QuickActions } from './QuickActions';
-import { formatAddress } from './wallet.model';
 import { WalletAlerts } from './WalletAlerts';
 
-function LimitLeft({ wallet }: { wallet: Wallet }): ReactNode {
+function LimitLeft({ wallet }: { wallet: WalletSummary }): ReactNode {
   const { t } = useTranslation();
   const money = usePrivateMoney();
+  const { isHidden } = useAmountsHidden();
   const left = leftToday(wallet);
   return (
     <Stack gap="xs">
       <Fact
         label={t('wallet.leftToday')}
-        value={t('wallet.leftOf', { left: money(left), limit: wallet.dailyLimit })}
+        value={t('wallet.leftOf', { left: money(left), limit: money(wallet.dailyLimit) })}
       />
-      <ProgressBar label={t('wallet.leftToday')} fraction={left / wallet.dailyLimit} />
+      {!isHidden && (
+        <ProgressBar label={t('wallet.leftToday')} fraction={left / wallet.dailyLimit} />
+      )}
     </Stack>
   );
 }

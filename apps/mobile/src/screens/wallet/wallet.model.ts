@@ -1,23 +1,14 @@
-import { recipientAddress, type MonthTotals } from '@lcs/contracts/api/wallet';
-import { LINK_ROOT, links } from '@lcs/contracts/links';
-import { formatPhone } from '@lcs/contracts/rules/phone';
-import { isolateLtr } from '@lcs/contracts/rules/typedInput';
-import { formatWalletNumber } from '@lcs/contracts/rules/walletNumber';
+import type { MonthTotals } from '@lcs/contracts/api/wallet';
+import { dinars } from '@lcs/contracts/rules/money';
+import { parsePhone } from '@lcs/contracts/rules/phone';
 import dayjs from 'dayjs';
 
-/** A link, so that the phone's own camera opens the app too. */
-export function walletCode(walletNumber: string): string {
-  return `lcs://${LINK_ROOT}${links.transfer({ to: walletNumber })}`;
-}
+export const USUAL_AMOUNTS = [10, 20, 50, 100].map(dinars);
 
-/** The wallet that a scanned code names. Any other code, such as a web address, names none. */
-export function addressInCode(code: string): string | undefined {
-  return recipientAddress.safeParse(code.replace(walletCode(''), '')).data;
-}
-
-export function formatAddress(address: string): string {
-  const grouped = address.startsWith('+') ? formatPhone(address) : formatWalletNumber(address);
-  return isolateLtr(grouped.replaceAll(' ', '\u00A0'));
+/** A contact's Libyan mobiles, once each however they were spelled. */
+export function mobilesAmong(numbers: string[]): string[] {
+  const parsed = numbers.map(parsePhone);
+  return [...new Set(parsed.flatMap((phone) => (phone.ok ? phone.value : [])))];
 }
 
 /** The tallest bar of the chart. Never zero, as the others are divided by it. */
@@ -25,17 +16,18 @@ export function busiestAmount(months: MonthTotals[]): number {
   return Math.max(1, ...months.flatMap(({ moneyIn, moneyOut }) => [moneyIn, moneyOut]));
 }
 
-type DayRange = { from: string; to: string };
+export type DayRange = { from: string; to: string };
 
 export function statementPeriods(
   today: string,
-): Record<'thisMonth' | 'lastMonth' | 'threeMonths' | 'thisYear', DayRange> {
+): Record<'today' | 'thisMonth' | 'lastMonth' | 'threeMonths' | 'thisYear', DayRange> {
   const month = dayjs(today).startOf('month');
   const range = (from: dayjs.Dayjs, to = dayjs(today)): DayRange => ({
     from: from.format('YYYY-MM-DD'),
     to: to.format('YYYY-MM-DD'),
   });
   return {
+    today: range(dayjs(today)),
     thisMonth: range(month),
     lastMonth: range(month.subtract(1, 'month'), month.subtract(1, 'day')),
     threeMonths: range(dayjs(today).subtract(3, 'month')),

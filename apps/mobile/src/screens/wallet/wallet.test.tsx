@@ -9,10 +9,11 @@ import { shareAsync } from 'expo-sharing';
 import { AppState, Linking, Text } from 'react-native';
 import { shareStatement, useHistory } from '../../api/wallet/wallet';
 import { spellAmount } from '../../components/money/BigAmount';
+import { Scanner } from '../../components/money/Scanner';
+import { readWalletCode, walletCode } from '../../components/money/walletCode.model';
 import { answerCalls, renderInApp } from '../../testing/render';
-import { Scanner } from './Scanner';
 import { receiptText } from './transaction.model';
-import { statementPeriods, walletCode } from './wallet.model';
+import { statementPeriods } from './wallet.model';
 
 jest.mock('expo-camera', () => ({
   Camera: { requestCameraPermissionsAsync: jest.fn(), getCameraPermissionsAsync: jest.fn() },
@@ -67,17 +68,17 @@ it("takes a wallet's code from the phone's camera, and no other code", async () 
   Camera.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
   const walletNumber = withCheckDigit('1234567');
   const onFound = jest.fn();
-  renderInApp(<Scanner onFound={onFound} />);
+  renderInApp(<Scanner read={readWalletCode} onFound={onFound} />);
   const camera = await screen.findByTestId('camera');
   fireEvent(camera, 'barcodeScanned', { data: `https://example.com/?to=${walletNumber}` });
   expect(screen.getByText("This is not a wallet's code.")).toBeTruthy();
-  fireEvent(camera, 'barcodeScanned', { data: walletCode(walletNumber) });
-  expect(onFound.mock.calls).toEqual([[walletNumber]]);
+  fireEvent(camera, 'barcodeScanned', { data: walletCode({ to: walletNumber }) });
+  expect(onFound.mock.calls).toEqual([[{ to: walletNumber }]]);
 });
 
 it('says what else to do when the camera is refused, and scans once settings allow it', async () => {
   Camera.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
-  renderInApp(<Scanner onFound={jest.fn()} />);
+  renderInApp(<Scanner read={readWalletCode} onFound={jest.fn()} />);
   expect(await screen.findByText(/The camera is not available/)).toBeTruthy();
   expect(screen.queryByTestId('camera')).toBeNull();
 

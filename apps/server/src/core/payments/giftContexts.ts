@@ -5,6 +5,7 @@ import type { Effect } from '../../platform/effects';
 interface SentGift {
   id: string;
   giftId: string;
+  quantity: number;
   fromId: string;
   toId: string;
   /** The recipient's share. */

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { cashOutRoutes } from '@lcs/contracts/api/cashouts';
 import { giftRoutes } from '@lcs/contracts/api/gifts';
 import { noticeRoutes } from '@lcs/contracts/api/notices';
 import { walletRoutes } from '@lcs/contracts/api/wallet';
@@ -164,4 +165,36 @@ it('asks the place first and tells it once, even for a double tap or if it then 
   );
   expect(logged).toHaveBeenCalledOnce();
   expect((await walletOf(a)).balance).toBe(dinars(90));
+});
+
+it('sends several at once, and keeps their name in every history after a renaming', async () => {
+  const [a, b] = await pair();
+  const gift = await add({ price: dinars(2) });
+  const params = await give(a, b, gift, { quantity: 10 });
+  expect(await walletOf(a)).toMatchObject({ balance: dinars(80) });
+  expect(await walletOf(b)).toMatchObject({ giftBalance: dinars(14) });
+  const body = { name: { ar: 'غيرها', en: 'Other' }, price: 1, cashable: false };
+  await world.operator.call(giftRoutes.change, { params: gift, body });
+  expect(await b.call(giftRoutes.sent, { params })).toMatchObject({ name, quantity: 10 });
+  expect((await b.call(walletRoutes.receipt, { params })).gift).toEqual({ name, quantity: 10 });
+  for (const quantity of [0, 1.5, 100])
+    expect(await outcome(give(a, b, ten, { quantity }))).toMatchObject({ field: 'quantity' });
+});
+
+it("refreshes the recipient's lists for a keepsake, which moves none of their money", async () => {
+  const [a, b] = await pair();
+  const socket = await world.socket(b);
+  await give(a, b, await add({ price: 1, cashable: false }));
+  await expect.poll(() => socket.received('wallet.update')).toEqual([{}]);
+});
+
+it('holds a cash-out of gifts to the daily limit', async () => {
+  const fan = await world.citizen({ balance: dinars(12_000), verified: true });
+  const creator = await world.citizen();
+  await give(fan, creator, await add({ price: dinars(12_000), cashRate: 1 }));
+  const body = { amount: dinars(12_000), method: 'cash', pin: PIN };
+  expect(await outcome(creator.call(cashOutRoutes.request, { body }))).toMatchObject({
+    code: 'limit_exceeded',
+    remaining: dinars(5_000),
+  });
 });

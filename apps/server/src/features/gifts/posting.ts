@@ -39,13 +39,13 @@ export function giftPosting(order: GiftOrder): Posting {
       [account.revenue]: amount - earned,
     },
     effects({ createdAt }) {
-      const sent = { id, giftId, fromId, toId, earned, createdAt };
+      const sent = { id, giftId, quantity, fromId, toId, earned, createdAt };
       const kind = earned > 0 ? 'gift_earned' : 'gift_received';
       const { ar: giftAr, en: giftEn } = countedGiftName(name, quantity);
       const params = { name: sender.name, personId: fromId, giftAr, giftEn, amount: earned };
       const merge = { key: kind, kind: `${kind}_many`, link: links.gifts() } as const;
       return [
-        newRow('giftSends', { ...sent, context: place.name, name, quantity, price, rate }),
+        newRow('giftSends', { ...sent, context: place.name, name, price, rate }),
         // A keepsake moves none of its recipient's money, so the ledger tells them nothing.
         ...(earned > 0 ? [] : walletsChanged(toId)),
         ...noticeEffects({ userId: toId, kind, params, link, merge }, createdAt),

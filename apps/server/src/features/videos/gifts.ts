@@ -1,4 +1,5 @@
 import { videoRoutes } from '@lcs/contracts/api/videos';
+import { links } from '@lcs/contracts/links';
 import { invalid, notFound } from '@lcs/contracts/refusal';
 import { libyanDay } from '@lcs/contracts/rules/calendar';
 import { sql } from 'kysely';
@@ -23,6 +24,11 @@ export function addGifts(context: Context): void {
         .where(IS_LISTED)
         .executeTakeFirstOrThrow(notFound);
       if (authorId !== toId) throw invalid('toId', 'bad_value');
+    },
+    async subjects(reader, ids) {
+      const listed = reader.selectFrom('videos').select(['id', 'caption']).where(IS_LISTED);
+      const videos = await listed.where('id', 'in', ids).execute();
+      return videos.map(({ id, caption }) => ({ id, title: caption, link: links.video(id) }));
     },
     effects: ({ toId, giftId, earned, createdAt }, videoId) => [
       newRow('countChanges', {

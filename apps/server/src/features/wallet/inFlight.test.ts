@@ -6,6 +6,7 @@ import { oversightRoutes } from '@lcs/contracts/api/oversight';
 import { privacyRoutes } from '@lcs/contracts/api/privacy';
 import { securityRoutes } from '@lcs/contracts/api/security';
 import { expect, it, vi } from 'vitest';
+import { lockWallet } from '../../ledger/locks';
 import { balancesOf, send } from '../../testing/payments';
 import { outcome, PIN, sharedWorld } from '../../testing/world';
 
@@ -42,6 +43,33 @@ it.each(Object.entries(CHANGES))('refuses a checked payment once %s', async (_, 
   const moved = world.context.db.selectFrom('transfers').select('id');
   expect(await moved.where('fromId', '=', a.user.id).execute()).toEqual([]);
 });
+
+it.each(Object.entries(CHANGES))(
+  'lets a payment that is being written finish before answering that %s',
+  async (_, [change]) => {
+    const [a, b] = await pair();
+    const { db } = world.context;
+    const batch = await db.startTransaction().execute();
+    for (const { user } of [a, b]) await lockWallet(batch, user.id);
+    let hasAnswered = false;
+    const changing = change(a, b).finally(() => (hasAnswered = true));
+    const waiters = () =>
+      db
+        .selectFrom('pgStatActivity')
+        .select('pid')
+        .where((eb) =>
+          eb('datname', '=', eb.fn('current_database')).and('waitEventType', '=', 'Lock'),
+        )
+        .execute();
+    try {
+      await expect.poll(async () => hasAnswered || (await waiters()).length > 0).toBe(true);
+      expect(hasAnswered).toBe(false);
+    } finally {
+      await batch.commit().execute();
+      await changing;
+    }
+  },
+);
 
 it('refuses a transfer whose body arrives after its session ended', async () => {
   const [a, b] = await pair();

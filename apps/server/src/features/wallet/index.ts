@@ -5,6 +5,7 @@ import { addHistory } from './history';
 import { addHistoryIndex } from './historyIndex';
 import { addMistakeQueue } from './mistakeQueue';
 import { addMistakes } from './mistakes';
+import { showWalletToStaff } from './oversight';
 import { walletData } from './personalData';
 import { addPrintedStatements } from './printedStatement';
 import { addRecipients } from './recipients';
@@ -33,4 +34,5 @@ export function wallet(context: Context): void {
   addReversals(context);
   addMistakeQueue(context);
   addWaiting(context);
+  showWalletToStaff(context);
 }

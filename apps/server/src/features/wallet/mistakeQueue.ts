@@ -5,11 +5,12 @@ import {
   type MistakeCase,
 } from '@lcs/contracts/api/mistakes';
 import { Refusal } from '@lcs/contracts/refusal';
+import { cleanTyped } from '@lcs/contracts/rules/typedInput';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../context';
 import { audit, personIn } from '../../core/identity/public';
 import { account } from '../../ledger/accounts';
-import { mapPage, paginate } from '../../platform/database/queries';
+import { paginateCounted, withinDays } from '../../platform/database/staffLists';
 import type { Db } from '../../platform/database/tables';
 import {
   advanceCase,
@@ -58,11 +59,12 @@ export function addMistakeQueue(context: Context): void {
   http.handle(mistakeRoutes.queue, async ({ query }) => {
     const isWaiting = query.view === 'undecided';
     const queue = cases(db)
-      .innerJoin('transactions', 'transactions.id', 'transactionId')
+      // A left join drops out of the count.
+      .leftJoin('transactions', 'transactions.id', 'transactionId')
       .select([
-        'ref',
         'note',
-        'transactions.createdAt as sentAt',
+        sql<string>`ref`.as('ref'),
+        sql<Date>`transactions.created_at`.as('sentAt'),
         partyIn('senderId').as('sender'),
         partyIn('recipientId').as('recipient'),
         PROPOSAL.as('proposal'),
@@ -72,15 +74,25 @@ export function addMistakeQueue(context: Context): void {
         sql<number>`(select balance from accounts
           where id = ${account.balance('')}::text || recipient_id::text)`.as('recipientBalance'),
       ])
-      .where('status', isWaiting ? 'in' : 'not in', UNDECIDED_STATUSES);
-    const page = await paginate(queue, query, 'mistakes.id', isWaiting ? 'asc' : 'desc');
-    return mapPage(page, ({ proposal, ...row }) => ({
+      .where(withinDays('mistakes.createdAt', query))
+      .where((eb) =>
+        query.q
+          ? eb('ref', '=', cleanTyped(query.q).toUpperCase())
+          : eb('status', isWaiting ? 'in' : 'not in', UNDECIDED_STATUSES),
+      );
+    const page = await paginateCounted(queue, query, {
+      amountColumn: 'mistakes.amount',
+      idColumn: 'mistakes.id',
+      direction: isWaiting ? 'asc' : 'desc',
+    });
+    const items = page.items.map(({ proposal, ...row }) => ({
       ...row,
       status: proposal ? ('awaiting_approval' as const) : row.status,
       firstOperator: proposal?.by ?? null,
       proposedAmount: proposal?.amount ?? null,
       isAwaitingRecipient: mayObject(clock, row),
     }));
+    return { ...page, items };
   });
 
   http.handle(mistakeRoutes.hold, ({ viewer, params }) =>

@@ -261,6 +261,28 @@ describe('a reversal', () => {
   });
 });
 
+it('shows staff a report by its reference, in both timelines and as a sign of risk', async () => {
+  const { id, sender, recipient, params } = await reported();
+  const { db, recordFinders, timelines, riskSigns } = world.context;
+  const { ref } = await sender.call(walletRoutes.receipt, { params });
+  expect(
+    await world.operator.call(routes.queue, { query: { q: ref.toLowerCase() } }),
+  ).toMatchObject({
+    items: [{ id }],
+    total: 1,
+    totalAmount: dinars(40),
+  });
+  const idsIn = async (lists) => (await Promise.all(lists)).flat().map((each) => each.id);
+  const wanted = { ref, typed: ref, ids: [] };
+  expect(await idsIn(recordFinders.map((finder) => finder.find(db, wanted)))).toContain(id);
+  for (const { user } of [sender, recipient])
+    expect(await idsIn(timelines.map(({ read }) => read(db, user.id, { limit: 9 })))).toContain(id);
+  const sign = riskSigns.find(({ flag }) => flag === 'recent_dispute');
+  expect(await sign.among(db, [sender.user.id, recipient.user.id], world.now)).toEqual([
+    recipient.user.id,
+  ]);
+});
+
 it("keeps the sender's account from closing until it is withdrawn or decided", async () => {
   const { sender, params, giveBack } = await reported();
   const holdsMoney = () => walletData(world.context).holdsMoney(world.context.db, sender.user.id);

@@ -1,7 +1,7 @@
 import { useIsOnline } from '@lcs/client/queries';
 import type { ComponentProps, ReactNode } from 'react';
-import { SubmitButton } from '../../components/forms/SubmitButton';
-import { OfflineBlock } from '../../components/money/OfflineBlock';
+import { SubmitButton } from '../forms/SubmitButton';
+import { OfflineBlock } from './OfflineBlock';
 
 type Props = ComponentProps<typeof SubmitButton> & { offlineText?: string };
 

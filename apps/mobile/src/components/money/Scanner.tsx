@@ -6,27 +6,35 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Banner } from '../../components/common/Banner';
-import { Button } from '../../components/common/Button';
-import { Text } from '../../components/common/Text';
-import { toastError } from '../../components/common/toasts';
+import { Banner } from '../common/Banner';
+import { Button } from '../common/Button';
+import { Text } from '../common/Text';
+import { toastError } from '../common/toasts';
 import { reconsiderCamera } from '../../services/camera';
 import { pickPhotos } from '../../services/photos';
 import { QrCamera, readQrInPhoto } from '../../services/qr';
 import { makeStyles } from '../../theme/theme';
-import { addressInCode } from './wallet.model';
 
-/** Reads a wallet's QR code from the camera, or from a picture that someone sent. */
-export function Scanner({ onFound }: { onFound: (address: string) => void }): ReactNode {
+interface Props<Found> {
+  /** What a code means, or undefined if it is not the kind that is wanted. */
+  read: (code: string) => Found | undefined;
+  onFound: (found: Found) => void;
+  /** What to say of another kind of code, where a wallet's is not the one wanted. */
+  unknownText?: string;
+}
+
+/** Reads a QR code from the camera, or from a picture that someone sent. */
+export function Scanner<Found>({ read, onFound, unknownText }: Props<Found>): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const [hasCamera, setHasCamera] = useState(true);
   const [fault, setFault] = useState<string>();
 
   function accept(code: string | undefined): void {
-    const address = code && addressInCode(code);
-    if (address) onFound(address);
-    else setFault(t(code ? 'wallet.scan.notWallet' : 'wallet.scan.noCode'));
+    if (!code) return setFault(t('wallet.scan.noCode'));
+    const found = read(code);
+    if (found === undefined) setFault(unknownText ?? t('wallet.scan.notWallet'));
+    else onFound(found);
   }
 
   async function readPhoto(): Promise<void> {
