@@ -1,7 +1,6 @@
 import { sessionRoutes } from '@lcs/contracts/api/sessions';
 import { walletRoutes } from '@lcs/contracts/api/wallet';
 import { samplePhoto } from '../apps/server/src/testing/photo';
-import { signInAs } from './support/people';
 import { expect, newPhone, PIN, shown, test } from './support/test';
 
 const NEW_PIN = '736204';
@@ -10,6 +9,13 @@ const english = { language: 'en' };
 const press = (page, name) => page.getByRole('button', { name }).last().click();
 const type = (page, label, text) =>
   page.getByLabel(label, { exact: true }).filter({ visible: true }).last().fill(text);
+
+async function signInByCode(page, phone) {
+  await type(page, 'Mobile number', phone);
+  await press(page, 'Send the code');
+  await type(page, 'Code', '000000');
+  await expect(shown(page, 'Enter your PIN')).toBeVisible();
+}
 
 async function sendDocuments(page, nationalNumber) {
   await type(page, 'الرقم الوطني', nationalNumber);
@@ -73,29 +79,71 @@ test('the PIN is changed, then lifts a freeze that the owner set', async ({ citi
   await expect(shown(page, 'Your PIN protects your wallet')).toBeVisible();
 });
 
-test("the owner cancels another phone's PIN reset, and ends its session", async ({
-  origin,
+test('the SIM alone opens nothing: the owner cancels its PIN reset, and ends its session', async ({
   citizen,
   openApp,
 }) => {
   const owner = await citizen();
-  const other = await signInAs(origin, owner.user.phone);
   const ownPage = await openApp(owner, '/settings/security', english);
-  const otherPage = await openApp(other, '/settings/security/reset', english);
+  const otherPage = await openApp(undefined, '/wallet', english);
+  await signInByCode(otherPage, owner.user.phone);
+  await otherPage.reload();
+  await press(otherPage, 'Forgot your PIN?');
   await press(otherPage, 'Send the code');
   await type(otherPage, 'Code', '000000');
   await type(otherPage, 'New PIN', NEW_PIN);
   await type(otherPage, 'Repeat the PIN', NEW_PIN);
-  await expect(shown(otherPage, 'The new PIN works in 24 hours')).toBeVisible();
+  await expect(shown(otherPage, 'Your new PIN works in 24 hours')).toBeVisible();
+  await expect(otherPage.getByText(owner.user.name)).toHaveCount(0);
 
   await press(ownPage, 'Cancel the reset');
-  await press(ownPage.getByRole('dialog'), 'Cancel the reset');
+  await type(ownPage, 'Wallet PIN', PIN);
   await expect(shown(ownPage, 'Your PIN protects your wallet')).toBeVisible();
   await press(ownPage, 'Signed-in devices');
+  await expect(shown(ownPage, 'so it sees nothing')).toBeVisible();
   await press(ownPage, 'End session');
   await type(ownPage, 'Wallet PIN', PIN);
-  await expect(shown(otherPage, 'Welcome')).toBeVisible();
-  expect((await owner.call(sessionRoutes.list)).items).toHaveLength(1);
+  await expect(shown(ownPage, 'The session has ended')).toBeVisible();
+  await otherPage.reload();
+  await expect(shown(otherPage, 'signed out from another one')).toBeVisible();
+});
+
+test('a new phone unlocks, survives a lost reply to a PIN change, and signs out offline', async ({
+  citizen,
+  openApp,
+}) => {
+  const owner = await citizen();
+  const page = await openApp(undefined, '/settings/security', english);
+  await signInByCode(page, owner.user.phone);
+  await type(page, 'Wallet PIN', '905172');
+  await expect(shown(page, 'Wrong PIN. Tries left: 4.')).toBeVisible();
+  await type(page, 'Wallet PIN', PIN);
+
+  await press(page, 'Change PIN');
+  await page.route('**/wallet/pin', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  await type(page, 'Current PIN', PIN);
+  await type(page, 'New PIN', NEW_PIN);
+  await type(page, 'Repeat the PIN', NEW_PIN);
+  await expect(shown(page, 'could not reach the server')).toBeVisible();
+  await press(page, 'Save PIN');
+  await expect(shown(page, 'Your PIN protects your wallet')).toBeVisible();
+  expect(await owner.call(walletRoutes.wallet)).toMatchObject({ triesLeft: 5 });
+
+  await page.goto('/app/settings');
+  await expect(shown(page, 'Sign out')).toBeVisible();
+  await page.context().setOffline(true);
+  await press(page, 'Sign out');
+  await press(page.getByRole('dialog'), 'Sign out');
+  await press(page, 'Need help?');
+  await press(page, 'I lost my phone');
+  await expect(shown(page, 'Ask your carrier')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Call .?091/ })).toBeVisible();
+  const sessionCount = async () => (await owner.call(sessionRoutes.list)).items.length;
+  expect(await sessionCount()).toBe(2);
+  await page.context().setOffline(false);
+  await expect.poll(sessionCount).toBe(1);
 });
 
 test('a user changes number; staff find it, freeze the wallet and check the books', async ({

@@ -4,12 +4,14 @@ import { identityRoutes } from '@lcs/contracts/api/identity';
 import { Refusal } from '@lcs/contracts/refusal';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
+import { waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { verifyCode } from '../api/identity/signIn';
 import { restoreQueryCache } from '../storage/queryCache';
 import { savedStore, savedStoresLoaded } from '../storage/savedStore';
 import { answerCalls } from '../testing/render';
-import { forgetSession, restoreSession, signIn, useAccount, useToken } from './session';
+import { forgetSession, restoreSession, signIn, signOut, useAccount, useToken } from './session';
+import { beforeSessionEnds, useSignedOutReason } from './sessionEnding';
 
 beforeEach(async () => {
   await savedStoresLoaded();
@@ -32,6 +34,42 @@ it('stays signed in through a network failure, and signs out on a 401', async ()
   answerCalls({ 'GET /me': () => Promise.reject({ code: 'signed_out' }) });
   await expect(call(identityRoutes.me)).rejects.toMatchObject({ code: 'signed_out' });
   expect([useToken.getState(), useAccount.getState().user]).toEqual([undefined, undefined]);
+});
+
+it('learns why the server signed it out', async () => {
+  const refuse = () => Promise.reject({ code: 'signed_out', reason: 'pin_reset' });
+  answerCalls({ 'GET /me': refuse, 'GET /auth/lock': refuse });
+  await call(identityRoutes.me).catch(() => undefined);
+  await waitFor(() => expect(useSignedOutReason.getState().reason).toBe('pin_reset'));
+  await signIn('another-token', { id: 'salma', name: 'Salma' });
+  expect(useSignedOutReason.getState().reason).toBeUndefined();
+});
+
+it("ends a session left offline at the next start, after its last steps, sparing the next user's", async () => {
+  const heard = [];
+  answerCalls({});
+  await signOut();
+  await signIn('huda-token', { id: 'huda', name: 'Huda' });
+  beforeSessionEnds(async ({ userId }) => void heard.push(userId));
+  answerCalls({
+    'POST /auth/sign-out': ({ headers }) => {
+      heard.push(headers.Authorization);
+      return Promise.reject({ code: 'signed_out' });
+    },
+  });
+  await restoreSession();
+  await waitFor(async () => expect(await SecureStore.getItemAsync('leftSessions')).toBeNull());
+  expect(heard.slice(-2)).toEqual(['salma', 'Bearer the-token']);
+  expect(useToken.getState()).toBe('huda-token');
+});
+
+it('stays locked through a restart, with nothing of the last user', async () => {
+  await signIn('locked-token');
+  await restoreSession();
+  expect([useToken.getState(), useAccount.getState()]).toEqual([
+    'locked-token',
+    { isLocked: true },
+  ]);
 });
 
 it('drops a token that the keychain kept through a reinstall', async () => {
