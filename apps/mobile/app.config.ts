@@ -34,6 +34,7 @@ const UNUSED_PERMISSIONS = [
   'android.permission.WRITE_EXTERNAL_STORAGE',
   // For noticing screenshots. Blocking them needs nothing.
   'android.permission.READ_MEDIA_IMAGES',
+  'android.permission.WRITE_CONTACTS',
   'android.permission.ACCESS_WIFI_STATE',
   'com.google.android.c2dm.permission.RECEIVE',
 ];

@@ -12,9 +12,7 @@ const NEEDS_ESBUILD = [
   'quran-meta',
 ];
 
-module.exports = {
-  preset: 'jest-expo',
-  roots: ['<rootDir>/src'],
+const shared = {
   resolver: 'react-native-worklets/jest/resolver',
   setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
   transform: {
@@ -23,5 +21,44 @@ module.exports = {
     '\\.txt$': 'jest-expo/src/preset/assetFileTransformer.js',
   },
   transformIgnorePatterns: [`/node_modules/(?!(${[...NEEDS_BABEL, ...NEEDS_ESBUILD].join('|')})/)`],
+};
+
+const JOURNEY = '<rootDir>/src/testing/journey';
+
+/** The whole app against a real server. Only a platform's own preset loads its `.android` files. */
+function journeyOn(platform) {
+  const { watchPlugins: _watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...preset,
+    ...shared,
+    roots: [JOURNEY],
+    transform: { ...shared.transform, ...preset.transform },
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      // Jest ignores the "browser" field, and would load its build for Node.
+      '^tus-js-client$': 'tus-js-client/lib.es5/browser/index.js',
+    },
+    globalSetup: `${JOURNEY}/startServer.mjs`,
+    globalTeardown: `${JOURNEY}/stopServer.mjs`,
+    setupFilesAfterEnv: [
+      `${JOURNEY}/wire.ts`,
+      ...shared.setupFilesAfterEnv,
+      '<rootDir>/src/testing/natives.ts',
+    ],
+  };
+}
+
+module.exports = {
+  projects: [
+    {
+      ...shared,
+      displayName: 'Parts',
+      preset: 'jest-expo',
+      roots: ['<rootDir>/src'],
+      testPathIgnorePatterns: [JOURNEY],
+    },
+    journeyOn('android'),
+    journeyOn('ios'),
+  ],
   testTimeout: 120_000,
 };

@@ -1,3 +1,4 @@
+import './testing/natives';
 import { connection } from '@lcs/client/connection';
 import { i18n } from '@lcs/client/language';
 import { noticeText } from '@lcs/client/translations';
@@ -6,14 +7,17 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import * as SecureStore from 'expo-secure-store';
 import * as SplashScreen from 'expo-splash-screen';
+import { clearVideoCacheAsync, setVideoCacheSizeAsync } from 'expo-video';
 import { Linking, ScrollView } from 'react-native';
 import { toast } from 'sonner-native';
+import { version } from '../package.json';
 import { useEmailLink } from './api/identity/signIn';
 import { App } from './App';
 import { usePreferences } from './context/preferences';
 import { forgetSession, rememberUser, signIn } from './context/session';
-import { RootStack } from './navigation/stack';
+import * as Community from './navigation/live/CommunityLive';
 import { AdhkarScreen } from './screens/adhkar/AdhkarScreen';
+import { AmbulanceScreen } from './screens/ambulance/AmbulanceScreen';
 import { CodeScreen } from './screens/auth/CodeScreen';
 import { ProfileSetupScreen } from './screens/auth/ProfileSetupScreen';
 import { SignInScreen } from './screens/auth/SignInScreen';
@@ -22,81 +26,16 @@ import { NoticesScreen } from './screens/notices/NoticesScreen';
 import { ClosingScreen } from './screens/settings/ClosingScreen';
 import { watchBackButton, watchSockets } from './testing/phone';
 import { answerCalls } from './testing/render';
+import { isShown, linkedScreens, looseText } from './testing/screens';
 import { SAMPLE_ID, sampleReplies } from './testing/sampleReplies';
 
-jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
 jest.mock('./services/direction');
-jest.mock('expo-notifications', () => ({
-  setNotificationHandler: jest.fn(),
-  cancelScheduledNotificationAsync: async () => undefined,
-  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
-  getLastNotificationResponse: jest.fn(() => null),
-  clearLastNotificationResponse: jest.fn(),
-  requestPermissionsAsync: async () => ({ granted: true }),
-}));
-jest.mock('expo-network', () => ({
-  addNetworkStateListener: jest.fn(),
-  getNetworkStateAsync: async () => ({ isConnected: true }),
-}));
-jest.mock('expo-video', () => ({
-  VideoView: () => null,
-  setVideoCacheSizeAsync: jest.fn(),
-  clearVideoCacheAsync: jest.fn(),
-  createVideoPlayer: () => ({
-    currentTime: 0,
-    play: jest.fn(),
-    pause: jest.fn(),
-    replaceAsync: async () => undefined,
-    addListener: () => ({ remove: jest.fn() }),
-  }),
-}));
-// A list draws no rows until it has a size.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-  const size = () => ({ x: 0, y: 0, width: 390, height: 800 });
-  return {
-    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-    measureParentSize: size,
-    measureFirstChildLayout: size,
-    measureItemLayout: size,
-  };
-});
-jest.mock('react-native-compressor', () => ({}));
-jest.mock('expo-background-task', () => ({
-  registerTaskAsync: jest.fn(),
-  unregisterTaskAsync: jest.fn(),
-}));
-jest.mock('react-native-maps', () => ({}));
 jest.mock('tus-js-client', () => ({}));
-// Jest has no dynamic import, and the scripture is written only when the app is bundled.
-jest.mock('./api/worship/scripture', () => {
-  const surah = { ar: 'الفاتحة', en: 'Al-Fatihah', firstPage: 1, ayahCount: 1 };
-  const mushaf = { basmala: 'نص', surahs: [surah], pages: [{ juz: 1, ayahs: [[1, 1, 'نص']] }] };
-  const dhikrs = [{ id: 'one', count: 3, source: { ar: 'نص', en: 'Text' }, text: 'نص' }];
-  return {
-    useMushaf: () => ({ data: mushaf }),
-    useAdhkar: () => ({ data: { morning: dhikrs, evening: dhikrs } }),
-  };
-});
 
 // React records a stack for every element that it makes, and Jest's deep ones double the time.
 Error.stackTraceLimit = 3;
 
 const SALMA = { ...sampleReplies({ filled: true })['GET /me'](), name: 'سلمى' };
-
-function linkedScreens({ screens = {}, groups = {} }) {
-  return [screens, ...Object.values(groups).map((group) => group.screens)]
-    .flatMap(Object.values)
-    .flatMap((entry) => (entry.config ? linkedScreens(entry.config) : entry))
-    .filter((entry) => entry.linking !== undefined && entry.screen !== SignInScreen);
-}
-
-/** A phone crashes on text outside a `Text`, where a browser draws it. */
-function looseText(node) {
-  if (typeof node === 'string') return [node];
-  return node.type === 'Text' ? [] : (node.children ?? []).flatMap(looseText);
-}
-
-const isShown = (component) => screen.UNSAFE_queryAllByType(component).length > 0;
 
 // Each round lets one layer of reads arrive and draw what depends on it.
 async function settle() {
@@ -185,7 +124,7 @@ it.each([
   usePreferences.setState({ language });
   await signIn('token', SALMA);
   await boot({ replies: { ...sampleReplies({ filled }), 'GET /me': () => SALMA } });
-  const screens = linkedScreens(RootStack.config);
+  const screens = linkedScreens();
   expect(screens.length).toBeGreaterThan(70);
 
   const broken = [];
@@ -305,4 +244,60 @@ it('stays open when one screen cannot be drawn', async () => {
   await follow(`lcs://app/polls/${SAMPLE_ID}`);
   expect(screen.getByText(i18n.t('refusals.server_error'))).toBeTruthy();
   expect([pressBack(), isShown(HomeScreen)]).toEqual([true, true]);
+});
+
+it("goes Home on Android's Back after a start by link, and only then leaves", async () => {
+  await signIn('token', SALMA);
+  await boot({ link: 'lcs://app/notices' });
+  expect([isShown(NoticesScreen), isShown(HomeScreen)]).toEqual([true, false]);
+  expect([pressBack(), isShown(HomeScreen), pressBack()]).toEqual([true, true, false]);
+});
+
+it('keeps SOS when a live part throws, reports where, and starts that part again', async () => {
+  const reports = [];
+  const live = jest.spyOn(Community, 'CommunityLive').mockImplementation(() => {
+    throw new TypeError('Cannot read 0912345678\n at سلمى:1:2');
+  });
+  await signIn('token', SALMA);
+  await boot({ replies: { 'POST /crashes': ({ data }) => (reports.push(data), {}) } });
+  fireEvent.press(screen.getByText(i18n.t('ambulance.sos')));
+  await settle();
+  expect(isShown(AmbulanceScreen)).toBe(true);
+  expect(JSON.parse(reports.at(-1))).toMatchObject({
+    name: 'TypeError',
+    version,
+    stack: expect.stringContaining('App.test.tsx'),
+  });
+  expect(reports.join()).not.toMatch(/0912345678|سلمى/);
+
+  live.mockClear().mockImplementation(() => null);
+  await act(() => jest.advanceTimersByTimeAsync(2000));
+  expect(live).toHaveBeenCalled();
+  live.mockRestore();
+});
+
+it('asks once for the update that the server wants, with SOS one tap away', async () => {
+  const refuse = jest.fn(() => Promise.reject(new Refusal('update_required')));
+  await signIn('token', SALMA);
+  await boot({ replies: { 'GET /me': refuse } });
+  expect(Object.values(refuse.mock.lastCall[0].headers)).toContain(version);
+  Linking.openURL.mockResolvedValue();
+  fireEvent.press(screen.getByText(i18n.t('device.update.open')));
+  expect(Linking.openURL).toHaveBeenCalledWith(expect.stringContaining('apps.apple.com'));
+
+  fireEvent.press(screen.getAllByText(i18n.t('ambulance.sos')).at(-1));
+  await settle();
+  act(() => connection.onOutdated());
+  expect(isShown(AmbulanceScreen)).toBe(true);
+  expect(screen.queryByText(i18n.t('device.update.title'))).toBeNull();
+});
+
+it('bounds the video cache, and clears it at the next start if a player was in the way', async () => {
+  clearVideoCacheAsync.mockRejectedValue(new Error('There are active players'));
+  await forgetSession();
+  await jest.advanceTimersByTimeAsync(5000);
+  clearVideoCacheAsync.mockReset();
+  await boot();
+  expect(clearVideoCacheAsync).toHaveBeenCalledTimes(1);
+  expect(setVideoCacheSizeAsync.mock.lastCall[0]).toBeLessThan(250e6);
 });

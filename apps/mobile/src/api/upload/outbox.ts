@@ -1,5 +1,5 @@
 import { MEGABYTE } from '@lcs/contracts/api/media';
-import type { VideoCut, VideoFailure } from '@lcs/contracts/api/uploads';
+import type { VideoFailure } from '@lcs/contracts/api/uploads';
 import type { newVideo } from '@lcs/contracts/api/videos';
 import type { RefusalCode } from '@lcs/contracts/messages/index';
 import type { RefusalDetails } from '@lcs/contracts/refusal';
@@ -12,7 +12,7 @@ import { savedStore } from '../../storage/savedStore';
 /** More than three minutes take once compressed, so only a video that did not shrink is asked about. */
 const LARGE_BYTES = 50 * MEGABYTE;
 
-export type VideoDetails = Omit<z.output<typeof newVideo>, 'mediaId'> & VideoCut;
+export type VideoDetails = Omit<z.output<typeof newVideo>, 'mediaId'>;
 
 /** A video that the user has posted and that is not live yet. */
 export interface Outgoing {

@@ -1,4 +1,5 @@
 import { connection } from '@lcs/client/connection';
+import { identityRoutes } from '@lcs/contracts/api/identity';
 import { MAX_VIDEO_BYTES, MEGABYTE } from '@lcs/contracts/api/media';
 import { i18n } from '@lcs/client/language';
 import { focusManager } from '@tanstack/react-query';
@@ -9,7 +10,7 @@ import { getVideoMetaData, Video } from 'react-native-compressor';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { confirm } from '../../components/common/confirm';
 import { UploadProgress } from '../../components/media/UploadProgress';
-import { forgetSession, signIn } from '../../context/session';
+import { forgetSession, signIn, signOut } from '../../context/session';
 import { useLink } from '../../services/network';
 import { answerCalls } from '../../testing/render';
 import { startCourier } from './courier';
@@ -234,7 +235,7 @@ it('keeps a refused video and its caption until the user retries', async () => {
   expect(server.posts).toMatchObject([{ caption: 'درس' }]);
 });
 
-it('takes back a video whose reply was lost, when cancelled offline and signed out', async () => {
+it('takes back a video whose reply was lost, at the next sign-in if the session was lost too', async () => {
   answerCalls({});
   await post();
   cancelOutgoing(outbox()[0].id);
@@ -250,6 +251,21 @@ it('takes back a video whose reply was lost, when cancelled offline and signed o
   stopCourier = startCourier(ME.id, events);
   await pass(60_000);
   expect([server.withdrawn, server.posts, outbox()]).toEqual([1, [], []]);
+});
+
+it('takes back a video cancelled offline before the sign-out reaches the server', async () => {
+  answerCalls({});
+  await post();
+  cancelOutgoing(outbox()[0].id);
+  stopCourier();
+  await signOut();
+  await pass(60_000);
+
+  const heard = [];
+  const hear = ({ method, headers }) => (heard.push(`${method} ${headers.Authorization}`), {});
+  answerCalls({ 'DELETE /videos/uploads/m1': hear, [`POST ${identityRoutes.signOut.path}`]: hear });
+  await pass(600_000);
+  expect(heard).toEqual(['delete Bearer token', 'post Bearer token']);
 });
 
 it.each([

@@ -1,6 +1,7 @@
-import { call } from '@lcs/client/call';
+import { callAs } from '@lcs/client/call';
 import { videoRoutes } from '@lcs/contracts/api/videos';
 import { isRefusal } from '@lcs/contracts/refusal';
+import { beforeSessionEnds } from '../../context/sessionEnding';
 import { savedStore } from '../../storage/savedStore';
 
 /** Uploads that may have been posted and must not stay. Signing out does not forget them. */
@@ -27,11 +28,12 @@ export async function withdrawOwed({
   userId: string;
   token?: string;
 }): Promise<void> {
-  const config = { headers: { Authorization: `Bearer ${token}` } };
   for (const id of withdrawalsOwedBy(userId)) {
-    await call(videoRoutes.withdraw, { params: { id } }, config).catch((error: unknown) => {
+    await callAs(token, videoRoutes.withdraw, { params: { id } }).catch((error: unknown) => {
       if (!isRefusal(error, 'not_found')) throw error;
     });
     useWithdrawals.setState(({ owed }) => ({ owed: owed.filter(({ mediaId }) => mediaId !== id) }));
   }
 }
+
+beforeSessionEnds(withdrawOwed);
