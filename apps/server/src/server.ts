@@ -103,8 +103,9 @@ export async function createServer(config: Config, parts: ServerParts = {}): Pro
       // A slow upload or download must not hold a restart up for ever.
       const cutOff = setTimeout(() => app.server.closeAllConnections(), DRAIN_MS);
       await app.close().finally(() => clearTimeout(cutOff));
-      if (runsTasks) await context.tasks.stop();
+      // First, or the sweep that sends alerts would wait for a slow carrier.
       await sender.close?.();
+      if (runsTasks) await context.tasks.stop();
       files.close();
       await engine.close();
     },

@@ -77,7 +77,8 @@ create table alerts (
   due_at timestamptz not null,
   created_at timestamptz not null
 );
-create index on alerts (due_at);
+create index on alerts (due_at) where address is null;
+create index on alerts (is_optional, tries, id) where address is not null;
 
 alter table notices drop is_read, add merging jsonb;
 create index on notices (created_at);

@@ -19,6 +19,7 @@ import { postgresBin } from '../../../../scripts/lib/programs.mjs';
 import { makeClip } from '../demo/clips';
 import { checkLedger } from '../ledger/check';
 import { createDatabase } from '../testing/cluster';
+import { columnsHolding } from '../testing/privacy/traces';
 import { PIN, World } from '../testing/world';
 // With the dump and the media beside it, this was written by the server of commit 7e556bb.
 import stored from './release1/facts.json';
@@ -78,10 +79,14 @@ it('keeps a verification, with its number and photos', async () => {
   const { operator } = world;
   const found = await operator.call(oversightRoutes.users, { query: { q: '119940000001' } });
   expect(found.items).toMatchObject([{ id: stored.people.saver.id, kycStatus: 'verified' }]);
+  expect(await columnsHolding(world.context, ['119940000001'])).toEqual([]);
   const { items } = await operator.call(verificationRoutes.queue, {
     query: { status: 'verified' },
   });
-  const { documentUrl } = items.find(({ user }) => user.id === stored.people.saver.id);
+  const { documentUrl, nationalNumber } = items.find(
+    ({ user }) => user.id === stored.people.saver.id,
+  );
+  expect(nationalNumber).toBe('119940000001');
   const photo = await fetch(world.origin + documentUrl);
   expect(Buffer.from(await photo.arrayBuffer()).toString('hex', 0, 2)).toBe('ffd8');
 });

@@ -3,9 +3,10 @@ import { isRefusal } from '@lcs/contracts/refusal';
 import type { ReplyOf, Route } from '@lcs/contracts/route';
 import { randomUUID } from 'expo-crypto';
 import type { z } from 'zod';
+import { savedStore } from '../../storage/savedStore';
 
-/** By route, the attempts whose fate is not known. */
-const inDoubt = new Map<Route, string>();
+/** By path, the attempts whose fate is not known. They outlast a restart. */
+const useInDoubt = savedStore<Record<string, string | undefined>>('user', 'attempts', {});
 
 /**
  * For an action that spends a code or changes the PIN. After a lost reply the next try carries the
@@ -15,16 +16,17 @@ export async function callOnce<R extends Route & { body: z.ZodType<{ attemptId?:
   route: R,
   body: z.input<R['body']> & object,
 ): Promise<ReplyOf<R>> {
-  const attemptId = inDoubt.get(route) ?? randomUUID();
-  inDoubt.set(route, attemptId);
+  const attemptId = useInDoubt.getState()[route.path] ?? randomUUID();
+  const settle = (): void => useInDoubt.setState({ [route.path]: undefined });
+  useInDoubt.setState({ [route.path]: attemptId });
   try {
     const input: unknown = { body: { ...body, attemptId } };
     const reply = await call(route, ...([input] as InputArgs<R, object>));
-    inDoubt.delete(route);
+    settle();
     return reply;
   } catch (error) {
     // Any other refusal left nothing on the server, or came before it had looked.
-    if (isRefusal(error, 'already_done')) inDoubt.delete(route);
+    if (isRefusal(error, 'already_done')) settle();
     throw error;
   }
 }

@@ -95,7 +95,10 @@ export class Router {
         else request.viewer = await this.admit(request, route);
       },
       handler: async (request, reply) => {
-        const { params, query, body, viewer } = request;
+        const { params, query, body } = request;
+        // A body can be held back until after its session has ended.
+        const viewer =
+          request.viewer && route.body ? await this.viewerOf(request, route) : request.viewer;
         const key = request.headers[KEY_HEADER];
         if (isHeavy) await this.admission.takeHeavyTurn(viewer?.id ?? request.ip, reply);
         return inLane(lane, () =>
@@ -108,6 +111,10 @@ export class Router {
   /** The caller, if they may use this path. Also guards routes that a library mounts. */
   async admit(request: FastifyRequest, route: Partial<Route>): Promise<Viewer> {
     await this.admission.enter(request, route);
+    return this.viewerOf(request, route);
+  }
+
+  private async viewerOf(request: FastifyRequest, route: Partial<Route>): Promise<Viewer> {
     const token = tokenOf(request);
     const viewer = await inLane(laneOf(route), () => this.sessions.authenticate(token));
     if (!viewer) throw new Refusal('signed_out', { reason: await this.sessions.whyEnded(token) });

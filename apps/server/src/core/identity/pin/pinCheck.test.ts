@@ -4,7 +4,7 @@ import { countBy } from 'es-toolkit';
 import { describe, expect, it, vi } from 'vitest';
 import { toUser } from '../../../platform/realtime/frames';
 import { PIN, sharedWallets, WRONG_PIN } from '../../../testing/bareWallets';
-import { checkPin, checkPinIfSet, readWallet } from './pin';
+import { checkLockedPin, checkPin, checkPinIfSet, readWallet } from './pin';
 import { hashPin, matchesPin, pinProofFor } from './pinHash';
 import { inTurn } from './turns';
 
@@ -58,6 +58,7 @@ describe('a keyed hash', () => {
 describe('a frozen wallet', () => {
   it.each([
     ['staff', () => ({ staffFreezeReason: 'fraud' }), ['ok', 'ok', 'pin_proof_void']],
+    ['disputed', () => ({ isDisputed: true }), ['ok', 'ok', 'pin_proof_void']],
     ['owner', () => ({ isFrozenByOwner: true }), ['ok', 'ok', 'pin_proof_void']],
     ['wrong_pins', () => ({ frozenUntil: inMinutes(1) }), ['ok', 'frozen', 'frozen']],
     ['needs_reset', () => ({ pinFreezes: 3 }), ['ok', 'frozen', 'frozen']],
@@ -89,6 +90,37 @@ describe('a frozen wallet', () => {
     expect(await forPayment(user, WRONG)).toEqual({ code: 'ok' });
     expect(await forPayment(later, WRONG)).toMatchObject({ reason: 'reset_hold' });
     expect(await noticesOf(user)).toEqual(['pin_reset_finished']);
+  });
+});
+
+describe("a locked session's PIN", () => {
+  const unlocking = (user, pin) =>
+    checkLockedPin(wallets.context(), user.id, pin).then(
+      () => ({ code: 'ok' }),
+      ({ code, details }) => ({ code, ...details }),
+    );
+
+  it('passes whatever freezes the wallet, and clears only its own count', async () => {
+    const paying = { wrongTries: 2, pinFreezes: 3, frozenUntil: inMinutes(1) };
+    const reset = { resetPinHash: 'new', resetHeldUntil: inMinutes(60) };
+    const user = await wallets.user(0, { ...paying, ...reset, lockedTries: 4, lockedFreezes: 2 });
+    expect(await unlocking(user)).toEqual({ code: 'pin_required' });
+    expect(await unlocking(user, PIN)).toEqual({ code: 'ok' });
+    expect(await walletOf(user)).toMatchObject({ ...paying, lockedTries: 0, lockedFreezes: 0 });
+    const without = await wallets.user(0, { pinHash: null });
+    expect(await unlocking(without, PIN)).toEqual({ code: 'pin_not_set' });
+  });
+
+  it('gives guesses in several processes no extra tries, and tells the owner once', async () => {
+    const user = await wallets.user(0, { lockedTries: 3 });
+    const guesses = await Promise.all([1, 2, 3, 4].map(() => unlocking(user, WRONG_PIN)));
+    expect(guesses).toContainEqual({ code: 'wrong_pin', triesLeft: 1 });
+    expect(countBy(guesses, ({ code }) => code)).toEqual({ wrong_pin: 1, frozen: 3 });
+    expect(await unlocking(user, PIN)).toMatchObject({ reason: 'wrong_pins', retryAfterSec: 1800 });
+    expect(await noticesOf(user)).toEqual(['unlock_blocked']);
+    expect(await walletOf(user)).toMatchObject({ wrongTries: 0, frozenBySessionId: null });
+    expect(await forPayment(user, RIGHT)).toEqual({ code: 'ok' });
+    expect(await walletOf(user)).toMatchObject({ lockedFreezes: 1 });
   });
 });
 

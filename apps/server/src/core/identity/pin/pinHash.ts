@@ -12,8 +12,8 @@ const GROUP_SIZE = 16;
 const POOL_THREADS = 4;
 /** More at once than there are cores would only take CPU from other requests. */
 const THREADS = Math.min(availableParallelism(), POOL_THREADS);
-/** About a second of work. Past it a PIN is refused at once, and no try is used. */
-export const MAX_WAITING_HASHES = 64 * THREADS;
+/** A few seconds of work. Past it a PIN is refused at once, and no try is used. */
+export const MAX_WAITING_HASHES = 256;
 const BUSY_RETRY_SEC = 2;
 const SHARING_MS = 1000;
 

@@ -1,3 +1,4 @@
+import { PassThrough } from 'node:stream';
 import { identityRoutes } from '@lcs/contracts/api/identity';
 import { contactRoutes } from '@lcs/contracts/api/contact';
 import { securityRoutes } from '@lcs/contracts/api/security';
@@ -5,7 +6,7 @@ import { sessionRoutes } from '@lcs/contracts/api/sessions';
 import { verificationRoutes } from '@lcs/contracts/api/verification';
 import { SOCKET_SIGNED_OUT } from '@lcs/contracts/route';
 import { MINUTE_MS } from '@lcs/contracts/rules/calendar';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import type { Actor } from '../../../demo/cast';
 import { askToVerify, CODE, signInAgain } from '../../../testing/security';
 import { outcome, PIN, sharedWorld } from '../../../testing/world';
@@ -32,6 +33,24 @@ it('ends another session only with the PIN, and closes its socket', async () => 
   expect(await end(owner, id)).toMatchObject({ code: 'pin_required' });
   expect(await end(owner, id, PIN)).toEqual({ code: 'ok' });
   expect(await socket.closed).toBe(SOCKET_SIGNED_OUT);
+});
+
+it('refuses a change whose body is held back until its session has ended', async () => {
+  const owner = await world.citizen();
+  const thief = await signInAgain(world, owner.user.phone);
+  const payload = new PassThrough();
+  const isAdmitted = vi.spyOn(world.context.sessions, 'authenticate');
+  const changing = world.context.http.app.inject({
+    method: 'PUT',
+    url: securityRoutes.setPin.path,
+    headers: { authorization: `Bearer ${thief.token}`, 'content-type': 'application/json' },
+    payload,
+  });
+  const answered = changing.then((reply) => reply.json());
+  await expect.poll(() => isAdmitted.mock.settledResults[0]?.type).toBe('fulfilled');
+  await owner.call(sessionRoutes.endOthers, { body: { pin: PIN } });
+  payload.end(JSON.stringify({ pin: '736204', currentPin: PIN }));
+  expect(await answered).toMatchObject({ code: 'signed_out', reason: 'other_device' });
 });
 
 it('lets the owner end the session whose guesses locked the PIN, and not the reverse', async () => {

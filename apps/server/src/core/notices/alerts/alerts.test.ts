@@ -122,6 +122,14 @@ describe('an alert about money', () => {
     for (let round = 0; round < 2; round++) await world.advance(10 * MINUTE_MS);
     expect(to(payee.user.phone)).toHaveLength(1);
   });
+
+  it('is dropped once it is a day old', async () => {
+    const [payer, payee] = [await world.citizen({ balance: 10 }), await world.citizen()];
+    await send(payer, payee, 10);
+    await world.advance(DAY_MS);
+    expect(sent).toEqual([]);
+    expect(await world.context.db.selectFrom('alerts').select('id').execute()).toEqual([]);
+  });
 });
 
 describe('codes', () => {

@@ -8,13 +8,11 @@ import { addressAlerts, dropHeardAlerts, type AlertRow } from './addressing';
 import { SWEEP_EVERY_SEC } from './queue';
 import { DEFAULT_SETTINGS } from './settings';
 
-/** Few enough that a stop never waits long for them. */
-const SENT_PER_SWEEP = 20;
+/** Few enough that the link takes them all long before any is due again. */
+const SENT_PER_SWEEP = 40;
 /** Longer than the link keeps a message, so no other process takes one that is on its way. */
 const RETRY_MS = 3 * MINUTE_MS;
 const ALERT_LIFE_MS = DAY_MS;
-/** The waits grow, and these many fill about a day. */
-const MAX_TRIES = 30;
 
 type Claimed = AlertRow & { address: string; language: Language | null };
 
@@ -41,19 +39,22 @@ async function claim({ db, clock }: Context): Promise<Claimed[]> {
   return rows;
 }
 
-async function send({ db, sender, log }: Context, alert: Claimed): Promise<void> {
+/** One that has waited a day is dropped unsent. */
+async function send({ db, clock, sender, log }: Context, alert: Claimed): Promise<void> {
   const language = alert.language ?? DEFAULT_SETTINGS.language;
+  const validForMs = alert.createdAt.getTime() + ALERT_LIFE_MS - clock.now().getTime();
   try {
-    await sender.send({
-      to: alert.address,
-      subject: ALERT_SUBJECT[language],
-      text: alertText(alert, language),
-      kind: 'alert',
-      validForMs: ALERT_LIFE_MS,
-    });
+    if (validForMs > MINUTE_MS)
+      await sender.send({
+        to: alert.address,
+        subject: ALERT_SUBJECT[language],
+        text: alertText(alert, language),
+        kind: 'alert',
+        validForMs,
+      });
   } catch (err) {
     log.warn({ err }, 'An alert could not be sent');
-    if (alert.tries < MAX_TRIES) return;
+    return;
   }
   await db.deleteFrom('alerts').where('id', '=', alert.id).execute();
 }
