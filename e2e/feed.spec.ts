@@ -5,6 +5,7 @@ import { videoRoutes } from '@lcs/contracts/api/videos';
 import { walletRoutes } from '@lcs/contracts/api/wallet';
 import { dinars } from '@lcs/contracts/rules/money';
 import { makeClip, renderClip, SOFT_NOTE } from '../apps/server/src/demo/clips';
+import { samplePhoto } from '../apps/server/src/testing/photo';
 import { expect, PIN, shown, test } from './support/test';
 
 const ENGLISH = { language: 'en' };
@@ -256,4 +257,42 @@ test('a feed follows what changes elsewhere: a like, a long thread, a block and 
   await other.call(videoRoutes.remove, { params: removed });
   await tile.click();
   await expect(shown(page, 'This video is no longer available')).toBeVisible();
+});
+
+test('a first video shows in the empty feed it was posted from, and its creator edits it and adds a photo', async ({
+  citizen,
+  openApp,
+}) => {
+  const author = await citizen({ city: 'ghat' });
+  const page = await openApp(author, '/videos', ENGLISH);
+  await page.getByRole('tab', { name: 'My city' }).click();
+  await expect(shown(page, /No videos from/)).toBeVisible();
+  const [video] = await postVideos(author, ['A tpyo']);
+  await expectOnScreen(page, video);
+
+  await button(page, 'More').click();
+  await shown(page, 'Edit video').click();
+  await page.getByLabel('Caption').fill('A typo, corrected');
+  await page.getByRole('slider', { name: 'Cover' }).press('ArrowRight');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('article')).toContainText('A typo, corrected');
+  await expect
+    .poll(async () => (await author.call(videoRoutes.one, { params: video })).posterUrl)
+    .not.toBe(video.posterUrl);
+
+  await button(page, 'Me').click();
+  await button(page, 'Edit photo and bio').click();
+  const picker = page.waitForEvent('filechooser');
+  await page
+    .getByRole('button', { name: /^Profile photo:/ })
+    .first()
+    .click();
+  await (
+    await picker
+  ).setFiles({ name: 'me.jpg', mimeType: 'image/jpeg', buffer: await samplePhoto() });
+  await expect(button(page, 'Remove photo')).toBeVisible();
+  await page.getByRole('textbox', { name: 'Bio' }).fill('I guide walks in the Acacus.');
+  await button(page, 'Save').click();
+  await expect(page.locator('img[src$="thumb.jpg"]').filter({ visible: true })).toHaveCount(1);
+  await expect(shown(page, 'I guide walks in the Acacus.')).toBeVisible();
 });

@@ -24,8 +24,6 @@ export const settings = {
     en: 'When money arrives or a cash-out is decided while the app is closed, up to {{limit}} a day. Security alerts are always sent.',
     ar: 'حين يصلك مبلغ أو يُبتّ في طلب سحب والتطبيق مغلق، حتى {{limit}} رسائل في اليوم. تُرسل تنبيهات الأمان دائمًا.',
   },
-  dataSaver: { en: 'Data saver', ar: 'توفير البيانات' },
-  dataSaverHelp: { en: 'Videos play at a lower quality.', ar: 'يُعرض الفيديو بجودة أقل.' },
   about: { en: 'About', ar: 'حول' },
   signOut: { en: 'Sign out', ar: 'تسجيل الخروج' },
   signOutHelp: {

@@ -75,6 +75,10 @@ export const videos = {
   },
   settings: {
     title: { en: 'Video settings', ar: 'إعدادات الفيديو' },
+    help: {
+      en: 'Data saver, watch history and muted creators',
+      ar: 'توفير البيانات وسجل المشاهدة والحسابات المكتومة',
+    },
     onCellular: { en: 'Always save on mobile data', ar: 'التوفير دائمًا على بيانات الهاتف' },
     clear: { en: 'Clear watch history', ar: 'مسح سجل المشاهدة' },
     clearHelp: {

@@ -6,6 +6,7 @@ import { isolateLtr } from '@lcs/contracts/rules/typedInput';
 import Constants from 'expo-constants';
 import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
+import Camera from 'lucide-react-native/icons/camera';
 import FileLock from 'lucide-react-native/icons/file-lock';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Info from 'lucide-react-native/icons/info';
@@ -17,13 +18,14 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { usePublicProfile } from '../../api/people/profile';
 import { Avatar } from '../../components/common/Avatar';
 import { RowGroup } from '../../components/common/Card';
 import { Text } from '../../components/common/Text';
 import { PickerSheet } from '../../components/forms/SelectField';
 import { SectionTitle } from '../../components/layout/headers';
 import { Screen } from '../../components/layout/Screen';
-import { ListRow, RowCard, SwitchRow } from '../../components/list/ListRow';
+import { ListRow, RowCard } from '../../components/list/ListRow';
 import { usePreferences } from '../../context/preferences';
 import { useMe } from '../../context/session';
 import { useOpenLink } from '../../hooks/useOpenLink';
@@ -37,7 +39,8 @@ export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const openLink = useOpenLink();
   const me = useMe();
-  const { language, scheme, dataSaver } = usePreferences();
+  const profile = usePublicProfile(me.id);
+  const { language, scheme } = usePreferences();
   const [picking, setPicking] = useState<'language' | 'theme'>();
   const to = (path: AppLink) => (): void => openLink(path);
   const sheet = (name: 'language' | 'theme') => ({
@@ -49,7 +52,7 @@ export function SettingsScreen(): ReactNode {
   return (
     <Screen title={t('home.sections.Settings')}>
       <RowCard
-        leading={<Avatar name={me.name} size={56} />}
+        leading={<Avatar name={me.name} photoUrl={profile.data?.photoUrl} size={56} />}
         title={me.name}
         meta={metaLine(isolateLtr(formatPhone(me.phone)), me.city && cityName(me.city))}
         onPress={to(links.editProfile())}
@@ -57,6 +60,11 @@ export function SettingsScreen(): ReactNode {
 
       <SectionTitle title={t('settings.account')} />
       <RowGroup>
+        <ListRow
+          icon={Camera}
+          title={t('people.introduction')}
+          onPress={to(links.editIntroduction())}
+        />
         <ListRow
           icon={ShieldCheck}
           tone="green"
@@ -100,13 +108,12 @@ export function SettingsScreen(): ReactNode {
           title={t('settings.notifications')}
           onPress={to(links.notificationSettings())}
         />
-        <SwitchRow
+        <ListRow
           icon={Gauge}
           tone="blue"
-          title={t('settings.dataSaver')}
-          meta={t('settings.dataSaverHelp')}
-          value={dataSaver}
-          onChange={(isOn) => usePreferences.setState({ dataSaver: isOn })}
+          title={t('videos.settings.title')}
+          meta={t('videos.settings.help')}
+          onPress={to(links.videoSettings())}
         />
       </RowGroup>
 

@@ -160,3 +160,31 @@ test("deleting an account hides its videos and comments, and erasing it corrects
   expect(await helper.call(videoRoutes.one, { params })).toMatchObject({ likes: 0, comments: 2 });
   expect(await helper.call(creatorRoutes.one, creator)).toMatchObject({ followers: 0 });
 });
+
+test('hiding an account with 2,000 comments takes as few statements as hiding one with two', async () => {
+  const { db, personalData } = world.context;
+  const data = personalData.find(({ section }) => section === 'videos');
+  async function statementsToHide(comments: number) {
+    const { asker, params, count } = await scene();
+    const row = {
+      videoId: params.id,
+      authorId: asker.user.id,
+      text: 'تعليق',
+      createdAt: world.now,
+    };
+    await db
+      .insertInto('videoComments')
+      .values(Array.from({ length: comments }, () => ({ ...row, id: randomUUID() })))
+      .execute();
+    await db.updateTable('videos').set({ comments }).where('id', '=', params.id).execute();
+    let statements = 0;
+    const counter = {
+      transformQuery: ({ node }) => (statements++, node),
+      transformResult: async ({ result }) => result,
+    };
+    await db.transaction().execute((trx) => data.hide(trx.withPlugin(counter), asker.user.id));
+    expect(await count()).toBe(0);
+    return statements;
+  }
+  expect(await statementsToHide(2000)).toBe(await statementsToHide(2));
+});
