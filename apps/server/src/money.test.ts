@@ -5,6 +5,7 @@ import { sortBy, sum } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { mayBeNegative } from './ledger/accounts';
+import { BankDesk } from './testing/money/bankDesk';
 import { dailyLimitOf, DAY, LYD } from './testing/money/books';
 import { cashOutOperations } from './testing/money/cashOuts';
 import { disturbances } from './testing/money/disturbances';
@@ -37,6 +38,13 @@ const ENDINGS = {
   'cash out giftBalance': ['ok', 'below_minimum', 'insufficient_balance'],
   'deposit cash-out': ['ok'],
   'hand over cash-out': ['ok'],
+  'payout file': ['ok'],
+  statement: ['ok'],
+  'take back': ['ok'],
+  'bank charge': ['ok'],
+  'agent deposit': ['ok'],
+  'agent pickup': ['ok'],
+  'float payout': ['ok'],
   'requested cash-out': ['cancelled', 'rejected'],
   'approved cash-out': ['rejected', 'bounced', 'expired'],
   'paid cash-out': ['bounced'],
@@ -135,11 +143,13 @@ async function play(steps, catalogue, reached) {
   await scene.addPlayer(true, 80_000 * LYD);
   await scene.addPlayer(false);
   await scene.addPlayer(false);
+  const desk = await BankDesk.open(scene);
   const operations = [
     ...topUpOperations(scene),
     ...transferOperations(scene),
     giftOperation(scene, catalogue),
-    ...cashOutOperations(scene),
+    ...cashOutOperations(scene, desk),
+    ...desk.operations(),
     ...shareOperations(scene),
     ...disturbances(scene),
   ].flatMap((operation) => Array(operation.weight).fill(operation));

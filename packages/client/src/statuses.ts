@@ -25,6 +25,7 @@ export const STATUSES = {
   dispatched: { tone: 'blue', en: 'On its way', ar: 'في الطريق' },
   done: { tone: 'green', en: 'Done', ar: 'تمّت' },
   draft: { tone: 'purple', en: 'Awaiting review', ar: 'بانتظار المراجعة' },
+  ended: { tone: 'grey', en: 'Ended', ar: 'منتهٍ' },
   expired: { tone: 'grey', en: 'Expired', ar: 'انتهت المدة' },
   failed: { tone: 'red', en: 'Failed', ar: 'لم تنجح' },
   for_sale: { tone: 'green', en: 'For sale', ar: 'معروض للبيع' },
@@ -35,6 +36,7 @@ export const STATUSES = {
   hired: { tone: 'green', en: 'Hired', ar: 'تم التوظيف' },
   inactive: { tone: 'grey', en: 'Inactive', ar: 'موقوف' },
   live: { tone: 'green', en: 'Live', ar: 'منشور' },
+  locked: { tone: 'red', en: 'Code stopped', ar: 'أُوقف الرمز' },
   none: { tone: 'grey', en: 'Not verified', ar: 'غير موثّق' },
   open: { tone: 'blue', en: 'Open', ar: 'مفتوح' },
   paid: { tone: 'green', en: 'Paid', ar: 'تم الدفع' },
@@ -51,9 +53,11 @@ export const STATUSES = {
   returned: { tone: 'green', en: 'Returned', ar: 'أُعيد المبلغ' },
   reversed: { tone: 'purple', en: 'Reversed', ar: 'عُكست' },
   sent: { tone: 'amber', en: 'Sent', ar: 'أُرسل' },
+  sent_back: { tone: 'amber', en: 'Sent back', ar: 'أُعيد للتصحيح' },
   shortlisted: { tone: 'blue', en: 'Shortlisted', ar: 'مرشَّح' },
   sold: { tone: 'grey', en: 'Sold', ar: 'تم البيع' },
   started: { tone: 'blue', en: 'Under way', ar: 'جارية' },
+  suspended: { tone: 'red', en: 'Suspended', ar: 'موقوف' },
   verified: { tone: 'green', en: 'Verified', ar: 'موثّق' },
 } satisfies Record<string, Phrase & { tone: Tone }>;
 

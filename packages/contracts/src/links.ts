@@ -67,6 +67,11 @@ export const links = {
   transfer: link('/wallet/transfer', 'to', 'by', 'amount', 'note'),
   verification: link('/wallet/verification'),
 
+  agent: link('/agent'),
+  agentDeposit: link('/agent/deposit'),
+  agentPickup: link('/agent/pickup'),
+  agentMovement: link('/agent/movements/:id'),
+
   videos: link('/videos'),
   video: link('/videos/:id', 'show', 'list', 'q', 'topic', 'authorId'),
   exploreVideos: link('/videos/explore'),

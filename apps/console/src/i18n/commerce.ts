@@ -32,8 +32,8 @@ export const commerce = {
       ar: 'سيقرأ صاحب «{{title}}» السبب الذي تكتبه.',
     },
     release: {
-      en: '{{raised, money}} for “{{title}}” goes to the wallet of {{name}}. This cannot be undone.',
-      ar: 'يُحوَّل {{raised, money}} من تمويل «{{title}}» إلى محفظة {{name}}، ولا يمكن التراجع.',
+      en: '{{raised, money}} for “{{title}}” goes to the wallet of {{name}}, once two operators have confirmed. This cannot be undone.',
+      ar: 'يُحوَّل {{raised, money}} من تمويل «{{title}}» إلى محفظة {{name}} بعد تأكيد موظفَين، ولا يمكن التراجع.',
     },
     cancel: {
       en: '“{{title}}” closes and {{raised, money}} goes back to its shareholders. They and the owner will read your reason.',

@@ -1,6 +1,20 @@
 import type { Strings } from '@lcs/client/translations';
+import { agents, bank } from './fundingDesk';
 
 export const funding = {
+  agents,
+  bank,
+  accountName: { en: 'Name on the account', ar: 'الاسم في الحساب المصرفي' },
+  copyIban: { en: 'Copy the IBAN', ar: 'نسخ الآيبان' },
+  enteredBy: { en: 'Entered by {{name}}', ar: 'أدخله {{name}}' },
+  partner: { en: 'Bank or partner', ar: 'المصرف أو الشريك' },
+  partnerUnknown: { en: 'Let the statement say', ar: 'يحدده كشف الحساب' },
+  typedAmount: { en: 'Amount (LYD)', ar: 'المبلغ (د.ل)' },
+  address: { en: 'Phone or wallet number', ar: 'رقم الهاتف أو المحفظة' },
+  proposed: {
+    en: 'Nothing has moved yet: another operator must approve it.',
+    ar: 'لم يتحرك شيء بعد: تلزم موافقة موظف آخر.',
+  },
   search: { en: 'Reference, phone or wallet number', ar: 'الرقم المرجعي أو الهاتف أو رقم المحفظة' },
   noMatch: { en: 'Nothing has this reference or number.', ar: 'لا يوجد طلب بهذا الرقم.' },
   reference: { en: 'Reference', ar: 'الرقم المرجعي' },
@@ -30,8 +44,8 @@ export const funding = {
     },
     bankRefHint: { en: 'Each reference works once.', ar: 'يُقبل كل مرجع مرة واحدة.' },
     thresholds: {
-      en: 'A second operator must approve past {{toOneUser, money}} a day to one user, or {{byOneOperator, money}} a day from one operator.',
-      ar: 'تلزم موافقة موظف ثانٍ بعد {{toOneUser, money}} في اليوم لمستخدم واحد، أو {{byOneOperator, money}} في اليوم من موظف واحد.',
+      en: 'A second operator must approve a credit by hand that is more than was declared, or past {{toOneUser, money}} a day to one user, or {{byOneOperator, money}} a day from one operator.',
+      ar: 'تلزم موافقة موظف ثانٍ على ما يُضاف يدويًا إذا زاد على المصرّح به، أو تجاوز {{toOneUser, money}} في اليوم لمستخدم واحد، أو {{byOneOperator, money}} في اليوم من موظف واحد.',
     },
     held: {
       en: 'Not credited yet: another operator must approve it.',
@@ -42,6 +56,10 @@ export const funding = {
       en: 'Check the amount and the bank reference against the statement yourself.',
       ar: 'طابق المبلغ ومرجع المصرف مع الكشف بنفسك.',
     },
+    sentBack: {
+      en: 'The entry of {{arrivedAmount, money}} was sent back: {{reason}}',
+      ar: 'أُعيد إدخال {{arrivedAmount, money}} للتصحيح: {{reason}}',
+    },
     sendBack: { en: 'Send back', ar: 'إعادة للتصحيح' },
   },
   cashOuts: {
@@ -51,11 +69,26 @@ export const funding = {
     cash: { en: 'Cash pickup', ar: 'استلام نقدي' },
     giftBalance: { en: 'From the gift balance', ar: 'من رصيد الهدايا' },
     balance: { en: 'From the main balance', ar: 'من الرصيد الأساسي' },
+    float: { en: "From an agent's float", ar: 'من عهدة وكيل' },
+    frozen: { en: 'Wallet frozen', ar: 'المحفظة مجمّدة' },
+    inFile: { en: 'In a payout file that is not sent yet', ar: 'في ملف حوالات لم يُرسل بعد' },
+    approvedBy: { en: 'Approved by {{name}}', ar: 'وافق عليه {{name}}' },
+    paidBy: { en: 'Paid by {{name}}, {{when}}', ar: 'صرفه {{name}}، {{when}}' },
+    approveAll: { en: 'Approve all unflagged', ar: 'الموافقة على كل ما لا تحذير عليه' },
+    approveAllHelp: {
+      en: 'Flagged ones, frozen wallets and your own are left out, to be decided one by one.',
+      ar: 'يُستثنى ما عليه تحذير، والمحافظ المجمّدة، وطلباتك أنت، لتُراجَع واحدًا واحدًا.',
+    },
+    leftOut: { en: 'Left out', ar: 'المستثنى' },
+    someLeftOut: {
+      en: 'Approved: {{approved}}. Changed meanwhile and left out: {{leftOut}}.',
+      ar: 'تمت الموافقة على: {{approved}}. تغيّر في الأثناء فاستُثني: {{leftOut}}.',
+    },
     until: { en: 'Until {{expiresAt, when}}', ar: 'حتى {{expiresAt, when}}' },
     approves: {
       bank: {
-        en: 'Next, have the bank send it, and record the transfer under Approved.',
-        ar: 'بعد الموافقة اطلب من المصرف إرسال المبلغ، ثم سجّل الحوالة في «تمت الموافقة».',
+        en: 'It then goes into the next payout file.',
+        ar: 'يدخل بعد الموافقة في ملف الحوالات التالي.',
       },
       cash: {
         en: 'The user gets a pickup code, to show when they collect the cash.',
@@ -113,7 +146,7 @@ export const funding = {
     },
   },
   partners: {
-    title: { en: 'Banks and agents', ar: 'المصارف والوكلاء' },
+    title: { en: 'Banks and counters', ar: 'المصارف ونقاط الخدمة' },
     add: { en: 'Add a bank or agent', ar: 'إضافة مصرف أو وكيل' },
     none: {
       en: 'No partners yet, so users have nowhere to pay in. Add the first.',
@@ -123,8 +156,16 @@ export const funding = {
     bank: { en: 'Bank', ar: 'مصرف' },
     agent: { en: 'Agent', ar: 'وكيل' },
     everywhere: { en: 'All cities', ar: 'كل المدن' },
-    directionsAr: { en: 'Address and hours in Arabic', ar: 'العنوان والمواعيد بالعربية' },
-    directionsEn: { en: 'Address and hours in English', ar: 'العنوان والمواعيد بالإنجليزية' },
+    directionsAr: { en: 'Address in Arabic', ar: 'العنوان بالعربية' },
+    directionsEn: { en: 'Address in English', ar: 'العنوان بالإنجليزية' },
+    hoursAr: { en: 'Hours in Arabic', ar: 'مواعيد العمل بالعربية' },
+    hoursEn: { en: 'Hours in English', ar: 'مواعيد العمل بالإنجليزية' },
+    phone: { en: 'Phone number for customers', ar: 'رقم الهاتف للزبائن' },
+    accountNameHint: { en: 'It goes into the NUMO code.', ar: 'يظهر في رمز «نمو».' },
+    ibanWaits: {
+      en: 'Saved. Users see the new IBAN once another operator approves it.',
+      ar: 'حُفظ. يرى المستخدمون الآيبان الجديد بعد موافقة موظف آخر.',
+    },
     ibanHint: {
       en: 'Optional. Users send their deposits to it.',
       ar: 'اختياري. يحوّل المستخدمون إيداعاتهم إليه.',

@@ -192,6 +192,7 @@ export const oversight = {
     wallets: { en: "In users' wallets", ar: 'في محافظ المستخدمين' },
     heldCashOuts: { en: 'Held for cash-outs', ar: 'محجوز لطلبات السحب' },
     escrow: { en: 'In project escrow', ar: 'في ضمان المشاريع' },
+    floatsAndSuspense: { en: "Agents' float and suspense", ar: 'عُهَد الوكلاء والمعلّقات' },
     revenue: { en: 'Platform revenue', ar: 'إيرادات المنصة' },
     days: {
       en: { one: 'Today', other: '{{count}} days' },

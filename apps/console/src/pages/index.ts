@@ -1,5 +1,6 @@
 import { accountCareRoutes } from '@lcs/contracts/api/accountCare';
 import { alertRoutes } from '@lcs/contracts/api/alerts';
+import { staffAgentRoutes } from '@lcs/contracts/api/agents';
 import { ambulanceRoutes } from '@lcs/contracts/api/ambulance';
 import { approvalRoutes } from '@lcs/contracts/api/approvals';
 import { cashOutRoutes } from '@lcs/contracts/api/cashouts';
@@ -9,6 +10,7 @@ import { mistakeRoutes } from '@lcs/contracts/api/mistakes';
 import { moderationRoutes } from '@lcs/contracts/api/moderation';
 import { oversightRoutes } from '@lcs/contracts/api/oversight';
 import { staffProjectRoutes } from '@lcs/contracts/api/projects';
+import { statementRoutes } from '@lcs/contracts/api/statements';
 import { partnerRoutes, topUpRoutes } from '@lcs/contracts/api/topups';
 import { verificationRoutes } from '@lcs/contracts/api/verification';
 import type { Desks } from '@lcs/contracts/rules/desks';
@@ -18,6 +20,7 @@ import {
   ArrowDownToLine,
   BadgeCheck,
   Banknote,
+  BookCheck,
   Bus,
   ChartColumn,
   CheckCheck,
@@ -28,12 +31,15 @@ import {
   Signature,
   Siren,
   Sprout,
+  Store,
   Undo2,
   Users,
   type LucideIcon,
 } from 'lucide-react';
 import { lazy, type ComponentType } from 'react';
 import { ApprovalsBadge, ApprovalsPage } from './approvals/ApprovalsPage';
+import { AgentsPage } from './bank/AgentsPage';
+import { BankBadge, BankPage } from './bank/BankPage';
 import { ProjectsBadge, ProjectsPage } from './commerce/ProjectsPage';
 import { CashOutsBadge, CashOutsPage } from './funding/CashOutsPage';
 import { GiftsPage } from './funding/GiftsPage';
@@ -79,6 +85,14 @@ export const QUEUES: ConsolePage[] = [
     icon: CheckCheck,
     Component: ApprovalsPage,
     Badge: ApprovalsBadge,
+  },
+  {
+    path: '/bank',
+    title: 'funding.bank.title',
+    desks: statementRoutes.list.desks,
+    icon: BookCheck,
+    Component: BankPage,
+    Badge: BankBadge,
   },
   {
     path: '/topups',
@@ -170,6 +184,13 @@ export const RECORDS: ConsolePage[] = [
     desks: giftRoutes.all.desks,
     icon: Gift,
     Component: GiftsPage,
+  },
+  {
+    path: '/agents',
+    title: 'funding.agents.title',
+    desks: staffAgentRoutes.list.desks,
+    icon: Store,
+    Component: AgentsPage,
   },
   {
     path: '/partners',

@@ -32,8 +32,8 @@ const topUp = {
   noneHelp: { en: 'Enter an amount above to start.', ar: 'أدخل مبلغًا في الأعلى لتبدأ.' },
   reference: { en: 'Deposit reference', ar: 'الرقم المرجعي للإيداع' },
   instructions: {
-    en: 'Show this to the agent, or write it on the deposit slip or in the transfer’s note. Use it for one deposit only. Keep your receipt.',
-    ar: 'أظهر هذا الرقم للوكيل، أو اكتبه في قسيمة الإيداع أو في ملاحظة الحوالة. يصلح لإيداع واحد، واحتفظ بإيصالك.',
+    en: 'Show this to the agent, or write it on the deposit slip or in the transfer’s note. Keep your receipt.',
+    ar: 'أظهر هذا الرقم للوكيل، أو اكتبه في قسيمة الإيداع أو في ملاحظة الحوالة. واحتفظ بإيصالك.',
   },
   shareText: {
     en: 'To top up my Citizen Services wallet, pay in {{amount, money}} with the reference {{ref}}',
@@ -53,18 +53,24 @@ const topUp = {
     awaiting_approval: { en: 'Being checked', ar: 'قيد التدقيق' },
     credited: { en: 'Credited', ar: 'أُضيف للرصيد' },
     cancelled: { en: 'Cancelled', ar: 'ملغى' },
+    expired: { en: 'Expired', ar: 'انتهت المدة' },
   },
   steps: {
     issued: { en: 'Reference issued', ar: 'صدر الرقم المرجعي' },
     payIn: { en: 'Pay the money in', ar: 'إيداع المبلغ' },
     payInHelp: { en: 'We will tell you as soon as it reaches us.', ar: 'سنخبرك فور وصوله إلينا.' },
     arrived: { en: 'Deposit received', ar: 'وصلنا الإيداع' },
+    checking: { en: 'Being checked', ar: 'قيد التدقيق' },
+    expired: { en: 'No deposit reached us in time', ar: 'لم يصلنا إيداع خلال المدة' },
     credit: { en: 'Adding it to your balance', ar: 'إضافة المبلغ إلى رصيدك' },
-    secondCheck: { en: 'A second member of staff is checking it.', ar: 'يدقّقه الآن موظف ثانٍ.' },
+    secondCheck: {
+      en: 'Our staff are checking your deposit. Do not pay it in again.',
+      ar: 'يدقّق موظفونا إيداعك. لا تودِعه مرة أخرى.',
+    },
     credited: { en: 'Added to your balance', ar: 'أُضيف المبلغ إلى رصيدك' },
     paidAnyway: {
       en: 'If you paid in with this reference, the money will still reach you.',
-      ar: 'إن كنت قد أودعت بهذا الرقم فسيصلك المبلغ رغم الإلغاء.',
+      ar: 'إن كنت قد أودعت بهذا الرقم فسيصلك المبلغ على كل حال.',
     },
   },
 } satisfies Strings;
@@ -116,9 +122,6 @@ const cashOut = {
   request: { en: 'Request the cash-out', ar: 'أرسل طلب السحب' },
   inReview: { en: 'In review', ar: 'قيد المراجعة' },
   pickupCode: { en: 'Pickup code', ar: 'رمز الاستلام' },
-  locked: { en: 'Code locked', ar: 'الرمز موقوف' },
-  lockedStep: { en: 'Too many wrong codes were entered', ar: 'أُدخل رمز خاطئ مرات كثيرة' },
-  lockedRefund: { en: 'The money returns to your wallet', ar: 'يعود المبلغ إلى محفظتك' },
   collectBy: {
     en: 'Give the agent your phone number and this code. It works once, until {{expiresAt, when}}.',
     ar: 'أعطِ الوكيل رقم هاتفك وهذا الرمز. يعمل مرة واحدة حتى {{expiresAt, when}}.',
@@ -160,9 +163,11 @@ const cashOut = {
     approved: { en: 'Approved', ar: 'تمت الموافقة' },
     rejected: { en: 'The request was rejected', ar: 'رُفض الطلب' },
     bounced: { en: 'The bank sent it back', ar: 'أعاد المصرف الحوالة' },
+    locked: { en: 'Too many wrong codes were entered', ar: 'أُدخل رمز خاطئ مرات كثيرة' },
     expired: { en: 'The code ran out unused', ar: 'انتهت مدة الرمز دون استعمال' },
   },
   refunded: {
+    float: { en: 'Back in your float', ar: 'عاد المبلغ إلى عهدتك' },
     giftBalance: { en: 'Back in your gift balance', ar: 'عاد المبلغ إلى رصيد الهدايا' },
     balance: { en: 'Back in your main balance', ar: 'عاد المبلغ إلى رصيدك الأساسي' },
   },
@@ -171,6 +176,7 @@ const cashOut = {
 export const funding = {
   balance: { en: 'Main balance', ar: 'الرصيد الأساسي' },
   giftBalance: { en: 'Gift balance', ar: 'رصيد الهدايا' },
+  float: { en: 'Float', ar: 'العهدة' },
   iban: { en: 'IBAN', ar: 'رقم الآيبان' },
   progress: { en: 'Progress', ar: 'مراحل الطلب' },
   cancel: { en: 'Cancel the request', ar: 'إلغاء الطلب' },

@@ -2,7 +2,7 @@ import type { Context } from '../context';
 import { activities } from './activities/index';
 import { ambulance } from './ambulance/index';
 import { appLinks } from './appLinks/index';
-import { cashouts } from './cashouts/index';
+import { bank } from './bank/index';
 import { chats } from './chats/index';
 import { gifts } from './gifts/index';
 import { jobs } from './jobs/index';
@@ -13,7 +13,6 @@ import { privacy } from './privacy/index';
 import { projects } from './projects/index';
 import { staff } from './staff/index';
 import { system } from './system/index';
-import { topups } from './topups/index';
 import { transport } from './transport/index';
 import { verification } from './verification/index';
 import { videos } from './videos/index';
@@ -24,8 +23,7 @@ export const FEATURES: ((context: Context) => void)[] = [
   system,
   appLinks,
   wallet,
-  topups,
-  cashouts,
+  bank,
   verification,
   gifts,
   staff,

@@ -12,7 +12,7 @@ import { findUsedKeys, keyName, replay } from './keys';
 import type { Guard, Posting } from './posting';
 import type { TransactionRow } from './tables';
 
-const REFERENCE_LENGTH = 12;
+export const TRANSACTION_REFERENCE_LENGTH = 12;
 
 export type IdentifiedPosting = Posting & { id: string };
 export type Outcome = { transaction: TransactionRow } | { error: unknown };
@@ -34,7 +34,7 @@ function toTransaction(posting: IdentifiedPosting, createdAt: Date): Transaction
     fromId,
     toId,
     amount,
-    ref: randomReference(REFERENCE_LENGTH),
+    ref: randomReference(TRANSACTION_REFERENCE_LENGTH),
     note,
     link,
     reversesId,

@@ -19,3 +19,7 @@ export function randomReference(length: number): string {
     () => REFERENCE_ALPHABET[randomInt(REFERENCE_ALPHABET.length)],
   ).join('');
 }
+
+export function isReference(text: string): boolean {
+  return [...text].every((letter) => REFERENCE_ALPHABET.includes(letter));
+}

@@ -8,19 +8,22 @@ import {
   money,
   pageOf,
   pageQuery,
+  person,
   pinFields,
-  searchQuery,
   text,
 } from '../fields';
 import { route, serverEvent } from '../route';
 import { PICKUP_CODE_LENGTH } from '../rules/funding';
-import { bankRef, customer, iban } from './fundingFields';
-import { staffReason } from './staff';
+import { accountName, bankRef, customer, iban } from './fundingFields';
+import { risk } from './risk';
+import { countedPageOf, staffListQuery, staffReason } from './staff';
 
 export const CASHOUT_METHODS = ['bank', 'cash'] as const;
-export const CASHOUT_SOURCES = ['giftBalance', 'balance'] as const;
+export const WALLET_SOURCES = ['giftBalance', 'balance'] as const;
+/** Only staff pay out an agent's float. */
+export const CASHOUT_SOURCES = [...WALLET_SOURCES, 'float'] as const;
 /** The ways in which a cash-out ends with its money going back. */
-export const REFUNDED_STATUSES = ['rejected', 'cancelled', 'bounced', 'expired'] as const;
+export const REFUNDED_STATUSES = ['rejected', 'cancelled', 'bounced', 'expired', 'locked'] as const;
 export const CASHOUT_STATUSES = ['requested', 'approved', 'paid', ...REFUNDED_STATUSES] as const;
 export type RefundedStatus = (typeof REFUNDED_STATUSES)[number];
 
@@ -38,6 +41,7 @@ const cashOutRecord = z.object({
   bankRef: z.string().nullable(),
   createdAt: moment,
   approvedAt: moment.nullable(),
+  sentAt: moment.nullable().describe('When it went to the bank in a payout file.'),
   expiresAt: moment.nullable(),
   paidAt: moment.nullable(),
   refundedAt: moment.nullable(),
@@ -45,18 +49,25 @@ const cashOutRecord = z.object({
 
 export const cashOut = cashOutRecord.extend({
   pickupCode: z.string().nullable().describe('Present from approval until it is used or expires.'),
-  isPickupLocked: z.boolean().describe('Too many wrong codes were entered, so it cannot be paid.'),
+  isPickupLocked: z.boolean().describe('Too many wrong codes were entered, so it was refunded.'),
 });
 export type CashOut = z.infer<typeof cashOut>;
 
 /** Staff enter a pickup code and never read it. */
-export const staffCashOut = cashOutRecord.extend({ customer });
+export const staffCashOut = cashOutRecord.extend({
+  customer,
+  isFrozen: z.boolean().describe('Its wallet is frozen, so it cannot be approved, filed or paid.'),
+  approver: person.nullable(),
+  payer: person.nullable().describe('The operator or agent who paid it.'),
+  payoutId: id.nullable(),
+  risk: risk.nullable().describe('While it waits for approval.'),
+});
 export type StaffCashOut = z.infer<typeof staffCashOut>;
 
 export const savedIban = z.object({ id, iban: z.string(), accountName: z.string() });
 export type SavedIban = z.infer<typeof savedIban>;
 
-export const accountName = text(80, 2);
+export const MAX_CASHOUTS_AT_ONCE = 1000;
 export const pickupCode = digits(PICKUP_CODE_LENGTH, 'pickup_code_malformed');
 
 export const cashOutRoutes = {
@@ -70,7 +81,7 @@ export const cashOutRoutes = {
       .object({
         amount,
         method: z.enum(CASHOUT_METHODS),
-        source: z.enum(CASHOUT_SOURCES).default('giftBalance'),
+        source: z.enum(WALLET_SOURCES).default('giftBalance'),
         iban: iban.optional(),
         accountName: accountName.optional().describe("The profile's name, unless given."),
         saveIban: z.boolean().optional(),
@@ -124,21 +135,46 @@ export const cashOutRoutes = {
     path: '/staff/cashouts',
     desks: ['finance'],
     summary: 'Cash-outs by status, or by a reference, phone or wallet number in `q`',
-    query: searchQuery.extend({ status: z.enum(CASHOUT_STATUSES).optional() }),
-    reply: pageOf(staffCashOut),
+    query: staffListQuery.extend({ status: z.enum(CASHOUT_STATUSES).optional() }),
+    reply: countedPageOf(staffCashOut),
+  }),
+  slip: route({
+    method: 'GET',
+    path: '/staff/cashouts/:id',
+    desks: ['finance'],
+    summary: 'One cash-out',
+    reply: staffCashOut,
+  }),
+  approvable: route({
+    method: 'GET',
+    path: '/staff/cashouts/approvable',
+    desks: ['finance'],
+    summary: 'The oldest requests that I can approve together: none flagged, frozen or my own',
+    reply: z.object({ ids: z.array(id), amount: money, leftOut: z.int() }),
+  }),
+  approveMany: route({
+    method: 'POST',
+    path: '/staff/cashouts/approve',
+    desks: ['finance'],
+    summary: 'Approve these requests, but for any that are flagged, frozen or decided by now',
+    body: z.object({ ids: z.array(id).min(1).max(MAX_CASHOUTS_AT_ONCE) }),
+    reply: z.object({ approved: z.int(), amount: money, leftOut: z.int() }),
   }),
   approve: route({
     method: 'POST',
     path: '/staff/cashouts/:id/approve',
     desks: ['finance'],
     summary: 'Approve a cash-out. For a pickup, its owner now sees the code',
+    body: z
+      .object({ reason: text(300, 0).optional().describe('A flagged one needs it.') })
+      .nullish(),
     reply: staffCashOut,
   }),
   reject: route({
     method: 'POST',
     path: '/staff/cashouts/:id/reject',
     desks: ['finance'],
-    summary: 'Reject a cash-out that has not been paid, and refund it',
+    summary: 'Reject a cash-out that is neither paid nor out with the bank, and refund it',
     body: staffReason,
     reply: staffCashOut,
   }),
@@ -146,16 +182,17 @@ export const cashOutRoutes = {
     method: 'POST',
     path: '/staff/cashouts/:id/deposit',
     desks: ['finance'],
-    summary: "Record an approved bank deposit as paid, with the bank's reference",
-    body: z.object({ bankRef }),
+    summary:
+      "Record an approved bank deposit as paid, with the bank's reference. Not by its approver",
+    body: z.object({ bankRef, partnerId: id.optional() }),
     reply: staffCashOut,
   }),
   handOver: route({
     method: 'POST',
     path: '/staff/cashouts/:id/hand-over',
     desks: ['finance'],
-    summary: 'Pay an approved cash pickup, with the code that its owner shows',
-    body: z.object({ pickupCode }),
+    summary: 'Pay an approved cash pickup, with the code that its owner shows. Not by its approver',
+    body: z.object({ pickupCode, partnerId: id.optional() }),
     reply: staffCashOut,
   }),
   bounce: route({

@@ -1,16 +1,22 @@
 import { z } from 'zod';
-import { id, text, typed } from '../fields';
+import { amount, id, text, typed } from '../fields';
+import { bankRefKey } from '../rules/funding';
 import { parseIban } from '../rules/iban';
 import { cleanTyped } from '../rules/typedInput';
 
 export const iban = typed(parseIban);
+export const accountName = text(80, 2);
 
-/** One spelling for each reference, so that retyping it differently cannot use it twice. */
 export const bankRef = text(80)
   .overwrite((input) => cleanTyped(input).toUpperCase())
-  .min(1);
+  .refine((input) => bankRefKey(input) !== '', 'required');
 
-export const phrase = z.object({ ar: z.string(), en: z.string() });
+/** Money that an operator saw arrive at a bank. */
+export const arrival = z.object({
+  amount,
+  bankRef,
+  partnerId: id.optional().describe('Without it, the statement that shows it names the partner.'),
+});
 
 export function typedPhrase(max: number): z.ZodObject<{ ar: z.ZodString; en: z.ZodString }> {
   return z.object({ ar: text(max), en: text(max) });

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { amount, id, moment, money, pageOf, pageQuery, person, pinFields } from '../fields';
 import { route } from '../route';
+import { phrase } from './staff';
 import { MAX_GIFT_QUANTITY, partsToRate, rateToParts } from '../rules/gifts';
-import { phrase, typedPhrase } from './fundingFields';
+import { typedPhrase } from './fundingFields';
 
 export const GIFT_DRAWINGS = [
   'jasmine',

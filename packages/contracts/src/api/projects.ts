@@ -19,6 +19,7 @@ import { route } from '../route';
 import { DAILY_LIMIT, MAX_AMOUNT } from '../rules/money';
 import { fundingGoal } from '../rules/shares';
 import { draftFields, post, postText, revision, SEEN_REVISION } from './posts';
+import { countedPageOf } from './staff';
 
 const MAX_SHARES = 10_000_000;
 export const shareCount = z.int().min(1).max(MAX_SHARES);
@@ -146,7 +147,7 @@ export const staffProjectRoutes = {
     desks: ['finance'],
     summary: 'One queue of projects',
     query: pageQuery.extend({ queue: projectQueue.default('draft') }),
-    reply: pageOf(staffProject),
+    reply: countedPageOf(staffProject),
   }),
   approve: route({
     method: 'POST',

@@ -8,20 +8,26 @@ import {
   money,
   pageOf,
   pageQuery,
-  searchQuery,
+  person,
+  typed,
 } from '../fields';
 import { route, serverEvent } from '../route';
-import { bankRef, customer, iban, phrase, typedPhrase } from './fundingFields';
-import { staffReason } from './staff';
+import { cleanTyped } from '../rules/typedInput';
+import { accountName, arrival, bankRef, customer, iban, typedPhrase } from './fundingFields';
+import { countedPageOf, staffListQuery, staffReason, phrase } from './staff';
 
-export const TOPUP_STATUSES = ['pending', 'awaiting_approval', 'credited', 'cancelled'] as const;
+const OWN_STATUSES = ['pending', 'awaiting_approval', 'credited', 'cancelled', 'expired'] as const;
+/** To its owner, one that was sent back is still `awaiting_approval`. */
+export const TOPUP_STATUSES = [...OWN_STATUSES, 'sent_back'] as const;
+/** Money paid in under a reference that was cancelled or has expired is still its owner's. */
+export const CREDITABLE_STATUSES = ['pending', 'cancelled', 'expired', 'sent_back'] as const;
 
 export const topUp = z.object({
   id,
   ref: z.string().describe('What the depositor writes on the slip.'),
   amount: money.describe('What the user said they would deposit.'),
-  arrivedAmount: money.nullable(),
-  status: z.enum(TOPUP_STATUSES),
+  arrivedAmount: money.nullable().describe('Its owner sees it once it is credited.'),
+  status: z.enum(OWN_STATUSES),
   transactionId: id.nullable(),
   createdAt: moment,
   arrivedAt: moment.nullable(),
@@ -30,9 +36,12 @@ export const topUp = z.object({
 export type TopUp = z.infer<typeof topUp>;
 
 export const staffTopUp = topUp.extend({
+  status: z.enum(TOPUP_STATUSES),
   customer,
   bankRef: z.string().nullable(),
   enteredBy: id.nullable(),
+  operator: person.nullable().describe('Who entered it by hand.'),
+  reason: z.string().nullable().describe('Why a second operator sent it back.'),
 });
 export type StaffTopUp = z.infer<typeof staffTopUp>;
 
@@ -42,18 +51,36 @@ export const partner = z.object({
   id,
   kind: z.enum(PARTNER_KINDS),
   name: phrase,
-  directions: phrase.describe('Where it is and when it opens.'),
+  directions: phrase.describe('Where it is.'),
   city: cityId.nullable().describe('Null for one that serves the whole country.'),
   iban: z.string().nullable(),
+  accountName: z.string().nullable().describe('The name on that account.'),
+  hours: phrase.nullable(),
+  phone: z.string().nullable().describe("The counter's own number."),
+  hasAgent: z.boolean().describe('An agent there takes deposits and pays pickups at once.'),
 });
 export type Partner = z.infer<typeof partner>;
+
+export const staffPartner = partner.extend({
+  waitingIban: z.string().nullable().describe('A new IBAN that a second operator must approve.'),
+});
+export type StaffPartner = z.infer<typeof staffPartner>;
+
+/** A shop's line may be a landline, so only its shape is checked. */
+export const counterPhone = typed((input) => {
+  const value = cleanTyped(input).replace(/[()-]/g, '');
+  return /^\+?\d{4,14}$/.test(value) ? { ok: true, value } : { ok: false, cause: 'bad_value' };
+});
 
 export const partnerDraft = z.object({
   kind: z.enum(PARTNER_KINDS),
   name: typedPhrase(80),
   directions: typedPhrase(300),
   city: cityId.optional(),
-  iban: iban.optional(),
+  iban: iban.optional().describe('A new one takes effect once a second operator approves it.'),
+  accountName: accountName.optional(),
+  hours: typedPhrase(120).optional(),
+  phone: counterPhone.optional(),
 });
 
 export const topUpRoutes = {
@@ -91,15 +118,23 @@ export const topUpRoutes = {
     path: '/staff/topups',
     desks: ['finance'],
     summary: 'Top-ups by status, or by a reference, phone or wallet number in `q`',
-    query: searchQuery.extend({ status: z.enum(TOPUP_STATUSES).optional() }),
-    reply: pageOf(staffTopUp),
+    query: staffListQuery.extend({ status: z.enum(TOPUP_STATUSES).optional() }),
+    reply: countedPageOf(staffTopUp),
+  }),
+  slip: route({
+    method: 'GET',
+    path: '/staff/topups/:id',
+    desks: ['finance'],
+    summary: 'One top-up',
+    reply: staffTopUp,
   }),
   credit: route({
     method: 'POST',
     path: '/staff/topups/:id/credit',
     desks: ['finance'],
-    summary: 'Credit what really arrived. Past the daily thresholds it waits for a second operator',
-    body: z.object({ amount, bankRef }),
+    summary:
+      'Credit what really arrived. More than was asked, or past the daily thresholds, waits for a second operator',
+    body: arrival,
     reply: staffTopUp,
   }),
   approve: route({
@@ -114,7 +149,7 @@ export const topUpRoutes = {
     method: 'POST',
     path: '/staff/topups/:id/send-back',
     desks: ['finance'],
-    summary: 'Refuse the second approval, which makes the top-up pending again',
+    summary: 'Refuse the second approval, so that the deposit is entered again',
     body: staffReason,
     reply: staffTopUp,
   }),
@@ -129,13 +164,21 @@ export const partnerRoutes = {
     query: pageQuery.extend({ kind: z.enum(PARTNER_KINDS).optional(), city: cityId.optional() }),
     reply: pageOf(partner),
   }),
+  all: route({
+    method: 'GET',
+    path: '/staff/partners',
+    desks: ['finance', 'audit'],
+    summary: 'The partners, with any change that waits',
+    query: pageQuery,
+    reply: pageOf(staffPartner),
+  }),
   add: route({
     method: 'POST',
     path: '/staff/partners',
     desks: ['finance'],
     summary: 'Add a partner',
     body: partnerDraft,
-    reply: partner,
+    reply: staffPartner,
   }),
   change: route({
     method: 'PUT',
@@ -143,13 +186,13 @@ export const partnerRoutes = {
     desks: ['finance'],
     summary: 'Change a partner',
     body: partnerDraft,
-    reply: partner,
+    reply: staffPartner,
   }),
   remove: route({
     method: 'DELETE',
     path: '/staff/partners/:id',
     desks: ['finance'],
-    summary: 'Remove a partner',
+    summary: 'Stop listing a partner. Its books stay',
     reply: empty,
   }),
 };

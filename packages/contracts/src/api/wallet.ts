@@ -14,25 +14,16 @@ import {
   typed,
 } from '../fields';
 import { LANGUAGES } from '../messages/phrase';
+import { TRANSACTION_TYPES } from '../messages/transactions';
 import { route, serverEvent } from '../route';
+import { phrase } from './staff';
 import { DAILY_LIMIT } from '../rules/money';
 import { parsePhone } from '../rules/phone';
 import { cleanTyped } from '../rules/typedInput';
 import { isWalletNumber, WALLET_NUMBER_LENGTH } from '../rules/walletNumber';
-import { phrase } from './fundingFields';
 import { wallet } from './security';
 
-export const TRANSACTION_TYPES = [
-  'topup',
-  'transfer',
-  'share_buy',
-  'share_release',
-  'share_refund',
-  'gift',
-  'cashout',
-  'reversal',
-] as const;
-export type TransactionType = (typeof TRANSACTION_TYPES)[number];
+export { TRANSACTION_TYPES, type TransactionType } from '../messages/transactions';
 
 export const transaction = z.object({
   id,

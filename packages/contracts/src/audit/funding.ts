@@ -12,6 +12,13 @@ export const fundingAudit: AuditNames = {
     'cashout.pay': { en: 'Paid a cash-out', ar: 'صرف سحب' },
     'cashout.bounce': { en: 'Recorded a bounced cash-out', ar: 'تسجيل سحب أعاده المصرف' },
     'cashout.wrong_code': { en: 'Entered a wrong pickup code', ar: 'إدخال رمز استلام خاطئ' },
+    'float.credit': { en: "Credited an agent's float", ar: 'إضافة إلى عهدة وكيل' },
+    'agent.appoint': { en: 'Appointed an agent', ar: 'تكليف وكيل' },
+    'agent.limit': { en: "Changed an agent's daily limit", ar: 'تعديل الحد اليومي لوكيل' },
+    'agent.suspend': { en: 'Suspended an agent', ar: 'إيقاف وكيل' },
+    'agent.end': { en: 'Ended an agent', ar: 'إنهاء تكليف وكيل' },
+    'payout.export': { en: 'Downloaded a payout file', ar: 'تنزيل ملف حوالات' },
+    'payout.settle': { en: 'Settled a payout file', ar: 'تسوية ملف حوالات' },
     'partner.add': { en: 'Added a bank or agent', ar: 'إضافة مصرف أو وكيل' },
     'partner.change': { en: 'Changed a bank or agent', ar: 'تعديل مصرف أو وكيل' },
     'partner.remove': { en: 'Removed a bank or agent', ar: 'حذف مصرف أو وكيل' },
@@ -22,7 +29,8 @@ export const fundingAudit: AuditNames = {
   },
   details: {
     bankRef: { en: 'Bank reference', ar: 'مرجع المصرف' },
-    directions: { en: 'Address and hours', ar: 'العنوان والمواعيد' },
+    dailyLimit: { en: 'Daily limit', ar: 'الحد اليومي', shownAs: 'money' },
+    directions: { en: 'Address', ar: 'العنوان' },
     iban: { en: 'IBAN', ar: 'رقم الآيبان' },
   },
 };

@@ -1,3 +1,5 @@
+import { agentMessages } from './fundingAgents';
+import { bankDeskRefusals } from './fundingDesk';
 import type { Messages } from './phrase';
 
 const belowMinimum = {
@@ -7,6 +9,8 @@ const belowMinimum = {
 
 export const fundingMessages = {
   refusals: {
+    ...bankDeskRefusals,
+    ...agentMessages.refusals,
     below_minimum: { status: 409, ...belowMinimum },
     balance_needs_verification: {
       status: 403,
@@ -25,8 +29,8 @@ export const fundingMessages = {
     },
     pickup_locked: {
       status: 409,
-      en: 'Too many wrong codes. Reject this cash-out, so that its owner can ask again.',
-      ar: 'تكرر إدخال رمز خاطئ. ارفض هذا السحب ليطلبه صاحبه من جديد.',
+      en: 'Too many wrong codes. Hand nothing over: the money is back in the wallet, and its owner can ask again.',
+      ar: 'تكرر إدخال رمز خاطئ. لا تسلّم شيئًا: عاد المبلغ إلى المحفظة، ولصاحبه أن يطلبه من جديد.',
     },
     owner_frozen: {
       status: 409,
@@ -57,6 +61,18 @@ export const fundingMessages = {
       en: 'This IBAN has a mistyped digit. Check it against your bank papers.',
       ar: 'في رقم الآيبان خطأ. طابقه مع أوراق مصرفك.',
     },
+    reason_for_flagged: {
+      en: 'This cash-out is flagged. Write what you checked before you approve it.',
+      ar: 'على هذا السحب إشارة تحذير. اكتب ما تحققت منه قبل الموافقة.',
+    },
+    numo_unreadable: {
+      en: "This is not a bank account's NUMO code, or it is damaged.",
+      ar: 'هذا ليس رمز «نمو» لحساب مصرفي، أو أنه تالف.',
+    },
+    numo_alias: {
+      en: 'This code holds an alias and no IBAN. Type the IBAN instead.',
+      ar: 'يحمل هذا الرمز اسمًا مستعارًا بلا آيبان. اكتب رقم الآيبان.',
+    },
     pickup_code_malformed: { en: 'Enter the 8-digit code.', ar: 'أدخل الرمز المكوّن من 8 أرقام.' },
     rate_malformed: {
       en: 'Enter a rate from 0 to 1, with up to four decimals.',
@@ -69,6 +85,11 @@ export const fundingMessages = {
     gift_to_self: { en: 'You cannot send yourself a gift.', ar: 'لا يمكنك إهداء نفسك.' },
   },
   notices: {
+    ...agentMessages.notices,
+    credit_corrected: {
+      en: '{{amount, money}} was credited to you by mistake, and has been taken back. Reason: {{reason}}',
+      ar: 'أُضيف {{amount, money}} إلى رصيدك بالخطأ، وقد استُرجع. السبب: {{reason}}',
+    },
     topup_credited: {
       en: 'Your top-up arrived: {{amount, money}} was added to your balance.',
       ar: 'وصل إيداعك، وأُضيف {{amount, money}} إلى رصيدك.',
@@ -90,8 +111,8 @@ export const fundingMessages = {
       ar: 'مبلغ {{amount, money}} جاهز للاستلام. افتح الإشعار لترى رمز الاستلام.',
     },
     cashout_locked: {
-      en: 'Your pickup code is locked after too many wrong tries. Your {{amount, money}} is safe, and returns to your wallet when the code runs out.',
-      ar: 'أُوقف رمز الاستلام بعد محاولات خاطئة متكررة. مبلغ {{amount, money}} محفوظ، ويعود إلى محفظتك عند انتهاء مدة الرمز.',
+      en: 'Your pickup code was stopped after too many wrong tries. {{amount, money}} is back in your wallet, and you can ask again.',
+      ar: 'أُوقف رمز الاستلام بعد محاولات خاطئة متكررة. عاد {{amount, money}} إلى محفظتك، ويمكنك طلبه من جديد.',
     },
     cashout_paid: {
       en: 'Your cash-out of {{amount, money}} has been paid.',

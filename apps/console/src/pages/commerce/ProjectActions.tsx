@@ -30,7 +30,9 @@ export function ProjectActions({ project }: { project: StaffProject }): ReactNod
           onSubmit={() =>
             yes === 'approve'
               ? call(routes.approve, { params, query: { revision: project.revision } })
-              : call(routes.release, { params })
+              : call(routes.release, { params }).then(
+                  (now) => !now.outcome && t('funding.proposed'),
+                )
           }
         />
       )}

@@ -1,4 +1,4 @@
-import { usePages, type PagedQuery } from '@lcs/client/queries';
+import { personName } from '@lcs/client/format';
 import {
   projectQueue,
   staffProjectRoutes,
@@ -13,10 +13,11 @@ import { UserLink } from '../../components/people';
 import { StatusTag, WaitingCount } from '../../components/Pill';
 import { Table } from '../../components/Table';
 import { Note, Written } from '../../components/text';
+import { useList, type List } from '../../components/useList';
 import { ProjectActions } from './ProjectActions';
 
-function useQueue(queue: ProjectQueue): PagedQuery<StaffProject> {
-  return usePages(staffProjectRoutes.list, { query: { queue } });
+function useQueue(queue: ProjectQueue): List<StaffProject> {
+  return useList(staffProjectRoutes.list, { query: { queue } });
 }
 
 export function ProjectsBadge(): ReactNode {
@@ -90,6 +91,14 @@ export function ProjectsPage(): ReactNode {
             ),
           ],
         ]}
+        sheet={{
+          name: 'projects',
+          columns: [
+            [t('commerce.project'), ({ title }) => title],
+            [t('commerce.owner'), ({ owner }) => personName(owner)],
+            [t('commerce.funding'), (project) => ({ amount: moneyRaised(project) })],
+          ],
+        }}
         actions={queue === 'ended' ? undefined : (project) => <ProjectActions project={project} />}
       />
     </>

@@ -1,107 +1,90 @@
 import { call } from '@lcs/client/call';
-import { formatMoney } from '@lcs/client/format';
-import { usePages } from '@lcs/client/queries';
+import { formatMoney, formatWhen, personName } from '@lcs/client/format';
+import { inLanguage } from '@lcs/client/language';
+import { useRecord } from '@lcs/client/queries';
+import { STATUSES } from '@lcs/client/statuses';
 import {
   CASHOUT_STATUSES,
   cashOutRoutes as routes,
   type StaffCashOut,
 } from '@lcs/contracts/api/cashouts';
+import { CheckCheck } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton, ConfirmButton, ReasonButton } from '../../components/ActionButton';
-import { TextField } from '../../components/fields';
+import { ConfirmButton } from '../../components/ActionButton';
+import { operatorName } from '../../components/people';
 import { StatusTag, WaitingCount } from '../../components/Pill';
+import { RiskFlags } from '../../components/Risk';
 import { Table } from '../../components/Table';
-import { Note, Written } from '../../components/text';
-import { CaseSummary, customerCell, Iban, referenceCell, useQueueFilter } from './queueParts';
+import { Facts, Note, Written } from '../../components/text';
+import { useList } from '../../components/useList';
+import { MakePayoutButton } from '../bank/Payouts';
+import { CashOutActions, Destination } from './CashOutActions';
+import { customerCell, referenceCell, useQueueFilter } from './queueParts';
 
-function Destination({ cashOut }: { cashOut: StaffCashOut }): ReactNode {
+function ApproveAllButton(): ReactNode {
   const { t } = useTranslation();
-  const { method, iban, accountName, status, expiresAt } = cashOut;
+  const { ids = [], amount = 0, leftOut = 0 } = useRecord(routes.approvable, {}).data ?? {};
   return (
-    <div>
-      {iban ? <Iban iban={iban} /> : t(`funding.cashOuts.${method}`)}
-      <Written tone="muted">{accountName}</Written>
-      <Note>
-        {status === 'approved' && expiresAt && t('funding.cashOuts.until', { expiresAt })}
-      </Note>
-    </div>
+    ids.length > 0 && (
+      <ConfirmButton
+        icon={CheckCheck}
+        label={t('funding.cashOuts.approveAll')}
+        summary={
+          <>
+            <Facts
+              facts={[
+                [t('funding.cashOuts.title'), ids.length],
+                [t('common.total'), formatMoney(amount)],
+                [t('funding.cashOuts.leftOut'), leftOut > 0 && leftOut],
+              ]}
+            />
+            <p>{t('funding.cashOuts.approveAllHelp')}</p>
+          </>
+        }
+        onSubmit={async () => {
+          const done = await call(routes.approveMany, { body: { ids } });
+          return done.leftOut > 0 && t('funding.cashOuts.someLeftOut', done);
+        }}
+      />
+    )
   );
 }
 
-function Actions({ cashOut }: { cashOut: StaffCashOut }): ReactNode {
+function Standing({ cashOut }: { cashOut: StaffCashOut }): ReactNode {
   const { t } = useTranslation();
-  const { status, method } = cashOut;
-  const params = { id: cashOut.id };
-  const summary = (note?: string): ReactNode => (
-    <CaseSummary slip={cashOut} amount={cashOut.amount}>
-      <Destination cashOut={cashOut} />
-      {note && <p>{note}</p>}
-    </CaseSummary>
-  );
-  const refundButton = (action: 'reject' | 'bounce', label: string): ReactNode => (
-    <ReasonButton
-      label={label}
-      summary={summary(t('funding.cashOuts.refunds'))}
-      schema={routes[action].body}
-      onSubmit={(body) => call(routes[action], { params, body })}
-    />
-  );
+  const { status, isFrozen, risk, payoutId, sentAt, approver, payer, paidAt } = cashOut;
   const isApproved = status === 'approved';
   return (
     <>
-      {status === 'requested' && (
-        <ConfirmButton
-          label={t('common.approve')}
-          summary={summary(t(`funding.cashOuts.approves.${method}`))}
-          onSubmit={() => call(routes.approve, { params })}
+      <div className="row flags">
+        <StatusTag
+          status={status}
+          label={isApproved && sentAt ? t('funding.bank.payouts.out') : undefined}
         />
-      )}
-      {isApproved && method === 'bank' && (
-        <ActionButton
-          label={t('funding.cashOuts.deposit')}
-          summary={summary()}
-          schema={routes.deposit.body}
-          initial={{ bankRef: '' }}
-          onSubmit={(body) => call(routes.deposit, { params, body })}
-        >
-          {(form) => (
-            <TextField
-              label={t('funding.bankRef')}
-              hint={t('funding.cashOuts.depositHint')}
-              {...form.field('bankRef')}
-            />
-          )}
-        </ActionButton>
-      )}
-      {isApproved && method === 'cash' && (
-        <ActionButton
-          label={t('funding.cashOuts.handOver')}
-          summary={summary()}
-          schema={routes.handOver.body}
-          initial={{ pickupCode: '' }}
-          onSubmit={(body) => call(routes.handOver, { params, body })}
-        >
-          {(form) => (
-            <TextField
-              label={t('funding.cashOuts.pickupCode')}
-              hint={t('funding.cashOuts.pickupHint')}
-              inputMode="numeric"
-              {...form.field('pickupCode')}
-            />
-          )}
-        </ActionButton>
-      )}
-      {(status === 'requested' || isApproved) && refundButton('reject', t('common.reject'))}
-      {status === 'paid' &&
-        method === 'bank' &&
-        refundButton('bounce', t('funding.cashOuts.bounce'))}
+        {isFrozen && (isApproved || status === 'requested') && (
+          <StatusTag status="frozen" label={t('funding.cashOuts.frozen')} />
+        )}
+        {risk && <RiskFlags risk={risk} />}
+      </div>
+      <Note>{isApproved && payoutId && !sentAt && t('funding.cashOuts.inFile')}</Note>
+      <Note>
+        {isApproved &&
+          approver &&
+          t('funding.cashOuts.approvedBy', { name: operatorName(approver) })}
+      </Note>
+      <Note>
+        {payer &&
+          paidAt &&
+          t('funding.cashOuts.paidBy', { name: operatorName(payer), when: formatWhen(paidAt) })}
+      </Note>
+      <Written tone="muted">{cashOut.reason ?? cashOut.bankRef}</Written>
     </>
   );
 }
 
 function Count({ status }: Pick<StaffCashOut, 'status'>): ReactNode {
-  return <WaitingCount queues={[usePages(routes.queue, { query: { status } })]} />;
+  return <WaitingCount queues={[useList(routes.queue, { query: { status } })]} />;
 }
 
 export function CashOutsPage(): ReactNode {
@@ -112,9 +95,13 @@ export function CashOutsPage(): ReactNode {
   });
   return (
     <>
+      <div className="row">
+        <ApproveAllButton />
+        <MakePayoutButton />
+      </div>
       {controls}
       <Table
-        query={usePages(routes.queue, { query })}
+        query={useList(routes.queue, { query })}
         empty={empty}
         columns={[
           [t('funding.reference'), referenceCell],
@@ -129,17 +116,23 @@ export function CashOutsPage(): ReactNode {
             ),
           ],
           [t('funding.cashOuts.method'), (cashOut) => <Destination cashOut={cashOut} />],
-          [
-            t('common.status'),
-            ({ status, reason, bankRef }) => (
-              <>
-                <StatusTag status={status} />
-                <Written tone="muted">{reason ?? bankRef}</Written>
-              </>
-            ),
-          ],
+          [t('common.status'), (cashOut) => <Standing cashOut={cashOut} />],
         ]}
-        actions={(cashOut) => <Actions cashOut={cashOut} />}
+        actions={(cashOut) => <CashOutActions cashOut={cashOut} />}
+        sheet={{
+          name: 'cashouts',
+          columns: [
+            [t('common.when'), ({ createdAt }) => ({ at: createdAt })],
+            [t('funding.reference'), ({ ref }) => ref],
+            [t('common.user'), ({ customer }) => personName(customer)],
+            [t('common.amount'), ({ amount }) => ({ amount })],
+            [t('funding.cashOuts.method'), ({ method }) => t(`funding.cashOuts.${method}`)],
+            [t('funding.iban'), ({ iban }) => iban],
+            [t('funding.accountName'), ({ accountName }) => accountName],
+            [t('common.status'), ({ status }) => inLanguage(STATUSES[status])],
+            [t('funding.bankRef'), ({ bankRef }) => bankRef],
+          ],
+        }}
       />
     </>
   );

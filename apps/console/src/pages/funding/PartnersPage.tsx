@@ -2,12 +2,13 @@ import { call } from '@lcs/client/call';
 import { cityName } from '@lcs/client/format';
 import { inLanguage } from '@lcs/client/language';
 import { usePages } from '@lcs/client/queries';
-import { iban } from '@lcs/contracts/api/fundingFields';
+import { accountName, iban } from '@lcs/contracts/api/fundingFields';
 import {
+  counterPhone,
   PARTNER_KINDS,
   partnerDraft,
   partnerRoutes,
-  type Partner,
+  type StaffPartner,
 } from '@lcs/contracts/api/topups';
 import { cityId, optionalTyped } from '@lcs/contracts/fields';
 import { CITY_IDS } from '@lcs/contracts/rules/cities';
@@ -17,11 +18,12 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { DeleteButton, EntryButton } from '../../components/ActionButton';
 import { SelectField, TextField } from '../../components/fields';
+import { StatusTag } from '../../components/Pill';
 import { Table } from '../../components/Table';
 import { Written } from '../../components/text';
 import { Iban } from './queueParts';
 
-const { kind, name, directions } = partnerDraft.shape;
+const { kind, name, directions, hours } = partnerDraft.shape;
 const partnerForm = z
   .object({
     kind,
@@ -31,16 +33,26 @@ const partnerForm = z
     directionsEn: directions.shape.en,
     city: cityId.nullable(),
     iban: optionalTyped(iban),
+    accountName: optionalTyped(accountName),
+    hoursAr: optionalTyped(hours.unwrap().shape.ar),
+    hoursEn: optionalTyped(hours.unwrap().shape.en),
+    phone: optionalTyped(counterPhone),
   })
+  .refine(({ hoursAr, hoursEn }) => hoursAr ?? !hoursEn, { path: ['hoursAr'], message: 'required' })
+  .refine(({ hoursAr, hoursEn }) => hoursEn ?? !hoursAr, { path: ['hoursEn'], message: 'required' })
   .transform((values) => ({
     kind: values.kind,
     name: { ar: values.nameAr, en: values.nameEn },
     directions: { ar: values.directionsAr, en: values.directionsEn },
     city: values.city ?? undefined,
     iban: values.iban,
+    accountName: values.accountName,
+    hours:
+      values.hoursAr && values.hoursEn ? { ar: values.hoursAr, en: values.hoursEn } : undefined,
+    phone: values.phone,
   }));
 
-function PartnerButton({ partner }: { partner?: Partner }): ReactNode {
+function PartnerButton({ partner }: { partner?: StaffPartner }): ReactNode {
   const { t } = useTranslation();
   const kinds = PARTNER_KINDS.map((value) => ({ value, label: t(`funding.partners.${value}`) }));
   const cities = [
@@ -60,12 +72,17 @@ function PartnerButton({ partner }: { partner?: Partner }): ReactNode {
         directionsEn: partner?.directions.en ?? '',
         city: partner?.city ?? null,
         iban: formatIban(partner?.iban ?? ''),
+        accountName: partner?.accountName ?? '',
+        hoursAr: partner?.hours?.ar ?? '',
+        hoursEn: partner?.hours?.en ?? '',
+        phone: partner?.phone ?? '',
       }}
-      onSubmit={(body) =>
-        partner
+      onSubmit={async (body) => {
+        const { waitingIban } = await (partner
           ? call(partnerRoutes.change, { params: { id: partner.id }, body })
-          : call(partnerRoutes.add, { body })
-      }
+          : call(partnerRoutes.add, { body }));
+        return waitingIban && t('funding.partners.ibanWaits');
+      }}
     >
       {(form) => (
         <>
@@ -89,11 +106,19 @@ function PartnerButton({ partner }: { partner?: Partner }): ReactNode {
             label={t('funding.partners.directionsEn')}
             {...form.field('directionsEn')}
           />
+          <TextField label={t('funding.partners.hoursAr')} {...form.field('hoursAr')} />
+          <TextField label={t('funding.partners.hoursEn')} {...form.field('hoursEn')} />
+          <TextField type="tel" label={t('funding.partners.phone')} {...form.field('phone')} />
           <TextField
             label={t('funding.iban')}
             dir="ltr"
             hint={t('funding.partners.ibanHint')}
             {...form.field('iban')}
+          />
+          <TextField
+            label={t('funding.accountName')}
+            hint={t('funding.partners.accountNameHint')}
+            {...form.field('accountName')}
           />
         </>
       )}
@@ -109,7 +134,7 @@ export function PartnersPage(): ReactNode {
         <PartnerButton />
       </div>
       <Table
-        query={usePages(partnerRoutes.list)}
+        query={usePages(partnerRoutes.all)}
         empty={t('funding.partners.none')}
         columns={[
           [
@@ -118,6 +143,7 @@ export function PartnersPage(): ReactNode {
               <>
                 <Written tone="strong">{inLanguage(partner.name)}</Written>
                 <Written tone="muted">{inLanguage(partner.directions)}</Written>
+                <Written tone="muted">{partner.hours && inLanguage(partner.hours)}</Written>
               </>
             ),
           ],
@@ -126,7 +152,15 @@ export function PartnersPage(): ReactNode {
             t('common.city'),
             ({ city }) => (city ? cityName(city) : t('funding.partners.everywhere')),
           ],
-          [t('funding.iban'), (partner) => <Iban iban={partner.iban} />],
+          [
+            t('funding.iban'),
+            (partner) => (
+              <>
+                <Iban iban={partner.iban} />
+                {partner.waitingIban && <StatusTag status="awaiting_approval" />}
+              </>
+            ),
+          ],
         ]}
         actions={(partner) => (
           <>

@@ -1,6 +1,7 @@
 import { call } from '@lcs/client/call';
-import { formatMoney } from '@lcs/client/format';
-import { usePages } from '@lcs/client/queries';
+import { formatMoney, personName } from '@lcs/client/format';
+import { inLanguage } from '@lcs/client/language';
+import { STATUSES } from '@lcs/client/statuses';
 import { TOPUP_STATUSES, topUpRoutes, type StaffTopUp } from '@lcs/contracts/api/topups';
 import { typedAmount } from '@lcs/contracts/fields';
 import { UNCHECKED_TOPUPS } from '@lcs/contracts/rules/funding';
@@ -9,17 +10,21 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, ConfirmButton, ReasonButton } from '../../components/ActionButton';
 import { TextField } from '../../components/fields';
+import { operatorName } from '../../components/people';
 import { StatusTag, WaitingCount } from '../../components/Pill';
 import { Banner } from '../../components/states';
 import { Table } from '../../components/Table';
 import { Facts, Note, Written } from '../../components/text';
+import { useList } from '../../components/useList';
 import { useOperator } from '../../shell/session';
+import { TakeBackButton } from '../bank/corrections';
 import { AmountField } from './AmountField';
+import { PartnerField } from './PartnerField';
 import { CaseSummary, customerCell, referenceCell, useQueueFilter } from './queueParts';
 
 const creditForm = topUpRoutes.credit.body.extend({ amount: typedAmount });
 
-/** A slip of one digit credits ten times too much, and a top-up cannot be taken back. */
+/** A slip of one digit credits ten times too much. */
 function Difference({ typed, declared }: { typed: string; declared: number }): ReactNode {
   const { t } = useTranslation();
   const arrived = parseAmount(typed);
@@ -42,9 +47,15 @@ function CreditButton({ topUp }: { topUp: StaffTopUp }): ReactNode {
   return (
     <ActionButton
       label={t('funding.topUps.credit')}
-      summary={<CaseSummary slip={topUp} amount={amount} />}
+      summary={
+        <CaseSummary slip={topUp} amount={amount}>
+          {topUp.status === 'sent_back' && (
+            <Banner tone="amber">{t('funding.topUps.sentBack', topUp)}</Banner>
+          )}
+        </CaseSummary>
+      }
       schema={creditForm}
-      initial={{ amount: '', bankRef: '' }}
+      initial={{ amount: '', bankRef: '', partnerId: undefined as string | undefined }}
       onSubmit={async (body) => {
         const { status } = await call(topUpRoutes.credit, { params: { id }, body });
         return status === 'awaiting_approval' && t('funding.topUps.held');
@@ -62,6 +73,7 @@ function CreditButton({ topUp }: { topUp: StaffTopUp }): ReactNode {
             hint={t('funding.topUps.bankRefHint')}
             {...form.field('bankRef')}
           />
+          <PartnerField isOptional {...form.field('partnerId')} />
           <Difference typed={form.values.amount} declared={amount} />
         </>
       )}
@@ -73,8 +85,12 @@ function Actions({ topUp }: { topUp: StaffTopUp }): ReactNode {
   const { t } = useTranslation();
   const { id, status, arrivedAmount: amount, bankRef } = topUp;
   const isMyEntry = useOperator()?.id === topUp.enteredBy;
-  if (status === 'credited') return null;
-  if (amount === null || bankRef === null) return <CreditButton topUp={topUp} />;
+  if (status === 'credited')
+    return amount ? (
+      <TakeBackButton recordId={id} name={personName(topUp.customer)} amount={amount} />
+    ) : null;
+  if (status !== 'awaiting_approval' || amount === null || bankRef === null)
+    return <CreditButton topUp={topUp} />;
   const summary = (
     <CaseSummary slip={topUp} amount={amount}>
       <Facts facts={[[t('funding.bankRef'), bankRef]]} />
@@ -120,7 +136,7 @@ export function TopUpsPage(): ReactNode {
       <p className="muted">{t('funding.topUps.thresholds', UNCHECKED_TOPUPS)}</p>
       {controls}
       <Table
-        query={usePages(topUpRoutes.queue, { query })}
+        query={useList(topUpRoutes.queue, { query })}
         empty={empty}
         columns={[
           [t('funding.reference'), referenceCell],
@@ -128,15 +144,31 @@ export function TopUpsPage(): ReactNode {
           [t('common.amount'), amountCell],
           [
             t('common.status'),
-            ({ status, bankRef }) => (
+            ({ status, bankRef, operator, reason }) => (
               <>
                 <StatusTag status={status} />
                 <Written tone="muted">{bankRef}</Written>
+                <Note>{operator && t('funding.enteredBy', { name: operatorName(operator) })}</Note>
+                <Written>{status === 'sent_back' ? reason : null}</Written>
               </>
             ),
           ],
         ]}
         actions={(topUp) => <Actions topUp={topUp} />}
+        sheet={{
+          name: 'topups',
+          columns: [
+            [t('common.when'), ({ createdAt }) => ({ at: createdAt })],
+            [t('funding.reference'), ({ ref }) => ref],
+            [t('common.user'), ({ customer }) => personName(customer)],
+            [
+              t('common.amount'),
+              ({ amount, arrivedAmount }) => ({ amount: arrivedAmount ?? amount }),
+            ],
+            [t('common.status'), ({ status }) => inLanguage(STATUSES[status])],
+            [t('funding.bankRef'), ({ bankRef }) => bankRef],
+          ],
+        }}
       />
     </>
   );
@@ -146,7 +178,7 @@ export function TopUpsPage(): ReactNode {
 export function TopUpsBadge(): ReactNode {
   return (
     <WaitingCount
-      queues={[usePages(topUpRoutes.queue, { query: { status: 'awaiting_approval' } })]}
+      queues={[useList(topUpRoutes.queue, { query: { status: 'awaiting_approval' } })]}
     />
   );
 }

@@ -1,18 +1,22 @@
 import { formatMoney, formatWhen, personName } from '@lcs/client/format';
 import { useLanguage } from '@lcs/client/language';
 import { STATUSES, type Status } from '@lcs/client/statuses';
-import { useSearch } from '@lcs/client/useSearch';
 import type { Customer } from '@lcs/contracts/api/fundingFields';
+import type { DayRange } from '@lcs/contracts/api/staff';
 import { formatIban } from '@lcs/contracts/rules/iban';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CopyButton } from '../../components/CopyButton';
+import { DateFilter, useDays } from '../../components/DateFilter';
 import { FilterChips, SearchField } from '../../components/fields';
 import { UserWithPhone } from '../../components/people';
 import { StatusTag } from '../../components/Pill';
 import { Code, Note, Written } from '../../components/text';
+import { useLinkedSearch } from '../../components/useLinkedSearch';
+import './funding.css';
 
 interface QueueFilter<Value> {
-  query: { q?: string; status?: Value };
+  query: DayRange & { q?: string; status?: Value };
   controls: ReactNode;
   empty?: string;
 }
@@ -24,7 +28,8 @@ export function useQueueFilter<Value extends Status>(
 ): QueueFilter<Value> {
   const { t } = useTranslation();
   const language = useLanguage();
-  const search = useSearch();
+  const search = useLinkedSearch();
+  const days = useDays();
   const { q } = search;
   const [status, setStatus] = useState(statuses[0]);
   const options = statuses.map((value) => ({
@@ -37,22 +42,27 @@ export function useQueueFilter<Value extends Status>(
     search.onChange('');
   };
   return {
-    query: q ? { q } : { status },
+    query: q ? { q } : { status, ...days.value },
     empty: q && t('funding.noMatch'),
     controls: (
       <>
         <SearchField label={t('funding.search')} search={search} />
         <FilterChips options={options} value={q ? undefined : status} onChange={choose} />
+        {!q && <DateFilter {...days} />}
       </>
     ),
   };
 }
 
 export function Iban({ iban }: { iban: string | null }): ReactNode {
+  const { t } = useTranslation();
   return (
     iban && (
-      <div className="iban">
-        <Code>{formatIban(iban)}</Code>
+      <div className="row copyable">
+        <div className="iban">
+          <Code>{formatIban(iban)}</Code>
+        </div>
+        <CopyButton text={iban} label={t('funding.copyIban')} />
       </div>
     )
   );

@@ -13,7 +13,14 @@ import { Figures } from '../../components/text';
 import { PauseControl } from './Pause';
 import { VolumeChart } from './VolumeChart';
 
-const HOLDINGS = ['deposits', 'wallets', 'heldCashOuts', 'escrow', 'revenue'] as const;
+const HOLDINGS = [
+  'deposits',
+  'wallets',
+  'heldCashOuts',
+  'escrow',
+  'floatsAndSuspense',
+  'revenue',
+] as const;
 const WEEK_DAYS = 7;
 const RANGES = [WEEK_DAYS, USUAL_VOLUME_DAYS, MAX_VOLUME_DAYS];
 

@@ -8,7 +8,7 @@ import { formatAmount } from '@lcs/contracts/rules/money';
 import type { ReactNode } from 'react';
 import { Bar, BarChart, CartesianGrid, Legend, Tooltip, XAxis, YAxis } from 'recharts';
 
-/** There are more types than tones, so two are only a share of their tone, mixed with the ink. */
+/** There are more types than tones, so some are only a share of their tone, mixed with the ink. */
 const TONES: Record<TransactionType, [Tone, share?: number]> = {
   topup: ['green'],
   transfer: ['blue'],
@@ -18,6 +18,10 @@ const TONES: Record<TransactionType, [Tone, share?: number]> = {
   share_buy: ['purple'],
   share_release: ['purple', 0.45],
   share_refund: ['grey', 0.45],
+  correction: ['amber'],
+  float: ['green', 0.45],
+  pickup: ['red', 0.45],
+  bank: ['amber', 0.45],
 };
 const TICK = { fill: 'var(--muted)', fontSize: 12 };
 const TOOLTIP = { background: 'var(--card)', borderColor: 'var(--outline)', borderRadius: 12 };

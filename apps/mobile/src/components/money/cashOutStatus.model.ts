@@ -5,11 +5,7 @@ export function isUnderWay({ status }: CashOut): boolean {
   return status === 'requested' || status === 'approved';
 }
 
-export function statusLabel(
-  t: TFunction,
-  { status, method, isPickupLocked }: CashOut,
-): string | undefined {
+export function statusLabel(t: TFunction, { status, method }: CashOut): string | undefined {
   if (status === 'requested') return t('funding.cashOut.inReview');
-  if (status !== 'approved') return undefined;
-  return t(isPickupLocked ? 'funding.cashOut.locked' : `funding.cashOut.${method}.approved`);
+  return status === 'approved' ? t(`funding.cashOut.${method}.approved`) : undefined;
 }

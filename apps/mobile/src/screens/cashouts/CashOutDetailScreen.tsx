@@ -27,7 +27,7 @@ function CashOutDetail({ cashOut }: { cashOut: CashOut }): ReactNode {
   return (
     <>
       <RequestSummary amount={cashOut.amount} status={status} label={statusLabel(t, cashOut)} />
-      {pickupCode !== null && !cashOut.isPickupLocked && (
+      {pickupCode !== null && (
         <Card>
           <CounterCode label={t('funding.cashOut.pickupCode')} code={pickupCode} />
           <Text>{t('funding.cashOut.collectBy', { expiresAt })}</Text>
@@ -37,7 +37,7 @@ function CashOutDetail({ cashOut }: { cashOut: CashOut }): ReactNode {
       <Card icon={ListChecks} title={t('funding.progress')}>
         <Timeline steps={cashOutSteps(t, cashOut)} />
       </Card>
-      {method === 'cash' && isUnderWay(cashOut) && !cashOut.isPickupLocked && (
+      {method === 'cash' && isUnderWay(cashOut) && (
         <NearbyPartners kind="agent" title={t('funding.cashOut.where')} />
       )}
       <Card icon={METHOD_ICONS[method]} title={t(`funding.cashOut.${method}.name`)}>

@@ -2,7 +2,7 @@ import { useIsOnline } from '@lcs/client/queries';
 import { errorText } from '@lcs/client/translations';
 import {
   CASHOUT_METHODS,
-  CASHOUT_SOURCES,
+  WALLET_SOURCES,
   cashOutRoutes,
   type CashOut,
 } from '@lcs/contracts/api/cashouts';
@@ -96,7 +96,7 @@ export function CashOutForm({ wallet }: { wallet: Wallet }): ReactNode {
     <Stack gap="gutter">
       <TileChoice
         label={t('funding.cashOut.source')}
-        options={CASHOUT_SOURCES.map((value) => ({
+        options={WALLET_SOURCES.map((value) => ({
           value,
           icon: SOURCE_ICONS[value],
           label: t(`funding.${value}`),

@@ -1,6 +1,6 @@
 import { formatWhen } from '@lcs/client/format';
-import { accountName, CASHOUT_SOURCES, type CashOut } from '@lcs/contracts/api/cashouts';
-import { iban } from '@lcs/contracts/api/fundingFields';
+import { WALLET_SOURCES, type CashOut } from '@lcs/contracts/api/cashouts';
+import { accountName, iban } from '@lcs/contracts/api/fundingFields';
 import type { Wallet } from '@lcs/contracts/api/security';
 import { typedAmount } from '@lcs/contracts/fields';
 import { Refusal } from '@lcs/contracts/refusal';
@@ -11,9 +11,10 @@ import type { TimelineStep } from '../../components/common/Timeline';
 import { doneStep } from '../../components/money/funding.model';
 import { leftToday } from '../../components/money/spending.model';
 
-type Balances = Record<CashOut['source'], number>;
+type Source = (typeof WALLET_SOURCES)[number];
+type Balances = Record<Source, number>;
 
-const shared = { amount: typedAmount, source: z.enum(CASHOUT_SOURCES) };
+const shared = { amount: typedAmount, source: z.enum(WALLET_SOURCES) };
 
 export const cashOutForm = z.discriminatedUnion('method', [
   z.object({ ...shared, method: z.literal('cash') }),
@@ -33,7 +34,7 @@ export function isEnough(balance: number, minimum: number): boolean {
 export function likelySource(
   balances: Balances,
   { minimum, mayUseBalance }: { minimum: number; mayUseBalance: boolean },
-): CashOut['source'] {
+): Source {
   return mayUseBalance &&
     !isEnough(balances.giftBalance, minimum) &&
     isEnough(balances.balance, minimum)
@@ -42,7 +43,7 @@ export function likelySource(
 }
 
 /** The most that can leave now. Only the main balance counts toward the daily limit. */
-export function mostToday(wallet: Wallet, source: CashOut['source']): number {
+export function mostToday(wallet: Wallet, source: Source): number {
   return source === 'balance' ? Math.min(wallet.balance, leftToday(wallet)) : wallet.giftBalance;
 }
 
@@ -56,7 +57,7 @@ export function assertCashable(amount: number, minimum: number, available: numbe
 }
 
 export function cashOutSteps(t: TFunction, cashOut: CashOut): TimelineStep[] {
-  const { status, method, source, approvedAt, expiresAt, paidAt, refundedAt, reason } = cashOut;
+  const { status, method, source, approvedAt, paidAt, refundedAt, reason } = cashOut;
   const past = [doneStep(t('funding.cashOut.steps.requested'), cashOut.createdAt)];
   if (approvedAt) past.push(doneStep(t('funding.cashOut.steps.approved'), approvedAt));
   if (paidAt) past.push(doneStep(t(`funding.cashOut.${method}.paid`), paidAt));
@@ -76,16 +77,6 @@ export function cashOutSteps(t: TFunction, cashOut: CashOut): TimelineStep[] {
         { state: 'ahead', title: payOut },
       ];
     case 'approved':
-      if (cashOut.isPickupLocked && expiresAt)
-        return [
-          ...past,
-          { state: 'stopped', title: t('funding.cashOut.lockedStep') },
-          {
-            state: 'current',
-            title: t('funding.cashOut.lockedRefund'),
-            caption: formatWhen(expiresAt),
-          },
-        ];
       return [
         ...past,
         { state: 'current', title: payOut, caption: t(`funding.cashOut.${method}.payOutHelp`) },

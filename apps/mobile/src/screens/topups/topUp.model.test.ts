@@ -5,7 +5,8 @@ const AT = '2027-03-01T10:00:00Z';
 
 it.each([
   [{ status: 'pending' }, 'done current ahead'],
-  [{ status: 'awaiting_approval', arrivedAt: AT }, 'done done current'],
+  [{ status: 'awaiting_approval', arrivedAt: AT }, 'done current ahead'],
+  [{ status: 'expired' }, 'done stopped'],
   [{ status: 'credited', arrivedAt: AT, creditedAt: AT }, 'done done done'],
   [{ status: 'cancelled' }, 'done stopped'],
 ])('draws the top-up %j', (fields, expected) => {

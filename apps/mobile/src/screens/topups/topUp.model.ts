@@ -8,12 +8,12 @@ export function topUpSteps(
   { status, createdAt, arrivedAt, creditedAt }: TopUp,
 ): TimelineStep[] {
   const issued = doneStep(t('funding.topUp.steps.issued'), createdAt);
-  if (status === 'cancelled')
+  if (status === 'cancelled' || status === 'expired')
     return [
       issued,
       {
         state: 'stopped',
-        title: t('funding.youCancelled'),
+        title: t(status === 'expired' ? 'funding.topUp.steps.expired' : 'funding.youCancelled'),
         caption: t('funding.topUp.steps.paidAnyway'),
       },
     ];
@@ -29,11 +29,19 @@ export function topUpSteps(
       },
       { state: 'ahead', title: credit },
     ];
+  if (!creditedAt)
+    return [
+      issued,
+      {
+        state: 'current',
+        title: t('funding.topUp.steps.checking'),
+        caption: t('funding.topUp.steps.secondCheck'),
+      },
+      { state: 'ahead', title: credit },
+    ];
   return [
     issued,
     doneStep(t('funding.topUp.steps.arrived'), arrivedAt),
-    creditedAt
-      ? doneStep(t('funding.topUp.steps.credited'), creditedAt)
-      : { state: 'current', title: credit, caption: t('funding.topUp.steps.secondCheck') },
+    doneStep(t('funding.topUp.steps.credited'), creditedAt),
   ];
 }

@@ -35,7 +35,9 @@ export {
   cancelApproval,
   findPendingApproval,
   propose,
+  reject,
   type ApprovalKind,
+  type ApprovalRow,
 } from './staff/approvals';
 export { listOperators } from './staff/operators';
 export { frozen } from './pin/freezes';

@@ -17,7 +17,6 @@ export {
 } from './receipts';
 export { findRecipient, LOOK_UP_LIMIT, type Recipient } from './recipients';
 export { walletsChanged } from './signals';
-export { customerOfRow, matchesSlip, refuseUsedBankRef } from './slips';
 export { walletSummary } from './summary';
 export { describeTransfers, forgetTypedPhones, paymentNotice, transferPosting } from './transfers';
 export { PaymentPause } from './pause';

@@ -37,8 +37,11 @@ async function statusAfter(days, { user }) {
 }
 
 async function payOut(params) {
-  await world.operator.call(cashOutRoutes.approve, { params });
-  return world.operator.call(cashOutRoutes.deposit, { params, body: { bankRef: randomUUID() } });
+  await world.operator.call(cashOutRoutes.approve, { params, body });
+  return world.secondOperator.call(cashOutRoutes.deposit, {
+    params,
+    body: { bankRef: randomUUID() },
+  });
 }
 
 afterEach(async () =>

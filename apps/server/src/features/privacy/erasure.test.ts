@@ -37,7 +37,17 @@ import { indexHistory } from '../wallet/historyIndex';
 // One story, in order: she uses everything, exports it, leaves, and thirty days pass.
 
 /** Staff, bans and deletions under way have these; a citizen in good standing has none. */
-const NOT_OF_A_CITIZEN = ['authenticators', 'banned_numbers', 'deletions', 'fraud_alerts'];
+const NOT_OF_A_CITIZEN = [
+  'agent_movements',
+  'agents',
+  'authenticators',
+  'bank_lines',
+  'bank_statements',
+  'banned_numbers',
+  'deletions',
+  'fraud_alerts',
+  'payouts',
+];
 const KEPT_BY_LAW = [
   'cashouts.account_name',
   'cashouts.iban',

@@ -4,6 +4,7 @@ import { isRefusal, Refusal } from '@lcs/contracts/refusal';
 import { moneyRaised } from '@lcs/contracts/rules/shares';
 import type { Selectable } from 'kysely';
 import type { Context } from '../../context';
+import { cancelApproval } from '../../core/identity/public';
 import { noticeEffects } from '../../core/notices/public';
 import { account } from '../../ledger/accounts';
 import { move, type Posting } from '../../ledger/posting';
@@ -11,6 +12,8 @@ import type { Db, Tables } from '../../platform/database/tables';
 import { announce, lockProject, refundNotice, type ProjectRow } from './records';
 
 const REFUND_BATCH = 200;
+/** The approval that a release waits for. */
+export const RELEASE = { name: 'project.release', desk: 'finance' } as const;
 
 /**
  * Gives a locked project its one outcome. Unless that is a release, its holdings become
@@ -24,6 +27,7 @@ export async function endProject(
   reason?: string,
 ): Promise<void> {
   if (project.outcome) throw new Refusal('conflict');
+  await cancelApproval(context, trx, RELEASE, project.id);
   const isReleased = outcome === 'released';
   await trx
     .updateTable('projects')

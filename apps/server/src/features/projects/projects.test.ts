@@ -159,9 +159,9 @@ test('escrow is released once, even past the closing date, and then cannot be re
   const { holdsMoney } = personalData(world, 'projects');
   expect(await holdsMoney(world.context.db, buyer.user.id)).toBe(true);
 
-  const both = [world.operator, world.secondOperator].map((each) =>
-    each.call(staff.release, { params }),
-  );
+  for (const _twice of [1, 2]) await world.operator.call(staff.release, { params });
+  expect(await escrowOf(id)).toBe(5 * PRICE);
+  const both = [1, 2].map(() => world.secondOperator.call(staff.release, { params }));
   expect(await tally(both)).toEqual({ ok: 1, conflict: 1 });
   expect(await codeOf(world.operator.call(staff.cancel, { params, body: because }))).toBe(
     'conflict',
@@ -186,6 +186,7 @@ test('nothing is released to an unverified owner, or while the project is in rev
 
 test('of a release and a cancellation at once, one wins', async () => {
   const { owner, buyer, id, params } = await funding(5);
+  await world.secondOperator.call(staff.release, { params });
   const race = [
     world.operator.call(staff.release, { params }),
     world.secondOperator.call(staff.cancel, { params, body: because }),

@@ -2,10 +2,16 @@ import { staffProjectRoutes, type ProjectStatus } from '@lcs/contracts/api/proje
 import { Refusal } from '@lcs/contracts/refusal';
 import { moneyRaised } from '@lcs/contracts/rules/shares';
 import type { Context } from '../../context';
-import { audit } from '../../core/identity/public';
-import { paginate } from '../../platform/database/queries';
+import {
+  approve,
+  audit,
+  findPendingApproval,
+  propose,
+  type ApprovalKind,
+} from '../../core/identity/public';
+import { paginateCounted } from '../../platform/database/staffLists';
 import type { Db } from '../../platform/database/tables';
-import { endProject, payFromEscrow, payRefunds } from './escrow';
+import { endProject, payFromEscrow, payRefunds, RELEASE } from './escrow';
 import { announce, findProject, lockProject, selectProjects, type ProjectRow } from './records';
 
 const DECIDABLE_WHILE = {
@@ -22,21 +28,15 @@ interface Decision {
   reason?: string;
 }
 
-/** Locks the project, checks that this operator may decide it now, and records that they did. */
-async function takeCase(
+/** Locks the project, and checks that this operator may decide it now. */
+async function openCase(
   { clock }: Context,
   trx: Db,
-  { action, operatorId, id, reason }: Decision,
+  { action, operatorId, id }: Decision,
 ): Promise<ProjectRow> {
   const project = await lockProject(trx, id);
   const { myShares, isOwnerVerified } = await findProject(trx, operatorId, id);
-  await audit(clock, trx, {
-    operatorId,
-    action: `project.${action}`,
-    targetId: id,
-    subjectIds: [project.ownerId, myShares > 0 ? operatorId : null],
-    details: { reason },
-  });
+  if (project.ownerId === operatorId || myShares > 0) throw new Refusal('own_case');
   const statuses: ProjectStatus[] = DECIDABLE_WHILE[action];
   if (project.outcome || project.visibility === 'removed' || !statuses.includes(project.status))
     throw new Refusal('conflict');
@@ -47,15 +47,68 @@ async function takeCase(
   return project;
 }
 
+async function takeCase(context: Context, trx: Db, decision: Decision): Promise<ProjectRow> {
+  const { action, operatorId, id, reason } = decision;
+  const project = await openCase(context, trx, decision);
+  await audit(context.clock, trx, {
+    operatorId,
+    action: `project.${action}`,
+    targetId: id,
+    subjectIds: [project.ownerId],
+    details: { reason },
+  });
+  return project;
+}
+
+const releaseApproval: ApprovalKind<{ amount: number; ownerId: string }> = {
+  ...RELEASE,
+  title: { en: "Release a project's funds", ar: 'صرف تمويل مشروع' },
+  carryOut: (context, { targetId: id, details, approverId, record }) =>
+    payFromEscrow(context, id, {
+      type: 'share_release',
+      toId: details.ownerId,
+      amount: details.amount,
+      async alongside(trx) {
+        const project = await openCase(context, trx, {
+          action: 'release',
+          operatorId: approverId,
+          id,
+        });
+        await record(trx);
+        await endProject(context, trx, project, 'released');
+      },
+    }),
+};
+
+function proposeRelease(context: Context, id: string, operatorId: string): Promise<string> {
+  return context.db.transaction().execute(async (trx) => {
+    const project = await openCase(context, trx, { action: 'release', operatorId, id });
+    const { owner } = await findProject(trx, operatorId, id);
+    const amount = moneyRaised(project);
+    return propose(context, trx, releaseApproval, {
+      proposerId: operatorId,
+      targetId: id,
+      subjectIds: [project.ownerId],
+      details: { amount, ownerId: project.ownerId },
+      facts: [
+        { label: { en: 'Project', ar: 'المشروع' }, text: project.title },
+        { label: { en: 'Owner', ar: 'صاحب المشروع' }, person: owner },
+        { label: { en: 'Amount', ar: 'المبلغ' }, amount },
+      ],
+    });
+  });
+}
+
 export function addStaffProjects(context: Context): void {
   const { http, db, log } = context;
+  context.approvalKinds.push(releaseApproval);
 
   http.handle(staffProjectRoutes.list, ({ viewer, query }) => {
     const { queue } = query;
     const projects = selectProjects(db, viewer.id);
-    if (queue === 'ended') return paginate(projects.where('outcome', 'is not', null), query);
+    if (queue === 'ended') return paginateCounted(projects.where('outcome', 'is not', null), query);
     const waiting = projects.where((eb) => eb.and({ status: queue, outcome: null }));
-    return paginate(waiting, query, 'id', 'asc');
+    return paginateCounted(waiting, query, { direction: 'asc' });
   });
 
   http.handle(staffProjectRoutes.approve, ({ viewer, params: { id }, query }) =>
@@ -95,22 +148,11 @@ export function addStaffProjects(context: Context): void {
     );
   }
 
+  // The first operator's call proposes it, and another's is the approval.
   http.handle(staffProjectRoutes.release, async ({ viewer, params: { id } }) => {
-    const funded = await findProject(db, viewer.id, id);
-    if (funded.status !== 'funded') throw new Refusal('conflict');
-    await payFromEscrow(context, id, {
-      type: 'share_release',
-      toId: funded.ownerId,
-      amount: moneyRaised(funded),
-      async alongside(trx) {
-        const project = await takeCase(context, trx, {
-          action: 'release',
-          operatorId: viewer.id,
-          id,
-        });
-        await endProject(context, trx, project, 'released');
-      },
-    });
+    const waiting = await findPendingApproval(db, releaseApproval, id);
+    if (waiting && waiting.proposerId !== viewer.id) await approve(context, viewer, waiting);
+    else await proposeRelease(context, id, viewer.id);
     return findProject(db, viewer.id, id);
   });
 }

@@ -1,6 +1,6 @@
 import { MAX_VOLUME_DAYS, oversightRoutes, type Volume } from '@lcs/contracts/api/oversight';
 import { DAY_MS, HOUR_MS, libyanDay } from '@lcs/contracts/rules/calendar';
-import { sql, type AliasedRawBuilder } from 'kysely';
+import { sql, type AliasedRawBuilder, type RawBuilder } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context';
 import { audit } from '../../core/identity/public';
@@ -19,6 +19,11 @@ function balanceOf<Name extends string>(name: Name, id: string): AliasedRawBuild
   return sql<number>`(select balance from accounts where id = ${id})`.as(name);
 }
 
+/** Every account whose id starts like this. */
+function totalOf(prefix: string): RawBuilder<number> {
+  return sql`(select coalesce(sum(balance), 0) from accounts where id >= ${prefix} and id < ${`${prefix}~`})`;
+}
+
 function volumeOn(db: Db, day: string): Promise<Volume['totals']> {
   return (
     db
@@ -33,6 +38,7 @@ function volumeOn(db: Db, day: string): Promise<Volume['totals']> {
       .where('createdAt', '<', midnightOf(day, 1))
       // A cash-out counts when it is requested; paying it out is the same money again.
       .where((eb) => eb('type', '!=', 'cashout').or('fromId', 'is not', null))
+      .where('type', '!=', 'bank')
       .groupBy('type')
       .execute()
   );
@@ -57,7 +63,10 @@ export function addFinance({ http, db, clock }: Context): void {
   http.handle(oversightRoutes.holdings, async () => {
     const { bank, ...owed } = await db
       .selectNoFrom([
-        balanceOf('bank', account.bank),
+        totalOf(account.bank).as('bank'),
+        sql<number>`${totalOf(account.float(''))} + ${totalOf(account.suspenseCredits)}`.as(
+          'floatsAndSuspense',
+        ),
         balanceOf('heldCashOuts', account.heldCashOuts),
         balanceOf('revenue', account.revenue),
         sql<number>`(select balance from escrow_total)`.as('escrow'),
@@ -65,7 +74,8 @@ export function addFinance({ http, db, clock }: Context): void {
       .executeTakeFirstOrThrow();
     const deposits = 0 - bank;
     // All accounts sum to zero, so the users' need not be added up one by one.
-    const wallets = deposits - owed.heldCashOuts - owed.revenue - owed.escrow;
+    const wallets =
+      deposits - owed.heldCashOuts - owed.revenue - owed.escrow - owed.floatsAndSuspense;
     return { ...owed, deposits, wallets };
   });
 

@@ -155,6 +155,7 @@ it('adds up volume by the day in Libya, and says whose the deposits are', async 
     totals: [{ day: '2027-04-11', type: 'transfer', count: 2, amount: 5000 }],
   });
   expect(await world.operator.call(oversightRoutes.holdings)).toEqual({
+    floatsAndSuspense: 0,
     ...before,
     deposits: before.deposits + 9000,
     wallets: before.wallets + 9000,

@@ -41,10 +41,19 @@ export class LocalClient {
   }
 
   upload(purpose: MediaPurpose, bytes: Uint8Array<ArrayBufferLike>): Promise<UploadedMedia> {
+    return this.sendFile(mediaRoutes.upload, { purpose }, bytes);
+  }
+
+  sendFile<R extends Route>(
+    { method, path }: R,
+    fields: Record<string, string>,
+    bytes: Uint8Array<ArrayBufferLike>,
+    name = 'upload',
+  ): Promise<ReplyOf<R>> {
     const form = new FormData();
-    form.set('purpose', purpose);
-    form.set('file', new Blob([Uint8Array.from(bytes)]), 'upload');
-    return this.send({ method: 'POST', url: mediaRoutes.upload.path, payload: form });
+    for (const [field, value] of Object.entries(fields)) form.set(field, value);
+    form.set('file', new Blob([Uint8Array.from(bytes)]), name);
+    return this.send({ method, url: path, payload: form });
   }
 
   private async send<Reply>(request: InjectOptions): Promise<Reply> {
@@ -53,7 +62,8 @@ export class LocalClient {
       ...(this.token && { authorization: `Bearer ${this.token}` }),
     };
     const response = await this.app.inject({ ...request, headers });
-    if (response.statusCode < 400) return response.json();
+    const isJson = String(response.headers['content-type']).includes('json');
+    if (response.statusCode < 400) return isJson ? response.json() : (response.rawPayload as Reply);
     const { code, ...details } = response.json<{ code: RefusalCode } & RefusalDetails>();
     throw new Refusal(code, details);
   }

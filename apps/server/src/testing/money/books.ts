@@ -43,7 +43,7 @@ export function dailyLimitOf({ isVerified }: Holder): number {
 export class Books {
   step = 0;
   enteredToday = 0;
-  readonly platform = { bank: 0, held: 0, revenue: 0, escrow: 0 };
+  readonly platform = { bank: 0, held: 0, revenue: 0, escrow: 0, float: 0, suspense: 0 };
   readonly holders: Holder[] = [];
 
   constructor(public now: number) {}
@@ -71,7 +71,7 @@ export class Books {
     holder: Holder,
     change: number,
     type: TransactionType,
-    { source = 'balance', other }: { source?: Source; other?: Holder } = {},
+    { source = 'balance', other }: { source?: Source; other?: Pick<Holder, 'id'> } = {},
   ): Line {
     const counterpartyId = other?.id ?? null;
     const line: Line = { step: this.step, type, change, status: 'done', counterpartyId };

@@ -1,12 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { cashOutRoutes, type CashOut, type RefundedStatus } from '@lcs/contracts/api/cashouts';
+import { sumBy } from 'es-toolkit';
 import { IBAN } from '../payments';
-import { dailyLimitOf, DAY, LYD, refuseIf, type Line } from './books';
+import type { BankDesk } from './bankDesk';
+import { dailyLimitOf, DAY, LYD, refuseIf, type Line, type Source } from './books';
 import { nth, onOneOf, type Operation, type Player, type Scene } from './scene';
 
 const MINIMUM = 20 * LYD;
 
-interface Held extends Pick<CashOut, 'id' | 'amount' | 'method' | 'source' | 'status'> {
+interface Held extends Pick<CashOut, 'id' | 'amount' | 'method' | 'status'> {
+  source: Source;
   owner: Player;
   line: Line;
   at: number;
@@ -63,15 +66,18 @@ function requestOperation(scene: Scene, cashOuts: Held[]): Operation {
   };
 }
 
-export function cashOutOperations(scene: Scene): Operation[] {
+export function cashOutOperations(scene: Scene, desk: BankDesk): Operation[] {
   const { books } = scene;
-  const { operator } = scene.world;
+  const { operator, secondOperator } = scene.world;
   const cashOuts: Held[] = [];
   const body = { reason: 'سبب' };
 
-  function pay(held: Held): void {
+  const codeOf = async (params: Held): Promise<string> =>
+    (await params.owner.actor.call(cashOutRoutes.one, { params })).pickupCode ?? '00000000';
+
+  function pay(held: Held, to: 'bank' | 'float' = 'bank'): void {
     books.platform.held -= held.amount;
-    books.platform.bank += held.amount;
+    books.platform[to] += held.amount;
     held.status = 'paid';
     held.line.status = 'done';
   }
@@ -101,7 +107,7 @@ export function cashOutOperations(scene: Scene): Operation[] {
         held.status = 'approved';
         if (held.method === 'cash') held.expiresAt = books.now + 7 * DAY;
       },
-      onServer: (params) => operator.call(cashOutRoutes.approve, { params }),
+      onServer: (params) => operator.call(cashOutRoutes.approve, { params, body }),
     },
     {
       name: 'cancel',
@@ -124,11 +130,11 @@ export function cashOutOperations(scene: Scene): Operation[] {
       method: 'bank',
       inModel: pay,
       onServer: (params) =>
-        operator.call(cashOutRoutes.deposit, { params, body: { bankRef: randomUUID() } }),
+        secondOperator.call(cashOutRoutes.deposit, { params, body: { bankRef: randomUUID() } }),
     },
     {
       name: 'bounce',
-      weight: 2,
+      weight: 4,
       from: ['approved', 'paid'],
       method: 'bank',
       inModel: (held) => refund(held, 'bounced'),
@@ -144,12 +150,39 @@ export function cashOutOperations(scene: Scene): Operation[] {
         pay(held);
       },
       async onServer(params) {
-        const shown = await params.owner.actor.call(cashOutRoutes.one, { params });
-        const pickupCode = shown.pickupCode ?? '00000000';
-        return operator.call(cashOutRoutes.handOver, { params, body: { pickupCode } });
+        const pickupCode = await codeOf(params);
+        return secondOperator.call(cashOutRoutes.handOver, { params, body: { pickupCode } });
       },
     },
   ];
+
+  const isReadyPickup = ({ status, method }: Held): boolean =>
+    status === 'approved' && method === 'cash';
+  const pickUpAtAgent = onOneOf(cashOuts, isReadyPickup, 2, async (held) => {
+    if (!isReadyPickup(held)) return;
+    const pickupCode = await codeOf(held);
+    await scene.agree(
+      'agent pickup',
+      () => {
+        refuseIf(held.owner.isFrozen, 'owner_frozen');
+        pay(held, 'float');
+      },
+      () => desk.payPickup(held.owner, pickupCode),
+    );
+  });
+
+  const isPayable = ({ status, method, owner }: Held): boolean =>
+    status === 'approved' && method === 'bank' && !owner.isFrozen;
+  const payByFile = onOneOf(cashOuts, isPayable, 1, async (held, { coin, pick }) => {
+    if (!isPayable(held) || pick % 2 === 0) return;
+    const payable = cashOuts.filter(isPayable);
+    // The file also takes what earlier runs left approved.
+    const others = (await desk.payByFile(coin)) - sumBy(payable, ({ amount }) => amount);
+    books.platform.held -= others;
+    books.platform.bank += others;
+    for (const each of payable) pay(each);
+    scene.reached.add('payout file: ok');
+  });
 
   const operations = steps.map(({ name, weight, from, method, inModel, onServer }) => {
     const fits = (held: Held): boolean =>
@@ -165,5 +198,5 @@ export function cashOutOperations(scene: Scene): Operation[] {
       ),
     );
   });
-  return [requestOperation(scene, cashOuts), ...operations];
+  return [requestOperation(scene, cashOuts), ...operations, pickUpAtAgent, payByFile];
 }

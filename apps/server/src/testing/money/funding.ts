@@ -26,12 +26,15 @@ export function topUpOperations(scene: Scene): Operation[] {
     topUp.isWaiting = false;
   }
 
-  const deposit: Operation['run'] = async ({ one, pick }) => {
+  const deposit: Operation['run'] = async ({ one, pick, isWild }) => {
     const [owner, amount] = [nth(scene.players, one), nth(TOP_UPS, pick)];
     // What was announced is not what arrives.
-    const { id } = await owner.actor.call(topUpRoutes.request, { body: { amount: LYD } });
+    const asked = isWild ? amount - 1 : amount + LYD;
+    const { id } = await owner.actor.call(topUpRoutes.request, { body: { amount: asked } });
     const isWaiting =
-      owner.toppedUpToday + amount > 20_000 * LYD || books.enteredToday + amount > 100_000 * LYD;
+      amount > asked ||
+      owner.toppedUpToday + amount > 20_000 * LYD ||
+      books.enteredToday + amount > 100_000 * LYD;
     const topUp = { id, owner, amount, isWaiting };
     topUps.push(topUp);
     const body = { amount, bankRef: randomUUID() };

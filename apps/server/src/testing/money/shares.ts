@@ -90,7 +90,10 @@ export function shareOperations(scene: Scene): Operation[] {
           books.platform.escrow -= raised;
           project.hasEnded = true;
         },
-        () => operator.call(staffProjectRoutes.release, { params: project }),
+        async () => {
+          for (const each of [operator, scene.world.secondOperator])
+            await each.call(staffProjectRoutes.release, { params: project });
+        },
       ),
     ),
     onOneOf(projects, isUnended, 2, (project) =>

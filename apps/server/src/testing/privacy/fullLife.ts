@@ -268,7 +268,9 @@ export class FullLife {
       await buyer.call(projectRoutes.subscribe, { params, body: { shares: 1, pin } });
       return params;
     };
-    await world.operator.call(staffProjectRoutes.release, { params: await fund(friend, her, {}) });
+    const funded = await fund(friend, her, {});
+    for (const operator of [world.operator, world.secondOperator])
+      await operator.call(staffProjectRoutes.release, { params: funded });
     const params = await fund(her, friend, this.post('project'));
     sightings.projects = () => friend.call(projectRoutes.list);
     sightings.project = () => friend.call(projectRoutes.one, { params });
@@ -297,8 +299,11 @@ export class FullLife {
     const cashOut = await her.call(cashOutRoutes.request, {
       body: { amount, method: 'bank', source: 'balance', iban: IBAN, saveIban: true, pin },
     });
-    await world.operator.call(cashOutRoutes.approve, { params: cashOut });
-    await world.operator.call(cashOutRoutes.deposit, { params: cashOut, body: { bankRef: 'B-2' } });
+    await world.operator.call(cashOutRoutes.approve, { params: cashOut, body: { reason: 'ok' } });
+    await world.secondOperator.call(cashOutRoutes.deposit, {
+      params: cashOut,
+      body: { bankRef: 'B-2' },
+    });
     sightings.history = () => friend.call(walletRoutes.history);
     sightings.requests = () => friend.call(paymentRequestRoutes.list);
     sightings.gifts = () => friend.call(giftRoutes.mine, { query: { side: 'received' } });

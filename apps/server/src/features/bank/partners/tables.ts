@@ -1,0 +1,16 @@
+import type { StatementFormat } from '@lcs/contracts/api/statements';
+import type { Partner } from '@lcs/contracts/api/topups';
+import type { Generated, Selectable } from 'kysely';
+
+interface PartnersTable extends Omit<Partner, 'hasAgent'> {
+  statementFormat: Generated<StatementFormat>;
+  removedAt: Date | null;
+}
+
+export type PartnerRow = Selectable<PartnersTable>;
+
+declare module '../../../platform/database/tables' {
+  interface Tables {
+    partners: PartnersTable;
+  }
+}
