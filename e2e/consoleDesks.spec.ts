@@ -39,7 +39,7 @@ test('a moderator has only their own pages, and sees that finance has paused pay
   expect(await operator.call(pauseRoutes.current)).toEqual({ message: null });
 });
 
-test('a confirmation has fresh figures, finds out after a lost reply, and is exported as text', async ({
+test('a confirmation has fresh figures, finds out after a lost reply, and reaches the exported log', async ({
   citizen,
   openConsole,
   operator,
@@ -81,5 +81,5 @@ test('a confirmation has fresh figures, finds out after a lost reply, and is exp
   const download = desk.waitForEvent('download');
   await button(desk, 'Export').click();
   const csv = await readFile(await (await download).path(), 'utf8');
-  expect(csv).toMatch(/^\uFEFFTime,Operator.*\r\n.*Cancelled a project.*Reason: =1\+1\r\n/);
+  expect(csv).toMatch(/^\uFEFFTime,Operator.*\r\n.*Cancelled a project.*Apiary.*Reason: =1\+1\r\n/);
 });

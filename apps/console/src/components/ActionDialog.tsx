@@ -70,7 +70,6 @@ function ActionDialog<Values extends object, Schema extends z.ZodType>({
   const figures = useFreshFigures(summaryBox, initial);
   const [outcome, doubt] = useOutcome(recordId);
   const [hasClashed, setClashed] = useState(false);
-  const [untouched, setUntouched] = useState(initial);
   const form = useSchemaForm({
     schema,
     initial,
@@ -92,13 +91,14 @@ function ActionDialog<Values extends object, Schema extends z.ZodType>({
       }
     },
   });
-  const hasTyping = JSON.stringify(form.values) !== JSON.stringify(untouched);
+  const [typed, saved] = [JSON.stringify(form.values), JSON.stringify(initial)];
+  const hasTyping = typed !== saved;
+  const lastSaved = useRef(saved);
   // An entry that a colleague has just edited opens with their values.
   useEffect(() => {
-    if (hasTyping || JSON.stringify(initial) === JSON.stringify(untouched)) return;
-    form.reset(initial);
-    setUntouched(initial);
-  }, [form, hasTyping, initial, untouched]);
+    if (saved !== lastSaved.current && typed === lastSaved.current) form.reset(initial);
+    lastSaved.current = saved;
+  });
 
   const isRecorded = outcome.state === 'recorded';
   const isSettling = form.isSubmitting || isRecorded || outcome.state === 'checking';

@@ -122,7 +122,10 @@
   height: 18px;
 }
 .dates > .field {
-  flex: 0 1 170px;
+  width: min(170px, 50vw - 20px);
+}
+.field [type='date'] {
+  padding-inline: 8px;
 }
 .dates > [role='alert'] {
   flex-basis: 100%;

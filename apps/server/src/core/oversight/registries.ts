@@ -11,6 +11,8 @@ export interface FoundRecord {
   /** What kind of record it is. */
   title: Phrase;
   ref: string | null;
+  /** What the audit log calls a record that has no reference. */
+  name?: string;
   amount?: number;
   /** Shown as a pill, if the clients' table of statuses has it. */
   status?: string;

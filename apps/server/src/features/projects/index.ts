@@ -1,5 +1,6 @@
 import type { Context } from '../../context';
 import { sweepProjects } from './escrow';
+import { projectFinder } from './finder';
 import { registerProposals } from './posts';
 import { addProposals } from './proposals';
 import { nameProjectsOnReceipts } from './receipts';
@@ -14,6 +15,7 @@ export function projects(context: Context): void {
   addShares(context);
   nameProjectsOnReceipts(context);
   addStaffProjects(context);
+  context.recordFinders.push(projectFinder);
   context.tasks.sweep('project endings and refunds', SWEEP_EVERY_SEC, () => sweepProjects(context));
 
   context.personalData.push({

@@ -8,6 +8,7 @@ import type { Desk } from '@lcs/contracts/rules/desks';
 import { compact } from 'es-toolkit';
 import { sql, type Selectable } from 'kysely';
 import type { Context } from '../../context';
+import type { FoundRecord } from '../../core/oversight/public';
 import type { Db, Tables } from '../../platform/database/tables';
 import type { WithDates } from '../../platform/http/handler';
 
@@ -90,9 +91,9 @@ export async function describeEntries(
     ...rows.flatMap(({ operatorId, details }) => [operatorId, ...Object.values(details)]),
   ]);
   const wanted = { ref: '', typed: '', ids: onlyIds(rows.map((row) => row.targetId)) };
-  const refs = new Map<string, string | null>();
+  const records = new Map<string, FoundRecord>();
   for (const finder of wanted.ids.length > 0 ? recordFinders : [])
-    for (const record of await finder.find(db, wanted)) refs.set(record.id, record.ref);
+    for (const record of await finder.find(db, wanted)) records.set(record.id, record);
   const actions = namedActions(context);
 
   return rows.map((row) => {
@@ -106,13 +107,15 @@ export async function describeEntries(
         : [];
     });
     const proposed = approvals.find((approval) => approval.id === row.details.approvalId);
+    const record = records.get(row.targetId);
+    const named: Fact[] = record?.name ? [{ label: record.title, text: record.name }] : [];
     return {
       ...row,
       title: actions.get(row.action)?.title ?? { ar: row.action, en: row.action },
       operator: people.get(row.operatorId) ?? { id: row.operatorId, name: '' },
-      ref: refs.get(row.targetId) ?? null,
+      ref: record?.ref ?? null,
       people: compact(concerned.map(({ userId }) => people.get(userId))),
-      facts: [...(proposed?.facts ?? []), ...own].filter(({ person }) => !isConcerned(person)),
+      facts: [...(proposed?.facts ?? named), ...own].filter(({ person }) => !isConcerned(person)),
     };
   });
 }
