@@ -1,7 +1,7 @@
 import { createFile, DataStream, MP4BoxBuffer, type ISOFile, type Sample } from 'mp4box';
 
-/** Sound starts a little after the picture that it follows in the file. */
-const SEEK_MARGIN_SEC = 0.3;
+/** How far sound and picture may be out of step in the file. */
+const MARGIN_SEC = 0.3;
 
 export interface Track {
   id: number;
@@ -25,6 +25,8 @@ function joined(one: Uint8Array, other: Uint8Array): Uint8Array {
 export class Movie {
   readonly tracks: Track[];
   readonly durationSec: number;
+  /** A `MediaSource` waits for ever wherever one track has nothing, as when the sound ends early. */
+  readonly hasGap: boolean;
   /** Of all tracks, in the file's order. */
   private readonly samples: Sample[];
   private readonly keyframes: number[];
@@ -35,6 +37,9 @@ export class Movie {
   private constructor(private readonly file: ISOFile) {
     const { tracks, duration, timescale, videoTracks } = file.getInfo();
     this.durationSec = duration / timescale;
+    this.hasGap = tracks.some(
+      (track) => track.samples_duration / track.timescale < this.durationSec - MARGIN_SEC,
+    );
     this.samples = tracks
       .flatMap(({ id }) => file.getTrackSamplesInfo(id))
       .sort((one, other) => one.offset - other.offset);
@@ -68,17 +73,23 @@ export class Movie {
     return this.next === this.samples.length;
   }
 
-  /** The bytes that carry playing on from one moment to another, or none if they were taken. */
-  rangeFor(fromSec: number, toSec: number): { start: number; end: number } | undefined {
+  /** How far the bytes taken since the last jump reach. */
+  get reachedSec(): number {
+    return this.isAtEnd ? this.durationSec : timeOf(this.sample(this.next));
+  }
+
+  /** Goes on from the keyframe before a moment. Unless `mayGoBack`, only if that skips something. */
+  jumpTo(seconds: number, mayGoBack: boolean): void {
     const keyframe =
-      this.keyframes.findLast((index) => timeOf(this.sample(index)) <= fromSec - SEEK_MARGIN_SEC) ??
-      0;
-    const reachedSec = this.isAtEnd ? this.durationSec : timeOf(this.sample(this.next));
-    if (keyframe > this.next || reachedSec > fromSec + 1) {
-      this.next = keyframe;
-      this.held = { at: this.sample(keyframe).offset, bytes: new Uint8Array() };
-    }
-    const last = this.samples.findLast((sample) => timeOf(sample) <= toSec) ?? this.sample(0);
+      this.keyframes.findLast((index) => timeOf(this.sample(index)) <= seconds - MARGIN_SEC) ?? 0;
+    if (keyframe <= this.next && !(mayGoBack && seconds + MARGIN_SEC < this.reachedSec)) return;
+    this.next = keyframe;
+    this.held = { at: this.sample(keyframe).offset, bytes: new Uint8Array() };
+  }
+
+  /** The next bytes, up to a moment, or none if they were taken. */
+  rangeUpTo(seconds: number): { start: number; end: number } | undefined {
+    const last = this.samples.findLast((sample) => timeOf(sample) <= seconds) ?? this.sample(0);
     const [start, end] = [this.held.at + this.held.bytes.length, last.offset + last.size - 1];
     return start <= end ? { start, end } : undefined;
   }

@@ -42,6 +42,7 @@ async function feed(
   );
   await Promise.all(movie.tracks.map(({ id, start }) => append(buffers.get(id), start)));
   let hasEnd = false;
+  let lastSec = 0;
 
   async function pour(reader: Reader): Promise<void> {
     for (
@@ -60,13 +61,12 @@ async function feed(
   async function fill(): Promise<void> {
     const { currentTime, bufferedPosition, bufferOptions } = player;
     const aheadSec = bufferOptions.preferredForwardBufferDuration ?? 0;
-    const fromSec = Math.max(currentTime, bufferedPosition);
-    if (
-      fromSec - currentTime > aheadSec * REFILL_AT ||
-      (hasEnd && fromSec > movie.durationSec - DRY_SEC)
-    )
-      return;
-    const range = movie.rangeFor(fromSec, Math.min(currentTime + aheadSec, fromSec + MAX_FILL_SEC));
+    const heldToSec = Math.max(currentTime, bufferedPosition);
+    movie.jumpTo(heldToSec, currentTime < lastSec);
+    lastSec = currentTime;
+    const fromSec = Math.max(heldToSec, movie.reachedSec);
+    if (fromSec - currentTime > aheadSec * REFILL_AT) return;
+    const range = movie.rangeUpTo(Math.min(currentTime + aheadSec, fromSec + MAX_FILL_SEC));
     if (!range) return;
     const response = await fetch(absoluteUrl(rendition.url), {
       headers: { range: `bytes=${range.start}-${range.end}` },
@@ -91,7 +91,7 @@ export async function openStream(head: Response, request: SourceRequest): Promis
   if (!head.ok || !head.body) throw new Error('The clip has no head');
   const reader = head.body.pipeThrough(new DecompressionStream('gzip')).getReader();
   const movie = await Movie.open(reader);
-  if (!movie.tracks.every(({ mimeType }) => MediaSource.isTypeSupported(mimeType)))
+  if (movie.hasGap || !movie.tracks.every(({ mimeType }) => MediaSource.isTypeSupported(mimeType)))
     throw new Error('This browser cannot pace the clip');
 
   const { signal, onFailed } = request;
