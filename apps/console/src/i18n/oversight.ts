@@ -109,7 +109,7 @@ export const oversight = {
     title: { en: 'Fraud alerts', ar: 'تنبيهات الاحتيال' },
     help: {
       en: "An alert is a reason to look, not proof. It stops no payment, but flags the user's cash-outs until it is cleared.",
-      ar: 'التنبيه داعٍ للتحقق وليس دليلًا. لا يوقف أي دفع، لكنه يضع علامة على طلبات سحب المستخدم حتى تنتفي الشبهة.',
+      ar: 'التنبيه داعٍ للتحقق وليس دليلًا. لا يوقف أي دفع، لكنه يضع تحذيرًا على طلبات سحب المستخدم حتى تنتفي الشبهة.',
     },
     none: { en: 'No alerts in these days.', ar: 'لا تنبيهات في هذه المدة.' },
     finding: { en: 'What was noticed', ar: 'ما لوحظ' },
@@ -148,7 +148,7 @@ export const oversight = {
       },
       confirmed: {
         en: "The user's cash-outs stay flagged. This freezes nothing: support does that from the user's file.",
-        ar: 'تبقى العلامة على طلبات السحب. هذا لا يجمّد المحفظة، فالتجميد تجريه خدمة المستخدمين من ملف المستخدم.',
+        ar: 'يبقى التحذير على طلبات السحب. هذا لا يجمّد المحفظة، فالتجميد تجريه خدمة المستخدمين من ملف المستخدم.',
       },
       open: {
         en: 'The alert goes back to the queue, to be decided again.',
