@@ -3,6 +3,7 @@ import type { PinFields } from '@lcs/contracts/fields';
 import { isRefusal } from '@lcs/contracts/refusal';
 import { dailyLimitFor } from '@lcs/contracts/rules/money';
 import type { FastifyRequest } from 'fastify';
+import pLimit from 'p-limit';
 import type { Context } from '../../context';
 import { findReplay } from '../../ledger/keys';
 import type { Posting } from '../../ledger/posting';
@@ -27,6 +28,9 @@ interface Limits {
   maxPerDay?: number;
 }
 
+/** A crowd of typed PINs waits here, and leaves the payments' connections free. */
+const inReplayTurn = pLimit(1);
+
 function fingerprintOf({ request, params, body }: PaymentCall): string {
   const details = { ...body, pin: undefined, pinProof: undefined };
   return hash(
@@ -50,7 +54,7 @@ export async function pay(
   const { db, ledger } = context;
   const key = { userId: call.viewer.id, key: call.key, fingerprint: fingerprintOf(call) };
   // A replay must not spend one of a typed PIN's tries. A proof has none, so the ledger can look.
-  const first = call.body.pin && (await findReplay(db, key));
+  const first = call.body.pin && (await inReplayTurn(() => findReplay(db, key)));
   if (first) return first;
 
   try {

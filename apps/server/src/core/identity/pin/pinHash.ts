@@ -20,15 +20,21 @@ const SHARING_MS = 1000;
 const queue = pLimit(THREADS);
 let sharesUntil = 0;
 
-/** While payments that need no hash keep arriving, hashes take only half of the threads. */
+/** While payments that need no hash keep arriving, hashes take only half of the threads, and
+ * are answered one by one, so that those payments never wait behind a group.
+ */
 export function leaveRoomForPayments(): void {
   sharesUntil = performance.now() + SHARING_MS;
+}
+
+function isSharing(): boolean {
+  return performance.now() < sharesUntil;
 }
 
 function inHashingTurn<Result>(work: () => Promise<Result>): Promise<Result> {
   if (queue.pendingCount >= MAX_WAITING_HASHES)
     return Promise.reject(new Refusal('unavailable', { retryAfterSec: BUSY_RETRY_SEC }));
-  const threads = performance.now() < sharesUntil ? Math.ceil(THREADS / 2) : THREADS;
+  const threads = isSharing() ? Math.ceil(THREADS / 2) : THREADS;
   if (queue.concurrency !== threads) queue.concurrency = threads;
   return queue(work);
 }
@@ -56,7 +62,7 @@ export async function matchesPin(config: Config, pinHash: string, pin: string): 
     hashing.count--;
     await new Promise<void>((release) => {
       hashing.finished.push(release);
-      if (hashing.finished.length >= GROUP_SIZE || hashing.count < GROUP_SIZE)
+      if (hashing.finished.length >= GROUP_SIZE || hashing.count < GROUP_SIZE || isSharing())
         for (const answer of hashing.finished.splice(0)) answer();
     });
   }
