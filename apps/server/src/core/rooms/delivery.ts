@@ -1,5 +1,4 @@
 import { messageArrived, roomChanged, roomTopic, type Message } from '@lcs/contracts/api/chats';
-import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Db } from '../../platform/database/tables';
 import type { WithDates } from '../../platform/http/handler';
@@ -35,14 +34,22 @@ export async function announceChange({ bus }: Context, trx: Db, roomId: string):
 /** For a group's members who had read it all, or wrote last. The others' badges already count this room. */
 export async function badgeSignals(db: Db, message: WithDates<Message>): Promise<Signal[]> {
   const { id, roomId, sender } = message;
-  const caughtUp = await membersOf(db, roomId)
-    .where('userId', '!=', sender.id)
-    .where(
-      sql<boolean>`coalesce((select last_read_id >= id or sender_id = user_id from messages
-        where room_id = ${roomId} and id < ${id} and visibility = 'live' and not is_taken_back
-        order by id desc limit 1), true)`,
-    )
-    .execute();
+  const previous = await db
+    .selectFrom('messages')
+    .select(['id', 'senderId'])
+    .where((eb) => eb.and({ roomId, visibility: 'live', isTakenBack: false }))
+    .where('id', '<', id)
+    .orderBy('id', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  const others = membersOf(db, roomId).where('userId', '!=', sender.id);
+  const caughtUp = await (
+    previous
+      ? others.where((eb) =>
+          eb('lastReadId', '>=', previous.id).or('userId', '=', previous.senderId),
+        )
+      : others
+  ).execute();
   return caughtUp.map(({ userId }) => toUser(userId, roomChanged, { roomId }));
 }
 
