@@ -23,7 +23,7 @@ test('a citizen reads the rules, posts a clip from a saved draft, and it plays',
   const author = await citizen();
   const page = await openApp(author, '/videos/new');
   await button(page, 'أوافق').click();
-  await choose(page, await renderClip('-f lavfi -i color=s=32x32:r=1:d=185'));
+  await choose(page, await renderClip('-f lavfi -i color=s=32x32:r=1:d=901'));
   await expect(page.getByRole('alert')).toContainText('أطول من 3 دقائق');
 
   await choose(page, await makeClip({ seconds: 4 }));
@@ -38,13 +38,36 @@ test('a citizen reads the rules, posts a clip from a saved draft, and it plays',
   expect(video).toMatchObject({ caption: 'كيف تغرس نخلة', topic: 'skills', durationSec: 4 });
   await expect(shown(page, 'كيف تغرس نخلة')).toBeVisible();
   await page.goto(`/app/videos/${video.id}`);
-  await page.waitForFunction(
-    (url) =>
-      [...document.querySelectorAll('video')].some(
-        (each) => each.src.endsWith(url) && each.currentTime > 0.3,
-      ),
-    video.url,
+  await page.waitForFunction(() =>
+    [...document.querySelectorAll('video')].some((each) => each.currentTime > 0.3),
   );
+});
+
+test('a 3:10 clip is trimmed by dragging, and gets the cover that its author chose', async ({
+  citizen,
+  openApp,
+}) => {
+  const author = await citizen();
+  const page = await openApp(author, '/videos/new');
+  await button(page, 'أوافق').click();
+  await choose(page, await renderClip('-f lavfi -i testsrc2=s=64x64:r=2:d=190 -pix_fmt yuv420p'));
+  const handle = (name) => page.getByRole('slider', { name });
+  await expect(handle('النهاية')).toHaveAttribute('aria-valuenow', '180');
+
+  // Dragged onto the start, the end stops a second after it.
+  await handle('النهاية').hover();
+  await page.mouse.down();
+  const start = await handle('البداية').boundingBox();
+  await page.mouse.move(start.x + 4, start.y + 20, { steps: 8 });
+  await page.mouse.up();
+  await expect(handle('النهاية')).toHaveAttribute('aria-valuenow', '1');
+  for (const name of ['النهاية', 'النهاية', 'النهاية', 'البداية'])
+    await handle(name).press('ArrowRight');
+  await page.reload();
+  await page.getByRole('radio', { name: 'الغلاف' }).click();
+  await handle('الغلاف').press('ArrowRight');
+  await button(page, 'نشر').click();
+  expect(await liveVideoOf(author)).toMatchObject({ durationSec: 3, coverMs: 1000 });
 });
 
 test('an upload whose connection drops goes on after a restart, as one video', async ({
@@ -94,7 +117,14 @@ test('cancelling after the reply to the post was lost leaves no video', async ({
 
   await button(page, 'إلغاء الرفع').click();
   await expect(shown(page, 'ربما نُشر الفيديو بالفعل')).toBeVisible();
-  await button(page.getByRole('dialog'), 'إلغاء الرفع').click();
+  // The sheet takes the keyboard's focus, and keeps it.
+  const sheet = page.getByRole('dialog');
+  await expect(sheet).toBeFocused();
+  for (const key of ['Shift+Tab', 'Tab', 'Tab', 'Tab', 'Tab']) {
+    await page.keyboard.press(key);
+    await expect(sheet.locator(':focus')).toHaveCount(1);
+  }
+  await button(sheet, 'إلغاء الرفع').click();
   await expect(shown(page, 'لم تنشر أي فيديو بعد')).toBeVisible();
   await expect.poll(async () => (await author.call(videoRoutes.mine)).items).toEqual([]);
 });

@@ -130,11 +130,13 @@ describe('every route', () => {
     const open = operations.filter(({ security }) => security.length === 0).map(({ name }) => name);
     for (const token of [undefined, 'forged']) expect(await namesOpenTo(token)).toEqual(open);
     expect(open.toSorted()).toEqual([
+      'GET /.well-known/apple-app-site-association',
+      'GET /.well-known/assetlinks.json',
       'GET /emergency-numbers',
       'GET /health',
       'GET /media/{id}/{name}',
-      'GET /watch/{id}',
       'GET /support',
+      'GET /watch/{id}',
       'OPTIONS /media/uploads',
       'POST /auth/request-code',
       'POST /auth/verify',

@@ -27,8 +27,8 @@ export const settings = {
   about: { en: 'About', ar: 'حول' },
   signOut: { en: 'Sign out', ar: 'تسجيل الخروج' },
   signOutHelp: {
-    en: 'Drafts and unsent messages on this phone will be cleared.',
-    ar: 'ستُمسح من هذا الهاتف المسودات والرسائل التي لم تُرسل.',
+    en: 'Drafts, unsent messages and videos that are not live yet will be cleared from this phone.',
+    ar: 'ستُمسح من هذا الهاتف المسودات، والرسائل التي لم تُرسل، والفيديوهات التي لم تُنشر بعد.',
   },
   version: { en: 'Version {{version}}', ar: 'الإصدار {{version}}' },
   privacy: { en: 'Privacy and my data', ar: 'الخصوصية وبياناتي' },

@@ -100,8 +100,8 @@ export const upload = {
     ar: 'سيستهلك {{size}} ميغابايت من باقة بياناتك.',
   },
   wifiToast: {
-    en: 'Your video is large, so it is waiting for Wi-Fi. Tap to send it on mobile data.',
-    ar: 'الفيديو كبير، لذا ينتظر شبكة واي فاي. اضغط لرفعه ببيانات الهاتف.',
+    en: 'Your video is large, so it is waiting for Wi-Fi. Tap if you would rather use mobile data.',
+    ar: 'الفيديو كبير، لذا ينتظر شبكة واي فاي. اضغط إن أردت استخدام بيانات الهاتف.',
   },
   sendNow: { en: 'Send on mobile data', ar: 'ارفعه ببيانات الهاتف' },
   resume: { en: 'Go on uploading', ar: 'تابع الرفع' },

@@ -64,11 +64,6 @@ jest.mock('expo-video', () => {
     clearVideoCacheAsync: jest.fn(),
   };
 });
-jest.mock('expo-audio', () => ({
-  createAudioPlayer: () => ({ play() {}, seekTo: async () => undefined, remove() {} }),
-  setAudioModeAsync: async () => undefined,
-}));
-jest.mock('expo-contacts', () => ({}));
 jest.mock('react-native-compressor', () => ({
   Video: { compress: jest.fn() },
   getVideoMetaData: jest.fn(),

@@ -6,7 +6,7 @@ import { isRefusal, type Refusal } from '@lcs/contracts/refusal';
 import { SECOND_MS } from '@lcs/contracts/rules/calendar';
 import { onlineManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { toast } from 'sonner-native';
+import { toastFailure } from '../../components/common/toasts';
 import { savedStore } from '../../storage/savedStore';
 import { forgetUploads } from '../media/upload';
 import { uploadKept } from '../posts/photos';
@@ -52,7 +52,7 @@ function refuse({ clientId, roomId }: QueuedMessage, error: unknown): void {
   const failure = errorText(error);
   amend(clientId, { failure });
   if (!isWatching(roomId) && !isRefusal(error, 'signed_out'))
-    toast.error(i18n.t('chats.notSent', { reason: failure }), { id: roomId });
+    toastFailure(i18n.t('chats.notSent', { reason: failure }), { id: roomId });
 }
 
 async function deliver(message: QueuedMessage): Promise<void> {

@@ -6,14 +6,13 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { toast } from 'sonner-native';
 import { keptPhotos } from '../../services/keptPhotos/store';
 import { pickPhotos, type PhotoSource } from '../../services/photos';
 import { makeStyles } from '../../theme/theme';
 import { Icon, type Glyph } from '../common/Icon';
 import { Text } from '../common/Text';
 import { MAX_TITLE_SCALE } from '../common/text.model';
-import { toastError } from '../common/toasts';
+import { toastError, toastFailure } from '../common/toasts';
 import { Touchable } from '../common/Touchable';
 import { Field, type FieldProps } from '../forms/Field';
 import { Row } from '../layout/Stack';
@@ -47,7 +46,7 @@ export function PhotoField({
   function add(source: PhotoSource): void {
     setPicking(true);
     pickPhotos(source, limit - value.length, (count) =>
-      toast.error(t('posts.photosUnreadable', { count })),
+      toastFailure(t('posts.photosUnreadable', { count })),
     )
       .then((uris) => (keeps ? Promise.all(uris.map((uri) => keptPhotos.keep(uri))) : uris))
       .then((photos) => onChange([...value, ...photos]), toastError)

@@ -2,6 +2,7 @@ import { call } from '@lcs/client/call';
 import { i18n } from '@lcs/client/language';
 import { ambulanceRoutes } from '@lcs/contracts/api/ambulance';
 import { chatRoutes } from '@lcs/contracts/api/chats';
+import { giftRoutes } from '@lcs/contracts/api/gifts';
 import { tripRoutes } from '@lcs/contracts/api/trips';
 import { videoRoutes } from '@lcs/contracts/api/videos';
 import { walletRoutes } from '@lcs/contracts/api/wallet';
@@ -145,7 +146,7 @@ it('sends a gift', async () => {
   await press(/^أرسلها مقابل/);
   await type(t('auth.pin'), PIN);
   await sees(t('gifts.delivered'));
-  expect((await friend.calls({ method: 'GET', path: '/wallet/gifts' })).items).toHaveLength(1);
+  expect((await friend.calls(giftRoutes.mine)).items).toHaveLength(1);
 });
 
 it('plays the feed, and stops it behind another app', async () => {
