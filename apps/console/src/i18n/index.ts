@@ -2,6 +2,7 @@ import type { Keys } from '@lcs/client/translations';
 import { approvals } from './approvals';
 import { commerce } from './commerce';
 import { common } from './common';
+import { copies } from './copies';
 import { funding } from './funding';
 import { identity } from './identity';
 import { mobility } from './mobility';
@@ -16,6 +17,7 @@ export const STRINGS = {
   approvals,
   commerce,
   common,
+  copies,
   funding,
   identity,
   mobility,

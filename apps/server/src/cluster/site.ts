@@ -68,6 +68,7 @@ export class Site {
     const shared = {
       ...carriers.env,
       PATH: process.env.PATH,
+      AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED: 'true',
       DATABASE_URL: await createDatabase(inject('clusterFolder'), randomUUID()),
       APP_SECRET: randomUUID(),
       TLS_PROXY: '127.0.0.1',

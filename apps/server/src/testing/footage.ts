@@ -30,15 +30,22 @@ export function randomFrom(seed: number): () => number {
   };
 }
 
+function mix(from: number, to: number, share: number): number {
+  return from + (to - from) * share;
+}
+
 /** Between the four nearest values of a square grid, which wraps around. */
 function sample(grid: Float32Array, edge: number, x: number, y: number): number {
-  const [left, top] = [Math.floor(x), Math.floor(y)];
-  const [right, below] = [x - left, y - top];
-  const at = (across: number, down: number): number =>
-    grid[((top + down) % edge) * edge + ((left + across) % edge)] as number;
-  return (
-    (at(0, 0) * (1 - right) + at(1, 0) * right) * (1 - below) +
-    (at(0, 1) * (1 - right) + at(1, 1) * right) * below
+  const left = Math.floor(x);
+  const top = Math.floor(y);
+  const upper = (top % edge) * edge;
+  const lower = ((top + 1) % edge) * edge;
+  const near = left % edge;
+  const far = (left + 1) % edge;
+  return mix(
+    mix(grid[upper + near] as number, grid[upper + far] as number, x - left),
+    mix(grid[lower + near] as number, grid[lower + far] as number, x - left),
+    y - top,
   );
 }
 
@@ -48,17 +55,22 @@ function placeOf(seed: number): Float32Array {
   const contrast = 0.3 + 0.7 * random();
   const octaves = [3, 6, 12, 24, 48].map((edge) => ({
     edge,
+    weight: edge ** -0.7,
     grid: Float32Array.from(range(edge * edge), random),
   }));
-  const boxes = range(12).map(
-    () => range(5).map(random) as [number, number, number, number, number],
-  );
+  const boxes = range(12).map(() => ({
+    left: random(),
+    top: random(),
+    wide: random(),
+    tall: random(),
+    shade: random(),
+  }));
   return Float32Array.from(range(PLACE_EDGE ** 2), (at) => {
     const [x, y] = [(at % PLACE_EDGE) / PLACE_EDGE, Math.floor(at / PLACE_EDGE) / PLACE_EDGE];
     let light = 0.3 * (0.5 - y);
-    for (const { edge, grid } of octaves)
-      light += (sample(grid, edge, x * edge, y * edge) - 0.5) / edge ** 0.7;
-    for (const [left, top, wide, tall, shade] of boxes)
+    for (const { edge, weight, grid } of octaves)
+      light += (sample(grid, edge, x * edge, y * edge) - 0.5) * weight;
+    for (const { left, top, wide, tall, shade } of boxes)
       if (x > left && x < left + 0.3 * wide && y > top && y < top + 0.3 * tall)
         light += 0.5 * (shade - 0.5);
     return 0.5 + contrast * light;
@@ -110,7 +122,8 @@ export function* framesOf(
         y: each.y + each.swayY(sec),
       }));
       for (let at = 0; at < frame.length; at++) {
-        const [x, y] = [(at % width) / width, Math.floor(at / width) / height];
+        const x = (at % width) / width;
+        const y = Math.floor(at / width) / height;
         let light = sample(
           ground,
           PLACE_EDGE,

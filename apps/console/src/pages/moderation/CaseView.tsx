@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { operatorName } from '../../components/people';
 import { Pill } from '../../components/Pill';
 import { Banner, Loaded } from '../../components/states';
+import { VideoEvidence } from './Copies';
 import { EvidenceView } from './EvidenceView';
 import { AuthorRecord, Decisions, Reports } from './histories';
 import { GroundPills } from './summaries';
@@ -39,7 +40,12 @@ function Item({ file }: { file: CaseFile }): ReactNode {
           ))}
         </small>
       )}
-      {evidence.length > 0 && <EvidenceView files={evidence} />}
+      {evidence.length > 0 &&
+        (file.targetType === 'video' ? (
+          <VideoEvidence file={file} />
+        ) : (
+          <EvidenceView files={evidence} />
+        ))}
     </section>
   );
 }

@@ -14,7 +14,7 @@ function Player({ url, posterUrl }: { url: string; posterUrl: string | null }): 
   return <video src={src} poster={posterUrl ?? undefined} controls autoPlay muted playsInline />;
 }
 
-function FileView({ file, isBlurred }: { file: Evidence; isBlurred: boolean }): ReactNode {
+export function FileView({ file, isBlurred }: { file: Evidence; isBlurred: boolean }): ReactNode {
   const { t } = useTranslation();
   const { kind, url, posterUrl, framesUrl } = file;
   if (!url) return <Banner>{t('moderation.processing')}</Banner>;
@@ -46,8 +46,14 @@ function FileView({ file, isBlurred }: { file: Evidence; isBlurred: boolean }): 
   );
 }
 
+interface Props {
+  files: Evidence[];
+  /** More that the same switch reveals. */
+  children?: (isBlurred: boolean) => ReactNode;
+}
+
 /** Pictures start blurred and sound off, so that nobody meets the worst of it unprepared. */
-export function EvidenceView({ files }: { files: Evidence[] }): ReactNode {
+export function EvidenceView({ files, children }: Props): ReactNode {
   const { t } = useTranslation();
   const [isBlurred, setBlurred] = useState(true);
   const toggle = (): void => setBlurred(!isBlurred);
@@ -60,6 +66,7 @@ export function EvidenceView({ files }: { files: Evidence[] }): ReactNode {
         {files.map((file) => (
           <FileView key={file.id} file={file} isBlurred={isBlurred} />
         ))}
+        {children?.(isBlurred)}
       </div>
       <Button
         kind="secondary"

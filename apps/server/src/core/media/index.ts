@@ -48,8 +48,7 @@ export function media(context: Context): void {
         .selectFrom('media')
         .selectAll()
         .where('ownerId', '=', userId)
-        .where('deletedAt', 'is', null)
-        .execute(),
+        .where('deletedAt', 'is', null),
     async hide(trx, userId) {
       await trx
         .updateTable('media')

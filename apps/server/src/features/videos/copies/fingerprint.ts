@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { range } from 'es-toolkit';
+import { median, range } from 'es-toolkit';
 
 // A fingerprint is the coarse shape of a video's picture, several times a second: the lowest terms
 // of each frame's cosine transform. Stored ones depend on every figure here.
@@ -15,8 +15,12 @@ export const SMALL_FRAME_FILTERS = `fps=${FRAMES_PER_SEC},scale=${SMALL_EDGE}:${
 export const SMALL_FRAME_FORMAT = { f: 'rawvideo' };
 
 const PIXELS = SMALL_EDGE * SMALL_EDGE;
-/** Of 255. Encoding leaves black bars a little above nothing. */
-const BLACK_LEVEL = 20;
+/** Of 255. A bar is even to within this, which a dark scene is not. */
+const BAR_NOISE = 4;
+/** A change of colour can lift black bars this far. */
+const LIGHTEST_BAR = 48;
+const CORNERS = [0, SMALL_EDGE - 1, PIXELS - SMALL_EDGE, PIXELS - 1];
+const EVEN_CORNERS_SHARE = 0.7;
 /** A line is part of a bar when it is lit this much less than the best, which allows for a logo. */
 const BAR_SHARE = 0.35;
 const FRAMES_FOR_BARS = 24;
@@ -54,15 +58,24 @@ function spanOf(lines: Line[]): Span {
   return { from: first + 1 - shareOf(first, 1), to: last + shareOf(last, -1) };
 }
 
+/** The grey of the bars: black, unless the corners agree on another dark one. */
+function barLevel(frames: Uint8Array[]): number {
+  const corners = frames.flatMap((frame) => CORNERS.map((at) => frame[at] ?? 0));
+  const level = median(corners);
+  const even = corners.filter((value) => Math.abs(value - level) <= 1);
+  return level <= LIGHTEST_BAR && even.length >= EVEN_CORNERS_SHARE * corners.length ? level : 0;
+}
+
 /** The part of the frames that is not black bars. */
 function pictureIn(frames: Uint8Array[]): { across: Span; down: Span } {
-  const step = Math.ceil(frames.length / FRAMES_FOR_BARS);
+  const some = spread(frames, FRAMES_FOR_BARS);
+  const black = barLevel(some);
   const [lit, light] = [new Float32Array(PIXELS), new Float32Array(PIXELS)];
-  for (const frame of frames.filter((_, index) => index % step === 0))
+  for (const frame of some)
     for (let at = 0; at < PIXELS; at++) {
-      const value = frame[at] ?? 0;
+      const value = Math.max(0, (frame[at] ?? 0) - black);
       light[at] = (light[at] ?? 0) + value;
-      if (value > BLACK_LEVEL) lit[at] = (lit[at] ?? 0) + 1;
+      if (value > BAR_NOISE) lit[at] = (lit[at] ?? 0) + 1;
     }
   const lineOf = (pixels: number[]): Line => ({
     lit: pixels.reduce((sum, at) => sum + (lit[at] ?? 0), 0),
@@ -140,7 +153,7 @@ export async function fingerprintOf(smallFrames: Uint8Array): Promise<Fingerprin
 /** Each frame's terms with a length of 1, or `undefined` for a flat one. */
 export function framesOf(fingerprint: Fingerprint): (Float32Array | undefined)[] {
   return range(fingerprint.length / TERMS).map((index) => {
-    const terms = Float32Array.from(fingerprint.subarray(index * TERMS, (index + 1) * TERMS));
+    const terms = new Float32Array(fingerprint.subarray(index * TERMS, (index + 1) * TERMS));
     const length = Math.sqrt(dot(terms, terms));
     return length > 0 ? terms.map((term) => term / length) : undefined;
   });

@@ -1,4 +1,4 @@
-import { range, sortBy, uniq } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import { framesOf, SIDE, spread, TERMS, type Fingerprint } from './fingerprint';
 
 // A key is the signs of some of one frame's terms. A copy keeps a few of its original's keys, and an
@@ -15,8 +15,8 @@ const DOUBTED_TERMS = 2;
 const DOUBTED_WHEN_SHORT = 3;
 
 /**
- * Each band takes terms that a mirror leaves alone, or only ones that it turns. The first term is
- * always 0, and without it each kind has a prime count, so that no stride repeats a term.
+ * Each band takes terms that a mirror leaves alone, or only ones that it turns. Without its first
+ * term, each kind has a prime count, so that no stride repeats a term.
  */
 const BAND_PLACES = range(BANDS).map((band) => {
   const kind = range(TERMS)
@@ -33,17 +33,20 @@ function keyOf(band: number, signs: number): number {
 }
 
 function keysOf(frames: Float32Array[], doubted: number): number[] {
-  const keys = frames.flatMap((frame) =>
-    BAND_PLACES.flatMap((places, band) => {
-      const terms = places.map((at, bit) => ({ bit, value: frame[at] ?? 0 }));
-      const signs = terms.reduce((all, { bit, value }) => (value > 0 ? all | (1 << bit) : all), 0);
-      return sortBy(terms, [({ value }) => Math.abs(value)])
-        .slice(0, doubted)
-        .reduce((tried, { bit }) => tried.flatMap((each) => [each, each ^ (1 << bit)]), [signs])
-        .map((each) => keyOf(band, each));
-    }),
-  );
-  return uniq(keys);
+  const keys = new Set<number>();
+  for (const frame of frames)
+    BAND_PLACES.forEach((places, band) => {
+      const terms = places.map((at) => frame[at] ?? 0);
+      let tried = [terms.reduce((signs, term, bit) => (term > 0 ? signs | (1 << bit) : signs), 0)];
+      for (let left = doubted; left > 0; left--) {
+        const sizes = terms.map(Math.abs);
+        const faintest = sizes.indexOf(Math.min(...sizes));
+        terms[faintest] = Infinity;
+        tried = tried.concat(tried.map((signs) => signs ^ (1 << faintest)));
+      }
+      for (const signs of tried) keys.add(keyOf(band, signs));
+    });
+  return [...keys];
 }
 
 function shownFrames(fingerprint: Fingerprint): Float32Array[] {
