@@ -103,7 +103,7 @@ export const mistake = {
 } satisfies Strings;
 
 export const statement = {
-  format: { en: 'Form', ar: 'الصيغة' },
+  format: { en: 'Format', ar: 'الصيغة' },
   pdf: {
     name: { en: 'PDF', ar: 'ملف PDF' },
     help: {

@@ -18,6 +18,7 @@ import stored from './release1/facts.json';
 /** The dump's story is one day long, and has no reversal that waits for its second operator. */
 const MORE_HISTORY = `
   set search_path = public; set session_replication_role = replica;
+  delete from pgboss.job;
   update transactions set created_at = created_at - interval '3 days' where type = 'topup';
   update mistakes set status = 'awaiting_approval',
     first_operator_id = (select id from users where phone = '+218910000001')

@@ -1,4 +1,4 @@
-import { RADIUS, wash, type Tone } from '@lcs/client/tokens';
+import { PALETTES, RADIUS, wash, type Tone } from '@lcs/client/tokens';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import Check from 'lucide-react-native/icons/check';
 import { useEffect, type ReactNode } from 'react';
@@ -31,7 +31,8 @@ function Spark({
   flight: SharedValue<number>;
   size: number;
 }): ReactNode {
-  const backgroundColor = useTheme().colors.tones[tone];
+  // The light theme's tones are dark enough for text, and too dull for confetti.
+  const backgroundColor = PALETTES.dark.tones[tone];
   const angle = (index / SPARKS.length) * 2 * Math.PI;
   const reach = size * (index % 2 === 0 ? 0.95 : 0.72);
   const flying = useAnimatedStyle(() => ({

@@ -29,7 +29,7 @@ export function noticesOf(
 ): SelectQueryBuilder<Tables, 'notices', NoticeRow> {
   const params = sql<NoticeRow['params']>`case
     when (select status from users where users.id = (params ->> 'personId')::uuid) <> 'active'
-    then ${NAMELESS} else params end`;
+    then ${NAMELESS} else params end - 'personId'`;
   return db
     .selectFrom('notices')
     .select(['id', 'kind', 'link', 'createdAt', params.as('params')])

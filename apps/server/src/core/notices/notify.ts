@@ -1,6 +1,7 @@
 import { noticeArrived, type Notice } from '@lcs/contracts/api/notices';
 import type { AppLink } from '@lcs/contracts/links';
 import type { NoticeKind } from '@lcs/contracts/messages/index';
+import { omit } from 'es-toolkit';
 import type { Context } from '../../context';
 import type { Db } from '../../platform/database/tables';
 import { applyEffects, newRow, type Effect } from '../../platform/effects';
@@ -26,7 +27,8 @@ export function noticeEffects(
   const notice = { id: newId(), kind, params, link: link ?? null, createdAt };
   return [
     newRow('notices', { ...notice, userId, merging: merge ?? null }),
-    toUser(userId, noticeArrived, { ...notice, isRead: false }),
+    // The id would lead to a profile, behind a name that may be masked.
+    toUser(userId, noticeArrived, { ...notice, params: omit(params, ['personId']), isRead: false }),
     ...alertEffects({ userId, kind, amount: params.amount }, createdAt),
   ];
 }

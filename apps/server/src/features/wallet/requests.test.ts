@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { noticeArrived, noticeRoutes } from '@lcs/contracts/api/notices';
 import { paymentRequestRoutes as routes } from '@lcs/contracts/api/paymentRequests';
 import { walletRoutes } from '@lcs/contracts/api/wallet';
 import { DAY_MS } from '@lcs/contracts/rules/calendar';
@@ -37,6 +38,22 @@ it('is paid once, and unmasks the payer only then', async () => {
     { name: 'عمر الزوي', status: 'paid', transactionId: id },
   ]);
   expect((await payer.call(walletRoutes.waiting)).hasRequests).toBe(false);
+});
+
+it('says who declined, by their masked name and nothing that would unmask them', async () => {
+  const { asker, payer, params } = await asked();
+  const socket = await world.socket(asker);
+  await payer.call(routes.decline, { params });
+  const [notice] = (await asker.call(noticeRoutes.list)).items;
+  expect(notice.params).toEqual({ amount: dinars(40), name: 'عمر الز•••' });
+  await expect.poll(() => socket.received(noticeArrived.name)).toEqual([notice]);
+});
+
+it('refuses an amount that nobody could pay in a day', async () => {
+  expect(await outcome(asked(dinars(999_999_999)))).toMatchObject({
+    cause: 'amount_over_any_limit',
+  });
+  await asked(dinars(50_000));
 });
 
 it('lets one of two payments and a cancellation win', async () => {

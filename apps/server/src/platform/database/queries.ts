@@ -92,13 +92,25 @@ function hasSqlState(state: string): (error: unknown) => boolean {
 export const isUniqueViolation = hasSqlState('23505');
 export const isDeadlock = hasSqlState('40P01');
 
+/** JSON writes these as an array's text does, and far faster than the driver escapes them. */
+const PLAIN_TYPES = new Set(['uuid', 'int', 'bigint', 'timestamptz']);
+
+function arrayOf(type: string, values: unknown[]): RawBuilder<unknown> {
+  const cast = sql.raw(`${type}[]`);
+  if (!PLAIN_TYPES.has(type)) return sql`${values}::${cast}`;
+  return sql`${`{${JSON.stringify(values).slice(1, -1)}}`}::text::${cast}`;
+}
+
 /** Many rows as one array per column, in the order of `columnTypes`: a few values however many rows. */
 export function unnest<Row>(
   rows: Row[],
   columnTypes: Partial<Record<keyof Row, string>>,
 ): RawBuilder<unknown> {
-  const columns = Object.entries(columnTypes).map(
-    ([name, type]) => sql`${rows.map((row) => row[name as keyof Row])}::${sql.raw(`${type}[]`)}`,
+  const columns = Object.entries(columnTypes).map(([name, type]) =>
+    arrayOf(
+      String(type),
+      rows.map((row) => row[name as keyof Row]),
+    ),
   );
   return sql`unnest(${sql.join(columns)})`;
 }
