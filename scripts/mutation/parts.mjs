@@ -5,6 +5,6 @@ const PIN = 'apps/server/src/core/identity/pin';
 /** Each mutant loads its tests anew, so these are only tests that start no server. */
 export const PARTS = {
   ledger: { sources: `${LEDGER}/*.ts`, tests: `${LEDGER}/*.test.ts` },
-  payments: { sources: `${PAYMENTS}/*.ts`, tests: `${PAYMENTS}/{pay,records}.test.ts` },
+  payments: { sources: `${PAYMENTS}/*.ts`, tests: `${PAYMENTS}/*.test.ts` },
   pin: { sources: `${PIN}/{pin,pinHash,freezes,tries,turns}.ts`, tests: `${PIN}/pinCheck.test.ts` },
 };

@@ -79,6 +79,7 @@ create table count_changes (
   video_id uuid,
   day date,
   gift_id uuid,
+  quantity integer not null default 1,
   likes integer not null default 0,
   views integer not null default 0,
   comments integer not null default 0,

@@ -34,7 +34,7 @@ const FOLD = sql<{ videoId: string; comments: number }>`
       watched = kept.watched + excluded.watched, earned = kept.earned + excluded.earned
   ), by_gift as (
     insert into video_gifts as kept (video_id, gift_id, count)
-    select video_id, gift_id, count(*) from taken
+    select video_id, gift_id, sum(quantity) from taken
     where gift_id is not null and video_id in (select id from held) group by 1, 2
     on conflict (video_id, gift_id) do update set count = kept.count + excluded.count
   ), by_video as (

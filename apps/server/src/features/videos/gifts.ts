@@ -30,11 +30,12 @@ export function addGifts(context: Context): void {
       const videos = await listed.where('id', 'in', ids).execute();
       return videos.map(({ id, caption }) => ({ id, title: caption, link: links.video(id) }));
     },
-    effects: ({ toId, giftId, earned, createdAt }, videoId) => [
+    effects: ({ toId, giftId, quantity, earned, createdAt }, videoId) => [
       newRow('countChanges', {
         creatorId: toId,
         videoId,
         giftId,
+        quantity,
         earned,
         day: libyanDay(createdAt),
       }),

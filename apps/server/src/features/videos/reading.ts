@@ -38,7 +38,7 @@ const GIFTS = sql<Video['gifts']>`(select
     coalesce(json_agg(json_build_object('giftId', gift_id, 'count', total) order by total desc, gift_id desc), '[]')
   from (select gift_id, sum(count) total from (
     select gift_id, count from video_gifts where video_id = videos.id
-    union all select gift_id, 1 from count_changes where video_id = videos.id and gift_id is not null
+    union all select gift_id, quantity from count_changes where video_id = videos.id and gift_id is not null
   ) sent group by gift_id) kinds)`;
 
 /** Videos with what one viewer has to do with each. */

@@ -88,6 +88,7 @@ declare module '../../platform/database/tables' {
       videoId: string | null;
       day: string | null;
       giftId: string | null;
+      quantity: Generated<number>;
     } & Record<
       'likes' | 'views' | 'comments' | 'shown' | 'watched' | 'followers' | 'earned',
       Generated<number>

@@ -4,6 +4,7 @@ import type { BodyOf } from '@lcs/contracts/route';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import {
+  admitLateMoney,
   approve,
   findPendingApproval,
   findUser,
@@ -55,6 +56,7 @@ const reversalKind: ApprovalKind<ReversalOrder> = {
         async alongside(trx, reversal) {
           await record(trx);
           const mistake = await findCase(trx, id);
+          await admitLateMoney(trx, mistake.senderId);
           const returned = mistake.returned + amount;
           const ends = !staysOpen || returned === mistake.amount;
           await advanceCase(context, trx, id, {

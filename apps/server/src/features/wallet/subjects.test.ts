@@ -30,11 +30,13 @@ it('names the project that shares were bought in', async () => {
 it('names the video that a gift was for, until it is taken down', async () => {
   const [fan, creator] = [await world.citizen({ balance: dinars(5) }), await world.citizen()];
   const video = await postedVideo(world, creator, { caption: 'غدامس' });
-  const [gift] = (await fan.call(giftRoutes.catalogue)).items;
+  const [{ id: giftId }] = (await fan.call(giftRoutes.catalogue)).items;
   const sent = await fan.call(giftRoutes.send, {
-    body: { giftId: gift.id, toId: creator.user.id, context: `video:${video.id}`, pin: PIN },
+    body: { giftId, quantity: 3, toId: creator.user.id, context: `video:${video.id}`, pin: PIN },
   });
   expect(await subjectOf(fan, sent)).toMatchObject({ title: 'غدامس' });
+  const { gifts } = await fan.call(videoRoutes.one, { params: video });
+  expect(gifts).toEqual([{ giftId, count: 3 }]);
   await creator.call(videoRoutes.remove, { params: video });
   expect(await subjectOf(fan, sent)).toBeUndefined();
 });
