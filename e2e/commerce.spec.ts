@@ -56,6 +56,7 @@ test('acceptance 6: with 2 shares left, 3 are refused and 2 fund the project', a
 test("a funded project's money reaches its owner from the console, once they are verified", async ({
   citizen,
   operator,
+  secondOperator,
   openApp,
   openConsole,
 }) => {
@@ -89,6 +90,8 @@ test("a funded project's money reaches its owner from the console, once they are
   const request = items.find(({ user }) => user.id === owner.user.id);
   await operator.call(verificationRoutes.approve, { params: { id: request.id } });
   await press(desk, 'تأكيد');
+  await expect(desk.getByRole('dialog')).toBeHidden();
+  await secondOperator.call(staffProjectRoutes.release, { params: { id } });
   await expect(shown(page, 'صُرف التمويل لصاحب المشروع')).toBeVisible();
   expect((await owner.call(walletRoutes.wallet)).balance).toBe(dinars(80));
 });

@@ -20,8 +20,8 @@ async function giftedCitizen(citizen) {
   return person;
 }
 
-async function openCase(openConsole, path, person) {
-  const desk = await openConsole(path, ENGLISH);
+async function openCase(openConsole, path, person, as = undefined) {
+  const desk = await openConsole(path, { ...ENGLISH, as });
   await desk.getByRole('searchbox').fill(person.user.phone);
   await expect(
     desk.getByRole('button', { pressed: true }).filter({ hasText: /Pending|Requested/ }),
@@ -76,8 +76,9 @@ test('a top-up is credited with what arrived, and the phone sees it live', async
   expect(await walletOf(person)).toMatchObject({ balance: 245_500 });
 });
 
-test('a bank cash-out checks its IBAN, and is approved and paid', async ({
+test('a bank cash-out checks its IBAN, keeps it, and is approved and paid', async ({
   citizen,
+  secondOperator,
   openApp,
   openConsole,
 }) => {
@@ -93,12 +94,17 @@ test('a bank cash-out checks its IBAN, and is approved and paid', async ({
   await expect(shown(app, 'The least you can cash out')).toBeVisible();
   await app.getByLabel('Amount').fill('50');
   await press(app, 'Continue');
+  await press(app, 'Close');
+  await app.reload();
+  await expect(app.getByLabel('IBAN')).toHaveValue('LY83 0020 4800 0020 1001 2036 1');
+  await app.getByLabel('Amount').fill('50');
+  await press(app, 'Continue');
   await enterPin(app);
   await expect(shown(app, 'Review by our staff')).toBeVisible();
 
-  const desk = await openCase(openConsole, '/cashouts', person);
-  await decide(desk, 'Approve');
+  await decide(await openCase(openConsole, '/cashouts', person), 'Approve');
   await expect(shown(app, 'Being sent')).toBeVisible();
+  const desk = await openCase(openConsole, '/cashouts', person, secondOperator);
   await decide(desk, 'Record the transfer', { 'Bank reference': person.user.walletNumber });
   await expect(shown(app, 'Sent to your bank')).toBeVisible();
   expect(await walletOf(person)).toMatchObject({ giftBalance: dinars(30) });
@@ -107,6 +113,7 @@ test('a bank cash-out checks its IBAN, and is approved and paid', async ({
 
 test('a cash pickup is paid with the code that only its owner sees, even offline', async ({
   citizen,
+  secondOperator,
   openApp,
   openConsole,
 }) => {
@@ -120,8 +127,8 @@ test('a cash pickup is paid with the code that only its owner sees, even offline
 
   await press(app, 'Back');
 
-  const desk = await openCase(openConsole, '/cashouts', person);
-  await decide(desk, 'Approve');
+  await decide(await openCase(openConsole, '/cashouts', person), 'Approve');
+  const desk = await openCase(openConsole, '/cashouts', person, secondOperator);
   // Only the list has seen the approval when the signal goes.
   const row = shown(app, /^Ready to collect$/);
   await expect(row).toBeVisible();

@@ -161,6 +161,7 @@ async function play(steps, catalogue, reached) {
     await doing;
     await Promise.all(scene.players.map((player) => expectSameWallet(player, scene.books.step)));
   }
+  for (const finish of desk.atClose) await finish();
   // Whatever the run left waiting falls due now.
   await scene.moveClockTo(scene.books.now + 8 * DAY);
   for (const player of scene.players) await expectSameHistory(player);

@@ -7,7 +7,8 @@ export const useDrafts = savedStore<Record<string, object | undefined>>('user', 
 
 /**
  * A form that comes back as it was left, after going back or a restart, until it is sent.
- * `unsaved` names the fields to leave out, such as secrets and identity photos.
+ * `unsaved` names the fields to leave out, such as secrets and identity photos. An `onSubmit` that
+ * resolves to false has sent nothing, as when the PIN sheet is closed.
  */
 export function useDraftForm<Values extends object, Schema extends z.ZodType>(
   name: string,
@@ -25,7 +26,7 @@ export function useDraftForm<Values extends object, Schema extends z.ZodType>(
     schema,
     initial: restored,
     async onSubmit(body) {
-      await onSubmit(body);
+      if ((await onSubmit(body)) === false) return;
       isSent.current = true;
       useDrafts.setState({ [name]: undefined });
     },

@@ -1,4 +1,5 @@
 import type { Strings } from '@lcs/client/translations';
+import { agent } from './fundingAgent';
 
 const partners = {
   title: { en: 'Banks and agents', ar: 'المصارف والوكلاء' },
@@ -8,6 +9,16 @@ const partners = {
   all: { bank: { en: 'Banks', ar: 'المصارف' }, agent: { en: 'Agents', ar: 'الوكلاء' } },
   everywhere: { en: 'All cities', ar: 'كل المدن' },
   copyIban: { en: 'Copy the IBAN', ar: 'نسخ الآيبان' },
+  call: { en: 'Call {{number}}', ar: 'اتصل: {{number}}' },
+  instant: {
+    en: 'Cash in and out at once. To pay in, just give your phone number.',
+    ar: 'إيداع وسحب نقدي فوري. للإيداع يكفي أن تعطي رقم هاتفك.',
+  },
+  numo: { en: 'NUMO code for this deposit', ar: 'رمز «نمو» لهذا الإيداع' },
+  numoHelp: {
+    en: 'Scan it in your bank’s app. It holds the account, the amount and your reference.',
+    ar: 'امسحه بتطبيق مصرفك. فيه رقم الحساب والمبلغ ورقمك المرجعي.',
+  },
   noneIn: {
     en: 'We have no partner in {{city}} yet. Look for one in a nearby city.',
     ar: 'لا يوجد لنا شريك في {{city}} بعد. ابحث في مدينة قريبة.',
@@ -22,8 +33,8 @@ const partners = {
 const topUp = {
   title: { en: 'Top up', ar: 'شحن المحفظة' },
   intro: {
-    en: 'Get a reference, then pay the money in with it at a partner bank or agent.',
-    ar: 'احصل على رقم مرجعي، ثم أودع المبلغ به لدى مصرف أو وكيل معتمد.',
+    en: 'Get a reference, then pay in with it at a partner bank. At an agent, your phone number is enough.',
+    ar: 'احصل على رقم مرجعي، ثم أودع المبلغ به لدى مصرف شريك. وعند الوكيل يكفي رقم هاتفك.',
   },
   amount: { en: 'How much will you pay in?', ar: 'كم ستودع؟' },
   getReference: { en: 'Get a reference', ar: 'احصل على الرقم المرجعي' },
@@ -32,8 +43,8 @@ const topUp = {
   noneHelp: { en: 'Enter an amount above to start.', ar: 'أدخل مبلغًا في الأعلى لتبدأ.' },
   reference: { en: 'Deposit reference', ar: 'الرقم المرجعي للإيداع' },
   instructions: {
-    en: 'Show this to the agent, or write it on the deposit slip or in the transfer’s note. Keep your receipt.',
-    ar: 'أظهر هذا الرقم للوكيل، أو اكتبه في قسيمة الإيداع أو في ملاحظة الحوالة. واحتفظ بإيصالك.',
+    en: 'Write it on the deposit slip, or in the transfer’s note. Keep your receipt.',
+    ar: 'اكتب هذا الرقم في قسيمة الإيداع أو في ملاحظة الحوالة، واحتفظ بإيصالك.',
   },
   shareText: {
     en: 'To top up my Citizen Services wallet, pay in {{amount, money}} with the reference {{ref}}',
@@ -122,9 +133,12 @@ const cashOut = {
   request: { en: 'Request the cash-out', ar: 'أرسل طلب السحب' },
   inReview: { en: 'In review', ar: 'قيد المراجعة' },
   pickupCode: { en: 'Pickup code', ar: 'رمز الاستلام' },
+  pickupQr: { en: 'Pickup code for the agent to scan', ar: 'رمز الاستلام ليمسحه الوكيل' },
+  withBank: { en: 'The bank has the transfer now.', ar: 'الحوالة لدى المصرف الآن.' },
+  scanNumo: { en: 'Scan a NUMO code', ar: 'امسح رمز «نمو»' },
   collectBy: {
-    en: 'Give the agent your phone number and this code. It works once, until {{expiresAt, when}}.',
-    ar: 'أعطِ الوكيل رقم هاتفك وهذا الرمز. يعمل مرة واحدة حتى {{expiresAt, when}}.',
+    en: 'Let the agent scan this, or give your phone number and the code. It works once, until {{expiresAt, when}}.',
+    ar: 'دع الوكيل يمسحه، أو أعطِه رقم هاتفك والرمز. يعمل مرة واحدة حتى {{expiresAt, when}}.',
   },
   keepSecret: {
     en: 'Show it only at the counter. We never ask for it by phone.',
@@ -183,6 +197,7 @@ export const funding = {
   cancelAsk: { en: 'Cancel this request?', ar: 'هل تلغي هذا الطلب؟' },
   cancelYes: { en: 'Yes, cancel it', ar: 'نعم، ألغِه' },
   youCancelled: { en: 'You cancelled the request', ar: 'ألغيت الطلب' },
+  agent,
   partners,
   topUp,
   cashOut,

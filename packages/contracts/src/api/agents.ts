@@ -85,6 +85,14 @@ export const agentRoutes = {
     body: z.object({ to: recipientAddress, amount, ...pinFields }),
     reply: transaction,
   }),
+  lookUpPickup: route({
+    method: 'POST',
+    path: '/agent/pickups/look-up',
+    summary:
+      'What a pickup comes to, so that I take it only if I have the cash. It counts as a try',
+    body: z.object({ from: recipientAddress, pickupCode }),
+    reply: z.object({ maskedName: z.string(), amount: money }),
+  }),
   pickup: route({
     method: 'POST',
     path: '/agent/pickups',

@@ -22,15 +22,17 @@ export function BankPage(): ReactNode {
   const [path, navigate] = useLocation();
   return (
     <>
-      <FilterChips
-        value={TABS.find((tab) => path.startsWith(`/${tab}`)) ?? TABS[0]}
-        onChange={(tab) => navigate(`/${tab}`)}
-        options={TABS.map((value) => ({
-          value,
-          label: t(`funding.bank.${value}.title`),
-          badge: value === 'suspense' && <BankBadge />,
-        }))}
-      />
+      <div className="tabs">
+        <FilterChips
+          value={TABS.find((tab) => path.startsWith(`/${tab}`)) ?? TABS[0]}
+          onChange={(tab) => navigate(`/${tab}`)}
+          options={TABS.map((value) => ({
+            value,
+            label: t(`funding.bank.${value}.title`),
+            badge: value === 'suspense' && <BankBadge />,
+          }))}
+        />
+      </div>
       <Switch>
         <Route path="/statements/:id">{({ id }) => <StatementLines id={id} />}</Route>
         <Route path="/suspense" component={Suspense} />

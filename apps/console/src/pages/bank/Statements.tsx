@@ -130,6 +130,17 @@ export function Statements(): ReactNode {
           ],
         ]}
         actions={(statement) => <Decision statement={statement} />}
+        sheet={{
+          name: 'statements',
+          columns: [
+            [t('common.when'), ({ createdAt }) => ({ at: createdAt })],
+            [t('funding.partner'), ({ partnerName }) => inLanguage(partnerName)],
+            [t('funding.bank.statements.days'), daysOf],
+            [t('funding.bank.statements.credits'), ({ credits }) => ({ amount: credits })],
+            [t('funding.bank.statements.debits'), ({ debits }) => ({ amount: debits })],
+            [t('common.status'), ({ status }) => t(`funding.bank.statements.${status}`)],
+          ],
+        }}
       />
     </>
   );

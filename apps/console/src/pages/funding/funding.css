@@ -11,13 +11,14 @@ dialog.card:has(.preview) {
   overflow-x: auto;
 }
 .preview > * {
-  flex: 1 0 132px;
+  flex: 1 0 146px;
   min-width: 0;
 }
 .preview bdi {
   display: block;
   overflow: hidden;
   min-height: 1lh;
+  text-align: center;
   text-overflow: ellipsis;
   white-space: nowrap;
 }

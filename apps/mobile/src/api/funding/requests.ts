@@ -1,5 +1,6 @@
 import { refresh, useAction, useListedRecord, type Action } from '@lcs/client/queries';
 import { useServerEvent } from '@lcs/client/socket';
+import { agentRoutes, agentUpdated } from '@lcs/contracts/api/agents';
 import { cashOutRoutes, cashOutUpdated } from '@lcs/contracts/api/cashouts';
 import { topUpRoutes, topUpUpdated } from '@lcs/contracts/api/topups';
 import type { ReplyOf } from '@lcs/contracts/route';
@@ -22,5 +23,6 @@ export function useCancelRequest({ cancel }: RequestRoutes): Action<RequestRoute
 
 export function useLiveRequests(): void {
   useServerEvent(topUpUpdated, () => void refresh(topUpRoutes.list.path));
+  useServerEvent(agentUpdated, () => void refresh(agentRoutes.me.path, agentRoutes.standing.path));
   useServerEvent(cashOutUpdated, () => void refresh(cashOutRoutes.list.path));
 }

@@ -3,6 +3,8 @@ import { metaLine } from '@lcs/client/format';
 import { SPACE } from '@lcs/client/tokens';
 import type { SavedIban } from '@lcs/contracts/api/cashouts';
 import { cleanIban, formatIban } from '@lcs/contracts/rules/iban';
+import { amountToTyped } from '@lcs/contracts/rules/money';
+import type { NumoCode } from '@lcs/contracts/rules/numo';
 import { isolateLtr } from '@lcs/contracts/rules/typedInput';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,8 +19,10 @@ import { TextField } from '../../components/forms/TextField';
 import { Row } from '../../components/layout/Stack';
 import { SwitchRow } from '../../components/list/ListRow';
 import { maskIban } from './cashOut.model';
+import { NumoScan } from './NumoScan';
 
 interface BankAccountValues {
+  amount: string;
   iban: string;
   accountName: string;
   saveIban: boolean;
@@ -54,9 +58,10 @@ export function BankAccountFields({
   const saveIban = form.field('saveIban');
   const chosen = accounts.find((saved) => saved.iban === cleanIban(iban.value));
 
-  function choose(saved: SavedIban): void {
-    iban.onChange(formatIban(saved.iban));
-    accountName.onChange(saved.accountName);
+  function fill(account: NumoCode): void {
+    iban.onChange(formatIban(account.iban));
+    if (account.accountName) accountName.onChange(account.accountName);
+    if (account.amount) form.field('amount').onChange(amountToTyped(account.amount));
   }
 
   return (
@@ -70,7 +75,7 @@ export function BankAccountFields({
                 role="radio"
                 label={metaLine(isolateLtr(`••${saved.iban.slice(-4)}`), saved.accountName)}
                 selected={saved === chosen}
-                onPress={() => choose(saved)}
+                onPress={() => fill(saved)}
               />
             ))}
           </Row>
@@ -87,8 +92,9 @@ export function BankAccountFields({
         maxLength={64}
         // Tight enough for all 25 characters to show on a 320 px screen.
         style={{ letterSpacing: -0.7 }}
-        onChange={(typed) => iban.onChange(maskIban(typed))}
+        onChange={(typed) => iban.onChange(maskIban(typed, iban.value))}
       />
+      <NumoScan onRead={fill} />
       <TextField
         label={t('funding.cashOut.accountName')}
         hint={t('funding.cashOut.accountNameHint')}

@@ -16,13 +16,16 @@ import { CancelRequestButton } from '../../components/money/CancelRequestButton'
 import { METHOD_ICONS } from '../../components/money/CashOutRow';
 import { isUnderWay, statusLabel } from '../../components/money/cashOutStatus.model';
 import { CounterCode } from '../../components/money/CounterCode';
-import { ibanFact } from '../../components/money/funding.model';
+import { ibanFact, pickupQr } from '../../components/money/funding.model';
 import { NearbyPartners } from '../../components/money/Partners';
+import { QrCard } from '../../components/money/QrCard';
 import { RequestSummary } from '../../components/money/RequestSummary';
+import { useMe } from '../../context/session';
 import { cashOutSteps } from './cashOut.model';
 
 function CashOutDetail({ cashOut }: { cashOut: CashOut }): ReactNode {
   const { t } = useTranslation();
+  const { walletNumber } = useMe();
   const { id, status, method, iban, accountName, bankRef, pickupCode, expiresAt } = cashOut;
   return (
     <>
@@ -30,6 +33,10 @@ function CashOutDetail({ cashOut }: { cashOut: CashOut }): ReactNode {
       {pickupCode !== null && (
         <Card>
           <CounterCode label={t('funding.cashOut.pickupCode')} code={pickupCode} />
+          <QrCard
+            label={t('funding.cashOut.pickupQr')}
+            value={pickupQr({ from: walletNumber, pickupCode })}
+          />
           <Text>{t('funding.cashOut.collectBy', { expiresAt })}</Text>
           <Banner tone="amber" icon={ShieldAlert} text={t('funding.cashOut.keepSecret')} />
         </Card>

@@ -6,7 +6,7 @@ import {
   cashOutRoutes,
   type CashOut,
 } from '@lcs/contracts/api/cashouts';
-import type { Wallet } from '@lcs/contracts/api/security';
+import type { WalletSummary } from '@lcs/contracts/api/wallet';
 import { links } from '@lcs/contracts/links';
 import { Refusal } from '@lcs/contracts/refusal';
 import { cashOutTerms } from '@lcs/contracts/rules/funding';
@@ -34,7 +34,14 @@ import { useDraftForm } from '../../hooks/useDraftForm';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { replaceWith } from '../../utils/stackActions';
 import { BankAccountFields } from './BankAccountFields';
-import { assertCashable, cashOutForm, isEnough, likelySource, mostToday } from './cashOut.model';
+import {
+  assertCashable,
+  availableIn,
+  cashOutForm,
+  isEnough,
+  likelySource,
+  mostToday,
+} from './cashOut.model';
 import { PickupTerms } from './PickupTerms';
 import { TileChoice } from './TileChoice';
 
@@ -57,7 +64,7 @@ function summaryOf(t: TFunction, body: z.output<typeof cashOutForm>): PaymentSum
   };
 }
 
-export function CashOutForm({ wallet }: { wallet: Wallet }): ReactNode {
+export function CashOutForm({ wallet }: { wallet: WalletSummary }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openLink = useOpenLink();
@@ -71,7 +78,7 @@ export function CashOutForm({ wallet }: { wallet: Wallet }): ReactNode {
     unsaved: ['amount', 'source'],
     schema: cashOutForm,
     initial: {
-      source: likelySource(wallet, terms),
+      source: likelySource(wallet, minimum),
       amount: '',
       method: 'cash' as CashOut['method'],
       iban: '',
@@ -79,18 +86,26 @@ export function CashOutForm({ wallet }: { wallet: Wallet }): ReactNode {
       saveIban: true,
     },
     async onSubmit(body) {
-      assertCashable(body.amount, minimum, wallet[body.source]);
-      const id = await requestPayment(cashOutRoutes.request, { body }, summaryOf(t, body));
+      assertCashable(body.amount, minimum, availableIn(wallet, body.source));
+      const id = await requestPayment(
+        cashOutRoutes.request,
+        { body },
+        {
+          ...summaryOf(t, body),
+          onPaidLater: () => form.field('amount').onChange(''),
+        },
+      );
       if (id) navigation.dispatch(replaceWith('CashOutDetail', { id }));
+      return id !== undefined;
     },
   });
   const { source, method } = form.values;
   const amount = form.field('amount');
-  const available = wallet[source];
+  const available = availableIn(wallet, source);
   const needsVerifying = source === 'balance' && !terms.mayUseBalance;
   const most = mostToday(wallet, source);
   const typed = parseAmount(amount.value);
-  const spent = source === 'balance' && !needsVerifying && typed.ok ? typed.value : 0;
+  const spent = !needsVerifying && typed.ok ? typed.value : 0;
 
   return (
     <Stack gap="gutter">
@@ -100,7 +115,7 @@ export function CashOutForm({ wallet }: { wallet: Wallet }): ReactNode {
           value,
           icon: SOURCE_ICONS[value],
           label: t(`funding.${value}`),
-          caption: money(wallet[value]),
+          caption: money(availableIn(wallet, value)),
         }))}
         {...form.field('source')}
       />
@@ -134,7 +149,13 @@ export function CashOutForm({ wallet }: { wallet: Wallet }): ReactNode {
         )}
       </Stack>
       {/* More than the balance is the field's own error, and topping up is no cure for it. */}
-      <SpendingWarnings amount={Math.min(spent, available)} />
+      <SpendingWarnings amount={source === 'balance' ? Math.min(spent, available) : 0} />
+      <Banner
+        tone="amber"
+        text={
+          source === 'giftBalance' && spent > most && spent <= available && t('wallet.overLimit')
+        }
+      />
       <TileChoice
         label={t('funding.cashOut.method')}
         options={CASHOUT_METHODS.map((value) => ({

@@ -1,7 +1,7 @@
 import { formatWhen } from '@lcs/client/format';
 import { WALLET_SOURCES, type CashOut } from '@lcs/contracts/api/cashouts';
 import { accountName, iban } from '@lcs/contracts/api/fundingFields';
-import type { Wallet } from '@lcs/contracts/api/security';
+import type { WalletSummary } from '@lcs/contracts/api/wallet';
 import { typedAmount } from '@lcs/contracts/fields';
 import { Refusal } from '@lcs/contracts/refusal';
 import { cleanIban, formatIban, IBAN_COUNTRY } from '@lcs/contracts/rules/iban';
@@ -9,7 +9,7 @@ import type { TFunction } from 'i18next';
 import { z } from 'zod';
 import type { TimelineStep } from '../../components/common/Timeline';
 import { doneStep } from '../../components/money/funding.model';
-import { leftToday } from '../../components/money/spending.model';
+import { leftToday, spendable } from '../../components/money/spending.model';
 
 type Source = (typeof WALLET_SOURCES)[number];
 type Balances = Record<Source, number>;
@@ -21,30 +21,33 @@ export const cashOutForm = z.discriminatedUnion('method', [
   z.object({ ...shared, method: z.literal('bank'), iban, accountName, saveIban: z.boolean() }),
 ]);
 
-/** Groups an IBAN as it is typed, and adds the `LY` that a number pad cannot type. */
-export function maskIban(typed: string): string {
-  return formatIban(cleanIban(typed).replace(/^L?Y?(?=\d)/, IBAN_COUNTRY));
+/**
+ * Groups an IBAN as it is typed, and adds the `LY` that a number pad cannot type. An edit in the
+ * middle is left as it is, since a changed text would send the caret to the end.
+ */
+export function maskIban(typed: string, before = ''): string {
+  const isAtEnd = typed.startsWith(before) || before.startsWith(typed);
+  const masked = formatIban(cleanIban(typed).replace(/^L?Y?(?=\d)/, IBAN_COUNTRY));
+  const isPasted = typed.length > before.length + 1 || !typed.startsWith(IBAN_COUNTRY);
+  return isAtEnd || isPasted ? masked : typed;
 }
 
 export function isEnough(balance: number, minimum: number): boolean {
   return balance > 0 && balance >= minimum;
 }
 
-/** The gift balance, unless only the main balance has enough to take out. */
-export function likelySource(
-  balances: Balances,
-  { minimum, mayUseBalance }: { minimum: number; mayUseBalance: boolean },
-): Source {
-  return mayUseBalance &&
-    !isEnough(balances.giftBalance, minimum) &&
-    isEnough(balances.balance, minimum)
-    ? 'balance'
-    : 'giftBalance';
+export function availableIn(wallet: WalletSummary, source: Source): number {
+  return source === 'balance' ? spendable(wallet) : wallet.giftBalance;
 }
 
-/** The most that can leave now. Only the main balance counts toward the daily limit. */
-export function mostToday(wallet: Wallet, source: Source): number {
-  return source === 'balance' ? Math.min(wallet.balance, leftToday(wallet)) : wallet.giftBalance;
+/** The gift balance if it has enough to take out, and otherwise whichever has more. */
+export function likelySource({ giftBalance, balance }: Balances, minimum: number): Source {
+  return isEnough(giftBalance, minimum) || giftBalance >= balance ? 'giftBalance' : 'balance';
+}
+
+/** The most that can leave now. Both balances share the daily limit. */
+export function mostToday(wallet: WalletSummary, source: Source): number {
+  return Math.min(availableIn(wallet, source), leftToday(wallet));
 }
 
 /** Says beside the field what the server would say after the PIN. */
@@ -79,7 +82,13 @@ export function cashOutSteps(t: TFunction, cashOut: CashOut): TimelineStep[] {
     case 'approved':
       return [
         ...past,
-        { state: 'current', title: payOut, caption: t(`funding.cashOut.${method}.payOutHelp`) },
+        {
+          state: 'current',
+          title: payOut,
+          caption: t(
+            cashOut.sentAt ? 'funding.cashOut.withBank' : `funding.cashOut.${method}.payOutHelp`,
+          ),
+        },
       ];
     default: {
       const when = refundedAt ? formatWhen(refundedAt) : undefined;

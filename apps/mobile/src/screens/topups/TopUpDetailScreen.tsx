@@ -59,7 +59,12 @@ function TopUpDetail({ topUp }: { topUp: TopUp }): ReactNode {
         label={t(`funding.topUp.status.${status}`)}
       />
       {isPending && <DepositSlip topUp={topUp} />}
-      {isPending && <NearbyPartners title={t('funding.topUp.where')} />}
+      {isPending && (
+        <NearbyPartners
+          title={t('funding.topUp.where')}
+          deposit={{ amount, reference: topUp.ref }}
+        />
+      )}
       <Banner text={differs && t('funding.topUp.differs', { amount, arrivedAmount })} />
       <Card icon={ListChecks} title={t('funding.progress')}>
         <Timeline steps={topUpSteps(t, topUp)} />

@@ -81,7 +81,8 @@ function Settled({ transaction }: { transaction: Transaction | null }): ReactNod
     );
   const openReceipt = (): void => {
     closePayment();
-    openLink(links.receipt(transaction.id));
+    // An agent must next see how much cash to hand over.
+    openLink((transaction.type === 'pickup' ? links.agentMovement : links.receipt)(transaction.id));
   };
   return (
     <>

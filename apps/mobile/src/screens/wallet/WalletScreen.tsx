@@ -13,6 +13,7 @@ import { Sheet } from '../../components/common/Sheet';
 import { Text } from '../../components/common/Text';
 import { PageTitle } from '../../components/layout/headers';
 import { Row, SplitRow, Stack } from '../../components/layout/Stack';
+import { AgentEntry } from '../../components/money/AgentEntry';
 import { leftToday } from '../../components/money/spending.model';
 import { formatAddress } from '../../components/money/walletCode.model';
 import { useAmountsHidden, usePrivateMoney } from '../../context/hiddenAmounts';
@@ -103,6 +104,7 @@ export function WalletScreen(): ReactNode {
       />
       <Balances>{(wallet) => <LimitLeft wallet={wallet} />}</Balances>
       <QuickActions />
+      <AgentEntry />
       <FirstPin />
       <WalletAlerts />
       <HistoryHeading />

@@ -4,8 +4,7 @@ import type { Phrase } from '@lcs/contracts/messages/phrase';
 import { BALANCE_NAMES, STANDING_NAMES, standingOf } from '@lcs/contracts/messages/receipts';
 import { TRANSACTION_NAMES } from '@lcs/contracts/messages/transactions';
 import { libyanDay, TIME_ZONE } from '@lcs/contracts/rules/calendar';
-import { formatAmount } from '@lcs/contracts/rules/money';
-import { cleanTyped } from '@lcs/contracts/rules/typedInput';
+import { asNumber, asText, CSV_FORMAT } from '@lcs/contracts/rules/spreadsheet';
 import { stringify } from 'csv-stringify';
 import type { Context } from '../../context';
 import { idRangeOf, walkReceipts, type Receipt } from '../../core/payments/public';
@@ -21,22 +20,8 @@ export const timeOfDay = new Intl.DateTimeFormat('en-GB', {
   timeStyle: 'medium',
 });
 
-/** A sheet that splits on another separator starts cells in the middle of the text too. */
-const FORMULA_START = /(^|[,;\t\r\n])(?=[\s"]*[=+\-@＝＋－＠])/g;
-const LOOKS_LIKE_A_VALUE = /^[^\p{L}']*\p{Nd}|^(true|false)$/iu;
-const INVISIBLE_MARK = '\u200E';
-
-/** What a person wrote, made so that no spreadsheet runs it, or reads `3/4` as a date. */
-function asText(text: string | null | undefined): string {
-  const inert = (text ?? '').replace(FORMULA_START, "$1'");
-  return LOOKS_LIKE_A_VALUE.test(inert) ? `${INVISIBLE_MARK}${inert}` : inert;
-}
-
-/** Ungrouped, so that a spreadsheet can add it up. */
-function asNumber(amount: number, { decimal }: StatementQuery): string {
-  // Where the other mark is the decimal one, 1.125 would be read as 1,125 and 1.1250 is not.
-  const figures = cleanTyped(formatAmount(amount)).replace(/\.\d{3}$/, '$&0');
-  return figures.replace('.', DECIMAL_MARKS[decimal]);
+function figuresOf(amount: number, { decimal }: StatementQuery): string {
+  return asNumber(amount, DECIMAL_MARKS[decimal]);
 }
 
 const COLUMNS: [heading: Phrase, cell: (receipt: Receipt, format: StatementQuery) => string][] = [
@@ -48,11 +33,11 @@ const COLUMNS: [heading: Phrase, cell: (receipt: Receipt, format: StatementQuery
   [{ en: 'Note', ar: 'الملاحظة' }, ({ note }) => asText(note)],
   [
     { en: 'In (LYD)', ar: 'وارد (د.ل)' },
-    ({ change }, format) => (change > 0 ? asNumber(change, format) : ''),
+    ({ change }, format) => (change > 0 ? figuresOf(change, format) : ''),
   ],
   [
     { en: 'Out (LYD)', ar: 'صادر (د.ل)' },
-    ({ change }, format) => (change < 0 ? asNumber(-change, format) : ''),
+    ({ change }, format) => (change < 0 ? figuresOf(-change, format) : ''),
   ],
   [
     { en: 'Account', ar: 'الحساب' },
@@ -61,7 +46,7 @@ const COLUMNS: [heading: Phrase, cell: (receipt: Receipt, format: StatementQuery
   ],
   [
     { en: 'Balance after (LYD)', ar: 'الرصيد بعد العملية (د.ل)' },
-    ({ balanceAfter }, format) => asNumber(balanceAfter, format),
+    ({ balanceAfter }, format) => figuresOf(balanceAfter, format),
   ],
   [
     { en: 'Status', ar: 'الحالة' },
@@ -84,13 +69,7 @@ export function addStatements(context: Context): void {
     async ({ viewer, query, reply }) => {
       const { from, to, separator } = query;
       const range = await idRangeOf(db, query);
-      const csv = stringify({
-        // Without the mark, Excel reads the file in the system's code page and garbles Arabic.
-        bom: true,
-        delimiter: SEPARATORS[separator],
-        record_delimiter: 'windows',
-        quoted_match: /[\r\n]/,
-      });
+      const csv = stringify({ ...CSV_FORMAT, delimiter: SEPARATORS[separator] });
       const rows = Readable.from(rowsOf(walkReceipts(context, viewer.id, range, 'asc'), query));
       // A failure destroys `csv`, which Fastify reports and ends the response on.
       pipeline(rows, csv, () => undefined);

@@ -173,15 +173,23 @@ export function cashOutOperations(scene: Scene, desk: BankDesk): Operation[] {
 
   const isPayable = ({ status, method, owner }: Held): boolean =>
     status === 'approved' && method === 'bank' && !owner.isFrozen;
-  const payByFile = onOneOf(cashOuts, isPayable, 1, async (held, { coin, pick }) => {
-    if (!isPayable(held) || pick % 2 === 0) return;
+  async function payByFile(isByHand: boolean): Promise<void> {
     const payable = cashOuts.filter(isPayable);
+    if (payable.length === 0) return;
     // The file also takes what earlier runs left approved.
-    const others = (await desk.payByFile(coin)) - sumBy(payable, ({ amount }) => amount);
+    const others = (await desk.payByFile(isByHand)) - sumBy(payable, ({ amount }) => amount);
     books.platform.held -= others;
     books.platform.bank += others;
     for (const each of payable) pay(each);
     scene.reached.add('payout file: ok');
+  }
+  desk.atClose.push(async () => {
+    for (const params of cashOuts) {
+      if (params.status !== 'requested' || !isPayable({ ...params, status: 'approved' })) continue;
+      await operator.call(cashOutRoutes.approve, { params, body });
+      params.status = 'approved';
+    }
+    await payByFile(cashOuts.length % 2 === 0);
   });
 
   const operations = steps.map(({ name, weight, from, method, inModel, onServer }) => {
@@ -198,5 +206,10 @@ export function cashOutOperations(scene: Scene, desk: BankDesk): Operation[] {
       ),
     );
   });
-  return [requestOperation(scene, cashOuts), ...operations, pickUpAtAgent, payByFile];
+  return [
+    requestOperation(scene, cashOuts),
+    ...operations,
+    pickUpAtAgent,
+    { weight: 1, run: ({ coin }) => payByFile(coin) },
+  ];
 }

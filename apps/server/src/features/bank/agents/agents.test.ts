@@ -110,7 +110,7 @@ it('moves float to a wallet once, with a receipt for both, outside the personal 
   ]);
 });
 
-it('pays a pickup once between two agents and the desk, and remembers who must hand it over', async () => {
+it('pays a pickup once between two agents and the desk', async () => {
   const agents = [await bank.appoint(), await bank.appoint()];
   const [customer, pickupCode, params] = await readyPickup();
   const race = [
@@ -128,6 +128,11 @@ it('settles a lost reply to a pickup, so that the cash is neither withheld nor g
   const [agent, landed, lost] = [await bank.appoint(), randomUUID(), randomUUID()];
   const [customer, code, cashOut] = await readyPickup();
   const [, otherCode] = await readyPickup(customer);
+  const body = { from: customer.user.phone, pickupCode: code };
+  expect(await agent.call(agentRoutes.lookUpPickup, { body })).toEqual({
+    maskedName: 'سالم ع•••',
+    amount: dinars(30),
+  });
   expect(await settle(agent, lost)).toBeNull();
   expect(await codeOf(pickUp(agent, customer, code, lost))).toBe('key_void');
 

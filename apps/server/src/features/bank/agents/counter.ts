@@ -2,6 +2,7 @@ import { agentRoutes } from '@lcs/contracts/api/agents';
 import { links } from '@lcs/contracts/links';
 import { Refusal } from '@lcs/contracts/refusal';
 import type { Context } from '../../../context';
+import { findUser } from '../../../core/identity/public';
 import { noticeEffects } from '../../../core/notices/public';
 import { findReceipt, findRecipient, maskName, pay } from '../../../core/payments/public';
 import { account } from '../../../ledger/accounts';
@@ -98,10 +99,13 @@ function pickupPosting(context: Context, agentId: string, pickup: CashOutRow): P
 /** What an agent does with a customer in front of them. */
 export function addCounter(context: Context): void {
   const { http, db } = context;
+  async function assertServing(userId: string): Promise<void> {
+    await ownAgent(context, userId);
+    await assertWorking(db, userId);
+  }
 
   http.handle(agentRoutes.lookUp, async ({ viewer, body }) => {
-    if ((await ownAgent(context, viewer.id)).status !== 'active')
-      throw new Refusal('agent_suspended');
+    await assertServing(viewer.id);
     const { name } = await findRecipient(context, viewer.id, body.to, CUSTOMER_LIMIT);
     return { maskedName: maskName(name) };
   });
@@ -117,6 +121,17 @@ export function addCounter(context: Context): void {
     const { id } = await pay(context, call, prepare, { dailyLimit });
     return findReceipt(context, viewer.id, id);
   });
+
+  http.handle(
+    agentRoutes.lookUpPickup,
+    async ({ viewer, body }) => {
+      await assertServing(viewer.id);
+      const pickup = await findPickup(context, viewer.id, body.from, body.pickupCode);
+      await assertNotFrozen(context, db, pickup);
+      return { ...pickup, maskedName: maskName((await findUser(db, pickup.userId)).name) };
+    },
+    PICKUP_LIMIT,
+  );
 
   http.handle(
     agentRoutes.pickup,

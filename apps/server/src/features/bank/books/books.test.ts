@@ -1,5 +1,6 @@
 import { approvalRoutes } from '@lcs/contracts/api/approvals';
 import { bookRoutes } from '@lcs/contracts/api/books';
+import { cashOutRoutes } from '@lcs/contracts/api/cashouts';
 import { giftRoutes } from '@lcs/contracts/api/gifts';
 import { noticeRoutes } from '@lcs/contracts/api/notices';
 import { topUpRoutes } from '@lcs/contracts/api/topups';
@@ -159,6 +160,26 @@ it('ties a line in suspense to a credit whose reference was mistyped', async () 
   await correct(world, { kind: 'assign', lineId, as: 'record', reference: 'ft77' });
   expect([await balancesOf(user), await bank.suspense()]).toEqual([[dinars(40)], []]);
   expect(await bank.close()).toMatchObject({ shouldHold: dinars(40), differences: [] });
+});
+
+it('ties cash handed over at the desk to the withdrawal that funded it', async () => {
+  const bank = await TestBank.open(world);
+  const user = await world.citizen({ verified: true });
+  await bank.post([(await askTopUp(user, 1)).ref, dinars(100)], ['cash for the desk', -dinars(50)]);
+  const params = await askCashOut(user, dinars(30), { method: 'cash' });
+  await world.operator.call(cashOutRoutes.approve, { params });
+  const [{ id: lineId }] = await bank.suspense();
+  const assign = () =>
+    correct(world, { kind: 'assign', lineId, as: 'record', reference: params.ref });
+  expect(await codeOf(assign())).toBe('no_such_record');
+  const { pickupCode } = await user.call(cashOutRoutes.one, { params });
+  await world.secondOperator.call(cashOutRoutes.handOver, { params, body: { pickupCode } });
+  expect((await unnamed()).differences).toMatchObject([{ cause: 'unbacked', amount: dinars(30) }]);
+  await assign();
+  expect([await unnamed(), await bank.suspense()]).toMatchObject([
+    undefined,
+    [{ unassigned: -dinars(20) }],
+  ]);
 });
 
 it('records a deposit with no request, a charge and a withdrawal of revenue, each once', async () => {

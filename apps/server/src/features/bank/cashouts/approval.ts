@@ -1,10 +1,8 @@
 import { cashOutRoutes, MAX_CASHOUTS_AT_ONCE } from '@lcs/contracts/api/cashouts';
-import { isRefusal } from '@lcs/contracts/refusal';
 import { sumBy } from 'es-toolkit';
-import { sql } from 'kysely';
 import type { Context } from '../../../context';
-import { approveCashOut } from './lifecycle';
-import { frozenOwners, risksOfCashOuts } from './records';
+import { approveCashOuts } from './lifecycle';
+import { frozenOwners, isAmong, risksOfCashOuts } from './records';
 import type { CashOutRow } from './tables';
 
 /** Those that need no closer look: not flagged, not frozen, and not this operator's own. */
@@ -41,16 +39,20 @@ export function addBulkApproval(context: Context): void {
   });
 
   http.handle(cashOutRoutes.approveMany, async ({ viewer, body: { ids } }) => {
-    const rows = await requested.where(sql<boolean>`id = any(${ids}::uuid[])`).execute();
-    const approved: CashOutRow[] = [];
-    for (const row of await plainOnes(context, rows, viewer.id)) {
-      try {
-        await approveCashOut(context, row, viewer.id);
-        approved.push(row);
-      } catch (error) {
-        if (!isRefusal(error, 'conflict')) throw error;
-      }
-    }
+    const rows = await requested.where(isAmong(ids.map((id) => ({ id })))).execute();
+    const plain = await plainOnes(context, rows, viewer.id);
+    const approved = await db.transaction().execute(async (trx) => {
+      const waiting = await trx
+        .selectFrom('cashouts')
+        .selectAll()
+        .where(isAmong(plain))
+        .where('status', '=', 'requested')
+        .orderBy('id')
+        .forNoKeyUpdate()
+        .execute();
+      await approveCashOuts(context, trx, waiting, viewer.id);
+      return waiting;
+    });
     return {
       approved: approved.length,
       amount: sumBy(approved, ({ amount }) => amount),

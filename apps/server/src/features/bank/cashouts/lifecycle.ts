@@ -5,6 +5,7 @@ import type { NoticeKind } from '@lcs/contracts/messages/index';
 import { isRefusal, Refusal } from '@lcs/contracts/refusal';
 import { DAY_MS } from '@lcs/contracts/rules/calendar';
 import { PICKUP_DAYS } from '@lcs/contracts/rules/funding';
+import { groupBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
 import { admitLateMoney, audit } from '../../../core/identity/public';
@@ -110,22 +111,23 @@ async function takeStep(
   await notify(context, trx, ...drafts);
 }
 
-export function approveCashOut(
+export async function approveCashOuts(
   context: Context,
-  seen: CashOutRow,
+  trx: Db,
+  seen: CashOutRow[],
   operatorId: string,
   reason?: string,
 ): Promise<void> {
-  const { db, clock } = context;
-  const isPickup = seen.method === 'cash';
-  const expiresAt = isPickup ? fromNow(clock, PICKUP_DAYS * DAY_MS) : null;
-  return db.transaction().execute((trx) =>
-    takeStep(context, trx, [seen], {
+  const { clock } = context;
+  for (const [method, rows] of Object.entries(groupBy(seen, (row) => row.method))) {
+    const isPickup = method === 'cash';
+    const expiresAt = isPickup ? fromNow(clock, PICKUP_DAYS * DAY_MS) : null;
+    await takeStep(context, trx, rows, {
       changes: { status: 'approved', approvedAt: clock.now(), approvedBy: operatorId, expiresAt },
       notice: isPickup ? 'cashout_ready' : 'cashout_approved',
       by: { operatorId, action: 'cashout.approve', reason },
-    }),
-  );
+    });
+  }
 }
 
 export function markPaid(

@@ -10,7 +10,7 @@ import type { WithDates } from '../../../platform/http/handler';
 import { claimBankRef, postMovement, together, type BankSide } from '../movement';
 import { findPartner } from '../partners/records';
 import { customerOfRow, matchesSlip } from '../slips';
-import { approveCashOut, asLostRace, payment, refundCashOut } from './lifecycle';
+import { approveCashOuts, asLostRace, payment, refundCashOut } from './lifecycle';
 import { pickupWithCode } from './pickup';
 import { assertNotFrozen, findCashOut, frozenOwners, risksOfCashOuts } from './records';
 import type { CashOutRow } from './tables';
@@ -99,7 +99,9 @@ export function addCashOutQueue(context: Context): void {
       await assertNotFrozen(context, db, seen);
       const risk = (await risksOfCashOuts(context, [seen])).get(seen.id);
       if (risk?.flags.length && !body?.reason) throw invalid('reason', 'reason_for_flagged');
-      await approveCashOut(context, seen, viewer.id, body?.reason);
+      await db
+        .transaction()
+        .execute((trx) => approveCashOuts(context, trx, [seen], viewer.id, body?.reason));
     }),
   );
 

@@ -1,6 +1,6 @@
 import type { Risk } from '@lcs/contracts/api/risk';
 import { notFound, Refusal } from '@lcs/contracts/refusal';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../../context';
 import { freezesOf } from '../../../core/identity/public';
 import { risksOf } from '../../../core/oversight/public';
@@ -9,6 +9,10 @@ import type { WithDates } from '../../../platform/http/handler';
 import type { CashOutRow } from './tables';
 
 const MAX_SHARERS_COUNTED = 20;
+
+export function isAmong(rows: { id: string }[]): RawBuilder<boolean> {
+  return sql`id = any(${rows.map(({ id }) => id)}::uuid[])`;
+}
 
 export function findCashOut(db: Db, id: string): Promise<CashOutRow> {
   return db

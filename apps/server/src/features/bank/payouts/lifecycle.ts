@@ -1,13 +1,13 @@
 import { MAX_CASHOUTS_AT_ONCE } from '@lcs/contracts/api/cashouts';
 import { notFound, Refusal } from '@lcs/contracts/refusal';
 import { partition, sumBy } from 'es-toolkit';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { Context } from '../../../context';
 import { audit, propose, type ApprovalKind } from '../../../core/identity/public';
 import type { Db } from '../../../platform/database/tables';
 import { newId, randomReference } from '../../../platform/ids';
 import { asLostRace, cashOutSignals, payment } from '../cashouts/lifecycle';
-import { frozenOwners } from '../cashouts/records';
+import { frozenOwners, isAmong } from '../cashouts/records';
 import type { CashOutRow } from '../cashouts/tables';
 import { fact } from '../facts';
 import { booksChanged, claimBankRef, postMovement } from '../movement';
@@ -17,10 +17,6 @@ import type { PayoutRow } from './tables';
 
 export function totalsOf(rows: CashOutRow[]): Pick<PayoutRow, 'count' | 'amount'> {
   return { count: rows.length, amount: sumBy(rows, ({ amount }) => amount) };
-}
-
-function isAmong(rows: CashOutRow[]): RawBuilder<boolean> {
-  return sql`id = any(${rows.map(({ id }) => id)}::uuid[])`;
 }
 
 async function changePayout(

@@ -41,7 +41,7 @@ export function isBlank(cell: Cell | undefined): boolean {
 export function readAmount(cell: Cell, mark: DecimalMark): number | undefined {
   if (typeof cell === 'object')
     return readAmount(Number(cell.digits).toFixed(WORKBOOK_DECIMALS), '.');
-  const text = cleanTyped(unguarded(cell))
+  const text = cleanTyped(unguarded(cell).normalize('NFKC'))
     .replace(CURRENCY, '')
     .replace(/[−–]/g, '-')
     .replaceAll('،', ',');

@@ -26,13 +26,13 @@ export async function findOpenRecords(
     quotes.filter((quote) => quote.kind === kind).map(({ id }) => id);
   const { rows } = await sql<OpenRecord>`
     with asked as (
-      select id, user_id, amount, status, payout_id from cashouts
+      select id, user_id, amount, status, method, payout_id from cashouts
       where id = any(${idsOf('cashout')}::uuid[]) or payout_id = any(${idsOf('payout')}::uuid[]
         || array(select id from payouts where partner_id = ${partnerId} and status = 'out'))
     )
     select id, -amount as amount, false as is_credit, false as is_entered, null as ref_key,
       null::uuid as partner_id, user_id, payout_id
-    from asked where status = 'approved'
+    from asked where status = 'approved' and method = 'bank'
     union all
     select record_id, sum(amount)::bigint, is_credit, true, ref_key, partner_id, user_id,
       (select payout_id from asked where asked.id = record_id)

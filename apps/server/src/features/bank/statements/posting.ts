@@ -113,7 +113,10 @@ async function movementFor(
     case 'bounce': {
       const cashOut = await findCashOut(context.db, match.id);
       if (cashOut.status !== 'paid') throw new Refusal('conflict');
-      return refund(context, cashOut, { status: 'bounced', reason: line.description });
+      return refund(context, cashOut, {
+        status: 'bounced',
+        reason: line.description || line.bankRef,
+      });
     }
     case 'records':
       return together(

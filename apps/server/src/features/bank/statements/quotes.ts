@@ -13,7 +13,8 @@ export interface Quote {
   id: string;
   userId: string | null;
   amount: number;
-  status: string;
+  /** Null for a cash pickup, which no bank can send back. */
+  status: string | null;
 }
 
 const LINES_A_QUERY = 500;
@@ -51,8 +52,8 @@ export async function findQuotes(db: Db, texts: string[]): Promise<Quote[][]> {
           where ref = asked.ref and not is_repeat limit 1)
         union all (select 'agent', id, user_id, 0, status from agents
           where ref = asked.ref and status <> 'ended' limit 1)
-        union all (select 'cashout', id, user_id, amount, status from cashouts
-          where ref = asked.ref and method = 'bank' limit 1)
+        union all (select 'cashout', id, user_id, amount, case method when 'bank' then status end
+          from cashouts where ref = asked.ref limit 1)
         union all (select 'payout', id, null, amount, status from payouts
           where ref = asked.ref and sent_at is not null limit 1)) found`.execute(db);
     const byRef = new Map(rows.map((row) => [row.ref, row]));

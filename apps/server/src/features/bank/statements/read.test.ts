@@ -55,6 +55,11 @@ describe('the same three lines', () => {
         '04/02/2027;TX3;عمولة;1,500;;7.618,750\r',
         ';;الإجمالي;1,500;2.620,250;\r',
       ],
+      'with a dated total, and one with no label': [
+        ...PLAIN,
+        '2027-02-04,,Total,,2620.250,',
+        ',,,1.500,2620.250,',
+      ],
       'newest first': [HEADINGS, ...PLAIN.slice(1).reverse()],
       'with headings on every page': [...PLAIN.slice(0, 2), 'Page 2', HEADINGS, ...PLAIN.slice(2)],
       'in one signed column, with tabs and a currency': [

@@ -142,6 +142,7 @@ function referenceOf(sheet: Sheet, row: Row): string {
 
 /** A statement's movements, oldest first. Nothing is guessed: a doubt is refused with its line. */
 export async function readLines(all: Row[], format: StatementFormat): Promise<ReadLine[]> {
+  if (all.length === 0) throw new Refusal('statement_empty');
   const headings = findHeadings(all);
   const columns = format.columns ?? headings?.columns;
   if (!columns || !isComplete(columns)) throw new Refusal('statement_needs_columns');

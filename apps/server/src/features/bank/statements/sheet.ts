@@ -7,8 +7,9 @@ import { readDate } from './dates';
 import { cut, textOf, type Row } from './rows';
 
 const MAX_QUOTED = 40;
-// Both are spelled as `foldLabel` leaves them.
+// These are spelled as `foldLabel` leaves them.
 const TOTAL_LABEL = /^(?:(?:sub|grand|page)?total|sum|اجمالي|مجموع)/;
+const ONLY_TOTAL = new RegExp(`${TOTAL_LABEL.source}s?$`);
 const BALANCE_LABEL =
   /^(?:(?:opening|closing|previous)balance|(?:balance)?(?:brought|carried)forward|balance[bc]f|رصيد(?:سابق|افتتاحي|ختامي|نهايي|اولمده|اخرمده|منقول|مرحل))$/;
 
@@ -47,13 +48,17 @@ export class Sheet {
     if (!this.hasAmount(row)) return false;
     const labels = row.cells.map((cell) => foldLabel(textOf(cell)));
     if (labels.some((label) => BALANCE_LABEL.test(label))) return false;
-    // A dated line may start with such a word, as a payment to Total does.
-    if (this.hasDate(row)) return true;
-    const figures = (['debit', 'credit', 'amount'] as const).map((role) => this.text(row, role));
-    return (
-      !labels.some((label) => TOTAL_LABEL.test(label)) &&
-      figures.some((figure) => /\p{Nd}/u.test(figure))
-    );
+    const isTotal = labels.some((label) => TOTAL_LABEL.test(label));
+    const hasFigures = (role: keyof Columns): boolean => /[1-9١-٩]/.test(this.text(row, role));
+    // A payment to a firm called Total has a balance or a reference.
+    if (this.hasDate(row))
+      return (
+        !labels.some((label) => ONLY_TOTAL.test(label)) ||
+        hasFigures('balance') ||
+        this.text(row, 'reference') !== ''
+      );
+    const hasBothSides = hasFigures('debit') && hasFigures('credit');
+    return !isTotal && !hasBothSides && (['debit', 'credit', 'amount'] as const).some(hasFigures);
   }
 
   amount(row: Row, role: keyof Columns, mark: DecimalMark): number | null {

@@ -10,22 +10,23 @@ export function announceTopUp({ bus }: Context, db: Db, { id, userId }: TopUpRow
 }
 
 /** Changes a top-up only if it is still as it was read, so that of two racers one wins. */
+export function updateTopUp(db: Db, seen: TopUpRow, changes: Partial<TopUpRow>): Promise<TopUpRow> {
+  const { id, status, bankRef, arrivedAmount, enteredBy } = seen;
+  return db
+    .updateTable('topups')
+    .set(changes)
+    .where((eb) => eb.and({ id, status, bankRef, arrivedAmount, enteredBy }))
+    .returningAll()
+    .executeTakeFirstOrThrow(() => new Refusal('conflict'));
+}
+
 export async function changeTopUp(
   context: Context,
   db: Db,
   seen: TopUpRow,
   changes: Partial<TopUpRow>,
 ): Promise<TopUpRow> {
-  const changed = await db
-    .updateTable('topups')
-    .set(changes)
-    .where('id', '=', seen.id)
-    .where('status', '=', seen.status)
-    .where('bankRef', 'is not distinct from', seen.bankRef)
-    .where('arrivedAmount', 'is not distinct from', seen.arrivedAmount)
-    .where('enteredBy', 'is not distinct from', seen.enteredBy)
-    .returningAll()
-    .executeTakeFirstOrThrow(() => new Refusal('conflict'));
+  const changed = await updateTopUp(db, seen, changes);
   await announceTopUp(context, db, changed);
   return changed;
 }

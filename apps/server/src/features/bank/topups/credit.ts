@@ -1,4 +1,4 @@
-import { CREDITABLE_STATUSES, topUpUpdated } from '@lcs/contracts/api/topups';
+import { CREDITABLE_STATUSES, topUpRoutes, topUpUpdated } from '@lcs/contracts/api/topups';
 import { links } from '@lcs/contracts/links';
 import { notFound, Refusal } from '@lcs/contracts/refusal';
 import type { Context } from '../../../context';
@@ -6,12 +6,11 @@ import { admitLateMoney, cancelApproval, type ApprovalKind } from '../../../core
 import { noticeEffects } from '../../../core/notices/public';
 import { account } from '../../../ledger/accounts';
 import type { Db } from '../../../platform/database/tables';
-import { applyEffects, newRow } from '../../../platform/effects';
 import { newId } from '../../../platform/ids';
-import { toUser } from '../../../platform/realtime/frames';
+import { staffRefresh, toUser } from '../../../platform/realtime/frames';
 import { postApproved, type Arrival } from '../byHand';
 import type { Movement } from '../movement';
-import { changeTopUp } from './changes';
+import { changeTopUp, updateTopUp } from './changes';
 import type { TopUpRow } from './tables';
 
 export function isCreditable({ status }: TopUpRow): boolean {
@@ -32,8 +31,10 @@ function credit(
     legs: [[account.balance(userId), amount]],
     entries: [{ kind: 'topup', amount, recordId: id, userId }],
     posting: { type: 'topup', toId: userId, amount, link },
-    effects: (now) =>
-      noticeEffects({ userId, kind: 'topup_credited', params: { amount }, link }, now),
+    effects: (now) => [
+      ...noticeEffects({ userId, kind: 'topup_credited', params: { amount }, link }, now),
+      toUser(userId, topUpUpdated, { id }),
+    ],
     async apply(trx, transaction) {
       await admitLateMoney(trx, userId);
       await write(trx, transaction);
@@ -59,7 +60,9 @@ export function topUpCredit(
   return credit(topUp, arrival.amount, async (trx, { id: transactionId }) => {
     const credited = creditedWith(context, arrival);
     const arrivedAt = topUp.arrivedAt ?? credited.creditedAt;
-    await changeTopUp(context, trx, topUp, { ...credited, arrivedAt, enteredBy, transactionId });
+    await updateTopUp(trx, topUp, { ...credited, arrivedAt, enteredBy, transactionId });
+    // A statement tells the consoles once, when all its lines are posted.
+    if (enteredBy) await context.bus.send(trx, [staffRefresh(topUpRoutes.queue)]);
     if (topUp.status === 'awaiting_approval')
       await cancelApproval(context, trx, topUpApproval, topUp.id);
   });
@@ -72,10 +75,11 @@ export function depositCredit(
   arrival: Arrival,
 ): Movement {
   const id = newId();
-  return credit({ id, userId }, arrival.amount, (trx, transaction) => {
+  return credit({ id, userId }, arrival.amount, async (trx, transaction) => {
     const credited = creditedWith(context, arrival);
-    return applyEffects(context.bus, trx, [
-      newRow('topups', {
+    await trx
+      .insertInto('topups')
+      .values({
         ...credited,
         id,
         userId,
@@ -85,9 +89,8 @@ export function depositCredit(
         transactionId: transaction.id,
         createdAt: credited.creditedAt,
         arrivedAt: credited.creditedAt,
-      }),
-      toUser(userId, topUpUpdated, { id }),
-    ]);
+      })
+      .execute();
   });
 }
 

@@ -1,0 +1,56 @@
+import type { Strings } from '@lcs/client/translations';
+
+export const agent = {
+  title: { en: 'Agent mode', ar: 'وضع الوكيل' },
+  floatIs: { en: 'Float: {{float}}', ar: 'العهدة: {{float}}' },
+  leftToday: { en: 'Deposits left today', ar: 'المتبقي للإيداع اليوم' },
+  ref: { en: 'Reference for adding float', ar: 'مرجع تغذية العهدة' },
+  deposit: { en: 'Take a deposit', ar: 'استقبال إيداع' },
+  pickup: { en: 'Pay a pickup', ar: 'صرف سحب' },
+  daySheet: { en: 'Day sheet', ar: 'اليومية' },
+  day: { en: 'Day', ar: 'اليوم' },
+  opening: { en: 'Opening float', ar: 'عهدة أول اليوم' },
+  deposits: { en: 'Deposits ({{number}})', ar: 'الإيداعات ({{number}})' },
+  pickups: { en: 'Pickups ({{number}})', ar: 'السحوبات ({{number}})' },
+  otherChanges: { en: 'Added or paid back by staff', ar: 'ما أضافه الموظفون أو ردّوه' },
+  closing: { en: 'Closing float', ar: 'عهدة آخر اليوم' },
+  cashChange: { en: 'Change in your cash drawer', ar: 'التغيّر في نقد الصندوق' },
+  quiet: { en: 'Nothing on this day', ar: 'لا عمليات في هذا اليوم' },
+  quietHelp: { en: 'Each deposit and pickup appears here.', ar: 'يظهر هنا كل إيداع وسحب.' },
+  customer: { en: 'Customer', ar: 'الزبون' },
+  customerNumber: { en: 'Customer’s phone or wallet number', ar: 'رقم هاتف الزبون أو محفظته' },
+  scanCustomer: { en: 'Scan the customer’s code', ar: 'امسح رمز الزبون' },
+  change: { en: 'Change', ar: 'تغيير' },
+  cashTaken: { en: 'Cash that you took', ar: 'المبلغ الذي استلمته نقدًا' },
+  countFirst: {
+    en: 'Ask their name and count the cash first. The money reaches them at once.',
+    ar: 'اسأله عن اسمه وعُدّ النقود أولًا، فالمبلغ يصله فورًا.',
+  },
+  depositFor: { en: 'Deposit for {{name}}', ar: 'إيداع لحساب {{name}}' },
+  confirmDeposit: { en: 'Add it to their wallet', ar: 'أضِف إلى محفظته' },
+  pickupFor: { en: 'Pickup for {{name}}', ar: 'سحب لصالح {{name}}' },
+  confirmPickup: { en: 'I have the cash', ar: 'المبلغ متوفر عندي' },
+  waitForScreen: {
+    en: 'Hand nothing over until the screen tells you to.',
+    ar: 'لا تسلّم شيئًا حتى تطلب منك الشاشة ذلك.',
+  },
+  receipt: { en: 'Agent’s receipt', ar: 'إيصال الوكيل' },
+  time: { en: 'Time', ar: 'الوقت' },
+  handOver: { en: 'Hand over in cash', ar: 'سلّم نقدًا' },
+  handedOver: { en: 'I have handed it over', ar: 'سلّمت المبلغ' },
+  stillToHand: {
+    en: '{{amount, money}} for {{name}} is not marked as handed over.',
+    ar: 'لم تؤكد بعد تسليم {{amount, money}} إلى {{name}}.',
+  },
+  finished: {
+    deposit: { en: 'It is in the customer’s wallet.', ar: 'وصل المبلغ إلى محفظة الزبون.' },
+    pickup: {
+      en: 'Already handed over. Do not pay it again.',
+      ar: 'سُلّم المبلغ. لا تصرفه مرة أخرى.',
+    },
+  },
+  slip: {
+    en: 'Wrong amount or customer? Give our staff this reference, and they can take it back.',
+    ar: 'أخطأت في المبلغ أو الزبون؟ أعطِ موظفينا هذا الرقم المرجعي ليسترجعوه.',
+  },
+} satisfies Strings;

@@ -1,0 +1,79 @@
+import { execFileSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { gunzipSync } from 'node:zlib';
+import { approvalRoutes } from '@lcs/contracts/api/approvals';
+import { bookRoutes } from '@lcs/contracts/api/books';
+import { cashOutRoutes } from '@lcs/contracts/api/cashouts';
+import { oversightRoutes } from '@lcs/contracts/api/oversight';
+import { topUpRoutes } from '@lcs/contracts/api/topups';
+import { afterAll, beforeAll, expect, inject, it } from 'vitest';
+import { postgresBin } from '../../../../scripts/lib/programs.mjs';
+import { askTopUp, correct, expectBooksToAgree, TestBank } from '../testing/bank';
+import { createDatabase } from '../testing/cluster';
+import { balancesOf } from '../testing/payments';
+import { outcome, World } from '../testing/world';
+import stored from './release1/facts.json';
+
+const WAITING = randomUUID();
+/** What the first release allowed: one reference credited twice, and a credit with one word of two. */
+const MORE = `
+  set search_path = public;
+  update topups t set bank_ref = (array['FT-2002', 'FT2002'])[first.place]
+  from (select id, row_number() over (order by id) as place from topups where status = 'credited') first
+  where t.id = first.id and place <= 2;
+  insert into topups (id, user_id, ref, amount, status, arrived_amount, bank_ref, entered_by, created_at, arrived_at)
+  select '${WAITING}', '${stored.people.omar.id}', 'ABCD2345', 30000000, 'awaiting_approval', 30000000, 'BIG-1', id, now(), now()
+  from users where phone = '+218910000001';`;
+
+let world;
+const codeOf = async (call) => (await outcome(call)).code;
+
+beforeAll(async () => {
+  const databaseUrl = await createDatabase(inject('clusterFolder'), randomUUID());
+  const dump = gunzipSync(await readFile(join(import.meta.dirname, 'release1/database.sql.gz')));
+  execFileSync(join(postgresBin(), 'psql'), ['-q', '-v', 'ON_ERROR_STOP=1', databaseUrl], {
+    input: `${dump}${MORE}`,
+  });
+  world = new World({ databaseUrl }, {});
+  await world.open();
+});
+afterAll(() => world.close());
+
+it('carries all the money that the release held into the day close', async () => {
+  const { deposits } = await world.operator.call(oversightRoutes.holdings);
+  expect(await world.operator.call(bookRoutes.dayClose)).toMatchObject({ shouldHold: deposits });
+});
+
+it('opens references that now collide, takes neither again, and can take one back', async () => {
+  const { items } = await world.operator.call(topUpRoutes.queue, { query: { q: 'ft 2002' } });
+  expect(items.map(({ bankRef }) => bankRef).sort()).toEqual(['FT-2002', 'FT2002']);
+  const params = await askTopUp(await world.citizen(), 1000);
+  const body = { amount: 1000, bankRef: 'FT.2002' };
+  expect(await codeOf(world.operator.call(topUpRoutes.credit, { params, body }))).toBe(
+    'bank_ref_used',
+  );
+  expect(
+    await correct(world, { kind: 'take_back', recordId: items[0].id, amount: 1 }),
+  ).toMatchObject({ status: 'approved' });
+});
+
+it('moves a waiting credit to the common queue, and matches it to a later statement', async () => {
+  const omar = world.withToken(stored.people.omar.token);
+  const [before] = await balancesOf(omar);
+  const { items } = await world.secondOperator.call(approvalRoutes.list);
+  const params = items.find(({ targetId }) => targetId === WAITING);
+  await world.secondOperator.call(approvalRoutes.approve, { params, body: {} });
+  const bank = await TestBank.open(world);
+  expect(await bank.post(['ABCD2345', 30_000_000, 'BIG1'])).toMatchObject({ matched: 1 });
+  expect(await balancesOf(omar)).toEqual([before + 30_000_000]);
+  await expectBooksToAgree(world);
+});
+
+it('remembers who approved a stored pickup', async () => {
+  const input = { params: { id: stored.cashOut }, body: { pickupCode: stored.pickupCode } };
+  expect(await codeOf(world.operator.call(cashOutRoutes.handOver, input))).toBe(
+    'approver_cannot_pay',
+  );
+});
