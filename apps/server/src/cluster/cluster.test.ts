@@ -1,6 +1,6 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { readdir } from 'node:fs/promises';
+import { readdir, readFile } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { setTimeout as delay } from 'node:timers/promises';
@@ -236,8 +236,9 @@ function servesFiles(site) {
 
   it('prepare photos and exports in the worker, pass sockets, and log no query', async () => {
     const person = await personAt(site);
-    for (const purpose of ['chat', 'document']) {
-      const { url } = await person.upload(purpose, await samplePhoto());
+    const heic = await readFile(new URL('../testing/photo.heic', import.meta.url));
+    for (const [purpose, photo] of Object.entries({ chat: heic, document: await samplePhoto() })) {
+      const { url } = await person.upload(purpose, photo);
       const { bytes, headers } = await site.ask('GET', url);
       expect([bytes.toString('hex', 0, 2), headers['cache-control']]).toEqual(['ffd8', 'no-store']);
     }

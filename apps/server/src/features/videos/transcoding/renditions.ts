@@ -17,6 +17,9 @@ const CAMERA_BITS_PER_PIXEL = 0.1;
 /** From this pace, the frames that others refer to are enough to recognise a video by. */
 const SMOOTH_FRAME_RATE = 23;
 
+/** A plainer search for motion, while the author waits: 40% less encoding for 5% more data. */
+const HURRIED_X264 = 'subme=1:me=dia:partitions=none';
+
 /** Drops every second frame of 50 or 60 a second, so that motion stays even. */
 function servedFrameRate({ frameRate }: Clip): number {
   const whole = Math.max(1, Math.round(frameRate));
@@ -47,12 +50,13 @@ function pictureFilters(clip: Clip, rendition: Rendition): string[] {
   ];
 }
 
-function pictureFlags(clip: Clip, { quality, isCopy }: Rendition): string[] {
+function pictureFlags(clip: Clip, { quality, isCopy }: Rendition, isAwaited: boolean): string[] {
   if (isCopy) return flags({ map: `0:${clip.picture.index}`, 'c:v': 'copy' });
   return flags({
     map: '[served]',
     'c:v': 'libx264',
     preset: 'veryfast',
+    'x264-params': isAwaited ? HURRIED_X264 : undefined,
     threads: FFMPEG_THREADS,
     crf: quality.crf,
     maxrate: quality.maxBitsPerSec,
@@ -88,7 +92,7 @@ function graphOf(clip: Clip, rendition: Rendition, hasSmallFrames: boolean): str
 
 /**
  * Writes a fast-start MP4 that holds one picture track, at most one of sound, and nothing else.
- * The same decoding can also give the small frames that a fingerprint is made from.
+ * For a video's first file, the same decoding also gives the small frames that a fingerprint is made from.
  */
 export async function writeRendition(
   clip: Measured & { path: string },
@@ -96,6 +100,7 @@ export async function writeRendition(
   paths: { video: string; smallFrames?: string },
   options: RunOptions,
 ): Promise<void> {
+  const isFirst = paths.smallFrames !== undefined;
   // Only what was measured, whatever else the file holds.
   const length = flags({ t: Math.ceil(clip.durationSec) + 1 });
   await run(
@@ -107,9 +112,9 @@ export async function writeRendition(
       ...untrustedInput(clip.path),
       ...flags({
         max_error_rate: MAX_BAD_FRAME_SHARE,
-        filter_complex: graphOf(clip, rendition, paths.smallFrames !== undefined),
+        filter_complex: graphOf(clip, rendition, isFirst),
       }),
-      ...pictureFlags(clip, rendition),
+      ...pictureFlags(clip, rendition, isFirst),
       ...soundFlags(clip, rendition),
       ...length,
       ...flags({
