@@ -15,7 +15,6 @@ jest.mock('expo-location', () => ({
   stopLocationUpdatesAsync: jest.fn(),
 }));
 jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));
-jest.mock('expo-background-task', () => ({}));
 jest.mock('../components/map/PlaceMap', () => ({ PlaceMap: () => null }));
 
 const [, task] = defineTask.mock.lastCall;

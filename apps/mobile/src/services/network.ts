@@ -1,6 +1,6 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { create } from 'zustand';
 
 /** Whether data is being paid for by the megabyte. */
@@ -8,6 +8,7 @@ export const useLink = create(() => ({ isCellular: false }));
 
 /** expo-network never says so on the web, but Chromium does. */
 function isBrowserOnCellular(): boolean {
+  if (Platform.OS !== 'web') return false;
   return (navigator as { connection?: { type?: string } }).connection?.type === 'cellular';
 }
 

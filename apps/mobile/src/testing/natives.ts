@@ -25,11 +25,6 @@ jest.mock('expo-task-manager', () => ({
   defineTask: jest.fn(),
   isTaskRegisteredAsync: async () => true,
 }));
-jest.mock('expo-background-task', () => ({
-  BackgroundTaskResult: { Success: 'success', Failed: 'failed' },
-  registerTaskAsync: jest.fn(),
-  unregisterTaskAsync: jest.fn(),
-}));
 jest.mock('expo-location', () => ({
   Accuracy: {},
   requestForegroundPermissionsAsync: async () => ({ granted: true }),

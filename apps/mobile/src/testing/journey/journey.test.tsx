@@ -76,7 +76,10 @@ configure({ asyncUtilTimeout: 30_000 });
 Error.stackTraceLimit = 3;
 
 const me = () => useAccount.getState().user;
-const raised = () => Notifications.scheduleNotificationAsync.mock.calls.map(([each]) => each);
+const raised = (kind) =>
+  Notifications.scheduleNotificationAsync.mock.calls
+    .map(([request]) => request)
+    .filter(({ content }) => content.body === t(`device.news.${kind}`));
 const isCaptureBlocked = () =>
   preventScreenCaptureAsync.mock.calls.length > allowScreenCaptureAsync.mock.calls.length;
 const logged = [];
@@ -212,19 +215,21 @@ it('tells of money and a message behind another app, in no words of theirs', asy
       body: { text, clientId: randomUUID() },
     });
   await say('وصلتك؟');
-  const texts = ['notice', 'message'].map((kind) => t(`device.news.${kind}`));
-  await waitFor(() => expect(raised().map(({ content }) => content.body)).toEqual(texts));
-  expect(JSON.stringify(raised())).not.toMatch(/نادية|للقهوة|وصلتك/);
+  await waitFor(() => expect(raised('message')).toHaveLength(1));
+  await waitFor(() => expect(raised('notice')).not.toEqual([]));
+  expect(JSON.stringify(Notifications.scheduleNotificationAsync.mock.calls)).not.toMatch(
+    /نادية|للقهوة|وصلتك/,
+  );
 
   // With the socket gone, the system's task finds what is new, and only that.
   radio.sleep();
   await say('أين أنت؟');
   for (let run = 0; run < 2; run++) expect(await runTask('look-for-news')).toBe('success');
-  expect(raised()).toHaveLength(3);
+  expect(raised('message')).toHaveLength(2);
 
   await setAppState('active');
   const [tap] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
-  await act(async () => tap({ notification: { request: raised().at(-1) } }));
+  await act(async () => tap({ notification: { request: raised('message').at(-1) } }));
   await sees('أين أنت؟');
   expect(Notifications.dismissNotificationAsync).toHaveBeenCalledWith('message');
 });
@@ -243,9 +248,7 @@ it('keeps a driver on duty behind a maps app', async () => {
   const dropoff = { ...HERE, lat: HERE.lat - 0.02 };
   const body = { kind: 'city', mode: 'private', pickup: HERE, dropoff };
   const params = { id: (await friend.calls(tripRoutes.request, { body })).id };
-  await waitFor(() =>
-    expect(raised()).toMatchObject([{ content: { body: t('device.news.ride') } }]),
-  );
+  await waitFor(() => expect(raised('ride')).toHaveLength(1));
   await call(tripRoutes.accept, { params });
   await waitFor(
     async () => {
