@@ -1,5 +1,4 @@
 import { DAY_MS, SECOND_MS, TIME_ZONE } from '@lcs/contracts/rules/calendar';
-import { sum } from 'es-toolkit';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../platform/database/tables';
 import type { AccountDay, AccountRow } from './tables';
@@ -44,43 +43,24 @@ export function turnTo(day: string, account: AccountRow): AccountDay | undefined
   return ended === null ? undefined : { accountId, day: ended, moneyIn, moneyOut, closing };
 }
 
-function daysOf(accountId: string): RawBuilder<AccountDay> {
+/** Selects every day on which an account moved, as rows of `account_days`. */
+export function daysOf(accountId: string): RawBuilder<AccountDay> {
   return sql`(select * from account_days where account_id = ${accountId}
     union all select id, day, money_in, money_out, balance from accounts where id = ${accountId})`;
 }
 
-/** The days on which an account moved, oldest first. Both ends are included. */
-export async function daysBetween(
-  db: Db,
-  accountId: string,
-  from: string,
-  to: string,
-): Promise<AccountDay[]> {
-  const { rows } = await sql<AccountDay>`
-    select * from ${daysOf(accountId)} days where day between ${from} and ${to} order by day`.execute(
-    db,
-  );
-  return rows;
-}
-
-async function closingBefore(db: Db, accountId: string, day: string): Promise<number> {
-  const { rows } = await sql<AccountDay>`
-    select closing from ${daysOf(accountId)} days where day < ${day} order by day desc limit 1`.execute(
-    db,
-  );
-  return rows[0]?.closing ?? 0;
-}
-
-/** It reads one row for each day, however many transactions those days hold. */
+/** Both ends are included. It reads one row for each day, however many transactions those days hold. */
 export async function periodTotals(
   db: Db,
   accountId: string,
   from: string,
   to: string,
 ): Promise<PeriodTotals> {
-  const days = await daysBetween(db, accountId, from, to);
-  const moneyIn = sum(days.map((day) => day.moneyIn));
-  const moneyOut = sum(days.map((day) => day.moneyOut));
-  const closing = days.at(-1)?.closing ?? (await closingBefore(db, accountId, from));
+  const { rows } = await sql<Omit<PeriodTotals, 'opening'>>`
+    select coalesce(sum(money_in), 0) as money_in, coalesce(sum(money_out), 0) as money_out,
+      coalesce((select closing from ${daysOf(accountId)} latest
+        where day <= ${to} order by day desc limit 1), 0) as closing
+    from ${daysOf(accountId)} days where day between ${from} and ${to}`.execute(db);
+  const { moneyIn = 0, moneyOut = 0, closing = 0 } = rows[0] ?? {};
   return { opening: closing - moneyIn + moneyOut, moneyIn, moneyOut, closing };
 }

@@ -107,6 +107,7 @@ export const historyQuery = searchQuery
 export type HistoryQuery = z.infer<typeof historyQuery>;
 
 export const CHART_MONTHS = 6;
+export const MAX_DAYS_TOTALLED = 31;
 
 const flows = z.object({ moneyIn: money, moneyOut: money });
 const periodTotals = flows.extend({ opening: money, closing: money });
@@ -189,7 +190,7 @@ export const walletRoutes = {
   days: route({
     method: 'GET',
     path: '/wallet/days',
-    summary: 'My money in and out on each day that had any, newest first',
+    summary: `My money in and out on the latest ${MAX_DAYS_TOTALLED} days of a period that had any`,
     allowClosing: true,
     query: openPeriod,
     reply: pageOf(dayTotals),

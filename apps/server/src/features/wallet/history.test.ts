@@ -120,7 +120,10 @@ it("follows a cash-out's status", async () => {
 
 it('writes a statement that a spreadsheet reads as Arabic and never as a formula', async () => {
   const a = await world.citizen({ balance: dinars(2_000) });
-  const b = await world.citizen({ name: '=1+1' });
+  const b = await world.citizen();
+  // Such a name can no longer be typed, but may be stored.
+  const users = world.context.db.updateTable('users');
+  await users.set({ name: '=1+1' }).where('id', '=', b.user.id).execute();
   const { ref } = await send(a, b, 1_250_500, { note: '@شاي, "قهوة";-2\nسطر' });
   const day = { from: '2027-03-01', to: '2027-03-01' };
   const [heading, , transfer] = (await statementOf(a, day)).split('\r\n');
