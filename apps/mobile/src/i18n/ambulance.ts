@@ -9,6 +9,7 @@ export const ambulance = {
     dispatched: { en: 'An ambulance is on its way', ar: 'الإسعاف في الطريق إليك' },
     arrived: { en: 'The ambulance has arrived', ar: 'وصلت سيارة الإسعاف' },
     closed: { en: 'This request is closed', ar: 'أُغلق هذا الطلب' },
+    unanswered: { en: 'No ambulance is coming', ar: 'لن تأتي سيارة إسعاف' },
     cancelled: { en: 'You cancelled this request', ar: 'ألغيت هذا الطلب' },
   },
   attempt: {
@@ -17,6 +18,10 @@ export const ambulance = {
       ar: 'نحدّد موقعك الآن. لا داعي للانتظار: اكتب العنوان أو اتصل.',
     },
     sending: { en: 'Sending your location…', ar: 'نرسل موقعك الآن…' },
+    waiting: {
+      en: 'Not sent yet. It goes as soon as the network returns. Call now.',
+      ar: 'لم يُرسل بعد، وسيُرسل فور عودة الشبكة. اتصل الآن.',
+    },
     noPosition: {
       en: 'We cannot get your location, so nothing is sent yet. Type the address or call.',
       ar: 'تعذّر تحديد موقعك ولم يُرسل الطلب بعد. اكتب العنوان أو اتصل.',
@@ -24,6 +29,22 @@ export const ambulance = {
   },
   notSent: { en: 'Your request was not sent.', ar: 'لم يُرسل طلبك.' },
   positionSent: { en: 'With your location', ar: 'مع موقعك الحالي' },
+  accuracy: { en: 'Your location, to within {{distance}}', ar: 'موقعك بدقة {{distance}}' },
+  rough: {
+    en: 'Your location is only rough. Type the address so that the crew can find you.',
+    ar: 'موقعك تقريبي فقط. اكتب العنوان ليصل إليك الطاقم.',
+  },
+  notComing: {
+    en: 'Staff closed this request. If you still need help, call now.',
+    ar: 'أغلقت غرفة الإسعاف هذا الطلب. إن كنت ما زلت تحتاج المساعدة فاتصل الآن.',
+  },
+  stillNeeded: { en: 'Do you still need an ambulance?', ar: 'هل ما زلت تحتاج الإسعاف؟' },
+  stillNeededHelp: {
+    en: 'Your request could not go earlier, and has not been sent.',
+    ar: 'تعذّر إرسال طلبك في حينه، ولم يُرسل حتى الآن.',
+  },
+  sendNow: { en: 'Yes, send it now', ar: 'نعم، أرسله الآن' },
+  detailsUnsent: { en: 'What you typed has not been sent yet.', ar: 'ما كتبته لم يُرسل بعد.' },
   sendPosition: { en: 'Send my location', ar: 'أرسل موقعي' },
   address: { en: 'Address', ar: 'العنوان' },
   addressHint: { en: 'City, street and the nearest landmark', ar: 'المدينة والشارع وأقرب معلم' },

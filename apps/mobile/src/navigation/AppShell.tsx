@@ -35,13 +35,13 @@ export function AppShell({ children }: { children: ReactNode }): ReactNode {
         <ForcedScheme value={sheetScheme}>
           <EachGuarded>
             <WorshipLive />
+            {stage !== 'signedOut' && <AmbulanceLive />}
             {stage !== 'signedOut' && stage !== 'locked' && <AccountLive />}
             {(stage === 'signedIn' || stage === 'closing') && (
               <EachGuarded>
                 <WalletLive />
                 <SecurityLive />
                 <FundingLive />
-                <AmbulanceLive />
                 <NewsLive />
               </EachGuarded>
             )}

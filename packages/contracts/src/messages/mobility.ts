@@ -52,6 +52,14 @@ export const mobilityMessages = {
     },
     trip_accepted: { en: '{{name}} is on the way to you.', ar: '{{name}} في الطريق إليك.' },
     trip_cancelled: { en: '{{name}} cancelled the trip.', ar: 'أُلغيت الرحلة من طرف {{name}}.' },
+    ambulance_not_coming: {
+      en: 'Your request was closed and no ambulance is coming. If you need one, call {{number}} now.',
+      ar: 'أُغلق طلبك ولن تأتي سيارة إسعاف. إن كنت تحتاجها فاتصل الآن بالرقم {{number}}.',
+    },
+    ambulance_waiting: {
+      en: 'Your request is open, but no ambulance has been sent yet. Call {{number}} if you cannot wait.',
+      ar: 'طلبك قائم، لكن الإسعاف لم يُرسل بعد. اتصل بالرقم {{number}} إن تعذّر الانتظار.',
+    },
     ambulance_dispatched: {
       en: 'An ambulance is on its way to you.',
       ar: 'سيارة الإسعاف في الطريق إليك.',

@@ -12,6 +12,11 @@ export interface Point {
 /** `[lng, lat]` pairs from Natural Earth's 10m countries (public domain), thinned to about 400 m. */
 export const LIBYA_BORDER = border as [number, number][];
 
+/** Roughly, for the screens: the server holds a point to the border itself. */
+export const LIBYA_BOX = { south: 19, north: 33.5, west: 9, east: 25.5 };
+
+export const KM_PER_DEGREE = 111.2;
+
 const BASE_FARE = dinars(5);
 const FARE_PER_KM = 1200;
 

@@ -1,12 +1,12 @@
 import { SECOND_MS } from '@lcs/contracts/rules/calendar';
 import { Ambulance } from 'lucide-react';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link, useLocation } from 'wouter';
 import { Pill } from '../../components/Pill';
 import { Banner } from '../../components/states';
 import { playSound, useIsMuted } from '../../shell/sounds';
-import { BOARD_CHECK_SEC, useBoard, useUntaken } from './board';
+import { BOARD_CHECK_SEC, needsDispatcher, useBoard, useUntaken } from './board';
 
 export const DISPATCH_PATH = '/ambulance';
 const ALARM_EVERY_MS = 15 * SECOND_MS;
@@ -26,10 +26,23 @@ function useWholeFreshBoard(): void {
   }, []);
 }
 
+/** Sounds once when a caller taps SOS again, or cancels an ambulance that is on the road. */
+function useCallersNews(): void {
+  const times = useBoard().data?.flatMap((row) => [row.calledAgainAt ?? '', row.endedAt ?? '']);
+  const latest = times && (times.toSorted().at(-1) ?? '');
+  const heard = useRef<string>(undefined);
+  useEffect(() => {
+    if (latest === undefined || (heard.current !== undefined && latest <= heard.current)) return;
+    if (heard.current !== undefined) playSound('ambulance');
+    heard.current = latest;
+  }, [latest]);
+}
+
 /** Sounds and shows on every page of the console, for each new request and until all are taken. */
 export function DispatchAlarm(): ReactNode {
   const { t } = useTranslation();
   useWholeFreshBoard();
+  useCallersNews();
   const untaken = useUntaken();
   const isMuted = useIsMuted();
   const isBoardOpen = useLocation()[0] === DISPATCH_PATH;
@@ -60,6 +73,6 @@ export function DispatchAlarm(): ReactNode {
 }
 
 export function DispatchBadge(): ReactNode {
-  const { length } = useUntaken();
+  const { length } = useBoard().data?.filter(needsDispatcher) ?? [];
   return length > 0 && <Pill tone="red">{length}</Pill>;
 }

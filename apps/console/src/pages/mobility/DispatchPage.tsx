@@ -1,130 +1,21 @@
-import { call } from '@lcs/client/call';
-import { cityName, personName } from '@lcs/client/format';
-import { useAction } from '@lcs/client/queries';
-import { errorText } from '@lcs/client/translations';
-import { useServerNow } from '@lcs/client/useNow';
-import {
-  ambulanceRoutes,
-  CALL_NOW_AFTER_SEC,
-  type DispatchCase,
-} from '@lcs/contracts/api/ambulance';
-import { MINUTE_MS, SECOND_MS } from '@lcs/contracts/rules/calendar';
-import { formatPoint, nearestCity } from '@lcs/contracts/rules/geography';
+import './dispatch.css';
+import { formatWhen } from '@lcs/client/format';
+import { usePages } from '@lcs/client/queries';
+import { ambulanceRoutes } from '@lcs/contracts/api/ambulance';
 import { Volume2, VolumeOff } from 'lucide-react';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner';
-import { ConfirmButton } from '../../components/ActionButton';
 import { Button } from '../../components/Button';
-import { Phone } from '../../components/people';
-import { Pill, StatusTag } from '../../components/Pill';
+import { StatusTag } from '../../components/Pill';
 import { Banner } from '../../components/states';
 import { Table } from '../../components/Table';
-import { Code, Written } from '../../components/text';
+import { Note } from '../../components/text';
 import { playSound, useIsMuted } from '../../shell/sounds';
-import { isUntaken, useBoard } from './board';
-
-function Caller({ name, phone }: DispatchCase): ReactNode {
-  return (
-    <>
-      <Written>{personName({ name })}</Written>
-      {phone && (
-        <a href={`tel:${phone}`}>
-          <Phone number={phone} />
-        </a>
-      )}
-    </>
-  );
-}
-
-function Place({ lat, lng, address, note }: DispatchCase): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <>
-      {lat !== null && lng !== null && (
-        <div>
-          <strong>
-            <Code>{formatPoint({ lat, lng })}</Code>
-          </strong>{' '}
-          <small>{t('mobility.near', { city: cityName(nearestCity({ lat, lng }).id) })}</small>
-        </div>
-      )}
-      <Written tone="strong">{address}</Written>
-      <Written>{note}</Written>
-    </>
-  );
-}
-
-function Progress(request: DispatchCase): ReactNode {
-  const { t } = useTranslation();
-  const waitedMs = Math.max(0, useServerNow() - Date.parse(request.createdAt));
-  const isLate = isUntaken(request) && waitedMs >= CALL_NOW_AFTER_SEC * SECOND_MS;
-  const unitMs = waitedMs < MINUTE_MS ? SECOND_MS : MINUTE_MS;
-  const seconds = (waitedMs - (waitedMs % unitMs)) / SECOND_MS;
-  return (
-    <div className="row">
-      <StatusTag
-        status={request.status}
-        label={isUntaken(request) ? t('mobility.untaken') : undefined}
-      />
-      <Pill tone={isLate ? 'red' : 'grey'}>{t('mobility.ago', { seconds })}</Pill>
-    </div>
-  );
-}
-
-function NextStep({
-  request,
-  status,
-}: {
-  request: DispatchCase;
-  status: 'dispatched' | 'arrived';
-}): ReactNode {
-  const { t } = useTranslation();
-  const advance = useAction(ambulanceRoutes.advance, [ambulanceRoutes.board.path]);
-
-  function press(): void {
-    // Not `onError`, which is dropped once the row has changed: the very case that must be told.
-    advance
-      .mutateAsync({ params: { id: request.id }, body: { status } })
-      // A taken request moves down the board, so this says whose it was.
-      .then(() => toast.success(t(`mobility.recorded.${status}`, { name: personName(request) })))
-      .catch((error: unknown) => toast.error(errorText(error)));
-  }
-
-  return (
-    <Button
-      kind={status === 'dispatched' ? 'primary' : 'secondary'}
-      busy={advance.isPending}
-      onClick={press}
-    >
-      {t(`mobility.${status}`)}
-    </Button>
-  );
-}
-
-function Steps(request: DispatchCase): ReactNode {
-  const { t } = useTranslation();
-  const { id, status } = request;
-  const next = isUntaken(request) ? 'dispatched' : 'arrived';
-  return (
-    <>
-      {status !== 'arrived' && <NextStep key={next} request={request} status={next} />}
-      <ConfirmButton
-        kind="secondary"
-        label={t('mobility.close')}
-        summary={
-          <>
-            <Written tone="strong">{personName(request)}</Written>
-            {isUntaken(request) && <Banner tone="amber">{t('mobility.closeUntaken')}</Banner>}
-          </>
-        }
-        onSubmit={() =>
-          call(ambulanceRoutes.advance, { params: { id }, body: { status: 'closed' } })
-        }
-      />
-    </>
-  );
-}
+import { needsDispatcher, useBoard } from './board';
+import { holdPlaces, type HeldCall } from './board.model';
+import { Caller, Place, Progress } from './callCells';
+import { CallMap } from './CallMap';
+import { CallSteps, TakeBack } from './CallSteps';
 
 function SoundCheck(): ReactNode {
   const { t } = useTranslation();
@@ -144,22 +35,99 @@ function SoundCheck(): ReactNode {
   );
 }
 
-export function DispatchPage(): ReactNode {
+/** Oldest first and never sorted again. While the pointer is on it, no row leaves its place. */
+function OpenCalls(): ReactNode {
   const { t } = useTranslation();
   const board = useBoard();
-  const untakenFirst = board.data?.toSorted((a, b) => Number(isUntaken(b)) - Number(isUntaken(a)));
+  const calls = board.data ?? [];
+  const [held, setHeld] = useState<HeldCall[]>();
+  const rows = held ? holdPlaces(held, calls) : board.data;
+  if (held && rows && rows.length > held.length) setHeld(rows);
+  const first = calls.find(needsDispatcher);
+  return (
+    <>
+      <CallMap calls={calls} />
+      <div className="row board-heading">
+        <h2>{t('mobility.openCalls')}</h2>
+        {first && first !== calls[0] && (
+          <Button
+            kind="caution"
+            onClick={() =>
+              document.getElementById(`call-${first.id}`)?.scrollIntoView({ block: 'center' })
+            }
+          >
+            {t('mobility.showFirst')}
+          </Button>
+        )}
+      </div>
+      <div
+        className="board stack"
+        onPointerEnter={() => setHeld(rows)}
+        onPointerLeave={() => setHeld(undefined)}
+      >
+        <Table<HeldCall>
+          query={{ ...board, data: rows }}
+          columns={[
+            [t('mobility.progress'), (request) => <Progress {...request} />],
+            [t('mobility.caller'), (request) => <Caller {...request} />],
+            [
+              t('mobility.place'),
+              (request) => (
+                <div className="call-place">
+                  <Place {...request} />
+                </div>
+              ),
+            ],
+          ]}
+          actions={(request) => <CallSteps {...request} />}
+        />
+      </div>
+    </>
+  );
+}
+
+function EndedCalls(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Table
+      query={usePages(ambulanceRoutes.ended)}
+      empty={t('mobility.noEndedCalls')}
+      columns={[
+        [
+          t('common.status'),
+          ({ status, endedFrom, endedAt, createdAt }) => (
+            <>
+              <StatusTag status={status} />
+              <Note>{formatWhen(endedAt ?? createdAt)}</Note>
+              {endedFrom === 'sent' && <Note>{t('mobility.noneSent')}</Note>}
+            </>
+          ),
+        ],
+        [t('mobility.caller'), (request) => <Caller {...request} />],
+        [t('mobility.place'), (request) => <Place {...request} />],
+      ]}
+      actions={(request) => <TakeBack {...request} />}
+    />
+  );
+}
+
+export function DispatchPage(): ReactNode {
+  const { t } = useTranslation();
+  const [showsEnded, setShowsEnded] = useState(false);
   return (
     <>
       <SoundCheck />
-      <Table
-        query={{ ...board, data: untakenFirst }}
-        columns={[
-          [t('mobility.progress'), (request) => <Progress {...request} />],
-          [t('mobility.caller'), (request) => <Caller {...request} />],
-          [t('mobility.place'), (request) => <Place {...request} />],
-        ]}
-        actions={(request) => <Steps {...request} />}
-      />
+      <OpenCalls />
+      <div>
+        <Button
+          kind="secondary"
+          aria-expanded={showsEnded}
+          onClick={() => setShowsEnded(!showsEnded)}
+        >
+          {t('mobility.endedCalls')}
+        </Button>
+      </div>
+      {showsEnded && <EndedCalls />}
     </>
   );
 }

@@ -13,6 +13,10 @@ export function isUntaken({ status }: DispatchCase): boolean {
   return status === 'sent';
 }
 
+export function needsDispatcher(request: DispatchCase): boolean {
+  return isUntaken(request) || request.status === 'cancelled';
+}
+
 /** The requests that no operator has taken, oldest first. */
 export function useUntaken(): DispatchCase[] {
   return useBoard().data?.filter(isUntaken) ?? [];

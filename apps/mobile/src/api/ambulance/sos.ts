@@ -1,106 +1,165 @@
 import { call } from '@lcs/client/call';
-import { keyOf, queryClient, refresh, usePages, useRecord } from '@lcs/client/queries';
-import {
-  ambulanceRoutes,
-  BUNDLED_EMERGENCY_NUMBERS,
-  isOpenRequest,
-  type AmbulanceRequest,
-} from '@lcs/contracts/api/ambulance';
-import type { InputOf } from '@lcs/contracts/route';
-import type { Point } from '@lcs/contracts/rules/geography';
+import { connection } from '@lcs/client/connection';
+import { ambulanceRoutes } from '@lcs/contracts/api/ambulance';
+import { isRefusal } from '@lcs/contracts/refusal';
+import { MINUTE_MS, SECOND_MS } from '@lcs/contracts/rules/calendar';
 import { create } from 'zustand';
 import { onSignOut } from '../../context/session';
-import { currentPosition } from '../../services/location';
-
-type Details = InputOf<typeof ambulanceRoutes.request>['body'];
+import { currentPosition, type Fix } from '../../services/location';
+import { savedStore } from '../../storage/savedStore';
+import { awaitedRequest, refreshRequests, showRequest } from './requests';
+import { forgetOldWords, forgetWords, markSent, typeWords, unsentWords, useWords } from './words';
 
 interface Attempt {
-  stage: 'idle' | 'locating' | 'sending' | 'noPosition' | 'failed';
+  stage: 'idle' | 'locating' | 'noPosition' | 'sending' | 'waiting' | 'failed';
   error?: unknown;
 }
 
-const IDLE: Attempt = { stage: 'idle' };
-const LATEST = { query: { limit: 1 } };
+/** A call that has waited longer than this for the network goes only if its caller says so. */
+const GOES_UNASKED_MS = 5 * MINUTE_MS;
+const TYPING_PAUSE_MS = 4 * SECOND_MS;
 
-export const useSosAttempt = create<Attempt>(() => IDLE);
+/** How far the latest tap has got. It is `idle` again once the board has it. */
+export const useSosAttempt = create<Attempt>(() => ({ stage: 'idle' }));
+/** The tap and the position that the board has yet to get. They outlast a restart. */
+const useUnsent = savedStore<{ tappedAt?: number; fix?: Fix }>('user', 'sos', {});
 
 /** Rises with each start and cancel, so that a position which arrives late sends nothing. */
 let round = 0;
-let lastStart = 0;
+let isLocating = false;
+let lastTurn: Promise<unknown> = Promise.resolve();
 
-export function useEmergencyNumbers(): string[] {
-  return useRecord(ambulanceRoutes.numbers).data?.numbers ?? BUNDLED_EMERGENCY_NUMBERS;
+/** One call at a time, so that a cancellation or an older position never overtakes another. */
+function inTurn(work: () => Promise<void>): Promise<void> {
+  const turn = lastTurn.then(work);
+  lastTurn = turn.catch(() => undefined);
+  return turn;
 }
 
-export function useLatestRequest(): AmbulanceRequest | undefined {
-  return usePages(ambulanceRoutes.list, LATEST).data?.[0];
+function show(stage: Attempt['stage'], error?: unknown): void {
+  useSosAttempt.setState({ stage, error });
 }
 
-/** Shown at once, since on a weak network the read that follows may never come. */
-export function showRequest(request: AmbulanceRequest): AmbulanceRequest {
-  queryClient.setQueryData(keyOf(ambulanceRoutes.list, LATEST), {
-    pages: [{ items: [request], nextCursor: null }],
-    pageParams: [undefined],
-  });
-  void refresh(ambulanceRoutes.list.path);
-  if (isOpenRequest(request)) useSosAttempt.setState(IDLE, true);
-  return request;
+function showPlaceNeeded(): void {
+  show(isLocating ? 'locating' : 'noPosition');
 }
 
-export function sendRequest(body: Details): Promise<AmbulanceRequest> {
-  return call(ambulanceRoutes.request, { body }).then(showRequest);
-}
-
-export function amendRequest(id: string, body: Details): Promise<AmbulanceRequest> {
-  return call(ambulanceRoutes.amend, { params: { id }, body }).then(showRequest);
-}
-
-export async function cancelSos(id?: string): Promise<void> {
+function dropTap(): void {
   round++;
-  useSosAttempt.setState(IDLE, true);
-  if (!id) return;
+  isLocating = false;
+  useUnsent.setState({}, true);
+  show('idle');
+}
+
+onSignOut(dropTap);
+
+function dropFix(fix: Fix | undefined): void {
+  if (useUnsent.getState().fix === fix) useUnsent.setState({ fix: undefined });
+}
+
+function hasPlace(): boolean {
+  return Boolean(useUnsent.getState().fix ?? unsentWords().address ?? awaitedRequest());
+}
+
+/** Sends the tap if one waits, and otherwise adds what is new to the request that is awaited. */
+async function sendUnsent(): Promise<void> {
+  const { tappedAt, fix } = useUnsent.getState();
+  const { token } = connection;
+  const words = unsentWords();
+  const body = { ...fix, ...words };
+  const id = tappedAt ? undefined : awaitedRequest()?.id;
+  const isStillWanted = (): boolean =>
+    Boolean(tappedAt) && useUnsent.getState().tappedAt === tappedAt;
+  if (!tappedAt && !(id && Object.keys(body).length > 0)) return dropFix(fix);
+  if (!hasPlace()) return showPlaceNeeded();
+  if (tappedAt && useSosAttempt.getState().stage !== 'waiting') show('sending');
   try {
-    showRequest(await call(ambulanceRoutes.cancel, { params: { id } }));
+    const request = await (id
+      ? call(ambulanceRoutes.amend, { params: { id }, body })
+      : call(ambulanceRoutes.request, { body }));
+    if (connection.token !== token) return;
+    markSent(request.id, words);
+    showRequest(request);
+    dropFix(fix);
+    if (!isStillWanted()) return;
+    useUnsent.setState({ tappedAt: undefined });
+    show('idle');
   } catch (error) {
-    void refresh(ambulanceRoutes.list.path);
-    throw error;
+    const isInvalid = isRefusal(error, 'invalid');
+    // A wild position must not hold back an address.
+    if (isInvalid && fix && error.details.field !== 'address' && error.details.field !== 'note') {
+      dropFix(fix);
+      return sendUnsent();
+    }
+    if (isInvalid || isRefusal(error, 'closed')) refreshRequests();
+    if (!isStillWanted()) return;
+    if (!isInvalid) show('waiting');
+    else if (error.details.cause === 'required') showPlaceNeeded();
+    else show('failed', error);
   }
 }
 
-onSignOut(() => cancelSos());
+/** Gives the board whatever it lacks. What fails stays unsent, for `resumeSos`. */
+export function deliver(): Promise<void> {
+  return inTurn(sendUnsent);
+}
+
+/** Calls to the typed address, with a position too if one has come. */
+export function sendAddress(): Promise<void> {
+  // With no tap waiting, a position that is left over belongs to an earlier call.
+  useUnsent.setState({ tappedAt: Date.now() }, !useUnsent.getState().tappedAt);
+  return deliver();
+}
 
 /** Sends the first position there is, then a better one when it comes. Nothing waits for GPS. */
-export async function startSos(note?: string): Promise<void> {
-  const mine = (lastStart = ++round);
-  const show = (attempt: Attempt): void =>
-    void (round === mine && useSosAttempt.setState(attempt, true));
-  let sending: Promise<AmbulanceRequest | undefined> | undefined;
+export async function startSos(): Promise<void> {
+  const mine = ++round;
+  const found = (fix: Fix): void => {
+    if (round !== mine) return;
+    useUnsent.setState({ fix });
+    void deliver();
+  };
+  if (!useUnsent.getState().tappedAt) forgetOldWords();
+  useUnsent.setState({ tappedAt: Date.now() }, true);
+  isLocating = true;
+  show('locating');
+  void deliver();
+  const fresh = await currentPosition(found).catch(() => undefined);
+  if (round !== mine) return;
+  isLocating = false;
+  if (fresh) useUnsent.setState({ fix: fresh });
+  await deliver();
+}
 
-  async function sendFirst(position: Point): Promise<AmbulanceRequest | undefined> {
-    if (round !== mine) return undefined;
-    show({ stage: 'sending' });
+/** Also cancels a request that was on its way when Cancel was tapped. */
+export function cancelSos(): Promise<void> {
+  dropTap();
+  forgetWords();
+  return inTurn(async () => {
+    const id = awaitedRequest()?.id;
     try {
-      const request = await sendRequest({ ...position, note });
-      // Cancel was tapped while the request was on its way, and SOS has not been since.
-      if (round !== mine && round !== lastStart) await cancelSos(request.id);
-      return request;
-    } catch (error) {
-      show({ stage: 'failed', error });
-      return undefined;
+      if (id) showRequest(await call(ambulanceRoutes.cancel, { params: { id } }));
+    } finally {
+      refreshRequests();
     }
-  }
+  });
+}
 
-  show({ stage: 'locating' });
-  const fresh = await currentPosition((recent) => (sending = sendFirst(recent))).catch(
-    () => undefined,
-  );
-  if (!fresh) {
-    // Unless a recent position or a typed address has gone already.
-    if (useSosAttempt.getState().stage === 'locating') show({ stage: 'noPosition' });
+/** Call while online. It sends what a lost network or a restart has left unsent, and words once typing pauses. */
+export async function resumeSos(isStillNeeded: () => Promise<boolean>): Promise<void> {
+  const { tappedAt } = useUnsent.getState();
+  const since = (moment: number): number => Math.abs(Date.now() - moment);
+  const isTyping = since(useWords.getState().typedAt) < TYPING_PAUSE_MS;
+  if (isTyping && useSosAttempt.getState().stage !== 'waiting') return;
+  if (!tappedAt || since(tappedAt) <= GOES_UNASKED_MS) return deliver();
+  if (!hasPlace()) {
+    if (!isLocating) useUnsent.setState({}, true);
     return;
   }
-  const sent = await sending;
-  if (!sent) await sendFirst(fresh);
-  // The first position is with the dispatcher already, so a failure here changes little.
-  else if (round === mine) await amendRequest(sent.id, fresh).catch(() => undefined);
+  const words = unsentWords();
+  dropTap();
+  show('failed');
+  if (!(await isStillNeeded())) return;
+  typeWords(words);
+  await startSos();
 }

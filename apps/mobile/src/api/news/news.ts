@@ -4,6 +4,7 @@ import { driverRoutes } from '@lcs/contracts/api/drivers';
 import { noticeRoutes, type Notice } from '@lcs/contracts/api/notices';
 import { links, receivedLink, type AppLink } from '@lcs/contracts/links';
 import { identityMessages } from '@lcs/contracts/messages/identity';
+import { mobilityMessages } from '@lcs/contracts/messages/mobility';
 import { AppState } from 'react-native';
 import { usePreferences } from '../../context/preferences';
 import { onSignOut, useAccount } from '../../context/session';
@@ -30,9 +31,10 @@ async function tell(kind: NewsKind, id: string, link: AppLink): Promise<void> {
   if (!isInSight()) await Promise.allSettled([push.raiseLocal(kind, link), useTold.saved()]);
 }
 
-/** A warning that someone is in the account must not be switched off with the likes. */
+/** A warning that someone is in the account, or news of a ride or an ambulance, is never switched off with the likes. */
 export function mayPopUp({ kind }: Notice): boolean {
-  return usePreferences.getState().showsToasts || kind in identityMessages.notices;
+  const isVital = kind in identityMessages.notices || kind in mobilityMessages.notices;
+  return isVital || usePreferences.getState().showsToasts;
 }
 
 export async function tellOfNotice(notice: Notice): Promise<void> {

@@ -2,7 +2,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import { useEmergencyNumbers } from '../../api/ambulance/sos';
+import { useEmergencyNumbers } from '../../api/ambulance/requests';
 import { Row, Stack } from '../layout/Stack';
 import { Button } from './Button';
 import { Text } from './Text';

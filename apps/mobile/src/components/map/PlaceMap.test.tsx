@@ -1,7 +1,7 @@
+import { fitViewport, placeTapped, projection } from '@lcs/client/sketch';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { renderInApp } from '../../testing/render';
 import { PlaceMap } from './PlaceMap';
-import { fitViewport, placeTapped, projection } from './sketch.model';
 
 jest.mock('expo-constants', () => ({ expoConfig: { extra: { hasMapsKey: true } } }));
 jest.mock('react-native-maps', () => ({

@@ -1,3 +1,4 @@
+import { fitViewport, MAP_HEIGHT, type MapProps } from '@lcs/client/sketch';
 import { RADIUS } from '@lcs/client/tokens';
 import type { Point } from '@lcs/contracts/rules/geography';
 import Constants from 'expo-constants';
@@ -11,7 +12,6 @@ import MapView, {
   type Region,
 } from 'react-native-maps';
 import { useTheme } from '../../theme/theme';
-import { fitViewport, MAP_HEIGHT, type MapProps } from './sketch.model';
 import { SketchMap } from './SketchMap';
 import { useMovedPin } from './useMovedPin';
 

@@ -1,6 +1,6 @@
+import type { Pin } from '@lcs/client/sketch';
 import { formatPoint } from '@lcs/contracts/rules/geography';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import type { Pin } from './sketch.model';
 
 /** Tells a map of a pin that appeared or moved after it opened, which may be out of its sight. */
 export function useMovedPin(pins: Pin[], onMoved: (pin: Pin) => void): void {

@@ -1,10 +1,13 @@
 import { formatTime, metaLine } from '@lcs/client/format';
+import { formatDistance } from '@lcs/client/places';
 import { useIsOnline } from '@lcs/client/queries';
 import { STATUSES } from '@lcs/client/statuses';
+import { errorText } from '@lcs/client/translations';
 import { useServerNow } from '@lcs/client/useNow';
 import {
   CALL_NOW_AFTER_SEC,
-  isOpenRequest,
+  isAwaited,
+  isRough,
   type AmbulanceRequest,
 } from '@lcs/contracts/api/ambulance';
 import { HOUR_MS, SECOND_MS } from '@lcs/contracts/rules/calendar';
@@ -13,7 +16,8 @@ import Ambulance from 'lucide-react-native/icons/ambulance';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { cancelSos, useLatestRequest, useSosAttempt } from '../../api/ambulance/sos';
+import { useLatestRequest } from '../../api/ambulance/requests';
+import { cancelSos, useSosAttempt } from '../../api/ambulance/sos';
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
 import { confirm } from '../../components/common/confirm';
@@ -28,16 +32,34 @@ import { RequestDetails } from './RequestDetails';
 const RECENT_MS = 3 * HOUR_MS;
 const CANCEL_HEIGHT = 64;
 
+/** Staff closed it before an ambulance arrived. */
+function isTurnedDown({ status, endedFrom }: AmbulanceRequest): boolean {
+  return status === 'closed' && endedFrom !== null && isAwaited({ status: endedFrom });
+}
+
+function AttemptBanner(): ReactNode {
+  const { t } = useTranslation();
+  const { stage, error } = useSosAttempt();
+  if (stage === 'idle') return null;
+  if (stage !== 'failed') return <Banner tone="amber" text={t(`ambulance.attempt.${stage}`)} />;
+  return <Banner tone="red" text={`${t('ambulance.notSent')} ${error ? errorText(error) : ''}`} />;
+}
+
 function RequestStatus({ request }: { request: AmbulanceRequest }): ReactNode {
   const { t } = useTranslation();
-  const { status, lat, address, createdAt } = request;
+  const { status, lat, accuracyM, address, note, createdAt } = request;
+  const position =
+    accuracyM === null
+      ? t('ambulance.positionSent')
+      : t('ambulance.accuracy', { distance: formatDistance(accuracyM) });
+  const words = metaLine(address, note);
   return (
     <RowCard
       icon={Ambulance}
-      tone={STATUSES[status].tone}
-      title={t(`ambulance.states.${status}`)}
-      meta={metaLine(formatTime(createdAt), lat !== null && t('ambulance.positionSent'))}
-      detail={address !== null && <Text variant="caption">{address}</Text>}
+      tone={isTurnedDown(request) ? 'red' : STATUSES[status].tone}
+      title={t(`ambulance.states.${isTurnedDown(request) ? 'unanswered' : status}`)}
+      meta={metaLine(formatTime(createdAt), lat !== null && position)}
+      detail={words !== '' && <Text variant="caption">{words}</Text>}
     />
   );
 }
@@ -47,11 +69,16 @@ export function AmbulanceScreen(): ReactNode {
   const isOnline = useIsOnline();
   const { stage } = useSosAttempt();
   const latest = useLatestRequest();
-  const open = latest && isOpenRequest(latest) ? latest : undefined;
-  const ageMs = useServerNow() - Date.parse(latest?.createdAt ?? '');
-  const isUnanswered = open?.status === 'sent' && ageMs >= CALL_NOW_AFTER_SEC * SECOND_MS;
-  const cancel = useMutation({ mutationFn: () => cancelSos(open?.id), onError: toastError });
-  const canCancel = isOnline && (open || stage === 'locating' || stage === 'sending');
+  const now = useServerNow();
+  const open = latest && isAwaited(latest) ? latest : undefined;
+  const isRecent = latest && now - Date.parse(latest.endedAt ?? latest.createdAt) < RECENT_MS;
+  const shown = open ?? (stage === 'idle' && isRecent ? latest : undefined);
+  const isUnanswered =
+    open?.status === 'sent' && now - Date.parse(open.createdAt) >= CALL_NOW_AFTER_SEC * SECOND_MS;
+  const isNotComing = shown !== undefined && isTurnedDown(shown);
+  const isStuck = stage === 'failed' || stage === 'waiting';
+  const cancel = useMutation({ mutationFn: cancelSos, onError: toastError });
+  const canCancel = open ? isOnline : stage !== 'idle' && stage !== 'failed';
 
   // The button rides above the keyboard, just where a hurried thumb looks for Send.
   async function askToCancel(): Promise<void> {
@@ -76,12 +103,13 @@ export function AmbulanceScreen(): ReactNode {
       }
     >
       <Banner tone="red" icon={WifiOff} text={!isOnline && t('ambulance.offline')} />
-      {latest && (open || (stage === 'idle' && ageMs < RECENT_MS)) && (
-        <RequestStatus request={latest} />
-      )}
+      {shown && <RequestStatus request={shown} />}
       <Banner tone="red" text={isUnanswered && t('ambulance.callNow')} />
-      <EmergencyCalls urgent={!isOnline || isUnanswered || (!open && stage === 'failed')} />
-      <RequestDetails open={open} isOnline={isOnline} />
+      <Banner tone="red" text={isNotComing && t('ambulance.notComing')} />
+      <Banner tone="amber" text={open && isRough(open) && !open.address && t('ambulance.rough')} />
+      <AttemptBanner />
+      <EmergencyCalls urgent={!isOnline || isUnanswered || isNotComing || isStuck} />
+      <RequestDetails open={open} />
     </Screen>
   );
 }

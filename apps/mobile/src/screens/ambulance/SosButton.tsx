@@ -1,10 +1,11 @@
 import { RADIUS, SPACE } from '@lcs/client/tokens';
-import { isOpenRequest } from '@lcs/contracts/api/ambulance';
+import { isAwaited } from '@lcs/contracts/api/ambulance';
 import { useNavigation } from '@react-navigation/native';
 import Ambulance from 'lucide-react-native/icons/ambulance';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { startSos, useLatestRequest } from '../../api/ambulance/sos';
+import { useLatestRequest } from '../../api/ambulance/requests';
+import { startSos, useSosAttempt } from '../../api/ambulance/sos';
 import { Icon } from '../../components/common/Icon';
 import { Text } from '../../components/common/Text';
 import { Touchable } from '../../components/common/Touchable';
@@ -15,9 +16,11 @@ export function SosButton(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const latest = useLatestRequest();
-  const open = latest && isOpenRequest(latest) ? latest : undefined;
+  const open = latest && isAwaited(latest) ? latest : undefined;
+  const { stage } = useSosAttempt();
+  const help = t(open ? `ambulance.states.${open.status}` : 'ambulance.sosHelp');
   const press = (): void => {
-    if (!open) void startSos();
+    void startSos();
     navigation.navigate('Ambulance');
   };
   return (
@@ -28,7 +31,7 @@ export function SosButton(): ReactNode {
           {t('ambulance.sos')}
         </Text>
         <Text variant="caption" ink="onDanger">
-          {t(open ? `ambulance.states.${open.status}` : 'ambulance.sosHelp')}
+          {stage === 'waiting' ? t('ambulance.attempt.waiting') : help}
         </Text>
       </Stack>
       <Text variant="amount" ink="onDanger">

@@ -1,10 +1,14 @@
 import { queryClient } from '@lcs/client/queries';
+import { invalid, Refusal } from '@lcs/contracts/refusal';
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import { Linking } from 'react-native';
 import { toast } from 'sonner-native';
+import { showRequest } from '../../api/ambulance/requests';
 import { cancelSos, startSos, useSosAttempt } from '../../api/ambulance/sos';
+import { ConfirmHost } from '../../components/common/confirm';
+import { AmbulanceLive } from '../../navigation/live/AmbulanceLive';
 import { answerCalls, renderInApp } from '../../testing/render';
 import { AmbulanceScreen } from './AmbulanceScreen';
 
@@ -15,46 +19,72 @@ jest.mock('expo-location', () => ({
   getCurrentPositionAsync: jest.fn(),
 }));
 
-const at = (latitude) => ({ coords: { latitude, longitude: 13 } });
-const sent = { id: 'r1', status: 'sent', lat: 32.2, address: null, note: '' };
-let calls;
-let lastBody;
-let gpsAnswers;
+jest.mock('../../hooks/useOpenLink', () => ({ useOpenLink: () => jest.fn() }));
 
-beforeEach(() => {
-  calls = [];
+const at = (latitude, accuracy) => ({ coords: { latitude, longitude: 13, accuracy } });
+const blank = { status: 'sent', lat: null, accuracyM: null, address: null, note: '' };
+let calls, stored, gpsAnswers, isCutOff;
+
+/** The server's rule: a tap updates the awaited request, or starts one if it names a place. */
+function take({ method, data }) {
+  if (isCutOff) throw new Refusal('unreachable');
+  const body = JSON.parse(data);
+  if (body.lat > 40) throw invalid('lat', 'outside_libya');
+  if (stored?.status !== 'sent') {
+    if (!body.lat && !body.address) throw invalid('address', 'required');
+    stored = { ...blank, id: stored ? 'r2' : 'r1', createdAt: new Date().toISOString() };
+  }
+  calls.push([method, body]);
+  return (stored = { ...stored, ...body });
+}
+
+beforeEach(async () => {
+  [calls, stored, isCutOff] = [[], undefined, false];
   queryClient.clear();
-  const note = ({ method, data }) => {
-    lastBody = JSON.parse(data);
-    calls.push([method, lastBody.lat]);
-    return { ...sent, createdAt: new Date().toISOString() };
-  };
-  answerCalls({ 'POST /ambulance': note, 'PATCH /ambulance/r1': note });
+  await cancelSos();
+  onlineManager.setOnline(true);
+  // The list of requests is never answered here, so the replies alone must show everything.
+  answerCalls({
+    'POST /ambulance': take,
+    'PATCH /ambulance/r1': take,
+    'PATCH /ambulance/r2': take,
+    'POST /ambulance/r1/cancel': () => (stored = { ...stored, status: 'cancelled' }),
+  });
   Location.getCurrentPositionAsync.mockReturnValue(
     new Promise((resolve) => (gpsAnswers = resolve)),
   );
 });
 
-const settle = () => new Promise((resolve) => setTimeout(resolve));
+const settle = (deed) =>
+  act(async () => {
+    deed?.();
+    await new Promise((resolve) => setTimeout(resolve));
+  });
+const tapSos = () => settle(() => void startSos());
+const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
+const press = (label) => settle(() => fireEvent.press(screen.getByLabelText(label)));
+const NOTE = 'What happened? (optional)';
+const open = () =>
+  renderInApp(
+    <>
+      <AmbulanceScreen />
+      <AmbulanceLive />
+      <ConfirmHost />
+    </>,
+  );
 
 it('sends the last known position without waiting for GPS, then the better one', async () => {
   Location.getLastKnownPositionAsync.mockResolvedValueOnce(at(32.1));
-  const done = startSos();
-  await settle();
-  expect(calls).toEqual([['post', 32.1]]);
-  gpsAnswers(at(32.2));
-  await done;
-  expect(calls).toEqual([
-    ['post', 32.1],
-    ['patch', 32.2],
-  ]);
+  await tapSos();
+  expect(calls).toMatchObject([['post', { lat: 32.1 }]]);
+  await settle(() => gpsAnswers(at(32.2)));
+  expect(calls.slice(1)).toMatchObject([['patch', { lat: 32.2 }]]);
 });
 
 it('sends nothing when the position comes after Cancel', async () => {
-  const done = startSos();
+  await tapSos();
   await cancelSos();
-  gpsAnswers(at(32.2));
-  await done;
+  await settle(() => gpsAnswers(at(32.2)));
   expect(calls).toEqual([]);
 });
 
@@ -64,20 +94,91 @@ it('asks for an address when location is denied', async () => {
   expect([useSosAttempt.getState().stage, calls]).toEqual(['noPosition', []]);
 });
 
-it('keeps a half-typed address when the network drops and GPS answers, and adds it', async () => {
-  const done = startSos();
-  renderInApp(<AmbulanceScreen />);
-  fireEvent.changeText(screen.getByLabelText('Address'), 'Third floor');
-  act(() => onlineManager.setOnline(false));
-  act(() => onlineManager.setOnline(true));
-  await act(async () => {
-    gpsAnswers(at(32.2));
-    await done;
-  });
-  // The list of requests is never answered here, so the reply alone shows this.
+it('sends what was typed while locating with this call, and none of it with the next', async () => {
+  open();
+  await tapSos();
+  type('Address', 'Third floor');
+  type(NOTE, 'A fall');
+  await settle(() => gpsAnswers(at(32.2)));
+  expect(calls).toEqual([['post', { lat: 32.2, lng: 13, address: 'Third floor', note: 'A fall' }]]);
   await screen.findByText('Your request was sent');
-  await act(async () => fireEvent.press(screen.getByLabelText('Send these details')));
-  expect(lastBody).toEqual({ address: 'Third floor' });
+
+  // The phone never hears of this, and still shows the request as open.
+  stored.status = 'closed';
+  await tapSos();
+  expect(stored).toMatchObject({ id: 'r2', lat: 32.2, address: null, note: '' });
+  await waitFor(() => expect(screen.getByLabelText(NOTE).props.value).toBe(''));
+});
+
+it('sends a tap on an open request even with no position', async () => {
+  gpsAnswers(at(32.2));
+  await startSos();
+  Location.requestForegroundPermissionsAsync.mockResolvedValueOnce({ granted: false });
+  await startSos();
+  expect(calls.slice(1)).toEqual([['post', {}]]);
+});
+
+it('says how rough a position is, asks for an address, and adds it', async () => {
+  open();
+  gpsAnswers(at(32.2, 3000));
+  await tapSos();
+  await screen.findByText(/to within .?3.km/);
+  expect(screen.getByText(/only rough/)).toBeTruthy();
+  type('Address', 'Third floor');
+  await press('Send these details');
+  expect(stored).toMatchObject({ accuracyM: 3000, address: 'Third floor' });
+});
+
+it('sends the address alone when the position is refused', async () => {
+  open();
+  await tapSos();
+  type('Address', 'Third floor');
+  await settle(() => gpsAnswers(at(51)));
+  expect(calls).toEqual([['post', { address: 'Third floor' }]]);
+});
+
+it('says that none is coming when staff close a request before an arrival', async () => {
+  open();
+  const endedAt = new Date().toISOString();
+  const closed = { status: 'closed', endedFrom: 'sent', endedAt, createdAt: endedAt };
+  await settle(() => showRequest({ ...blank, id: 'r1', ...closed }));
+  expect(await screen.findByText('No ambulance is coming')).toBeTruthy();
+});
+
+describe('a call made offline', () => {
+  const setNetwork = (isUp) =>
+    settle(() => {
+      isCutOff = !isUp;
+      onlineManager.setOnline(isUp);
+    });
+  beforeEach(async () => {
+    open();
+    await setNetwork(false);
+    gpsAnswers(at(32.2));
+    await tapSos();
+    type(NOTE, 'A fall');
+  });
+
+  it('goes when the network returns', async () => {
+    expect(screen.getByText(/Not sent yet/)).toBeTruthy();
+    await setNetwork(true);
+    expect(calls).toMatchObject([['post', { lat: 32.2, note: 'A fall' }]]);
+  });
+
+  it('does not go once cancelled', async () => {
+    await press('Cancel the request');
+    await setNetwork(true);
+    expect(calls).toEqual([]);
+  });
+
+  it('asks first after a long wait', async () => {
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 3_600_000);
+    await setNetwork(true);
+    expect(calls).toEqual([]);
+    await press('Yes, send it now');
+    clock.mockRestore();
+    expect(calls).toMatchObject([['post', { lat: 32.2, note: 'A fall' }]]);
+  });
 });
 
 it('opens the dialler, and gives the number on a device that cannot call', async () => {

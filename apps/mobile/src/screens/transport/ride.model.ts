@@ -1,6 +1,7 @@
 import type { Trip } from '@lcs/contracts/api/trips';
 import {
   kilometresBetween,
+  LIBYA_BOX,
   nearestCity,
   parsePoint,
   type Point,
@@ -8,15 +9,14 @@ import {
 
 /** Neighbouring towns are closer than this, and either kind of trip suits them. */
 const LONGEST_CITY_TRIP_KM = 50;
-/** Roughly: the server holds a point to the border itself. */
-const LIBYA = { south: 19, north: 33.5, west: 9, east: 25.5 };
 
 /** The point to pin and price. Half-typed or swapped coordinates lie far away, and give none. */
 export function pointIn(text: string): Point | undefined {
   const parsed = parsePoint(text);
   if (!parsed.ok) return undefined;
   const { lat, lng } = parsed.value;
-  const isNear = lat > LIBYA.south && lat < LIBYA.north && lng > LIBYA.west && lng < LIBYA.east;
+  const { south, north, west, east } = LIBYA_BOX;
+  const isNear = lat > south && lat < north && lng > west && lng < east;
   return isNear ? parsed.value : undefined;
 }
 

@@ -1,8 +1,8 @@
+import type { Pin } from '@lcs/client/sketch';
 import { cityName, formatMoney, metaLine } from '@lcs/client/format';
 import { i18n } from '@lcs/client/language';
 import type { RideRequest } from '@lcs/contracts/api/drivers';
 import { kilometresBetween, nearestCity, type Point } from '@lcs/contracts/rules/geography';
-import type { Pin } from '../../components/map/sketch.model';
 
 /** Nobody pays cash to the dirham. */
 const SHOWN_FARE_STEP = 100;

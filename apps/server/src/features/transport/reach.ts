@@ -1,13 +1,12 @@
 import { rideRequestsChanged } from '@lcs/contracts/api/drivers';
 import type { Trip } from '@lcs/contracts/api/trips';
-import type { Point } from '@lcs/contracts/rules/geography';
+import { KM_PER_DEGREE, type Point } from '@lcs/contracts/rules/geography';
 import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
 import type { Context } from '../../context';
 import type { Db } from '../../platform/database/tables';
 import { toUser } from '../../platform/realtime/frames';
 
 const NEARBY_KM = 15;
-const KM_PER_DEGREE = 111.2;
 const NEARBY_DEGREES = NEARBY_KM / KM_PER_DEGREE;
 /** Cells of about 500 m. */
 const CELLS_PER_DEGREE = 200;
