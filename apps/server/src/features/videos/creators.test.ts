@@ -86,7 +86,7 @@ test('a shared link plays for a stranger, keeps a caption as text, and dies with
   expect(page).not.toContain('<script>');
   await author.call(videoRoutes.remove, { params: video });
   const gone = await fetch(`${world.origin}/watch/${video.id}`, {
-    headers: { 'accept-language': 'en' },
+    headers: { accept: 'text/html', 'accept-language': 'en' },
   });
   expect([gone.status, await gone.text()]).toEqual([
     404,

@@ -9,6 +9,7 @@ import { describe, expect, test } from 'vitest';
 import type { Actor } from '../../demo/cast';
 import { finishProcessing, postedVideo, waitingVideo } from '../../testing/videos';
 import { outcome, PIN, sharedWorld, tally } from '../../testing/world';
+import { foldCounts } from './counts';
 import { lockVideo } from './reading';
 
 const world = sharedWorld();
@@ -158,10 +159,10 @@ describe('reactions', () => {
       await like(fan, params.id);
       await fan.call(videoRoutes.view, { params });
       await fan.call(commentRoutes.create, { params, body: { text: 'جميل' } });
-      await world.advance(0);
+      await foldCounts(world.context);
       expect(await fan.call(videoRoutes.one, { params })).toMatchObject(counts);
     });
-    await world.advance(0);
+    await foldCounts(world.context);
     expect(await lockVideo(world.context.db, params.id)).toMatchObject(counts);
     expect(await fan.call(videoRoutes.one, { params })).toMatchObject(counts);
   });

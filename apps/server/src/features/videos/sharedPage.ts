@@ -1,5 +1,6 @@
 import { videoRoutes } from '@lcs/contracts/api/videos';
 import { links, webPath } from '@lcs/contracts/links';
+import { notFound } from '@lcs/contracts/refusal';
 import { escape } from 'es-toolkit';
 import type { Context } from '../../context';
 import { personIn } from '../../core/identity/public';
@@ -86,6 +87,8 @@ export function addSharedPage({ http, db }: Context): void {
       .where('id', '=', params.id)
       .where(IS_LISTED)
       .executeTakeFirst();
+    // A program gets the refusal that every route gives, and a browser a page.
+    if (!video && !request.headers.accept?.includes('text/html')) throw notFound();
     const origin = `${request.protocol}://${request.host}`;
     return reply
       .code(video ? 200 : 404)
