@@ -1,5 +1,7 @@
+import { approvalRoutes } from '@lcs/contracts/api/approvals';
 import { cashOutRoutes } from '@lcs/contracts/api/cashouts';
 import { giftRoutes } from '@lcs/contracts/api/gifts';
+import { partnerRoutes, topUpRoutes } from '@lcs/contracts/api/topups';
 import { walletRoutes } from '@lcs/contracts/api/wallet';
 import { dinars } from '@lcs/contracts/rules/money';
 import { expect, PIN, shown, test } from './support/test';
@@ -142,4 +144,37 @@ test('a cash pickup is paid with the code that only its owner sees, even offline
   await expect(shown(app, 'Cash collected')).toBeVisible();
   await expect(slip).toBeHidden();
   expect(await walletOf(person)).toMatchObject({ giftBalance: 0 });
+});
+
+test("a top-up's NUMO code fills the cash-out form when it is scanned", async ({
+  citizen,
+  operator,
+  secondOperator,
+  openApp,
+}) => {
+  const name = { ar: 'مصرف', en: 'Numo Bank' };
+  const iban = 'LY30999000000000000000001';
+  const body = { kind: 'bank', name, directions: name, iban, accountName: 'خدمات المواطن' };
+  const { id } = await operator.call(partnerRoutes.add, { body });
+  const { items } = await secondOperator.call(approvalRoutes.list);
+  await secondOperator.call(approvalRoutes.approve, {
+    params: items.find(({ targetId }) => targetId === id),
+  });
+  const person = await citizen();
+  const topUp = await person.call(topUpRoutes.request, { body: { amount: 250_500 } });
+
+  const app = await openApp(person, `/wallet/topup/${topUp.id}`, ENGLISH);
+  const buffer = await app.getByRole('img', { name: /^NUMO code/ }).screenshot();
+  await app.goto('/app/wallet/cashout');
+  await app.getByRole('radio', { name: /Bank deposit/ }).click();
+  await press(app, 'Scan a NUMO code');
+  const choosing = app.waitForEvent('filechooser');
+  await app
+    .getByRole('dialog')
+    .getByRole('button', { name: /picture|photo/i })
+    .click();
+  await (await choosing).setFiles({ name: 'code.png', mimeType: 'image/png', buffer });
+  await expect(app.getByLabel('IBAN')).toHaveValue('LY30 9990 0000 0000 0000 0000 1');
+  await expect(app.getByLabel('Amount')).toHaveValue('250.5');
+  await expect(app.getByLabel('Account holder')).toHaveValue(body.accountName);
 });

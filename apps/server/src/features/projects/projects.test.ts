@@ -159,7 +159,7 @@ test('escrow is released once, even past the closing date, and then cannot be re
   const { holdsMoney } = personalData(world, 'projects');
   expect(await holdsMoney(world.context.db, buyer.user.id)).toBe(true);
 
-  for (const _twice of [1, 2]) await world.operator.call(staff.release, { params });
+  for (let tries = 0; tries < 2; tries++) await world.operator.call(staff.release, { params });
   expect(await escrowOf(id)).toBe(5 * PRICE);
   const both = [1, 2].map(() => world.secondOperator.call(staff.release, { params }));
   expect(await tally(both)).toEqual({ ok: 1, conflict: 1 });

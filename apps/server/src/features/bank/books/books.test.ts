@@ -102,7 +102,7 @@ it('shows 15,000 typed for 150, and takes the rest back on two words', async () 
   expect(await codeOf(world.operator.call(approvalRoutes.approve, { params, body: {} }))).toBe(
     'own_case',
   );
-  for (const _twice of [1, 2])
+  for (let tries = 0; tries < 2; tries++)
     await world.secondOperator.call(approvalRoutes.approve, { params, body: {} });
   expect(await balancesOf(user)).toEqual([dinars(150)]);
   expect((await user.call(noticeRoutes.list)).items[0]).toMatchObject({

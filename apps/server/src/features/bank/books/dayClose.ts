@@ -103,6 +103,10 @@ export async function closeDay(db: Db, day: string): Promise<DayClose> {
   const partners = await db
     .selectFrom('partners')
     .select(['id as partnerId', 'name as partnerName', 'kind', 'removedAt'])
+    // Most counters never hold money of ours.
+    .where(
+      sql<boolean>`kind = 'bank' or exists (select from bank_entries where partner_id = partners.id)`,
+    )
     .orderBy('id')
     .execute();
   const banks: BankClose[] = [];

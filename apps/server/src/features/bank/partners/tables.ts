@@ -3,7 +3,8 @@ import type { Partner } from '@lcs/contracts/api/topups';
 import type { Generated, Selectable } from 'kysely';
 
 interface PartnersTable extends Omit<Partner, 'hasAgent'> {
-  statementFormat: Generated<StatementFormat>;
+  /** `chosenOver` is what the headings suggested when staff chose `columns`. */
+  statementFormat: Generated<StatementFormat & { chosenOver?: StatementFormat['columns'] }>;
   removedAt: Date | null;
 }
 

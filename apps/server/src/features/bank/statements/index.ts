@@ -49,14 +49,13 @@ export function statements(context: Context): void {
     statementRoutes.upload,
     async ({ viewer, request }) => {
       const upload = await receiveUpload(db, request);
-      const { rows, format } = await openUpload(upload);
+      const { rows, format, toRemember } = await openUpload(upload);
       const read = await readLines(rows, format);
       const id = await db.transaction().execute(async (trx) => {
-        const { partner, said } = upload;
         await trx
           .updateTable('partners')
-          .set({ statementFormat: asJson({ ...partner.statementFormat, ...said }) })
-          .where('id', '=', partner.id)
+          .set({ statementFormat: asJson(toRemember) })
+          .where('id', '=', upload.partner.id)
           .execute();
         return proposeStatement(context, trx, upload, read, viewer.id);
       });

@@ -191,6 +191,16 @@ it('asks about a bank once, shows a preview to answer on, and remembers', async 
   });
 });
 
+it('keeps columns that staff chose over recognised ones, until the headings change', async () => {
+  const bank = await TestBank.open(world);
+  const file = (whole) => `Date,Amount,Net\n2027-02-03,9,${whole}`;
+  await bank.upload(file(1), { columns: { date: 0, amount: 2 } });
+  expect(await bank.upload(file(2))).toMatchObject({ credits: dinars(2) });
+  expect(await bank.upload('Amount,Date,Net\n3,2027-02-03,9')).toMatchObject({
+    credits: dinars(3),
+  });
+});
+
 it('posts nothing of a statement that was sent back, and refuses a file past the limit', async () => {
   const { bank, one, file } = await usualDay('FT6');
   const first = await bank.upload(file);

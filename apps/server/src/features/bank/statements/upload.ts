@@ -6,7 +6,7 @@ import {
 } from '@lcs/contracts/api/statements';
 import { id, text } from '@lcs/contracts/fields';
 import { invalid, isRefusal } from '@lcs/contracts/refusal';
-import { attempt } from 'es-toolkit';
+import { attempt, isEqual } from 'es-toolkit';
 import type { FastifyRequest } from 'fastify';
 import type { Db } from '../../../platform/database/tables';
 import { findPartner } from '../partners/records';
@@ -61,17 +61,21 @@ export async function receiveUpload(db: Db, request: FastifyRequest): Promise<Up
   return { ...file, said, partner: await findPartner(db, partnerId) };
 }
 
-/** Columns that were remembered give way to headings that are recognised, as a bank's layout can change. */
-export async function openUpload({
-  partner,
-  bytes,
-  said,
-}: Upload): Promise<{ rows: Row[]; format: StatementFormat }> {
-  const format = { ...partner.statementFormat, ...said };
-  const rows = await readGrid(bytes, format);
+/** Columns that staff chose hold until the bank's headings change to others that are recognised. */
+export async function openUpload({ partner, bytes, said }: Upload): Promise<{
+  rows: Row[];
+  format: StatementFormat;
+  toRemember: PartnerRow['statementFormat'];
+}> {
+  const known = { ...partner.statementFormat, ...said };
+  const rows = await readGrid(bytes, known);
+  const recognised = findHeadings(rows)?.columns;
+  const toRemember = said.columns ? { ...known, chosenOver: recognised } : known;
+  const isSameLayout = !recognised || isEqual(recognised, toRemember.chosenOver);
   return {
     rows,
-    format: { ...format, columns: said.columns ?? findHeadings(rows)?.columns ?? format.columns },
+    format: { ...known, columns: isSameLayout ? known.columns : recognised },
+    toRemember,
   };
 }
 
