@@ -6,7 +6,7 @@ import { buffer } from 'node:stream/consumers';
 import { setTimeout as delay } from 'node:timers/promises';
 import { privacyRoutes } from '@lcs/contracts/api/privacy';
 import { UPLOADS_PATH } from '@lcs/contracts/api/uploads';
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it, inject } from 'vitest';
 import WebSocket from 'ws';
 import { missingFiles } from '../cli/fileCheck';
 import { actAsCitizen, DEMO_PIN as pin } from '../demo/cast';
@@ -99,7 +99,7 @@ async function finishedVideo(author, id) {
 }
 
 describe('two servers and a worker that share no folder', () => {
-  const site = new Site();
+  const site = new Site(inject('command'), inject('clusterFolder'));
   beforeAll(() => site.open('s3'), 180_000);
   afterAll(() => site.close());
 
@@ -199,7 +199,7 @@ describe('two servers and a worker that share no folder', () => {
 });
 
 describe('two servers and a worker on one disk', () => {
-  const site = new Site();
+  const site = new Site(inject('command'), inject('clusterFolder'));
   beforeAll(() => site.open('disk'), 180_000);
   afterAll(() => site.close());
   servesFiles(site);

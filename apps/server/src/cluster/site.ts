@@ -7,7 +7,6 @@ import { request } from 'node:https';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
-import { inject } from 'vitest';
 import type { Context } from '../context';
 import { productionConfig } from '../platform/config';
 import { createServer } from '../server';
@@ -31,13 +30,13 @@ export class Member {
   ) {}
 
   async start(): Promise<void> {
-    const child = spawn(process.execPath, [inject('command'), ...this.args], {
+    const child = spawn(process.execPath, this.args, {
       env: this.env,
       stdio: ['ignore', 'pipe', 'inherit'],
     });
     this.child = child;
     await new Promise((resolve, reject) => {
-      child.once('exit', () => reject(new Error(`lcs ${this.args.join(' ')} did not start`)));
+      child.once('exit', () => reject(new Error(`${this.args.join(' ')} did not start`)));
       child.stdout.on('data', (line) =>
         String(line).includes('Ready') ? resolve(line) : process.stdout.write(line),
       );
@@ -58,8 +57,14 @@ export class Site {
   worker!: Member;
   private readonly cleanUps: (() => unknown)[] = [];
 
+  constructor(
+    /** The bundled `lcs` command. */
+    private readonly command: string,
+    private readonly clusterFolder: string,
+  ) {}
+
   async open(store: 'disk' | 's3'): Promise<void> {
-    const { cleanUps } = this;
+    const { cleanUps, command } = this;
     const folder = await mkdtemp(join(tmpdir(), 'lcs-cluster-'));
     cleanUps.push(() => rm(folder, { recursive: true, force: true }));
     const carriers = await startCarriers();
@@ -69,7 +74,7 @@ export class Site {
       ...carriers.env,
       PATH: process.env.PATH,
       AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED: 'true',
-      DATABASE_URL: await createDatabase(inject('clusterFolder'), randomUUID()),
+      DATABASE_URL: await createDatabase(this.clusterFolder, randomUUID()),
       APP_SECRET: randomUUID(),
       TLS_PROXY: '127.0.0.1',
       FILES_SENT_BY: 'nginx',
@@ -86,9 +91,12 @@ export class Site {
     const serverPorts = await freePorts(2);
     this.servers = serverPorts.map(
       (port) =>
-        new Member(['serve', '--no-worker'], { ...envOf(`server-${port}`), PORT: String(port) }),
+        new Member([command, 'serve', '--no-worker'], {
+          ...envOf(`server-${port}`),
+          PORT: String(port),
+        }),
     );
-    this.worker = new Member(['worker'], envOf('worker'));
+    this.worker = new Member([command, 'worker'], envOf('worker'));
     const members = [...this.servers, this.worker];
     cleanUps.push(...members.map((member) => () => member.stop('SIGKILL')));
     await Promise.all(members.map((member) => member.start()));

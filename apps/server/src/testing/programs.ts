@@ -105,9 +105,7 @@ export async function startNginx(
     -subj /CN=${HOST} -addext subjectAltName=IP:${HOST} -keyout key.pem -out chain.pem`;
   await promisify(execFile)('openssl', certificate.split(/\s+/), { cwd: folder });
   const site = (await readFile(SHIPPED_NGINX_FILE, 'utf8'))
-    .replace(/(?: +server 127\.0\.0\.1:400\d(.*)\n)+/, (_, rest: string) =>
-      behind.serverPorts.map((each) => `server ${HOST}:${each}${rest}\n`).join(''),
-    )
+    .replaceAll(/:400([12])/g, (_, nth: string) => `:${behind.serverPorts[Number(nth) - 1]}`)
     .replace(':8333', `:${behind.s3Port ?? port}`)
     .replace('listen 443', `listen ${HOST}:${port}`)
     .replace('/etc/ssl/certs/ca-certificates.crt', '/etc/lcs/chain.pem')
@@ -119,7 +117,7 @@ export async function startNginx(
   const user = process.getuid?.() === 0 ? `user ${userInfo().username};` : '';
   await writeFile(
     join(folder, 'nginx.conf'),
-    `daemon off; ${user} pid nginx.pid; error_log stderr; events { worker_connections 8192; }
+    `daemon off; worker_processes auto; ${user} pid nginx.pid; error_log stderr; events { worker_connections 8192; }
     worker_rlimit_nofile 16384; http { access_log off; ${temporary.join(' ')}\n${site} }`,
   );
   const child = spawn(nginxPath() ?? 'nginx', ['-p', folder, '-c', 'nginx.conf', '-e', 'stderr'], {

@@ -37,7 +37,8 @@ export type Narrowing = (
 
 type Direction = 'asc' | 'desc';
 
-const WALK_STEP = 500;
+/** Each step is one turn of the event loop, which a payment may be waiting for. */
+const WALK_STEP = 100;
 const STEP_GROWTH = 3;
 
 export function walletAccounts(userId: string): string[] {
@@ -101,7 +102,7 @@ export async function findReceipt(
 }
 
 /**
- * Every receipt in a range, read in steps that grow to a few hundred, so that a page which fills at
+ * Every receipt in a range, read in steps that grow to a hundred, so that a page which fills at
  * once reads little and no query or array grows large.
  */
 export async function* walkReceipts(
