@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { reportRoutes } from '@lcs/contracts/api/reports';
 import { videoRoutes } from '@lcs/contracts/api/videos';
+import { links } from '@lcs/contracts/links';
 import { makeClip } from '../apps/server/src/demo/clips';
 import { expect, shown, test } from './support/test';
 
@@ -123,7 +124,7 @@ test('two operators on one case, a reversal and the word list', async ({
     'Asks people for their PINs',
   );
   await button(first, 'Confirm and go to the next').click();
-  await expect(second.getByText('Another operator has just decided this case.')).toBeVisible();
+  await expect(second.getByText('This case has just been decided.')).toBeVisible();
   await expect(button(second, 'Ban the account')).toBeHidden();
 
   await second.getByRole('link', { name: 'Decision log' }).click();
@@ -190,6 +191,9 @@ test('a person is blocked from their profile and unblocked in Settings', async (
   await button(page.getByRole('dialog'), 'حظر').click();
   await expect(shown(page, 'لقد حظرت هذا الشخص.')).toBeVisible();
   await expect(button(page, 'مراسلة')).toBeHidden();
+
+  await page.goto(`/app${links.creator(other.user.id)}`);
+  await expect(shown(page, 'لقد حظرت هذا الشخص.')).toBeVisible();
 
   await page.goto('/app/settings/blocked');
   await expect(shown(page, 'مراد المزعج')).toBeVisible();

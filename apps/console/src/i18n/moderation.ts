@@ -1,7 +1,9 @@
 import type { Strings } from '@lcs/client/translations';
 import { GROUND_NAMES, TARGET_NAMES } from '@lcs/contracts/messages/moderation';
+import { moderationTools } from './moderationTools';
 
 export const moderation = {
+  ...moderationTools,
   targets: TARGET_NAMES,
   grounds: GROUND_NAMES,
   title: { en: 'Moderation', ar: 'مراجعة المحتوى' },
@@ -34,12 +36,12 @@ export const moderation = {
   noText: { en: 'No text', ar: 'بلا نص' },
   reading: { en: '{{name}} is reading this', ar: 'يراجعها الآن {{name}}' },
   decidedMeanwhile: {
-    en: 'Another operator has just decided this case.',
-    ar: 'بتّ موظف آخر في هذه الحالة للتو.',
+    en: 'This case has just been decided.',
+    ar: 'صدر قرار في هذه الحالة للتو.',
   },
   deleted: {
-    en: 'The author has deleted this. The case stands, with the words as they were reported.',
-    ar: 'حذفه صاحبه. تبقى الحالة قائمة مع النص كما أُبلغ عنه.',
+    en: 'This has been deleted, and will not come back. The case stands, with the words as they were reported.',
+    ar: 'حُذف هذا المحتوى ولن يعود. تبقى الحالة قائمة مع النص كما أُبلغ عنه.',
   },
   editedTo: { en: 'Since changed to:', ar: 'عُدِّل بعد ذلك إلى:' },
   matchedWords: { en: 'Listed words:', ar: 'كلمات من القائمة:' },
@@ -88,6 +90,8 @@ export const moderation = {
     remove: { en: 'Removed', ar: 'أُزيل' },
     restore: { en: 'Restored', ar: 'أُعيد' },
     keep: { en: 'Left up', ar: 'أُبقي' },
+    given: { en: 'Given', ar: 'صدر' },
+    lifted: { en: 'Withdrawn', ar: 'أُلغي' },
   },
   reversed: { en: 'Reversed', ar: 'أُلغي القرار' },
   appeal: {

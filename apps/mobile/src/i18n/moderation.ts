@@ -9,6 +9,10 @@ export const moderation = {
     en: 'We never say who reported.',
     ar: 'لا نكشف هوية المبلِّغ أبدًا.',
   },
+  staffWillRead: {
+    en: 'Our team will read this message and the {{lines}} before it, and no more of the chat.',
+    ar: 'سيقرأ فريقنا هذه الرسالة و{{lines}} رسائل قبلها، ولن يطّلع على بقية المحادثة.',
+  },
   note: { en: 'Details (optional)', ar: 'تفاصيل (اختياري)' },
   sendReport: { en: 'Send report', ar: 'إرسال البلاغ' },
   reported: {
@@ -20,8 +24,8 @@ export const moderation = {
   decisions: { en: 'Content decisions', ar: 'قرارات بشأن محتواي' },
   noDecisions: { en: 'No decisions', ar: 'لا توجد قرارات' },
   noDecisionsHelp: {
-    en: 'If something of yours is ever removed, you will find the reason here and can appeal.',
-    ar: 'إن أُزيل شيء من محتواك فستجد السبب هنا، ويمكنك الاعتراض.',
+    en: 'If something of yours is ever removed, you will find the reason here and can appeal within {{days}} days.',
+    ar: 'إن أُزيل شيء من محتواك فستجد السبب هنا، ويمكنك الاعتراض خلال {{days}} يومًا.',
   },
   ownPost: {
     hidden: {
@@ -56,12 +60,20 @@ export const moderation = {
   outcome: {
     removed: { en: 'Removed', ar: 'أُزيل' },
     restored: { en: 'Restored', ar: 'أُعيد نشره' },
+    cleared: { en: 'No breach', ar: 'لا مخالفة' },
+    warned: { en: 'Warned', ar: 'تنبيه' },
+    withdrawn: { en: 'Withdrawn', ar: 'أُلغي' },
     restricted: { en: 'Restricted', ar: 'مقيَّد' },
     lifted: { en: 'Restriction lifted', ar: 'رُفع القيد' },
     appealed: { en: 'Under appeal', ar: 'قيد الاعتراض' },
     reversed: { en: 'Decision reversed', ar: 'أُلغي القرار' },
   },
   reason: { en: 'Reason', ar: 'السبب' },
+  until: { en: 'Until', ar: 'حتى' },
+  staysDeleted: {
+    en: 'It was deleted, so it does not come back.',
+    ar: 'حُذف هذا المحتوى، فلن يعود.',
+  },
   countsAsStrike: { en: 'Counts as a strike', ar: 'تُحتسب مخالفة' },
   view: { en: 'View', ar: 'عرض' },
   appeal: { en: 'Appeal', ar: 'اعتراض' },

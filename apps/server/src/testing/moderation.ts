@@ -3,6 +3,8 @@ import {
   moderationRoutes,
   type CaseFile,
   type LoggedDecision,
+  type ModerationCase,
+  type QueueFilter,
 } from '@lcs/contracts/api/moderation';
 import { noticeRoutes } from '@lcs/contracts/api/notices';
 import {
@@ -80,6 +82,18 @@ export class ModerationDesk {
     const item = await findCase(this.world.context.db, target);
     if (!item) throw notFound();
     return reader.call(moderationRoutes.case, { params: { id: item.id } });
+  }
+
+  /** Every page of the queue. */
+  async queue(filter: QueueFilter = {}, reader = this.world.operator): Promise<ModerationCase[]> {
+    const items = [];
+    let cursor: string | undefined;
+    do {
+      const page = await reader.call(moderationRoutes.queue, { query: { ...filter, cursor } });
+      items.push(...page.items);
+      cursor = page.nextCursor ?? undefined;
+    } while (cursor);
+    return items;
   }
 
   /** The kinds of their notices, newest first. */

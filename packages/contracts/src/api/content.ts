@@ -1,6 +1,9 @@
 import { z } from 'zod';
 
-/** Everything that can be reported. */
+/** What staff can do to an account short of a ban. Each one is a case of its own. */
+export const SANCTIONS = ['warning', 'suspension'] as const;
+
+/** Everything that a case can be about. All but the sanctions can be reported. */
 export const TARGET_TYPES = [
   'video',
   'comment',
@@ -15,6 +18,7 @@ export const TARGET_TYPES = [
   'profile',
   'introduction',
   'driver',
+  ...SANCTIONS,
 ] as const;
 export const targetType = z.enum(TARGET_TYPES);
 export type TargetType = z.infer<typeof targetType>;

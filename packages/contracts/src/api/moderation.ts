@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { empty, id, moment, pageOf, pageQuery, person, searchQuery, text } from '../fields';
 import { route } from '../route';
-import { SCREENING_GROUNDS } from '../rules/moderation';
-import { targetType, visibility } from './content';
+import { MAX_SUSPENSION_DAYS, SCREENING_GROUNDS } from '../rules/moderation';
+import { SANCTIONS, targetType, visibility } from './content';
 import {
   decision,
   MAX_NOTE_LENGTH,
@@ -12,6 +12,7 @@ import {
   target,
   verdict,
 } from './reports';
+import { countedPageOf } from './staff';
 
 export const MODERATION_PATH = '/staff/moderation';
 /** An open case stays marked as being read for this long after its last claim. */
@@ -19,18 +20,24 @@ export const CLAIM_SEC = 90;
 
 export const ruling = z.object({ decision: verdict, reason: text(MAX_NOTE_LENGTH) });
 
+export const ground = z.enum([...REPORT_REASONS, ...SCREENING_GROUNDS]);
+
 /** Everything reported or found about one item. */
 export const moderationCase = target.extend({
   id,
   author: person,
   text: z.string().describe("The item's words when the case opened."),
   visibility,
-  grounds: z.array(z.enum([...REPORT_REASONS, ...SCREENING_GROUNDS])),
+  grounds: z.array(ground),
   matchedWords: z.array(z.string()),
   openReports: z.int(),
   revision: z.int().describe('Rises with each decision.'),
   openedAt: moment.nullable().describe('Null while nothing waits for a decision.'),
   reviewer: person.nullable().describe('Another operator who is reading it now.'),
+  passedBy: person.nullable(),
+  passedTo: person.nullable().describe('Null when it was passed to any colleague.'),
+  sameText: z.int().describe('Open cases with these words, this one included.'),
+  sameAuthor: z.int().describe('Open cases about this author, this one included.'),
 });
 export type ModerationCase = z.infer<typeof moderationCase>;
 
@@ -39,7 +46,7 @@ export const loggedDecision = decision.extend({
   operator: person.nullable(),
   revision: z.int().describe("The case's revision after this decision."),
   isLatest: z.boolean(),
-  isTold: z.boolean().describe('False when a visible item was left up, so its author never knew.'),
+  isTold: z.boolean().describe('False when a visible item was left up, or went with a ban.'),
 });
 export type LoggedDecision = z.infer<typeof loggedDecision>;
 
@@ -52,9 +59,33 @@ export const evidence = z.object({
 });
 export type Evidence = z.infer<typeof evidence>;
 
+/** A line has no id, so that it leads to no more of its chat. */
+export const contextLine = z.object({
+  author: person,
+  text: z.string(),
+  hasImage: z.boolean(),
+  isGone: z.boolean().describe('Deleted or taken down.'),
+  isSubject: z.boolean().describe('The line that the case is about.'),
+  createdAt: moment,
+});
+export type ContextLine = z.infer<typeof contextLine>;
+
 export const caseFile = moderationCase.extend({
   currentText: z.string().nullable().describe('Null once the item is deleted.'),
   evidence: z.array(evidence),
+  surroundings: z
+    .object({
+      video: z
+        .object({ author: person, caption: z.string(), evidence: z.array(evidence) })
+        .nullable(),
+      lines: z.array(contextLine).describe('Oldest first.'),
+    })
+    .nullable()
+    .describe("A comment's video and thread, or the lines before a reported message."),
+  copies: z
+    .object({ posts: z.int(), authors: z.int() })
+    .describe('What a decision on these words would reach, reported or not.'),
+  authorCases: z.array(moderationCase).describe("The author's open cases, gravest first."),
   reports: z.array(
     report.omit({ targetType: true, targetId: true }).extend({
       reporter: person,
@@ -68,6 +99,34 @@ export const caseFile = moderationCase.extend({
   authorDecisions: z.array(loggedDecision).describe("The latest on the author's other items."),
 });
 export type CaseFile = z.infer<typeof caseFile>;
+
+export const queueFilter = z.object({
+  targetType: targetType.optional(),
+  ground: ground.optional(),
+  olderThanHours: z.coerce.number().int().min(1).max(10_000).optional(),
+  passed: z.enum(['to_me']).optional().describe('Passed to me, or by a colleague to anyone.'),
+  groupBy: z.enum(['text', 'author']).optional().describe('Lists the gravest case of each group.'),
+});
+export type QueueFilter = z.infer<typeof queueFilter>;
+
+export const BACKLOG_DAYS = 7;
+export const backlog = z.object({
+  cases: z.int().describe('Open cases that I may decide.'),
+  hidden: z.int(),
+  appeals: z.int(),
+  longestWaitSec: z.int().nullable(),
+  decided: z.int().describe(`Cases that anyone decided in the last ${BACKLOG_DAYS} days.`),
+  medianWaitSec: z.int().nullable(),
+  slowWaitSec: z.int().nullable().describe('Nine in ten of those were decided within this.'),
+});
+export type Backlog = z.infer<typeof backlog>;
+
+export const sanction = z.object({
+  id: id.optional().describe('Chosen by the caller, so that sending it again adds nothing.'),
+  kind: z.enum(SANCTIONS),
+  days: z.int().min(1).max(MAX_SUSPENSION_DAYS).optional().describe('Needed for a suspension.'),
+  reason: ruling.shape.reason,
+});
 
 export const listedWord = z.object({ id, word: z.string(), createdAt: moment });
 
@@ -97,9 +156,25 @@ export const moderationRoutes = {
         .string()
         .regex(/^[\da-f-]{38}$/)
         .optional(),
-      targetType: targetType.optional(),
+      ...queueFilter.shape,
     }),
-    reply: pageOf(moderationCase),
+    reply: countedPageOf(moderationCase),
+  }),
+  backlog: route({
+    method: 'GET',
+    path: '/staff/moderation/backlog',
+    desks: ['moderation'],
+    summary: 'How much waits, and how long a decision takes',
+    reply: backlog,
+  }),
+  sanction: route({
+    method: 'POST',
+    path: '/staff/moderation/people/:id/sanctions',
+    desks: ['moderation'],
+    summary:
+      'Warn a person, or pause their posting for some days. It answers open reports about their account',
+    body: sanction,
+    reply: loggedDecision,
   }),
   case: route({
     method: 'GET',
@@ -121,7 +196,7 @@ export const moderationRoutes = {
     desks: ['moderation'],
     summary: 'Removals under appeal, oldest first',
     query: pageQuery,
-    reply: pageOf(loggedDecision),
+    reply: countedPageOf(loggedDecision),
   }),
   answerAppeal: route({
     method: 'POST',

@@ -47,6 +47,7 @@ export const decision = target.extend({
   text: z.string().describe("The item's words when its case opened."),
   link: z.string().nullable(),
   isStrike: z.boolean(),
+  suspendedUntil: moment.nullable().describe('When a `suspension` ends.'),
   reversedAt: moment.nullable(),
   appealStatus: z.enum(['open', 'granted', 'rejected']).nullable(),
   appealText: z.string().nullable(),
@@ -55,6 +56,12 @@ export const decision = target.extend({
   createdAt: moment,
 });
 export type Decision = z.infer<typeof decision>;
+
+export const ownDecision = decision.extend({
+  canAppeal: z.boolean(),
+  isDeleted: z.boolean().describe('The item was cleared, but is deleted and does not come back.'),
+});
+export type OwnDecision = z.infer<typeof ownDecision>;
 
 export const standing = z.object({
   strikes: z.int(),
@@ -67,7 +74,8 @@ export const reportRoutes = {
   create: route({
     method: 'POST',
     path: '/reports',
-    summary: 'Report an item or a person. Reporting it again returns the first report',
+    summary:
+      'Report an item or a person. Doing so again returns the earlier report, unless the ground is graver, or that one was dismissed and the item has changed',
     body: target.extend({ reason: reportReason, note: text(MAX_NOTE_LENGTH, 0).optional() }),
     reply: report.extend({ isRepeat: z.boolean() }),
   }),
@@ -76,7 +84,7 @@ export const reportRoutes = {
     path: '/decisions',
     summary: 'What was decided about my content and why, newest first',
     query: pageQuery,
-    reply: pageOf(decision),
+    reply: pageOf(ownDecision),
   }),
   standing: route({
     method: 'GET',

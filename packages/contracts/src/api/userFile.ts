@@ -75,7 +75,7 @@ export const userFileRoutes = {
   removeNote: route({
     method: 'DELETE',
     path: '/staff/notes/:id',
-    desks,
+    desks: [...desks, 'moderation'],
     summary: 'Withdraw a note that I wrote',
     reply: empty,
   }),

@@ -16,6 +16,8 @@ export const TARGET_NAMES = {
   profile: { en: 'Account', ar: 'حساب' },
   introduction: { en: 'Profile photo or bio', ar: 'صورة شخصية أو نبذة' },
   driver: { en: 'Driver account', ar: 'حساب سائق' },
+  warning: { en: 'Warning', ar: 'إنذار' },
+  suspension: { en: 'Pause in posting', ar: 'إيقاف مؤقت عن النشر' },
 } satisfies Record<TargetType, Phrase>;
 
 export const GROUND_NAMES = {
@@ -31,6 +33,7 @@ export const GROUND_NAMES = {
   other: { en: 'Something else', ar: 'سبب آخر' },
   same_file: { en: 'Copy of something taken down', ar: 'نسخة من محتوى حُجب سابقًا' },
   word_list: { en: 'Word list', ar: 'قائمة الكلمات' },
+  flood: { en: 'Posted by many new accounts', ar: 'نشرته حسابات جديدة كثيرة' },
 } satisfies Record<Ground, Phrase>;
 
 export const moderationMessages = {
@@ -45,6 +48,21 @@ export const moderationMessages = {
       en: 'You cannot report yourself or what you posted.',
       ar: 'لا يمكنك الإبلاغ عن نفسك أو عمّا نشرته.',
     },
+    repeated_text: {
+      status: 409,
+      en: 'You have just sent these words several times. Write something else, or try again in {{retryAfterSec, wait}}.',
+      ar: 'أرسلت هذا النص عدة مرات قبل قليل. اكتب غيره، أو أعد المحاولة بعد {{retryAfterSec, wait}}.',
+    },
+    removed_text: {
+      status: 403,
+      en: 'Our team removed these words for breaking the rules, so they cannot be posted.',
+      ar: 'أزال فريقنا هذا النص لمخالفته قواعد النشر، فلا يمكن نشره.',
+    },
+    appeal_closed: {
+      status: 409,
+      en: 'The time to appeal this decision has passed.',
+      ar: 'انتهت مهلة الاعتراض على هذا القرار.',
+    },
     already_appealed: {
       status: 409,
       en: 'You have already appealed this decision.',
@@ -53,6 +71,10 @@ export const moderationMessages = {
   },
   causes: {
     block_self: { en: 'You cannot block yourself.', ar: 'لا يمكنك حظر نفسك.' },
+    not_a_colleague: {
+      en: 'Choose a moderator who has no part in this case.',
+      ar: 'اختر مشرفًا ليس طرفًا في هذه الحالة.',
+    },
     word_listed: { en: 'This is already on the list.', ar: 'هذه الكلمة موجودة في القائمة.' },
     word_empty: { en: 'Enter letters or digits.', ar: 'أدخل حروفًا أو أرقامًا.' },
   },
@@ -68,6 +90,26 @@ export const moderationMessages = {
     content_restored: {
       en: 'We reviewed what you posted and restored it. Reason: {{reason}}',
       ar: 'راجعنا منشورك وأعدنا نشره. السبب: {{reason}}',
+    },
+    content_cleared: {
+      en: 'We reviewed what you posted, and it does not count against you. It has been deleted, so it does not come back. Reason: {{reason}}',
+      ar: 'راجعنا منشورك ولن يُحتسب عليك مخالفة، لكنه حُذف فلن يعود. السبب: {{reason}}',
+    },
+    account_warned: {
+      en: 'You have a warning from our team, and you can appeal. Reason: {{reason}}',
+      ar: 'وجّه إليك فريقنا إنذارًا، ويمكنك الاعتراض. السبب: {{reason}}',
+    },
+    account_suspended: {
+      en: 'We paused your posting until {{until, when}}, and you can appeal. Reason: {{reason}}',
+      ar: 'أوقفنا النشر لحسابك حتى {{until, when}}، ويمكنك الاعتراض. السبب: {{reason}}',
+    },
+    account_cleared_out: {
+      en: 'We banned your account from posting and removed your posts. You can appeal. Reason: {{reason}}',
+      ar: 'حظرنا حسابك من النشر وأزلنا منشوراتك، ويمكنك الاعتراض. السبب: {{reason}}',
+    },
+    decision_withdrawn: {
+      en: 'We withdrew a decision about you or your posts. Reason: {{reason}}',
+      ar: 'تراجعنا عن قرار يخصّك أو يخصّ منشوراتك. السبب: {{reason}}',
     },
     account_restricted: {
       en: 'We restricted your account, and you can appeal. Reason: {{reason}}',

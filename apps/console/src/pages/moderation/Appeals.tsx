@@ -1,10 +1,10 @@
 import { call } from '@lcs/client/call';
 import { formatWhen, personName } from '@lcs/client/format';
-import { usePages } from '@lcs/client/queries';
 import { moderationRoutes, type LoggedDecision } from '@lcs/contracts/api/moderation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/states';
+import { useList } from '../../components/useList';
 import { useOperator } from '../../shell/session';
 import { CaseView } from './CaseView';
 import { DecidedMeanwhile, RulingForm } from './RulingForm';
@@ -20,6 +20,7 @@ function OpenAppeal({ appeal, goOn }: { appeal: LoggedDecision; goOn: () => void
       {({ decisions, reports }) => (
         <RulingForm
           id={appeal.id}
+          recordId={appeal.targetId}
           words={{ remove: isMine ? undefined : 'reject', restore: 'grant' }}
           grounds={reports.map((report) => report.reason)}
           instead={
@@ -43,7 +44,7 @@ function OpenAppeal({ appeal, goOn }: { appeal: LoggedDecision; goOn: () => void
 export function Appeals(): ReactNode {
   return (
     <Workbench
-      query={usePages(moderationRoutes.appeals)}
+      query={useList(moderationRoutes.appeals)}
       row={(appeal) => (
         <>
           <Excerpt item={appeal} />

@@ -1,32 +1,44 @@
-import { usePages } from '@lcs/client/queries';
+import { useRecord } from '@lcs/client/queries';
 import { moderationRoutes } from '@lcs/contracts/api/moderation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link, Route, Switch, useLocation } from 'wouter';
 import { WaitingCount } from '../../components/Pill';
 import { Appeals } from './Appeals';
+import { BatchLog } from './BatchLog';
 import { CaseView } from './CaseView';
 import { DecisionLog } from './DecisionLog';
 import './moderation.css';
 import { Queue } from './Queue';
 import { WordList } from './WordList';
 
-const TABS = { queue: '/', appeals: '/appeals', log: '/log', words: '/words' } as const;
+const TABS = {
+  queue: '/',
+  appeals: '/appeals',
+  log: '/log',
+  batches: '/groups',
+  words: '/words',
+} as const;
+
+type Waiting = Parameters<typeof WaitingCount>[0]['queues'][number];
+
+function useWaiting(): Record<'queue' | 'appeals', Waiting> {
+  const { data } = useRecord(moderationRoutes.backlog);
+  return {
+    queue: { total: data?.cases, hasNextPage: false },
+    appeals: { total: data?.appeals, hasNextPage: false },
+  };
+}
 
 /** Cases and appeals together. */
 export function ModerationBadge(): ReactNode {
-  return (
-    <WaitingCount queues={[usePages(moderationRoutes.queue), usePages(moderationRoutes.appeals)]} />
-  );
+  return <WaitingCount queues={Object.values(useWaiting())} />;
 }
 
 export function ModerationPage(): ReactNode {
   const { t } = useTranslation();
   const [location] = useLocation();
-  const waiting = {
-    queue: usePages(moderationRoutes.queue),
-    appeals: usePages(moderationRoutes.appeals),
-  };
+  const waiting = useWaiting();
   return (
     <>
       <nav className="row" aria-label={t('moderation.title')}>
@@ -45,6 +57,7 @@ export function ModerationPage(): ReactNode {
       <Switch>
         <Route path={TABS.appeals} component={Appeals} />
         <Route path={TABS.log} component={DecisionLog} />
+        <Route path={TABS.batches} component={BatchLog} />
         <Route path={TABS.words} component={WordList} />
         <Route path="/cases/:id">{({ id }) => <CaseView key={id} caseId={id} />}</Route>
         <Route component={Queue} />

@@ -1,22 +1,22 @@
 import { call } from '@lcs/client/call';
 import { formatWhen, metaLine } from '@lcs/client/format';
-import { usePages } from '@lcs/client/queries';
-import type { TargetType } from '@lcs/contracts/api/content';
 import {
   CLAIM_SEC,
   moderationRoutes,
-  type CaseFile,
   type ModerationCase,
+  type QueueFilter,
 } from '@lcs/contracts/api/moderation';
 import { SECOND_MS } from '@lcs/contracts/rules/calendar';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SelectField } from '../../components/fields';
 import { operatorName } from '../../components/people';
+import { useList } from '../../components/useList';
+import { useOperator } from '../../shell/session';
+import { CaseRuling } from './CaseRuling';
 import { CaseView } from './CaseView';
-import { DecidedMeanwhile, RulingForm, type VerdictWords } from './RulingForm';
-import { Excerpt, GroundPills, useTargetOptions } from './summaries';
-import { turnOf, Workbench } from './Workbench';
+import { BacklogFigures, QueueFilters } from './QueueFilters';
+import { Excerpt, GroundPills, PassedLine } from './summaries';
+import { Workbench } from './Workbench';
 
 function CaseRow({ item }: { item: ModerationCase }): ReactNode {
   const { t } = useTranslation();
@@ -24,6 +24,15 @@ function CaseRow({ item }: { item: ModerationCase }): ReactNode {
     <>
       <GroundPills item={item} most={1} />
       <Excerpt item={item} />
+      {(item.sameText > 1 || item.sameAuthor > 1) && (
+        <strong>
+          {metaLine(
+            item.sameText > 1 && t('moderation.sameText', { cases: item.sameText }),
+            item.sameAuthor > 1 && t('moderation.sameAuthor', { cases: item.sameAuthor }),
+          )}
+        </strong>
+      )}
+      <PassedLine item={item} />
       <small>
         {metaLine(
           item.openReports > 0 && t('moderation.reportCount', { count: item.openReports }),
@@ -33,12 +42,6 @@ function CaseRow({ item }: { item: ModerationCase }): ReactNode {
       </small>
     </>
   );
-}
-
-function verdictWords({ targetType, visibility }: CaseFile): VerdictWords {
-  if (targetType === 'profile') return { remove: 'ban', restore: 'dismiss' };
-  if (targetType === 'driver') return { remove: 'deactivate', restore: 'dismiss' };
-  return { remove: 'remove', restore: visibility === 'live' ? 'keep' : 'restore' };
 }
 
 /** The claim only steers colleagues elsewhere, so a failed one is not worth a message. */
@@ -55,49 +58,36 @@ function useClaim(id: string): void {
 }
 
 function OpenCase({ item, goOn }: { item: ModerationCase; goOn: () => void }): ReactNode {
-  const { id, targetType, targetId, revision } = item;
-  useClaim(id);
+  useClaim(item.id);
   return (
-    <CaseView caseId={id}>
-      {(file) => (
-        <RulingForm
-          id={turnOf(item)}
-          words={verdictWords(file)}
-          grounds={file.grounds}
-          instead={file.revision !== revision && <DecidedMeanwhile goOn={goOn} />}
-          onDone={goOn}
-          send={(ruling) =>
-            call(moderationRoutes.decide, {
-              params: { targetType, targetId },
-              body: { ...ruling, revision },
-            })
-          }
-        />
-      )}
+    <CaseView caseId={item.id} goOn={goOn}>
+      {(file) => <CaseRuling item={item} file={file} goOn={goOn} />}
     </CaseView>
   );
 }
 
 export function Queue(): ReactNode {
   const { t } = useTranslation();
-  const [targetType, setTargetType] = useState<TargetType>();
-  const query = usePages(moderationRoutes.queue, targetType && { query: { targetType } });
-  const kinds = useTargetOptions();
+  const myId = useOperator()?.id;
+  const [filter, setFilter] = useState<QueueFilter>({ groupBy: 'text' });
+  const query = useList(moderationRoutes.queue, { query: filter });
   return (
-    <Workbench
-      key={targetType}
-      query={query}
-      filter={
-        <SelectField
-          label={t('moderation.kind')}
-          options={[{ value: undefined, label: t('common.all') }, ...kinds]}
-          value={targetType}
-          onChange={setTargetType}
-        />
-      }
-      row={(item) => <CaseRow item={item} />}
-    >
-      {(item, goOn) => <OpenCase item={item} goOn={goOn} />}
-    </Workbench>
+    <>
+      <BacklogFigures />
+      <QueueFilters filter={filter} onChange={setFilter} />
+      <Workbench
+        key={JSON.stringify(filter)}
+        query={query}
+        heading={
+          Boolean(query.total) && <small>{t('moderation.listed', { total: query.total })}</small>
+        }
+        isForOthers={({ reviewer, passedBy, passedTo }) =>
+          reviewer !== null || passedBy?.id === myId || (passedTo !== null && passedTo.id !== myId)
+        }
+        row={(item) => <CaseRow item={item} />}
+      >
+        {(item, goOn) => <OpenCase item={item} goOn={goOn} />}
+      </Workbench>
+    </>
   );
 }

@@ -9,9 +9,11 @@ import { useHotkeys } from 'react-hotkeys-hook';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner';
 import type { z } from 'zod';
+import { OutcomeBanner } from '../../components/ActionBanners';
 import { Button } from '../../components/Button';
 import { FormBody, SelectField, TextField } from '../../components/fields';
 import { Banner } from '../../components/states';
+import { leavesDoubt, readLatest, useOutcome } from '../../components/useOutcome';
 import type { moderation } from '../../i18n/moderation';
 import { useSession } from '../../shell/session';
 import { useShortcut } from './useShortcut';
@@ -33,6 +35,8 @@ useSession.subscribe(() => drafts.clear());
 interface Props {
   /** The case or appeal that is ruled on. */
   id: string;
+  /** Its item, as the audit log knows it. */
+  recordId: string;
   words: VerdictWords;
   /** The first that a reporter chose suggests the reason for a removal. */
   grounds: Ground[];
@@ -41,6 +45,8 @@ interface Props {
   /** Shown in place of the form, once there is nothing left to decide. */
   instead: ReactNode;
   children?: ReactNode;
+  /** More to choose, once there is a verdict. */
+  options?: (decision: Verdict) => ReactNode;
 }
 
 export function DecidedMeanwhile({ goOn }: { goOn: () => void }): ReactNode {
@@ -62,26 +68,39 @@ export function DecidedMeanwhile({ goOn }: { goOn: () => void }): ReactNode {
 /** One key chooses the verdict and suggests a reason; Enter confirms it. */
 export function RulingForm({
   id,
+  recordId,
   words,
   grounds,
   send,
   onDone,
   instead,
   children,
+  options,
 }: Props): ReactNode {
   const { t, i18n } = useTranslation();
   const reasonInput = useRef<HTMLInputElement>(null);
+  const [outcome, doubt] = useOutcome(recordId);
   const form = useSchemaForm({
     schema: ruling,
     initial: drafts.get(id) ?? { decision: undefined, reason: '' },
     async onSubmit(body) {
-      await send(body);
-      drafts.delete(id);
+      const before = await readLatest(recordId);
+      doubt(undefined);
+      try {
+        await send(body);
+      } catch (error) {
+        if (!leavesDoubt(error)) throw error;
+        return doubt(before);
+      }
       toast.success(t('common.done'));
-      onDone();
-      void refresh(MODERATION_PATH);
+      finish();
     },
   });
+  function finish(): void {
+    drafts.delete(id);
+    onDone();
+    void refresh(MODERATION_PATH);
+  }
   const { decision, reason } = form.values;
   useEffect(() => {
     if (decision) drafts.set(id, { decision, reason });
@@ -96,8 +115,9 @@ export function RulingForm({
   }));
   const suggested: Record<Verdict, string> = {
     remove:
-      grounds.flatMap((each) => stockReasons.filter(({ ground }) => ground === each))[0]?.value ??
-      '',
+      grounds.flatMap((each) =>
+        stockReasons.filter(({ ground }) => ground === (each === 'flood' ? 'spam' : each)),
+      )[0]?.value ?? '',
     restore: inArabic('moderation.breaksNoRule'),
   };
 
@@ -119,8 +139,15 @@ export function RulingForm({
   useShortcut(KEYS.restore, () => choose('restore'));
   useHotkeys('escape', () => reasonInput.current?.blur(), { enableOnFormTags: true });
 
+  if (outcome.state === 'recorded')
+    return (
+      <section className="card stack">
+        <OutcomeBanner outcome={outcome} />
+        <Button onClick={finish}>{t('moderation.keys.next')}</Button>
+      </section>
+    );
   // The operator's own decision reaches the socket before its reply does.
-  if (instead && !form.isSubmitting) return instead;
+  if (instead && !form.isSubmitting && outcome.state !== 'checking') return instead;
   return (
     <section className="card stack" aria-label={t('moderation.decision')}>
       <h2>{t('moderation.decision')}</h2>
@@ -143,8 +170,14 @@ export function RulingForm({
             ),
         )}
       </div>
+      <OutcomeBanner outcome={outcome} />
       {decision && (
-        <FormBody form={form} submit={t('moderation.decideAndNext')}>
+        <FormBody
+          form={form}
+          submit={t('moderation.decideAndNext')}
+          isHeld={outcome.state === 'checking'}
+        >
+          {options?.(decision)}
           {decision === 'remove' && (
             <SelectField
               label={t('moderation.stockReason')}

@@ -8,12 +8,14 @@ import { useShortcut } from './useShortcut';
 interface Waiting {
   id: string;
   revision: number;
-  reviewer?: object | null;
 }
 
 interface Props<Item> {
   query: PagedQuery<Item>;
-  filter?: ReactNode;
+  /** What the list holds, in a line above it. */
+  heading?: ReactNode;
+  /** Opened only when nothing else waits. */
+  isForOthers?: (item: Item) => boolean;
   row: (item: Item) => ReactNode;
   /** Calls `goOn` once the item is dealt with. */
   children: (item: Item, goOn: () => void) => ReactNode;
@@ -32,7 +34,8 @@ function keepInSight(row: HTMLElement | null): void {
 /** A live list beside the open item, which stays put however the list changes. */
 export function Workbench<Item extends Waiting>({
   query,
-  filter,
+  heading,
+  isForOthers,
   row,
   children,
 }: Props<Item>): ReactNode {
@@ -41,7 +44,7 @@ export function Workbench<Item extends Waiting>({
   const [finished, setFinished] = useState<string[]>([]);
   const items = (query.data ?? []).filter((item) => !finished.includes(turnOf(item)));
   const position = items.findIndex((item) => item.id === open?.id);
-  const unread = items.filter((item) => !item.reviewer);
+  const unread = items.filter((item) => !isForOthers?.(item));
   const first = unread[0] ?? items[0];
   if (!open && first) setOpen(first);
 
@@ -57,7 +60,7 @@ export function Workbench<Item extends Waiting>({
   return (
     <div className="workbench">
       <div className="stack">
-        {filter}
+        {heading}
         <div className="stack cases">
           {items.map((item) => (
             <button

@@ -4,6 +4,7 @@ import type { TargetType } from '@lcs/contracts/api/content';
 import { moderationRoutes, ruling, type LoggedDecision } from '@lcs/contracts/api/moderation';
 import { target, type Target } from '@lcs/contracts/api/reports';
 import { id, type Person } from '@lcs/contracts/fields';
+import { isSanction } from '@lcs/contracts/rules/moderation';
 import { Ban, Trash2, Undo2 } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,10 +32,15 @@ export function ReverseButton({ made }: { made: LoggedDecision }): ReactNode {
       kind="secondary"
       icon={Undo2}
       label={t('moderation.reverse')}
+      recordId={targetId}
       summary={
         <>
           <Excerpt item={made} />
-          <p>{t(`moderation.reverseEffect.${made.decision}`)}</p>
+          <p>
+            {t(
+              `moderation.${isSanction(targetType) ? 'reverseSanction' : 'reverseEffect'}.${made.decision}`,
+            )}
+          </p>
         </>
       }
       schema={reasonOnly}
@@ -54,6 +60,7 @@ export function BanButton({ person }: { person: Person }): ReactNode {
     <ReasonButton
       icon={Ban}
       label={t('moderation.verdict.ban')}
+      recordId={person.id}
       summary={t('moderation.banEffect', { name: personName(person) })}
       schema={reasonOnly}
       onSubmit={({ reason }) => remove({ targetType: 'profile', targetId: person.id }, reason)}

@@ -7,7 +7,7 @@ import { Link } from 'wouter';
 import { UserLink } from '../../components/people';
 import { Pill, StatusTag } from '../../components/Pill';
 import { Written } from '../../components/text';
-import { BanButton } from './actions';
+import { AuthorActions } from './AuthorActions';
 import { DecidedBy, DecisionPills, Excerpt, GroundPill } from './summaries';
 
 export function Reports({ reports }: Pick<CaseFile, 'reports'>): ReactNode {
@@ -71,7 +71,7 @@ export function Decisions({
   );
 }
 
-export function AuthorRecord({ file }: { file: CaseFile }): ReactNode {
+export function AuthorRecord({ file, goOn }: { file: CaseFile; goOn?: () => void }): ReactNode {
   const { t } = useTranslation();
   const { strikes, isBanned, suspendedUntil, joinedAt, isVerified } = file.authorStanding;
   return (
@@ -96,7 +96,7 @@ export function AuthorRecord({ file }: { file: CaseFile }): ReactNode {
       ) : (
         <small>{t('moderation.cleanRecord')}</small>
       )}
-      {!isBanned && file.targetType !== 'profile' && <BanButton person={file.author} />}
+      {!isBanned && <AuthorActions file={file} goOn={goOn} />}
     </section>
   );
 }

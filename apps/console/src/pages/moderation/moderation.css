@@ -9,12 +9,12 @@
   align-items: start;
   gap: 12px;
 }
-.workbench:not(:has(.cases > *, select)) {
+.workbench:not(:has(.cases > *)) {
   display: block;
 }
 .cases {
   position: relative;
-  max-height: calc(100vh - 260px);
+  max-height: calc(100vh - 180px);
   overflow-y: auto;
   gap: 8px;
 }
@@ -65,6 +65,23 @@
 }
 .case .history > li + li {
   border-top: 1px solid var(--outline);
+}
+
+.case .lines {
+  display: grid;
+  gap: 8px;
+  margin: 0;
+  padding: 0;
+  list-style: none;
+}
+.case .lines > [aria-current='true'] blockquote {
+  outline: 2px solid var(--accent);
+}
+.queue-filters {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(136px, 1fr));
+  align-items: end;
+  gap: 8px;
 }
 
 .evidence {

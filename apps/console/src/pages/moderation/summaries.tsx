@@ -1,12 +1,13 @@
 import type { Tone } from '@lcs/client/tokens';
 import { TARGET_TYPES, type TargetType, type Visibility } from '@lcs/contracts/api/content';
 import type { LoggedDecision, ModerationCase } from '@lcs/contracts/api/moderation';
-import { GRAVITY, type Ground } from '@lcs/contracts/rules/moderation';
+import { GRAVITY, isSanction, type Ground } from '@lcs/contracts/rules/moderation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Option } from '../../components/fields';
 import { operatorName } from '../../components/people';
 import { Pill } from '../../components/Pill';
+import type { moderation } from '../../i18n/moderation';
 
 const VISIBILITY_TONES: Record<Visibility, Tone> = {
   live: 'green',
@@ -16,7 +17,10 @@ const VISIBILITY_TONES: Record<Visibility, Tone> = {
 
 export function useTargetOptions(): Option<TargetType>[] {
   const { t } = useTranslation();
-  return TARGET_TYPES.map((value) => ({ value, label: t(`moderation.targets.${value}`) }));
+  return TARGET_TYPES.filter((value) => !isSanction(value)).map((value) => ({
+    value,
+    label: t(`moderation.targets.${value}`),
+  }));
 }
 
 export function GroundPill({ ground }: { ground: Ground }): ReactNode {
@@ -54,9 +58,28 @@ export function Excerpt({
   return (
     <span>
       <strong>{t(`moderation.targets.${item.targetType}`)}</strong>
-      <bdi className="excerpt">{item.text || t('moderation.noText')}</bdi>
+      {!isSanction(item.targetType) && (
+        <bdi className="excerpt">{item.text || t('moderation.noText')}</bdi>
+      )}
     </span>
   );
+}
+
+export function PassedLine({ item: { passedBy, passedTo } }: { item: ModerationCase }): ReactNode {
+  const { t } = useTranslation();
+  if (!passedBy) return null;
+  return (
+    <small>
+      {passedTo
+        ? t('moderation.passedTo', { by: operatorName(passedBy), to: operatorName(passedTo) })
+        : t('moderation.passedOn', { by: operatorName(passedBy) })}
+    </small>
+  );
+}
+
+function wordFor({ decision, isTold, targetType }: LoggedDecision): keyof typeof moderation.made {
+  if (isSanction(targetType)) return decision === 'remove' ? 'given' : 'lifted';
+  return decision === 'restore' && !isTold ? 'keep' : decision;
 }
 
 export function DecisionPills({ made }: { made: LoggedDecision }): ReactNode {
@@ -65,8 +88,11 @@ export function DecisionPills({ made }: { made: LoggedDecision }): ReactNode {
   return (
     <span className="row">
       <Pill tone={made.reversedAt ? 'grey' : standingTone}>
-        {t(`moderation.made.${made.isTold ? made.decision : 'keep'}`)}
+        {t(`moderation.made.${wordFor(made)}`)}
       </Pill>
+      {made.suspendedUntil && made.decision === 'remove' && (
+        <Pill tone="grey">{t('moderation.suspended', { until: made.suspendedUntil })}</Pill>
+      )}
       {made.appealStatus && (
         <Pill tone="purple">{t(`moderation.appeal.${made.appealStatus}`)}</Pill>
       )}

@@ -1,12 +1,12 @@
 import { call } from '@lcs/client/call';
 import { refresh, usePages, useRecord, type PagedQuery } from '@lcs/client/queries';
-import { reportRoutes, type Decision } from '@lcs/contracts/api/reports';
+import { reportRoutes, type OwnDecision } from '@lcs/contracts/api/reports';
 import type { ReplyOf } from '@lcs/contracts/route';
 import type { UseQueryResult } from '@tanstack/react-query';
 
 export type MyStanding = ReplyOf<typeof reportRoutes.standing>;
 
-export function useMyDecisions(): PagedQuery<Decision> {
+export function useMyDecisions(): PagedQuery<OwnDecision> {
   return usePages(reportRoutes.decisions);
 }
 

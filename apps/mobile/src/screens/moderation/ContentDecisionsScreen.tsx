@@ -1,5 +1,6 @@
 import { metaLine } from '@lcs/client/format';
 import { MAX_APPEAL_LENGTH, reportRoutes } from '@lcs/contracts/api/reports';
+import { APPEAL_DAYS } from '@lcs/contracts/rules/moderation';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Scale from 'lucide-react-native/icons/scale';
 import { useState, type ReactNode } from 'react';
@@ -103,7 +104,7 @@ export function ContentDecisionsScreen(): ReactNode {
         empty={{
           icon: Scale,
           title: t('moderation.noDecisions'),
-          help: t('moderation.noDecisionsHelp'),
+          help: t('moderation.noDecisionsHelp', { days: APPEAL_DAYS }),
         }}
       />
       <Sheet visible={appeal.isOpen} onClose={close} title={t('moderation.appeal')}>

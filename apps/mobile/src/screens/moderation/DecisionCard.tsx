@@ -1,6 +1,6 @@
-import { formatTime, metaLine } from '@lcs/client/format';
+import { formatTime, formatWhen, metaLine } from '@lcs/client/format';
 import { noticeText } from '@lcs/client/translations';
-import type { Decision } from '@lcs/contracts/api/reports';
+import type { OwnDecision } from '@lcs/contracts/api/reports';
 import { receivedLink } from '@lcs/contracts/links';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,7 @@ import { Pill } from '../../components/common/Pill';
 import { Text } from '../../components/common/Text';
 import { SplitRow, Stack } from '../../components/layout/Stack';
 import { useOpenLink } from '../../hooks/useOpenLink';
-import { canAppeal, OUTCOME_TONES, outcomeOf } from './decisions.view';
+import { OUTCOME_TONES, outcomeOf } from './decisions.view';
 
 function Passage({ label, text }: { label: string; text: string }): ReactNode {
   return (
@@ -25,7 +25,7 @@ export function DecisionCard({
   made,
   onAppeal,
 }: {
-  made: Decision;
+  made: OwnDecision;
   onAppeal: () => void;
 }): ReactNode {
   const { t } = useTranslation();
@@ -52,11 +52,15 @@ export function DecisionCard({
         label={t('moderation.reason')}
         text={made.reason || noticeText({ kind: 'number_banned', params: {} })}
       />
+      {made.suspendedUntil && made.decision === 'remove' && (
+        <Passage label={t('moderation.until')} text={formatWhen(made.suspendedUntil)} />
+      )}
+      {made.isDeleted && <Text>{t('moderation.staysDeleted')}</Text>}
       {appealText && <Passage label={t('moderation.yourAppeal')} text={appealText} />}
       {appealAnswer && (appealStatus === 'granted' || appealStatus === 'rejected') && (
         <Passage label={t(`moderation.appealAnswer.${appealStatus}`)} text={appealAnswer} />
       )}
-      {canAppeal(made) && (
+      {made.canAppeal && (
         <Button kind="secondary" compact label={t('moderation.appeal')} onPress={onAppeal} />
       )}
       {outcome === 'restored' && link && (

@@ -6,10 +6,12 @@ import {
   type ReportReason,
   type Target,
 } from '@lcs/contracts/api/reports';
+import { LINES_OF_CONTEXT } from '@lcs/contracts/rules/moderation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 import { closeReport, useReportSheet } from '../../api/moderation/reportSheet';
+import { Banner } from '../../components/common/Banner';
 import { Sheet } from '../../components/common/Sheet';
 import { ChoiceField } from '../../components/forms/ChoiceField';
 import { SubmitButton } from '../../components/forms/SubmitButton';
@@ -44,6 +46,9 @@ function ReportForm({ target }: { target: Target }): ReactNode {
         hint={t('moderation.anonymous')}
         {...form.field('note')}
       />
+      {target.targetType === 'message' && (
+        <Banner tone="blue" text={t('moderation.staffWillRead', { lines: LINES_OF_CONTEXT })} />
+      )}
       <SubmitButton form={form} label={t('moderation.sendReport')} />
     </>
   );

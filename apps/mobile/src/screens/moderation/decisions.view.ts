@@ -1,5 +1,6 @@
 import type { Tone } from '@lcs/client/tokens';
-import type { Decision, Standing } from '@lcs/contracts/api/reports';
+import type { OwnDecision, Standing } from '@lcs/contracts/api/reports';
+import { isAboutPerson, isSanction } from '@lcs/contracts/rules/moderation';
 
 export const STANDING_TONES = {
   clear: 'green',
@@ -17,21 +18,24 @@ export function standingLevel(standing: Standing): keyof typeof STANDING_TONES {
 export const OUTCOME_TONES = {
   removed: 'red',
   restored: 'green',
+  cleared: 'green',
+  warned: 'amber',
+  withdrawn: 'green',
   restricted: 'red',
   lifted: 'green',
   appealed: 'purple',
   reversed: 'grey',
 } satisfies Record<string, Tone>;
 
-export function outcomeOf(made: Decision): keyof typeof OUTCOME_TONES {
+export function outcomeOf(made: OwnDecision): keyof typeof OUTCOME_TONES {
+  const { targetType } = made;
   if (made.reversedAt) return 'reversed';
   if (made.appealStatus === 'open') return 'appealed';
-  const isRemoval = made.decision === 'remove';
-  if (made.targetType === 'profile' || made.targetType === 'driver')
-    return isRemoval ? 'restricted' : 'lifted';
-  return isRemoval ? 'removed' : 'restored';
-}
-
-export function canAppeal(made: Decision): boolean {
-  return made.decision === 'remove' && !made.reversedAt && !made.appealStatus;
+  if (made.decision === 'restore') {
+    if (isSanction(targetType)) return 'withdrawn';
+    if (isAboutPerson(targetType)) return 'lifted';
+    return made.isDeleted ? 'cleared' : 'restored';
+  }
+  if (targetType === 'warning') return 'warned';
+  return isAboutPerson(targetType) ? 'restricted' : 'removed';
 }

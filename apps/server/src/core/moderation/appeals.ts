@@ -2,9 +2,10 @@ import { moderationRoutes } from '@lcs/contracts/api/moderation';
 import { reportRoutes } from '@lcs/contracts/api/reports';
 import { links } from '@lcs/contracts/links';
 import { notFound, Refusal } from '@lcs/contracts/refusal';
+import { isPastAppeal } from '@lcs/contracts/rules/moderation';
 import type { Selectable } from 'kysely';
 import type { Context } from '../../context';
-import { paginate } from '../../platform/database/queries';
+import { paginateCounted } from '../../platform/database/staffLists';
 import type { Db, Tables } from '../../platform/database/tables';
 import { audit } from '../identity/public';
 import { notify } from '../notices/public';
@@ -53,6 +54,10 @@ export function addAppeals(context: Context): void {
       if (made.authorId !== viewer.id || !made.isTold) throw notFound();
       if (made.appealStatus) throw new Refusal('already_appealed');
       if (made.decision !== 'remove' || made.reversedAt) throw new Refusal('conflict');
+      const { targetType } = await selectDecisions(trx)
+        .where('d.id', '=', id)
+        .executeTakeFirstOrThrow();
+      if (isPastAppeal(targetType, made.createdAt, clock.now())) throw new Refusal('appeal_closed');
       await trx
         .updateTable('moderationDecisions')
         .set({ appealStatus: 'open', appealText: body.text, appealedAt: clock.now() })
@@ -64,11 +69,10 @@ export function addAppeals(context: Context): void {
   );
 
   http.handle(moderationRoutes.appeals, ({ viewer, query }) =>
-    paginate(
+    paginateCounted(
       selectDecisions(db).where('appealStatus', '=', 'open').where(notPartyTo('c', viewer.id)),
       query,
-      'd.id',
-      'asc',
+      { idColumn: 'd.id', direction: 'asc' },
     ),
   );
 

@@ -25,7 +25,6 @@ export async function keepNumberOf(context: Context, trx: Db, userId: string): P
 
 function profileAsContent(context: Context): Reportable {
   return {
-    isPerson: true,
     async describe(db, id) {
       const user = await db
         .selectFrom('users')

@@ -1,7 +1,8 @@
 import { MODERATION_PATH, moderationRoutes } from '@lcs/contracts/api/moderation';
 import type { Target } from '@lcs/contracts/api/reports';
 import { links } from '@lcs/contracts/links';
-import { GRAVITY, type Ground } from '@lcs/contracts/rules/moderation';
+import { notFound } from '@lcs/contracts/refusal';
+import { GRAVITY, isAboutPerson, type Ground } from '@lcs/contracts/rules/moderation';
 import type { Selectable, Updateable } from 'kysely';
 import type { Context } from '../../context';
 import { lockName } from '../../platform/database/queries';
@@ -9,6 +10,7 @@ import type { Db, Tables } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { staffRefresh } from '../../platform/realtime/frames';
 import { notify } from '../notices/public';
+import { textKeyOf } from './floods/textKey';
 import type { ContentSummary } from './reportable';
 
 export type CaseRow = Selectable<Tables['moderationCases']>;
@@ -37,6 +39,12 @@ export async function describeTarget(
   return reportables.get(targetType)?.describe(db, targetId, reporterId);
 }
 
+export async function checksumsOf(db: Db, mediaIds: string[]): Promise<string[]> {
+  if (mediaIds.length === 0) return [];
+  const files = await db.selectFrom('media').select('sha256').where('id', 'in', mediaIds).execute();
+  return files.map((file) => file.sha256);
+}
+
 /** The item's case, made if need be. Until it is open, it takes a fresh copy of the item. */
 export async function caseFor(
   trx: Db,
@@ -45,17 +53,37 @@ export async function caseFor(
 ): Promise<CaseRow> {
   const existing = await lockCase(trx, { targetType, targetId });
   if (existing?.openedAt || existing?.visibility === 'removed') return existing;
-  const files =
-    mediaIds.length > 0
-      ? await trx.selectFrom('media').select('sha256').where('id', 'in', mediaIds).execute()
-      : [];
-  const copy = { text, link, checksums: files.map((file) => file.sha256) };
+  const textKey = mediaIds.length > 0 || isAboutPerson(targetType) ? null : textKeyOf(text);
+  const copy = { text, link, textKey, checksums: await checksumsOf(trx, mediaIds) };
   return trx
     .insertInto('moderationCases')
     .values({ id: newId(), targetType, targetId, authorId, ...copy })
     .onConflict((conflict) => conflict.columns(['targetType', 'targetId']).doUpdateSet(copy))
     .returningAll()
     .executeTakeFirstOrThrow();
+}
+
+/** The locked case of an item, even one that no longer exists. */
+export async function caseToDecide(
+  context: Context,
+  trx: Db,
+  target: Target,
+): Promise<CaseRow | undefined> {
+  const known = await lockCase(trx, target);
+  const summary = await describeTarget(context, trx, target);
+  return summary ? caseFor(trx, target, summary) : known;
+}
+
+export async function lockCaseById(trx: Db, id: string): Promise<CaseRow> {
+  const one = trx.selectFrom('moderationCases').selectAll().where('id', '=', id);
+  await lockCase(trx, await one.executeTakeFirstOrThrow(notFound));
+  return one.executeTakeFirstOrThrow();
+}
+
+export async function isDeleted(context: Context, db: Db, target: Target): Promise<boolean> {
+  if (isAboutPerson(target.targetType)) return false;
+  const summary = await describeTarget(context, db, target);
+  return !summary || summary.isDeleted === true;
 }
 
 export function refreshConsole({ bus }: Context, db: Db): Promise<void> {
@@ -67,13 +95,18 @@ export async function showNewEvidence(context: Context, target: Target): Promise
   if (await findCase(context.db, target)) await refreshConsole(context, context.db);
 }
 
+/** For a batch, which refreshes the console once for all its cases. */
+export async function writeCase(trx: Db, { id }: CaseRow, change: CaseChange): Promise<void> {
+  await trx.updateTable('moderationCases').set(change).where('id', '=', id).execute();
+}
+
 export async function changeCase(
   context: Context,
   trx: Db,
-  { id }: CaseRow,
+  item: CaseRow,
   change: CaseChange,
 ): Promise<void> {
-  await trx.updateTable('moderationCases').set(change).where('id', '=', id).execute();
+  await writeCase(trx, item, change);
   await refreshConsole(context, trx);
 }
 

@@ -1,14 +1,15 @@
 import { moderationRoutes, type LoggedDecision } from '@lcs/contracts/api/moderation';
-import { reportRoutes, type Target } from '@lcs/contracts/api/reports';
+import { reportRoutes, type OwnDecision } from '@lcs/contracts/api/reports';
 import { MAX_PAGE_SIZE } from '@lcs/contracts/fields';
 import { notFound, Refusal } from '@lcs/contracts/refusal';
+import { isPastAppeal } from '@lcs/contracts/rules/moderation';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Context } from '../../context';
 import { paginate } from '../../platform/database/queries';
 import type { Db, Tables } from '../../platform/database/tables';
 import type { WithDates } from '../../platform/http/handler';
 import { audit, personIn } from '../identity/public';
-import { caseFor, describeTarget, findCase, lockCase, type CaseRow } from './cases';
+import { caseToDecide, findCase, isDeleted, type CaseRow } from './cases';
 import { applyRuling } from './decide';
 import { standingOf } from './standing';
 
@@ -27,6 +28,7 @@ export function selectDecisions(
       'c.targetId',
       'c.text',
       'c.link',
+      'c.suspendedUntil',
       personIn('d.authorId').as('author'),
       personIn('d.operatorId').as('operator'),
       sql<boolean>`d.revision = c.revision`.as('isLatest'),
@@ -53,12 +55,20 @@ export function notPartyTo(cases: string, operatorId: string): RawBuilder<boolea
     select from reports where case_id = ${sql.ref(`${cases}.id`)} and reporter_id = ${operatorId}))`;
 }
 
-async function caseToDecide(context: Context, trx: Db, target: Target): Promise<CaseRow> {
-  const known = await lockCase(trx, target);
-  const summary = await describeTarget(context, trx, target);
-  if (summary) return caseFor(trx, target, summary);
-  if (!known) throw notFound();
-  return known;
+async function toOwnDecision(
+  context: Context,
+  made: WithDates<LoggedDecision>,
+): Promise<WithDates<OwnDecision>> {
+  const { decision, targetType, reversedAt, appealStatus, createdAt } = made;
+  const isGone = decision === 'restore' && (await isDeleted(context, context.db, made));
+  const isOpenToAppeal = decision === 'remove' && !reversedAt && !appealStatus;
+  return {
+    ...made,
+    isDeleted: isGone,
+    link: isGone ? null : made.link,
+    canAppeal:
+      isOpenToAppeal && !isPastAppeal(targetType, new Date(createdAt), context.clock.now()),
+  };
 }
 
 export function addDecisions(context: Context): void {
@@ -70,6 +80,7 @@ export function addDecisions(context: Context): void {
     const revision = body.revision ?? (await findCase(db, params))?.revision ?? 0;
     return db.transaction().execute(async (trx) => {
       const item = await caseToDecide(context, trx, params);
+      if (!item) throw notFound();
       await audit(clock, trx, {
         operatorId: viewer.id,
         action: `moderation.${decision}`,
@@ -90,13 +101,17 @@ export function addDecisions(context: Context): void {
     paginate(selectDecisions(db).where('d.authorId', '!=', viewer.id), query, 'd.id'),
   );
 
-  http.handle(reportRoutes.decisions, ({ viewer, query }) =>
-    paginate(
+  http.handle(reportRoutes.decisions, async ({ viewer, query }) => {
+    const page = await paginate(
       selectDecisions(db).where('d.authorId', '=', viewer.id).where('d.isTold', '=', true),
       query,
       'd.id',
-    ),
-  );
+    );
+    return {
+      ...page,
+      items: await Promise.all(page.items.map((made) => toOwnDecision(context, made))),
+    };
+  });
 
   http.handle(reportRoutes.standing, async ({ viewer }) => ({
     ...(await standingOf(context, viewer.id)),

@@ -1,5 +1,10 @@
+import type { TargetType } from '@lcs/contracts/api/content';
 import type { Evidence } from '@lcs/contracts/api/moderation';
+import { DAY_MS } from '@lcs/contracts/rules/calendar';
+import { APPEAL_DAYS } from '@lcs/contracts/rules/moderation';
+import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../context';
+import { fromNow, type Clock } from '../../platform/clock';
 import {
   FRAMES_FILE,
   HIGH_VIDEO_FILE,
@@ -38,4 +43,18 @@ export async function evidenceOf(context: Context, mediaIds: string[]): Promise<
     .orderBy('id')
     .execute();
   return Promise.all(kept.map(({ id }) => describeFiles(context, id)));
+}
+
+/** For a purge: false while the row's case waits, or its removal is under appeal or still can be. */
+export function needsNoJudging(
+  clock: Clock,
+  targetType: TargetType,
+  idColumn: string,
+): RawBuilder<boolean> {
+  return sql<boolean>`not exists (
+    select from moderation_cases c
+    left join moderation_decisions d on d.case_id = c.id and d.revision = c.revision
+    where c.target_type = ${targetType} and c.target_id = ${sql.ref(idColumn)}
+      and (c.opened_at is not null or d.appeal_status = 'open' or (c.visibility = 'removed'
+        and d.appeal_status is null and d.created_at > ${fromNow(clock, -APPEAL_DAYS * DAY_MS)})))`;
 }

@@ -19,6 +19,7 @@ export function moderationData(context: Context): PersonalData {
       moderationCases: 'kept',
       moderationDecisions: 'kept',
       bannedNumbers: 'kept',
+      recentTexts: 'erased',
     },
     export: async (db, userId) => ({
       reports: await db
@@ -42,10 +43,11 @@ export function moderationData(context: Context): PersonalData {
     async erase(trx, userId) {
       if (!(await facesBan(trx, userId)))
         await trx.deleteFrom('bannedNumbers').where('userId', '=', userId).execute();
+      await trx.deleteFrom('recentTexts').where('authorId', '=', userId).execute();
       await trx.updateTable('reports').set({ note: '' }).where('reporterId', '=', userId).execute();
       await trx
         .updateTable('moderationCases')
-        .set({ text: '', link: null })
+        .set({ text: '', textKey: null, link: null })
         .where('authorId', '=', userId)
         .execute();
       await trx

@@ -1,6 +1,7 @@
-export { findCase, lockCase, showNewEvidence } from './cases';
+export { findCase, lockCase, lockCaseById, refreshConsole, showNewEvidence } from './cases';
 export { lastRemovalOf, openCopyCase } from './copies';
-export { evidenceOf } from './evidence';
+export { evidenceOf, needsNoJudging } from './evidence';
+export { passCase } from './passing';
 export { liveFor, registerContent, visibleTo } from './posts/content';
 export {
   assertAhead,
@@ -13,5 +14,5 @@ export {
 export { isEvidence } from './posts/evidence';
 export { registerPosts, type Posts } from './posts/posts';
 export { notifyEach, tellOfPost } from './posts/telling';
-export type { Reportable } from './reportable';
+export type { Reportable, Surroundings } from './reportable';
 export { holdIfRemovedBefore, screenText } from './screening';

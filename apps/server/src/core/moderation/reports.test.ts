@@ -203,7 +203,10 @@ describe('screening', () => {
     await desk.decide(original, 'remove');
     await first.call(videoRoutes.remove, { params: { id: original.id } });
     await world.advance(MINUTE_MS);
-    expect(await desk.file(original)).toMatchObject({ currentText: null, evidence: [] });
+    expect(await desk.file(original)).toMatchObject({
+      currentText: null,
+      evidence: [{ kind: 'video' }],
+    });
 
     const copy = await desk.video(second, clip);
     expect(copy.status).toBe('hidden');

@@ -6,6 +6,8 @@ import {
   DAILY_REPORTS_PER_AUTHOR,
   DISMISSAL_WINDOW_DAYS,
   DISMISSALS_TO_DISTRUST,
+  GRAVITY,
+  isAboutPerson,
   REPORTS_TO_HIDE,
 } from '@lcs/contracts/rules/moderation';
 import type { Selectable } from 'kysely';
@@ -14,9 +16,19 @@ import { fromNow, type Clock } from '../../platform/clock';
 import { lockName } from '../../platform/database/queries';
 import type { Db, Tables } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
-import { caseFor, describeTarget, enqueue, lockCase, tellHidden, type CaseRow } from './cases';
+import {
+  caseFor,
+  checksumsOf,
+  describeTarget,
+  enqueue,
+  lockCase,
+  tellHidden,
+  type CaseRow,
+} from './cases';
+import { digestOf } from './floods/textKey';
 
 type ReportRow = Selectable<Tables['reports']>;
+type FiledReport = ReportRow & { isRepeat: boolean };
 
 export function reportStatus({ outcome }: Pick<ReportRow, 'outcome'>): 'open' | 'resolved' {
   return outcome ? 'resolved' : 'open';
@@ -54,33 +66,64 @@ async function hasEnoughToHide(trx: Db, item: CaseRow): Promise<boolean> {
   return counted.length === REPORTS_TO_HIDE;
 }
 
+/** A repeat of an open report adds nothing, unless its ground is graver. */
+async function repeatOpen(
+  context: Context,
+  trx: Db,
+  item: CaseRow,
+  open: ReportRow,
+  { reason, note }: Pick<ReportRow, 'reason' | 'note'>,
+): Promise<FiledReport> {
+  if (GRAVITY[reason] <= GRAVITY[open.reason]) return { ...open, isRepeat: true };
+  const graver = { reason, note: note || open.note };
+  await trx.updateTable('reports').set(graver).where('id', '=', open.id).execute();
+  await enqueue(context, trx, item, reason, {});
+  return { ...open, ...graver, isRepeat: false };
+}
+
 async function fileReport(
   context: Context,
   trx: Db,
   reporterId: string,
   { reason, note = '', ...target }: BodyOf<typeof reportRoutes.create>,
-): Promise<ReportRow & { isRepeat: boolean }> {
+): Promise<FiledReport> {
   // Reports sent at once must see each other, or the daily count could be outrun.
   await lockName(trx, `reporter:${reporterId}`);
   const known = await lockCase(trx, target);
-  const earlier =
-    known &&
-    (await trx
-      .selectFrom('reports')
-      .selectAll()
-      .where((eb) => eb.and({ caseId: known.id, reporterId }))
-      .executeTakeFirst());
-  if (earlier) return { ...earlier, isRepeat: true };
+  const earlier = known
+    ? await trx
+        .selectFrom('reports')
+        .selectAll()
+        .where((eb) => eb.and({ caseId: known.id, reporterId }))
+        .orderBy('id', 'desc')
+        .execute()
+    : [];
+  const [last] = earlier;
+  if (known && last && !last.outcome)
+    return repeatOpen(context, trx, known, last, { reason, note });
 
   const reportable = context.reportables.get(target.targetType);
   const summary = await describeTarget(context, trx, target, reporterId);
-  if (!reportable || !summary || known?.visibility === 'removed') throw notFound();
+  if (!reportable || !summary || known?.visibility === 'removed') {
+    if (last) return { ...last, isRepeat: true };
+    throw notFound();
+  }
   const { authorId } = summary;
   if (authorId === reporterId) throw new Refusal('own_content');
+  const checksums = await checksumsOf(trx, summary.mediaIds);
+  const contentKey = digestOf(summary.text + checksums.sort().join(''));
+  const dismissed = earlier.find(
+    (one) =>
+      one.outcome === 'dismissed' &&
+      one.contentKey === contentKey &&
+      GRAVITY[one.reason] >= GRAVITY[reason],
+  );
+  if (dismissed) return { ...dismissed, isRepeat: true };
 
   const item = await caseFor(trx, target, summary);
   const isCounted =
-    !reportable.isPerson && (await isTrusted(context.clock, trx, reporterId, authorId));
+    !isAboutPerson(target.targetType) &&
+    (await isTrusted(context.clock, trx, reporterId, authorId));
   const report = await trx
     .insertInto('reports')
     .values({
@@ -91,6 +134,7 @@ async function fileReport(
       reason,
       note,
       isCounted,
+      contentKey,
       createdAt: context.clock.now(),
     })
     .returningAll()

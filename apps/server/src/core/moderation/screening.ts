@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Db } from '../../platform/database/tables';
 import { caseFor, describeTarget, enqueue, tellHidden, type CaseRow } from './cases';
+import { admitText } from './floods/repeats';
 import { holdsPhrase, stemsOf, wordsOf } from './wordMatching';
 
 type Post = Target & { authorId: string; text?: string };
@@ -13,25 +14,35 @@ async function caseForPost(context: Context, trx: Db, post: Post): Promise<CaseR
   return caseFor(trx, post, summary ?? { authorId, text, link: null, mediaIds: [] });
 }
 
-/** Queues a post whose text holds a listed word, without hiding it. Call it after the insert. */
-export async function screenText(
-  context: Context,
-  trx: Db,
-  post: Post & { text: string },
-): Promise<void> {
-  const stems = wordsOf(post.text).map(stemsOf);
+async function listedWordsIn(trx: Db, text: string): Promise<string[]> {
+  const stems = wordsOf(text).map(stemsOf);
   const candidates = await trx
     .selectFrom('listedWords')
     .select(['word', 'folded'])
     .where('firstWord', '=', sql<string>`any(${[...new Set(stems.flat())]}::text[])`)
     .execute();
-  const matched = candidates.filter(({ folded }) => holdsPhrase(stems, folded.split(' ')));
-  if (matched.length === 0) return;
+  return candidates
+    .filter(({ folded }) => holdsPhrase(stems, folded.split(' ')))
+    .map(({ word }) => word);
+}
+
+/**
+ * Call it after the insert. It refuses words that were removed or repeated too fast, and queues,
+ * without hiding it, a post that holds a listed word or is part of a flood.
+ */
+export async function screenText(
+  context: Context,
+  trx: Db,
+  post: Post & { text: string },
+): Promise<void> {
+  const { isFlood } = await admitText(context, trx, post);
+  const matched = await listedWordsIn(trx, post.text);
+  if (matched.length === 0 && !isFlood) return;
 
   const item = await caseForPost(context, trx, post);
   if (item.visibility === 'removed') return;
-  await enqueue(context, trx, item, 'word_list', {
-    matchedWords: [...new Set([...item.matchedWords, ...matched.map(({ word }) => word)])],
+  await enqueue(context, trx, item, isFlood ? 'flood' : 'word_list', {
+    matchedWords: [...new Set([...item.matchedWords, ...matched])],
   });
 }
 

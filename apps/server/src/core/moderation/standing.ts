@@ -8,6 +8,7 @@ import {
   SUSPENSION_DAYS,
   suspensionEnd,
 } from '@lcs/contracts/rules/moderation';
+import { compact, maxBy } from 'es-toolkit';
 import type { Context } from '../../context';
 import { fromNow, type Clock } from '../../platform/clock';
 import { lockName } from '../../platform/database/queries';
@@ -30,6 +31,19 @@ async function strikesWithin(clock: Clock, db: Db, userId: string, days: number)
 export async function isBanned(db: Db, userId: string): Promise<boolean> {
   const profile = await findCase(db, { targetType: 'profile', targetId: userId });
   return profile?.visibility === 'removed';
+}
+
+/** When the longest suspension that an operator gave, and that stands, ends. */
+async function orderedEnd(db: Db, authorId: string): Promise<Date | null> {
+  const longest = await db
+    .selectFrom('moderationCases')
+    .select('suspendedUntil')
+    .where((eb) => eb.and({ authorId, visibility: 'removed' }))
+    .where('suspendedUntil', 'is not', null)
+    .orderBy('suspendedUntil', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return longest?.suspendedUntil ?? null;
 }
 
 function ifAhead(clock: Clock, moment: Date | null): Date | null {
@@ -57,13 +71,16 @@ export async function settleSuspension(context: Context, trx: Db, userId: string
   const before = ifAhead(clock, (await findUser(trx, userId)).suspendedUntil);
   const strikes = await strikesWithin(clock, trx, userId, STRIKE_LIFE_DAYS + SUSPENSION_DAYS);
   const banned = await isBanned(trx, userId);
-  const until = banned ? BANNED_UNTIL : ifAhead(clock, suspensionEnd(strikes));
+  const ordered = await orderedEnd(trx, userId);
+  const last = maxBy(compact([ordered, suspensionEnd(strikes)]), Number) ?? null;
+  const until = banned ? BANNED_UNTIL : ifAhead(clock, last);
   if (until?.getTime() === before?.getTime()) return;
 
   await suspendUser(trx, userId, until);
   if (banned !== isBan(before))
     for (const hook of context.banHooks) await hook(trx, userId, banned);
-  if (banned) return;
+  // An operator's suspension was told with its reason.
+  if (banned || (until && until === ordered)) return;
   await notify(context, trx, {
     userId,
     link: links.decisions(),

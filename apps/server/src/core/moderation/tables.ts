@@ -1,7 +1,17 @@
 import type { TargetType, Visibility } from '@lcs/contracts/api/content';
+import type { Batch } from '@lcs/contracts/api/moderationBatches';
 import type { Decision, Report, ReportReason, Verdict } from '@lcs/contracts/api/reports';
 import type { Ground } from '@lcs/contracts/rules/moderation';
 import type { Generated, GeneratedAlways } from 'kysely';
+
+/** What a batch's decision found, so that undoing it can put the case back. */
+export interface CaseBefore {
+  visibility: Visibility;
+  grounds: Ground[];
+  matchedWords: string[];
+  gravity: number;
+  openReports: number;
+}
 
 declare module '../../platform/database/tables' {
   interface Tables {
@@ -24,6 +34,14 @@ declare module '../../platform/database/tables' {
       openedAt: Date | null;
       reviewerId: string | null;
       reviewerUntil: Date | null;
+      /** Shared by cases whose items are the same words, with no files. */
+      textKey: string | null;
+      /** The end of a `suspension`, which holds while its case stands `removed`. */
+      suspendedUntil: Date | null;
+      /** Until then a batch is about to decide it, so it is out of the queue. */
+      decidingUntil: Date | null;
+      passedById: string | null;
+      passedToId: string | null;
       queueKey: GeneratedAlways<string>;
     };
     moderationDecisions: {
@@ -43,6 +61,32 @@ declare module '../../platform/database/tables' {
       appealText: string | null;
       appealAnswer: string | null;
       appealedAt: Date | null;
+      /** Since when its case had waited. */
+      openedAt: Date | null;
+      batchId: string | null;
+      caseBefore: CaseBefore | null;
+      createdAt: Date;
+    };
+    moderationBatches: {
+      id: string;
+      kind: Batch['kind'];
+      caseId: string;
+      operatorId: string;
+      decision: Verdict;
+      reason: string;
+      textKey: string | null;
+      size: number;
+      undoneAt: Date | null;
+      undoReason: string | null;
+      createdAt: Date;
+    };
+    /** Who posted which words in public in the last few days. */
+    recentTexts: {
+      targetType: TargetType;
+      targetId: string;
+      authorId: string;
+      textKey: string;
+      isNewAccount: boolean;
       createdAt: Date;
     };
     reports: {
@@ -53,6 +97,8 @@ declare module '../../platform/database/tables' {
       reason: ReportReason;
       note: string;
       isCounted: boolean;
+      /** A digest of the words and files that the reporter saw. */
+      contentKey: string | null;
       outcome: Report['outcome'];
       decisionId: string | null;
       resolvedAt: Date | null;

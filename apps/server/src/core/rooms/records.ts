@@ -1,7 +1,9 @@
 import { links } from '@lcs/contracts/links';
+import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { registerContent } from '../moderation/public';
 import { announceChange } from './delivery';
+import { linesBefore } from './linesBefore';
 import { readableRoom } from './rooms';
 
 /** Hands messages to moderation, export and deletion. */
@@ -14,6 +16,9 @@ export function registerChatRecords(context: Context): void {
     link: (row) => links.chat(row.roomId),
     mediaIds: (row) => (row.mediaId ? [row.mediaId] : []),
     hasPrivateMedia: true,
+    isWithdrawn: (row) => row.isTakenBack,
+    isPublic: sql`gift_id is null and (select pair is null from rooms where id = room_id)`,
+    surroundings: linesBefore,
     // A line that was taken back can be reported only while its words are kept.
     mayRead: async (db, row, userId) =>
       !(row.isTakenBack && !row.text && !row.mediaId) &&

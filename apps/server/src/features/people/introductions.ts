@@ -18,7 +18,7 @@ import {
   signedUrl,
   THUMBNAIL_FILE,
 } from '../../core/media/public';
-import { registerContent, screenText } from '../../core/moderation/public';
+import { needsNoJudging, registerContent, screenText } from '../../core/moderation/public';
 import { fromNow } from '../../platform/clock';
 import { lockName } from '../../platform/database/queries';
 import type { Db, Tables } from '../../platform/database/tables';
@@ -137,6 +137,7 @@ function purgeReplaced({ db, clock }: Context): Promise<void> {
     const rows = await trx
       .deleteFrom('introductions')
       .where('replacedAt', '<', fromNow(clock, -REPLACED_LIFE_MS))
+      .where(needsNoJudging(clock, 'introduction', 'introductions.id'))
       .returning('mediaId')
       .execute();
     await deleteMedia(

@@ -5,6 +5,7 @@ import { addAuditLog } from './auditLog';
 import { addFinance } from './finance';
 import { addFraudRules } from './fraudRules';
 import { addLookUp } from './lookUp';
+import { addCaseNotes } from './caseNotes';
 import { addNotes } from './notes';
 import { addRecordSearch } from './records';
 import { addTimeline } from './timeline';
@@ -15,6 +16,7 @@ export function staff(context: Context): void {
   addTimeline(context);
   addAccountEvents(context);
   addNotes(context);
+  addCaseNotes(context);
   addFraudRules(context);
   addAlerts(context);
   addAuditLog(context);

@@ -11,7 +11,14 @@ declare module '../../platform/database/tables' {
       deviceName: string | null;
       createdAt: Date;
     };
-    staffNotes: { id: string; userId: string; authorId: string; text: string; createdAt: Date };
+    staffNotes: {
+      id: string;
+      userId: string;
+      authorId: string;
+      text: string;
+      caseId: string | null;
+      createdAt: Date;
+    };
     fraudAlerts: Pick<Alert, 'id' | 'rule' | 'count' | 'amount' | 'reason'> & {
       userId: string;
       status: Generated<Alert['status']>;

@@ -2,6 +2,7 @@ import { userFileRoutes } from '@lcs/contracts/api/userFile';
 import type { Person } from '@lcs/contracts/fields';
 import { TARGET_NAMES } from '@lcs/contracts/messages/moderation';
 import { TRANSACTION_NAMES } from '@lcs/contracts/messages/transactions';
+import { isSanction } from '@lcs/contracts/rules/moderation';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import {
@@ -82,7 +83,10 @@ const moderation: TimelineSource = {
     return (await paginate(decisions, page, 'd.id')).items.map((row) => ({
       id: row.id,
       createdAt: row.createdAt,
-      title: VERDICTS[row.isStrike ? 'strike' : row.decision],
+      title:
+        isSanction(row.targetType) && row.decision === 'remove'
+          ? TARGET_NAMES[row.targetType]
+          : VERDICTS[row.isStrike ? 'strike' : row.decision],
       status: row.reversedAt ? 'reversed' : row.appealStatus === 'open' ? 'appealed' : undefined,
       facts: [
         { label: { en: 'Kind', ar: 'النوع' }, phrase: TARGET_NAMES[row.targetType] },

@@ -129,7 +129,6 @@ export function addDrivers(context: Context): void {
   });
 
   context.reportables.set('driver', {
-    isPerson: true,
     async describe(reader, userId) {
       const row = await driverRow(reader, userId).executeTakeFirst();
       return (

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { PersonalData } from '../../core/identity/public';
 import { deleteMedia } from '../../core/media/public';
+import { needsNoJudging } from '../../core/moderation/public';
 import { fromNow } from '../../platform/clock';
 import type { Db } from '../../platform/database/tables';
 import { changeComments } from './commentCounts';
@@ -20,6 +21,7 @@ export async function purgeDeleted({ db, clock }: Context): Promise<void> {
     const videos = await trx
       .deleteFrom('videos')
       .where('deletedAt', '<', cutoff)
+      .where(needsNoJudging(clock, 'video', 'videos.id'))
       .returning('mediaId')
       .execute();
     await deleteMedia(

@@ -5,6 +5,7 @@ import type { Context } from '../../../context';
 import type { Db, Tables } from '../../../platform/database/tables';
 import { findUser, notBlocked, type PersonalData } from '../../identity/public';
 import { deleteMedia, setMediaPublic } from '../../media/public';
+import type { Reportable } from '../reportable';
 
 export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;
 
@@ -31,6 +32,9 @@ export interface ContentKind<Table extends ContentTable> {
   isWithdrawn?: (row: Row<Table>) => boolean;
   /** For content that only some may see, and so only they may report. */
   mayRead?: (db: Db, row: Row<Table>, userId: string) => Promise<boolean>;
+  /** For a table that also holds what was said in private. */
+  isPublic?: RawBuilder<SqlBool>;
+  surroundings?: Reportable['surroundings'];
   /** Tells open screens that moderation has hidden, removed or restored it. */
   announce?: (trx: Db, row: Row<Table>) => Promise<void>;
 }
@@ -76,8 +80,16 @@ export function registerContent<Table extends ContentTable>(
         text: kind.text(row),
         mediaIds: everyFileOf([row]),
         link: kind.link(row),
+        isDeleted: kind.isWithdrawn?.(row),
       };
     },
+    async postedBy(db, authorId) {
+      const where = sql`${writtenBy(authorId)} and ${kind.isPublic ?? sql`true`}`;
+      return (await read(db, where))
+        .filter((row) => !kind.isWithdrawn?.(row))
+        .map((row) => (row as Row<ContentTable>).id);
+    },
+    surroundings: kind.surroundings,
     async setVisibility(trx, id, visibility) {
       const [row] = await read(trx, withId(id));
       // No decision brings back the content of someone who has asked to be deleted.
