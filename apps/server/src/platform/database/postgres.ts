@@ -105,7 +105,15 @@ export function openPostgres(url: string, timeoutMs: number, log: Logger): Engin
     taskStore: {
       async executeSql(text, values) {
         const client = await connect(taskPool, 'background');
-        return client.query(text, values).finally(client.release);
+        try {
+          return await client.query(text, values);
+        } catch (error) {
+          // The text may have begun a transaction, which would stay aborted on this connection.
+          await client.query('rollback', []).catch(() => undefined);
+          throw error;
+        } finally {
+          client.release();
+        }
       },
     },
     listen,
