@@ -18,8 +18,9 @@ const MOVING = 0.06;
 
 // Likenesses run from 0, for unrelated pictures, to 1.
 const ALIKE_WHEN_STILL = 0.9;
-const ALIKE_WHEN_MOVING = 0.5;
-const ALIKE_MOTION = 0.55;
+/** The mean of the picture's likeness and the motion's. */
+const ALIKE_WHEN_MOVING = 0.8;
+const WORTH_ALIGNING = 0.5;
 
 /** A shared intro is no match: most of the time that the two overlap must be alike. */
 const SHARE_OF_OVERLAP = 2 / 3;
@@ -67,7 +68,7 @@ function alignments(shorter: Moment[], longer: Moment[]): number[] {
   for (const one of spread(shown, ALIGNING_FRAMES))
     for (const other of longer) {
       const picture = dot(one.picture, other.picture);
-      if (picture < ALIKE_WHEN_MOVING) continue;
+      if (picture < WORTH_ALIGNING) continue;
       const motion =
         dot(one.motion, other.motion) / (Math.sqrt(one.energy * other.energy) + MOVING ** 2);
       const shift = other.at - one.at;
@@ -101,7 +102,7 @@ function isAlikeAt(shorter: Moment[], longer: Moment[], shift: number): boolean 
     const isMoving = Math.max(a, b) / near.length > MOVING ** 2;
     const motion = sumBy(near, ({ shared }) => shared) / Math.sqrt(a * b);
     const isAlike = isMoving
-      ? picture >= ALIKE_WHEN_MOVING && motion >= ALIKE_MOTION
+      ? (picture + motion) / 2 >= ALIKE_WHEN_MOVING
       : picture >= ALIKE_WHEN_STILL;
     return { isMoving, isAlike };
   });
