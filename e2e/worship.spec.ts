@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { expect, shown, test } from './support/test';
 
 const hasQuran = existsSync('apps/mobile/assets/scripture/mushaf.ttf');
+const searchBox = (page) => page.getByLabel('سورة أو آية أو صفحة أو جزء');
 
 test('acceptance 11: the bookmarked page opens with the network off, after a reload', async ({
   openApp,
@@ -9,10 +10,7 @@ test('acceptance 11: the bookmarked page opens with the network off, after a rel
   test.skip(!hasQuran, "The Qur'an text is not installed");
   const page = await openApp(undefined, '/', { serviceWorkers: 'allow' });
   await page.getByRole('button', { name: 'القرآن' }).click();
-  await page
-    .getByRole('searchbox')
-    .or(page.getByRole('textbox', { name: 'اسم السورة' }))
-    .fill('آل عمران');
+  await searchBox(page).fill('صفحة 50');
   await page.getByRole('button', { name: /صفحة 50/ }).click();
   await page.getByRole('button', { name: 'ضع علامة على الصفحة' }).click();
   const opening = await page.getByRole('heading', { name: /سُورَةُ/ }).locator('..').innerText();
@@ -42,14 +40,35 @@ test('acceptance 11: the bookmarked page opens with the network off, after a rel
   ).toBe(true);
 });
 
-test('adhkar counters survive a reload, and a reminder can be set', async ({ openApp }) => {
+test('a verse bookmark names its surah and opens at the verse', async ({ openApp }) => {
+  test.skip(!hasQuran, "The Qur'an text is not installed");
+  const page = await openApp(undefined, '/quran/440');
+  const ninth = page.getByText(/\u00A0٩\s*$/).last();
+  await ninth.click();
+  await page.getByRole('button', { name: 'ضع علامة على الآية' }).click();
+  await page.goto('/app/quran');
+  await page
+    .getByRole('button', { name: /^\W?يسٓ.*الآية 9/ })
+    .last()
+    .click();
+  await expect(ninth).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('button', { name: 'أزل العلامة' })).toBeVisible();
+});
+
+test('adhkar counts can be taken back, and they and a reminder survive a reload', async ({
+  openApp,
+}) => {
   const page = await openApp(undefined, '/adhkar');
   await page.getByRole('radio', { name: 'أذكار الصباح' }).click();
   await page.getByRole('button', { name: /0 من 7/ }).click();
+  await page.getByRole('button', { name: /1 من 7/ }).click();
+  await page.getByRole('button', { name: 'تراجع', disabled: false }).click();
   await page.getByRole('switch', { name: 'تذكير الصباح' }).click();
   await page.getByLabel('وقت التذكير').fill('05:45');
+  await page.getByRole('switch', { name: 'تذكير الصباح' }).click();
   await page.reload();
   await page.getByRole('radio', { name: 'أذكار الصباح' }).click();
   await expect(shown(page, '1 من 7')).toBeVisible();
+  await page.getByRole('switch', { name: 'تذكير الصباح' }).click();
   await expect(page.getByLabel('وقت التذكير')).toHaveValue('05:45');
 });

@@ -16,6 +16,7 @@ function piecesOf({ page, aya_text: text }) {
 export function toMushaf(rows) {
   const surahs = [];
   const pages = [];
+  const juzStarts = [];
   for (const row of rows) {
     const { sura_no: surah, aya_no: ayah } = row;
     for (const [page, text] of piecesOf(row)) {
@@ -24,10 +25,11 @@ export function toMushaf(rows) {
         en: row.sura_name_en.trim(),
         firstPage: page,
       };
-      pages[page - 1] ??= { juz: row.jozz, ayahs: [] };
+      pages[page - 1] ??= { ayahs: [] };
       pages[page - 1].ayahs.push([surah, ayah, text]);
     }
     surahs[surah - 1].ayahCount = ayah;
+    juzStarts[row.jozz - 1] ??= [surah, ayah];
   }
   // The source has no rows for the basmala, so it is taken from the one ayah that quotes it.
   const quoting = rows.find(
@@ -38,5 +40,5 @@ export function toMushaf(rows) {
     .split(' ')
     .slice(-BASMALA_WORDS)
     .join(' ');
-  return { basmala, surahs, pages };
+  return { basmala, surahs, juzStarts, pages };
 }

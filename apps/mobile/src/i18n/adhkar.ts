@@ -3,10 +3,12 @@ import type { Strings } from '@lcs/client/translations';
 export const adhkar = {
   morning: { en: 'Morning', ar: 'أذكار الصباح' },
   evening: { en: 'Evening', ar: 'أذكار المساء' },
-  tapToCount: {
-    en: 'Tap a card to count. The counts start again each day.',
-    ar: 'المس البطاقة للعدّ. يبدأ العدّ من جديد كل يوم.',
+  tapToCount: { en: 'Tap a card to count.', ar: 'المس البطاقة للعدّ.' },
+  startsAgain: {
+    morning: { en: 'The counts start again before dawn.', ar: 'يبدأ العدّ من جديد قبل الفجر.' },
+    evening: { en: 'The counts start again at midday.', ar: 'يبدأ العدّ من جديد عند منتصف النهار.' },
   },
+  undo: { en: 'Take back one count', ar: 'تراجع عن عدّة واحدة' },
   progress: { en: '{{done}} of {{total}}', ar: '{{done}} من {{total}}' },
   reminder: {
     morning: { en: 'Morning reminder', ar: 'تذكير الصباح' },

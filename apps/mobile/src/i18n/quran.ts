@@ -6,11 +6,13 @@ export const quran = {
     en: "Qalun from Nafi', in the Madinah edition of the King Fahd Complex. It is not the Libyan Awqaf edition.",
     ar: 'برواية قالون عن نافع، من طبعة مجمع الملك فهد بالمدينة المنورة، وليست طبعة الأوقاف الليبية.',
   },
-  search: { en: 'Surah, then ayah number', ar: 'اسم السورة أو رقمها، ثم رقم الآية' },
+  search: { en: 'Surah, ayah, page or juz', ar: 'سورة أو آية أو صفحة أو جزء' },
   searchHelp: {
-    en: 'Try a name, a number, or both numbers, like 2:253.',
-    ar: 'جرّب اسم السورة أو رقمها، مثل: البقرة 253.',
+    en: 'Try Al-Baqarah 253, page 50 or juz 30.',
+    ar: 'جرّب مثلًا: البقرة 253، أو صفحة 50، أو جزء 30.',
   },
+  kursi: { en: 'Ayat al-Kursi', ar: 'آية الكرسي' },
+  nameSeparator: { en: ', ', ar: '، ' },
   continue: { en: 'Continue reading', ar: 'تابع القراءة' },
   page: { en: 'Page {{page}}', ar: 'صفحة {{page}}' },
   juz: { en: 'Juz {{juz}}', ar: 'الجزء {{juz}}' },
@@ -31,6 +33,11 @@ export const quran = {
   larger: { en: 'Larger text', ar: 'تكبير الخط' },
   smaller: { en: 'Smaller text', ar: 'تصغير الخط' },
   mark: { en: 'Bookmark this page', ar: 'ضع علامة على الصفحة' },
+  markVerse: { en: 'Bookmark this ayah', ar: 'ضع علامة على الآية' },
+  chooseVerse: {
+    en: 'Tap an ayah, then the bookmark',
+    ar: 'المس آية ثم زر العلامة لتحفظ موضعك',
+  },
   unmark: { en: 'Remove the bookmark', ar: 'أزل العلامة' },
   missing: { en: "This build has no Qur'an text", ar: 'هذه النسخة لا تتضمن نص المصحف' },
   missingHelp: {

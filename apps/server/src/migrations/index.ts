@@ -43,6 +43,7 @@ import floods from './040_floods';
 import sections from './041_sections';
 import service from './042_service';
 import travel from './043_travel';
+import verseBookmarks from './044_verse_bookmarks';
 
 /** Statements, or code for stored values that only the server can work out anew. */
 export type Migration = string | ((trx: Db, config: Config) => Promise<void>);
@@ -92,4 +93,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '041_sections': sections,
   '042_service': service,
   '043_travel': travel,
+  '044_verse_bookmarks': verseBookmarks,
 };

@@ -7,6 +7,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { toast } from 'sonner-native';
 import { forgetSession, rememberUser, useAccount } from '../../context/session';
 import { shareDownload } from '../../services/share';
+import { forgetReminders } from '../worship/reminders';
 
 export function useLatestExport(): UseQueryResult<{ export: DataExport | null }> {
   return useRecord(privacyRoutes.latestExport);
@@ -27,6 +28,7 @@ export function downloadExport(): Promise<void> {
 
 export async function deleteAccount(body: PinFields): Promise<void> {
   const { status } = await call(privacyRoutes.deleteMe, { body });
+  forgetReminders();
   if (status === 'deleted') {
     toast(i18n.t('settings.deleted'));
     return forgetSession();

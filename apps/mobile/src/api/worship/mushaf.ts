@@ -10,5 +10,6 @@ export type Ayah = [surah: number, ayah: number, text: string];
 export interface Mushaf {
   basmala: string;
   surahs: Surah[];
-  pages: { juz: number; ayahs: Ayah[] }[];
+  juzStarts: [surah: number, ayah: number][];
+  pages: { ayahs: Ayah[] }[];
 }

@@ -2,7 +2,7 @@ import { useLanguage } from '@lcs/client/language';
 import { onConnected } from '@lcs/client/socket';
 import { useEffect, type ReactNode } from 'react';
 import { syncCounters, useCounters } from '../../api/worship/counters';
-import { syncReading, useReading } from '../../api/worship/reading';
+import { hasUnsentReading, syncReading, useReading } from '../../api/worship/reading';
 import { ADHKAR_TIMES, applyReminder, useReminders } from '../../api/worship/reminders';
 import { toastError } from '../../components/common/toasts';
 import { useSessionStage } from '../../context/session';
@@ -21,10 +21,7 @@ function keepInSync(): () => void {
   };
   const stops = [
     onConnected(syncSoon),
-    useReading.subscribe(
-      ({ unsentRead, unsentMarks }) =>
-        (unsentRead || Object.keys(unsentMarks).length > 0) && syncSoon(),
-    ),
+    useReading.subscribe((reading) => hasUnsentReading(reading) && syncSoon()),
     useCounters.subscribe(({ isUnsent }) => isUnsent && syncSoon()),
   ];
   return () => {

@@ -3,7 +3,7 @@ import { MINUTE_MS } from '@lcs/contracts/rules/calendar';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { countsOn, useCounters } from '../../api/worship/counters';
+import { countsOn, STARTS_AGAIN_AT, useCounters } from '../../api/worship/counters';
 import { ADHKAR_TIMES, adhkarTimeNamed } from '../../api/worship/reminders';
 import { useAdhkar, type AdhkarTime } from '../../api/worship/scripture';
 import { FilterChips } from '../../components/common/Chips';
@@ -14,7 +14,7 @@ import { Screen } from '../../components/layout/Screen';
 import { DhikrCard } from './DhikrCard';
 import { ReminderSettings } from './ReminderSettings';
 
-const MORNING = { from: 3, until: 14 };
+const MORNING = { from: STARTS_AGAIN_AT.morning, until: 14 };
 
 function timeNow(): AdhkarTime {
   const hour = new Date().getHours();
@@ -30,9 +30,9 @@ export function AdhkarScreen({
   // Kept in the route, so that a reminder tapped while this is open changes it too.
   const time = adhkarTimeNamed(route.params?.time) ?? timeOnOpening;
   const query = useAdhkar();
-  const counts = countsOn(new Date(useNow(MINUTE_MS)), useCounters());
+  const counts = countsOn(time, new Date(useNow(MINUTE_MS)), useCounters());
   const cards = query.data?.[time].map((dhikr) => (
-    <DhikrCard key={dhikr.id} dhikr={dhikr} done={counts[dhikr.id] ?? 0} />
+    <DhikrCard key={dhikr.id} time={time} dhikr={dhikr} done={counts[dhikr.id] ?? 0} />
   ));
   return (
     <Screen title={t('home.sections.Adhkar')}>
@@ -42,7 +42,9 @@ export function AdhkarScreen({
         onChange={(chosen) => navigation.navigate('Adhkar', { time: chosen })}
       />
       <ReminderSettings time={time} />
-      <Text variant="caption">{t('adhkar.tapToCount')}</Text>
+      <Text variant="caption">
+        {t('adhkar.tapToCount')} {t(`adhkar.startsAgain.${time}`)}
+      </Text>
       {/* Bundled, so being offline deserves no strip. */}
       {cards ?? (
         <Loaded query={query} skeleton={<RowsSkeleton count={3} />}>

@@ -7,12 +7,14 @@ jest.mock('expo-haptics', () => ({
   selectionAsync: jest.fn(() => Promise.reject(new Error('No vibrator'))),
 }));
 
-it('counts a tap on a phone that cannot vibrate, and stops at the full count', () => {
+it('counts a tap on a phone that cannot vibrate, stops at the full count, and takes a tap back', () => {
   const dhikr = { id: 'once', count: 1, text: 'words', source: { en: 'Source', ar: 'المصدر' } };
-  render(<DhikrCard dhikr={dhikr} done={0} />);
+  render(<DhikrCard time="morning" dhikr={dhikr} done={0} />);
   fireEvent.press(screen.getByText('words'));
-  screen.rerender(<DhikrCard dhikr={dhikr} done={1} />);
+  screen.rerender(<DhikrCard time="morning" dhikr={dhikr} done={1} />);
   fireEvent.press(screen.getByText('words'));
-  expect(countsOn(new Date()).once).toBe(1);
+  expect(countsOn('morning', new Date()).once).toBe(1);
   expect(selectionAsync).toHaveBeenCalledTimes(1);
+  fireEvent.press(screen.getByLabelText('Take back one count'));
+  expect(countsOn('morning', new Date()).once).toBe(0);
 });

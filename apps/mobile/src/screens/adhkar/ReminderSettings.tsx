@@ -1,7 +1,7 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useReminders } from '../../api/worship/reminders';
+import { switchReminder, useReminders } from '../../api/worship/reminders';
 import type { AdhkarTime } from '../../api/worship/scripture';
 import { RowGroup } from '../../components/common/Card';
 import { toastFailure } from '../../components/common/toasts';
@@ -9,16 +9,13 @@ import { DateField } from '../../components/forms/DateField';
 import { SwitchRow } from '../../components/list/ListRow';
 import { push } from '../../services/push';
 
-const USUAL_TIMES = { morning: '06:30', evening: '17:00' };
-
 export function ReminderSettings({ time }: { time: AdhkarTime }): ReactNode {
   const { t } = useTranslation();
   const at = useReminders((reminders) => reminders[time]);
-  const setAt = (next: string | null): void => useReminders.setState({ [time]: next });
 
   async function toggle(isOn: boolean): Promise<void> {
     if (isOn && !(await push.register())) return toastFailure(t('adhkar.notAllowed'));
-    setAt(isOn ? USUAL_TIMES[time] : null);
+    switchReminder(time, isOn);
   }
 
   return (
@@ -34,7 +31,7 @@ export function ReminderSettings({ time }: { time: AdhkarTime }): ReactNode {
             mode="time"
             label={t('adhkar.reminderTime')}
             value={at}
-            onChange={(next) => next && setAt(next)}
+            onChange={(next) => next && useReminders.setState({ [time]: next })}
           />
         )}
       </SwitchRow>

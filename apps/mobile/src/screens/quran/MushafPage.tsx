@@ -2,30 +2,31 @@ import { RADIUS, SPACE, wash } from '@lcs/client/tokens';
 import { useRef, type ReactNode } from 'react';
 import { ScrollView, Text, View, type LayoutChangeEvent } from 'react-native';
 import type { Mushaf } from '../../api/worship/mushaf';
-import { useReaderSize } from '../../api/worship/reading';
+import { useReaderSize, useReading } from '../../api/worship/reading';
 import { ScriptureText } from '../../components/common/ScriptureText';
 import { makeStyles } from '../../theme/theme';
-import { passagesOn, type Passage } from './mushaf.model';
+import { passagesOn, verseKey, type Passage } from './mushaf.model';
 
 interface Props {
   mushaf: Mushaf;
   page: number;
-  /** `surah:ayah` to scroll to. Unless it opens its surah, it is also marked. */
-  sought?: string;
+  /** The `surah:ayah` that is highlighted, and scrolled to when the page is laid out. */
+  chosen?: string;
+  onChoose: (verse: string | undefined) => void;
 }
 
-export function MushafPage({ mushaf, page, sought }: Props): ReactNode {
+export function MushafPage({ mushaf, page, chosen, onChoose }: Props): ReactNode {
   const styles = useStyles();
   const { fontSize } = useReaderSize();
   const scroller = useRef<ScrollView>(null);
-  const isSought = (surah: number, ayah: number): boolean => sought === `${surah}:${ayah}`;
+  const marked = useReading(({ verses }) => verses);
 
   // Text inside text has no position of its own, so the ayah's is judged from the letters before it.
-  function scrollToSought(
+  function scrollToChosen(
     { ayahs }: Passage,
     { nativeEvent: { layout } }: LayoutChangeEvent,
   ): void {
-    const index = ayahs.findIndex(([surah, ayah]) => isSought(surah, ayah));
+    const index = ayahs.findIndex((ayah) => verseKey(ayah) === chosen);
     if (index < 0) return;
     const length = (some: Passage['ayahs']): number =>
       some.reduce((sum, [, , text]) => sum + text.length, 0);
@@ -36,7 +37,7 @@ export function MushafPage({ mushaf, page, sought }: Props): ReactNode {
   return (
     <ScrollView ref={scroller} tabIndex={0} contentContainerStyle={styles.page}>
       {passagesOn(mushaf, page).map((passage) => (
-        <View key={passage.surah} onLayout={(event) => scrollToSought(passage, event)}>
+        <View key={passage.surah} onLayout={(event) => scrollToChosen(passage, event)}>
           {passage.opensSurah && (
             <View role="heading" style={styles.heading}>
               <ScriptureText
@@ -48,12 +49,20 @@ export function MushafPage({ mushaf, page, sought }: Props): ReactNode {
             <ScriptureText fontSize={fontSize}>{mushaf.basmala}</ScriptureText>
           )}
           <ScriptureText fontSize={fontSize}>
-            {passage.ayahs.map(([surah, ayah, text]) => (
-              <Text
-                key={ayah}
-                style={ayah > 1 && isSought(surah, ayah) && styles.sought}
-              >{`${text} `}</Text>
-            ))}
+            {passage.ayahs.map((ayah) => {
+              const verse = verseKey(ayah);
+              const [, , text] = ayah;
+              return (
+                <Text
+                  key={verse}
+                  style={[
+                    marked.includes(verse) && styles.marked,
+                    verse === chosen && styles.chosen,
+                  ]}
+                  onPress={() => onChoose(verse === chosen ? undefined : verse)}
+                >{`${text} `}</Text>
+              );
+            })}
           </ScriptureText>
         </View>
       ))}
@@ -70,5 +79,6 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.accentOutline,
     backgroundColor: wash(colors.tones.accent),
   },
-  sought: { backgroundColor: wash(colors.tones.teal) },
+  marked: { backgroundColor: wash(colors.tones.accent) },
+  chosen: { backgroundColor: wash(colors.tones.teal) },
 }));

@@ -14,16 +14,22 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { Mushaf } from '../../api/worship/mushaf';
-import { noteRead, setBookmark, useReaderSize, useReading } from '../../api/worship/reading';
+import {
+  markPage,
+  markVerse,
+  noteRead,
+  useReaderSize,
+  useReading,
+} from '../../api/worship/reading';
 import { IconButton } from '../../components/common/Button';
 import { StayAwake } from '../../components/common/StayAwake';
 import { Text } from '../../components/common/Text';
 import { Frame } from '../../components/layout/Screen';
 import { Row, Stack } from '../../components/layout/Stack';
 import { useTheme } from '../../theme/theme';
-import { clampPage } from './mushaf.model';
+import { clampPage, juzOf, versesOn } from './mushaf.model';
 import { MushafPage } from './MushafPage';
-import { surahNameOn } from './surahName';
+import { placeName, surahNamesAt } from './placeName';
 import { WithMushaf } from './WithMushaf';
 
 const SIZES = { min: 18, max: 40, step: 2 };
@@ -37,8 +43,14 @@ function Reader({ mushaf, page, ayah }: Params & { mushaf: Mushaf }): ReactNode 
   const navigation = useNavigation<NavigationProp<{ QuranPage: Params }>>();
   const { isRtl } = useTheme();
   const { fontSize } = useReaderSize();
-  const isMarked = useReading(({ bookmarks }) => bookmarks.includes(page));
-  useEffect(() => noteRead(page), [page]);
+  // A link may name an ayah that is not on its page.
+  const verse = versesOn(mushaf, page).find((onPage) => onPage === ayah);
+  const place = { page, verse };
+  const isMarked = useReading(({ bookmarks, verses }) =>
+    verse ? verses.includes(verse) : bookmarks.includes(page),
+  );
+  const markLabel = t(verse ? 'quran.markVerse' : 'quran.mark');
+  useEffect(() => noteRead(page, verse), [page, verse]);
 
   const turn = (by: number): void =>
     navigation.setParams({ page: clampPage(page + by), ayah: undefined });
@@ -72,7 +84,7 @@ function Reader({ mushaf, page, ayah }: Params & { mushaf: Mushaf }): ReactNode 
           {t('quran.page', { page })}
         </Text>
         <Text variant="caption" centered>
-          {t('quran.juz', { juz: mushaf.pages[page - 1]?.juz })}
+          {t('quran.juz', { juz: juzOf(mushaf, place) })}
         </Text>
       </Stack>
       <IconButton
@@ -93,22 +105,35 @@ function Reader({ mushaf, page, ayah }: Params & { mushaf: Mushaf }): ReactNode 
 
   return (
     <Frame
-      title={surahNameOn(mushaf, page, ayah)}
-      footer={controls}
+      title={surahNamesAt(mushaf, place)}
+      footer={
+        <Stack gap="xs">
+          <Text variant="caption" centered>
+            {verse ? placeName(mushaf, place) : t('quran.chooseVerse')}
+          </Text>
+          {controls}
+        </Stack>
+      }
       actions={
         <IconButton
           glyph={Bookmark}
           ink={isMarked ? 'accent' : 'strong'}
           filled={isMarked}
-          label={t(isMarked ? 'quran.unmark' : 'quran.mark')}
-          onPress={() => setBookmark(page, !isMarked)}
+          label={isMarked ? t('quran.unmark') : markLabel}
+          onPress={() => (verse ? markVerse(verse, !isMarked) : markPage(page, !isMarked))}
         />
       }
     >
       <StayAwake />
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <View collapsable={false} style={{ flex: 1 }}>
-          <MushafPage key={page} mushaf={mushaf} page={page} sought={ayah} />
+          <MushafPage
+            key={page}
+            mushaf={mushaf}
+            page={page}
+            chosen={verse}
+            onChoose={(chosen) => navigation.setParams({ ayah: chosen })}
+          />
         </View>
       </GestureDetector>
     </Frame>

@@ -1,5 +1,4 @@
 import { metaLine } from '@lcs/client/format';
-import { inLanguage } from '@lcs/client/language';
 import { SPACE } from '@lcs/client/tokens';
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
@@ -18,37 +17,63 @@ import { SearchBox } from '../../components/forms/TextField';
 import { Frame, useBottomInset } from '../../components/layout/Screen';
 import { Row, Stack } from '../../components/layout/Stack';
 import { RowCard } from '../../components/list/ListRow';
-import { findPlaces } from './mushaf.model';
-import { surahNameOn } from './surahName';
+import { bookmarkedPlaces, type Place } from './mushaf.model';
+import { placeName, surahNamesAt } from './placeName';
+import { findPlaces, type Found } from './search.model';
 import { WithMushaf } from './WithMushaf';
 
 function SurahIndex({ mushaf }: { mushaf: Mushaf }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { lastPage, bookmarks } = useReading();
+  const { lastPage, lastVerse, bookmarks, verses } = useReading();
   const [search, setSearch] = useState('');
   const paddingBottom = useBottomInset() + SPACE.section;
-  const open = (page: number, ayah?: string): void =>
-    navigation.navigate('QuranPage', { page, ayah });
-  const placeOf = (page: number): string =>
-    metaLine(surahNameOn(mushaf, page), t('quran.page', { page }));
+  const open = ({ page, verse }: Place): void =>
+    navigation.navigate('QuranPage', { page, ayah: verse });
+  const lastRead = lastPage ? { page: lastPage, verse: lastVerse ?? undefined } : null;
+  const marked = bookmarkedPlaces(mushaf, bookmarks, verses);
+
+  function describe(found: Found): { title: string; meta: string } {
+    const page = t('quran.page', { page: found.page });
+    const surahs = surahNamesAt(mushaf, found);
+    const inFull = metaLine(placeName(mushaf, found), page);
+    switch (found.kind) {
+      case 'surah': {
+        const count = mushaf.surahs[found.number - 1]?.ayahCount ?? 0;
+        return { title: surahs, meta: metaLine(t('quran.ayahs', { count }), page) };
+      }
+      case 'ayah':
+        return { title: placeName(mushaf, found), meta: page };
+      case 'page':
+        return { title: page, meta: surahs };
+      case 'juz':
+        return { title: t('quran.juz', { juz: found.number }), meta: inFull };
+      case 'kursi':
+        return { title: t('quran.kursi'), meta: inFull };
+    }
+  }
 
   const header = (
     <Stack style={{ paddingVertical: SPACE.md }}>
       <SearchBox label={t('quran.search')} value={search} onChange={setSearch} />
-      {!search && lastPage && (
+      {!search && lastRead && (
         <RowCard
           icon={BookOpen}
           tone="teal"
           title={t('quran.continue')}
-          meta={placeOf(lastPage)}
-          onPress={() => open(lastPage)}
+          meta={placeName(mushaf, lastRead)}
+          onPress={() => open(lastRead)}
         />
       )}
-      {!search && bookmarks.length > 0 && (
+      {!search && marked.length > 0 && (
         <Row wrap>
-          {bookmarks.map((page) => (
-            <Chip key={page} icon={Bookmark} label={placeOf(page)} onPress={() => open(page)} />
+          {marked.map((place) => (
+            <Chip
+              key={place.verse ?? place.page}
+              icon={Bookmark}
+              label={placeName(mushaf, place)}
+              onPress={() => open(place)}
+            />
           ))}
         </Row>
       )}
@@ -60,21 +85,17 @@ function SurahIndex({ mushaf }: { mushaf: Mushaf }): ReactNode {
     <Frame title={t('quran.title')}>
       <FlashList
         data={findPlaces(mushaf, search)}
-        keyExtractor={(place) => place.id}
-        renderItem={({ item: { number, page, ayah, ayahCount, ...name } }) => (
+        keyExtractor={({ kind, number }) => `${kind}-${number}`}
+        renderItem={({ item }) => (
           <View style={{ paddingBottom: SPACE.sm }}>
             <RowCard
               leading={
                 <Text variant="amount" ink="teal" centered style={{ minWidth: 36 }}>
-                  {number}
+                  {item.number}
                 </Text>
               }
-              title={inLanguage(name)}
-              meta={metaLine(
-                ayah ? t('quran.ayah', { ayah }) : t('quran.ayahs', { count: ayahCount }),
-                t('quran.page', { page }),
-              )}
-              onPress={() => open(page, `${number}:${ayah ?? 1}`)}
+              {...describe(item)}
+              onPress={() => open(item)}
             />
           </View>
         )}

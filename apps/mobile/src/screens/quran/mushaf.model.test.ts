@@ -1,5 +1,6 @@
-import { clampPage, findPlaces, passagesOn } from './mushaf.model';
-import { surahNameOn } from './surahName';
+import { bookmarkedPlaces, clampPage, juzOf, passagesOn } from './mushaf.model';
+import { surahNamesAt } from './placeName';
+import { findPlaces } from './search.model';
 
 // Placeholder words: scripture is never typed into the code.
 const mushaf = {
@@ -8,16 +9,18 @@ const mushaf = {
     { ar: 'الفَاتِحة', en: 'Al-Fātiḥah', firstPage: 1, ayahCount: 1 },
     { ar: 'البَقَرَة', en: 'Al-Baqarah', firstPage: 1, ayahCount: 3 },
   ],
+  juzStarts: [
+    [1, 1],
+    [2, 3],
+  ],
   pages: [
     {
-      juz: 1,
       ayahs: [
         [1, 1, 'w'],
         [2, 1, 'x'],
       ],
     },
     {
-      juz: 1,
       ayahs: [
         [2, 2, 'y'],
         [2, 3, 'z'],
@@ -43,6 +46,11 @@ it.each([
   ['آية 2', [[2, 2]]],
   ['3', [[2, 2]]],
   ['2:9', []],
+  ['surah 2 ayah 3', [[2, 2]]],
+  ['صفحة ٢', [[2, 2]]],
+  ['page 3', []],
+  ['juz 2', [[2, 2]]],
+  ['جزء 0', []],
 ])('finds "%s"', (typed, expected) => {
   expect(findPlaces(mushaf, typed).map(({ number, page }) => [number, page])).toEqual(expected);
 });
@@ -64,15 +72,27 @@ it('keeps a page from a link inside the book', () => {
   expect(['0', '700', 'x', '50'].map(clampPage)).toEqual([1, 604, 1, 50]);
 });
 
-it('puts a whole name first, and reads a name of letters spelled out', () => {
+it('puts a whole name first', () => {
   const surahs = ['الحِجر', 'الحج', 'يسٓ'].map((ar) => ({ ar, en: 'x', firstPage: 1 }));
-  const found = (typed) => findPlaces({ surahs }, typed).map(({ number }) => number);
-  expect(['الحج', 'سورة ياسين', 'سورة'].map(found)).toEqual([[2, 1], [3], [1, 2, 3]]);
+  const pages = [{ ayahs: surahs.map((_, index) => [index + 1, 1]) }];
+  const found = (typed) => findPlaces({ surahs, pages }, typed).map(({ number }) => number);
+  expect(['الحج', 'سورة يس', 'سورة'].map(found)).toEqual([[2, 1], [3], [1, 2, 3]]);
 });
 
-it('names a page after the surah that was sought on it', () => {
-  expect([surahNameOn(mushaf, 1), surahNameOn(mushaf, 1, '2:1')]).toEqual([
-    'Al-Fātiḥah',
-    'Al-Baqarah',
+it('names a verse after its own surah, and a page after all that are on it', () => {
+  expect(surahNamesAt(mushaf, { page: 1, verse: '2:1' })).toBe('Al-Baqarah');
+  expect(surahNamesAt(mushaf, { page: 1 })).toBe('Al-Fātiḥah, Al-Baqarah');
+});
+
+it('gives the juz of a verse, where one starts part of the way down a page', () => {
+  expect([juzOf(mushaf, { page: 2 }), juzOf(mushaf, { page: 2, verse: '2:3' })]).toEqual([1, 2]);
+});
+
+it("lists pages and verses in the book's order, without verses that the text lacks", () => {
+  expect(bookmarkedPlaces(mushaf, [2], ['2:3', '2:4', '115:1', '2:2', '2:1'])).toEqual([
+    { page: 1, verse: '2:1' },
+    { page: 2 },
+    { page: 2, verse: '2:2' },
+    { page: 2, verse: '2:3' },
   ]);
 });

@@ -1,6 +1,5 @@
 import { QURAN_PAGES } from '@lcs/contracts/api/worship';
-import { foldForSearch } from '@lcs/contracts/rules/typedInput';
-import type { Ayah, Mushaf, Surah } from '../../api/worship/mushaf';
+import type { Ayah, Mushaf } from '../../api/worship/mushaf';
 
 const SURAH_WITHOUT_BASMALA = 9;
 
@@ -34,53 +33,48 @@ export function passagesOn({ pages }: Mushaf, page: number): Passage[] {
   return passages;
 }
 
-export interface Place extends Surah {
-  id: string;
-  number: number;
+/** A page, and the `surah:ayah` on it if one is meant. */
+export interface Place {
   page: number;
-  ayah?: number;
+  verse?: string;
 }
 
-/** Surahs whose names are letters, as people also spell them out. */
-const SPELLED_OUT = new Map([
-  ['ياسين', 'يس'],
-  ['yaseen', 'yasin'],
-  ['صاد', 'ص'],
-  ['قاف', 'ق'],
-]);
-
-function nameKey(name: string): string {
-  return foldForSearch(name)
-    .replace(/^(سوره|surah?|surat)( |$)/, '')
-    .replace(/[^a-zء-ي]/g, '');
+export function verseKey([surah, ayah]: [number, number, ...unknown[]]): string {
+  return `${surah}:${ayah}`;
 }
 
-/**
- * The surahs that a search names. It takes a name or a number, then an ayah's number after a space
- * or a colon. A lone number past the last surah is an ayah, in every surah that has one. A whole
- * name comes before the longer names that hold it.
- */
-export function findPlaces(mushaf: Mushaf, typed: string): Place[] {
-  const text = foldForSearch(typed);
-  const typedName = nameKey(text.replace(/(^| )(ايه|الايه|ayah?)( |$)/, ' ').trim());
-  const name = SPELLED_OUT.get(typedName) ?? typedName;
-  const keysOf = ({ ar, en }: Surah): string[] => [nameKey(ar), nameKey(en)];
-  const numbers = (text.match(/\d+/g) ?? []).map(Number);
-  const isAyahAlone =
-    /^(ايه|الايه|ayah?) \d+$/.test(text) || (numbers[0] ?? 0) > mushaf.surahs.length;
-  const [wanted, ayah] = name || isAyahAlone ? [undefined, numbers[0]] : numbers;
+export function verseNumbers(verse: string): [surah: number, ayah: number] {
+  const [surah = 0, ayah = 0] = verse.split(':').map(Number);
+  return [surah, ayah];
+}
 
-  const places = mushaf.surahs.flatMap((surah, index) => {
-    const number = index + 1;
-    const isNamed =
-      wanted === undefined ? keysOf(surah).some((key) => key.includes(name)) : wanted === number;
-    if (!isNamed || (ayah !== undefined && (ayah < 1 || ayah > surah.ayahCount))) return [];
-    const page = ayah
-      ? mushaf.pages.findIndex(({ ayahs }) => ayahs.some(([s, a]) => s === number && a === ayah)) +
-        1
-      : surah.firstPage;
-    return [{ ...surah, id: String(number), number, page, ayah }];
-  });
-  const exact = places.filter((place) => keysOf(place).includes(name));
-  return [...exact, ...places.filter((place) => !exact.includes(place))];
+function compareVerses(a: string, b: string): number {
+  const [[surahA, ayahA], [surahB, ayahB]] = [verseNumbers(a), verseNumbers(b)];
+  return surahA - surahB || ayahA - ayahB;
+}
+
+export function versesOn({ pages }: Mushaf, page: number): string[] {
+  return pages[page - 1]?.ayahs.map(verseKey) ?? [];
+}
+
+/** Where a verse begins, or nothing if Qalun's numbering has no such verse. */
+export function placeOfVerse({ surahs, pages }: Mushaf, verse: string): Place | undefined {
+  const [surah, ayah] = verseNumbers(verse);
+  const from = surahs[surah - 1]?.firstPage ?? Infinity;
+  for (let page = from; page <= (surahs[surah]?.firstPage ?? pages.length); page++)
+    if (pages[page - 1]?.ayahs.some(([s, a]) => s === surah && a === ayah)) return { page, verse };
+  return undefined;
+}
+
+export function juzOf(mushaf: Mushaf, { page, verse }: Place): number {
+  const at = verse ?? versesOn(mushaf, page)[0] ?? '';
+  return mushaf.juzStarts.filter((start) => compareVerses(verseKey(start), at) <= 0).length;
+}
+
+/** Bookmarked pages and verses together, in the book's order. */
+export function bookmarkedPlaces(mushaf: Mushaf, pages: number[], verses: string[]): Place[] {
+  return [
+    ...pages.map((page) => ({ page })),
+    ...[...verses].sort(compareVerses).flatMap((verse) => placeOfVerse(mushaf, verse) ?? []),
+  ].sort((a, b) => a.page - b.page);
 }

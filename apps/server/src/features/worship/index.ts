@@ -1,6 +1,12 @@
-import { MAX_ADHKAR, worshipRoutes, type QuranProgress } from '@lcs/contracts/api/worship';
+import {
+  MAX_ADHKAR,
+  QURAN_VERSES,
+  worshipRoutes,
+  type AdhkarDay,
+  type QuranProgress,
+} from '@lcs/contracts/api/worship';
 import type { BodyOf } from '@lcs/contracts/route';
-import { libyanDay } from '@lcs/contracts/rules/calendar';
+import { DAY_MS, libyanDay } from '@lcs/contracts/rules/calendar';
 import { difference, union } from 'es-toolkit';
 import type { Context } from '../../context';
 import { asJson, lockName } from '../../platform/database/queries';
@@ -14,7 +20,7 @@ async function mergeReading(
   { clock }: Context,
   trx: Db,
   userId: string,
-  { read, marked, unmarked }: BodyOf<typeof worshipRoutes.syncQuran>,
+  { read, marked, unmarked, markedVerses, unmarkedVerses }: BodyOf<typeof worshipRoutes.syncQuran>,
 ): Promise<QuranProgress> {
   const stored = await trx
     .selectFrom('quranProgress')
@@ -26,7 +32,11 @@ async function mergeReading(
   const isLater = readAt && (!stored?.readAt || readAt >= stored.readAt);
   const next = {
     bookmarks: difference(union(stored?.bookmarks ?? [], marked), unmarked).sort((a, b) => a - b),
-    ...(isLater && { lastPage: read?.page, readAt }),
+    verses: difference(union(stored?.verses ?? [], markedVerses), unmarkedVerses).slice(
+      0,
+      QURAN_VERSES,
+    ),
+    ...(isLater && { lastPage: read?.page, lastVerse: read?.verse ?? null, readAt }),
   };
   return trx
     .insertInto('quranProgress')
@@ -47,24 +57,32 @@ async function mergeCounters(
   { clock }: Context,
   trx: Db,
   userId: string,
-  sent: BodyOf<typeof worshipRoutes.syncAdhkar>,
-): Promise<typeof sent> {
+  sent: AdhkarDay,
+): Promise<AdhkarDay> {
   const { date } = sent;
-  // A phone with the wrong date keeps its own counts, and must not wipe today's.
-  if (date !== libyanDay(clock.now())) return sent;
+  const now = clock.now();
+  const yesterday = libyanDay(new Date(now.getTime() - DAY_MS));
+  // A phone with the wrong date keeps its own counts.
+  if (date !== libyanDay(now) && date !== yesterday) return sent;
+  await trx
+    .deleteFrom('adhkarStates')
+    .where('userId', '=', userId)
+    .where('date', '<', yesterday)
+    .execute();
   const stored = await trx
     .selectFrom('adhkarStates')
-    .select('counts')
+    .select(['counts', 'undone'])
     .where((eb) => eb.and({ userId, date }))
     .executeTakeFirst();
   const counts = higherOfEach(stored?.counts ?? {}, sent.counts);
-  const next = { date, counts: asJson(counts) };
+  const undone = higherOfEach(stored?.undone ?? {}, sent.undone);
+  const next = { counts: asJson(counts), undone: asJson(undone) };
   await trx
     .insertInto('adhkarStates')
-    .values({ userId, ...next })
-    .onConflict((conflict) => conflict.column('userId').doUpdateSet(next))
+    .values({ userId, date, ...next })
+    .onConflict((conflict) => conflict.columns(['userId', 'date']).doUpdateSet(next))
     .execute();
-  return { date, counts };
+  return { date, counts, undone };
 }
 
 export function worship(context: Context): void {
@@ -99,7 +117,8 @@ export function worship(context: Context): void {
         .selectFrom('adhkarStates')
         .selectAll()
         .where('userId', '=', userId)
-        .executeTakeFirst(),
+        .orderBy('date')
+        .execute(),
     }),
     async erase(trx, userId) {
       await trx.deleteFrom('quranProgress').where('userId', '=', userId).execute();

@@ -5,10 +5,17 @@ declare module '../../platform/database/tables' {
     quranProgress: {
       userId: string;
       lastPage: number | null;
+      lastVerse: string | null;
       readAt: Date | null;
       bookmarks: Generated<number[]>;
+      verses: Generated<string[]>;
     };
-    /** Only the latest day is kept. */
-    adhkarStates: { userId: string; date: string; counts: Record<string, number> };
+    /** Two days are kept, since an evening runs past midnight. */
+    adhkarStates: {
+      userId: string;
+      date: string;
+      counts: Record<string, number>;
+      undone: Record<string, number>;
+    };
   }
 }
