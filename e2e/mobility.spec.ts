@@ -1,3 +1,4 @@
+import { ambulanceRoutes } from '@lcs/contracts/api/ambulance';
 import { driverRoutes } from '@lcs/contracts/api/drivers';
 import { samplePhoto } from '../apps/server/src/testing/photo';
 import { expect, shown, test } from './support/test';
@@ -30,16 +31,29 @@ test('acceptance 8: a driver is active on registering and goes online, then driv
 
   const rider = await openApp(await citizen(), '/transport', at(32.88, 13.19));
   await press(rider, 'انطلق من موقعي');
-  await expect(rider.getByRole('textbox', { name: 'نقطة الانطلاق' })).toHaveValue(
+  await expect(rider.getByRole('textbox', { name: 'نقطة الانطلاق', exact: true })).toHaveValue(
     '32.88000, 13.19000',
   );
-  await rider.getByRole('img', { name: 'الخريطة' }).click({ position: { x: 240, y: 170 } });
+  const map = rider.getByRole('img', { name: 'الخريطة' });
+  const pinAt = async () => (await map.getByText('الانطلاق').boundingBox()).x;
+  const before = await pinAt();
+  await map.hover({ position: { x: 150, y: 60 } });
+  await rider.mouse.down();
+  await rider.mouse.move(before + 90, (await map.boundingBox()).y + 60, { steps: 8 });
+  await rider.mouse.up();
+  await expect.poll(pinAt).toBeGreaterThan(before + 20);
+  await expect(rider.getByRole('textbox', { name: 'الوجهة' })).toHaveValue('');
+  await map.click({ position: { x: 240, y: 170 } });
+  await rider.getByRole('textbox', { name: 'أقرب معلم' }).fill('أمام الصيدلية');
   await expect(shown(rider, 'الأجرة التقديرية')).toBeVisible();
   await press(rider, 'اطلب الرحلة');
 
   await press(driver, 'قبول');
   await expect(shown(rider, '5-482913')).toBeVisible();
   await expect(rider.getByRole('img', { name: 'الخريطة' })).toContainText('السائق');
+  await expect(shown(driver, 'أمام الصيدلية')).toBeVisible();
+  await rider.goto(rider.url().replace(/transport.*/, ''));
+  await rider.getByRole('button', { name: 'الرحلة الحالية' }).click();
   await press(driver, 'ابدأ الرحلة');
   await expect(shown(rider, 'الرحلة جارية')).toBeVisible();
   await press(driver, 'أنهِ الرحلة');
@@ -86,4 +100,47 @@ test('an SOS reaches the console with a sound, and its status comes back', async
   await expect(shown(page, 'الإسعاف في الطريق إليك')).toBeVisible();
   await press(row, 'وصل الإسعاف');
   await expect(shown(page, 'وصلت سيارة الإسعاف')).toBeVisible();
+});
+
+test('nothing on the board moves under the pointer, and a step can be taken back', async ({
+  openConsole,
+  citizen,
+}) => {
+  const calls = [];
+  for (const name of ['First Caller', 'Second Caller', 'Third Caller']) {
+    const caller = await citizen({ name, hasPin: false });
+    const body = { lat: 32.88, lng: 13.19, accuracyM: 3000 };
+    calls.push({ caller, params: await caller.call(ambulanceRoutes.request, { body }) });
+  }
+  const [first, second] = calls;
+  const board = await openConsole('/ambulance', { language: 'en' });
+  const row = board.getByRole('row', { name: 'Second Caller' });
+  await expect(row).toContainText('Only to within');
+  await expect(row.getByRole('link', { name: 'Open in maps' })).toHaveAttribute('href', /32\.88/);
+  const dispatch = row.getByRole('button', { name: 'Dispatch' });
+  await dispatch.hover();
+  const place = await dispatch.boundingBox();
+
+  const note = 'A very long note. '.repeat(25);
+  await first.caller.call(ambulanceRoutes.amend, { params: first.params, body: { note } });
+  await expect(board.getByRole('row', { name: 'First Caller' })).toContainText('A very long');
+  await first.caller.call(ambulanceRoutes.cancel, { params: first.params });
+  await expect(board.getByRole('row', { name: 'First Caller' })).toContainText('Ended');
+  expect(await dispatch.boundingBox()).toEqual(place);
+
+  await dispatch.click();
+  await expect(row.getByRole('button', { name: 'It has arrived' })).toBeVisible();
+  await board.mouse.click(place.x + place.width / 2, place.y + place.height / 2);
+  await expect(board.getByRole('row', { name: 'Third Caller' })).toContainText('Needs an');
+  await press(row, 'Take back');
+  await press(board.getByRole('dialog'), 'Confirm');
+  await dispatch.click();
+  await expect(row.getByRole('button', { name: 'It has arrived' })).toBeVisible();
+
+  await second.caller.call(ambulanceRoutes.cancel, { params: second.params });
+  await press(row, 'Acknowledge');
+  await press(board.getByRole('dialog'), 'Confirm');
+  await press(board, 'Ended calls');
+  await expect(board.getByRole('table').last()).toContainText('Second Caller');
+  await calls[2].caller.call(ambulanceRoutes.cancel, { params: calls[2].params });
 });

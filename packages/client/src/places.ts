@@ -1,7 +1,7 @@
 import type { Point } from '@lcs/contracts/rules/geography';
 import { inLanguage } from './language';
 
-const METRES_PER_KM = 1000;
+export const METRES_PER_KM = 1000;
 
 export function formatDistance(metres: number): string {
   const isFar = metres >= METRES_PER_KM;

@@ -132,7 +132,7 @@ export function labelsWithRoom(view: Viewport, width: number, pins: Pin[]): Labe
   function place(point: Point, text: string, city?: City): Label[] {
     const [x, y] = toPixels(point);
     const size = { width: text.length * LETTER_WIDTH + LABEL_MARGIN, height: LABEL_HEIGHT };
-    const [aside, apart] = [size.width / 2 + PIN_RADIUS + 1, size.height / 2 + PIN_RADIUS + 1];
+    const [aside, apart] = [size.width / 2 + PIN_RADIUS + 1, size.height + 1];
     const spots = city
       ? [{ x, y: y + size.height / 2 + 2 }]
       : [

@@ -125,6 +125,7 @@ export const links = {
   seatPrices: link('/transport/driver/prices'),
   vehicle: link('/transport/driver/vehicle'),
   publicLines: link('/transport/lines'),
+  pastTrips: link('/transport/trips'),
   trip: link('/transport/trips/:id'),
   ambulance: link('/ambulance'),
 

@@ -4,6 +4,7 @@ import { staffAgentRoutes } from '@lcs/contracts/api/agents';
 import { ambulanceRoutes } from '@lcs/contracts/api/ambulance';
 import { approvalRoutes } from '@lcs/contracts/api/approvals';
 import { cashOutRoutes } from '@lcs/contracts/api/cashouts';
+import { driverRoutes } from '@lcs/contracts/api/drivers';
 import { giftRoutes } from '@lcs/contracts/api/gifts';
 import { lineRoutes } from '@lcs/contracts/api/lines';
 import { mistakeRoutes } from '@lcs/contracts/api/mistakes';
@@ -22,6 +23,7 @@ import {
   Banknote,
   BookCheck,
   Bus,
+  CarFront,
   ChartColumn,
   CheckCheck,
   Gift,
@@ -48,6 +50,7 @@ import { TopUpsBadge, TopUpsPage } from './funding/TopUpsPage';
 import { ReservedNamesPage } from './identity/ReservedNamesPage';
 import { DISPATCH_PATH, DispatchBadge } from './mobility/DispatchAlarm';
 import { DispatchPage } from './mobility/DispatchPage';
+import { DriversPage } from './mobility/DriversPage';
 import { LinesPage } from './mobility/LinesPage';
 import { ModerationBadge, ModerationPage } from './moderation/ModerationPage';
 import { AlertsBadge, AlertsPage } from './oversight/AlertsPage';
@@ -205,6 +208,13 @@ export const RECORDS: ConsolePage[] = [
     desks: accountCareRoutes.reservedNames.desks,
     icon: Signature,
     Component: ReservedNamesPage,
+  },
+  {
+    path: '/drivers',
+    title: 'mobility.drivers',
+    desks: driverRoutes.all.desks,
+    icon: CarFront,
+    Component: DriversPage,
   },
   {
     path: '/lines',

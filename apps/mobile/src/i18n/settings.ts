@@ -16,8 +16,8 @@ export const settings = {
   notifications: { en: 'Notifications', ar: 'الإشعارات والتذكيرات' },
   toasts: { en: 'Pop-up notices', ar: 'الإشعارات المنبثقة' },
   toastsHelp: {
-    en: 'Security alerts always pop up, and every notice reaches your inbox.',
-    ar: 'تظهر تنبيهات الأمان دائمًا، وتصل كل الإشعارات إلى صندوقك.',
+    en: 'Security, ambulance and trip alerts always pop up, and every notice reaches your inbox.',
+    ar: 'تظهر تنبيهات الأمان والإسعاف والرحلات دائمًا، وتصل كل الإشعارات إلى صندوقك.',
   },
   moneyAlerts: { en: 'Texts about money', ar: 'رسائل نصية عن الأموال' },
   moneyAlertsHelp: {

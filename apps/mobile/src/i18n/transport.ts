@@ -1,4 +1,5 @@
 import type { Strings } from '@lcs/client/translations';
+import { VEHICLE_NAMES } from '@lcs/contracts/messages/mobility';
 
 export const transport = {
   map: { en: 'Map', ar: 'الخريطة' },
@@ -30,9 +31,28 @@ export const transport = {
     pickup: { en: 'Start from my location', ar: 'انطلق من موقعي' },
     dropoff: { en: 'Go to my location', ar: 'الوجهة هي موقعي' },
   },
-  km: { en: '{{km}}\u00A0km', ar: '{{km}}\u00A0كم' },
   fromTo: { en: '{{from}} to {{to}}', ar: 'من {{from}} إلى {{to}}' },
   between: { en: 'Between {{from}} and {{to}}', ar: 'بين {{from}} و{{to}}' },
+  landmark: { en: 'Landmark', ar: 'أقرب معلم' },
+  landmarkField: { en: 'Nearest landmark (optional)', ar: 'أقرب معلم إليك (اختياري)' },
+  landmarkHint: {
+    en: 'Only the driver who accepts sees it.',
+    ar: 'لا يراه إلا السائق الذي يقبل الرحلة.',
+  },
+  openInMaps: {
+    pickup: { en: 'Open the pickup in maps', ar: 'افتح نقطة الانطلاق في الخرائط' },
+    dropoff: { en: 'Open the drop-off in maps', ar: 'افتح الوجهة في الخرائط' },
+  },
+  noMapsApp: { en: 'This device could not open a map.', ar: 'تعذّر فتح الخرائط على هذا الجهاز.' },
+  askedAt: { en: 'Requested', ar: 'وقت الطلب' },
+  pastTrips: { en: 'My trips', ar: 'رحلاتي' },
+  sides: {
+    rider: { en: 'As a rider', ar: 'راكبًا' },
+    driver: { en: 'As a driver', ar: 'سائقًا' },
+  },
+  noTrips: { en: 'No trips yet', ar: 'لا رحلات بعد' },
+  noTripsHelp: { en: 'Each trip will be listed here.', ar: 'ستظهر هنا كل رحلاتك.' },
+  fare: { en: 'Fare', ar: 'الأجرة' },
   estimate: { en: 'Estimated fare', ar: 'الأجرة التقديرية' },
   estimateFor: { en: 'Estimate for {{distance}}', ar: 'الأجرة التقديرية ({{distance}})' },
   cash: {
@@ -123,13 +143,7 @@ export const transport = {
     },
   },
   vehicle: { en: 'Vehicle type', ar: 'نوع المركبة' },
-  vehicles: {
-    car: { en: 'Car', ar: 'سيارة' },
-    taxi: { en: 'Taxi', ar: 'سيارة أجرة' },
-    van: { en: 'Van', ar: 'سيارة عائلية' },
-    minibus: { en: 'Minibus', ar: 'حافلة صغيرة' },
-    bus: { en: 'Bus', ar: 'حافلة' },
-  },
+  vehicles: VEHICLE_NAMES,
   licence: { en: 'Driving licence', ar: 'رخصة القيادة' },
   licenceHint: { en: 'Only staff can see it.', ar: 'لا يطّلع عليها إلا الموظفون.' },
   licenceKept: {

@@ -3,6 +3,19 @@ alter table drivers add column located_at timestamptz;
 update drivers set located_at = online_until - interval '90 seconds' where is_located;
 alter table drivers drop column is_located;
 
+alter table drivers add column session_id uuid;
+update drivers d set session_id =
+  (select id from sessions where user_id = d.user_id order by last_seen_at desc limit 1);
+alter table trips add column note text not null default '', add column vehicle jsonb;
+update trips t set vehicle = jsonb_build_object('plate', d.plate, 'vehicleType', d.vehicle_type)
+  from drivers d where d.user_id = t.driver_id;
+update trips set
+  pickup = jsonb_build_object(
+    'lat', round((pickup ->> 'lat')::float8 * 200) / 200, 'lng', round((pickup ->> 'lng')::float8 * 200) / 200),
+  dropoff = jsonb_build_object(
+    'lat', round((dropoff ->> 'lat')::float8 * 200) / 200, 'lng', round((dropoff ->> 'lng')::float8 * 200) / 200)
+  where rider_id in (select user_id from deletions);
+
 alter table ambulance_requests
   add column accuracy_m float8,
   add column phone text,

@@ -41,7 +41,19 @@ export const seatOffer = z.object({
 });
 export type SeatOffer = z.infer<typeof seatOffer>;
 
+export const listedDriver = driver
+  .pick({ plate: true, seats: true, vehicleType: true, online: true, active: true })
+  .extend({ id, name: z.string(), phone: z.string().nullable(), city: cityId.nullable() });
+
 export const driverRoutes = {
+  all: route({
+    method: 'GET',
+    path: '/staff/drivers',
+    desks: ['dispatch'],
+    summary: 'Every driver, newest account first',
+    query: pageQuery.extend({ only: z.literal('online').optional() }),
+    reply: pageOf(listedDriver),
+  }),
   me: route({ method: 'GET', path: '/drivers/me', summary: 'My driver record', reply: driver }),
   register: route({
     method: 'PUT',

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, moment, money, pageOf, pageQuery, person } from '../fields';
+import { id, moment, money, pageOf, pageQuery, person, text } from '../fields';
 import { route, serverEvent } from '../route';
 
 export const latitude = z.number().min(-90).max(90);
@@ -10,6 +10,7 @@ export const TRIP_KINDS = ['city', 'intercity'] as const;
 export const TRIP_MODES = ['private', 'public'] as const;
 export const VEHICLE_TYPES = ['car', 'taxi', 'van', 'minibus', 'bus'] as const;
 export const ACTIVE_TRIP_STATUSES = ['requested', 'accepted', 'started'] as const;
+export const MAX_LANDMARK_LENGTH = 200;
 
 export const trip = z.object({
   id,
@@ -19,6 +20,7 @@ export const trip = z.object({
   mode: z.enum(TRIP_MODES),
   pickup: point,
   dropoff: point,
+  note: z.string().describe('A landmark, which only the driver who accepts sees.'),
   fareEstimate: money.describe('Paid in cash.'),
   status: z.enum([...ACTIVE_TRIP_STATUSES, 'completed', 'cancelled']),
   cancelledBy: z.enum(['rider', 'driver', 'timeout']).nullable(),
@@ -51,6 +53,7 @@ export const tripRoutes = {
       mode: z.enum(TRIP_MODES),
       pickup: point,
       dropoff: point,
+      note: text(MAX_LANDMARK_LENGTH, 0).optional(),
       offerId: id.optional(),
     }),
     reply: trip,

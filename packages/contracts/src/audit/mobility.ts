@@ -14,6 +14,7 @@ export const mobilityAudit: AuditNames = {
       en: 'Acknowledged a cancelled ambulance request',
       ar: 'تأكيد العلم بإلغاء طلب إسعاف',
     },
+    'lookup.drivers': { en: 'Read the list of drivers', ar: 'الاطلاع على قائمة السائقين' },
     'line.add': { en: 'Added a public line', ar: 'إضافة خط نقل' },
     'line.change': { en: 'Changed a public line', ar: 'تعديل خط نقل' },
     'line.remove': { en: 'Removed a public line', ar: 'حذف خط نقل' },

@@ -1,5 +1,13 @@
 import type { Messages } from './phrase';
 
+export const VEHICLE_NAMES = {
+  car: { en: 'Car', ar: 'سيارة' },
+  taxi: { en: 'Taxi', ar: 'سيارة أجرة' },
+  van: { en: 'Van', ar: 'سيارة عائلية' },
+  minibus: { en: 'Minibus', ar: 'حافلة صغيرة' },
+  bus: { en: 'Bus', ar: 'حافلة' },
+};
+
 export const mobilityMessages = {
   refusals: {
     trip_active: {
@@ -39,9 +47,13 @@ export const mobilityMessages = {
       en: 'Choose a different place from the start.',
       ar: 'اختر مكانًا غير نقطة الانطلاق.',
     },
+    not_one_city: {
+      en: 'These points are in two cities. Choose a trip between cities.',
+      ar: 'النقطتان في مدينتين مختلفتين. اختر رحلة بين المدن.',
+    },
     offer_needed: {
-      en: 'Choose a driver for these two cities.',
-      ar: 'اختر سائقًا بين هاتين المدينتين.',
+      en: 'Choose a driver from those on offer now. Fares can change.',
+      ar: 'اختر سائقًا من المتاحين الآن، فقد تتغير الأجرة.',
     },
     time_malformed: { en: 'Enter times like 07:30.', ar: 'أدخل الأوقات بصيغة 07:30.' },
   },

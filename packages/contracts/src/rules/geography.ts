@@ -17,6 +17,8 @@ export const LIBYA_BOX = { south: 19, north: 33.5, west: 9, east: 25.5 };
 
 export const KM_PER_DEGREE = 111.2;
 
+/** Neighbouring towns are closer than this, and either kind of trip suits them. */
+const LONGEST_CITY_TRIP_KM = 50;
 const BASE_FARE = dinars(5);
 const FARE_PER_KM = 1200;
 
@@ -40,6 +42,12 @@ export function nearestCity(point: Point): City {
   return CITIES.reduce((best: City, city) =>
     kilometresBetween(point, city) < kilometresBetween(point, best) ? city : best,
   );
+}
+
+/** The kind of trip that these two points plainly call for, if they do. */
+export function kindFor(pickup: Point, dropoff: Point): 'city' | 'intercity' | undefined {
+  if (nearestCity(pickup) === nearestCity(dropoff)) return 'city';
+  return kilometresBetween(pickup, dropoff) > LONGEST_CITY_TRIP_KM ? 'intercity' : undefined;
 }
 
 export function formatPoint({ lat, lng }: Point): string {

@@ -1,4 +1,5 @@
 import { personName } from '@lcs/client/format';
+import { METRES_PER_KM } from '@lcs/client/places';
 import {
   fitViewport,
   labelsWithRoom,
@@ -20,7 +21,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { needsDispatcher } from './board';
 
-const METRES_PER_DEGREE = KM_PER_DEGREE * 1000;
+const METRES_PER_DEGREE = KM_PER_DEGREE * METRES_PER_KM;
 
 /** Each call that has a position, inside the circle where its caller may be. */
 export function CallMap({ calls }: { calls: DispatchCase[] }): ReactNode {

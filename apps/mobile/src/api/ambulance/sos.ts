@@ -107,7 +107,10 @@ export function deliver(): Promise<void> {
 /** Calls to the typed address, with a position too if one has come. */
 export function sendAddress(): Promise<void> {
   // With no tap waiting, a position that is left over belongs to an earlier call.
-  useUnsent.setState({ tappedAt: Date.now() }, !useUnsent.getState().tappedAt);
+  useUnsent.setState(({ tappedAt, fix }) => ({
+    tappedAt: Date.now(),
+    fix: tappedAt ? fix : undefined,
+  }));
   return deliver();
 }
 

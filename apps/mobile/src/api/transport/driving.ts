@@ -18,6 +18,7 @@ import { isRefusal } from '@lcs/contracts/refusal';
 import type { InputOf } from '@lcs/contracts/route';
 import type { Point } from '@lcs/contracts/rules/geography';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useMe } from '../../context/session';
 import { currentPosition } from '../../services/location';
 import { savedStore } from '../../storage/savedStore';
 import { uploadFile } from '../media/upload';
@@ -29,6 +30,11 @@ const REQUESTS_EVERY_MS = 20_000;
  * the phone. `hasDriven` outlasts the `driver` label, which offering a job replaces.
  */
 export const useDriving = savedStore('user', 'driving', { isOn: false, hasDriven: false });
+
+export function useMayDrive(): boolean {
+  const { isOn, hasDriven } = useDriving();
+  return useMe().role === 'driver' || isOn || hasDriven;
+}
 
 /** Null for someone who has not registered: an answer to keep, where a failure would be dropped. */
 export function useDriver(): UseQueryResult<Driver | null> {

@@ -26,6 +26,10 @@ export function useActiveTrips(as: 'rider' | 'driver', enabled = true): Trip[] {
   return usePages(tripRoutes.list, { query: { as, only: 'active' } }, { enabled }).data ?? [];
 }
 
+export function useTrips(as: 'rider' | 'driver'): PagedQuery<Trip> {
+  return usePages(tripRoutes.list, { query: { as } });
+}
+
 export function useSeatOffers(journey: {
   from: CityId;
   to: CityId;

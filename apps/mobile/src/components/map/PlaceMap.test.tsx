@@ -1,4 +1,4 @@
-import { fitViewport, placeTapped, projection } from '@lcs/client/sketch';
+import { fitViewport, labelsWithRoom, panned, placeTapped, projection } from '@lcs/client/sketch';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { renderInApp } from '../../testing/render';
 import { PlaceMap } from './PlaceMap';
@@ -58,6 +58,24 @@ it("moves Google's map to a pin only when the pin lands out of sight", () => {
   screen.rerender(mapWith({ lat: 32.1, lng: 20.07 }));
   expect(mockAnimate.mock.calls).toMatchObject([[{ latitude: 32.1, longitude: 20.07 }]]);
 });
+
+it('keeps a place under the finger that drags it', () => {
+  const view = fitViewport([tripoli]);
+  const [x, y] = projection(panned(view, 40, -30), 360).toPixels(tripoli);
+  expect([x, y]).toEqual([expect.closeTo(220, 0), expect.closeTo(90, 0)]);
+});
+
+it.each([0.02, 0.4, 3, 18])(
+  'names pins that stand together, with no overlap at span %d',
+  (span) => {
+    const pins = ['Pickup', 'Drop-off', 'Driver'].map((label) => ({ ...tripoli, label }));
+    const labels = labelsWithRoom({ ...tripoli, span }, 320, pins);
+    expect(labels.slice(0, 3).map(({ text }) => text)).toEqual(['Pickup', 'Drop-off', 'Driver']);
+    const meet = (a, b) =>
+      2 * Math.abs(a.x - b.x) < a.width + b.width && 2 * Math.abs(a.y - b.y) < a.height + b.height;
+    expect(labels.filter((a) => labels.some((b) => a !== b && meet(a, b)))).toEqual([]);
+  },
+);
 
 it('takes a tap beside a city as that city, but only on a wide view', () => {
   const tapNorthOfTripoli = (span) => placeTapped({ ...tripoli, span }, 360, [], 180, 110);

@@ -6,19 +6,17 @@ import { links } from '@lcs/contracts/links';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
-import { useDriving } from '../../api/transport/driving';
+import { useDriving, useMayDrive } from '../../api/transport/driving';
 import { showTrip, useActiveTrips } from '../../api/transport/trips';
 import { useDutyReports } from '../../api/transport/useDutyReports';
 import { StayAwake } from '../../components/common/StayAwake';
-import { useMe } from '../../context/session';
 import { useOpenLink } from '../../hooks/useOpenLink';
 
 export function MobilityLive(): ReactNode {
   const { t } = useTranslation();
   const openLink = useOpenLink();
-  const { isOn, hasDriven } = useDriving();
-  const isDriver = useMe().role === 'driver';
-  const isOnTrip = useActiveTrips('driver', isOn || hasDriven || isDriver).length > 0;
+  const { isOn } = useDriving();
+  const isOnTrip = useActiveTrips('driver', useMayDrive()).length > 0;
 
   useServerEvent(tripUpdated, showTrip);
   useServerEvent(rideRequestsChanged, ({ isOpen }) => {

@@ -21,6 +21,7 @@ import { TabRefreshes } from '../../components/layout/TabRefreshes';
 import { useMe } from '../../context/session';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { SosButton } from '../ambulance/public';
+import { ActiveTrips } from '../transport/public';
 import { LatestVideos } from '../videos/public';
 import { BalanceCard, RecentTransactions } from '../wallet/public';
 import { givenName } from './home.model';
@@ -64,6 +65,7 @@ export function HomeScreen(): ReactNode {
       />
       <BalanceCard />
       <SosButton />
+      <ActiveTrips />
       <SectionTitle title={t('home.services')} />
       <SectionGrid />
       <LatestVideos />

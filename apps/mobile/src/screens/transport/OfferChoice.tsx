@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSeatOffers } from '../../api/transport/trips';
 import { Banner } from '../../components/common/Banner';
-import { RowGroup } from '../../components/common/Card';
+import { Fact, RowGroup } from '../../components/common/Card';
 import { Icon } from '../../components/common/Icon';
 import { Loaded } from '../../components/common/Loaded';
 import { RowsSkeleton } from '../../components/common/Skeleton';
@@ -26,9 +26,18 @@ interface Journey {
 }
 
 /** For the form's footer, since the list of drivers is out of sight on most phones. */
-export function OfferHint({ isChosen, ...journey }: Journey & { isChosen: boolean }): ReactNode {
+export function OfferHint({ offerId, ...journey }: Journey & { offerId?: string }): ReactNode {
   const { t } = useTranslation();
   const query = useSeatOffers(journey);
+  const chosen = query.data?.find(({ id }) => id === offerId);
+  if (chosen)
+    return (
+      <Fact
+        total
+        label={t('transport.fare')}
+        value={formatMoney(intercityFare(chosen, journey.mode))}
+      />
+    );
   return query.data?.length === 0 ? (
     <Banner
       tone="amber"
@@ -36,7 +45,7 @@ export function OfferHint({ isChosen, ...journey }: Journey & { isChosen: boolea
       action={{ label: t('common.retry'), onPress: () => query.refetch() }}
     />
   ) : (
-    <Banner icon={ArrowDown} text={!isChosen && t('transport.chooseBelow')} />
+    <Banner icon={ArrowDown} text={t('transport.chooseBelow')} />
   );
 }
 

@@ -1,10 +1,18 @@
+import { formatMoney } from '@lcs/client/format';
 import { useSchemaForm, type Form } from '@lcs/client/form';
-import { TRIP_KINDS, TRIP_MODES, tripRoutes, type Trip } from '@lcs/contracts/api/trips';
+import {
+  MAX_LANDMARK_LENGTH,
+  TRIP_KINDS,
+  TRIP_MODES,
+  tripRoutes,
+  type Trip,
+} from '@lcs/contracts/api/trips';
 import { typed } from '@lcs/contracts/fields';
 import { CITY_BY_ID } from '@lcs/contracts/rules/cities';
 import {
   cityFare,
   formatPoint,
+  kindFor,
   nearestCity,
   parsePoint,
   type Point,
@@ -21,15 +29,17 @@ import { FilterChips } from '../../components/common/Chips';
 import { Text } from '../../components/common/Text';
 import { toastError } from '../../components/common/toasts';
 import { ChoiceField } from '../../components/forms/ChoiceField';
+import { CityField, CitySwitch } from '../../components/forms/cityPickers';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { TextField } from '../../components/forms/TextField';
 import { Screen } from '../../components/layout/Screen';
+import { Row } from '../../components/layout/Stack';
 import { PlaceMap } from '../../components/map/PlaceMap';
 import { useBrowsedCity } from '../../context/session';
 import { currentPosition } from '../../services/location';
 import { OfferChoice, OfferHint } from './OfferChoice';
-import { kindFor, pointIn } from './ride.model';
-import { distanceText, fareText, pinsOf } from './tripText';
+import { pointIn } from './ride.model';
+import { distanceText, pinsOf } from './tripText';
 
 type End = 'pickup' | 'dropoff';
 
@@ -44,6 +54,7 @@ const BLANK = {
   mode: 'private' as Trip['mode'],
   pickup: '',
   dropoff: '',
+  note: '',
   offerId: undefined as string | undefined,
 };
 
@@ -67,17 +78,20 @@ export function useRideForm(active: Trip | undefined): RideFields {
 
 interface Props {
   title: string;
+  actions: ReactNode;
   links: ReactNode;
   form: RideFields;
 }
 
-export function RideForm({ title, links, form }: Props): ReactNode {
+export function RideForm({ title, actions, links, form }: Props): ReactNode {
   const { t } = useTranslation();
   const city = useBrowsedCity();
   const [placing, setPlacing] = useState<End>('pickup');
   const { kind, mode } = form.values;
   const [pickup, dropoff] = [pointIn(form.values.pickup), pointIn(form.values.dropoff)];
-  const pins = pinsOf({ pickup, dropoff });
+  const points = { pickup, dropoff };
+  const pins = pinsOf(points);
+  const isInCity = kind === 'city' && pins.some((pin) => nearestCity(pin).id === city);
   const fittingKind = (pickup && dropoff && kindFor(pickup, dropoff)) ?? kind;
   const wholeArea = kind === 'city' ? [CITY_BY_ID[city]] : MOST_OF_LIBYA;
 
@@ -105,35 +119,53 @@ export function RideForm({ title, links, form }: Props): ReactNode {
     />
   );
 
+  const cityField = (end: End): ReactNode => (
+    <CityField
+      label={t(end === 'pickup' ? 'transport.from' : 'transport.to')}
+      value={points[end] ? nearestCity(points[end]).id : ''}
+      onChange={(id) => id && place(end, CITY_BY_ID[id])}
+    />
+  );
+
   const journey = pickup &&
     dropoff &&
     kind === 'intercity' && { from: nearestCity(pickup).id, to: nearestCity(dropoff).id, mode };
   const needsOffer = journey && !form.values.offerId;
   const footer = (
     <>
-      {pickup && dropoff && kind === 'city' && (
+      {pickup && dropoff && kind === 'city' && fittingKind === 'city' && (
         <Fact
           total
           label={t('transport.estimateFor', { distance: distanceText(pickup, dropoff) })}
-          value={fareText(cityFare(pickup, dropoff))}
+          value={formatMoney(cityFare(pickup, dropoff))}
         />
       )}
-      {journey && <OfferHint {...journey} isChosen={!needsOffer} />}
+      {journey && <OfferHint {...journey} offerId={form.values.offerId} />}
       <SubmitButton form={form} isLong={!needsOffer} label={t('transport.request')} />
     </>
   );
 
   return (
-    <Screen title={title} footer={footer}>
+    <Screen title={title} actions={actions} footer={footer}>
       {links}
       <ChoiceField
         label={t('transport.kind')}
         options={TRIP_KINDS.map((value) => ({ value, label: t(`transport.kinds.${value}`) }))}
         {...form.field('kind')}
       />
+      {kind === 'city' ? (
+        <Row>
+          <CitySwitch />
+        </Row>
+      ) : (
+        <>
+          {cityField('pickup')}
+          {cityField('dropoff')}
+        </>
+      )}
       <PlaceMap
         key={`${kind}${city}`}
-        around={kind === 'city' && pins.length > 0 ? pins : wholeArea}
+        around={isInCity ? pins : wholeArea}
         pins={pins}
         onPick={(point) => place(placing, point)}
       />
@@ -154,6 +186,12 @@ export function RideForm({ title, links, form }: Props): ReactNode {
         }}
       />
       {endField('pickup')}
+      <TextField
+        label={t('transport.landmarkField')}
+        hint={t('transport.landmarkHint')}
+        maxLength={MAX_LANDMARK_LENGTH}
+        {...form.field('note')}
+      />
       {endField('dropoff')}
       <ChoiceField
         label={t('transport.mode')}

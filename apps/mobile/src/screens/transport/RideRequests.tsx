@@ -1,3 +1,4 @@
+import { formatMoney } from '@lcs/client/format';
 import type { Driver, RideRequest } from '@lcs/contracts/api/drivers';
 import { useNavigation } from '@react-navigation/native';
 import Hand from 'lucide-react-native/icons/hand';
@@ -11,7 +12,7 @@ import { Placard } from '../../components/common/Placard';
 import { RowsSkeleton } from '../../components/common/Skeleton';
 import { Text } from '../../components/common/Text';
 import { RowCard } from '../../components/list/ListRow';
-import { distanceText, fareText, journeyText } from './tripText';
+import { distanceText, journeyText } from './tripText';
 
 function RequestCard({
   request,
@@ -38,7 +39,7 @@ function RequestCard({
       icon={Hand}
       title={away}
       meta={journeyText(request)}
-      trailing={<Text variant="amount">{fareText(request.fareEstimate)}</Text>}
+      trailing={<Text variant="amount">{formatMoney(request.fareEstimate)}</Text>}
     >
       <Button label={t('transport.accept')} busy={step.isPending} onPress={accept} />
     </RowCard>

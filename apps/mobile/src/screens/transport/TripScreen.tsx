@@ -1,4 +1,5 @@
-import { formatDuration, personName } from '@lcs/client/format';
+import { formatDuration, formatMoney, formatWhen, personName } from '@lcs/client/format';
+import { mapsUrl } from '@lcs/client/places';
 import { useServerNow } from '@lcs/client/useNow';
 import { isActiveTrip, type Trip } from '@lcs/contracts/api/trips';
 import { SECOND_MS } from '@lcs/contracts/rules/calendar';
@@ -6,9 +7,11 @@ import { formatPoint } from '@lcs/contracts/rules/geography';
 import { isolateLtr } from '@lcs/contracts/rules/typedInput';
 import type { StaticScreenProps } from '@react-navigation/native';
 import Gift from 'lucide-react-native/icons/gift';
+import MapPinned from 'lucide-react-native/icons/map-pinned';
 import Route from 'lucide-react-native/icons/route';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
 import { openGiftSheet } from '../../api/gifts/giftSheet';
 import { useTrip } from '../../api/transport/trips';
 import { Banner } from '../../components/common/Banner';
@@ -17,6 +20,7 @@ import { Card, Fact } from '../../components/common/Card';
 import { Loaded, usableData } from '../../components/common/Loaded';
 import { ReportButton } from '../../components/common/ReportButton';
 import { Text } from '../../components/common/Text';
+import { toastFailure } from '../../components/common/toasts';
 import { Screen } from '../../components/layout/Screen';
 import { PersonRow } from '../../components/list/PersonRow';
 import { ChatButton } from '../../components/post/ChatButton';
@@ -24,7 +28,7 @@ import { useMe } from '../../context/session';
 import { TripStatus, type Side } from './TripCard';
 import { TripMap } from './TripMap';
 import { TripSteps } from './TripSteps';
-import { fareText, journeyText } from './tripText';
+import { journeyText } from './tripText';
 
 function Searching({ until }: { until: string }): ReactNode {
   const { t } = useTranslation();
@@ -42,6 +46,7 @@ function TripDetails({ trip, side }: { trip: Trip; side: Side }): ReactNode {
   const { t } = useTranslation();
   const { id, status, cancelledBy, pickup, dropoff, driver } = trip;
   const other = side === 'driver' ? trip.rider : driver;
+  const nextStop = status === 'requested' || status === 'accepted' ? 'pickup' : 'dropoff';
   const vehicle = side === 'rider' ? driver : null;
   return (
     <>
@@ -54,6 +59,18 @@ function TripDetails({ trip, side }: { trip: Trip; side: Side }): ReactNode {
         }
       />
       <TripMap trip={trip} />
+      {isActiveTrip(trip) && (
+        <Button
+          kind="secondary"
+          icon={MapPinned}
+          label={t(`transport.openInMaps.${nextStop}`)}
+          onPress={() =>
+            Linking.openURL(mapsUrl(trip[nextStop])).catch(() =>
+              toastFailure(t('transport.noMapsApp')),
+            )
+          }
+        />
+      )}
       {other && (
         <PersonRow
           person={other}
@@ -71,9 +88,15 @@ function TripDetails({ trip, side }: { trip: Trip; side: Side }): ReactNode {
             }
           />
         )}
+        <Fact label={t('transport.askedAt')} value={formatWhen(trip.createdAt)} />
+        {trip.note !== '' && <Fact label={t('transport.landmark')} value={trip.note} />}
         <Fact label={t('transport.pickup')} value={isolateLtr(formatPoint(pickup))} />
         <Fact label={t('transport.dropoff')} value={isolateLtr(formatPoint(dropoff))} />
-        <Fact total label={t('transport.estimate')} value={fareText(trip.fareEstimate)} />
+        <Fact
+          total
+          label={t(trip.kind === 'city' ? 'transport.estimate' : 'transport.fare')}
+          value={formatMoney(trip.fareEstimate)}
+        />
         {!cancelledBy && <Text variant="caption">{t(`transport.cash.${side}`)}</Text>}
       </Card>
       {other && isActiveTrip(trip) && (

@@ -1,3 +1,4 @@
+import { formatMoney } from '@lcs/client/format';
 import { isActiveTrip, type Trip } from '@lcs/contracts/api/trips';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -7,7 +8,6 @@ import { Button } from '../../components/common/Button';
 import { confirm } from '../../components/common/confirm';
 import { backTo } from '../../utils/stackActions';
 import type { Side } from './TripCard';
-import { fareText } from './tripText';
 
 /** What one party can do next. */
 export function TripSteps({ trip, side }: { trip: Trip; side: Side }): ReactNode {
@@ -33,7 +33,7 @@ export function TripSteps({ trip, side }: { trip: Trip; side: Side }): ReactNode
   const goOn = (): unknown =>
     next === 'start'
       ? mutate(next)
-      : askThen(next, t('transport.collect', { fare: fareText(trip.fareEstimate) }));
+      : askThen(next, t('transport.collect', { fare: formatMoney(trip.fareEstimate) }));
   return (
     <>
       {side === 'driver' && (

@@ -1,5 +1,6 @@
 import { CITY_BY_ID } from '@lcs/contracts/rules/cities';
-import { kindFor, pointIn } from './ride.model';
+import { kindFor } from '@lcs/contracts/rules/geography';
+import { pointIn } from './ride.model';
 
 const { tripoli, zawiya, misrata } = CITY_BY_ID;
 

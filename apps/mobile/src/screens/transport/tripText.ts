@@ -1,18 +1,12 @@
 import type { Pin } from '@lcs/client/sketch';
-import { cityName, formatMoney, metaLine } from '@lcs/client/format';
+import { cityName, metaLine } from '@lcs/client/format';
 import { i18n } from '@lcs/client/language';
+import { formatDistance, METRES_PER_KM } from '@lcs/client/places';
 import type { RideRequest } from '@lcs/contracts/api/drivers';
 import { kilometresBetween, nearestCity, type Point } from '@lcs/contracts/rules/geography';
 
-/** Nobody pays cash to the dirham. */
-const SHOWN_FARE_STEP = 100;
-
-export function fareText(fare: number): string {
-  return formatMoney(Math.round(fare / SHOWN_FARE_STEP) * SHOWN_FARE_STEP);
-}
-
 export function distanceText(from: Point, to: Point): string {
-  return i18n.t('transport.km', { km: kilometresBetween(from, to).toFixed(1) });
+  return formatDistance(kilometresBetween(from, to) * METRES_PER_KM);
 }
 
 export function journeyText({

@@ -8,16 +8,21 @@ import { CITY_BY_ID } from '@lcs/contracts/rules/cities';
 import type { Point } from '@lcs/contracts/rules/geography';
 import type { Selectable } from 'kysely';
 import type { Context } from '../../context';
-import { findUser, labelUser } from '../../core/identity/public';
+import { auditRead, findUser, labelUser } from '../../core/identity/public';
 import { attachMedia, deleteMedia, signedUrl } from '../../core/media/public';
 import { fromNow } from '../../platform/clock';
+import { asJson, paginate } from '../../platform/database/queries';
 import type { Db, Tables } from '../../platform/database/tables';
+import type { Viewer } from '../../platform/http/handler';
+import { renewOffers } from './offers';
 import { cancelTrip } from './rides';
 import { announceTrip, HAS_DRIVER_ON_IT } from './tripRecords';
 
+const SIGN_OUT_CHECK_SEC = 5;
+
 type DriverRow = Selectable<Tables['drivers']>;
 
-function isOnline({ clock }: Context, { onlineUntil }: DriverRow): boolean {
+function isOnline({ clock }: Context, { onlineUntil }: Pick<DriverRow, 'onlineUntil'>): boolean {
   return onlineUntil !== null && onlineUntil > clock.now();
 }
 
@@ -39,7 +44,7 @@ function tripsDrivenBy(db: Db, userId: string) {
 }
 
 async function register(
-  { clock }: Context,
+  context: Context,
   trx: Db,
   userId: string,
   { licencePhoto, ...vehicle }: BodyOf<typeof driverRoutes.register>,
@@ -47,7 +52,7 @@ async function register(
   const before = await driverRow(trx, userId).forUpdate().executeTakeFirst();
   let licence = before && { id: before.licenceId, name: before.licenceName };
   if (licencePhoto && licencePhoto !== licence?.id) {
-    if (licence) await deleteMedia(clock, trx, [licence.id]);
+    if (licence) await deleteMedia(context.clock, trx, [licence.id]);
     [licence] = await attachMedia(trx, {
       ownerId: userId,
       purpose: 'licence',
@@ -57,6 +62,17 @@ async function register(
   }
   if (!licence) throw invalid('licencePhoto', 'required');
   await labelUser(trx, userId, 'driver');
+  if (before && before.seats !== vehicle.seats) await renewOffers(trx, userId);
+  // A rider must know which vehicle to look for. Trips that have ended keep theirs.
+  const { plate, vehicleType } = vehicle;
+  for (const { id } of await tripsDrivenBy(trx, userId).forUpdate().execute()) {
+    await trx
+      .updateTable('trips')
+      .set({ vehicle: asJson({ plate, vehicleType }) })
+      .where('id', '=', id)
+      .execute();
+    await announceTrip(context, trx, id);
+  }
   // `active` is left alone, so registering again cannot undo a deactivation.
   const details = { ...vehicle, licenceId: licence.id, licenceName: licence.name };
   return trx
@@ -70,7 +86,7 @@ async function register(
 async function report(
   context: Context,
   trx: Db,
-  userId: string,
+  { id: userId, sessionId }: Viewer,
   online: boolean,
   position?: Point,
 ): Promise<DriverRow> {
@@ -87,6 +103,7 @@ async function report(
     .updateTable('drivers')
     .set({
       onlineUntil: online ? fromNow(context.clock, DRIVER_SILENCE_SEC * SECOND_MS) : null,
+      sessionId,
       lat,
       lng,
       locatedAt: known?.locatedAt ?? null,
@@ -99,18 +116,66 @@ async function report(
 }
 
 /** Riders still waiting for this driver are told; those aboard finish their trip. */
-async function deactivate(context: Context, trx: Db, userId: string): Promise<void> {
+async function takeOffTheRoad(context: Context, trx: Db, userId: string): Promise<void> {
   await trx
     .updateTable('drivers')
-    .set({ active: false, onlineUntil: null })
+    .set({ onlineUntil: null })
     .where('userId', '=', userId)
     .execute();
   const awaited = tripsDrivenBy(trx, userId).where('status', '=', 'accepted').forUpdate();
   for (const { id } of await awaited.execute()) await cancelTrip(context, trx, id, 'driver');
 }
 
+/** However the session ended, and whether or not the phone could say so, its driver is not coming. */
+async function dropSignedOutDrivers(context: Context): Promise<void> {
+  await context.db.transaction().execute(async (trx) => {
+    const awaited = trx
+      .selectFrom('trips')
+      .select('driverId')
+      .where(HAS_DRIVER_ON_IT)
+      .where('status', '=', 'accepted');
+    const gone = await trx
+      .selectFrom('drivers')
+      .select('userId')
+      .where('userId', 'in', awaited)
+      .where(({ not, exists, selectFrom }) =>
+        not(exists(selectFrom('sessions').select('id').whereRef('id', '=', 'drivers.sessionId'))),
+      )
+      .forUpdate()
+      .skipLocked()
+      .execute();
+    for (const { userId } of gone) await takeOffTheRoad(context, trx, userId);
+  });
+}
+
+function addStaffList(context: Context): void {
+  const { http, db, clock } = context;
+  http.handle(driverRoutes.all, async ({ viewer, query }) => {
+    const all = db
+      .selectFrom('drivers')
+      .innerJoin('users', 'users.id', 'userId')
+      .select(['userId as id', 'name', 'phone', 'city'])
+      .select(['plate', 'seats', 'vehicleType', 'active', 'onlineUntil'])
+      .where('users.status', 'not in', ['closing', 'deleted'])
+      .$if(query.only === 'online', (some) => some.where('onlineUntil', '>', clock.now()));
+    const page = await paginate(all, query, 'drivers.userId');
+    await auditRead(context, {
+      operatorId: viewer.id,
+      action: 'lookup.drivers',
+      targetId: 'drivers',
+      subjectIds: page.items.map(({ id }) => id),
+    });
+    return {
+      ...page,
+      items: page.items.map((row) => ({ ...row, online: isOnline(context, row) })),
+    };
+  });
+}
+
 export function addDrivers(context: Context): void {
-  const { http, db } = context;
+  const { http, db, tasks } = context;
+  addStaffList(context);
+  tasks.sweep('signed-out drivers', SIGN_OUT_CHECK_SEC, () => dropSignedOutDrivers(context));
   const change = async (write: (trx: Db) => Promise<DriverRow>): Promise<Driver> =>
     toDriver(context, await db.transaction().execute(write));
 
@@ -125,7 +190,7 @@ export function addDrivers(context: Context): void {
   http.handle(driverRoutes.report, ({ viewer, body: { online, lat, lng } }) => {
     const position = lat !== undefined && lng !== undefined ? { lat, lng } : undefined;
     if (position) assertInLibya('lat', position);
-    return change((trx) => report(context, trx, viewer.id, online, position));
+    return change((trx) => report(context, trx, viewer, online, position));
   });
 
   context.reportables.set('driver', {
@@ -141,8 +206,9 @@ export function addDrivers(context: Context): void {
       );
     },
     async setVisibility(trx, userId, visibility) {
-      if (visibility !== 'live') return deactivate(context, trx, userId);
-      await trx.updateTable('drivers').set({ active: true }).where('userId', '=', userId).execute();
+      const active = visibility === 'live';
+      await trx.updateTable('drivers').set({ active }).where('userId', '=', userId).execute();
+      if (!active) await takeOffTheRoad(context, trx, userId);
     },
   });
 }

@@ -4,8 +4,9 @@ import { links } from '@lcs/contracts/links';
 import { notFound, Refusal } from '@lcs/contracts/refusal';
 import type { Context } from '../../context';
 import { notify } from '../../core/notices/public';
-import { paginate } from '../../platform/database/queries';
+import { asJson, paginate } from '../../platform/database/queries';
 import type { Db } from '../../platform/database/tables';
+import type { Viewer } from '../../platform/http/handler';
 import { blurred, FITS_VEHICLE, REACHES_DRIVER, tellNearbyDrivers } from './reach';
 import { announceTrip, findTrip, IS_REQUESTED, type TripRecord } from './tripRecords';
 
@@ -24,7 +25,7 @@ function openRequests({ clock }: Context, db: Db, driverId: string) {
 async function accept(
   context: Context,
   trx: Db,
-  driverId: string,
+  { id: driverId, sessionId }: Viewer,
   id: string,
 ): Promise<TripRecord> {
   // The driver's lock makes their seat count safe; the trip's makes the first driver win.
@@ -50,9 +51,11 @@ async function accept(
     .executeTakeFirstOrThrow(() => new Refusal('trip_taken'));
   if (!fits) throw new Refusal('vehicle_full');
 
+  const { plate, vehicleType } = driver;
+  await trx.updateTable('drivers').set({ sessionId }).where('userId', '=', driverId).execute();
   await trx
     .updateTable('trips')
-    .set({ status: 'accepted', driverId })
+    .set({ status: 'accepted', driverId, vehicle: asJson({ plate, vehicleType }) })
     .where('id', '=', id)
     .execute();
   await tellNearbyDrivers(context, trx, id, false);
@@ -76,7 +79,7 @@ export function addDriving(context: Context): void {
   );
 
   http.handle(tripRoutes.accept, ({ viewer, params }) =>
-    db.transaction().execute((trx) => accept(context, trx, viewer.id, params.id)),
+    db.transaction().execute((trx) => accept(context, trx, viewer, params.id)),
   );
 
   const steps = [

@@ -45,6 +45,13 @@ export function offersBetween(
     .where(notBlocked(riderId, 'seatOffers.driverId'));
 }
 
+/** A private fare follows the seats, so their change outdates each offer as a new price does. */
+export async function renewOffers(trx: Db, driverId: string): Promise<void> {
+  const mine = trx.selectFrom('seatOffers').select('id').where('driverId', '=', driverId);
+  for (const { id } of await mine.execute())
+    await trx.updateTable('seatOffers').set({ id: newId() }).where('id', '=', id).execute();
+}
+
 export function addOffers(context: Context): void {
   const { http, db } = context;
 

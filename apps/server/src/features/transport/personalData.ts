@@ -1,6 +1,8 @@
+import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { PersonalData } from '../../core/identity/public';
 import type { Db } from '../../platform/database/tables';
+import { blurred } from './reach';
 import { cancelTrip } from './rides';
 import { IS_ACTIVE } from './tripRecords';
 
@@ -34,6 +36,17 @@ export function transportData(context: Context): PersonalData {
         .set({ onlineUntil: null, plate: '' })
         .where('userId', '=', userId)
         .execute();
+      await trx
+        .updateTable('trips')
+        .set({ vehicle: sql`vehicle || '{"plate": ""}'` })
+        .where('driverId', '=', userId)
+        .execute();
+      // Drivers keep their past trips, but no more of the place than they knew before accepting.
+      await trx
+        .updateTable('trips')
+        .set({ pickup: blurred('pickup'), dropoff: blurred('dropoff'), note: '' })
+        .where('riderId', '=', userId)
+        .execute();
       for (const trip of await tripsOf(trx, userId).where(IS_ACTIVE).forUpdate().execute()) {
         await cancelTrip(context, trx, trip.id, trip.riderId === userId ? 'rider' : 'driver');
       }
@@ -42,7 +55,7 @@ export function transportData(context: Context): PersonalData {
       await trx.deleteFrom('trips').where('riderId', '=', userId).execute();
       await trx
         .updateTable('trips')
-        .set({ driverId: null, askedDriverId: null })
+        .set({ driverId: null, askedDriverId: null, vehicle: null })
         .where((eb) => eb.or({ driverId: userId, askedDriverId: userId }))
         .execute();
       await trx.deleteFrom('seatOffers').where('driverId', '=', userId).execute();

@@ -7,6 +7,7 @@ import {
   cityFare,
   intercityFare,
   kilometresBetween,
+  kindFor,
   nearestCity,
 } from '@lcs/contracts/rules/geography';
 import type { Context } from '../../context';
@@ -37,6 +38,8 @@ async function quote(
   assertInLibya('pickup', pickup);
   assertInLibya('dropoff', dropoff);
   if (kilometresBetween(pickup, dropoff) < SHORTEST_TRIP_KM) throw invalid('dropoff', 'same_place');
+  if (kind === 'city' && kindFor(pickup, dropoff) === 'intercity')
+    throw invalid('kind', 'not_one_city');
   if (kind === 'city') return { fareEstimate: cityFare(pickup, dropoff) };
 
   const journey = { from: nearestCity(pickup).id, to: nearestCity(dropoff).id, mode };
@@ -97,12 +100,13 @@ export function addRides(context: Context): void {
   http.handle(
     tripRoutes.request,
     async ({ viewer, body }) => {
-      const { kind, mode, pickup, dropoff } = body;
+      const { kind, mode, pickup, dropoff, note = '' } = body;
       const row = {
         id: newId(),
         riderId: viewer.id,
         kind,
         mode,
+        note,
         pickup: asJson(pickup),
         dropoff: asJson(dropoff),
         ...(await quote(context, viewer.id, body)),

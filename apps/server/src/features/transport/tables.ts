@@ -10,6 +10,8 @@ export type TripRow = Omit<
 > & {
   /** An intercity request goes only to the driver whose offer was chosen. */
   askedDriverId: string | null;
+  /** The vehicle that made the trip, whatever its driver has now. */
+  vehicle: Pick<Driver, 'plate' | 'vehicleType'> | null;
   expiresAt: Date;
   createdAt: Date;
 };
@@ -21,6 +23,8 @@ declare module '../../platform/database/tables' {
       licenceName: string;
       active: Generated<boolean>;
       onlineUntil: Date | null;
+      /** The session that last reported, or accepted a trip. It may have ended since. */
+      sessionId: string | null;
       /** Null when the phone gave no position, and `lat` and `lng` are the home city's centre. */
       locatedAt: Date | null;
     };

@@ -1,6 +1,8 @@
 import { driverRoutes } from '@lcs/contracts/api/drivers';
+import { identityRoutes } from '@lcs/contracts/api/identity';
 import { lineRoutes } from '@lcs/contracts/api/lines';
 import { noticeRoutes } from '@lcs/contracts/api/notices';
+import { privacyRoutes } from '@lcs/contracts/api/privacy';
 import { tripRoutes } from '@lcs/contracts/api/trips';
 import { assertInLibya } from '@lcs/contracts/rules/border';
 import { MINUTE_MS } from '@lcs/contracts/rules/calendar';
@@ -8,7 +10,7 @@ import { CITIES, CITY_BY_ID } from '@lcs/contracts/rules/cities';
 import { dinars } from '@lcs/contracts/rules/money';
 import { beforeEach, expect, it } from 'vitest';
 import { samplePhoto } from '../../testing/photo';
-import { outcome, sharedWorld, tally } from '../../testing/world';
+import { outcome, PIN, sharedWorld, tally } from '../../testing/world';
 
 const world = sharedWorld();
 const pickup = { lat: 32.8012, lng: 13.2013 };
@@ -212,6 +214,67 @@ it('keeps a deactivated driver off the road, even after registering again', asyn
   expect(await on(rider, 'one', trip)).toMatchObject({ status: 'cancelled' });
   expect(await register(driver)).toMatchObject({ active: false, online: false });
   expect(await outcome(report(driver))).toMatchObject({ code: 'driver_inactive' });
+});
+
+it('never books a fare other than the one that was seen', async () => {
+  const [rider, driver] = [await world.citizen(), await onlineDriver()];
+  const cities = { from: 'tripoli', to: 'benghazi' };
+  const far = { dropoff: CITY_BY_ID.benghazi };
+  expect(await outcome(ask(rider, far))).toMatchObject({ field: 'kind', cause: 'not_one_city' });
+
+  const seen = await driver.call(driverRoutes.setOffer, { body: { ...cities, price: 25_250 } });
+  await register(driver, 7);
+  const book = ({ id }) => ask(rider, { ...far, kind: 'intercity', offerId: id });
+  expect(await outcome(book(seen))).toMatchObject({ cause: 'offer_needed' });
+  const [fresh] = (await rider.call(driverRoutes.offers, { query: cities })).items;
+  expect(await book(fresh)).toMatchObject({ fareEstimate: 7 * 25_250 });
+});
+
+it('shows a new plate on a trip under way, and never on a past one', async () => {
+  const [rider, driver] = [await world.citizen(), await onlineDriver()];
+  const past = await ask(rider);
+  for (const step of ['accept', 'start', 'end']) await on(driver, step, past);
+  await on(driver, 'accept', await ask(rider));
+  await driver.call(driverRoutes.register, {
+    body: { plate: '8-77', seats: 7, vehicleType: 'van' },
+  });
+  expect((await rider.call(tripRoutes.list)).items).toMatchObject([
+    { driver: { plate: '8-77', vehicleType: 'van' } },
+    { driver: { plate: '5-123456', vehicleType: 'car' } },
+  ]);
+});
+
+it('cancels the trip of a driver who signs out on the way, and tells the rider', async () => {
+  const [rider, driver] = [await world.citizen(), await onlineDriver()];
+  const trip = await on(driver, 'accept', await ask(rider));
+  await world.advance(5000);
+  expect(await on(rider, 'one', trip)).toMatchObject({ status: 'accepted' });
+  await driver.call(identityRoutes.signOut);
+  await world.advance(5000);
+  expect(await on(rider, 'one', trip)).toMatchObject({ cancelledBy: 'driver' });
+  expect((await rider.call(noticeRoutes.list)).items[0]).toMatchObject({ kind: 'trip_cancelled' });
+});
+
+it('shows the landmark and exact points only after accepting, and not once the rider is deleted', async () => {
+  const [rider, driver] = [await world.citizen(), await onlineDriver()];
+  const note = 'أمام الصيدلية';
+  const trip = await ask(rider, { note });
+  expect((await driver.call(driverRoutes.requests)).items[0]).not.toHaveProperty('note');
+  expect(await on(driver, 'accept', trip)).toMatchObject({ note, pickup });
+  await rider.call(privacyRoutes.deleteMe, { body: { pin: PIN } });
+  expect(await on(driver, 'one', trip)).toMatchObject({
+    note: '',
+    pickup: { lat: 32.8, lng: 13.2 },
+    dropoff: { lat: 32.7, lng: 13.2 },
+  });
+});
+
+it('lists drivers for staff, or only those online', async () => {
+  const [{ user }, resting] = [await onlineDriver(), await world.citizen()];
+  await register(resting);
+  const list = async (query) => (await world.operator.call(driverRoutes.all, { query })).items;
+  expect(await list({ only: 'online' })).toMatchObject([{ phone: user.phone, online: true }]);
+  expect(await list({ limit: 1 })).toMatchObject([{ id: resting.user.id, online: false }]);
 });
 
 it("lists a city's lines as operators edit them", async () => {

@@ -27,6 +27,7 @@ export function tripRecords(db: Db): SelectQueryBuilder<Tables, 'trips', TripRec
       'mode',
       'pickup',
       'dropoff',
+      'note',
       'fareEstimate',
       'status',
       'cancelledBy',
@@ -36,10 +37,8 @@ export function tripRecords(db: Db): SelectQueryBuilder<Tables, 'trips', TripRec
     .select([
       personIn('trips.riderId').as('rider'),
       sql<Trip['driver']>`(
-        select json_build_object('id', u.id, 'name', u.name, 'plate', d.plate, 'vehicleType', d.vehicle_type)
-        from drivers d join users u on u.id = d.user_id where d.user_id = trips.driver_id)`.as(
-        'driver',
-      ),
+        select jsonb_build_object('id', u.id, 'name', u.name) || trips.vehicle
+        from users u where u.id = trips.driver_id)`.as('driver'),
       sql<Trip['driverPosition']>`(
         select json_build_object('lat', d.lat, 'lng', d.lng, 'at', ${LOCATED_AT}) from drivers d
         where d.user_id = trips.driver_id and d.located_at is not null and ${HAS_DRIVER_ON_IT})`.as(

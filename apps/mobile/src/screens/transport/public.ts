@@ -1,0 +1,1 @@
+export { ActiveTrips } from './ActiveTrips';
