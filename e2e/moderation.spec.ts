@@ -180,6 +180,13 @@ test('a case that changes while it is loading shows the change', async ({
   await desk.unrouteAll({ behavior: 'ignoreErrors' });
 });
 
+test('the terms and the privacy page open without an account', async ({ openApp }) => {
+  const page = await openApp(undefined, links.terms(), { language: 'en' });
+  await expect(page.getByRole('heading', { name: /^Terms/ }).first()).toBeVisible();
+  await page.goto(`/app${links.privacyPolicy()}`);
+  await expect(page.getByRole('heading', { name: /^Privacy/ }).first()).toBeVisible();
+});
+
 test('a person is blocked from their profile and unblocked in Settings', async ({
   citizen,
   openApp,

@@ -11,7 +11,7 @@ import { newId } from '../../platform/ids';
 import { notify } from '../notices/public';
 import { isDeleted, refreshConsole, writeCase, type CaseRow } from './cases';
 import { undoWithBan } from './floods/batchTasks';
-import { settleSuspension } from './standing';
+import { isBanned, settleSuspension } from './standing';
 
 // Keeps one insert well under PostgreSQL's limit on parameters.
 const NOTICES_PER_INSERT = 500;
@@ -95,7 +95,9 @@ async function noticeOf(
   if (decision === 'restore') {
     if (isSanction(targetType)) return 'decision_withdrawn';
     if (isAboutPerson(targetType)) return 'restriction_lifted';
-    return (await isDeleted(context, trx, item)) ? 'content_cleared' : 'content_restored';
+    if (await isDeleted(context, trx, item)) return 'content_cleared';
+    // A ban still keeps it out of sight.
+    return (await isBanned(trx, item.authorId)) ? 'decision_withdrawn' : 'content_restored';
   }
   if (batch?.kind === 'everything') return 'account_cleared_out';
   if (targetType === 'warning') return 'account_warned';

@@ -4,11 +4,11 @@ import { moderationRoutes } from '@lcs/contracts/api/moderation';
 import { peopleRoutes } from '@lcs/contracts/api/people';
 import { privacyRoutes } from '@lcs/contracts/api/privacy';
 import { reportRoutes } from '@lcs/contracts/api/reports';
-import { videoRoutes } from '@lcs/contracts/api/videos';
+import { FEED_TOPIC, videoRoutes, videosGone } from '@lcs/contracts/api/videos';
 import { walletRoutes } from '@lcs/contracts/api/wallet';
 import { DAY_MS } from '@lcs/contracts/rules/calendar';
 import { describe, expect, it } from 'vitest';
-import { ModerationDesk } from '../../testing/moderation';
+import { ModerationDesk, TRANSCODING_WAIT } from '../../testing/moderation';
 import { outcome, PIN, sharedWorld, tally } from '../../testing/world';
 
 const world = sharedWorld();
@@ -216,6 +216,20 @@ describe('bans', () => {
 
     await desk.decide(profileOf(person), 'restore');
     expect(await standing()).toEqual(['ok', 'ok', 1]);
+  });
+
+  it('drops their videos from open feeds, and never says that a post is back while it lasts', async () => {
+    const person = await world.citizen();
+    const [video, removal] = [await desk.video(person), await strike(person)];
+    const feed = await world.socket(await world.citizen());
+    feed.subscribe(FEED_TOPIC);
+    await expect.poll(() => feed.received('subscribed'), TRANSCODING_WAIT).toHaveLength(1);
+    await desk.decide(profileOf(person), 'remove');
+    await expect
+      .poll(() => feed.received(videosGone.name), TRANSCODING_WAIT)
+      .toEqual([{ ids: [video.id] }]);
+    await desk.decide(removal, 'restore');
+    expect((await desk.told(person))[0]).toBe('decision_withdrawn');
   });
 
   it.each([

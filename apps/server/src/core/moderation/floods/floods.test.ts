@@ -90,16 +90,6 @@ describe('a text that many accounts post', () => {
     expect(await codeOf(desk.comment(await world.citizen(), text))).toBe('ok');
   });
 
-  it('can take its accounts with it, but not a copy that the operator reported', async () => {
-    const { people, posts } = await flood('قرض فوري بلا ضمان، أرسل بياناتك', 6);
-    await desk.report(world.operator, posts[0]);
-    await decideText(await desk.file(posts[5]), { decision: 'remove', bansAuthors: true });
-    const bans = () =>
-      Promise.all(people.map(async (one) => (await one.call(reportRoutes.standing)).isBanned));
-    await expect.poll(bans, TRANSCODING_WAIT).toEqual([false, true, true, true, true, true]);
-    expect(await visibilityOf(posts[0])).toBe('live');
-  });
-
   it('is not queued again once it is left up, nor ever when its accounts are old', async () => {
     const text = 'عيد مبارك وكل عام وأنتم بخير';
     const first = await flood(text, 6);
@@ -223,4 +213,18 @@ describe('ban and remove everything', () => {
       'not_found',
     ]);
   });
+});
+
+// Last, since a restart outdates every client made before it.
+it('bans a flood’s accounts, across a restart, but not a copy that the operator reported', async () => {
+  const { people, posts } = await flood('قرض فوري بلا ضمان، أرسل بياناتك', 6);
+  await desk.report(world.operator, posts[0]);
+  await decideText(await desk.file(posts[5]), { decision: 'remove', bansAuthors: true });
+  await world.restart();
+  const bans = () =>
+    Promise.all(
+      people.map(async (one) => (await world.resume(one).call(reportRoutes.standing)).isBanned),
+    );
+  await expect.poll(bans, TRANSCODING_WAIT).toEqual([false, true, true, true, true, true]);
+  expect(await visibilityOf(posts[0])).toBe('live');
 });
