@@ -7,7 +7,7 @@ import type { Context } from '../../context';
 import { secondsUntil } from '../../platform/clock';
 import { gathered } from '../../platform/database/gathered';
 import { unnest } from '../../platform/database/queries';
-import { countCall } from '../../platform/http/rateWindows';
+import { countHotCall } from '../../platform/http/rateWindows';
 import type { UserRow } from '../identity/public';
 
 /** How many strangers' numbers one user may try, by look-up, transfer or request. */
@@ -41,6 +41,7 @@ const loadRecipient = gathered(
       where u.status = 'active'`;
   },
   ({ key }) => key,
+  { isPlannedEachTime: true },
 );
 
 /** So that looking someone up and then paying them counts once. Another process counts again. */
@@ -54,7 +55,12 @@ async function countStranger(
 ): Promise<void> {
   const until = countedUntil.get(key);
   if (until && until > clock.now()) return;
-  const { calls, endsAt } = await countCall(db, clock, `strangers ${senderId}`, perSec * SECOND_MS);
+  const { calls, endsAt } = await countHotCall(
+    db,
+    clock,
+    `strangers ${senderId}`,
+    perSec * SECOND_MS,
+  );
   if (calls > max)
     throw new Refusal('rate_limited', { retryAfterSec: secondsUntil(clock, endsAt) });
   countedUntil.set(key, endsAt);

@@ -14,6 +14,8 @@ const MAX_KEYS = 256;
 export function gathered<Row>(
   select: (keys: readonly string[]) => RawBuilder<Row>,
   keyOf: (row: Row) => string,
+  /** For a table that can outgrow a stored plan in seconds. */
+  { isPlannedEachTime = false } = {},
 ): (db: Db, key: string) => Promise<Row | undefined> {
   const loaders = new WeakMap<Db, DataLoader<string, Row | undefined>>();
   const loaderFor = (db: Db): DataLoader<string, Row | undefined> =>
@@ -21,7 +23,7 @@ export function gathered<Row>(
       async (keys) => {
         // A payment may be among those who asked.
         const { rows } = await inLane('urgent', () =>
-          sql<Row>`${select(keys)} ${PLAN_ONCE}`.execute(db),
+          sql<Row>`${select(keys)} ${isPlannedEachTime ? sql`` : PLAN_ONCE}`.execute(db),
         );
         const byKey = new Map(rows.map((row) => [keyOf(row), row]));
         return keys.map((key) => byKey.get(key));

@@ -1,8 +1,10 @@
 import type { FastifyRateLimitStore, FastifyRateLimitStoreCtor } from '@fastify/rate-limit';
 import type { RouteOptions } from 'fastify';
+import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { fromNow, type Clock } from '../clock';
-import { PLAN_ONCE } from '../database/queries';
+import { gathered } from '../database/gathered';
+import { PLAN_ONCE, unnest } from '../database/queries';
 import type { Db } from '../database/tables';
 import { inLane, type Lane } from '../lanes';
 
@@ -28,6 +30,38 @@ export async function countCall(
       ends_at = case when w.ends_at > ${now} then w.ends_at else excluded.ends_at end
     returning calls, ends_at ${PLAN_ONCE}`.execute(db);
   return rows[0] as RateWindow;
+}
+
+const countTogether = gathered(
+  (keys) => {
+    const asked = keys.map((key) => ({ key, ...(JSON.parse(key) as Record<string, string>) }));
+    // In name order, so that two of these cannot deadlock.
+    return sql<RateWindow & { key: string }>`
+      with asked as (
+        select * from ${unnest<Record<string, string>>(asked, { key: 'text', name: 'text', now: 'timestamptz', endsAt: 'timestamptz' })}
+          as asked (key, name, now, ends_at)
+      ), counted as (
+        insert into rate_windows as w select name, count(*), min(ends_at) from asked group by name order by name
+        on conflict (key) do update set
+          calls = excluded.calls + case when w.ends_at > (select min(now) from asked) then w.calls else 0 end,
+          ends_at = case when w.ends_at > (select min(now) from asked) then w.ends_at else excluded.ends_at end
+        returning key, calls, ends_at
+      )
+      select asked.key, calls + 1 - row_number() over (partition by name) as calls, counted.ends_at
+      from asked join counted on counted.key = asked.name`;
+  },
+  ({ key }) => key,
+);
+
+/** `countCall` for a hot path: all that ask in one turn of the event loop share one statement. */
+export async function countHotCall(
+  db: Db,
+  clock: Clock,
+  name: string,
+  windowMs: number,
+): Promise<RateWindow> {
+  const call = { id: randomUUID(), name, now: clock.now(), endsAt: fromNow(clock, windowMs) };
+  return (await countTogether(db, JSON.stringify(call))) as RateWindow;
 }
 
 /** A store for the rate limiter that every server process shares. */
