@@ -3,7 +3,9 @@ import { join } from 'node:path';
 import { ROOT } from './shell.mjs';
 import { whenChanged } from './stamps.mjs';
 
-const { bin, dependencies } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'));
+const manifestOf = (folder) => JSON.parse(readFileSync(join(ROOT, folder, 'package.json'), 'utf8'));
+const { bin, dependencies } = manifestOf('.');
+const serverDependencies = manifestOf('apps/server').dependencies;
 
 /** Bundles the server into the one file that is the `lcs` command. */
 export async function buildCommand(outfile = join(ROOT, bin.lcs)) {
@@ -18,7 +20,8 @@ export async function buildCommand(outfile = join(ROOT, bin.lcs)) {
     format: 'esm',
     charset: 'utf8',
     // These carry native code, wasm or static files, so npm installs them beside the command.
-    external: Object.keys(dependencies),
+    // The package's other dependencies are sharp's, which it names only to fix their versions.
+    external: Object.keys(dependencies).filter((name) => name in serverDependencies),
     banner: {
       // The CommonJS packages in the bundle still `require` Node's own modules.
       js: `#!/usr/bin/env node

@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { existsSync } from 'node:fs';
-import { dirname } from 'node:path';
+import { existsSync, readdirSync, readFileSync, realpathSync } from 'node:fs';
+import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
 import { videoRoutes } from '@lcs/contracts/api/videos';
 import { walletRoutes } from '@lcs/contracts/api/wallet';
@@ -29,6 +29,18 @@ const test = browserTest.extend({
     },
     { scope: 'worker', timeout: 180_000 },
   ],
+});
+
+test('installs exactly the versions in the lock file', () => {
+  const read = (path) => JSON.parse(readFileSync(path, 'utf8'));
+  const locked = read('package-lock.json').packages;
+  const root = join(dirname(realpathSync(LCS)), '..');
+  const folders = readdirSync(root, { recursive: true })
+    .filter((path) => /(^|\/)node_modules\/(@[^/]+\/)?[^/]+\/package\.json$/.test(path))
+    .map(dirname);
+  expect(folders).toContain('node_modules/sharp');
+  for (const folder of folders)
+    expect(read(join(root, folder, 'package.json')).version, folder).toBe(locked[folder]?.version);
 });
 
 test('sends a transfer', async ({ citizen, openApp }) => {
@@ -89,7 +101,6 @@ test('runs for real on PostgreSQL, and sends a code by SMPP and by mail', async 
       APP_SECRET: randomUUID(),
       DATA_DIR: 'production',
       TLS_PROXY: '127.0.0.1',
-      HOST: '127.0.0.1',
     };
     expect(await lcs('migrate', env)).toContain('up to date');
     expect(await lcs('operator add 0913000003 --desks all', env)).toContain('otpauth://');
