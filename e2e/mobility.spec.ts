@@ -39,7 +39,8 @@ test('acceptance 8: a driver is active on registering and goes online, then driv
   const before = await pinAt();
   await map.hover({ position: { x: 150, y: 60 } });
   await rider.mouse.down();
-  await rider.mouse.move(before + 90, (await map.boundingBox()).y + 60, { steps: 8 });
+  const { x, y } = await map.boundingBox();
+  await rider.mouse.move(x + 210, y + 60, { steps: 8 });
   await rider.mouse.up();
   await expect.poll(pinAt).toBeGreaterThan(before + 20);
   await expect(rider.getByRole('textbox', { name: 'الوجهة' })).toHaveValue('');

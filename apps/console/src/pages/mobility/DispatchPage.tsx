@@ -62,7 +62,7 @@ function OpenCalls(): ReactNode {
       </div>
       <div
         className="board stack"
-        onPointerEnter={() => setHeld(rows)}
+        onPointerOver={() => setHeld(rows)}
         onPointerLeave={() => setHeld(undefined)}
       >
         <Table<HeldCall>

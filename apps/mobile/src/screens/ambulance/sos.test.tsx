@@ -7,7 +7,9 @@ import { Linking } from 'react-native';
 import { toast } from 'sonner-native';
 import { showRequest } from '../../api/ambulance/requests';
 import { cancelSos, startSos, useSosAttempt } from '../../api/ambulance/sos';
+import { mayPopUp } from '../../api/news/news';
 import { ConfirmHost } from '../../components/common/confirm';
+import { usePreferences } from '../../context/preferences';
 import { AmbulanceLive } from '../../navigation/live/AmbulanceLive';
 import { answerCalls, renderInApp } from '../../testing/render';
 import { AmbulanceScreen } from './AmbulanceScreen';
@@ -143,6 +145,12 @@ it('says that none is coming when staff close a request before an arrival', asyn
   const closed = { status: 'closed', endedFrom: 'sent', endedAt, createdAt: endedAt };
   await settle(() => showRequest({ ...blank, id: 'r1', ...closed }));
   expect(await screen.findByText('No ambulance is coming')).toBeTruthy();
+});
+
+it('pops up news of an ambulance or a ride even with pop-ups off', () => {
+  usePreferences.setState({ showsToasts: false });
+  const kinds = ['ambulance_not_coming', 'trip_unanswered', 'any_other'];
+  expect(kinds.map((kind) => mayPopUp({ kind }))).toEqual([true, true, false]);
 });
 
 describe('a call made offline', () => {

@@ -7,6 +7,6 @@ import { TripCard } from './TripCard';
 export function ActiveTrips(): ReactNode {
   const trips = { rider: useActiveTrips('rider'), driver: useActiveTrips('driver', useMayDrive()) };
   return (['rider', 'driver'] as const).flatMap((side) =>
-    trips[side].map((trip) => <TripCard key={trip.id} trip={trip} side={side} />),
+    trips[side].map((trip) => <TripCard key={`${side}${trip.id}`} trip={trip} side={side} />),
   );
 }

@@ -4,8 +4,9 @@ import {
   BUNDLED_EMERGENCY_NUMBERS,
 } from '@lcs/contracts/api/ambulance';
 import { notFound, Refusal } from '@lcs/contracts/refusal';
+import type { SelectQueryBuilder } from 'kysely';
 import type { Context } from '../../context';
-import type { Db } from '../../platform/database/tables';
+import type { Db, Tables } from '../../platform/database/tables';
 import { staffRefresh, toUser } from '../../platform/realtime/frames';
 import type { RequestRow } from './tables';
 
@@ -15,7 +16,10 @@ export function emergencyNumbers({ config }: Context): string[] {
   return config.emergencyNumbers ?? BUNDLED_EMERGENCY_NUMBERS;
 }
 
-export function requestsWith(db: Db, match: Match) {
+export function requestsWith(
+  db: Db,
+  match: Match,
+): SelectQueryBuilder<Tables, 'ambulanceRequests', RequestRow> {
   return db
     .selectFrom('ambulanceRequests')
     .selectAll()
