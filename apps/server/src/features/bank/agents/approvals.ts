@@ -1,5 +1,10 @@
 import { links } from '@lcs/contracts/links';
-import type { ApprovalKind } from '../../../core/identity/public';
+import type { Context } from '../../../context';
+import {
+  cancelApproval,
+  findPendingApproval,
+  type ApprovalKind,
+} from '../../../core/identity/public';
 import { account } from '../../../ledger/accounts';
 import { move } from '../../../ledger/posting';
 import { newRow } from '../../../platform/effects';
@@ -7,6 +12,7 @@ import { newId } from '../../../platform/ids';
 import { postApproved, type Arrival } from '../byHand';
 import { cashOutSignals } from '../cashouts/lifecycle';
 import { assertNotFrozen } from '../cashouts/records';
+import { together, type Movement } from '../movement';
 import { agentSignals, findAgent, floatCredit, recordFloat } from './float';
 
 export const floatApproval: ApprovalKind<Arrival> = {
@@ -20,6 +26,20 @@ export const floatApproval: ApprovalKind<Arrival> = {
   },
   onRejected: ({ bus }, trx, { subjectIds }) => bus.send(trx, subjectIds.flatMap(agentSignals)),
 };
+
+/** Credits float from a statement, in place of any credit by hand of that amount that waits. */
+export function floatFromBank(context: Context, userId: string, amount: number): Movement {
+  return together(floatCredit(context, userId, amount), {
+    legs: [],
+    entries: [],
+    async apply(trx) {
+      const { id } = await findAgent(trx, { userId });
+      const waiting = await findPendingApproval(trx, floatApproval, id);
+      if ((waiting?.details as Arrival | undefined)?.amount === amount)
+        await cancelApproval(context, trx, floatApproval, id);
+    },
+  });
+}
 
 /** It becomes an approved bank cash-out, which is then paid, or refunded, like any other. */
 export const floatPayoutApproval: ApprovalKind<{

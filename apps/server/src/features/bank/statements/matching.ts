@@ -1,4 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { DAY_MS } from '@lcs/contracts/rules/calendar';
 import { chunk, sumBy } from 'es-toolkit';
 import type { Db } from '../../../platform/database/tables';
 import { findCreditedRefs, findOpenRecords, type OpenRecord } from './openRecords';
@@ -13,6 +14,8 @@ type Verdict = Omit<Plan, 'quoted'>;
 type Line = Plannable & { quotes: Quote[]; quoted: string; verdict?: Verdict };
 
 const LINES_A_TURN = 1000;
+/** A bank may book a deposit this long after its slip was shown to staff. */
+const BOOKING_DELAY_MS = 7 * DAY_MS;
 const REPEATED: Verdict = { outcome: 'repeated', hint: null, match: null, payeeId: null };
 
 function forStaff(hint: Plan['hint']): Verdict {
@@ -44,7 +47,7 @@ class Matcher {
     credited: Awaited<ReturnType<typeof findCreditedRefs>>,
   ) {
     for (const record of records) {
-      for (const key of [record.id, record.refKey, record.payoutId])
+      for (const key of [record.id, record.refKey, record.payoutId, record.agentId])
         if (key && !this.byKey.get(key)?.push(record)) this.byKey.set(key, [record]);
       if (record.payoutId && !record.isEntered) this.payoutIds.add(record.payoutId);
     }
@@ -80,6 +83,8 @@ class Matcher {
       return isReturn ? matched({ kind: 'bounce', id }, userId) : forStaff('amount_differs');
     }
     const { refKey, amount } = line;
+    const byHand = refKey ? undefined : this.enteredUnder(line, id);
+    if (byHand) return this.take(line, [byHand]);
     if (this.usedRefs.has(refKey) || this.usedRefs.has(`${refKey} ${amount}`))
       return forStaff('ref_used');
     if (refKey) this.usedRefs.add(refKey);
@@ -106,6 +111,15 @@ class Matcher {
     return keys
       .flatMap((key) => this.byKey.get(key) ?? [])
       .filter((record) => record.isCredit === amount > 0 && !this.taken.has(record));
+  }
+
+  /** With no bank reference to go by, a credit by hand is known by its slip, amount and day. */
+  private enteredUnder(line: Line, slipId: string): OpenRecord | undefined {
+    return this.open(line, [slipId]).find(
+      ({ amount, enteredDay }) =>
+        amount === line.amount &&
+        Date.parse(enteredDay ?? '') >= Date.parse(line.day) - BOOKING_DELAY_MS,
+    );
   }
 
   /** A credit by hand that went to someone other than the slip's owner needs staff. */

@@ -1,12 +1,11 @@
 import { isRefusal, notFound, Refusal } from '@lcs/contracts/refusal';
-import { bankRefKey } from '@lcs/contracts/rules/funding';
 import { sumBy } from 'es-toolkit';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../../context';
 import { account } from '../../../ledger/accounts';
 import { gathered } from '../../../platform/database/gathered';
 import type { Db } from '../../../platform/database/tables';
-import { floatCredit } from '../agents/float';
+import { floatFromBank } from '../agents/approvals';
 import { payment, refund } from '../cashouts/lifecycle';
 import { findCashOut } from '../cashouts/records';
 import { amountOf, postMovement, together, type Movement, type Steps } from '../movement';
@@ -93,18 +92,14 @@ async function movementFor(
     case 'topup': {
       const topUp = await loadTopUp(context.db, match.id);
       if (!topUp) throw notFound();
-      const isItsEntry =
-        topUp.status === 'awaiting_approval' && bankRefKey(topUp.bankRef ?? '') === line.refKey;
-      return (isCreditable(topUp) || isItsEntry ? topUpCredit : depositCredit)(
-        context,
-        topUp,
-        arrival,
-      );
+      // The bank's word replaces a credit that waits, which would otherwise be paid as well.
+      const isOpen = isCreditable(topUp) || topUp.status === 'awaiting_approval';
+      return (isOpen ? topUpCredit : depositCredit)(context, topUp, arrival);
     }
     case 'customer':
       return depositCredit(context, match, arrival);
     case 'float':
-      return floatCredit(context, match.userId, amount);
+      return floatFromBank(context, match.userId, amount);
     case 'own_money':
       return {
         legs: [[account.ownMoney, amount]],

@@ -1,3 +1,4 @@
+import { staffAgentRoutes } from '@lcs/contracts/api/agents';
 import { approvalRoutes } from '@lcs/contracts/api/approvals';
 import { STATEMENT_LIMITS, statementRoutes } from '@lcs/contracts/api/statements';
 import { topUpRoutes } from '@lcs/contracts/api/topups';
@@ -117,6 +118,35 @@ it("credits the bank's amount in place of one that waits for a second operator",
   expect(await balancesOf(user)).toEqual([dinars(150)]);
   const { items } = await world.secondOperator.call(approvalRoutes.list);
   expect(items.map(({ targetId }) => targetId)).not.toContain(slip.id);
+});
+
+it('knows a credit by hand by its slip and amount when the bank prints no references', async () => {
+  const [bank, user] = [await TestBank.open(world), await world.citizen()];
+  const slip = await askTopUp(user, dinars(150));
+  await creditByHand(slip, dinars(150), 'TELLER-1');
+  await bank.post([slip.ref, dinars(150), '']);
+  expect(await balancesOf(user)).toEqual([dinars(150)]);
+  await bank.post([slip.ref, dinars(150), '']);
+  expect(await balancesOf(user)).toEqual([dinars(300)]);
+
+  const waiting = await askTopUp(user, dinars(10));
+  await creditByHand(waiting, dinars(20), 'TELLER-2');
+  await bank.post([waiting.ref, dinars(20), '']);
+  expect(await balancesOf(user)).toEqual([dinars(320)]);
+
+  const { record: params } = await bank.appoint();
+  for (const amount of [dinars(500), dinars(30_000)]) {
+    const body = { amount, bankRef: `TELLER-${amount}` };
+    await world.operator.call(staffAgentRoutes.creditFloat, { params, body });
+    await bank.post([params.ref, amount, '']);
+  }
+  expect(await world.operator.call(staffAgentRoutes.one, { params })).toMatchObject({
+    float: dinars(30_500),
+    isCreditWaiting: false,
+  });
+  const { items } = await world.secondOperator.call(approvalRoutes.list);
+  expect(items.map(({ targetId }) => targetId)).not.toContain(waiting.id);
+  expect(await bank.close()).toMatchObject({ differences: [] });
 });
 
 it("leaves for staff a reused reference, two slips in a line, and an operator's own money", async () => {
