@@ -3,6 +3,7 @@ import {
   keyOf,
   queryClient,
   usePages,
+  useRecord,
   type ItemOf,
   type PagedQuery,
   type ReadOptions,
@@ -25,9 +26,18 @@ export function useList<R extends Route>(
   ...args: InputArgs<R, ReadOptions>
 ): List<ItemOf<R>> {
   type Page = CountedPage<ItemOf<R>>;
-  const [input] = args;
+  const [input, options] = args;
   const list = usePages(route, ...args);
   const first = queryClient.getQueryData<InfiniteData<Page>>(keyOf(route, input))?.pages[0];
+  // A long list shows its rows first, and its figures when they have been added up.
+  const counting = useRecord(
+    route,
+    ...([
+      { ...input, query: { ...input?.query, limit: 1, count: 'all' } },
+      { ...options, enabled: options?.enabled !== false && first?.isUncounted === true },
+    ] as unknown as InputArgs<R, ReadOptions>),
+  );
+  const totals = first?.isUncounted ? (counting.data as Page | undefined) : first;
 
   async function* pages(): AsyncIterable<ItemOf<R>[]> {
     let cursor: string | undefined;
@@ -41,5 +51,5 @@ export function useList<R extends Route>(
       cursor = page.nextCursor ?? undefined;
     } while (cursor);
   }
-  return { ...list, total: first?.total, totalAmount: first?.totalAmount, pages };
+  return { ...list, total: totals?.total, totalAmount: totals?.totalAmount, pages };
 }

@@ -20,5 +20,6 @@ create table approvals (
 create unique index on approvals (kind, target_id) where status = 'pending';
 create index on approvals (id) where status = 'pending';
 create index on approvals (target_id, id);
+create index on approvals (created_at);
 create index on approvals using gin (subject_ids);
 `;

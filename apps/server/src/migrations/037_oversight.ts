@@ -86,6 +86,7 @@ create table fraud_alerts (
 create unique index on fraud_alerts (user_id, rule) where status = 'open';
 create index on fraud_alerts (user_id, id);
 create index on fraud_alerts (status, id);
+create index on fraud_alerts (created_at);
 
 create table fraud_scans (
   is_only boolean primary key default true check (is_only),

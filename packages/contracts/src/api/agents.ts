@@ -3,7 +3,7 @@ import { amount, day, empty, id, moment, money, pageOf, pageQuery, pinFields } f
 import { route, serverEvent } from '../route';
 import { cashOut, pickupCode } from './cashouts';
 import { accountName, arrival, customer, iban } from './fundingFields';
-import { countedPageOf, staffReason, phrase } from './staff';
+import { countedPageOf, countedQuery, staffReason, phrase } from './staff';
 import { recipientAddress, transaction } from './wallet';
 
 export const AGENT_STATUSES = ['active', 'suspended', 'ended'] as const;
@@ -142,7 +142,7 @@ export const staffAgentRoutes = {
     path: '/staff/agents',
     desks: ['finance', 'audit'],
     summary: 'Agents, newest first',
-    query: pageQuery.extend({ status: z.enum(AGENT_STATUSES).optional() }),
+    query: countedQuery.extend({ status: z.enum(AGENT_STATUSES).optional() }),
     reply: countedPageOf(staffAgent),
   }),
   one: route({

@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { id, moment, money, pageQuery, person } from '../fields';
+import { id, moment, money, person } from '../fields';
 import { route } from '../route';
 import { ALERT_RULES, type AlertRule } from '../rules/fraud';
 import { risk } from './risk';
-import { countedPageOf, dayRange, staffReason } from './staff';
+import { countedPageOf, countedQuery, dayRange, staffReason } from './staff';
 
 export const ALERT_STATUSES = ['open', 'confirmed', 'cleared'] as const;
 
@@ -29,7 +29,10 @@ export const alertRoutes = {
     path: '/staff/alerts',
     desks: [...desks, 'audit'],
     summary: 'What the fraud rules noticed. Open alerts come oldest first, and others newest first',
-    query: pageQuery.extend({ ...dayRange.shape, status: z.enum(ALERT_STATUSES).default('open') }),
+    query: countedQuery.extend({
+      ...dayRange.shape,
+      status: z.enum(ALERT_STATUSES).default('open'),
+    }),
     reply: countedPageOf(alert.extend({ risk })),
   }),
   decide: route({

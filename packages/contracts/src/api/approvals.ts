@@ -1,7 +1,15 @@
 import { z } from 'zod';
-import { empty, id, moment, pageQuery, person } from '../fields';
+import { empty, id, moment, person } from '../fields';
 import { route } from '../route';
-import { countedPageOf, dayRange, fact, phrase, staffReason, type Fact } from './staff';
+import {
+  countedPageOf,
+  countedQuery,
+  dayRange,
+  fact,
+  phrase,
+  staffReason,
+  type Fact,
+} from './staff';
 
 export type ApprovalFact = Fact;
 
@@ -30,7 +38,10 @@ export const approvalRoutes = {
     path: '/staff/approvals',
     desks,
     summary: 'What waits for my approval, what I proposed and still waits, or what was decided',
-    query: pageQuery.extend({ ...dayRange.shape, view: z.enum(APPROVAL_VIEWS).default('for_me') }),
+    query: countedQuery.extend({
+      ...dayRange.shape,
+      view: z.enum(APPROVAL_VIEWS).default('for_me'),
+    }),
     reply: countedPageOf(approval),
   }),
   approve: route({

@@ -12,7 +12,7 @@ import {
   target,
   verdict,
 } from './reports';
-import { countedPageOf } from './staff';
+import { countedPageOf, countedQuery } from './staff';
 
 export const MODERATION_PATH = '/staff/moderation';
 /** An open case stays marked as being read for this long after its last claim. */
@@ -151,7 +151,7 @@ export const moderationRoutes = {
     path: '/staff/moderation/cases',
     desks: ['moderation'],
     summary: 'Open cases, gravest first, then the hidden, then the oldest',
-    query: pageQuery.extend({
+    query: countedQuery.extend({
       cursor: z
         .string()
         .regex(/^[\da-f-]{38}$/)
@@ -195,7 +195,7 @@ export const moderationRoutes = {
     path: '/staff/moderation/appeals',
     desks: ['moderation'],
     summary: 'Removals under appeal, oldest first',
-    query: pageQuery,
+    query: countedQuery,
     reply: countedPageOf(loggedDecision),
   }),
   answerAppeal: route({

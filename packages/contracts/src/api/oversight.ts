@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import { empty, id, moment, money, pageOf, pageQuery, person, searchQuery, text } from '../fields';
+import { empty, id, moment, money, pageOf, person, searchQuery, text } from '../fields';
 import { route } from '../route';
 import { DESKS } from '../rules/desks';
 import { user } from './identity';
 import { wallet } from './security';
-import { countedPageOf, dayRange, fact, phrase, staffReason } from './staff';
+import { countedPageOf, countedQuery, dayRange, fact, phrase, staffReason } from './staff';
 import { historyQuery, transaction, TRANSACTION_TYPES } from './wallet';
 
 export const USUAL_VOLUME_DAYS = 30;
@@ -82,7 +82,7 @@ export const oversightRoutes = {
     path: '/staff/audit',
     desks: ['audit'],
     summary: 'What staff have done and read, newest first. With `from`, the entries are counted',
-    query: pageQuery.extend({
+    query: countedQuery.extend({
       ...dayRange.shape,
       only: z.enum(['changes', 'reads']).optional(),
       userId: id.optional(),

@@ -19,7 +19,7 @@ import { route } from '../route';
 import { DAILY_LIMIT, MAX_AMOUNT } from '../rules/money';
 import { fundingGoal } from '../rules/shares';
 import { draftFields, post, postText, revision, SEEN_REVISION } from './posts';
-import { countedPageOf } from './staff';
+import { countedPageOf, countedQuery } from './staff';
 
 const MAX_SHARES = 10_000_000;
 export const shareCount = z.int().min(1).max(MAX_SHARES);
@@ -146,7 +146,7 @@ export const staffProjectRoutes = {
     path: '/staff/projects',
     desks: ['finance'],
     summary: 'One queue of projects',
-    query: pageQuery.extend({ queue: projectQueue.default('draft') }),
+    query: countedQuery.extend({ queue: projectQueue.default('draft') }),
     reply: countedPageOf(staffProject),
   }),
   approve: route({

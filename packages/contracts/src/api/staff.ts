@@ -1,5 +1,15 @@
 import { z } from 'zod';
-import { day, moment, money, pageOf, person, searchQuery, text, type Page } from '../fields';
+import {
+  day,
+  moment,
+  money,
+  pageOf,
+  pageQuery,
+  person,
+  searchQuery,
+  text,
+  type Page,
+} from '../fields';
 import { serverEvent } from '../route';
 
 export const staffReason = z.object({ reason: text(300) });
@@ -21,14 +31,26 @@ export type Fact = z.infer<typeof fact>;
 export const dayRange = z.object({ from: day.optional(), to: day.optional() });
 export type DayRange = z.infer<typeof dayRange>;
 
-export const staffListQuery = searchQuery.extend(dayRange.shape);
+/** A first page counts a list up to this length, so that no list is slow to open. */
+export const COUNTED_AT_ONCE = 200;
+
+export const countedQuery = pageQuery.extend({
+  count: z.literal('all').optional().describe('Counts the list however long it is.'),
+});
+export type CountedQuery = z.infer<typeof countedQuery>;
+
+export const staffListQuery = countedQuery.extend({ ...searchQuery.shape, ...dayRange.shape });
 
 const totals = {
   total: z.int().optional().describe('On the first page: how many rows the whole list has.'),
   totalAmount: money.optional().describe('On the first page: what all those rows add up to.'),
+  isUncounted: z
+    .literal(true)
+    .optional()
+    .describe(`In place of both, past ${COUNTED_AT_ONCE} rows: ask again with \`count=all\`.`),
 };
 export type Totals = { total?: number; totalAmount?: number };
-export type CountedPage<Item> = Page<Item> & Totals;
+export type CountedPage<Item> = Page<Item> & Totals & { isUncounted?: true };
 
 export function countedPageOf<Item extends z.ZodType>(
   item: Item,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { day, empty, id, moment, money, pageQuery, person } from '../fields';
+import { day, empty, id, moment, money, person } from '../fields';
 import { route } from '../route';
-import { countedPageOf, dayRange, phrase } from './staff';
+import { countedPageOf, countedQuery, dayRange, phrase } from './staff';
 
 export const STATEMENT_LIMITS = { megabytes: 5, unpacked: 40, rows: 25_000, columns: 60 };
 
@@ -127,7 +127,7 @@ export const statementRoutes = {
     path: '/staff/bank/statements',
     desks: readers,
     summary: 'Statements, newest first',
-    query: pageQuery.extend(dayRange.shape),
+    query: countedQuery.extend(dayRange.shape),
     reply: countedPageOf(statement),
   }),
   one: route({
@@ -142,7 +142,7 @@ export const statementRoutes = {
     path: '/staff/bank/statements/:id/lines',
     desks: readers,
     summary: "A statement's lines, oldest first",
-    query: pageQuery.extend({ outcome: z.enum(LINE_OUTCOMES).optional() }),
+    query: countedQuery.extend({ outcome: z.enum(LINE_OUTCOMES).optional() }),
     reply: countedPageOf(statementLine),
   }),
   suspense: route({
@@ -150,7 +150,7 @@ export const statementRoutes = {
     path: '/staff/bank/suspense',
     desks: readers,
     summary: 'Posted lines that wait for staff to assign them, oldest first',
-    query: pageQuery.extend(dayRange.shape),
+    query: countedQuery.extend(dayRange.shape),
     reply: countedPageOf(statementLine),
   }),
 };

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { empty, id, moment, pageQuery, person, pinFields } from '../fields';
+import { empty, id, moment, person, pinFields } from '../fields';
 import { route } from '../route';
 import { attemptField, newNationalNumber } from './security';
-import { countedPageOf, dayRange, staffReason } from './staff';
+import { countedPageOf, countedQuery, dayRange, staffReason } from './staff';
 
 export const VERIFICATION_STATUSES = ['pending', 'verified', 'rejected'] as const;
 const status = z.enum(VERIFICATION_STATUSES);
@@ -56,7 +56,7 @@ export const verificationRoutes = {
     path: '/staff/verifications',
     desks: ['support'],
     summary: 'Requests for verification: waiting ones oldest first, decided ones newest first',
-    query: pageQuery.extend({ ...dayRange.shape, status: status.default('pending') }),
+    query: countedQuery.extend({ ...dayRange.shape, status: status.default('pending') }),
     reply: countedPageOf(verificationCase),
   }),
   waiting: route({
@@ -64,7 +64,7 @@ export const verificationRoutes = {
     path: '/staff/verifications/waiting',
     desks: ['support'],
     summary: "How many requests wait. It reads nobody's documents",
-    query: pageQuery,
+    query: countedQuery,
     reply: countedPageOf(z.object({ id })),
   }),
   approve: route({

@@ -148,15 +148,16 @@ it('keeps a statement from being misread, as a date or as a thousand times its a
 it("finds a long history's oldest transactions in one call, once a search has had it indexed", async () => {
   const a = await world.citizen({ balance: dinars(100) });
   const b = await world.citizen({ name: 'أُسامة الهادي' });
-  const { ref } = await send(a, b, 12_500, { note: 'إيجار 50% من الشقة' });
+  const { ref } = await send(a, b, 12_500, { note: 'إيجار 50% من الشقة 🌴' });
   await Promise.all(Array.from({ length: MAX_SCANNED + 10 }, () => credit(a, 1)));
   const search = (q, rest = {}) => a.call(walletRoutes.history, { query: { q, ...rest } });
   await world.advance(HOUR_MS);
   await send(a, b, 3);
   await expect.poll(() => search('المستشفى')).toEqual({ items: [], nextCursor: null });
 
-  for (const q of ['الشقه ايجار', 'اسامه شق', '١٢٫٥', ref, '50%'])
+  for (const q of ['الشقه ايجار', 'اسامه شق', '١٢٫٥', ref, '50%', '🌴', '%'])
     expect(await changesOf(a, { q })).toEqual([-12_500]);
+  expect(await search('🌹')).toEqual({ items: [], nextCursor: null });
   expect(await changesOf(b, { q: 'ايجار' })).toEqual([12_500]);
   const { items, nextCursor: cursor } = await search('اسامه', { limit: 1 });
   expect(items).toMatchObject([{ change: -3 }]);

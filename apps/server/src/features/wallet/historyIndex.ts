@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@lcs/contracts/rules/calendar';
-import { sql } from 'kysely';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Context } from '../../context';
 import {
   walkReceipts,
@@ -8,7 +8,7 @@ import {
   type ReceiptSource,
 } from '../../core/payments/public';
 import { fromNow, type Clock } from '../../platform/clock';
-import { matchesSearch, unnest } from '../../platform/database/queries';
+import { LETTER_OR_DIGIT, matchesSearch, unnest } from '../../platform/database/queries';
 import type { Db } from '../../platform/database/tables';
 import type { Queue } from '../../platform/tasks';
 import { lastingWords, mayNameStanding, type Search } from './historySearch';
@@ -19,6 +19,8 @@ export const INDEX_HISTORY: Queue<{ userId: string }> = {
 };
 const ROWS_A_STATEMENT = 500;
 const SETTLED_AFTER_MS = 5 * MINUTE_MS;
+/** The condition of the partial index that serves a search for symbols or emoji alone. */
+const HOLDS_SYMBOL = sql`search_text ~ '[^ 0-9a-zء-ي]'`;
 
 /** A payment gets its id before it commits, so a lower id can still arrive for a short while. */
 export function isOldEnoughToIndex(clock: Clock, { createdAt }: Receipt): boolean {
@@ -37,15 +39,21 @@ export async function lastIndexedId(db: Db, userId: string): Promise<string | un
   return last?.transactionId;
 }
 
-/** No index holds symbols or emoji. */
 export function canUseIndex(search: Search): boolean {
-  return !mayNameStanding(search) && search.words.some((word) => /[\p{L}\p{N}]/u.test(word));
+  return !mayNameStanding(search) && search.words.length > 0;
+}
+
+function holdsWords(words: string[]): RawBuilder<SqlBool> {
+  const typed = words.join(' ');
+  if (LETTER_OR_DIGIT.test(typed)) return matchesSearch('historyIndex', 'searchText', typed);
+  const tests = words.map((word) => sql`strpos(search_text, ${word}) <> 0`);
+  return sql`(${sql.join([HOLDS_SYMBOL, ...tests], sql` and `)})`;
 }
 
 /** Keeps to the indexed transactions that a search may match. */
 export function foundInIndex(userId: string, { words, amounts }: Search, upTo: string): Narrowing {
   const tests = [
-    matchesSearch('historyIndex', 'searchText', words.join(' ')),
+    holdsWords(words),
     ...amounts.map(([least, most]) => sql`amount between ${least} and ${most}`),
   ];
   return (condition, firstOnes) => sql`transaction_id = any(array(

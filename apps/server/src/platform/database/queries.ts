@@ -38,7 +38,7 @@ export { searchText };
 /** No index holds symbols or emoji, so a search for those alone reads only the newest rows. */
 const ROWS_SEARCHED_FOR_SYMBOLS = 2000;
 const TRIGRAM = /[\p{L}\p{N}]{3}/u;
-const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
+export const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 
 /** With no trigram of its own, a word can use the index only where it starts a word or follows ال. */
 function patternsOf(word: string): string[] {
