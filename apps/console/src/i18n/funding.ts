@@ -108,8 +108,14 @@ export const funding = {
     },
     bounce: { en: 'Bank returned it', ar: 'أعادها المصرف' },
     refunds: {
-      en: 'The money goes back to the user, who reads your reason.',
-      ar: 'يعود المبلغ إلى المستخدم، ويطّلع على السبب الذي تكتبه.',
+      reject: {
+        en: 'The money goes back to the user, who reads your reason.',
+        ar: 'يعود المبلغ إلى المستخدم، ويطّلع على السبب الذي تكتبه.',
+      },
+      bounce: {
+        en: 'This takes two operators, and waits under Approvals for the second. The money then goes back to the user, who reads the reason.',
+        ar: 'يلزم لهذا موظفان، وينتظر الثاني في صفحة الموافقات. ثم يعود المبلغ إلى المستخدم، ويطّلع على السبب.',
+      },
     },
   },
   gifts: {

@@ -45,6 +45,13 @@ export async function correct(
   return world.secondOperator.call(approvalRoutes.approve, { params: { id }, body: {} });
 }
 
+/** Both operators say that the bank returned a cash-out. */
+export async function bounce(world: World, { id }: { id: string }): Promise<void> {
+  const call = { params: { id }, body: { reason: 'الحساب مغلق' } };
+  const { status } = await world.operator.call(cashOutRoutes.bounce, call);
+  if (status !== 'bounced') await world.secondOperator.call(cashOutRoutes.bounce, call);
+}
+
 export function askTopUp(user: Actor, amount: number): Promise<TopUp> {
   return user.call(topUpRoutes.request, { body: { amount } });
 }

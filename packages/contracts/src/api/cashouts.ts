@@ -199,7 +199,8 @@ export const cashOutRoutes = {
     method: 'POST',
     path: '/staff/cashouts/:id/bounce',
     desks: ['finance'],
-    summary: 'Refund a deposit that the bank sent back',
+    summary:
+      'Propose refunding a deposit that the bank sent back, or approve a colleague’s proposal',
     body: staffReason,
     reply: staffCashOut,
   }),

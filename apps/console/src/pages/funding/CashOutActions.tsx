@@ -39,7 +39,7 @@ export function CashOutActions({ cashOut }: { cashOut: StaffCashOut }): ReactNod
   const refundButton = (action: 'reject' | 'bounce', label: string): ReactNode => (
     <ReasonButton
       label={label}
-      summary={summary(t('funding.cashOuts.refunds'))}
+      summary={summary(t(`funding.cashOuts.refunds.${action}`))}
       schema={routes[action].body}
       onSubmit={(body) => call(routes[action], { params, body })}
     />

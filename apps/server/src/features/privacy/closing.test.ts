@@ -14,6 +14,7 @@ import { DAY_MS } from '@lcs/contracts/rules/calendar';
 import { dinars } from '@lcs/contracts/rules/money';
 import { afterEach, expect, it } from 'vitest';
 import { findUser } from '../../core/identity/users';
+import { bounce } from '../../testing/bank';
 import { ModerationDesk } from '../../testing/moderation';
 import { balancesOf, IBAN, send } from '../../testing/payments';
 import { columnsHolding } from '../../testing/privacy/traces';
@@ -29,7 +30,6 @@ const cashOut = (actor, amount, source = 'balance', pin = PIN) =>
   actor.call(cashOutRoutes.request, {
     body: { amount, source, pin, method: 'bank', iban: IBAN, accountName: 'صاحب الحساب' },
   });
-const bounce = (params) => world.operator.call(cashOutRoutes.bounce, { params, body });
 
 async function statusAfter(days, { user }) {
   await world.advance(days * DAY_MS);
@@ -117,7 +117,7 @@ it('reopens, behind the old PIN, when a deposit made after erasure day bounces',
   await payOut(pending);
   expect(await statusAfter(0, owner)).toBe('deleted');
   await world.advance((LATE_MONEY_DAYS - 1) * DAY_MS);
-  await bounce(pending);
+  await bounce(world, pending);
   expect(await statusAfter(1, owner)).toBe('closing');
 
   const back = await signInAgain(world, owner.user.phone);
@@ -149,7 +149,7 @@ it("keeps late money from the number's next holder, for staff to hand to its own
   const paid = await payOut(await cashOut(owner, dinars(100)));
   await leave(owner);
   const next = await signInAgain(world, owner.user.phone);
-  await bounce(paid);
+  await bounce(world, paid);
   expect(await statusAfter(60, owner)).toBe('closing');
   expect(await balancesOf(await signInAgain(world, next.user.phone))).toEqual([0]);
 

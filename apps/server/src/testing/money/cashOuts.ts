@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { cashOutRoutes, type CashOut, type RefundedStatus } from '@lcs/contracts/api/cashouts';
 import { sumBy } from 'es-toolkit';
+import { bounce } from '../bank';
 import { IBAN } from '../payments';
 import type { BankDesk } from './bankDesk';
 import { dailyLimitOf, DAY, LYD, refuseIf, type Line, type Source } from './books';
@@ -138,7 +139,7 @@ export function cashOutOperations(scene: Scene, desk: BankDesk): Operation[] {
       from: ['approved', 'paid'],
       method: 'bank',
       inModel: (held) => refund(held, 'bounced'),
-      onServer: (params) => operator.call(cashOutRoutes.bounce, { params, body }),
+      onServer: (params) => bounce(scene.world, params),
     },
     {
       name: 'hand over',

@@ -193,6 +193,9 @@ describe('refunds', () => {
     expect(await outcome(staff(routes.deposit, next, paid))).toMatchObject({
       code: 'bank_ref_used',
     });
+    expect(await staff(routes.bounce, asked, REASON, world.operator)).toMatchObject({
+      status: 'paid',
+    });
     const bounces = [asked, asked, next].map((each) => staff(routes.bounce, each, REASON));
     expect(await tally(bounces)).toEqual({ ok: 2, conflict: 1 });
     expect((await walletOf(user)).giftBalance).toBe(dinars(100));

@@ -4,6 +4,7 @@ import type { Context } from '../../../context';
 import type { PersonalData } from '../../../core/identity/public';
 import type { Receipt } from '../../../core/payments/public';
 import { addBulkApproval } from './approval';
+import { bounceApproval } from './bounces';
 import { expirePickups } from './pickup';
 import { addCashOutQueue } from './queue';
 import { addCashOutRequests } from './requests';
@@ -49,6 +50,7 @@ export function cashOuts(context: Context): void {
       .where('id', 'in', ids)
       .execute(),
   );
+  context.approvalKinds.push(bounceApproval);
   context.hub.describe(cashOutUpdated);
   context.personalData.push(personalData);
   context.tasks.sweep('pickup expiry', EXPIRY_SWEEP_SEC, () => expirePickups(context));

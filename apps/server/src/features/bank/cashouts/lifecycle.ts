@@ -8,7 +8,7 @@ import { PICKUP_DAYS } from '@lcs/contracts/rules/funding';
 import { groupBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
-import { admitLateMoney, audit } from '../../../core/identity/public';
+import { admitLateMoney, audit, cancelApproval } from '../../../core/identity/public';
 import { notify } from '../../../core/notices/public';
 import { account } from '../../../ledger/accounts';
 import { move } from '../../../ledger/posting';
@@ -21,6 +21,8 @@ import { recordFloat } from '../agents/float';
 import { booksChanged, postMovement, type Movement } from '../movement';
 import type { CashOutRow } from './tables';
 
+export const BOUNCE = { name: 'cashout.bounce', desk: 'finance' } as const;
+
 interface Step {
   changes: Partial<CashOutRow>;
   notice?: NoticeKind;
@@ -31,6 +33,8 @@ interface Step {
 export interface Refund extends Pick<Step, 'by'> {
   status: RefundedStatus;
   reason?: string;
+  /** Records the second operator's approval. */
+  record?: (trx: Db) => Promise<void>;
 }
 
 const REFUND_NOTICES: Record<RefundedStatus, NoticeKind | undefined> = {
@@ -160,7 +164,11 @@ export function payment(
 }
 
 /** Returns the money to where it came from. */
-export function refund(context: Context, seen: CashOutRow, { by, ...ending }: Refund): Movement {
+export function refund(
+  context: Context,
+  seen: CashOutRow,
+  { by, record, ...ending }: Refund,
+): Movement {
   const { id, userId, amount } = seen;
   const changes = { ...ending, refundedAt: context.clock.now() };
   return {
@@ -168,6 +176,8 @@ export function refund(context: Context, seen: CashOutRow, { by, ...ending }: Re
     entries: [{ kind: 'bounce', amount, recordId: id, userId }],
     posting: { type: 'reversal', toId: userId, amount, reversesId: id, link: links.cashOut(id) },
     async apply(trx, transaction) {
+      await record?.(trx);
+      if (ending.status === 'bounced') await cancelApproval(context, trx, BOUNCE, id);
       await takeStep(context, trx, [seen], { changes, notice: REFUND_NOTICES[ending.status], by });
       await admitLateMoney(trx, userId);
       if (seen.source === 'float')

@@ -10,6 +10,7 @@ import type { WithDates } from '../../../platform/http/handler';
 import { claimBankRef, postMovement, together, type BankSide } from '../movement';
 import { findPartner } from '../partners/records';
 import { customerOfRow, matchesSlip } from '../slips';
+import { bounce } from './bounces';
 import { approveCashOuts, asLostRace, payment, refundCashOut } from './lifecycle';
 import { pickupWithCode } from './pickup';
 import { assertNotFrozen, findCashOut, frozenOwners, risksOfCashOuts } from './records';
@@ -143,9 +144,8 @@ export function addCashOutQueue(context: Context): void {
   );
 
   http.handle(cashOutRoutes.bounce, ({ viewer, params, body }) =>
-    decide(params.id, { statuses: ['approved', 'paid'], method: 'bank' }, (seen) => {
-      const by = { operatorId: viewer.id, action: 'cashout.bounce' };
-      return refundCashOut(context, seen, { status: 'bounced', reason: body.reason, by });
-    }),
+    decide(params.id, { statuses: ['approved', 'paid'], method: 'bank' }, (seen) =>
+      bounce(context, viewer, seen, body.reason),
+    ),
   );
 }

@@ -6,6 +6,7 @@ import type { Context } from '../../../context';
 import { audit, propose, type ApprovalKind } from '../../../core/identity/public';
 import type { Db } from '../../../platform/database/tables';
 import { newId, randomReference } from '../../../platform/ids';
+import { assertNoBounceWaits } from '../cashouts/bounces';
 import { asLostRace, cashOutSignals, payment } from '../cashouts/lifecycle';
 import { frozenOwners, isAmong } from '../cashouts/records';
 import type { CashOutRow } from '../cashouts/tables';
@@ -162,6 +163,7 @@ export async function settlePayout(
   await postMovement(context, movement, side, {
     async before(trx) {
       if (rows.length === 0) throw new Refusal('conflict');
+      await assertNoBounceWaits(trx, rows);
       await claimBankRef(trx, bankRef, false);
       const details = { ref, bankRef, ...totalsOf(rows) };
       await audit(context.clock, trx, {

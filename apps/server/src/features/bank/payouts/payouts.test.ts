@@ -9,6 +9,7 @@ import { afterEach, expect, it } from 'vitest';
 import {
   approveWaiting,
   askCashOut,
+  bounce,
   correct,
   expectBooksToAgree,
   TestBank,
@@ -114,7 +115,7 @@ it('files each cash-out once, on two words, leaving out wallets frozen before it
       isFrozen: true,
       payoutId: null,
     });
-  await staff(cashOutRoutes.bounce, named);
+  await bounce(world, named);
   expect(await balancesOf(user)).toEqual([dinars(500)]);
   expect(await world.operator.call(payoutRoutes.one, { params: file })).toMatchObject({
     status: 'settled',
@@ -162,13 +163,30 @@ it.each([
 it('refunds a transfer that the statement shows coming back, once', async () => {
   const { bank, user, rows, file } = await sentFile(30, 40);
   await bank.post([file.ref, -dinars(70)]);
-  await staff(cashOutRoutes.bounce, rows[0]);
+  await bounce(world, rows[0]);
   expect(
     await bank.post(...rows.map(({ ref, amount }) => [`RETURN ${ref}`, amount])),
   ).toMatchObject({ matched: 2 });
   expect(await statusesOf(rows)).toEqual(['bounced', 'bounced']);
   expect(await balancesOf(user)).toEqual([dinars(500)]);
   expect(await bank.close()).toMatchObject({ shouldHold: 0, differences: [] });
+});
+
+it("refunds nothing that is with the bank on one operator's word", async () => {
+  const { bank, user, rows, file } = await sentFile(30, 40);
+  for (const row of [...rows, ...rows])
+    expect(await staff(cashOutRoutes.bounce, row)).toMatchObject({ status: 'approved' });
+  expect(await balancesOf(user)).toEqual([dinars(430)]);
+  expect(await codeOf(staff(payoutRoutes.settle, file, { bankRef: 'BATCH-2' }))).toBe(
+    'approval_waiting',
+  );
+
+  await approveWaiting(world, rows[0].id);
+  expect(await balancesOf(user)).toEqual([dinars(460)]);
+  await bank.post([rows[1].ref, -dinars(40)]);
+  await bank.post([rows[1].ref, dinars(40)]);
+  expect(await balancesOf(user)).toEqual([dinars(500)]);
+  expect(await world.secondOperator.call(approvalRoutes.list)).toMatchObject({ items: [] });
 });
 
 it('leaves a short debit for staff, who bounce what the bank refused and assign it', async () => {
@@ -178,7 +196,7 @@ it('leaves a short debit for staff, who bounce what the bank refused and assign 
   const assign = () =>
     correct(world, { kind: 'assign', lineId, as: 'record', reference: file.ref });
   expect(await codeOf(assign())).toBe('no_such_record');
-  await staff(cashOutRoutes.bounce, rows[2]);
+  await bounce(world, rows[2]);
   await assign();
   expect(await statusesOf(rows)).toEqual(['paid', 'paid', 'bounced']);
   expect(await bank.suspense()).toEqual([]);
