@@ -142,7 +142,7 @@ export class Book {
   /** Money that comes back on the day that it left no longer counts toward that day's limit. */
   private freeLimit(posting: Posting, accountId: string): void {
     const original = this.originalOf(posting);
-    if (!original) return;
+    if (!original || posting.freesNoLimit) return;
     const row = this.today(limitAccountOf(accountId));
     if (row.day === libyanDay(original.createdAt))
       row.spent = Math.max(0, row.spent - posting.amount);

@@ -31,6 +31,8 @@ export interface Posting
     maxPerDay?: number;
     sessionId?: string;
   };
+  /** What it reverses never counted toward a daily limit, so it frees none. */
+  freesNoLimit?: boolean;
   guard?: Guard;
   /** Rows and events that follow from the posting. A whole batch's share a few statements. */
   effects?: (transaction: TransactionRow) => Effect[];

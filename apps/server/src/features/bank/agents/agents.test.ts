@@ -258,3 +258,25 @@ it('pays float back like a cash-out, which both ending and deletion wait for', a
   await world.advance(DAY_MS);
   expect(await codeOf(agent.call(agentRoutes.me))).toBe('signed_out');
 });
+
+it('suspends an ended agent whose float comes back, so that it can be paid out', async () => {
+  const [agent, customer] = [await bank.appoint(dinars(100)), await world.citizen()];
+  const { id: recordId } = await deposit(agent, customer, 100);
+  await staff(staffAgentRoutes.end, agent, reason);
+  await correct(world, { kind: 'take_back', recordId, amount: dinars(90) });
+  expect(await staff(staffAgentRoutes.one, agent)).toMatchObject({
+    status: 'suspended',
+    float: dinars(90),
+  });
+});
+
+it("frees none of the day's limit when a payout of float is refunded", async () => {
+  const [agent, customer] = [await bank.appoint(dinars(300)), await world.citizen()];
+  await deposit(agent, customer, 100);
+  const payout = { amount: dinars(100), iban: newIban(), accountName: 'نوري' };
+  await staff(staffAgentRoutes.payOutFloat, agent, payout);
+  await approveWaiting(world, agent.record.id);
+  const [params] = (await agent.call(cashOutRoutes.list)).items;
+  await world.operator.call(cashOutRoutes.reject, { params, body: reason });
+  expect(await agent.call(agentRoutes.me)).toMatchObject({ depositedToday: dinars(100) });
+});

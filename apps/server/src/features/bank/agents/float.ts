@@ -27,7 +27,7 @@ export function findAgent(db: Db, by: { id: string } | { userId: string }): Prom
 }
 
 /** Every posting that touches a float calls this, so that the day sheet adds up. */
-export function recordFloat(
+export async function recordFloat(
   { bus, clock }: Context,
   trx: Db,
   { id, ref }: Pick<TransactionRow, 'id' | 'ref'>,
@@ -37,7 +37,14 @@ export function recordFloat(
 ): Promise<void> {
   const createdAt = clock.now();
   const row = { id, ref, agentUserId, ...movement, day: libyanDay(createdAt), createdAt };
-  return applyEffects(bus, trx, [newRow('agentMovements', row), ...agentSignals(agentUserId)]);
+  // Money can come back after an agent was ended, and staff must then be able to pay it out.
+  if (movement.change > 0)
+    await trx
+      .updateTable('agents')
+      .set({ status: 'suspended' })
+      .where((eb) => eb.and({ userId: agentUserId, status: 'ended' }))
+      .execute();
+  await applyEffects(bus, trx, [newRow('agentMovements', row), ...agentSignals(agentUserId)]);
 }
 
 /** Credits float against a deposit at a bank. */

@@ -5,17 +5,32 @@ import { approveCashOuts } from './lifecycle';
 import { frozenOwners, isAmong, risksOfCashOuts } from './records';
 import type { CashOutRow } from './tables';
 
-/** Those that need no closer look: not flagged, not frozen, and not this operator's own. */
+/** Deleting an account wipes the name that its bank account would be compared with. */
+async function closingOwners({ db }: Context, rows: CashOutRow[]): Promise<Set<string>> {
+  const closing = await db
+    .selectFrom('users')
+    .select('id')
+    .where(isAmong(rows.map(({ userId }) => ({ id: userId }))))
+    .where('status', '=', 'closing')
+    .execute();
+  return new Set(closing.map(({ id }) => id));
+}
+
+/** Those that need no closer look: not flagged, frozen or closing, and not this operator's own. */
 async function plainOnes(
   context: Context,
   rows: CashOutRow[],
   operatorId: string,
 ): Promise<CashOutRow[]> {
   const frozen = await frozenOwners(context, context.db, rows);
+  const closing = await closingOwners(context, rows);
   const risks = await risksOfCashOuts(context, rows);
   return rows.filter(
     ({ id, userId }) =>
-      userId !== operatorId && !frozen.has(userId) && !risks.get(id)?.flags.length,
+      userId !== operatorId &&
+      !frozen.has(userId) &&
+      !closing.has(userId) &&
+      !risks.get(id)?.flags.length,
   );
 }
 

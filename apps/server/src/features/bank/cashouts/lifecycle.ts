@@ -174,7 +174,14 @@ export function refund(
   return {
     legs: [[sourceAccount(seen), amount]],
     entries: [{ kind: 'bounce', amount, recordId: id, userId }],
-    posting: { type: 'reversal', toId: userId, amount, reversesId: id, link: links.cashOut(id) },
+    posting: {
+      type: 'reversal',
+      toId: userId,
+      amount,
+      reversesId: id,
+      link: links.cashOut(id),
+      freesNoLimit: seen.source === 'float',
+    },
     async apply(trx, transaction) {
       await record?.(trx);
       if (ending.status === 'bounced') await cancelApproval(context, trx, BOUNCE, id);

@@ -84,8 +84,10 @@ export function addCashOutQueue(context: Context): void {
     return find(id);
   }
 
-  http.handle(cashOutRoutes.queue, async ({ query: { q, status, ...query } }) => {
-    const found = q ? cashOuts.where(await matchesSlip(db, 'cashouts', q)) : cashOuts;
+  http.handle(cashOutRoutes.queue, async ({ viewer, query: { q, status, ...query } }) => {
+    const found = q
+      ? cashOuts.where(await matchesSlip(context, viewer.id, 'cashouts', q))
+      : cashOuts;
     // Whoever has waited longest comes first.
     const direction = status === 'requested' || status === 'approved' ? 'asc' : 'desc';
     const shown = found.where((eb) => eb.and({ status })).where(withinDays('createdAt', query));

@@ -3,7 +3,7 @@ import { notFound, Refusal } from '@lcs/contracts/refusal';
 import type { BodyOf } from '@lcs/contracts/route';
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
-import { audit, propose, type ApprovalKind } from '../../../core/identity/public';
+import { audit, cancelApproval, propose, type ApprovalKind } from '../../../core/identity/public';
 import { account, openAccounts } from '../../../ledger/accounts';
 import { paginate } from '../../../platform/database/queries';
 import type { Db } from '../../../platform/database/tables';
@@ -113,6 +113,7 @@ export function addPartners(context: Context): void {
         .where('status', '!=', 'ended')
         .executeTakeFirst();
       if (agent) throw new Refusal('partner_has_agents');
+      await cancelApproval(context, trx, ibanApproval, id);
       await trx
         .updateTable('partners')
         .set({ removedAt: clock.now() })

@@ -1,6 +1,7 @@
 import { approvalRoutes } from '@lcs/contracts/api/approvals';
 import { cashOutRoutes } from '@lcs/contracts/api/cashouts';
 import { payoutRoutes } from '@lcs/contracts/api/payouts';
+import { privacyRoutes } from '@lcs/contracts/api/privacy';
 import { securityRoutes } from '@lcs/contracts/api/security';
 import { dinars } from '@lcs/contracts/rules/money';
 import { parse } from 'csv-parse/sync';
@@ -15,7 +16,7 @@ import {
   TestBank,
 } from '../../../testing/bank';
 import { balancesOf } from '../../../testing/payments';
-import { outcome, sharedWorld, tally } from '../../../testing/world';
+import { outcome, PIN, sharedWorld, tally } from '../../../testing/world';
 
 const world = sharedWorld();
 const body = { reason: 'بعد المراجعة' };
@@ -200,4 +201,11 @@ it('leaves a short debit for staff, who bounce what the bank refused and assign 
   await assign();
   expect(await statusesOf(rows)).toEqual(['paid', 'paid', 'bounced']);
   expect(await bank.suspense()).toEqual([]);
+});
+
+it('keeps a flagged cash-out out of bulk approval after its owner deletes the account', async () => {
+  const user = await holder();
+  const { id } = await askCashOut(user, dinars(30), { accountName: 'Someone Else' });
+  await user.call(privacyRoutes.deleteMe, { body: { pin: PIN } });
+  expect((await world.operator.call(cashOutRoutes.approvable)).ids).not.toContain(id);
 });

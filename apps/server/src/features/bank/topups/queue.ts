@@ -33,8 +33,10 @@ export function addTopUpQueue(context: Context): void {
     return approval;
   }
 
-  http.handle(topUpRoutes.queue, async ({ query }) => {
-    const found = query.q ? topUps.where(await matchesSlip(db, 'topups', query.q)) : topUps;
+  http.handle(topUpRoutes.queue, async ({ viewer, query }) => {
+    const found = query.q
+      ? topUps.where(await matchesSlip(context, viewer.id, 'topups', query.q))
+      : topUps;
     const shown = found
       .where((eb) => eb.and({ status: query.status }))
       .where(withinDays('createdAt', query));

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { oversightRoutes } from '@lcs/contracts/api/oversight';
 import { approvalRoutes } from '@lcs/contracts/api/approvals';
 import { partnerRoutes, topUpRoutes } from '@lcs/contracts/api/topups';
 import { walletRoutes } from '@lcs/contracts/api/wallet';
@@ -199,4 +200,18 @@ it("shows a partner's new IBAN only once a second operator has approved it", asy
   expect(await listed()).toEqual([IBAN]);
   await approveWaiting(world, params.id);
   expect(await listed()).toEqual([iban]);
+
+  await world.operator.call(partnerRoutes.change, { params, body });
+  await world.operator.call(partnerRoutes.remove, { params });
+  const { items } = await world.secondOperator.call(approvalRoutes.list);
+  expect(items.map(({ targetId }) => targetId)).not.toContain(params.id);
+});
+
+it("logs a search of the queue for one person's top-ups", async () => {
+  const { user } = await world.citizen({ balance: 1000 });
+  await world.operator.call(topUpRoutes.queue, { query: { q: user.phone } });
+  const query = { userId: user.id, only: 'reads' };
+  expect(await world.operator.call(oversightRoutes.auditLog, { query })).toMatchObject({
+    items: [{ action: 'lookup.history', operator: { id: world.operator.user.id } }],
+  });
 });
