@@ -9,7 +9,8 @@ import { sharedWorld } from './testing/world';
 const world = sharedWorld();
 const pin = '482913';
 const closesAt = '2027-04-01T00:00:00.000Z';
-let staff, alice, bob;
+const profile = { name: 'سلمى', city: 'benghazi', birthDate: '1990-05-01', interests: ['sports'] };
+let staff, colleague, alice, bob;
 
 async function send(token, line, body, headers = {}) {
   const [method, path] = line.split(' ');
@@ -62,8 +63,32 @@ async function signIn(phone = world.newPhone()) {
   return { ...client(token), ...user };
 }
 
+async function withPin() {
+  const user = await signIn();
+  await user.ok('PUT /wallet/pin', { pin });
+  return user;
+}
+
+async function verified(nationalNumber) {
+  const user = await withPin();
+  await user.ok('PATCH /me', profile);
+  const { id: document } = await user.upload('document', await samplePhoto());
+  const { id: selfie } = await user.upload('selfie', await samplePhoto());
+  await user.ok('POST /me/verification', { nationalNumber, document, selfie, pin });
+  const [{ id }] = (await staff.ok('GET /staff/verifications')).items;
+  await staff.ok(`POST /staff/verifications/${id}/approve`, {});
+  return user;
+}
+
+async function newPartner(kind) {
+  const name = { ar: 'شريك', en: 'Partner' };
+  const body = { kind, name, directions: name, city: 'tripoli' };
+  return (await staff.ok('POST /staff/partners', body)).id;
+}
+
 beforeAll(async () => {
   [staff, alice, bob] = [await signIn('+218910000001'), await signIn(), await signIn()];
+  colleague = await signIn('+218910000002');
   for (const each of [alice, bob]) await each.ok('PUT /wallet/pin', { pin });
   const { id, ref } = await alice.ok('POST /wallet/topups', { amount: 500_000 });
   await staff.ok(`POST /staff/topups/${id}/credit`, { amount: 500_000, bankRef: `bank ${ref}` });
@@ -75,12 +100,6 @@ describe('a client with only plain HTTP', () => {
     const { linkId } = await enterCode({ email: 'a@example.com' });
     const { token, user } = await enterCode({ phone: world.newPhone() }, { linkId });
     expect(user.email).toBe('a@example.com');
-    const profile = {
-      name: 'سلمى',
-      city: 'benghazi',
-      birthDate: '1990-05-01',
-      interests: ['sports'],
-    };
     await client(token).ok('PATCH /me', profile);
     expect(await client(token).ok('GET /me')).toMatchObject(profile);
     await client(token).ok('DELETE /me');
@@ -188,6 +207,77 @@ describe('a client with only plain HTTP', () => {
     expect(await staff.ok('GET /staff/ledger/check')).toMatchObject({ balanced: true });
   });
 
+  it('unlocks a new session, and cancels a reset with the old PIN', async () => {
+    const owner = await withPin();
+    const { token, ...reply } = await enterCode({ phone: owner.phone });
+    expect(reply).toEqual({ locked: true, user: { id: owner.id } });
+    const next = client(token);
+    expect(await next.refused('GET /wallet')).toMatchObject({
+      code: 'session_locked',
+      status: 403,
+    });
+
+    const { id } = await next.ok('POST /wallet/pin/reset/code', {});
+    await next.ok('POST /wallet/pin/reset', { id, code: '000000', pin: '135790' });
+    await owner.ok('POST /wallet/pin/reset/cancel', { pin });
+    await next.ok('POST /auth/unlock', { pin });
+    expect(await next.ok('GET /wallet')).toMatchObject({ frozen: false, held: 0 });
+  });
+
+  it('posts a bank statement, refunds part of a transfer and sums up the day', async () => {
+    const [payer, shop] = [await withPin(), await withPin()];
+    const { ref } = await payer.ok('POST /wallet/topups', { amount: 250_500 });
+    const lines = [`2027-03-01,FT-1,Deposit ${ref},250.5`, '2027-03-01,FT-2,Fee,-5'];
+    const form = new FormData();
+    form.set('partnerId', await newPartner('bank'));
+    form.set('file', new Blob([['Date,Reference,Details,Amount', ...lines].join('\n')]), 'day.csv');
+    const counts = { matched: 1, unmatched: 1, repeated: 0 };
+    const statement = await staff.ok('POST /staff/bank/statements', form);
+    expect(statement).toMatchObject(counts);
+    expect(
+      await colleague.ok(`POST /staff/bank/statements/${statement.id}/approve`, {}),
+    ).toMatchObject({ id: statement.id, ...counts });
+
+    const { id } = await payer.pay('POST /wallet/transfer', { to: shop.phone, amount: 137_250 });
+    expect(
+      await shop.pay(`POST /wallet/transactions/${id}/refund`, { amount: 7000 }),
+    ).toMatchObject({ type: 'reversal', fromId: shop.id, toId: payer.id, amount: 7000 });
+    const day = 'from=2027-03-01&to=2027-03-01';
+    expect(await payer.ok(`GET /wallet/transactions?q=137&${day}`)).toMatchObject({
+      items: [{ id }],
+    });
+    expect(await payer.ok(`GET /wallet/summary?${day}`)).toEqual({
+      balance: { opening: 0, moneyIn: 257_500, moneyOut: 137_250, closing: 120_250 },
+      giftBalance: { opening: 0, moneyIn: 0, moneyOut: 0, closing: 0 },
+    });
+    expect(await payer.ok('GET /wallet/summary?from=&to=')).toMatchObject({
+      balance: { closing: 120_250 },
+    });
+  });
+
+  it('appoints an agent, who takes a deposit and pays a pickup', async () => {
+    const [agent, customer] = [await verified('219900000001'), await verified('219900000002')];
+    const body = { partnerId: await newPartner('agent'), userId: agent.id };
+    const { id, float } = await staff.ok('POST /staff/agents', body);
+    expect(float).toBe(0);
+    expect(
+      await staff.ok(`POST /staff/agents/${id}/float`, { amount: 100_000, bankRef: 'FT-3' }),
+    ).toMatchObject({ id, float: 100_000 });
+    expect(
+      await agent.pay('POST /agent/deposits', { to: customer.phone, amount: 60_000 }),
+    ).toMatchObject({ toId: customer.id, amount: 60_000, status: 'done' });
+
+    const cash = { amount: 25_000, method: 'cash', source: 'balance' };
+    const cashOut = await customer.pay('POST /wallet/cashout', cash);
+    await staff.ok(`POST /staff/cashouts/${cashOut.id}/approve`, {});
+    const { pickupCode } = await customer.ok(`GET /wallet/cashouts/${cashOut.id}`);
+    expect(
+      await agent.pay('POST /agent/pickups', { from: customer.walletNumber, pickupCode }),
+    ).toMatchObject({ id: cashOut.id, amount: 25_000, status: 'paid' });
+    expect(await agent.ok('GET /agent')).toMatchObject({ id, float: 65_000 });
+    expect(await customer.refused('GET /agent')).toMatchObject({ code: 'forbidden', status: 403 });
+  });
+
   it('posts a video, which is played, reported, moderated and deleted', async () => {
     const { id: mediaId } = await bob.upload('video', await makeClip({ seconds: 1 }));
     const { id } = await bob.ok('POST /videos', { mediaId, caption: 'درس' });
@@ -196,6 +286,10 @@ describe('a client with only plain HTTP', () => {
     expect(video).toMatchObject({ id, renditions: [{ width: 360, height: 640 }] });
     for (const url of [video.url, video.posterUrl, video.renditions[0].url])
       expect((await fetch(new URL(url, world.origin), { method: 'HEAD' })).status).toBe(200);
+    expect(await alice.ok('GET /videos?from=for_you')).toMatchObject({ items: [{ id }] });
+    for (const body of [{}, { watchedMs: 500 }]) await alice.ok(`POST /videos/${id}/views`, body);
+    const changes = { caption: 'درس جديد', allowsComments: false };
+    expect(await bob.ok(`PATCH /videos/${id}`, changes)).toMatchObject(changes);
 
     expect(
       await alice.ok('POST /reports', { targetType: 'video', targetId: id, reason: 'spam' }),
@@ -227,6 +321,14 @@ describe('a client with only plain HTTP', () => {
     });
     expect((await bob.ok('GET /listings?city=sabha&filter=&q=')).items).toEqual([reduced, plain]);
     expect((await bob.ok('GET /listings?city=sabha&filter=discounts')).items).toEqual([reduced]);
+    expect(await alice.ok(`PATCH /listings/${plain.id}`, { price: 4000 })).toMatchObject({
+      ...goods,
+      price: 4000,
+    });
+    expect(await alice.ok(`PATCH /jobs/${job.id}`, { title: 'Joiner' })).toMatchObject({
+      ...post,
+      title: 'Joiner',
+    });
   });
 
   it('funds a project and votes in a poll', async () => {
