@@ -7,7 +7,7 @@ import { ROOT } from './shell.mjs';
 
 const DOWNLOAD_TIMEOUT_MS = 60_000;
 
-export const PINNED = {
+const PINNED = {
   address:
     'https://raw.githubusercontent.com/thetruetruth/quran-data-kfgqpc/281dbbe8eed1370daa5a023b6cd81655cbfd6473/qaloon',
   text: {

@@ -1,5 +1,6 @@
 import { CITIES, type City } from '@lcs/contracts/rules/cities';
 import { LIBYA_BOX, type Point } from '@lcs/contracts/rules/geography';
+import { clamp } from './clamp';
 import { i18n, inLanguage } from './language';
 import type { Tone } from './tokens';
 
@@ -65,20 +66,16 @@ export function projection(
   };
 }
 
-function within(value: number, low: number, high: number): number {
-  return Math.min(high, Math.max(low, value));
-}
-
 export function zoomed({ lat, lng, span }: Viewport, by: number): Viewport {
-  return { lat, lng, span: within(span * by, SPANS.min, SPANS.max) };
+  return { lat, lng, span: clamp(span * by, SPANS.min, SPANS.max) };
 }
 
 /** The view after a drag of so many pixels. Its centre stays over Libya, so it is never lost. */
 export function panned(view: Viewport, byX: number, byY: number): Viewport {
   const { lat, lng } = projection(view, 0).toPoint(-byX, MAP_HEIGHT / 2 - byY);
   return {
-    lat: within(lat, LIBYA_BOX.south, LIBYA_BOX.north),
-    lng: within(lng, LIBYA_BOX.west, LIBYA_BOX.east),
+    lat: clamp(lat, LIBYA_BOX.south, LIBYA_BOX.north),
+    lng: clamp(lng, LIBYA_BOX.west, LIBYA_BOX.east),
     span: view.span,
   };
 }

@@ -27,7 +27,7 @@ export function leavesDoubt(error: unknown): boolean {
 }
 
 /** What the audit log gained between two readings: on the record if anything, or else by me. */
-export function deedBetween(before: Latest, after: Latest): Deed | undefined {
+function deedBetween(before: Latest, after: Latest): Deed | undefined {
   const gained = (['onRecord', 'mine'] as const).find((key) => after[key]?.id !== before[key]?.id);
   return (gained && after[gained]) ?? undefined;
 }

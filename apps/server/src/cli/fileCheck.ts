@@ -42,7 +42,7 @@ export async function* missingFiles(context: Context): AsyncIterable<string> {
 }
 
 /** Files that belong to no record, and are too old to be waiting for one. */
-export async function* strayFiles({ db, clock, files }: Context): AsyncIterable<StoredFile> {
+async function* strayFiles({ db, clock, files }: Context): AsyncIterable<StoredFile> {
   let last = { id: '', isKnown: false };
   for await (const file of files.list(MEDIA_FOLDER)) {
     const id = file.key.split('/')[2] ?? '';

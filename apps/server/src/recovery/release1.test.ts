@@ -1,9 +1,3 @@
-import { execFileSync } from 'node:child_process';
-import { randomUUID } from 'node:crypto';
-import { cp, mkdtemp, readFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { gunzipSync } from 'node:zlib';
 import { cashOutRoutes } from '@lcs/contracts/api/cashouts';
 import { chatRoutes } from '@lcs/contracts/api/chats';
 import { jobRoutes } from '@lcs/contracts/api/jobs';
@@ -14,35 +8,21 @@ import { verificationRoutes } from '@lcs/contracts/api/verification';
 import { videoRoutes } from '@lcs/contracts/api/videos';
 import { walletRoutes } from '@lcs/contracts/api/wallet';
 import { DAY_MS, MINUTE_MS } from '@lcs/contracts/rules/calendar';
-import { afterAll, beforeAll, expect, inject, it } from 'vitest';
-import { postgresBin } from '../../../../scripts/lib/programs.mjs';
+import { expect, it } from 'vitest';
 import { makeClip } from '../demo/clips';
 import { checkLedger } from '../ledger/check';
-import { createDatabase } from '../testing/cluster';
 import { columnsHolding } from '../testing/privacy/traces';
-import { PIN, World } from '../testing/world';
-// With the dump and the media beside it, this was written by the server of commit 7e556bb.
+import { release1World } from '../testing/release1';
+import { PIN } from '../testing/world';
+// With the dump and the media beside it, this was written by the server of version 0.1.0.
 import stored from './release1/facts.json';
 
-const FOLDER = join(import.meta.dirname, 'release1');
 const RESET_PIN = '905172';
 
-let world;
+const world = release1World();
 const person = (name) => world.withToken(stored.people[name].token);
 const about = (id) => ({ params: { id } });
 const download = async (url) => (await fetch(world.origin + url)).status;
-
-beforeAll(async () => {
-  const databaseUrl = await createDatabase(inject('clusterFolder'), randomUUID());
-  execFileSync(join(postgresBin(), 'psql'), ['-q', '-v', 'ON_ERROR_STOP=1', databaseUrl], {
-    input: gunzipSync(await readFile(join(FOLDER, 'database.sql.gz'))),
-  });
-  const dataDir = await mkdtemp(join(tmpdir(), 'lcs-test-'));
-  await cp(join(FOLDER, 'media'), join(dataDir, 'media'), { recursive: true });
-  world = new World({ databaseUrl, dataDir }, {});
-  await world.open();
-});
-afterAll(() => world.close());
 
 it('keeps every session, balance and receipt', async () => {
   for (const [name, { balance, giftBalance }] of Object.entries(stored.people))

@@ -1,47 +1,25 @@
-import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { cp, mkdtemp, readFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { gunzipSync } from 'node:zlib';
 import { approvalRoutes } from '@lcs/contracts/api/approvals';
 import { bookRoutes } from '@lcs/contracts/api/books';
 import { cashOutRoutes } from '@lcs/contracts/api/cashouts';
 import { oversightRoutes } from '@lcs/contracts/api/oversight';
 import { topUpRoutes } from '@lcs/contracts/api/topups';
-import { afterAll, beforeAll, expect, inject, it } from 'vitest';
-import { postgresBin } from '../../../../scripts/lib/programs.mjs';
+import { expect, it } from 'vitest';
 import { askTopUp, correct, expectBooksToAgree, TestBank } from '../testing/bank';
-import { createDatabase } from '../testing/cluster';
 import { balancesOf } from '../testing/payments';
-import { outcome, World } from '../testing/world';
+import { release1World } from '../testing/release1';
+import { outcome } from '../testing/world';
 import stored from './release1/facts.json';
 
 const WAITING = randomUUID();
 /** The stored data has no credit that waits for its second operator. */
 const MORE = `
-  set search_path = public;
   insert into topups (id, user_id, ref, amount, status, arrived_amount, bank_ref, entered_by, created_at, arrived_at)
   select '${WAITING}', '${stored.people.omar.id}', 'ABCD2345', 30000000, 'awaiting_approval', 30000000, 'BIG-1', id, now(), now()
   from users where phone = '+218910000001';`;
 
-let world;
+const world = release1World(MORE);
 const codeOf = async (call) => (await outcome(call)).code;
-
-beforeAll(async () => {
-  const databaseUrl = await createDatabase(inject('clusterFolder'), randomUUID());
-  const dump = gunzipSync(await readFile(join(import.meta.dirname, 'release1/database.sql.gz')));
-  execFileSync(join(postgresBin(), 'psql'), ['-q', '-v', 'ON_ERROR_STOP=1', databaseUrl], {
-    input: `${dump}${MORE}`,
-  });
-  const dataDir = await mkdtemp(join(tmpdir(), 'lcs-test-'));
-  await cp(join(import.meta.dirname, 'release1/media'), join(dataDir, 'media'), {
-    recursive: true,
-  });
-  world = new World({ databaseUrl, dataDir }, {});
-  await world.open();
-});
-afterAll(() => world.close());
 
 it('carries all the money that the release held into the day close', async () => {
   const { deposits } = await world.operator.call(oversightRoutes.holdings);

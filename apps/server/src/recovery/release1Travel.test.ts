@@ -1,14 +1,8 @@
-import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
-import { gunzipSync } from 'node:zlib';
 import { ambulanceRoutes } from '@lcs/contracts/api/ambulance';
 import { tripRoutes } from '@lcs/contracts/api/trips';
-import { afterAll, beforeAll, expect, inject, it } from 'vitest';
-import { postgresBin } from '../../../../scripts/lib/programs.mjs';
-import { createDatabase } from '../testing/cluster';
-import { World } from '../testing/world';
+import { expect, it } from 'vitest';
+import { release1World } from '../testing/release1';
 import stored from './release1/facts.json';
 
 const { salma, omar } = stored.people;
@@ -16,7 +10,6 @@ const [tripId, callId] = [randomUUID(), randomUUID()];
 const PLACE = `'{"lat": 32.8012, "lng": 13.2013}'`;
 /** As the first release stored a driver on the way and an ambulance on the road. */
 const UNDER_WAY = `
-  set search_path = public;
   delete from pgboss.job;
   insert into drivers (user_id, plate, seats, vehicle_type, licence_id, licence_name)
     values ('${omar.id}', '5-777', 4, 'taxi', gen_random_uuid(), 'photo.jpg');
@@ -25,17 +18,7 @@ const UNDER_WAY = `
   insert into ambulance_requests (id, user_id, address, status, created_at)
     values ('${callId}', '${salma.id}', 'السوق', 'dispatched', now());`;
 
-let world;
-beforeAll(async () => {
-  const databaseUrl = await createDatabase(inject('clusterFolder'), randomUUID());
-  const dump = gunzipSync(await readFile(join(import.meta.dirname, 'release1/database.sql.gz')));
-  execFileSync(join(postgresBin(), 'psql'), ['-q', '-v', 'ON_ERROR_STOP=1', databaseUrl], {
-    input: dump.toString() + UNDER_WAY,
-  });
-  world = new World({ databaseUrl }, {});
-  await world.open();
-});
-afterAll(() => world.close());
+const world = release1World(UNDER_WAY);
 
 it('keeps an open ambulance call on the board, and a driver on the way', async () => {
   await world.advance(10_000);

@@ -1,42 +1,25 @@
-import { execFileSync } from 'node:child_process';
-import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
-import { gunzipSync } from 'node:zlib';
 import { giftRoutes } from '@lcs/contracts/api/gifts';
 import { mistakeRoutes } from '@lcs/contracts/api/mistakes';
 import { walletRoutes } from '@lcs/contracts/api/wallet';
 import { libyanDay } from '@lcs/contracts/rules/calendar';
 import { sumBy } from 'es-toolkit';
-import { afterAll, beforeAll, expect, inject, it } from 'vitest';
-import { postgresBin } from '../../../../scripts/lib/programs.mjs';
+import { expect, it } from 'vitest';
 import { checkLedger } from '../ledger/check';
-import { createDatabase } from '../testing/cluster';
-import { outcome, World } from '../testing/world';
+import { release1World } from '../testing/release1';
+import { outcome } from '../testing/world';
 import stored from './release1/facts.json';
 
 /** The dump's story is one day long, and has no reversal that waits for its second operator. */
 const MORE_HISTORY = `
-  set search_path = public; set session_replication_role = replica;
+  set session_replication_role = replica;
   delete from pgboss.job;
   update transactions set created_at = created_at - interval '3 days' where type = 'topup';
   update mistakes set status = 'awaiting_approval',
     first_operator_id = (select id from users where phone = '+218910000001')
   where transaction_id = '${stored.reportedTransfer}';`;
 
-let world;
+const world = release1World(MORE_HISTORY);
 const person = (name) => world.withToken(stored.people[name].token);
-
-beforeAll(async () => {
-  const databaseUrl = await createDatabase(inject('clusterFolder'), randomUUID());
-  const dump = gunzipSync(await readFile(join(import.meta.dirname, 'release1/database.sql.gz')));
-  execFileSync(join(postgresBin(), 'psql'), ['-q', '-v', 'ON_ERROR_STOP=1', databaseUrl], {
-    input: `${dump}${MORE_HISTORY}`,
-  });
-  world = new World({ databaseUrl }, {});
-  await world.open();
-});
-afterAll(() => world.close());
 
 it('totals the stored days as their rows add up', async () => {
   const salma = person('salma');

@@ -12,8 +12,7 @@ const desks = ['support'] as const;
 const namesDesks = ['support', 'moderation'] as const;
 const proposed = z.object({ approvalId: id.describe('Nothing changes until this is approved.') });
 
-export const reservedName = z.object({ id, phrase: z.string() });
-export type ReservedName = z.infer<typeof reservedName>;
+const reservedName = z.object({ id, phrase: z.string() });
 
 /** What staff do for someone who cannot do it alone. */
 export const accountCareRoutes = {

@@ -31,7 +31,6 @@ export const listingCategory = z.enum([
 ]);
 export type ListingCategory = z.infer<typeof listingCategory>;
 export const listingCondition = z.enum(['new', 'used']);
-export type ListingCondition = z.infer<typeof listingCondition>;
 export const listingFilter = z.enum([...listingCondition.options, 'discounts']);
 export type ListingFilter = z.infer<typeof listingFilter>;
 

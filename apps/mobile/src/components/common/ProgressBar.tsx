@@ -1,3 +1,4 @@
+import { clamp } from '@lcs/client/clamp';
 import { RADIUS, type Tone } from '@lcs/client/tokens';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -13,7 +14,7 @@ export function ProgressBar({
   tone?: Tone;
 }): ReactNode {
   const { colors } = useTheme();
-  const percent = Math.round(Math.min(1, Math.max(0, fraction)) * 100);
+  const percent = Math.round(clamp(fraction, 0, 1) * 100);
   return (
     <View
       role="progressbar"

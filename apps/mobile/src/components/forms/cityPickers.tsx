@@ -8,7 +8,7 @@ import { useAccount, useBrowsedCity } from '../../context/session';
 import { Chip, type Option } from '../common/Chips';
 import { PickerSheet, SelectField } from './SelectField';
 
-export function cityOptions(): Option<CityId>[] {
+function cityOptions(): Option<CityId>[] {
   return CITY_IDS.map((value) => ({ value, label: cityName(value) }));
 }
 

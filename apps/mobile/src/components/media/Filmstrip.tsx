@@ -1,3 +1,4 @@
+import { clamp } from '@lcs/client/clamp';
 import { formatDuration } from '@lcs/client/format';
 import { RADIUS } from '@lcs/client/tokens';
 import { SECOND_MS } from '@lcs/contracts/rules/calendar';
@@ -36,7 +37,7 @@ export function Filmstrip({ frames, lengthMs, kept, handles }: Props): ReactNode
   const [width, setWidth] = useState(0);
   const [held, setHeld] = useState(0);
   const xOf = (ms: number): number => (width * ms) / lengthMs;
-  const within = (ms: number): number => Math.round(Math.min(lengthMs, Math.max(0, ms)));
+  const within = (ms: number): number => Math.round(clamp(ms, 0, lengthMs));
   const msAt = (x: number): number => within((lengthMs * (x - HANDLE_WIDTH)) / (width || 1));
   const edgeOf = ({ atMs, side }: Handle): number =>
     xOf(atMs) + HANDLE_WIDTH * { before: 0, on: 0.5, after: 1 }[side];

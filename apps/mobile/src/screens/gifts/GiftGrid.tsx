@@ -1,3 +1,4 @@
+import { clamp } from '@lcs/client/clamp';
 import { formatMoney } from '@lcs/client/format';
 import { inLanguage } from '@lcs/client/language';
 import { RADIUS, SPACE, wash } from '@lcs/client/tokens';
@@ -27,7 +28,7 @@ export function GiftGrid({ gifts, chosenId, onChoose }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
-  const columns = Math.min(MOST_COLUMNS, Math.max(1, Math.floor(width / (TILE_WIDTH * fontScale))));
+  const columns = clamp(Math.floor(width / (TILE_WIDTH * fontScale)), 1, MOST_COLUMNS);
   return (
     <View role="radiogroup" aria-label={t('gifts.choose')} style={styles.grid}>
       {gifts.map(({ id, name, price, drawing }) => (

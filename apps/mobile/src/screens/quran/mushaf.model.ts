@@ -1,3 +1,4 @@
+import { clamp } from '@lcs/client/clamp';
 import { QURAN_PAGES } from '@lcs/contracts/api/worship';
 import type { Ayah, Mushaf } from '../../api/worship/mushaf';
 
@@ -12,7 +13,7 @@ export interface Passage {
 }
 
 export function clampPage(page: unknown): number {
-  return Math.min(QURAN_PAGES, Math.max(1, Math.trunc(Number(page)) || 1));
+  return clamp(Math.trunc(Number(page)) || 1, 1, QURAN_PAGES);
 }
 
 export function passagesOn({ pages }: Mushaf, page: number): Passage[] {

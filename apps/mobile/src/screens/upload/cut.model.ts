@@ -1,3 +1,4 @@
+import { clamp } from '@lcs/client/clamp';
 import {
   MAX_RECORDING_SEC,
   MAX_TRIMMED_MS,
@@ -8,9 +9,6 @@ import {
 import { SECOND_MS } from '@lcs/contracts/rules/calendar';
 
 const LONGEST_MS = MAX_RECORDING_SEC * SECOND_MS;
-
-const clamp = (value: number, least: number, most: number): number =>
-  Math.min(most, Math.max(least, value));
 
 export function lengthMsOf({ durationSec = 0 }: { durationSec?: number }): number {
   return Math.round(durationSec * SECOND_MS);

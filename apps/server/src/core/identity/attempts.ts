@@ -5,7 +5,7 @@ import { fromNow } from '../../platform/clock';
 import type { Db } from '../../platform/database/tables';
 import type { WithDates } from '../../platform/http/handler';
 import { keyedHash, sealText, unsealText } from '../../platform/secrets';
-import { inTurn } from './pin/turns';
+import { inTurn } from '../../platform/turns';
 
 const ATTEMPT_LIFE_MS = 30 * MINUTE_MS;
 

@@ -64,8 +64,7 @@ export function addBlocks({ http, db, clock, personalData, blockHooks }: Context
       reader
         .selectFrom('blocks')
         .select(['blockedId', 'createdAt'])
-        .where('blockerId', '=', userId)
-        .execute(),
+        .where('blockerId', '=', userId),
     async erase(trx, userId) {
       await trx
         .deleteFrom('blocks')

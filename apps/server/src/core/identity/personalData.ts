@@ -21,7 +21,6 @@ export const sessionData: PersonalData = {
       .selectFrom('sessions')
       .select(['deviceName', 'createdAt', 'lastSeenAt'])
       .where('userId', '=', userId)
-      .orderBy('id')
-      .execute(),
+      .orderBy('id'),
   erase: forgetDevices,
 };

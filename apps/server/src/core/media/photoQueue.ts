@@ -3,10 +3,11 @@ import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { invalid, isRefusal, Refusal } from '@lcs/contracts/refusal';
 import { SECOND_MS } from '@lcs/contracts/rules/calendar';
-import pLimit, { type LimitFunction } from 'p-limit';
+import pLimit from 'p-limit';
 import type { Context } from '../../context';
 import { openSealed, putSealed } from '../../platform/files/sealed';
 import type { Queue } from '../../platform/tasks';
+import { inTurn } from '../../platform/turns';
 import { mediaFolder, mediaKey, PHOTO_FILE, SOURCE_FILE, THUMBNAIL_FILE } from './files';
 import { shrinkPhoto } from './photos';
 import type { NewUpload } from './quota';
@@ -29,7 +30,6 @@ function refusalFor(says: string): Refusal {
 export class PhotoQueue {
   /** sharp shares Node's four threads with file reads and PIN checks, so it gets only one. */
   private readonly oneAtATime = pLimit(1);
-  private readonly senders = new Map<string, { turns: LimitFunction; count: number }>();
   private readonly answers = new Map<string, (says: string) => void>();
   private waiting = 0;
 
@@ -41,19 +41,15 @@ export class PhotoQueue {
   /** Stores the photo and the thumbnail that are made from the file at this path. */
   async prepare({ ownerId, ...photo }: NewUpload, path: string): Promise<void> {
     if (this.waiting >= MAX_WAITING) throw new Refusal('unavailable', BUSY);
-    const sender = this.senders.get(ownerId) ?? { turns: pLimit(1), count: 0 };
-    this.senders.set(ownerId, sender);
     this.waiting++;
-    sender.count++;
     try {
-      await sender.turns(() =>
+      await inTurn(this, ownerId, () =>
         this.context.config.role === 'api'
           ? this.askWorker(photo, path)
           : this.oneAtATime(() => this.store(photo, path)),
       );
     } finally {
       this.waiting--;
-      if (--sender.count === 0) this.senders.delete(ownerId);
     }
   }
 

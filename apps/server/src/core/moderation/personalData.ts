@@ -21,21 +21,19 @@ export function moderationData(context: Context): PersonalData {
       bannedNumbers: 'kept',
       recentTexts: 'erased',
     },
-    export: async (db, userId) => ({
-      reports: await db
+    export: (db, userId) => ({
+      reports: db
         .selectFrom('reports as r')
         .innerJoin('moderationCases as c', 'c.id', 'r.caseId')
         .select(['targetType', 'targetId', 'reason', 'note', 'outcome', 'createdAt'])
-        .where('reporterId', '=', userId)
-        .execute(),
-      decisions: await db
+        .where('reporterId', '=', userId),
+      decisions: db
         .selectFrom('moderationDecisions as d')
         .innerJoin('moderationCases as c', 'c.id', 'd.caseId')
         .select(['targetType', 'targetId', 'text', 'decision', 'reason', 'createdAt', 'reversedAt'])
         .select(['appealStatus', 'appealText', 'appealAnswer'])
         .where('d.authorId', '=', userId)
-        .where('isTold', '=', true)
-        .execute(),
+        .where('isTold', '=', true),
     }),
     async hide(trx, userId) {
       if (await facesBan(trx, userId)) await keepNumberOf(context, trx, userId);

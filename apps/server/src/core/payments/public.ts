@@ -3,7 +3,7 @@ export { maskName } from './maskName';
 export { ofKind, paidTo, returnsOf } from './narrowings';
 export { pay, type PaymentCall } from './pay';
 export { midnightOf } from '../../platform/database/staffLists';
-export { firstIdOf, idRangeOf } from './periods';
+export { idRangeOf } from './periods';
 export {
   findReceipt,
   walkReceipts,

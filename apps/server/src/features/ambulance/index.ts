@@ -14,7 +14,7 @@ export function ambulance(context: Context): void {
   context.personalData.push({
     section: 'ambulance',
     tables: { ambulanceRequests: 'erased' },
-    export: (db, userId) => requestsWith(db, { userId }).execute(),
+    export: (db, userId) => requestsWith(db, { userId }),
     // A closing account can call on the day of its erasure. That call goes with the final one.
     async erase(trx, userId) {
       const dayAgo = fromNow(context.clock, -DAY_MS);

@@ -23,12 +23,8 @@ export function transportData(context: Context): PersonalData {
         .selectAll()
         .where('userId', '=', userId)
         .executeTakeFirst(),
-      seatOffers: await db
-        .selectFrom('seatOffers')
-        .selectAll()
-        .where('driverId', '=', userId)
-        .execute(),
-      trips: await tripsOf(db, userId).execute(),
+      seatOffers: db.selectFrom('seatOffers').selectAll().where('driverId', '=', userId),
+      trips: tripsOf(db, userId),
     }),
     async hide(trx, userId) {
       await trx

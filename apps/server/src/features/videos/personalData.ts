@@ -86,7 +86,7 @@ export function videoData(context: Context): PersonalData {
       follows: 'erased',
       creators: 'erased',
     },
-    export: async (db, userId) => ({
+    export: (db, userId) => ({
       videos: db.selectFrom('videos').selectAll().where('authorId', '=', userId),
       comments: db.selectFrom('videoComments').selectAll().where('authorId', '=', userId),
       likes: db.selectFrom('videoLikes').selectAll().where('userId', '=', userId),

@@ -7,7 +7,7 @@ import type { Scratch } from './scratch';
 import { listAll, type FileStore, type PartialFiles, type StoredFile } from './store';
 
 /** Past this many, the pieces are joined, so that tiny ones cannot make every listing slow. */
-export const MAX_PIECES = 500;
+const MAX_PIECES = 500;
 const OFFSET_DIGITS = 12;
 
 function pieceKey(key: string, offset: number): string {

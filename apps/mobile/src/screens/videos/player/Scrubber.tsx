@@ -1,3 +1,4 @@
+import { clamp } from '@lcs/client/clamp';
 import { formatDuration } from '@lcs/client/format';
 import { RADIUS, SIZE, SPACE } from '@lcs/client/tokens';
 import { isolateLtr } from '@lcs/contracts/rules/typedInput';
@@ -51,7 +52,7 @@ export function Scrubber({
     return () => clearInterval(timer);
   }, [isPlaying]);
 
-  const within = (fraction: number): number => Math.min(0.99, Math.max(0, fraction));
+  const within = (fraction: number): number => clamp(fraction, 0, 0.99);
   function jumpTo(fraction: number): void {
     seek(player, within(fraction) * length());
     setPlayed(within(fraction));

@@ -7,6 +7,7 @@ import type { Context } from '../../../context';
 import { lockWallet } from '../../../ledger/locks';
 import { gathered } from '../../../platform/database/gathered';
 import { sameHash } from '../../../platform/secrets';
+import { inTurn } from '../../../platform/turns';
 import type { UserRow } from '../users';
 import {
   announce,
@@ -22,7 +23,6 @@ import {
 } from './freezes';
 import { leaveRoomForPayments, matchesPin, pinProofFor } from './pinHash';
 import { recordTry } from './tries';
-import { inTurn } from './turns';
 
 export interface PinHolder {
   id: string;

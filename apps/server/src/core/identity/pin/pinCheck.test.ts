@@ -3,10 +3,10 @@ import { MINUTE_MS } from '@lcs/contracts/rules/calendar';
 import { countBy } from 'es-toolkit';
 import { describe, expect, it, vi } from 'vitest';
 import { toUser } from '../../../platform/realtime/frames';
+import { inTurn } from '../../../platform/turns';
 import { PIN, sharedWallets, WRONG_PIN } from '../../../testing/bareWallets';
 import { checkLockedPin, checkPin, checkPinIfSet, readWallet } from './pin';
 import { hashPin, matchesPin, pinProofFor } from './pinHash';
-import { inTurn } from './turns';
 
 const wallets = sharedWallets();
 const { bare } = wallets;

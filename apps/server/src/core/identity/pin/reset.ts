@@ -9,6 +9,7 @@ import { lockWallet } from '../../../ledger/locks';
 import { fromNow, type Clock } from '../../../platform/clock';
 import type { Db } from '../../../platform/database/tables';
 import type { Viewer } from '../../../platform/http/handler';
+import { inTurn } from '../../../platform/turns';
 import { once, type Done, type Remember } from '../attempts';
 import { verifiedNumberOf } from '../verification/nationalNumbers';
 import { announce, finishResets, NO_RESET, type WalletRow } from './freezes';
@@ -16,7 +17,6 @@ import { redeemOwnCode, sendOwnCode, type OwnPurpose } from './ownCodes';
 import { checkLockedPin, isProofOf, readWallet } from './pin';
 import { hashPin, matchesPin } from './pinHash';
 import { recordCancelTry } from './tries';
-import { inTurn } from './turns';
 
 const FINISH_EVERY_SEC = 60;
 export const RESET_HOLD_MS = PIN_RESET_HOLD_HOURS * HOUR_MS;

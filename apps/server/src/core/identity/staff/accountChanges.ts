@@ -151,8 +151,7 @@ export function addAccountChanges(context: Context): void {
       db
         .selectFrom('approvals')
         .select(['kind', 'details', 'status', 'createdAt'])
-        .where((eb) => ofTheseKinds(eb, userId))
-        .execute(),
+        .where((eb) => ofTheseKinds(eb, userId)),
     async erase(trx, userId) {
       for (const kind of kinds) await cancelApproval(context, trx, kind, userId);
       await trx

@@ -8,7 +8,7 @@ import { newId } from '../../../platform/ids';
 
 export const SWEEP_EVERY_SEC = 2;
 /** Long enough for every server process to drop the alerts of users whom its sockets reach. */
-export const MONEY_ALERT_WAIT_MS = 3 * SWEEP_EVERY_SEC * SECOND_MS;
+const MONEY_ALERT_WAIT_MS = 3 * SWEEP_EVERY_SEC * SECOND_MS;
 
 interface AlertDraft {
   userId: string;
