@@ -12,7 +12,7 @@ export async function cameAfterMoney(db: Db, { id, sessionId }: Viewer): Promise
     .selectFrom('entries')
     .innerJoin('transactions', 'transactions.id', 'transactionId')
     .select('transactionId')
-    .where('accountId', 'in', [account.balance(id), account.gifts(id)])
+    .where('accountId', 'in', [account.balance(id), account.gifts(id), account.float(id)])
     .where('transactions.createdAt', '<', (eb) =>
       eb.selectFrom('sessions').select('sessions.createdAt').where('sessions.id', '=', sessionId),
     )

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { agentRoutes, staffAgentRoutes } from '@lcs/contracts/api/agents';
 import { cashOutRoutes } from '@lcs/contracts/api/cashouts';
 import { noticeRoutes } from '@lcs/contracts/api/notices';
+import { oversightRoutes } from '@lcs/contracts/api/oversight';
 import { privacyRoutes } from '@lcs/contracts/api/privacy';
 import { securityRoutes } from '@lcs/contracts/api/security';
 import { partnerRoutes } from '@lcs/contracts/api/topups';
@@ -18,6 +19,7 @@ import {
   TestBank,
 } from '../../../testing/bank';
 import { balancesOf } from '../../../testing/payments';
+import { signInBySim } from '../../../testing/security';
 import { outcome, PIN, sharedWorld, tally } from '../../../testing/world';
 
 const world = sharedWorld();
@@ -279,4 +281,23 @@ it("frees none of the day's limit when a payout of float is refunded", async () 
   const [params] = (await agent.call(cashOutRoutes.list)).items;
   await world.operator.call(cashOutRoutes.reject, { params, body: reason });
   expect(await agent.call(agentRoutes.me)).toMatchObject({ depositedToday: dinars(100) });
+});
+
+it("makes a first PIN wait when an agent's float came before the session", async () => {
+  const [agent, accomplice] = [await bank.appoint(dinars(300)), await world.citizen()];
+  const wallet = world.context.db.updateTable('wallets').where('userId', '=', agent.user.id);
+  await wallet.set({ pinHash: null }).execute();
+  await world.advance(DAY_MS);
+  const thief = await signInBySim(world, agent.user.phone);
+  await thief.call(securityRoutes.setPin, { body: { pin: PIN } });
+  expect(await codeOf(deposit(thief, accomplice, 300))).toBe('frozen');
+});
+
+it("logs a reading of an agent's movements", async () => {
+  const agent = await bank.appoint();
+  await staff(staffAgentRoutes.movements, agent);
+  const query = { userId: agent.user.id, only: 'reads' };
+  expect(await world.operator.call(oversightRoutes.auditLog, { query })).toMatchObject({
+    items: [{ action: 'lookup.history' }],
+  });
 });

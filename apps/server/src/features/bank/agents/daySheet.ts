@@ -5,6 +5,7 @@ import type { QueryOf, ReplyOf } from '@lcs/contracts/route';
 import { libyanDay } from '@lcs/contracts/rules/calendar';
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
+import { auditUserRead } from '../../../core/oversight/public';
 import { mapPage, paginate } from '../../../platform/database/queries';
 import type { WithDates } from '../../../platform/http/handler';
 import { inSnapshot } from '../books/snapshot';
@@ -76,7 +77,9 @@ export function addDaySheets(context: Context): void {
     return ownMovement(viewer.id, id);
   });
 
-  http.handle(staffAgentRoutes.movements, async ({ params, query }) =>
-    movementsOf((await findAgent(db, params)).userId, query),
-  );
+  http.handle(staffAgentRoutes.movements, async ({ viewer, params, query }) => {
+    const { userId } = await findAgent(db, params);
+    await auditUserRead(context, viewer.id, 'lookup.history', userId);
+    return movementsOf(userId, query);
+  });
 }
