@@ -34,8 +34,8 @@ export const settings = {
   privacy: { en: 'Privacy and my data', ar: 'الخصوصية وبياناتي' },
   held: { en: 'What we hold', ar: 'ما نحتفظ به' },
   heldText: {
-    en: 'Your profile, payments, messages, photos and videos, any documents you send, and your location during a trip, an ambulance call or a shift as a driver. It all travels encrypted, and your national number and documents are stored encrypted. Other users never see your number, e-mail, birth date or documents.',
-    ar: 'ملفك الشخصي ومدفوعاتك ورسائلك وصورك ومقاطعك وما ترسله من وثائق، وموقعك أثناء الرحلة أو طلب الإسعاف أو عملك سائقًا. تُنقل كلها مشفّرة، ويُحفظ رقمك الوطني ووثائقك مشفّرة. لا يرى المستخدمون الآخرون رقمك أو بريدك أو تاريخ ميلادك أو وثائقك.',
+    en: 'Your profile, payments, messages, photos and videos, the videos you watched in the last 90 days, your sign-ins, any documents you send, and your location during a trip, an ambulance call or a shift as a driver. Staff may also keep notes and fraud alerts about an account. It all travels encrypted, and your national number and documents are stored encrypted. Other users never see your number, e-mail, birth date or documents.',
+    ar: 'ملفك الشخصي ومدفوعاتك ورسائلك وصورك ومقاطعك، وما شاهدته في آخر 90 يومًا، وسجل دخولك، وما ترسله من وثائق، وموقعك أثناء الرحلة أو طلب الإسعاف أو عملك سائقًا. وقد يحفظ الموظفون ملاحظات وتنبيهات احتيال تخص الحساب. تُنقل كلها مشفّرة، ويُحفظ رقمك الوطني ووثائقك مشفّرة. لا يرى المستخدمون الآخرون رقمك أو بريدك أو تاريخ ميلادك أو وثائقك.',
   },
   shared: { en: 'Who else gets any of it', ar: 'من يطّلع على شيء منها' },
   sharedText: {
@@ -44,8 +44,8 @@ export const settings = {
   },
   export: { en: 'A copy of my data', ar: 'نسخة من بياناتي' },
   exportText: {
-    en: 'A ZIP file of everything we hold about you. It can be downloaded only on the device that asked for it.',
-    ar: 'ملف مضغوط يضم كل ما نحتفظ به عنك. لا يمكن تنزيله إلا على الجهاز الذي طلبه.',
+    en: 'A ZIP file of what we hold about you, without staff’s notes and fraud alerts. It can be downloaded only on the device that asked for it.',
+    ar: 'ملف مضغوط يضم ما نحتفظ به عنك، عدا ملاحظات الموظفين وتنبيهات الاحتيال. لا يمكن تنزيله إلا على الجهاز الذي طلبه.',
   },
   requestExport: { en: 'Prepare a copy', ar: 'جهّز نسخة' },
   requestExportAgain: { en: 'Prepare a new copy', ar: 'جهّز نسخة جديدة' },

@@ -1,26 +1,18 @@
-import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { cp, mkdtemp, readFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { gunzipSync } from 'node:zlib';
 import { commentRoutes } from '@lcs/contracts/api/comments';
 import { creatorRoutes } from '@lcs/contracts/api/creators';
 import { videoRoutes } from '@lcs/contracts/api/videos';
 import { BANNED_UNTIL } from '@lcs/contracts/rules/moderation';
-import { expect, inject, onTestFinished, test } from 'vitest';
-import { postgresBin } from '../../../../../scripts/lib/programs.mjs';
+import { expect, test } from 'vitest';
 import stored from '../../recovery/release1/facts.json';
-import { createDatabase } from '../../testing/cluster';
-import { World } from '../../testing/world';
+import { release1World } from '../../testing/release1';
 
-const FOLDER = join(import.meta.dirname, '../../recovery/release1');
 const { huda, salma, omar, tarek } = stored.people;
 const params = { id: stored.liveVideo };
 const bannedVideo = randomUUID();
 
 /** On Huda's video, as the first release would have stored it: she has blocked Salma, and Tarek is banned. */
-const HISTORY = `set search_path = public;
+const HISTORY = `
   insert into blocks values ('${huda.id}', '${salma.id}', now());
   update users set suspended_until = '${BANNED_UNTIL.toISOString()}' where id = '${tarek.id}';
   insert into video_comments (id, video_id, author_id, text, replies, created_at)
@@ -35,16 +27,9 @@ const HISTORY = `set search_path = public;
   insert into videos (id, author_id, media_id, caption, search, topic, status, live_id, created_at)
     values ('${bannedVideo}', '${tarek.id}', '${bannedVideo}', '', '', 'other', 'live', '${bannedVideo}', now());`;
 
+const world = release1World(HISTORY);
+
 test("the first release's videos gain heads and gifts, and its blocks and bans take effect", async () => {
-  const databaseUrl = await createDatabase(inject('clusterFolder'), randomUUID());
-  execFileSync(join(postgresBin(), 'psql'), ['-q', '-v', 'ON_ERROR_STOP=1', databaseUrl], {
-    input: gunzipSync(await readFile(join(FOLDER, 'database.sql.gz'))) + HISTORY,
-  });
-  const dataDir = await mkdtemp(join(tmpdir(), 'lcs-test-'));
-  await cp(join(FOLDER, 'media'), join(dataDir, 'media'), { recursive: true });
-  const world = new World({ databaseUrl, dataDir }, {});
-  await world.open();
-  onTestFinished(() => world.close());
   await world.advance(0);
   const [viewer, creator] = [omar, huda].map(({ token }) => world.withToken(token));
 
