@@ -140,7 +140,7 @@ async function sealNationalNumbers(trx: Db, config: Config): Promise<void> {
   await sql`alter table verifications drop national_number,
       alter sealed_number set not null, alter number_index set not null;
     cluster verifications using verifications_pkey;
-    create index on verifications (created_at);
+    create index on verifications (created_at, id);
     create unique index on verifications (number_index) where status = 'verified'`.execute(trx);
 }
 

@@ -80,7 +80,7 @@ drop index mistakes_sender_id_idx, mistakes_recipient_id_idx;
 create index on mistakes (sender_id, id);
 create index on mistakes (recipient_id, id);
 create index on mistakes (held_until) where held_until is not null;
-create index on mistakes (created_at);
+create index on mistakes (created_at, id);
 
 -- Trigrams leave out symbols and emoji, so a search for those reads only the rows that hold one.
 create index on history_index (user_id, transaction_id) where search_text ~ '[^ 0-9a-zء-ي]';

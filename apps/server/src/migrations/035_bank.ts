@@ -99,8 +99,8 @@ create index on payouts (partner_id) where status = 'out';
 alter table topups drop constraint topups_ref_key, drop constraint topups_bank_ref_key,
   drop credited_day, add is_repeat boolean not null default false, add reason text;
 create unique index on topups (ref) where not is_repeat;
-create index on topups (ref) where is_repeat;
-create index on topups (created_at);
+create index on topups (ref);
+create index on topups (created_at, id);
 create index on topups ((coalesce(arrived_at, created_at))) where status in ('pending', 'sent_back');
 
 alter table cashouts drop constraint cashouts_bank_ref_key,
@@ -109,7 +109,7 @@ alter table cashouts drop constraint cashouts_bank_ref_key,
   add constraint two_people check (paid_by <> approved_by or sent_at is not null);
 create index on cashouts (iban, user_id) where iban is not null;
 create index on cashouts (payout_id) where payout_id is not null;
-create index on cashouts (created_at);
+create index on cashouts (created_at, id);
 create index on cashouts (id) where status = 'approved' and method = 'bank' and payout_id is null;
 update cashouts c set approved_by = a.operator_id from audit_log a
 where a.action = 'cashout.approve' and a.target_id = c.id::text;

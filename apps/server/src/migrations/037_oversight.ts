@@ -70,6 +70,8 @@ create table staff_notes (
   created_at timestamptz not null
 );
 create index on staff_notes (user_id, id);
+create index on staff_notes (user_id, author_id, id);
+create index on users (name) where role = 'operator';
 
 create table fraud_alerts (
   id uuid primary key,
@@ -86,7 +88,7 @@ create table fraud_alerts (
 create unique index on fraud_alerts (user_id, rule) where status = 'open';
 create index on fraud_alerts (user_id, id);
 create index on fraud_alerts (status, id);
-create index on fraud_alerts (created_at);
+create index on fraud_alerts (created_at, id);
 
 create table fraud_scans (
   is_only boolean primary key default true check (is_only),

@@ -143,6 +143,25 @@ delete from follows where (follower_id, creator_id) in (select one, other from p
 update follows set is_counted = false where follower_id in (select id from banned);
 update creators set followers = (select count(*) from follows where creator_id = user_id and is_counted);
 
+-- A copy of the name, so that a search for creators never reads the users who post nothing.
+alter table creators add search_name text not null default '';
+update creators set search_name = users.search_name from users where id = user_id;
+create index on creators using gin (search_name gin_trgm_ops) with (gin_pending_list_limit = 256);
+create function name_creator() returns trigger language plpgsql as $$
+begin
+  select search_name into new.search_name from users where id = new.user_id;
+  return new;
+end $$;
+create trigger name_creator before update of videos on creators
+  for each row when (old.videos <> new.videos) execute function name_creator();
+create function rename_creator() returns trigger language plpgsql as $$
+begin
+  update creators set search_name = new.search_name where user_id = new.id;
+  return null;
+end $$;
+create trigger rename_creator after update of search_name on users
+  for each row when (old.search_name <> new.search_name) execute function rename_creator();
+
 -- While a trigger waits for the commit, no later migration could alter the table.
 set constraints count_for_creator immediate;
 with taken as (

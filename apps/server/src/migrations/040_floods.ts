@@ -55,7 +55,8 @@ update reports set content_key = encode(sha256(convert_to(c.text || array_to_str
   array(select one from unnest(c.checksums) one order by one collate "C"), ''), 'UTF8')), 'hex')
 from moderation_cases c where c.id = case_id;
 
-alter table staff_notes add case_id uuid references moderation_cases`;
+alter table staff_notes add case_id uuid references moderation_cases;
+create index on staff_notes (user_id, id) where case_id is not null`;
 
 /** Cases that already wait get the key of their words, so that a stored flood is one group. */
 export default async function floods(trx: Db): Promise<void> {

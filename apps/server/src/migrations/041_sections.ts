@@ -48,7 +48,8 @@ create trigger follow_with_room after update of visibility, name or delete on gr
 alter table messages add is_taken_back boolean not null default false;
 alter table room_members add has_written boolean not null default false;
 -- Each message to a group looks for the members who had read it all.
-create index on room_members (room_id, last_read_id);
+-- The condition keeps a look-up of one member off this index, where it would read the whole room.
+create index on room_members (room_id, last_read_id) where last_read_id is not null;
 insert into room_members (room_id, user_id, last_read_id, has_written)
 select distinct on (room_id, sender_id) room_id, sender_id, messages.id, true
 from messages join rooms on rooms.id = room_id where type = 'public'

@@ -2,7 +2,7 @@ import type { Room } from '@lcs/contracts/api/chats';
 import type { Page, PageQuery } from '@lcs/contracts/fields';
 import { notFound } from '@lcs/contracts/refusal';
 import type { CityId } from '@lcs/contracts/rules/cities';
-import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Context } from '../../context';
 import { personIn } from '../../core/identity/public';
 import { messagesSeenBy, toMessage } from '../../core/rooms/public';
@@ -13,16 +13,14 @@ import type { WithDates } from '../../platform/http/handler';
 
 const inThisRoom = sql<boolean>`messages.room_id = rooms.id`;
 
-function unreadCount(db: Db, viewerId: string): RawBuilder<number> {
-  return badgeCount(
-    messagesSeenBy(db, viewerId)
-      .where(inThisRoom)
-      .where('senderId', '!=', viewerId)
-      .where(
-        sql<boolean>`messages.id > (select last_read_id from room_members
-          where room_id = rooms.id and user_id = ${viewerId})`,
-      ),
-  );
+function unreadMessages(db: Db, viewerId: string): ReturnType<typeof messagesSeenBy> {
+  return messagesSeenBy(db, viewerId)
+    .where(inThisRoom)
+    .where('senderId', '!=', viewerId)
+    .where(
+      sql<boolean>`messages.id > (select last_read_id from room_members
+        where room_id = rooms.id and user_id = ${viewerId})`,
+    );
 }
 
 function myRooms(db: Db, viewerId: string): SelectQueryBuilder<Tables, 'rooms', object> {
@@ -51,7 +49,7 @@ async function describeRooms(
     .selectFrom('rooms')
     .selectAll()
     .select([
-      unreadCount(db, viewerId).as('unread'),
+      badgeCount(unreadMessages(db, viewerId)).as('unread'),
       newest.clearSelect().select('id').as('lastMessageId'),
       sql<Room['other']>`(select ${personIn('peerId')} from ${peer})`.as('other'),
       sql<boolean>`not exists (select from ${peer}
@@ -114,6 +112,6 @@ export function countUnreadRooms(db: Db, viewerId: string): Promise<{ count: num
   const withUnread = myRooms(db, viewerId)
     .select('id')
     .where('type', '!=', 'public')
-    .where(unreadCount(db, viewerId), '>', 0);
+    .where(badgeCount(unreadMessages(db, viewerId).limit(1)), '>', 0);
   return db.selectNoFrom(badgeCount(withUnread).as('count')).executeTakeFirstOrThrow();
 }

@@ -7,7 +7,7 @@ import type { Context } from '../../context';
 import { audit, personIn } from '../../core/identity/public';
 import { risksOf, type RiskSign, type TimelineSource } from '../../core/oversight/public';
 import { isUniqueViolation, paginate } from '../../platform/database/queries';
-import { paginateCounted, withinDays } from '../../platform/database/staffLists';
+import { madeWithin, paginateCounted } from '../../platform/database/staffLists';
 import type { WithDates } from '../../platform/http/handler';
 import { staffRefresh } from '../../platform/realtime/frames';
 
@@ -55,7 +55,7 @@ export function addAlerts(context: Context): void {
     const shown = alerts
       .where('status', '=', query.status)
       .where('userId', '!=', viewer.id)
-      .where(withinDays('createdAt', query));
+      .where(madeWithin('fraudAlerts', query));
     const direction = query.status === 'open' ? 'asc' : 'desc';
     const page = await paginateCounted(shown, query, { amountColumn: 'amount', direction });
     const risks = await risksOf(context, db, page.items);

@@ -4,22 +4,12 @@ import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Context } from '../../context';
 import { personIn } from '../../core/identity/public';
 import { paginate } from '../../platform/database/queries';
-import { midnightOf, paginateCounted, withinDays } from '../../platform/database/staffLists';
+import { madeWithin, paginateCounted } from '../../platform/database/staffLists';
 import type { WithDates } from '../../platform/http/handler';
 import { describeEntries, namedActions } from './auditEntries';
 
-/** Entries made in the same instant may have their ids and times in different orders. */
-const OUT_OF_ORDER = 100;
-
 export function concerns(userId: string): Expression<SqlBool> {
   return sql`id in (select entry_id from audit_subjects where user_id = ${userId})`;
-}
-
-/** Spares a page of an old day the walk back through every later entry. */
-function upToDay(to: string | undefined): Expression<SqlBool> {
-  if (!to) return sql`true`;
-  return sql`id <= (select id from (select id from audit_log where created_at < ${midnightOf(to, 1)}
-    order by created_at desc, id desc limit ${OUT_OF_ORDER}) latest order by id desc limit 1)`;
 }
 
 export function addAuditLog(context: Context): void {
@@ -32,8 +22,7 @@ export function addAuditLog(context: Context): void {
       .selectFrom('auditLog')
       .selectAll()
       .where((eb) => eb.and({ action, operatorId, targetId, isRead }))
-      .where(withinDays('createdAt', query))
-      .where(upToDay(query.to))
+      .where(madeWithin('auditLog', query))
       .where(userId ? concerns(userId) : sql<SqlBool>`true`);
     // The whole log only ever grows, so it is not counted without a first day.
     const page = await (query.from ? paginateCounted : paginate)(entries, query);

@@ -13,7 +13,7 @@ import {
   nationalNumberOf,
 } from '../../core/identity/public';
 import { deleteMedia, PHOTO_FILE, signedUrl } from '../../core/media/public';
-import { paginateCounted, withinDays } from '../../platform/database/staffLists';
+import { madeWithin, paginateCounted } from '../../platform/database/staffLists';
 import { staffRefresh } from '../../platform/realtime/frames';
 
 /** Refuses when there is a reason, and approves when there is none. */
@@ -58,9 +58,10 @@ export function addReview(context: Context): void {
   http.handle(verificationRoutes.queue, async ({ viewer, query }) => {
     const cases = db
       .selectFrom('verifications as v')
-      .innerJoin('users', 'users.id', 'userId')
+      // A left join drops out of the count.
+      .leftJoin('users', 'users.id', 'userId')
       .selectAll('v')
-      .select(['name', 'birthDate'])
+      .select([sql<string>`name`.as('name'), 'birthDate'])
       .select(
         sql<boolean>`exists (select from verifications other where other.status = 'verified'
           and other.number_index = v.number_index and other.user_id <> v.user_id)`.as(
@@ -68,7 +69,7 @@ export function addReview(context: Context): void {
         ),
       )
       .where('v.status', '=', query.status)
-      .where(withinDays('v.createdAt', query));
+      .where(madeWithin('verifications', query, 'v'));
     const page = await paginateCounted(cases, query, {
       idColumn: 'v.id',
       direction: query.status === 'pending' ? 'asc' : 'desc',

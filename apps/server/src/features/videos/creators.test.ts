@@ -1,4 +1,5 @@
 import { creatorRoutes } from '@lcs/contracts/api/creators';
+import { identityRoutes } from '@lcs/contracts/api/identity';
 import { moderationRoutes } from '@lcs/contracts/api/moderation';
 import { noticeRoutes } from '@lcs/contracts/api/notices';
 import { peopleRoutes } from '@lcs/contracts/api/people';
@@ -55,6 +56,11 @@ test('search finds people with live videos, and nobody else', async () => {
   expect((await quiet.call(creatorRoutes.search, { query: { q: 'ايناس' } })).items).toMatchObject([
     { id: creator.user.id, videos: 1 },
   ]);
+  await creator.call(identityRoutes.updateMe, { body: { name: 'رقية الورفلي' } });
+  const found = async (q) => (await quiet.call(creatorRoutes.search, { query: { q } })).items;
+  expect(await found('رقيه')).toMatchObject([{ id: creator.user.id }]);
+  expect(await found('ايناس')).toEqual([]);
+  expect(await found('🌴')).toEqual([]);
 });
 
 test('new followers make one notice, and a notice says which video it is about', async () => {

@@ -40,6 +40,11 @@ function creatorsSeenBy(db: Db, viewerId: string): SelectQueryBuilder<Tables, 'u
     .where(notBlocked(viewerId, 'users.id'));
 }
 
+function postersNamed(typed: string | undefined): RawBuilder<{ id: string }> {
+  return sql`(select id from (select user_id as id, search_name from creators where videos > 0) named
+    where ${matchesSearch('users', 'searchName', typed)})`;
+}
+
 export function findCreator(db: Db, viewerId: string, creatorId: string): Promise<Creator> {
   return creatorsSeenBy(db, viewerId).where('id', '=', creatorId).executeTakeFirstOrThrow(notFound);
 }
@@ -109,10 +114,18 @@ export function addCreators(context: Context): void {
   // Only people who have put themselves before the public can be looked up by name.
   http.handle(creatorRoutes.search, ({ viewer, query }) =>
     paginate(
-      creatorsSeenBy(db, viewer.id)
-        .where(sql<boolean>`id in (select user_id from creators where videos > 0)`)
-        .where(matchesSearch('users', 'searchName', query.q)),
+      db
+        .selectFrom(postersNamed(query.q).as('posters'))
+        .crossJoinLateral(
+          // The limit keeps the planner from walking through all users instead.
+          creatorsSeenBy(db, viewer.id)
+            .where(sql<boolean>`users.id = posters.id`)
+            .limit(1)
+            .as('seen'),
+        )
+        .selectAll('seen'),
       query,
+      'posters.id',
     ),
   );
 

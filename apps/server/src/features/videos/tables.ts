@@ -126,6 +126,7 @@ declare module '../../platform/database/tables' {
       followers: number;
       videos: Generated<number>;
       likes: Generated<number>;
+      searchName: Generated<string>;
     };
   }
 }

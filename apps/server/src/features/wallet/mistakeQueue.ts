@@ -10,7 +10,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../context';
 import { audit, personIn } from '../../core/identity/public';
 import { account } from '../../ledger/accounts';
-import { paginateCounted, withinDays } from '../../platform/database/staffLists';
+import { madeWithin, paginateCounted } from '../../platform/database/staffLists';
 import type { Db } from '../../platform/database/tables';
 import {
   advanceCase,
@@ -74,7 +74,7 @@ export function addMistakeQueue(context: Context): void {
         sql<number>`(select balance from accounts
           where id = ${account.balance('')}::text || recipient_id::text)`.as('recipientBalance'),
       ])
-      .where(withinDays('mistakes.createdAt', query))
+      .where(madeWithin('mistakes', query))
       .where((eb) =>
         query.q
           ? eb('ref', '=', cleanTyped(query.q).toUpperCase())

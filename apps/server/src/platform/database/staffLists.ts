@@ -9,6 +9,7 @@ import { TIME_ZONE } from '@lcs/contracts/rules/calendar';
 import { sumBy } from 'es-toolkit';
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { paginate } from './queries';
+import type { Tables } from './tables';
 
 export function midnightOf(day: string, daysLater = 0): RawBuilder<Date> {
   return sql`(${day}::date + ${daysLater}::int)::timestamp at time zone ${TIME_ZONE}`;
@@ -18,6 +19,25 @@ export function withinDays(column: string, { from, to }: DayRange): RawBuilder<S
   const moment = sql.ref(column);
   const since = from ? sql`${moment} >= ${midnightOf(from)}` : sql`true`;
   return to ? sql`${since} and ${moment} < ${midnightOf(to, 1)}` : sql<SqlBool>`${since}`;
+}
+
+/** Rows made in the same instant may have their ids and times in different orders. */
+const OUT_OF_ORDER = 100;
+
+/**
+ * `withinDays` for a long table with an index on `(created_at, id)`. The highest id spares a page of
+ * an old day the walk back through every later row.
+ */
+export function madeWithin(
+  table: keyof Tables,
+  days: DayRange,
+  alias: string = table,
+): RawBuilder<SqlBool> {
+  const within = withinDays(`${alias}.createdAt`, days);
+  if (!days.to) return within;
+  return sql`${within} and ${sql.ref(`${alias}.id`)} <= (select id from (
+    select id from ${sql.table(table)} where created_at < ${midnightOf(days.to, 1)}
+    order by created_at desc, id desc limit ${OUT_OF_ORDER}) latest order by id desc limit 1)`;
 }
 
 interface Counting {

@@ -103,9 +103,10 @@ export async function closeDay(db: Db, day: string): Promise<DayClose> {
   const partners = await db
     .selectFrom('partners')
     .select(['id as partnerId', 'name as partnerName', 'kind', 'removedAt'])
-    // Most counters never hold money of ours.
+    // Most counters never hold money of ours. With `exists`, each would have all entries read.
     .where(
-      sql<boolean>`kind = 'bank' or exists (select from bank_entries where partner_id = partners.id)`,
+      sql<boolean>`kind = 'bank' or id = (select partner_id from bank_entries
+        where partner_id >= partners.id order by partner_id limit 1)`,
     )
     .orderBy('id')
     .execute();

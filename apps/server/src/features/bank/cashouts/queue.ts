@@ -4,7 +4,7 @@ import { invalid, notFound, Refusal } from '@lcs/contracts/refusal';
 import type { Context } from '../../../context';
 import { personIn } from '../../../core/identity/public';
 import { account } from '../../../ledger/accounts';
-import { paginateCounted, withinDays } from '../../../platform/database/staffLists';
+import { madeWithin, paginateCounted } from '../../../platform/database/staffLists';
 import type { Db } from '../../../platform/database/tables';
 import type { WithDates } from '../../../platform/http/handler';
 import { claimBankRef, postMovement, together, type BankSide } from '../movement';
@@ -90,7 +90,7 @@ export function addCashOutQueue(context: Context): void {
       : cashOuts;
     // Whoever has waited longest comes first.
     const direction = status === 'requested' || status === 'approved' ? 'asc' : 'desc';
-    const shown = found.where((eb) => eb.and({ status })).where(withinDays('createdAt', query));
+    const shown = found.where((eb) => eb.and({ status })).where(madeWithin('cashouts', query));
     const page = await paginateCounted(shown, query, { amountColumn: 'amount', direction });
     return { ...page, items: await forStaff(context, page.items) };
   });

@@ -10,7 +10,7 @@ import {
   reject,
   type ApprovalRow,
 } from '../../../core/identity/public';
-import { paginateCounted, withinDays } from '../../../platform/database/staffLists';
+import { madeWithin, paginateCounted } from '../../../platform/database/staffLists';
 import type { WithDates } from '../../../platform/http/handler';
 import { creditByHand, type Arrival } from '../byHand';
 import { customerOfRow, matchesSlip } from '../slips';
@@ -39,7 +39,7 @@ export function addTopUpQueue(context: Context): void {
       : topUps;
     const shown = found
       .where((eb) => eb.and({ status: query.status }))
-      .where(withinDays('createdAt', query));
+      .where(madeWithin('topups', query));
     return paginateCounted(shown, query, {
       amountColumn: query.status === 'credited' ? 'arrivedAmount' : 'amount',
     });
