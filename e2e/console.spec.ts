@@ -2,11 +2,10 @@ import { ambulanceRoutes } from '@lcs/contracts/api/ambulance';
 import { authenticatorRoutes } from '@lcs/contracts/api/authenticator';
 import { topUpRoutes } from '@lcs/contracts/api/topups';
 import { dinars } from '@lcs/contracts/rules/money';
-import { expect, shown, test } from './support/test';
+import { button, expect, shown, test } from './support/test';
 
 const ENGLISH = { language: 'en' };
 const SHIFT_ENDED = { status: 403, json: { code: 'authenticator_required', message: '' } };
-const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 
 test('a desk says when it is deaf, hears an SOS with no socket, and stays shut after its shift', async ({
   citizen,

@@ -3,10 +3,9 @@ import { projectRoutes, staffProjectRoutes } from '@lcs/contracts/api/projects';
 import { pauseRoutes } from '@lcs/contracts/api/system';
 import { dinars } from '@lcs/contracts/rules/money';
 import { signInAs } from './support/people';
-import { expect, PIN, shown, test } from './support/test';
+import { button, expect, PIN, shown, test } from './support/test';
 
 const ENGLISH = { language: 'en' };
-const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 
 test('a moderator has only their own pages, and sees that finance has paused payments', async ({
   origin,

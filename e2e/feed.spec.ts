@@ -6,7 +6,7 @@ import { walletRoutes } from '@lcs/contracts/api/wallet';
 import { dinars } from '@lcs/contracts/rules/money';
 import { makeClip, renderClip, SOFT_NOTE } from '../apps/server/src/demo/clips';
 import { samplePhoto } from '../apps/server/src/testing/photo';
-import { expect, PIN, shown, test } from './support/test';
+import { button, expect, PIN, shown, test } from './support/test';
 
 const ENGLISH = { language: 'en' };
 let clip;
@@ -46,8 +46,6 @@ async function swipe(page, direction = 1) {
   await page.mouse.move(150, 350);
   await page.mouse.wheel(0, direction * 600);
 }
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 test('ten swipes, then another screen: only the visible clip plays, then none', async ({
   citizen,

@@ -3,7 +3,7 @@ import { moderationRoutes } from '@lcs/contracts/api/moderation';
 import { reportRoutes } from '@lcs/contracts/api/reports';
 import { videoRoutes } from '@lcs/contracts/api/videos';
 import { makeClip } from '../apps/server/src/demo/clips';
-import { expect, test } from './support/test';
+import { button, expect, test } from './support/test';
 
 // An empty queue, so that every decision can be counted.
 test.use({ standIn: { flags: ['--empty'] } });
@@ -11,8 +11,6 @@ test.use({ standIn: { flags: ['--empty'] } });
 const SCAM = 'اربح 5000 دينار اليوم، أرسل رمز التحقق على الخاص';
 const COPIES = 170;
 const WAIT = { timeout: 60_000 };
-
-const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 
 test('170 copies of a scam take one decision, which outlasts a lost reply and can be undone', async ({
   citizen,

@@ -1,8 +1,6 @@
 import { videoRoutes } from '@lcs/contracts/api/videos';
 import { makeClip, renderClip } from '../apps/server/src/demo/clips';
-import { expect, shown, test } from './support/test';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
+import { button, expect, shown, test } from './support/test';
 
 async function choose(page, buffer) {
   const chooser = page.waitForEvent('filechooser');

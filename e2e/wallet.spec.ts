@@ -2,9 +2,8 @@ import { paymentRequestRoutes } from '@lcs/contracts/api/paymentRequests';
 import { walletRoutes } from '@lcs/contracts/api/wallet';
 import { dinars } from '@lcs/contracts/rules/money';
 import { readFile } from 'node:fs/promises';
-import { expect, PIN, shown, test } from './support/test';
+import { button, expect, PIN, shown, test } from './support/test';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const row = (page, text) => page.getByRole('button').filter({ hasText: text }).first();
 const sheet = (page) => page.getByRole('dialog');
 const pinBoxes = (page) => page.getByRole('textbox', { name: 'الرمز السري للمحفظة' });

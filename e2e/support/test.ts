@@ -90,3 +90,7 @@ export const test = base.extend({
 export function shown(page, text) {
   return page.getByText(text).filter({ visible: true }).first();
 }
+
+export function button(scope, name) {
+  return scope.getByRole('button', { name, exact: true });
+}

@@ -8,7 +8,7 @@ import { expect, it } from 'vitest';
 import { askTopUp, correct, expectBooksToAgree, TestBank } from '../testing/bank';
 import { balancesOf } from '../testing/payments';
 import { release1World } from '../testing/release1';
-import { outcome } from '../testing/world';
+import { codeOf } from '../testing/world';
 import stored from './release1/facts.json';
 
 const WAITING = randomUUID();
@@ -19,7 +19,6 @@ const MORE = `
   from users where phone = '+218910000001';`;
 
 const world = release1World(MORE);
-const codeOf = async (call) => (await outcome(call)).code;
 
 it('carries all the money that the release held into the day close', async () => {
   const { deposits } = await world.operator.call(oversightRoutes.holdings);

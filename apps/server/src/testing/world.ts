@@ -154,6 +154,10 @@ export function outcome(call: Promise<unknown>): Promise<{ code: string } & Refu
   );
 }
 
+export async function codeOf(call: Promise<unknown>): Promise<string> {
+  return (await outcome(call)).code;
+}
+
 /** How many of these calls ended each way, such as `{ok: 10, insufficient_balance: 40}`. */
 export async function tally(calls: Promise<unknown>[]): Promise<Record<string, number>> {
   const counts: Record<string, number> = {};

@@ -9,12 +9,11 @@ import { videoRoutes } from '@lcs/contracts/api/videos';
 import { DAY_MS, HOUR_MS } from '@lcs/contracts/rules/calendar';
 import { describe, expect, it } from 'vitest';
 import { ModerationDesk } from '../../testing/moderation';
-import { outcome, sharedWorld } from '../../testing/world';
+import { codeOf, outcome, sharedWorld } from '../../testing/world';
 
 const world = sharedWorld();
 const desk = new ModerationDesk(world);
 
-const codeOf = async (call) => (await outcome(call)).code;
 const pair = () => Promise.all([world.citizen(), world.citizen()]);
 const decisionsOf = async (author) => (await author.call(reportRoutes.decisions)).items;
 const appeal = (author, { id }) =>

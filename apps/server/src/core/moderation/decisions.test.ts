@@ -9,12 +9,11 @@ import { walletRoutes } from '@lcs/contracts/api/wallet';
 import { DAY_MS } from '@lcs/contracts/rules/calendar';
 import { describe, expect, it } from 'vitest';
 import { ModerationDesk, TRANSCODING_WAIT } from '../../testing/moderation';
-import { outcome, PIN, sharedWorld, tally } from '../../testing/world';
+import { codeOf, outcome, PIN, sharedWorld, tally } from '../../testing/world';
 
 const world = sharedWorld();
 const desk = new ModerationDesk(world);
 
-const codeOf = async (call) => (await outcome(call)).code;
 const profileOf = ({ user }) => ({ targetType: 'profile', targetId: user.id });
 const appeal = (author, { id }) =>
   author.call(reportRoutes.appeal, { params: { id }, body: { text: 'لم أخالف' } });

@@ -19,13 +19,12 @@ import { ModerationDesk } from '../../testing/moderation';
 import { balancesOf, IBAN, send } from '../../testing/payments';
 import { columnsHolding } from '../../testing/privacy/traces';
 import { CODE, moveNumber, signInAgain, verifiedCitizen } from '../../testing/security';
-import { outcome, PIN, sharedWorld } from '../../testing/world';
+import { codeOf, PIN, sharedWorld } from '../../testing/world';
 
 const world = sharedWorld();
 const body = { reason: 'سبب' };
 const leave = async (actor) =>
   (await actor.call(privacyRoutes.deleteMe, { body: { pin: PIN } })).status;
-const codeOf = async (call) => (await outcome(call)).code;
 const cashOut = (actor, amount, source = 'balance', pin = PIN) =>
   actor.call(cashOutRoutes.request, {
     body: { amount, source, pin, method: 'bank', iban: IBAN, accountName: 'صاحب الحساب' },

@@ -8,7 +8,7 @@ import { expect, test, vi } from 'vitest';
 import type { Actor } from '../../demo/cast';
 import { account } from '../../ledger/accounts';
 import { block, idsOf, moderate, personalData, toldTo } from '../../testing/posts';
-import { outcome, PIN, sharedWorld, tally } from '../../testing/world';
+import { codeOf, outcome, PIN, sharedWorld, tally } from '../../testing/world';
 import { endProject, sweepProjects } from './escrow';
 import { lockProject } from './records';
 
@@ -33,7 +33,6 @@ function propose(owner: Actor, changes = {}) {
 const buy = (buyer: Actor, id: string, shares: number, key?: string) =>
   buyer.call(projectRoutes.subscribe, { params: { id }, body: { shares, pin: PIN }, key });
 const balanceOf = async (who: Actor) => (await who.call(walletRoutes.wallet)).balance;
-const codeOf = async (call: Promise<unknown>) => (await outcome(call)).code;
 const read = (id: string, who = world.operator) => who.call(projectRoutes.one, { params: { id } });
 
 async function escrowOf(id: string) {

@@ -8,11 +8,10 @@ import { dinars } from '@lcs/contracts/rules/money';
 import { afterEach, describe, expect, it } from 'vitest';
 import { checkLedger } from '../../ledger/check';
 import { balancesOf, send } from '../../testing/payments';
-import { outcome, PIN, sharedWorld, tally } from '../../testing/world';
+import { codeOf, outcome, PIN, sharedWorld, tally } from '../../testing/world';
 import { walletData } from './personalData';
 
 const world = sharedWorld();
-const codeOf = async (call) => (await outcome(call)).code;
 const heldBy = async (actor) => (await actor.call(walletRoutes.wallet)).held;
 const report = (actor, { id }, kind = 'wrong_person') =>
   actor.call(routes.report, { params: { id }, body: { kind, explanation: 'رقم خطأ' } });

@@ -6,7 +6,7 @@ import { DAY_MS } from '@lcs/contracts/rules/calendar';
 import { dinars } from '@lcs/contracts/rules/money';
 import { expect, it } from 'vitest';
 import { balancesOf } from '../../testing/payments';
-import { outcome, PIN, sharedWorld, tally } from '../../testing/world';
+import { codeOf, outcome, PIN, sharedWorld, tally } from '../../testing/world';
 
 const world = sharedWorld();
 
@@ -19,7 +19,6 @@ async function asked(amount = dinars(40)) {
   return { asker, payer, params, ask, pay };
 }
 const boxOf = async (actor, box) => (await actor.call(routes.list, { query: { box } })).items;
-const codeOf = async (call) => (await outcome(call)).code;
 
 it('is paid once, and unmasks the payer only then', async () => {
   const { asker, payer, pay } = await asked();

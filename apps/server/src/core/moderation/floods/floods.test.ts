@@ -9,7 +9,7 @@ import { videoRoutes } from '@lcs/contracts/api/videos';
 import { DAY_MS, MINUTE_MS } from '@lcs/contracts/rules/calendar';
 import { describe, expect, it } from 'vitest';
 import { ModerationDesk, TRANSCODING_WAIT } from '../../../testing/moderation';
-import { outcome, sharedWorld, tally } from '../../../testing/world';
+import { codeOf, outcome, sharedWorld, tally } from '../../../testing/world';
 import { findCase } from '../cases';
 
 const world = sharedWorld();
@@ -17,7 +17,6 @@ const desk = new ModerationDesk(world);
 const reason = 'نصب';
 
 const crowd = (count) => Promise.all(Array.from({ length: count }, () => world.citizen()));
-const codeOf = async (call) => (await outcome(call)).code;
 const visibilityOf = async (post) => (await findCase(world.context.db, post))?.visibility;
 const settled = (posts, wanted) =>
   expect.poll(() => Promise.all(posts.map(visibilityOf)), TRANSCODING_WAIT).toEqual(wanted);

@@ -20,12 +20,11 @@ import {
 } from '../../../testing/bank';
 import { balancesOf } from '../../../testing/payments';
 import { signInBySim } from '../../../testing/security';
-import { outcome, PIN, sharedWorld, tally } from '../../../testing/world';
+import { codeOf, outcome, PIN, sharedWorld, tally } from '../../../testing/world';
 
 const world = sharedWorld();
 const reason = { reason: 'بعد المراجعة' };
 let bank;
-const codeOf = async (call) => (await outcome(call)).code;
 const staff = (route, { record }, body) => world.operator.call(route, { params: record, body });
 const floatOf = async (agent) => (await agent.call(agentRoutes.me)).float;
 const deposit = (agent, { user }, whole, key = undefined) =>

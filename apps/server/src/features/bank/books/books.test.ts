@@ -9,10 +9,9 @@ import { dinars } from '@lcs/contracts/rules/money';
 import { afterEach, expect, it } from 'vitest';
 import { askCashOut, askTopUp, correct, expectBooksToAgree, TestBank } from '../../../testing/bank';
 import { balancesOf, send } from '../../../testing/payments';
-import { outcome, PIN, sharedWorld } from '../../../testing/world';
+import { codeOf, outcome, PIN, sharedWorld } from '../../../testing/world';
 
 const world = sharedWorld();
-const codeOf = async (call) => (await outcome(call)).code;
 const close = (day = undefined) => world.operator.call(bookRoutes.dayClose, { query: { day } });
 const takeBack = ({ id }, amount) => correct(world, { kind: 'take_back', recordId: id, amount });
 const unnamed = async () => (await close()).banks.find(({ partnerId }) => partnerId === null);

@@ -16,11 +16,10 @@ import {
   TestBank,
 } from '../../../testing/bank';
 import { balancesOf } from '../../../testing/payments';
-import { outcome, PIN, sharedWorld, tally } from '../../../testing/world';
+import { codeOf, outcome, PIN, sharedWorld, tally } from '../../../testing/world';
 
 const world = sharedWorld();
 const body = { reason: 'بعد المراجعة' };
-const codeOf = async (call) => (await outcome(call)).code;
 const staff = (route, params, sent = body) => world.operator.call(route, { params, body: sent });
 const statusesOf = (rows) =>
   Promise.all(

@@ -8,10 +8,9 @@ import { range } from 'es-toolkit';
 import { afterEach, expect, it, vi } from 'vitest';
 import { askTopUp, expectBooksToAgree, TestBank } from '../../../testing/bank';
 import { balancesOf } from '../../../testing/payments';
-import { outcome, sharedWorld, tally } from '../../../testing/world';
+import { codeOf, sharedWorld, tally } from '../../../testing/world';
 
 const world = sharedWorld();
-const codeOf = async (call) => (await outcome(call)).code;
 const hintsOf = async (params) =>
   (await world.operator.call(statementRoutes.lines, { params })).items.map(({ hint }) => hint);
 const creditByHand = ({ id }, amount, bankRef) =>
