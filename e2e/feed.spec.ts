@@ -247,11 +247,14 @@ test('a feed follows what changes elsewhere: a like, a long thread, a block and 
   await viewer.call(peopleRoutes.block, { params: author.user });
   await expect(page.getByRole('article')).not.toContainText('Weaving');
 
+  // Home neither hears of the removal nor reads a newer list.
   await page.routeWebSocket('**/ws', () => undefined);
+  await page.route('**/videos?*', (route) =>
+    route.fulfill({ json: { items: [removed], nextCursor: null } }),
+  );
   await page.goto('/app/');
   const tile = page.getByRole('button', { name: /Soon gone/ });
   await expect(tile).toBeVisible();
-  await page.waitForLoadState('networkidle');
   await other.call(videoRoutes.remove, { params: removed });
   await tile.click();
   await expect(shown(page, 'This video is no longer available')).toBeVisible();

@@ -14,6 +14,7 @@ test('the API reference draws from its own files, and makes a call', async ({
   const response = await page.reload();
   expect(response.headers()['content-security-policy']).toContain("default-src 'self'");
 
+  await page.getByPlaceholder('Filter by tag').fill('health');
   await page.getByRole('button', { name: /^GET \/health/ }).click();
   await page.getByRole('button', { name: 'Try it out' }).click();
   await page.getByRole('button', { name: 'Execute' }).click();

@@ -164,13 +164,14 @@ test('a user changes number; staff find it, freeze the wallet and check the book
   await desk.getByLabel('Search').fill(phone);
   await expect(desk.getByRole('row')).toHaveCount(2);
   await desk.getByRole('link', { name: 'Mariam Saleh' }).click();
+  await press(desk, 'Transactions');
   await expect(desk.getByRole('row', { name: 'Top-up' })).toContainText('+40');
   await press(desk, 'Freeze wallet');
   await desk.getByLabel('Reason').fill('Reported stolen');
   await press(desk, 'Confirm');
   await expect(shown(app, 'frozen by our staff')).toBeVisible();
 
-  await desk.getByRole('link', { name: 'Staff actions on this account' }).click();
+  await desk.getByRole('link', { name: 'This account in the audit log' }).click();
   await expect(desk.getByRole('row', { name: 'Froze a wallet' })).toContainText('Reported stolen');
   await desk.getByRole('link', { name: 'Finance' }).click();
   await press(desk, 'Run the check');

@@ -51,7 +51,7 @@ export const test = base.extend({
       contexts.push(context);
       await context.addInitScript(seedStorage, { local, session });
       const page = await context.newPage();
-      page.on('pageerror', (error) => errors.push(error.stack));
+      page.on('pageerror', (error) => errors.push(error.stack || String(error)));
       await page.goto(path);
       return page;
     });

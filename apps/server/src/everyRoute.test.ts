@@ -11,12 +11,14 @@ import { sampleOf, withEachField } from './testing/samples';
 import { TusSender } from './testing/tus';
 import { sharedWorld } from './testing/world';
 
-const PATIENCE_MS = 180_000;
+const DEMO_PATIENCE_MS = 180_000;
+const PATIENCE_PER_ROUTE_MS = 2000;
 
 const world = sharedWorld();
 const declared = Object.values(
   import.meta.glob('../../../packages/contracts/src/api/*.ts', { eager: true }),
 ).flatMap((module) => Object.values(module));
+const routes = declared.flatMap((group) => Object.values(group)).filter((route) => route?.reply);
 let document, operations, salma, omar;
 
 beforeAll(async () => {
@@ -30,7 +32,7 @@ beforeAll(async () => {
       return { ...operation, method, path, name: `${method} ${path}` };
     }),
   );
-}, PATIENCE_MS);
+}, DEMO_PATIENCE_MS);
 
 /** JSON that `JSON.stringify` cannot write. */
 const RAW = { DEEP: `${'['.repeat(20_000)}${']'.repeat(20_000)}`, INFINITE: '1e999' };
@@ -78,9 +80,6 @@ async function send({ method, path }, token, { params, query = {}, headers, body
 
 describe('the OpenAPI document', () => {
   it('lists every declared route and socket event', () => {
-    const routes = declared
-      .flatMap((group) => Object.values(group))
-      .filter((route) => route?.reply);
     const events = declared.filter((event) => event.summary && event.data);
     expect(routes.length).toBeGreaterThan(200);
     expect(operations.map(({ name }) => name)).toEqual(
@@ -259,7 +258,7 @@ describe('every route', () => {
       }
       expect(faults).toEqual([]);
     },
-    PATIENCE_MS,
+    routes.length * PATIENCE_PER_ROUTE_MS,
   );
 
   it('of tus meets malformed headers with a 4xx', async () => {

@@ -38,7 +38,7 @@ export function FileView({ file, isBlurred }: { file: Evidence; isBlurred: boole
     <>
       <figure>{isBlurred ? picture : revealed}</figure>
       {framesUrl && (
-        <figure className="frames">
+        <figure className="frames" tabIndex={0}>
           <img src={framesUrl} alt={t('moderation.frames')} />
         </figure>
       )}

@@ -50,5 +50,6 @@ export async function serveReference(app: FastifyInstance, events: ServerEvent[]
       return document.openapiObject;
     },
   });
-  await app.register(swaggerUi, { routePrefix: '/docs' });
+  // The reader draws only the rows in sight, so the browser's own search cannot find a route.
+  await app.register(swaggerUi, { routePrefix: '/docs', uiConfig: { filter: true } });
 }

@@ -84,7 +84,9 @@ export function useClipPlayer({
   const onCue = useEffectEvent((pageId?: string) =>
     setPlaying(pageId === videoId && (shouldPlay || !isActive)),
   );
-  useEffect(() => useCue.subscribe(({ pageId }) => onCue(pageId)), []);
+  // Not before the view has taken the player: the web view restarts a clip that it finds playing,
+  // and nothing could catch that start's failure.
+  useEffect(() => player && useCue.subscribe(({ pageId }) => onCue(pageId)), [player]);
   // Swiping back to a clip starts it again.
   useAfter(REWIND_MS, !isActive, () => player && player.currentTime > 0 && seek(player, 0));
 
