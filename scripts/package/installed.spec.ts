@@ -12,6 +12,7 @@ import { createDatabase, startCluster } from '../../apps/server/src/testing/clus
 import { startCommand } from '../../e2e/support/standIn';
 import { test as browserTest, expect, PIN, shown } from '../../e2e/support/test';
 
+const NO_FFMPEG = /Videos need ff(mpeg|probe), which does not start/;
 const LCS = process.env.LCS_COMMAND;
 const cwd = dirname(LCS);
 const lcs = (args, env = {}) =>
@@ -88,7 +89,7 @@ test('carries the console, the API reference and every file of the offline copy'
 test('says what is missing', async () => {
   expect(await lcs('--help')).toMatch(/demo.*serve.*migrate.*operator.*ledger/s);
   await expect(lcs('serve')).rejects.toThrow('DATABASE_URL: missing');
-  await expect(lcs('demo', { PATH: cwd })).rejects.toThrow('ffmpeg is not on the PATH');
+  await expect(lcs('demo', { PATH: cwd })).rejects.toThrow(NO_FFMPEG);
 });
 
 test('runs for real on PostgreSQL, and sends a code by SMPP and by mail', async () => {
@@ -105,7 +106,7 @@ test('runs for real on PostgreSQL, and sends a code by SMPP and by mail', async 
     expect(await lcs('migrate', env)).toContain('up to date');
     expect(await lcs('operator add 0913000003 --desks all', env)).toContain('otpauth://');
     expect(JSON.parse(await lcs('ledger check', env))).toMatchObject({ balanced: true });
-    await expect(lcs('serve', { ...env, PATH: cwd })).rejects.toThrow('ffmpeg is not on the PATH');
+    await expect(lcs('serve', { ...env, PATH: cwd })).rejects.toThrow(NO_FFMPEG);
 
     server = await startCommand(LCS, ['serve'], { cwd, env });
     for (const address of [{ phone: '0913000003' }, { email: 'salem@example.com' }]) {
