@@ -133,7 +133,7 @@ export function FilterChips<Value>({
   onChange,
 }: Binding<Value> & { options: (Option<Value> & { badge?: ReactNode })[] }): ReactNode {
   return (
-    <div className="row">
+    <div className="row chips">
       {options.map((option) => (
         <button
           key={option.label}

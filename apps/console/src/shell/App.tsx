@@ -30,6 +30,7 @@ export function App(): ReactNode {
         theme={schemeOf(appearance)}
         dir={directionOf(appearance)}
         position="bottom-center"
+        style={{ font: 'inherit' }}
         toastOptions={{ style: TOAST }}
       />
     </Router>

@@ -50,6 +50,22 @@
   background: color-mix(in srgb, currentcolor 12%, transparent);
   color: var(--accent);
 }
+@media (width < 800px) {
+  /* One line that scrolls, so that the records start on the first screen. */
+  .row.chips {
+    flex-wrap: nowrap;
+    max-width: 100%;
+    overflow-x: auto;
+    scrollbar-width: thin;
+  }
+  .chips > .chip {
+    flex: none;
+    outline-offset: -2px;
+  }
+  dialog .row.chips {
+    flex-wrap: wrap;
+  }
+}
 
 .field {
   display: grid;

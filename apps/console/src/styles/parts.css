@@ -46,8 +46,8 @@
   gap: 12px;
 }
 .figures > * {
-  flex: 1 1 auto;
-  min-width: 138px;
+  flex: 1 1 138px;
+  min-width: max-content;
 }
 .figures dd {
   font-size: clamp(16px, 4vw, 20px);

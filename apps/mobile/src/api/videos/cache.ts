@@ -9,11 +9,14 @@ import type { InfiniteData } from '@tanstack/react-query';
 export type VideoPages = InfiniteData<Page<Video>, string | undefined>;
 
 /** Edits a route's cached lists in place, so that an open one keeps its order and its age. */
-function editLists({ path }: Route, edit: (videos: Video[]) => Video[]): void {
+function editLists({ path }: Route, edit: (videos: Video[], pageKey: string) => Video[]): void {
   const feeds = queryClient.getQueryCache().findAll({ queryKey: [path] });
   for (const feed of feeds) {
     const data = feed.state.data as VideoPages | undefined;
-    const pages = data?.pages.map((page) => ({ ...page, items: edit(page.items) }));
+    const pages = data?.pages.map((page, index) => ({
+      ...page,
+      items: edit(page.items, `${index} ${feed.queryHash}`),
+    }));
     if (pages) feed.setState({ data: { ...data, pages } });
   }
 }
@@ -33,8 +36,22 @@ export function patchVideo(id: string, change: Partial<Video>): void {
   patchVideos((video) => video.id === id, change);
 }
 
-export function dropVideos(isGone: (video: Video) => boolean): void {
-  editLists(videoRoutes.feed, (videos) => videos.filter((video) => !isGone(video)));
+/** Returns a function that puts the videos back where they stood. */
+export function dropVideos(isGone: (video: Video) => boolean): () => void {
+  const pagesBefore = new Map<string, Video[]>();
+  editLists(videoRoutes.feed, (videos, pageKey) => {
+    pagesBefore.set(pageKey, videos);
+    return videos.filter((video) => !isGone(video));
+  });
+  return () =>
+    editLists(videoRoutes.feed, (videos, pageKey) => {
+      const restored = [...videos];
+      pagesBefore.get(pageKey)?.forEach((video, index) => {
+        if (isGone(video) && !videos.some(({ id }) => id === video.id))
+          restored.splice(index, 0, video);
+      });
+      return restored;
+    });
 }
 
 /** Lists and creator pages refetch. An open full-screen feed does not. */

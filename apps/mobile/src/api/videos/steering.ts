@@ -4,15 +4,27 @@ import { forYouRoutes } from '@lcs/contracts/api/forYou';
 import type { Person } from '@lcs/contracts/fields';
 import { dropVideos, refreshVideoLists } from './cache';
 
-export async function setDismissed(id: string, isDismissed: boolean): Promise<void> {
-  await call(forYouRoutes.dismiss, { params: { id }, body: { isDismissed } });
-  if (isDismissed) dropVideos((video) => video.id === id);
+export type Undo = () => Promise<void>;
+
+export async function dismissVideo(id: string): Promise<Undo> {
+  await call(forYouRoutes.dismiss, { params: { id }, body: { isDismissed: true } });
+  const putBack = dropVideos((video) => video.id === id);
+  return async () => {
+    await call(forYouRoutes.dismiss, { params: { id }, body: { isDismissed: false } });
+    putBack();
+  };
 }
 
-export async function setMuted(id: string, isMuted: boolean): Promise<void> {
-  await call(forYouRoutes.mute, { params: { id }, body: { isMuted } });
-  if (isMuted) dropVideos(({ authorId }) => authorId === id);
+export async function unmuteCreator(id: string): Promise<void> {
+  await call(forYouRoutes.mute, { params: { id }, body: { isMuted: false } });
   await refreshVideoLists();
+}
+
+export async function muteCreator(id: string): Promise<Undo> {
+  await call(forYouRoutes.mute, { params: { id }, body: { isMuted: true } });
+  const putBack = dropVideos(({ authorId }) => authorId === id);
+  await refreshVideoLists();
+  return () => unmuteCreator(id).then(putBack);
 }
 
 export function useMutedCreators(): PagedQuery<Person> {

@@ -18,6 +18,7 @@ import { InSheet } from '../forms/inSheet';
 import { Row } from '../layout/Stack';
 import { IconButton } from './Button';
 import { FaultGuard } from './FaultGuard';
+import { SECOND_TAP_MS } from './secondTap';
 import { Text } from './Text';
 import { MAX_TITLE_SCALE } from './text.model';
 import { useFocusTrap } from './useFocusTrap';
@@ -37,9 +38,16 @@ export interface SheetProps {
 }
 
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+  // The second tap of a double tap lands here, and would close the sheet that the first opened.
+  const [closes, setCloses] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setCloses(true), SECOND_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return (
     <BottomSheetBackdrop
       {...props}
+      pressBehavior={closes ? 'close' : 'none'}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={0.6}

@@ -1,4 +1,4 @@
-import { RADIUS, SIZE, SPACE } from '@lcs/client/tokens';
+import { RADIUS, SIZE, SPACE, wash } from '@lcs/client/tokens';
 import { errorText } from '@lcs/client/translations';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -34,8 +34,21 @@ export function Toasts(): ReactNode {
           borderColor: colors.outline,
           borderWidth: 1,
           borderRadius: RADIUS.card,
+          paddingVertical: SPACE.sm,
+          minHeight: SIZE.control,
         },
+        textContainerStyle: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+        buttonsStyle: { marginTop: 0 },
+        actionButtonStyle: {
+          minHeight: SIZE.target,
+          justifyContent: 'center',
+          borderWidth: 0,
+          borderRadius: RADIUS.control,
+          backgroundColor: wash(colors.tones.accent),
+        },
+        actionButtonTextStyle: { ...type.label, fontWeight: 'normal', color: colors.tones.accent },
         titleStyle: {
+          flex: 1,
           ...type.label,
           fontWeight: 'normal',
           color: colors.strong,

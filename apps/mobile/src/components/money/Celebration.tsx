@@ -15,7 +15,7 @@ import Animated, {
 import { useTheme } from '../../theme/theme';
 
 const MARK_SIZE = 88;
-const HALO_WIDTH = 12;
+const HALO_SHARE = 0.14;
 const BURST_MS = 1400;
 const SPARK_TONES: Tone[] = ['accent', 'green', 'pink', 'amber', 'blue', 'purple'];
 const SPARKS = [...SPARK_TONES, ...SPARK_TONES, ...SPARK_TONES];
@@ -73,14 +73,15 @@ export function vibrateForGoodNews(): void {
 }
 
 /** Money has arrived, or a payment has gone through: a green tick, confetti and a vibration. */
-export function Celebration(): ReactNode {
+export function Celebration({ size = MARK_SIZE }: { size?: number }): ReactNode {
   const { card, tones } = useTheme().colors;
+  const halo = size * HALO_SHARE;
   useEffect(vibrateForGoodNews, []);
   return (
-    <Burst size={MARK_SIZE + HALO_WIDTH}>
-      <View style={[styles.halo, { backgroundColor: wash(tones.green) }]}>
-        <View style={[styles.mark, { backgroundColor: tones.green }]}>
-          <Check size={MARK_SIZE / 2} strokeWidth={3} color={card} />
+    <Burst size={size + halo}>
+      <View style={[styles.round, { padding: halo, backgroundColor: wash(tones.green) }]}>
+        <View style={[styles.round, { width: size, height: size, backgroundColor: tones.green }]}>
+          <Check size={size / 2} strokeWidth={3} color={card} />
         </View>
       </View>
     </Burst>
@@ -88,14 +89,7 @@ export function Celebration(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  halo: { padding: HALO_WIDTH, borderRadius: RADIUS.pill },
-  mark: {
-    width: MARK_SIZE,
-    height: MARK_SIZE,
-    borderRadius: RADIUS.pill,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  round: { borderRadius: RADIUS.pill, alignItems: 'center', justifyContent: 'center' },
   stage: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -4,7 +4,6 @@ import { identityRoutes } from '@lcs/contracts/api/identity';
 import type { Notice } from '@lcs/contracts/api/notices';
 import { receivedLink } from '@lcs/contracts/links';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { toast } from 'sonner-native';
 import { useAlertLanguage } from '../../api/identity/alerts';
 import { useSupportPhone } from '../../api/identity/support';
 import { mayPopUp } from '../../api/news/news';
@@ -12,6 +11,7 @@ import { isShownLarge } from '../../api/wallet/arrivals';
 import { usePrivateNoticeText } from '../../context/hiddenAmounts';
 import { rememberUser, useToken } from '../../context/session';
 import { useOpenLink } from '../../hooks/useOpenLink';
+import { toastNotice } from '../../screens/notices/toastNotice';
 import { push } from '../../services/push';
 
 /** Keeps the socket open, the account fresh and notices coming. */
@@ -27,7 +27,7 @@ export function AccountLive(): ReactNode {
     const { link } = notice;
     void refresh('/notices', '/me');
     if (mayPopUp(notice) && !isShownLarge(notice))
-      toast(noticeText(notice), { onPress: () => link && openLink(receivedLink(link)) });
+      toastNotice(notice, noticeText(notice), () => link && openLink(receivedLink(link)));
   });
 
   useEffect(() => (token ? keepSocketOpen(token) : undefined), [token]);

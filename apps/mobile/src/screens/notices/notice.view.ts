@@ -12,6 +12,7 @@ import Gift from 'lucide-react-native/icons/gift';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Scale from 'lucide-react-native/icons/scale';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Sprout from 'lucide-react-native/icons/sprout';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { Glyph } from '../../components/common/Icon';
@@ -28,6 +29,7 @@ const LOOKS: [kinds: RegExp, Look][] = [
   [/^gift_/, { icon: Gift, tone: 'pink' }],
   [/^payment_/, { icon: HandCoins, tone: 'amber' }],
   [/^mistake_/, { icon: Undo, tone: 'amber' }],
+  [/^wallet_unfrozen_by_staff/, { icon: ShieldCheck, tone: 'green' }],
   [/^(wallet_|pin_|phone_|email_|new_sign_in)/, { icon: ShieldAlert, tone: 'red' }],
   [/^verification_/, { icon: BadgeCheck, tone: 'teal' }],
   [/^(video|comment)_/, { icon: Clapperboard, tone: 'pink' }],

@@ -17,7 +17,7 @@ import { usePublicProfile } from '../../api/people/profile';
 import { refreshVideoLists } from '../../api/videos/cache';
 import { useCreator } from '../../api/videos/creators';
 import { setFollowing, useChoice } from '../../api/videos/reactions';
-import { setMuted } from '../../api/videos/steering';
+import { unmuteCreator } from '../../api/videos/steering';
 import { Avatar } from '../../components/common/Avatar';
 import { Banner } from '../../components/common/Banner';
 import { Button, IconButton } from '../../components/common/Button';
@@ -68,7 +68,7 @@ function CreatorCard({ creator, bio }: { creator: Creator; bio?: string }): Reac
         text={creator.isMuted && t('videos.isMuted')}
         action={{
           label: t('videos.unmuteCreator'),
-          onPress: () => setMuted(id, false).catch(toastError),
+          onPress: () => unmuteCreator(id).catch(toastError),
         }}
       />
       <Row style={styles.figures}>
@@ -123,7 +123,8 @@ export function CreatorScreen({ route }: StaticScreenProps<{ id: string }>): Rea
           <Placard
             icon={Ban}
             tone="amber"
-            title={t('people.youBlocked')}
+            title={personName(profile)}
+            help={t('people.youBlocked')}
             action={{ label: t('people.unblock.action'), onPress: () => unblockPerson(profile) }}
           />
         ) : (

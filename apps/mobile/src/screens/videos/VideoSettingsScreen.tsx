@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 import { useCellularSaver } from '../../api/videos/dataSaver';
-import { clearHistory, setMuted, useMutedCreators } from '../../api/videos/steering';
+import { clearHistory, unmuteCreator, useMutedCreators } from '../../api/videos/steering';
 import { Avatar } from '../../components/common/Avatar';
 import { Button } from '../../components/common/Button';
 import { RowGroup } from '../../components/common/Card';
@@ -69,7 +69,7 @@ export function VideoSettingsScreen(): ReactNode {
               compact
               kind="secondary"
               label={t('videos.unmuteCreator')}
-              onPress={() => setMuted(person.id, false).catch(toastError)}
+              onPress={() => unmuteCreator(person.id).catch(toastError)}
             />
           }
         />

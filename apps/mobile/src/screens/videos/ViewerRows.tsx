@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 import { openReport } from '../../api/moderation/reportSheet';
 import { blockPerson } from '../../api/people/blocks';
-import { setDismissed, setMuted } from '../../api/videos/steering';
+import { dismissVideo, muteCreator, type Undo } from '../../api/videos/steering';
 import { RowGroup } from '../../components/common/Card';
 import { toastError } from '../../components/common/toasts';
 import { ListRow } from '../../components/list/ListRow';
@@ -28,15 +28,15 @@ export function ViewerRows({ video, closing }: Props): ReactNode {
   const { id, authorId, author, reason, topic, city } = video;
   const name = personName(author);
 
-  const withUndo = (done: string, set: (isOn: boolean) => Promise<void>): (() => void) =>
+  const withUndo = (done: string, act: () => Promise<Undo>): (() => void) =>
     closing(async () => {
-      await set(true);
+      const undo = await act();
       const shown = toast.success(done, {
         action: {
           label: t('videos.undo'),
           onClick() {
             toast.dismiss(shown);
-            set(false).catch(toastError);
+            undo().catch(toastError);
           },
         },
       });
@@ -60,13 +60,13 @@ export function ViewerRows({ video, closing }: Props): ReactNode {
         icon={EyeOff}
         tone="grey"
         title={t('videos.notInterested')}
-        onPress={withUndo(t('videos.dismissed'), (isOn) => setDismissed(id, isOn))}
+        onPress={withUndo(t('videos.dismissed'), () => dismissVideo(id))}
       />
       <ListRow
         icon={UserMinus}
         tone="grey"
         title={t('videos.muteCreator', { name })}
-        onPress={withUndo(t('videos.mutedCreator', { name }), (isOn) => setMuted(authorId, isOn))}
+        onPress={withUndo(t('videos.mutedCreator', { name }), () => muteCreator(authorId))}
       />
       <ListRow
         icon={Flag}

@@ -26,13 +26,21 @@ export function shortCount(count: number): { value: number; unit?: 'thousands' |
 export interface Place {
   id: string | undefined;
   index: number;
+  /** The video that went while it was being watched, until the viewer moves on. */
+  goneId?: string;
 }
 
-/** Follows the watched video when others are dropped. If it goes itself, the next takes its place. */
+/**
+ * Follows the watched video when others are dropped. If it goes itself, the next takes its place,
+ * and gives that place up if it comes back.
+ */
 export function placeIn(videos: { id: string }[], place: Place): Place {
+  const back = videos.findIndex(({ id }) => id === place.goneId);
+  if (back >= 0) return { id: place.goneId, index: back };
   const found = videos.findIndex(({ id }) => id === place.id);
-  const index = found >= 0 ? found : Math.max(0, Math.min(place.index, videos.length - 1));
-  return { id: videos[index]?.id, index };
+  if (found >= 0) return { ...place, index: found };
+  const index = Math.max(0, Math.min(place.index, videos.length - 1));
+  return { id: videos[index]?.id, index, goneId: place.id };
 }
 
 export function inRowsOf<Item extends { id: string }>(

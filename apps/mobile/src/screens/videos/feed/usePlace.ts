@@ -30,9 +30,9 @@ export function usePlace<Page extends { id: string }>(
   const [place, setPlace] = useState(() => placeIn(pages, { id: startId, index: 0 }));
   const [shifts, setShifts] = useState(0);
   const [hasArrived, setArrived] = useState(false);
-  const { id, index } = placeIn(pages, place);
+  const { id, index, goneId } = placeIn(pages, place);
   if (index !== place.index) setShifts(shifts + 1);
-  if (id !== place.id || index !== place.index) setPlace({ id, index });
+  if (id !== place.id || index !== place.index) setPlace({ id, index, goneId });
   if (index === 0 && !hasArrived) setArrived(true);
 
   const align = useEffectEvent(() =>

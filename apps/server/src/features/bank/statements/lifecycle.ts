@@ -169,7 +169,7 @@ export async function proposeStatement(
     facts: [
       fact.partner(partner),
       fact.text('file', fileName),
-      fact.text('days', `${firstDay} – ${lastDay}`),
+      fact.text('days', firstDay === lastDay ? firstDay : `${firstDay} – ${lastDay}`),
       fact.amount('credits', counts.credits),
       fact.amount('debits', counts.debits),
       ...(['matched', 'unmatched', 'repeated'] as const).map((name) =>
