@@ -70,6 +70,7 @@ export const funding = {
     giftBalance: { en: 'From the gift balance', ar: 'من رصيد الهدايا' },
     balance: { en: 'From the main balance', ar: 'من الرصيد الأساسي' },
     float: { en: "From an agent's float", ar: 'من عهدة وكيل' },
+    disputed: { en: 'Transfer reported', ar: 'بلاغ عن تحويل' },
     frozen: { en: 'Wallet frozen', ar: 'المحفظة مجمّدة' },
     inFile: { en: 'In a payout file that is not sent yet', ar: 'في ملف حوالات لم يُرسل بعد' },
     approvedBy: { en: 'Approved by {{name}}', ar: 'وافق عليه {{name}}' },

@@ -103,7 +103,7 @@ export const bank = {
       en: 'No payout files here. Approve bank cash-outs, then gather them into one.',
       ar: 'لا ملفات هنا. وافق على السحوبات المصرفية ثم اجمعها في ملف.',
     },
-    frozen: { en: 'Frozen, and left out', ar: 'مجمّد ومستثنى' },
+    frozen: { en: 'Frozen or reported, and left out', ar: 'مجمّد أو مُبلَّغ عنه، ومستثنى' },
     waiting: { en: 'Needs second approval', ar: 'بانتظار موافقة ثانية' },
     ready: { en: 'Ready to send', ar: 'جاهز للإرسال' },
     out: { en: 'With the bank', ar: 'لدى المصرف' },

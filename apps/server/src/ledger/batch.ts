@@ -7,7 +7,7 @@ import type { Bus } from '../platform/realtime/bus';
 import { toUser } from '../platform/realtime/frames';
 import { walletPartOf } from './accounts';
 import { Book } from './book';
-import { releaseHold } from './holds';
+import { fillHolds, findShortHolds, releaseHold } from './holds';
 import { findUsedKeys, keyName, replay } from './keys';
 import type { Guard, Posting } from './posting';
 import type { TransactionRow } from './tables';
@@ -113,15 +113,26 @@ export async function postBatch(
     return transaction;
   }
 
+  async function write(): Promise<void> {
+    const signals = await insertRows(trx, effects);
+    await book.write(trx, bus.statement(signals));
+  }
+
   const outcomes: Outcome[] = [];
   for (const posting of postings) {
     try {
       outcomes.push({ transaction: await post(posting) });
     } catch (error) {
       outcomes.push({ error });
+      continue;
     }
+    const { fillsHoldsOn: accountId, amount } = posting;
+    if (!accountId || (await findShortHolds(trx, [accountId])).length === 0) continue;
+    // A hold can take only money that is written, and the rest of the batch must see it held.
+    await write();
+    await fillHolds(trx, await findShortHolds(trx, [accountId]), amount);
+    return [...outcomes, ...(await postBatch(trx, bus, postings.slice(outcomes.length), now))];
   }
-  const signals = await insertRows(trx, effects);
-  await book.write(trx, bus.statement(signals));
+  await write();
   return outcomes;
 }

@@ -33,6 +33,8 @@ export interface Posting
   };
   /** What it reverses never counted toward a daily limit, so it frees none. */
   freesNoLimit?: boolean;
+  /** The account that it pays, if holds that are short there come first. */
+  fillsHoldsOn?: string;
   guard?: Guard;
   /** Rows and events that follow from the posting. A whole batch's share a few statements. */
   effects?: (transaction: TransactionRow) => Effect[];

@@ -57,6 +57,9 @@ export type CashOut = z.infer<typeof cashOut>;
 export const staffCashOut = cashOutRecord.extend({
   customer,
   isFrozen: z.boolean().describe('Its wallet is frozen, so it cannot be approved, filed or paid.'),
+  isDisputed: z
+    .boolean()
+    .describe('A reported transfer has a claim on it, which stops it likewise.'),
   approver: person.nullable(),
   payer: person.nullable().describe('The operator or agent who paid it.'),
   payoutId: id.nullable(),

@@ -37,6 +37,11 @@ export const fundingMessages = {
       en: 'This wallet is frozen. Nothing is paid out of it until that is lifted.',
       ar: 'هذه المحفظة مجمّدة. لا يُصرف منها شيء حتى يُرفع التجميد.',
     },
+    cashout_disputed: {
+      status: 409,
+      en: 'This cash-out is stopped while staff look into a reported transfer. Pay nothing for now.',
+      ar: 'هذا السحب موقوف حتى يراجع الموظفون بلاغًا عن تحويل. لا تصرف شيئًا الآن.',
+    },
     gift_changed: {
       status: 409,
       en: 'This gift has just changed. Check its price and value, then send it again.',

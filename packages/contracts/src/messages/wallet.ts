@@ -48,11 +48,6 @@ export const walletMessages = {
       en: 'This transfer has already come back to you.',
       ar: 'عاد إليك هذا التحويل من قبل.',
     },
-    nothing_to_hold: {
-      status: 409,
-      en: "Nothing is left to hold in the recipient's wallet.",
-      ar: 'لم يبقَ في محفظة المستلم ما يُحجز.',
-    },
     statement_too_long: {
       status: 413,
       en: 'This period has more than {{limit}} transactions. Choose a shorter one, or take the spreadsheet.',

@@ -27,7 +27,8 @@ export function Destination({ cashOut }: { cashOut: StaffCashOut }): ReactNode {
 
 export function CashOutActions({ cashOut }: { cashOut: StaffCashOut }): ReactNode {
   const { t } = useTranslation();
-  const { status, method, sentAt, isFrozen, risk, approver } = cashOut;
+  const { status, method, sentAt, risk, approver } = cashOut;
+  const isStopped = cashOut.isFrozen || cashOut.isDisputed;
   const isMyApproval = useOperator()?.id === approver?.id;
   const params = { id: cashOut.id };
   const summary = (note?: string): ReactNode => (
@@ -45,7 +46,7 @@ export function CashOutActions({ cashOut }: { cashOut: StaffCashOut }): ReactNod
     />
   );
   const isApproved = status === 'approved';
-  const canPay = isApproved && (sentAt !== null || (!isFrozen && !isMyApproval));
+  const canPay = isApproved && (sentAt !== null || (!isStopped && !isMyApproval));
   const approval = {
     label: t('common.approve'),
     summary: (
@@ -59,7 +60,7 @@ export function CashOutActions({ cashOut }: { cashOut: StaffCashOut }): ReactNod
   return (
     <>
       {status === 'requested' &&
-        !isFrozen &&
+        !isStopped &&
         (risk?.flags.length ? (
           <ReasonButton {...approval} schema={staffReason} />
         ) : (

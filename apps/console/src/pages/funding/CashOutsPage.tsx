@@ -53,7 +53,7 @@ function ApproveAllButton(): ReactNode {
 
 function Standing({ cashOut }: { cashOut: StaffCashOut }): ReactNode {
   const { t } = useTranslation();
-  const { status, isFrozen, risk, payoutId, sentAt, approver, payer, paidAt } = cashOut;
+  const { status, isFrozen, isDisputed, risk, payoutId, sentAt, approver, payer, paidAt } = cashOut;
   const isApproved = status === 'approved';
   return (
     <>
@@ -62,6 +62,9 @@ function Standing({ cashOut }: { cashOut: StaffCashOut }): ReactNode {
           status={status}
           label={isApproved && sentAt ? t('funding.bank.payouts.out') : undefined}
         />
+        {isDisputed && (isApproved || status === 'requested') && (
+          <StatusTag status="frozen" label={t('funding.cashOuts.disputed')} />
+        )}
         {isFrozen && (isApproved || status === 'requested') && (
           <StatusTag status="frozen" label={t('funding.cashOuts.frozen')} />
         )}

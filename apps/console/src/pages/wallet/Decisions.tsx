@@ -59,12 +59,12 @@ function Reversal({ item }: { item: MistakeCase }): ReactNode {
 
 export function Decisions({ item }: { item: MistakeCase }): ReactNode {
   const { t } = useTranslation();
-  const { id, held, recoverable } = item;
+  const { id, held, heldUntil, recoverable } = item;
   const [params, parties] = [{ id }, partiesOf(item)];
   return (
     <>
       <Reversal item={item} />
-      {recoverable > held && (
+      {(!heldUntil || recoverable > held) && (
         <ConfirmButton
           route={hold}
           kind="secondary"
@@ -73,7 +73,7 @@ export function Decisions({ item }: { item: MistakeCase }): ReactNode {
           onSubmit={(body) => call(hold, { params, body })}
         />
       )}
-      {held > 0 && (
+      {heldUntil && (
         <ReasonButton
           route={liftHold}
           kind="secondary"

@@ -80,7 +80,7 @@ function StatusCell({ item }: { item: MistakeCase }): ReactNode {
   return (
     <>
       <StatusTag status={status} />
-      <Note>{held > 0 && t('wallet.held', { held, until: heldUntil })}</Note>
+      <Note>{heldUntil && t('wallet.held', { held, until: heldUntil })}</Note>
       <Note>{returned > 0 && t('wallet.returned', { returned })}</Note>
       <Note>{isAwaitingRecipient && t('wallet.until', { until: objectUntil })}</Note>
       <Note>

@@ -103,18 +103,16 @@ export function announceCase({ bus }: Context, trx: Db, mistake: MistakeRow): Pr
   ]);
 }
 
-/** Holds what is left of the transfer, and says whether there was any. */
-export async function holdCase(context: Context, trx: Db, mistake: MistakeRow): Promise<boolean> {
+/** Holds what is left of the transfer. With nothing left, it still stops and catches cash-outs. */
+export async function holdCase(context: Context, trx: Db, mistake: MistakeRow): Promise<void> {
   const { id, transactionId, recipientId } = mistake;
   const amount = await placeHold(trx, transactionId, account.balance(recipientId));
-  if (amount === 0) return false;
   const heldUntil = fromNow(context.clock, HOLD_DAYS * DAY_MS);
   await advanceCase(context, trx, id, {
     to: { heldUntil },
-    tell: { recipientId: 'money_held' },
+    tell: amount > 0 ? { recipientId: 'money_held' } : {},
     params: { amount, until: heldUntil.toISOString() },
   });
-  return true;
 }
 
 export function liftHold(context: Context, trx: Db, { id, held }: Case): Promise<void> {

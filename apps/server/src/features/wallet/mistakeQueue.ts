@@ -96,9 +96,9 @@ export function addMistakeQueue(context: Context): void {
   });
 
   http.handle(mistakeRoutes.hold, ({ viewer, params }) =>
-    decide(viewer.id, params.id, { step: 'hold' }, async (trx, mistake) => {
-      if (!(await holdCase(context, trx, mistake))) throw new Refusal('nothing_to_hold');
-    }),
+    decide(viewer.id, params.id, { step: 'hold' }, (trx, mistake) =>
+      holdCase(context, trx, mistake),
+    ),
   );
 
   http.handle(mistakeRoutes.liftHold, ({ viewer, params, body: { reason } }) =>

@@ -91,11 +91,10 @@ async function openCase(
     .executeTakeFirstOrThrow(() => new Refusal('transfer_reported'));
   if (remaining === 0) throw new Refusal('transfer_returned');
 
-  if (
-    (await deservesHold(context, trx, mistake, sentAt)) &&
-    (await holdCase(context, trx, mistake))
-  )
+  if (await deservesHold(context, trx, mistake, sentAt)) {
+    await holdCase(context, trx, mistake);
     await advanceCase(context, trx, mistake.id, { to: { wasHeldBySender: true } });
+  }
   // It names nobody, since it is the service that speaks, across a block too.
   await notify(context, trx, {
     userId: mistake.recipientId,

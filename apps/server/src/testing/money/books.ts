@@ -19,6 +19,11 @@ export interface Line {
   counterpartyId: string | null;
 }
 
+export interface Hold {
+  shortBy(): number;
+  add(amount: number): void;
+}
+
 export interface Holder {
   id: string;
   isVerified: boolean;
@@ -26,6 +31,8 @@ export interface Holder {
   balance: number;
   giftBalance: number;
   held: number;
+  /** The holds that stand on the main balance, by their transfers' ids. */
+  holds: Map<string, Hold>;
   spentToday: number;
   toppedUpToday: number;
   history: Line[];
@@ -54,7 +61,7 @@ export class Books {
 
   open(id: string, isVerified: boolean): Holder {
     const amounts = { balance: 0, giftBalance: 0, held: 0, spentToday: 0, toppedUpToday: 0 };
-    const holder = { id, isVerified, isFrozen: false, history: [], ...amounts };
+    const holder = { id, isVerified, isFrozen: false, history: [], holds: new Map(), ...amounts };
     this.holders.push(holder);
     return holder;
   }

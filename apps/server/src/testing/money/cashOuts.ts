@@ -4,7 +4,7 @@ import { sumBy } from 'es-toolkit';
 import { bounce } from '../bank';
 import { IBAN } from '../payments';
 import type { BankDesk } from './bankDesk';
-import { dailyLimitOf, DAY, LYD, refuseIf, type Line, type Source } from './books';
+import { dailyLimitOf, DAY, LYD, refuseIf, type Hold, type Line, type Source } from './books';
 import { nth, onOneOf, type Operation, type Player, type Scene } from './scene';
 
 const MINIMUM = 20 * LYD;
@@ -24,6 +24,17 @@ interface Step {
   method?: CashOut['method'];
   inModel(held: Held): void;
   onServer(params: Held): Promise<unknown>;
+}
+
+function shortHolds({ source, owner }: Held): Hold[] {
+  const oldestFirst = [...owner.holds].sort(([one], [other]) => one.localeCompare(other));
+  const holds = source === 'balance' ? oldestFirst.map(([, hold]) => hold) : [];
+  return holds.filter((hold) => hold.shortBy() > 0);
+}
+
+function refuseIfStopped(held: Held): void {
+  refuseIf(held.owner.isFrozen, 'owner_frozen');
+  refuseIf(shortHolds(held).length > 0, 'cashout_disputed');
 }
 
 function requestOperation(scene: Scene, cashOuts: Held[]): Operation {
@@ -87,6 +98,12 @@ export function cashOutOperations(scene: Scene, desk: BankDesk): Operation[] {
     books.platform[held.status === 'paid' ? 'bank' : 'held'] -= held.amount;
     books.free(held.owner, held.amount, held.at);
     books.change(held.owner, held.amount, 'reversal', { source: held.source });
+    let left = held.amount;
+    for (const hold of shortHolds(held)) {
+      const part = Math.min(left, hold.shortBy());
+      hold.add(part);
+      left -= part;
+    }
     scene.reached.add(`${held.status} cash-out: ${status}`).add(`refund: ${held.source}`);
     held.status = status;
     held.line.status = 'failed';
@@ -104,7 +121,7 @@ export function cashOutOperations(scene: Scene, desk: BankDesk): Operation[] {
       weight: 7,
       from: ['requested'],
       inModel(held) {
-        refuseIf(held.owner.isFrozen, 'owner_frozen');
+        refuseIfStopped(held);
         held.status = 'approved';
         if (held.method === 'cash') held.expiresAt = books.now + 7 * DAY;
       },
@@ -129,7 +146,10 @@ export function cashOutOperations(scene: Scene, desk: BankDesk): Operation[] {
       weight: 3,
       from: ['approved'],
       method: 'bank',
-      inModel: pay,
+      inModel(held) {
+        refuseIfStopped(held);
+        pay(held);
+      },
       onServer: (params) =>
         secondOperator.call(cashOutRoutes.deposit, { params, body: { bankRef: randomUUID() } }),
     },
@@ -147,7 +167,7 @@ export function cashOutOperations(scene: Scene, desk: BankDesk): Operation[] {
       from: ['approved'],
       method: 'cash',
       inModel(held) {
-        refuseIf(held.owner.isFrozen, 'owner_frozen');
+        refuseIfStopped(held);
         pay(held);
       },
       async onServer(params) {
@@ -165,15 +185,18 @@ export function cashOutOperations(scene: Scene, desk: BankDesk): Operation[] {
     await scene.agree(
       'agent pickup',
       () => {
-        refuseIf(held.owner.isFrozen, 'owner_frozen');
+        refuseIfStopped(held);
         pay(held, 'float');
       },
       () => desk.payPickup(held.owner, pickupCode),
     );
   });
 
-  const isPayable = ({ status, method, owner }: Held): boolean =>
-    status === 'approved' && method === 'bank' && !owner.isFrozen;
+  const isPayable = (held: Held): boolean =>
+    held.status === 'approved' &&
+    held.method === 'bank' &&
+    !held.owner.isFrozen &&
+    shortHolds(held).length === 0;
   async function payByFile(isByHand: boolean): Promise<void> {
     const payable = cashOuts.filter(isPayable);
     if (payable.length === 0) return;

@@ -44,8 +44,13 @@ function setHold({ to }: Transfer, report: Report, amount: number): void {
   report.held = amount;
 }
 
-function end(transfer: Transfer, report: Report): void {
+function lift(transfer: Transfer, report: Report): void {
   setHold(transfer, report, 0);
+  transfer.to.holds.delete(transfer.id);
+}
+
+function end(transfer: Transfer, report: Report): void {
+  lift(transfer, report);
   Object.assign(report, { status: 'ended', proposal: undefined });
 }
 
@@ -67,9 +72,14 @@ function refund(scene: Scene, transfer: Transfer, amount: number): void {
 }
 
 function hold(scene: Scene, transfer: Reported, how: string): void {
-  setHold(transfer, transfer.report, recoverable(transfer));
-  transfer.report.heldUntil = scene.books.now + 7 * DAY;
-  scene.reached.add(`hold: ${transfer.report.held < transfer.left ? 'in part' : how}`);
+  const { id, to, report } = transfer;
+  setHold(transfer, report, recoverable(transfer));
+  to.holds.set(id, {
+    shortBy: () => transfer.left - report.held,
+    add: (amount) => setHold(transfer, report, report.held + amount),
+  });
+  report.heldUntil = scene.books.now + 7 * DAY;
+  scene.reached.add(`hold: ${report.held < transfer.left ? 'in part' : how}`);
 }
 
 function reportOperation(scene: Scene, transfers: Transfer[], cases: Reported[]): Operation {
@@ -94,8 +104,7 @@ function reportOperation(scene: Scene, transfers: Transfer[], cases: Reported[])
       ({ from, report }) =>
         from === transfer.from && report.wasHeldBySender && report.at > books.now - 30 * DAY,
     );
-    const wasHeldBySender =
-      isFresh(transfer) && !transfer.isAskedFor && earlier.length < 3 && recoverable(transfer) > 0;
+    const wasHeldBySender = isFresh(transfer) && !transfer.isAskedFor && earlier.length < 3;
     const unheld = { id: reply.id, status: 'open', at: books.now, held: 0, heldUntil: 0 } as const;
     const reported = Object.assign(transfer, { report: { ...unheld, wasHeldBySender } });
     cases.push(reported);
@@ -145,10 +154,9 @@ function staffOperations(scene: Scene, cases: Reported[]): Operation[] {
         'change hold',
         () => {
           refuseIf(!isUndecided(transfer), 'conflict');
-          refuseIf(places && recoverable(transfer) === 0, 'nothing_to_hold');
           if (places) return hold(scene, transfer, 'by staff');
           if (params.held > 0) scene.reached.add('hold: lifted');
-          setHold(transfer, params, 0);
+          lift(transfer, params);
         },
         () => operator.call(places ? mistakeRoutes.hold : mistakeRoutes.liftHold, { params, body }),
       );
@@ -176,7 +184,7 @@ export function returnOperations(scene: Scene, transfers: Transfer[]): Operation
   scene.deadlines.push(() => {
     for (const transfer of cases.filter(({ report }) => report.heldUntil <= books.now)) {
       if (transfer.report.held > 0) scene.reached.add('hold: expired');
-      setHold(transfer, transfer.report, 0);
+      lift(transfer, transfer.report);
     }
   });
   const hasSomeLeft = ({ left }: Transfer): boolean => left > 0;

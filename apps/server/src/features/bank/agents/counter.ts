@@ -11,7 +11,7 @@ import type { Db } from '../../../platform/database/tables';
 import { newId } from '../../../platform/ids';
 import { asLostRace, markPaid } from '../cashouts/lifecycle';
 import { forOwner, isCodeOf, isReady, pickupWithCode } from '../cashouts/pickup';
-import { assertNotFrozen, findCashOut } from '../cashouts/records';
+import { assertNotStopped, findCashOut } from '../cashouts/records';
 import type { CashOutRow } from '../cashouts/tables';
 import { findCustomer } from '../slips';
 import { findAgent, recordFloat } from './float';
@@ -88,7 +88,7 @@ function pickupPosting(context: Context, agentId: string, pickup: CashOutRow): P
     },
     async alongside(trx, transaction) {
       await assertWorking(trx, agentId);
-      await assertNotFrozen(context, trx, pickup);
+      await assertNotStopped(context, trx, pickup);
       await markPaid(context, trx, [pickup], { paidBy: agentId });
       const movement = { kind: 'pickup', change: amount, customerId, recordId: pickup.id } as const;
       await recordFloat(context, trx, transaction, agentId, movement);
@@ -127,7 +127,7 @@ export function addCounter(context: Context): void {
     async ({ viewer, body }) => {
       await assertServing(viewer.id);
       const pickup = await findPickup(context, viewer.id, body.from, body.pickupCode);
-      await assertNotFrozen(context, db, pickup);
+      await assertNotStopped(context, db, pickup);
       return { ...pickup, maskedName: maskName((await findUser(db, pickup.userId)).name) };
     },
     PICKUP_LIMIT,

@@ -2,7 +2,7 @@ import { cashOutRoutes, MAX_CASHOUTS_AT_ONCE } from '@lcs/contracts/api/cashouts
 import { sumBy } from 'es-toolkit';
 import type { Context } from '../../../context';
 import { approveCashOuts } from './lifecycle';
-import { frozenOwners, isAmong, risksOfCashOuts } from './records';
+import { isAmong, risksOfCashOuts, splitStopped } from './records';
 import type { CashOutRow } from './tables';
 
 /** Deleting an account wipes the name that its bank account would be compared with. */
@@ -16,21 +16,18 @@ async function closingOwners({ db }: Context, rows: CashOutRow[]): Promise<Set<s
   return new Set(closing.map(({ id }) => id));
 }
 
-/** Those that need no closer look: not flagged, frozen or closing, and not this operator's own. */
+/** Those that need no closer look: not flagged, stopped or closing, and not this operator's own. */
 async function plainOnes(
   context: Context,
   rows: CashOutRow[],
   operatorId: string,
 ): Promise<CashOutRow[]> {
-  const frozen = await frozenOwners(context, context.db, rows);
+  const [free] = await splitStopped(context, context.db, rows);
   const closing = await closingOwners(context, rows);
   const risks = await risksOfCashOuts(context, rows);
-  return rows.filter(
+  return free.filter(
     ({ id, userId }) =>
-      userId !== operatorId &&
-      !frozen.has(userId) &&
-      !closing.has(userId) &&
-      !risks.get(id)?.flags.length,
+      userId !== operatorId && !closing.has(userId) && !risks.get(id)?.flags.length,
   );
 }
 

@@ -180,6 +180,7 @@ export function refund(
       amount,
       reversesId: id,
       link: links.cashOut(id),
+      fillsHoldsOn: sourceAccount(seen),
       freesNoLimit: seen.source === 'float',
     },
     async apply(trx, transaction) {

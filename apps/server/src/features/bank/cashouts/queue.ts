@@ -13,7 +13,13 @@ import { customerOfRow, matchesSlip } from '../slips';
 import { bounce } from './bounces';
 import { approveCashOuts, asLostRace, payment, refundCashOut } from './lifecycle';
 import { pickupWithCode } from './pickup';
-import { assertNotFrozen, findCashOut, frozenOwners, risksOfCashOuts } from './records';
+import {
+  assertNotStopped,
+  disputedOnes,
+  findCashOut,
+  frozenOwners,
+  risksOfCashOuts,
+} from './records';
 import type { CashOutRow } from './tables';
 
 type Shown = WithDates<StaffCashOut>;
@@ -26,6 +32,7 @@ interface Expected {
 
 async function forStaff(context: Context, rows: Selected[]): Promise<Shown[]> {
   const frozen = await frozenOwners(context, context.db, rows);
+  const disputed = await disputedOnes(context.db, rows);
   const risks = await risksOfCashOuts(
     context,
     rows.filter(({ status }) => status === 'requested'),
@@ -33,6 +40,7 @@ async function forStaff(context: Context, rows: Selected[]): Promise<Shown[]> {
   return rows.map((row) => ({
     ...row,
     isFrozen: frozen.has(row.userId),
+    isDisputed: disputed.has(row),
     risk: risks.get(row.id) ?? null,
   }));
 }
@@ -46,7 +54,7 @@ async function payByHand(
 ): Promise<void> {
   if (partnerId) await findPartner(context.db, partnerId);
   const by = { operatorId, action: 'cashout.pay' };
-  // A leg of nothing takes the wallet's lock, which a freeze also takes.
+  // A leg of nothing takes the wallet's lock, which a freeze and a report also take.
   const movement = together(payment(context, [seen], { paidBy: operatorId, bankRef, by }), {
     legs: [[account.balance(seen.userId), 0]],
     entries: [],
@@ -99,7 +107,7 @@ export function addCashOutQueue(context: Context): void {
 
   http.handle(cashOutRoutes.approve, ({ viewer, params, body }) =>
     decide(params.id, { statuses: ['requested'] }, async (seen) => {
-      await assertNotFrozen(context, db, seen);
+      await assertNotStopped(context, db, seen);
       const risk = (await risksOfCashOuts(context, [seen])).get(seen.id);
       if (risk?.flags.length && !body?.reason) throw invalid('reason', 'reason_for_flagged');
       await db
@@ -128,7 +136,7 @@ export function addCashOutQueue(context: Context): void {
         : undefined;
       if (!file && seen.approvedBy === viewer.id) throw new Refusal('approver_cannot_pay');
       await payByHand(context, seen, viewer.id, { ...body, ...file }, async (trx) => {
-        if (!file) await assertNotFrozen(context, trx, seen);
+        if (!file) await assertNotStopped(context, trx, seen);
         await claimBankRef(trx, body.bankRef, false);
       });
     }),
@@ -137,10 +145,10 @@ export function addCashOutQueue(context: Context): void {
   http.handle(cashOutRoutes.handOver, ({ viewer, params, body: { pickupCode, partnerId } }) =>
     decide(params.id, { statuses: ['approved', 'locked'], method: 'cash' }, async (seen) => {
       if (seen.approvedBy === viewer.id) throw new Refusal('approver_cannot_pay');
-      await assertNotFrozen(context, db, seen);
+      await assertNotStopped(context, db, seen);
       await pickupWithCode(context, [seen.id], viewer.id, pickupCode);
       await payByHand(context, seen, viewer.id, { partnerId }, (trx) =>
-        assertNotFrozen(context, trx, seen),
+        assertNotStopped(context, trx, seen),
       );
     }),
   );

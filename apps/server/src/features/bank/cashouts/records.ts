@@ -1,9 +1,12 @@
 import type { Risk } from '@lcs/contracts/api/risk';
 import { notFound, Refusal } from '@lcs/contracts/refusal';
+import { partition } from 'es-toolkit';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../../context';
 import { freezesOf } from '../../../core/identity/public';
 import { risksOf } from '../../../core/oversight/public';
+import { account } from '../../../ledger/accounts';
+import { findShortHolds } from '../../../ledger/holds';
 import type { Db } from '../../../platform/database/tables';
 import type { WithDates } from '../../../platform/http/handler';
 import type { CashOutRow } from './tables';
@@ -43,6 +46,33 @@ export async function assertNotFrozen(
   row: Pick<CashOutRow, 'userId'>,
 ): Promise<void> {
   if ((await frozenOwners(context, db, [row])).size > 0) throw new Refusal('owner_frozen');
+}
+
+/** Those that take money from a main balance in which a reported transfer's hold is short. */
+export async function disputedOnes(db: Db, rows: CashOutRow[]): Promise<Set<CashOutRow>> {
+  const fromBalance = rows.filter(({ source }) => source === 'balance');
+  const holds = await findShortHolds(
+    db,
+    fromBalance.map(({ userId }) => account.balance(userId)),
+  );
+  const short = new Set(holds.map(({ accountId }) => accountId));
+  return new Set(fromBalance.filter(({ userId }) => short.has(account.balance(userId))));
+}
+
+/** Splits cash-outs by whether a freeze or a reported transfer stops them. */
+export async function splitStopped(
+  context: Context,
+  db: Db,
+  rows: CashOutRow[],
+): Promise<[free: CashOutRow[], stopped: CashOutRow[]]> {
+  const frozen = await frozenOwners(context, db, rows);
+  const disputed = await disputedOnes(db, rows);
+  return partition(rows, (row) => !frozen.has(row.userId) && !disputed.has(row));
+}
+
+export async function assertNotStopped(context: Context, db: Db, row: CashOutRow): Promise<void> {
+  await assertNotFrozen(context, db, row);
+  if ((await disputedOnes(db, [row])).size > 0) throw new Refusal('cashout_disputed');
 }
 
 /** Each cash-out's facts and flags, by its id. */

@@ -1,6 +1,6 @@
 import { MAX_CASHOUTS_AT_ONCE } from '@lcs/contracts/api/cashouts';
 import { notFound, Refusal } from '@lcs/contracts/refusal';
-import { partition, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
 import { audit, propose, type ApprovalKind } from '../../../core/identity/public';
@@ -8,7 +8,7 @@ import type { Db } from '../../../platform/database/tables';
 import { newId, randomReference } from '../../../platform/ids';
 import { assertNoBounceWaits } from '../cashouts/bounces';
 import { asLostRace, cashOutSignals, payment } from '../cashouts/lifecycle';
-import { frozenOwners, isAmong } from '../cashouts/records';
+import { isAmong, splitStopped } from '../cashouts/records';
 import type { CashOutRow } from '../cashouts/tables';
 import { fact } from '../facts';
 import { booksChanged, claimBankRef, postMovement } from '../movement';
@@ -30,13 +30,13 @@ async function changePayout(
   await bus.send(trx, [booksChanged]);
 }
 
-/** The approved bank cash-outs of a file, or of none, split by whether their wallets are frozen. */
+/** The approved bank cash-outs of a file, or of none, split by whether they are stopped. */
 export async function approvedIn(
   context: Context,
   db: Db,
   payoutId: string | null,
   { isLocking = false } = {},
-): Promise<[payable: CashOutRow[], frozen: CashOutRow[]]> {
+): Promise<[payable: CashOutRow[], stopped: CashOutRow[]]> {
   const rows = await db
     .selectFrom('cashouts')
     .selectAll()
@@ -46,8 +46,7 @@ export async function approvedIn(
     .limit(MAX_CASHOUTS_AT_ONCE)
     .$if(isLocking, (query) => query.forNoKeyUpdate())
     .execute();
-  const frozen = await frozenOwners(context, db, rows);
-  return partition(rows, ({ userId }) => !frozen.has(userId));
+  return splitStopped(context, db, rows);
 }
 
 export const payoutApproval: ApprovalKind<Pick<PayoutRow, 'count' | 'amount'>> = {
@@ -111,7 +110,7 @@ export function makePayout(context: Context, partnerId: string, madeBy: string):
   });
 }
 
-/** Fixes what a file holds as it first leaves: whatever was frozen or ended since then drops out. */
+/** Fixes what a file holds as it first leaves: whatever was stopped or ended since then drops out. */
 async function sendPayout(context: Context, trx: Db, id: string): Promise<void> {
   const [rows] = await approvedIn(context, trx, id, { isLocking: true });
   const sentAt = context.clock.now();
