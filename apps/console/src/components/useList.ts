@@ -38,6 +38,10 @@ export function useList<R extends Route>(
     ] as unknown as InputArgs<R, ReadOptions>),
   );
   const totals = first?.isUncounted ? (counting.data as Page | undefined) : first;
+  const refetch: typeof list.refetch = (how) => {
+    if (first?.isUncounted) void counting.refetch(how);
+    return list.refetch(how);
+  };
 
   async function* pages(): AsyncIterable<ItemOf<R>[]> {
     let cursor: string | undefined;
@@ -51,5 +55,5 @@ export function useList<R extends Route>(
       cursor = page.nextCursor ?? undefined;
     } while (cursor);
   }
-  return { ...list, total: totals?.total, totalAmount: totals?.totalAmount, pages };
+  return { ...list, refetch, total: totals?.total, totalAmount: totals?.totalAmount, pages };
 }
