@@ -53,6 +53,7 @@ export const mobility = {
   showFirst: { en: 'Show the first that waits', ar: 'اعرض أول طلب ينتظر' },
   accuracy: { en: 'to within {{distance}}', ar: 'بدقة {{distance}}' },
   rough: { en: 'Only to within {{distance}}', ar: 'تقريبي، بدقة {{distance}}' },
+  noPlace: { en: 'No place yet. Phone the caller', ar: 'المكان غير معروف. اتصل بصاحب الطلب' },
   openInMaps: { en: 'Open in maps', ar: 'افتح في الخرائط' },
   map: { en: 'Map of the open calls', ar: 'خريطة الطلبات القائمة' },
   zoomIn: { en: 'Zoom in', ar: 'تكبير' },

@@ -13,19 +13,19 @@ export const ambulance = {
     cancelled: { en: 'You cancelled this request', ar: 'ألغيت هذا الطلب' },
   },
   attempt: {
-    locating: {
-      en: 'Finding your location. You need not wait: type the address or call.',
-      ar: 'نحدّد موقعك الآن. لا داعي للانتظار: اكتب العنوان أو اتصل.',
-    },
-    sending: { en: 'Sending your location…', ar: 'نرسل موقعك الآن…' },
+    sending: { en: 'Sending your request…', ar: 'نرسل طلبك الآن…' },
     waiting: {
       en: 'Not sent yet. It goes as soon as the network returns. Call now.',
       ar: 'لم يُرسل بعد، وسيُرسل فور عودة الشبكة. اتصل الآن.',
     },
-    noPosition: {
-      en: 'We cannot get your location, so nothing is sent yet. Type the address or call.',
-      ar: 'تعذّر تحديد موقعك ولم يُرسل الطلب بعد. اكتب العنوان أو اتصل.',
-    },
+  },
+  locating: {
+    en: 'Finding your location. You need not wait: type the address or call.',
+    ar: 'نحدّد موقعك الآن. لا داعي للانتظار: اكتب العنوان أو اتصل.',
+  },
+  noPosition: {
+    en: 'We cannot get your location, so the dispatcher does not know where you are. Type the address or call.',
+    ar: 'تعذّر تحديد موقعك، فلا تعرف غرفة الإسعاف أين أنت. اكتب العنوان أو اتصل.',
   },
   notSent: { en: 'Your request was not sent.', ar: 'لم يُرسل طلبك.' },
   positionSent: { en: 'With your location', ar: 'مع موقعك الحالي' },

@@ -39,6 +39,10 @@ export function isAwaited({ status }: Pick<AmbulanceRequest, 'status'>): boolean
   return status === 'sent' || status === 'dispatched';
 }
 
+export function hasPlace({ lat, address }: Pick<AmbulanceRequest, 'lat' | 'address'>): boolean {
+  return lat !== null || Boolean(address);
+}
+
 export function isRough({ accuracyM }: Pick<AmbulanceRequest, 'accuracyM'>): boolean {
   return (accuracyM ?? 0) > ROUGH_FROM_M;
 }
@@ -76,7 +80,14 @@ export const ambulanceRoutes = {
       'Call an ambulance, free, to coordinates or an address. It updates my request that is sent or dispatched, if any',
     allowClosing: true,
     allowLocked: true,
-    body: ambulanceDetails,
+    body: ambulanceDetails.extend({
+      isPlaceUnknown: z
+        .boolean()
+        .optional()
+        .describe(
+          'Lets a new request go with no place, so that a dispatcher can phone its caller.',
+        ),
+    }),
     reply: ambulanceRequest,
   }),
   list: route({

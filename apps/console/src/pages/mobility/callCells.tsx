@@ -1,7 +1,13 @@
 import { cityName, formatTime, personName } from '@lcs/client/format';
 import { formatDistance, mapsUrl } from '@lcs/client/places';
 import { useServerNow } from '@lcs/client/useNow';
-import { CALL_NOW_AFTER_SEC, isRough, type DispatchCase } from '@lcs/contracts/api/ambulance';
+import {
+  CALL_NOW_AFTER_SEC,
+  hasPlace,
+  isAwaited,
+  isRough,
+  type DispatchCase,
+} from '@lcs/contracts/api/ambulance';
 import { MINUTE_MS, SECOND_MS } from '@lcs/contracts/rules/calendar';
 import { formatPoint, nearestCity } from '@lcs/contracts/rules/geography';
 import type { ReactNode } from 'react';
@@ -49,8 +55,10 @@ function Position({ lat, lng, accuracyM }: DispatchCase): ReactNode {
 }
 
 export function Place(request: DispatchCase): ReactNode {
+  const { t } = useTranslation();
   return (
     <>
+      {isAwaited(request) && !hasPlace(request) && <Pill tone="red">{t('mobility.noPlace')}</Pill>}
       <Position {...request} />
       <Written tone="strong">{request.address}</Written>
       <Written>{request.note}</Written>

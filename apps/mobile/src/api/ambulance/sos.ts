@@ -11,7 +11,8 @@ import { awaitedRequest, refreshRequests, showRequest } from './requests';
 import { forgetOldWords, forgetWords, markSent, typeWords, unsentWords, useWords } from './words';
 
 interface Attempt {
-  stage: 'idle' | 'locating' | 'noPosition' | 'sending' | 'waiting' | 'failed';
+  stage: 'idle' | 'sending' | 'waiting' | 'failed';
+  isLocating: boolean;
   error?: unknown;
 }
 
@@ -20,13 +21,12 @@ const GOES_UNASKED_MS = 5 * MINUTE_MS;
 const TYPING_PAUSE_MS = 4 * SECOND_MS;
 
 /** How far the latest tap has got. It is `idle` again once the board has it. */
-export const useSosAttempt = create<Attempt>(() => ({ stage: 'idle' }));
+export const useSosAttempt = create<Attempt>(() => ({ stage: 'idle', isLocating: false }));
 /** The tap and the position that the board has yet to get. They outlast a restart. */
 const useUnsent = savedStore<{ tappedAt?: number; fix?: Fix }>('user', 'sos', {});
 
 /** Rises with each start and cancel, so that a position which arrives late sends nothing. */
 let round = 0;
-let isLocating = false;
 let lastTurn: Promise<unknown> = Promise.resolve();
 
 /** One call at a time, so that a cancellation or an older position never overtakes another. */
@@ -40,13 +40,13 @@ function show(stage: Attempt['stage'], error?: unknown): void {
   useSosAttempt.setState({ stage, error });
 }
 
-function showPlaceNeeded(): void {
-  show(isLocating ? 'locating' : 'noPosition');
+function setLocating(isLocating: boolean): void {
+  useSosAttempt.setState({ isLocating });
 }
 
 function dropTap(): void {
   round++;
-  isLocating = false;
+  setLocating(false);
   useUnsent.setState({}, true);
   show('idle');
 }
@@ -57,26 +57,22 @@ function dropFix(fix: Fix | undefined): void {
   if (useUnsent.getState().fix === fix) useUnsent.setState({ fix: undefined });
 }
 
-function hasPlace(): boolean {
-  return Boolean(useUnsent.getState().fix ?? unsentWords().address ?? awaitedRequest());
-}
-
 /** Sends the tap if one waits, and otherwise adds what is new to the request that is awaited. */
 async function sendUnsent(): Promise<void> {
   const { tappedAt, fix } = useUnsent.getState();
   const { token } = connection;
   const words = unsentWords();
   const body = { ...fix, ...words };
+  const isPlaceUnknown = fix || words.address ? undefined : true;
   const id = tappedAt ? undefined : awaitedRequest()?.id;
   const isStillWanted = (): boolean =>
     Boolean(tappedAt) && useUnsent.getState().tappedAt === tappedAt;
   if (!tappedAt && !(id && Object.keys(body).length > 0)) return dropFix(fix);
-  if (!hasPlace()) return showPlaceNeeded();
   if (tappedAt && useSosAttempt.getState().stage !== 'waiting') show('sending');
   try {
     const request = await (id
       ? call(ambulanceRoutes.amend, { params: { id }, body })
-      : call(ambulanceRoutes.request, { body }));
+      : call(ambulanceRoutes.request, { body: { ...body, isPlaceUnknown } }));
     if (connection.token !== token) return;
     markSent(request.id, words);
     showRequest(request);
@@ -93,9 +89,8 @@ async function sendUnsent(): Promise<void> {
     }
     if (isInvalid || isRefusal(error, 'closed')) refreshRequests();
     if (!isStillWanted()) return;
-    if (!isInvalid) show('waiting');
-    else if (error.details.cause === 'required') showPlaceNeeded();
-    else show('failed', error);
+    if (isInvalid) show('failed', error);
+    else show('waiting');
   }
 }
 
@@ -114,7 +109,7 @@ export function sendAddress(): Promise<void> {
   return deliver();
 }
 
-/** Sends the first position there is, then a better one when it comes. Nothing waits for GPS. */
+/** Sends the tap at once, then each position as it comes. Nothing waits for GPS. */
 export async function startSos(): Promise<void> {
   const mine = ++round;
   const found = (fix: Fix): void => {
@@ -124,12 +119,12 @@ export async function startSos(): Promise<void> {
   };
   if (!useUnsent.getState().tappedAt) forgetOldWords();
   useUnsent.setState({ tappedAt: Date.now() }, true);
-  isLocating = true;
-  show('locating');
+  setLocating(true);
+  show('sending');
   void deliver();
   const fresh = await currentPosition(found).catch(() => undefined);
   if (round !== mine) return;
-  isLocating = false;
+  setLocating(false);
   if (fresh) useUnsent.setState({ fix: fresh });
   await deliver();
 }
@@ -155,10 +150,6 @@ export async function resumeSos(isStillNeeded: () => Promise<boolean>): Promise<
   const isTyping = since(useWords.getState().typedAt) < TYPING_PAUSE_MS;
   if (isTyping && useSosAttempt.getState().stage !== 'waiting') return;
   if (!tappedAt || since(tappedAt) <= GOES_UNASKED_MS) return deliver();
-  if (!hasPlace()) {
-    if (!isLocating) useUnsent.setState({}, true);
-    return;
-  }
   const words = unsentWords();
   dropTap();
   show('failed');

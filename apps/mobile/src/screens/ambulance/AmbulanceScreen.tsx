@@ -6,6 +6,7 @@ import { errorText } from '@lcs/client/translations';
 import { useServerNow } from '@lcs/client/useNow';
 import {
   CALL_NOW_AFTER_SEC,
+  hasPlace,
   isAwaited,
   isRough,
   type AmbulanceRequest,
@@ -67,7 +68,7 @@ function RequestStatus({ request }: { request: AmbulanceRequest }): ReactNode {
 export function AmbulanceScreen(): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { stage } = useSosAttempt();
+  const { stage, isLocating } = useSosAttempt();
   const latest = useLatestRequest();
   const now = useServerNow();
   const open = latest && isAwaited(latest) ? latest : undefined;
@@ -76,6 +77,7 @@ export function AmbulanceScreen(): ReactNode {
   const isUnanswered =
     open?.status === 'sent' && now - Date.parse(open.createdAt) >= CALL_NOW_AFTER_SEC * SECOND_MS;
   const isNotComing = shown !== undefined && isTurnedDown(shown);
+  const lacksPlace = open !== undefined && !hasPlace(open);
   const isStuck = stage === 'failed' || stage === 'waiting';
   const cancel = useMutation({ mutationFn: cancelSos, onError: toastError });
   const canCancel = open ? isOnline : stage !== 'idle' && stage !== 'failed';
@@ -107,6 +109,10 @@ export function AmbulanceScreen(): ReactNode {
       <Banner tone="red" text={isUnanswered && t('ambulance.callNow')} />
       <Banner tone="red" text={isNotComing && t('ambulance.notComing')} />
       <Banner tone="amber" text={open && isRough(open) && !open.address && t('ambulance.rough')} />
+      <Banner
+        tone="amber"
+        text={lacksPlace && t(isLocating ? 'ambulance.locating' : 'ambulance.noPosition')}
+      />
       <AttemptBanner />
       <EmergencyCalls urgent={!isOnline || isUnanswered || isNotComing || isStuck} />
       <RequestDetails open={open} />

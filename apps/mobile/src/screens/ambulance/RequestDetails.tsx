@@ -1,5 +1,6 @@
 import { causeText } from '@lcs/client/translations';
 import {
+  hasPlace,
   MAX_ADDRESS_LENGTH,
   MAX_NOTE_LENGTH,
   type AmbulanceRequest,
@@ -17,12 +18,13 @@ import { TextField } from '../../components/forms/TextField';
 /** One form before and after the request goes, so GPS or the network never takes typed words away. */
 export function RequestDetails({ open }: { open?: AmbulanceRequest }): ReactNode {
   const { t } = useTranslation();
-  const { stage } = useSosAttempt();
+  const { stage, isLocating } = useSosAttempt();
   const draft = useWords();
   const unsent = unsentWords(draft);
   const hasUnsent = Object.keys(unsent).length > 0;
   const [wasRefused, setRefused] = useState(false);
   const send = useMutation({ mutationFn: open ? deliver : sendAddress });
+  const isPlaced = open !== undefined && hasPlace(open);
   const openId = open?.id;
   useEffect(() => keepWordsOf(openId), [openId]);
 
@@ -34,9 +36,9 @@ export function RequestDetails({ open }: { open?: AmbulanceRequest }): ReactNode
 
   return (
     <>
-      {!open && stage !== 'locating' && stage !== 'sending' && (
+      {!isPlaced && !isLocating && stage !== 'sending' && (
         <Button
-          kind={stage === 'noPosition' || stage === 'waiting' ? 'secondary' : 'danger'}
+          kind={open || stage === 'waiting' ? 'secondary' : 'danger'}
           icon={LocateFixed}
           label={t('ambulance.sendPosition')}
           onPress={() => void startSos()}
@@ -64,7 +66,7 @@ export function RequestDetails({ open }: { open?: AmbulanceRequest }): ReactNode
       <Button
         busy={send.isPending}
         disabled={open && !hasUnsent}
-        label={t(open ? 'ambulance.sendDetails' : 'ambulance.sendAddress')}
+        label={t(isPlaced ? 'ambulance.sendDetails' : 'ambulance.sendAddress')}
         onPress={submit}
       />
     </>

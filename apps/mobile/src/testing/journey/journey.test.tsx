@@ -201,7 +201,9 @@ it('posts a trimmed recording that the compressor spoils, and keeps it until it 
 it('calls an ambulance with one tap', async () => {
   await press(RegExp(t('ambulance.sos')));
   await sees(t('ambulance.states.sent'));
-  expect((await call(ambulanceRoutes.list)).items[0]).toMatchObject({ status: 'sent', ...HERE });
+  await waitFor(async () =>
+    expect((await call(ambulanceRoutes.list)).items[0]).toMatchObject({ status: 'sent', ...HERE }),
+  );
 });
 
 it('tells of money and a message behind another app, in no words of theirs', async () => {

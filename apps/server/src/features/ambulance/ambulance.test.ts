@@ -37,6 +37,15 @@ it('is free and works with a frozen, empty wallet, by coordinates or by address'
   });
 });
 
+it('gives the board the number of a caller whose place is not known yet', async () => {
+  const citizen = await world.citizen();
+  const request = await sos(citizen, { isPlaceUnknown: true });
+  const { phone } = citizen.user;
+  expect(await listed('board', request)).toMatchObject({ lat: null, address: null, phone });
+  await citizen.call(ambulanceRoutes.amend, { params: { id: request.id }, body: here });
+  expect(await sos(citizen, { isPlaceUnknown: true })).toMatchObject({ id: request.id, ...here });
+});
+
 it('keeps one open request a person, however often they tap', async () => {
   const citizen = await world.citizen();
   await Promise.all([sos(citizen), sos(citizen), sos(citizen, { address: 'قرب الجامع' })]);

@@ -1,4 +1,4 @@
-import { ambulanceRoutes, isAwaited, isOpenRequest } from '@lcs/contracts/api/ambulance';
+import { ambulanceRoutes, hasPlace, isAwaited, isOpenRequest } from '@lcs/contracts/api/ambulance';
 import { invalid, Refusal } from '@lcs/contracts/refusal';
 import type { BodyOf } from '@lcs/contracts/route';
 import { assertInLibya } from '@lcs/contracts/rules/border';
@@ -49,7 +49,7 @@ async function takeCall(
   context: Context,
   trx: Db,
   viewer: Viewer,
-  details: Details,
+  { isPlaceUnknown, ...details }: Details,
 ): Promise<RequestRow> {
   await lockName(trx, `ambulance:${viewer.id}`);
   const onBoard = await requestsWith(trx, ownedBy(viewer))
@@ -66,7 +66,7 @@ async function takeCall(
     : await blankRequest(context, trx, viewer);
   // Asking again with the note left empty must not wipe what the dispatcher has.
   const row = withDetails(before, { ...details, note: details.note || undefined });
-  if (row.lat === null && !row.address) throw invalid('address', 'required');
+  if (!awaited && !isPlaceUnknown && !hasPlace(row)) throw invalid('address', 'required');
   return save(context, trx, row);
 }
 
