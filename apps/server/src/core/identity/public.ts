@@ -19,6 +19,7 @@ export {
   assertNotBlocked,
   findUser,
   holdAuthor,
+  isBannedIn,
   labelUser,
   lockPair,
   notBlocked,

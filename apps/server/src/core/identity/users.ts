@@ -61,6 +61,10 @@ export function personIn(column: string): RawBuilder<Person> {
   return sql<Person>`(select json_strip_nulls(json_build_object('id', p.id, 'name', p.name, 'photoUrl', p.photo_url)) from users p where p.id = ${sql.ref(column)})`;
 }
 
+export function isBannedIn(column: string): RawBuilder<boolean> {
+  return sql<boolean>`exists (select from users p where p.id = ${sql.ref(column)} and p.suspended_until = ${BANNED_UNTIL})`;
+}
+
 /** True unless the user in a column is banned, or they and the viewer have blocked each other. */
 export function notBlocked(viewerId: string, column: string): RawBuilder<SqlBool> {
   return sql<SqlBool>`${sql.ref(column)} not in (

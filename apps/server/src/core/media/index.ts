@@ -1,9 +1,11 @@
 import { mediaRoutes } from '@lcs/contracts/api/media';
 import { notFound } from '@lcs/contracts/refusal';
+import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { SCRATCH_SWEEP_SEC } from '../../platform/files/scratch';
 import { openSealed } from '../../platform/files/sealed';
 import { sendFile, sendOpenFile } from '../../platform/files/send';
+import { isBannedIn } from '../identity/public';
 import { isSigned, mediaKey, publicUrl, SOURCE_FILE } from './files';
 import { forgetUploads, removeSpentFiles, sweepMedia, sweepUploads } from './removal';
 import { addResumableUploads } from './resumable';
@@ -25,7 +27,7 @@ export function media(context: Context): void {
   http.handle(mediaRoutes.file, async ({ params: { id, name }, query, reply }) => {
     const row = await db
       .selectFrom('media')
-      .select(['isPublic', 'purpose'])
+      .select(['purpose', sql<boolean>`is_public and not ${isBannedIn('ownerId')}`.as('isPublic')])
       .where('id', '=', id)
       .where('deletedAt', 'is', null)
       .executeTakeFirst();

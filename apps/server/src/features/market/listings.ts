@@ -4,7 +4,7 @@ import { notFound } from '@lcs/contracts/refusal';
 import { discountPercent } from '@lcs/contracts/rules/discount';
 import type { Selectable } from 'kysely';
 import type { Context } from '../../context';
-import { findUser, personIn } from '../../core/identity/public';
+import { findUser, isBannedIn, personIn } from '../../core/identity/public';
 import { PHOTO_FILE, publicUrl, signedUrl, THUMBNAIL_FILE } from '../../core/media/public';
 import { liveFor, PUBLISHING_LIMIT, visibleTo, type Posts } from '../../core/moderation/public';
 import { mapPage, matchesSearch, paginate } from '../../platform/database/queries';
@@ -12,7 +12,7 @@ import { paginateBy } from '../../platform/database/ranked';
 import type { Tables } from '../../platform/database/tables';
 import type { WithDates } from '../../platform/http/handler';
 
-type ListingRow = Selectable<Tables['listings']> & { seller: Person };
+type ListingRow = Selectable<Tables['listings']> & { seller: Person; isSellerBanned: boolean };
 
 export function addListings(context: Context, posts: Posts<'listings'>): void {
   const { http, db } = context;
@@ -20,12 +20,14 @@ export function addListings(context: Context, posts: Posts<'listings'>): void {
     .selectFrom('listings')
     .selectAll()
     .select(personIn('listings.sellerId').as('seller'))
+    .select(isBannedIn('listings.sellerId').as('isSellerBanned'))
     .where('status', '!=', 'removed');
 
   function toListing(row: ListingRow): WithDates<Listing> {
-    // Only its seller is ever sent a listing that is not live.
+    // Only its seller is ever sent a listing that others cannot see.
+    const isPublic = row.visibility === 'live' && !row.isSellerBanned;
     const urlOf = (id: string, name: string): string =>
-      row.visibility === 'live' ? publicUrl(id, name) : signedUrl(context, id, name);
+      isPublic ? publicUrl(id, name) : signedUrl(context, id, name);
     return {
       ...row,
       status: row.visibility === 'removed' ? 'removed' : row.status,

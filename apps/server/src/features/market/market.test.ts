@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { marketRoutes } from '@lcs/contracts/api/market';
+import { peopleRoutes } from '@lcs/contracts/api/people';
 import { expect, test } from 'vitest';
 import type { Actor } from '../../demo/cast';
+import { ModerationDesk } from '../../testing/moderation';
 import { samplePhoto } from '../../testing/photo';
 import { exported, block, idsOf, moderate, personalData } from '../../testing/posts';
 import { outcome, sharedWorld } from '../../testing/world';
@@ -109,6 +111,22 @@ test('hiding a listing stops its photos for all but the seller, until it is rest
     200,
   );
   await moderate(world, 'listing', id, 'live');
+  expect(await statusOf(photos[0])).toBe(200);
+});
+
+test("a ban stops a seller's photos for all but the seller, until it is lifted", async () => {
+  const seller = await world.citizen();
+  const { id, photos } = await sell(seller, { photos: [await upload(seller)] });
+  const photoId = (await seller.upload('avatar', await samplePhoto())).id;
+  await seller.call(peopleRoutes.introduce, { body: { photoId } });
+  const desk = new ModerationDesk(world);
+  const account = { targetType: 'profile', targetId: seller.user.id } as const;
+  await desk.decide(account, 'remove');
+  expect(await statusOf(photos[0])).toBe(404);
+  const own = await seller.call(marketRoutes.one, { params: { id } });
+  const { photo } = await seller.call(peopleRoutes.profile, { params: seller.user });
+  expect([await statusOf(own.photos[0]), await statusOf(photo?.url)]).toEqual([200, 200]);
+  await desk.decide(account, 'restore');
   expect(await statusOf(photos[0])).toBe(200);
 });
 

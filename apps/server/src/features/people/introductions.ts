@@ -50,8 +50,9 @@ export async function readIntroduction(
 ): Promise<Introduction> {
   const { photo, bio } = await currentParts(db, userId);
   const isShown = (row: PartRow): boolean => isOwner || row.visibility === 'live';
+  const isBanned = isOwner && isBan((await findUser(db, userId)).suspendedUntil);
   const urlOf = (mediaId: string): string =>
-    photo?.visibility === 'live'
+    photo?.visibility === 'live' && !isBanned
       ? publicUrl(mediaId, THUMBNAIL_FILE)
       : signedUrl(context, mediaId, THUMBNAIL_FILE);
   return {
