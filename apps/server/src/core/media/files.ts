@@ -11,6 +11,8 @@ export const PDF_FILE = 'document.pdf';
 export const LOW_VIDEO_FILE = 'low.mp4';
 export const HIGH_VIDEO_FILE = 'high.mp4';
 export const POSTER_FILE = 'poster.jpg';
+/** Starts the name of each cover that is chosen after `POSTER_FILE` was made. */
+export const COVER_PREFIX = 'cover-';
 /** Frames from across a video, side by side, for operators. */
 export const FRAMES_FILE = 'frames.jpg';
 

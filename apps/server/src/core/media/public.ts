@@ -1,5 +1,6 @@
 export { attachMedia, deleteMedia, discardUpload, setMediaPublic } from './attachments';
 export {
+  COVER_PREFIX,
   FRAMES_FILE,
   HIGH_VIDEO_FILE,
   LOW_VIDEO_FILE,

@@ -21,11 +21,11 @@ export function isKeptSealed({ purpose }: Pick<Media, 'purpose'>): boolean {
 export async function mediaFiles(
   { files }: Context,
   mediaId: string,
-): Promise<{ name: string; size: number }[]> {
+): Promise<{ name: string; size: number; changedAt: Date }[]> {
   const stored = await listAll(files, mediaFolder(mediaId));
   return stored
     .filter(({ key }) => key === mediaKey(mediaId, basename(key)))
-    .map(({ key, size }) => ({ name: basename(key), size }));
+    .map(({ key, ...facts }) => ({ name: basename(key), ...facts }));
 }
 
 /** A file's bytes as they are stored. */

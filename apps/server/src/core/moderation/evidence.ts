@@ -2,10 +2,12 @@ import type { TargetType } from '@lcs/contracts/api/content';
 import type { Evidence } from '@lcs/contracts/api/moderation';
 import { DAY_MS } from '@lcs/contracts/rules/calendar';
 import { APPEAL_DAYS } from '@lcs/contracts/rules/moderation';
+import { maxBy } from 'es-toolkit';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../context';
 import { fromNow, type Clock } from '../../platform/clock';
 import {
+  COVER_PREFIX,
   FRAMES_FILE,
   HIGH_VIDEO_FILE,
   LOW_VIDEO_FILE,
@@ -17,17 +19,20 @@ import {
 } from '../media/public';
 
 async function describeFiles(context: Context, id: string): Promise<Evidence> {
-  const names = (await mediaFiles(context, id)).map(({ name }) => name);
+  const files = await mediaFiles(context, id);
+  const names = files.map(({ name }) => name);
   const urlOf = (name: string): string | null =>
     names.includes(name) ? signedUrl(context, id, name) : null;
   const still = { id, posterUrl: null, framesUrl: null };
   if (names.includes(PHOTO_FILE)) return { ...still, kind: 'photo', url: urlOf(PHOTO_FILE) };
   if (names.includes(PDF_FILE)) return { ...still, kind: 'document', url: urlOf(PDF_FILE) };
+  const covers = files.filter(({ name }) => name.startsWith(COVER_PREFIX));
+  const shownCover = maxBy(covers, ({ changedAt }) => changedAt.getTime());
   return {
     id,
     kind: 'video',
     url: urlOf(HIGH_VIDEO_FILE) ?? urlOf(LOW_VIDEO_FILE),
-    posterUrl: urlOf(POSTER_FILE),
+    posterUrl: urlOf(shownCover?.name ?? POSTER_FILE),
     framesUrl: urlOf(FRAMES_FILE),
   };
 }

@@ -4,7 +4,7 @@ import type { BodyOf } from '@lcs/contracts/route';
 import type { Context } from '../../context';
 import { assertMayPost, findUser } from '../../core/identity/public';
 import { attachMedia, deleteMedia, discardUpload, setMediaPublic } from '../../core/media/public';
-import { findCase, screenText } from '../../core/moderation/public';
+import { findCase, lockCase, screenText } from '../../core/moderation/public';
 import { lockName, searchText } from '../../platform/database/queries';
 import type { Db } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
@@ -14,6 +14,8 @@ import { changeCover } from './transcoding/cover';
 import { startTranscoding } from './transcoding/queue';
 
 const POSTS = { max: 30, perSec: 600 };
+/** Each new cover is a run of ffmpeg, and a file that is kept for a day. */
+const EDITS = { max: 30, perSec: 600 };
 /** Folding spells out signs such as ﷺ, and the result must fit an index entry. */
 const MAX_SEARCHED_LENGTH = 800;
 
@@ -21,7 +23,9 @@ function searchedText(caption: string): string {
   return searchText(caption).slice(0, MAX_SEARCHED_LENGTH);
 }
 
+/** The case is locked before the row, in the order that a report takes. */
 async function lockOwnVideo(trx: Db, userId: string, videoId: string): Promise<VideoRow> {
+  await lockCase(trx, { targetType: 'video', targetId: videoId });
   const video = await lockVideo(trx, videoId);
   if (!video || video.deletedAt) throw notFound();
   if (video.authorId !== userId) throw video.isListed ? new Refusal('forbidden') : notFound();
@@ -87,7 +91,9 @@ async function editVideo(
     allowsComments = video.allowsComments,
   } = change;
   const isReworded = caption !== video.caption;
-  if (isReworded || topic !== video.topic) await assertMayPost(context.clock, trx, authorId);
+  const hasNewCover = (change.coverMs ?? video.coverMs) !== video.coverMs;
+  if (isReworded || hasNewCover || topic !== video.topic)
+    await assertMayPost(context.clock, trx, authorId);
   await trx
     .updateTable('videos')
     .set({ caption, search: searchedText(caption), topic, allowsComments })
@@ -136,11 +142,14 @@ export function addPublishing(context: Context): void {
     { limit: POSTS },
   );
 
-  http.handle(videoRoutes.update, ({ viewer, params: { id }, body }) =>
-    db.transaction().execute(async (trx) => {
-      await editVideo(context, trx, await lockOwnVideo(trx, viewer.id, id), body);
-      return toVideo(context, await findVideo(trx, viewer, id));
-    }),
+  http.handle(
+    videoRoutes.update,
+    ({ viewer, params: { id }, body }) =>
+      db.transaction().execute(async (trx) => {
+        await editVideo(context, trx, await lockOwnVideo(trx, viewer.id, id), body);
+        return toVideo(context, await findVideo(trx, viewer, id));
+      }),
+    { limit: EDITS },
   );
 
   http.handle(videoRoutes.remove, ({ viewer, params: { id } }) =>

@@ -3,6 +3,7 @@ import { videoUpdated } from '@lcs/contracts/api/videos';
 import { DAY_MS } from '@lcs/contracts/rules/calendar';
 import type { Context } from '../../../context';
 import {
+  COVER_PREFIX,
   mediaKey,
   POSTER_FILE,
   removeIfDeleted,
@@ -64,7 +65,7 @@ export async function drawCover(
   // One that cannot be played yet gets its cover as it goes live.
   if (!video || !largest) return;
   const { mediaId, coverMs } = video;
-  const poster = `cover-${randomReference(NAME_LENGTH)}.jpg`;
+  const poster = `${COVER_PREFIX}${randomReference(NAME_LENGTH)}.jpg`;
   const options = { signal, niceness: NICENESS.awaited };
   const placeholder = await scratch.use(async (folder) => {
     const path = await files.localPath(mediaKey(mediaId, largest.name), folder);
