@@ -126,7 +126,7 @@ async function takeOffTheRoad(context: Context, trx: Db, userId: string): Promis
   for (const { id } of await awaited.execute()) await cancelTrip(context, trx, id, 'driver');
 }
 
-/** However the session ended, and whether or not the phone could say so, its driver is not coming. */
+/** However the session ended, and whether or not the phone could say so, its driver is off the road. */
 async function dropSignedOutDrivers(context: Context): Promise<void> {
   await context.db.transaction().execute(async (trx) => {
     const awaited = trx
@@ -137,7 +137,7 @@ async function dropSignedOutDrivers(context: Context): Promise<void> {
     const gone = await trx
       .selectFrom('drivers')
       .select('userId')
-      .where('userId', 'in', awaited)
+      .where((eb) => eb('onlineUntil', '>', context.clock.now()).or('userId', 'in', awaited))
       .where(({ not, exists, selectFrom }) =>
         not(exists(selectFrom('sessions').select('id').whereRef('id', '=', 'drivers.sessionId'))),
       )

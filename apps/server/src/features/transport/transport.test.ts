@@ -255,6 +255,14 @@ it('cancels the trip of a driver who signs out on the way, and tells the rider',
   expect((await rider.call(noticeRoutes.list)).items[0]).toMatchObject({ kind: 'trip_cancelled' });
 });
 
+it('takes a driver who signs out offline, with no trip in hand', async () => {
+  const [leaving, staying] = [await onlineDriver(), await onlineDriver()];
+  await leaving.call(identityRoutes.signOut);
+  await world.advance(5000);
+  const { items } = await world.operator.call(driverRoutes.all, { query: { only: 'online' } });
+  expect(items).toMatchObject([{ id: staying.user.id }]);
+});
+
 it('shows the landmark and exact points only after accepting, and not once the rider is deleted', async () => {
   const [rider, driver] = [await world.citizen(), await onlineDriver()];
   const note = 'أمام الصيدلية';
