@@ -1,4 +1,5 @@
 import { MAX_UNREAD_COUNT, NOTICE_LIFE_DAYS, noticeRoutes } from '@lcs/contracts/api/notices';
+import type { AppLink } from '@lcs/contracts/links';
 import { DAY_MS } from '@lcs/contracts/rules/calendar';
 import { sql, type RawBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
 import { NIL } from 'uuid';
@@ -13,10 +14,22 @@ const EXPIRE_EVERY_SEC = 60;
 /** Small enough that a sweep holds its connection for a moment only. */
 const EXPIRED_PER_SWEEP = 20_000;
 
+const NO_TITLE = sql.lit('"…"');
+
 /** `post` is the title of something that the same person wrote. */
 export const NAMELESS = sql<
   NoticeRow['params']
->`jsonb_set(params || '{"name": ""}', '{post}', '"…"', false)`;
+>`jsonb_set(params || '{"name": ""}', '{post}', ${NO_TITLE}, false)`;
+
+/** Takes a removed post's title out of the notices that lead to it, where it would still be read. */
+export async function dropTitle(trx: Db, authorId: string, link: AppLink): Promise<void> {
+  await trx
+    .updateTable('notices')
+    .set({ params: sql`jsonb_set(params, '{post}', ${NO_TITLE}, false)` })
+    .where(sql`(params ->> 'personId') collate "C"`, '=', authorId)
+    .where('link', '=', link)
+    .execute();
+}
 
 function readUpTo(userId: string): RawBuilder<string> {
   return sql`coalesce((select read_up_to from inboxes where user_id = ${userId}), ${sql.lit(NIL)})`;

@@ -7,6 +7,7 @@ import { DAY_MS } from '@lcs/contracts/rules/calendar';
 import type { CityId } from '@lcs/contracts/rules/cities';
 import { expect, it } from 'vitest';
 import type { Actor } from '../../demo/cast';
+import { moderate, toldTo } from '../../testing/posts';
 import { outcome, sharedWorld } from '../../testing/world';
 
 const world = sharedWorld();
@@ -174,4 +175,14 @@ it('lets only its author delete an event, and only its founder a group', async (
     (await outcome(actor.call(activityRoutes.removeGroup, { params }))).code;
   expect([await removeAs(member), await removeAs(founder)]).toEqual(['forbidden', 'ok']);
   expect((await member.call(chatRoutes.mine)).items).toEqual([]);
+});
+
+it("takes a removed event's title out of the members' notices", async () => {
+  const [founder, spammer] = [await world.citizen(), await world.citizen()];
+  const { id } = await found(founder, 'قرّاء');
+  await spammer.call(activityRoutes.join, { params: { id } });
+  const scam = await plan(spammer, id, 'حوّل مئة واربح ألفًا', 1);
+  expect(await toldTo(founder, /event/)).toEqual([{ kind: 'event_added', post: scam.title }]);
+  await moderate(world, 'event', scam.id, 'removed');
+  expect(await toldTo(founder, /event/)).toEqual([{ kind: 'event_added', post: '…' }]);
 });

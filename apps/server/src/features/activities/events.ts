@@ -90,6 +90,7 @@ export function registerEvents(context: Context, groups: Posts<'groups'>): Posts
     author: 'authorId',
     text: ({ title, place }) => `${title}\n${place}`,
     link: ({ groupId }) => links.activityGroup(groupId),
+    isNamedInNotices: true,
 
     async prepare(trx, { groupId, authorId, startsAt }, before) {
       if (before && before.groupId !== groupId) throw new Refusal('conflict');

@@ -29,6 +29,7 @@ export function registerJobPosts(context: Context): Posts<'jobPosts'> {
     text: wordsOf,
     isSearched: true,
     link: ({ id }) => links.job(id),
+    isNamedInNotices: true,
 
     async prepare(trx, job, before) {
       if (!isSalaryInOrder(job)) throw invalid('salaryMax', 'salary_order');

@@ -5,6 +5,7 @@ import type { Context } from '../../../context';
 import type { Db, Tables } from '../../../platform/database/tables';
 import { findUser, notBlocked, type PersonalData } from '../../identity/public';
 import { deleteMedia, setMediaPublic } from '../../media/public';
+import { dropTitle } from '../../notices/public';
 import type { Reportable } from '../reportable';
 
 export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;
@@ -35,6 +36,8 @@ export interface ContentKind<Table extends ContentTable> {
   /** For a table that also holds what was said in private. */
   isPublic?: RawBuilder<SqlBool>;
   surroundings?: Reportable['surroundings'];
+  /** Notices that lead to it quote its title to people who did not ask for it. */
+  isNamedInNotices?: true;
   /** Tells open screens that moderation has hidden, removed or restored it. */
   announce?: (trx: Db, row: Row<Table>) => Promise<void>;
 }
@@ -95,6 +98,9 @@ export function registerContent<Table extends ContentTable>(
       // No decision brings back the content of someone who has asked to be deleted.
       if (!row || (await findUser(trx, authorOf(row))).status !== 'active') return;
       await show(trx, withId(id), visibility);
+      const link = kind.link(row);
+      if (visibility === 'removed' && kind.isNamedInNotices && link)
+        await dropTitle(trx, authorOf(row), link);
       await kind.announce?.(trx, row);
     },
   });
