@@ -169,9 +169,9 @@ export const funding = {
     hoursEn: { en: 'Hours in English', ar: 'مواعيد العمل بالإنجليزية' },
     phone: { en: 'Phone number for customers', ar: 'رقم الهاتف للزبائن' },
     accountNameHint: { en: 'It goes into the NUMO code.', ar: 'يظهر في رمز «نمو».' },
-    ibanWaits: {
-      en: 'Saved. Users see the new IBAN once another operator approves it.',
-      ar: 'حُفظ. يرى المستخدمون الآيبان الجديد بعد موافقة موظف آخر.',
+    waits: {
+      en: 'Sent. Users see it once another operator approves it.',
+      ar: 'أُرسل. يراه المستخدمون بعد موافقة موظف آخر.',
     },
     ibanHint: {
       en: 'Optional. Users send their deposits to it.',

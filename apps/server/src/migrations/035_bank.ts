@@ -5,7 +5,8 @@ insert into accounts (id) values ('suspense'), ('bank:unexplained'), ('bank:own'
 insert into accounts (id) select 'bank:' || id from partners;
 
 alter table partners add account_name text, add hours jsonb, add phone text,
-  add statement_format jsonb not null default '{}', add removed_at timestamptz;
+  add statement_format jsonb not null default '{}', add removed_at timestamptz,
+  add is_approved boolean not null default true;
 
 create table bank_statements (
   id uuid primary key,

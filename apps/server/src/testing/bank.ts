@@ -74,11 +74,9 @@ export class TestBank {
 
   static async open(world: World, balance = 0): Promise<TestBank> {
     const body = { kind: 'bank', name, directions: name } as const;
-    return new TestBank(
-      world,
-      (await world.operator.call(partnerRoutes.add, { body })).id,
-      balance,
-    );
+    const { id } = await world.operator.call(partnerRoutes.add, { body });
+    await approveWaiting(world, id);
+    return new TestBank(world, id, balance);
   }
 
   upload(file: string | Buffer, format?: StatementFormat): Promise<Statement> {

@@ -62,7 +62,8 @@ export const partner = z.object({
 export type Partner = z.infer<typeof partner>;
 
 export const staffPartner = partner.extend({
-  waitingIban: z.string().nullable().describe('A new IBAN that a second operator must approve.'),
+  isApproved: z.boolean().describe('Users see it.'),
+  isWaiting: z.boolean().describe('It, or a change to it, waits for a second operator.'),
 });
 export type StaffPartner = z.infer<typeof staffPartner>;
 
@@ -77,7 +78,7 @@ export const partnerDraft = z.object({
   name: typedPhrase(80),
   directions: typedPhrase(300),
   city: cityId.optional(),
-  iban: iban.optional().describe('A new one takes effect once a second operator approves it.'),
+  iban: iban.optional(),
   accountName: accountName.optional(),
   hours: typedPhrase(120).optional(),
   phone: counterPhone.optional(),
@@ -176,7 +177,7 @@ export const partnerRoutes = {
     method: 'POST',
     path: '/staff/partners',
     desks: ['finance'],
-    summary: 'Add a partner',
+    summary: 'Add a partner, which users see once a second operator approves it',
     body: partnerDraft,
     reply: staffPartner,
   }),
@@ -184,7 +185,7 @@ export const partnerRoutes = {
     method: 'PUT',
     path: '/staff/partners/:id',
     desks: ['finance'],
-    summary: 'Change a partner',
+    summary: 'Change a partner, once a second operator approves',
     body: partnerDraft,
     reply: staffPartner,
   }),

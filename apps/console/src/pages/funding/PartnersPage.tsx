@@ -78,10 +78,10 @@ function PartnerButton({ partner }: { partner?: StaffPartner }): ReactNode {
         phone: partner?.phone ?? '',
       }}
       onSubmit={async (body) => {
-        const { waitingIban } = await (partner
+        const { isWaiting } = await (partner
           ? call(partnerRoutes.change, { params: { id: partner.id }, body })
           : call(partnerRoutes.add, { body }));
-        return waitingIban && t('funding.partners.ibanWaits');
+        return isWaiting ? t('funding.partners.waits') : undefined;
       }}
     >
       {(form) => (
@@ -157,7 +157,8 @@ export function PartnersPage(): ReactNode {
             (partner) => (
               <>
                 <Iban iban={partner.iban} />
-                {partner.waitingIban && <StatusTag status="awaiting_approval" />}
+                {partner.isWaiting && <StatusTag status="awaiting_approval" />}
+                {!partner.isWaiting && !partner.isApproved && <StatusTag status="rejected" />}
               </>
             ),
           ],

@@ -19,7 +19,6 @@ const LABELS = {
   file: { en: 'File', ar: 'الملف' },
   iban: { en: 'IBAN', ar: 'الآيبان' },
   matched: { en: 'Matched lines', ar: 'سطور مطابَقة' },
-  oldIban: { en: 'IBAN until now', ar: 'الآيبان الحالي' },
   opening: { en: 'Opening balance', ar: 'الرصيد الافتتاحي' },
   ownMoney: { en: "To the service's own money", ar: 'إلى أموال الخدمة' },
   partner: { en: 'Partner', ar: 'الشريك' },

@@ -3,86 +3,68 @@ import { notFound, Refusal } from '@lcs/contracts/refusal';
 import type { BodyOf } from '@lcs/contracts/route';
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
-import { audit, cancelApproval, propose, type ApprovalKind } from '../../../core/identity/public';
+import { audit, cancelApproval, propose } from '../../../core/identity/public';
 import { account, openAccounts } from '../../../ledger/accounts';
 import { paginate } from '../../../platform/database/queries';
 import type { Db } from '../../../platform/database/tables';
 import { newId } from '../../../platform/ids';
-import { staffRefresh } from '../../../platform/realtime/frames';
 import { fact } from '../facts';
+import { changesOf, partnerApproval, partnersChanged } from './approval';
 import { findPartner } from './records';
 
 type Draft = BodyOf<typeof partnerRoutes.add>;
 
-const UNSET = { city: null, accountName: null, hours: null, phone: null };
-const changed = staffRefresh(partnerRoutes.all);
-
-/** A first IBAN waits as well, or adding a partner would be a way round changing one. */
-const ibanApproval: ApprovalKind<{ iban: string }> = {
-  name: 'partner.iban',
-  title: { en: "Change a partner's IBAN", ar: 'تغيير آيبان شريك' },
-  desk: 'finance',
-  carryOut: ({ db, bus }, { targetId, details, record }) =>
-    db.transaction().execute(async (trx) => {
-      await record(trx);
-      await trx.updateTable('partners').set(details).where('id', '=', targetId).execute();
-      await bus.send(trx, [changed]);
-    }),
-  onRejected: ({ bus }, trx) => bus.send(trx, [changed]),
-};
+const UNSET = { city: null, iban: null, accountName: null, hours: null, phone: null };
 
 const hasAgent = sql<boolean>`exists (
   select from agents where partner_id = partners.id and status = 'active')`.as('hasAgent');
-const waitingIban = sql<string | null>`(select details->>'iban' from approvals
-  where kind = ${ibanApproval.name} and target_id = partners.id::text and status = 'pending')`.as(
-  'waitingIban',
+const isWaiting = sql<boolean>`exists (select from approvals
+  where kind = ${partnerApproval.name} and target_id = partners.id::text and status = 'pending')`.as(
+  'isWaiting',
 );
 
 export function addPartners(context: Context): void {
   const { http, db, bus, clock } = context;
-  context.approvalKinds.push(ibanApproval);
+  context.approvalKinds.push(partnerApproval);
   const listed = db
     .selectFrom('partners')
     .selectAll()
     .select(hasAgent)
     .where('removedAt', 'is', null);
-  const forStaff = listed.select(waitingIban);
+  const forStaff = listed.select(isWaiting);
 
   async function save(
     operatorId: string,
     action: string,
     id: string,
-    { iban, ...fields }: Draft,
+    draft: Draft,
     prepare?: (trx: Db) => Promise<unknown>,
   ): Promise<StaffPartner> {
     await db.transaction().execute(async (trx) => {
       await prepare?.(trx);
       const partner = await trx
-        .updateTable('partners')
-        .set({ ...UNSET, ...fields, ...(!iban && { iban: null }) })
+        .selectFrom('partners')
+        .selectAll()
         .where((eb) => eb.and({ id, removedAt: null }))
-        .returningAll()
         .executeTakeFirstOrThrow(notFound);
-      await audit(clock, trx, { operatorId, action, targetId: id, details: { ...fields, iban } });
-      await bus.send(trx, [changed]);
-      if (!iban || iban === partner.iban) return;
-      await propose(context, trx, ibanApproval, {
+      const details = { ...UNSET, ...draft };
+      const changes = changesOf(details, partner.isApproved ? partner : undefined);
+      if (changes.length === 0) return;
+      await audit(clock, trx, { operatorId, action, targetId: id, details: draft });
+      await propose(context, trx, partnerApproval, {
         proposerId: operatorId,
         targetId: id,
         subjectIds: [],
-        details: { iban },
-        facts: [
-          fact.partner(partner),
-          fact.text('oldIban', partner.iban ?? '—'),
-          fact.text('iban', iban),
-        ],
+        details,
+        facts: [fact.partner(partner), ...changes],
       });
+      await bus.send(trx, [partnersChanged]);
     });
     return forStaff.where('id', '=', id).executeTakeFirstOrThrow(notFound);
   }
 
   http.handle(partnerRoutes.list, ({ query: { kind, city, ...page } }) => {
-    let partners = listed;
+    let partners = listed.where('isApproved', '=', true);
     if (kind) partners = partners.where('kind', '=', kind);
     if (city) partners = partners.where((eb) => eb('city', '=', city).or('city', 'is', null));
     return paginate(partners, page, 'id', 'asc');
@@ -92,9 +74,11 @@ export function addPartners(context: Context): void {
 
   http.handle(partnerRoutes.add, ({ viewer, body }) => {
     const id = newId();
-    const { kind, name, directions } = body;
     return save(viewer.id, 'partner.add', id, body, async (trx) => {
-      await trx.insertInto('partners').values({ id, kind, name, directions }).execute();
+      await trx
+        .insertInto('partners')
+        .values({ ...body, id, isApproved: false })
+        .execute();
       await openAccounts(trx, [account.partner(id)]);
     });
   });
@@ -113,7 +97,7 @@ export function addPartners(context: Context): void {
         .where('status', '!=', 'ended')
         .executeTakeFirst();
       if (agent) throw new Refusal('partner_has_agents');
-      await cancelApproval(context, trx, ibanApproval, id);
+      await cancelApproval(context, trx, partnerApproval, id);
       await trx
         .updateTable('partners')
         .set({ removedAt: clock.now() })
@@ -125,7 +109,7 @@ export function addPartners(context: Context): void {
         targetId: id,
         details: { name },
       });
-      await bus.send(trx, [changed]);
+      await bus.send(trx, [partnersChanged]);
       return {};
     }),
   );

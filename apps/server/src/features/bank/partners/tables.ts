@@ -5,6 +5,8 @@ import type { Generated, Selectable } from 'kysely';
 interface PartnersTable extends Omit<Partner, 'hasAgent'> {
   /** `chosenOver` is what the headings suggested when staff chose `columns`. */
   statementFormat: Generated<StatementFormat & { chosenOver?: StatementFormat['columns'] }>;
+  /** Until a second operator has approved it once, users do not see it. */
+  isApproved: Generated<boolean>;
   removedAt: Date | null;
 }
 

@@ -177,29 +177,48 @@ it('starts with no partners, and lists those that staff add by city', async () =
     code: 'forbidden',
   });
   const params = await world.operator.call(partnerRoutes.add, { body });
+  await approveWaiting(world, params.id);
   expect(await listed({ city: 'benghazi' })).toMatchObject([body]);
   expect(await listed({ city: 'tripoli' })).toEqual([]);
 
   await world.operator.call(partnerRoutes.change, { params, body: { kind: 'bank', ...words } });
+  await approveWaiting(world, params.id);
   expect(await listed({ city: 'tripoli' })).toMatchObject([{ kind: 'bank', city: null }]);
   await world.operator.call(partnerRoutes.remove, { params });
   expect(await listed()).toEqual([]);
 });
 
-it("shows a partner's new IBAN only once a second operator has approved it", async () => {
+it('shows users nothing of a partner that a second operator has not approved', async () => {
   const user = await world.citizen();
-  const listed = async () => (await user.call(partnerRoutes.list)).items.map(({ iban }) => iban);
+  const listed = async () => (await user.call(partnerRoutes.list)).items;
   const name = { ar: 'مصرف', en: 'Bank' };
   const body = { kind: 'bank', name, directions: name, iban: IBAN };
   const params = await world.operator.call(partnerRoutes.add, { body });
-  expect([params.waitingIban, await listed()]).toEqual([IBAN, [null]]);
+  expect([params.isWaiting, await listed()]).toEqual([true, []]);
   await approveWaiting(world, params.id);
+  expect(await world.operator.call(partnerRoutes.change, { params, body })).toMatchObject({
+    isWaiting: false,
+  });
 
   const iban = 'LY30999000000000000000001';
-  await world.operator.call(partnerRoutes.change, { params, body: { ...body, iban } });
-  expect(await listed()).toEqual([IBAN]);
-  await approveWaiting(world, params.id);
-  expect(await listed()).toEqual([iban]);
+  const words = { ...name, en: `Pay into ${iban}` };
+  for (const change of [
+    { iban: undefined },
+    { iban },
+    { accountName: iban },
+    { directions: words },
+    { name: words },
+    { hours: words },
+  ]) {
+    const before = await listed();
+    await world.operator.call(partnerRoutes.change, { params, body: { ...body, ...change } });
+    expect(await listed()).toEqual(before);
+    const { facts } = await approveWaiting(world, params.id);
+    expect(JSON.stringify(facts)).toContain(Object.values(change)[0] ? iban : IBAN);
+    expect(await listed()).toMatchObject([
+      { ...body, ...change, iban: { ...body, ...change }.iban ?? null },
+    ]);
+  }
 
   await world.operator.call(partnerRoutes.change, { params, body });
   await world.operator.call(partnerRoutes.remove, { params });
