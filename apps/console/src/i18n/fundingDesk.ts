@@ -63,6 +63,14 @@ export const bank = {
     no_reference: { en: 'It quotes no reference of ours', ar: 'لا يحمل مرجعًا من مراجعنا' },
     several_references: { en: 'It quotes several references', ar: 'يحمل أكثر من مرجع' },
     ref_used: { en: 'Its bank reference was used before', ar: 'استُخدم مرجعه المصرفي من قبل' },
+    maybe_repeat: {
+      en: "It looks like a line that is already posted. Check the bank's whole day",
+      ar: 'يشبه سطرًا مرحَّلًا من قبل. راجع كشف اليوم كاملًا',
+    },
+    maybe_by_hand: {
+      en: 'Its slip was credited by hand with this amount, under another bank reference',
+      ar: 'أُضيف هذا المبلغ يدويًا للقسيمة نفسها بمرجع مصرفي آخر',
+    },
     amount_differs: { en: 'The amount differs from our record', ar: 'المبلغ يخالف قيدنا' },
     own_case: { en: "It is an operator's own money", ar: 'المبلغ لأحد الموظفَين' },
     changed: {
@@ -82,6 +90,7 @@ export const bank = {
     as: {
       customer: { en: "A customer's deposit", ar: 'إيداع زبون' },
       float: { en: "An agent's float", ar: 'عهدة وكيل' },
+      repeat: { en: 'A repeat of a posted line', ar: 'تكرار لسطر مرحَّل' },
       record: { en: 'Something that we already have', ar: 'قيد موجود عندنا' },
     },
     own: {

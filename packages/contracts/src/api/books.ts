@@ -33,7 +33,7 @@ export const bankEntry = z.object({
 });
 export type BankEntry = z.infer<typeof bankEntry>;
 
-export const ASSIGNMENTS = ['customer', 'float', 'record', 'own_money'] as const;
+export const ASSIGNMENTS = ['customer', 'float', 'record', 'own_money', 'repeat'] as const;
 
 const atBank = staffReason.extend({ partnerId: id, amount, bankRef });
 

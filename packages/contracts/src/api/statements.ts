@@ -60,6 +60,8 @@ export const LINE_HINTS = [
   'no_reference',
   'several_references',
   'ref_used',
+  'maybe_repeat',
+  'maybe_by_hand',
   'amount_differs',
   'own_case',
   'changed',

@@ -24,7 +24,8 @@ const schema = corrections.assign.omit({ lineId: true }).extend({
 function AssignButton({ line }: { line: StatementLine }): ReactNode {
   const { t } = useTranslation();
   const side = line.amount > 0 ? 'credit' : 'debit';
-  const choices = side === 'credit' ? ASSIGNMENTS : (['own_money', 'record'] as const);
+  const forSide = side === 'credit' ? ASSIGNMENTS : (['own_money', 'record', 'repeat'] as const);
+  const choices = forSide.filter((as) => as !== 'repeat' || line.hint === 'maybe_repeat');
   const labelOf = (as: (typeof ASSIGNMENTS)[number]): string =>
     t(as === 'own_money' ? `funding.bank.suspense.own.${side}` : `funding.bank.suspense.as.${as}`);
   return (

@@ -16,6 +16,7 @@ const LABELS = {
   days: { en: 'Days', ar: 'الأيام' },
   debits: { en: 'New debits', ar: 'المدين الجديد' },
   description: { en: "The bank's description", ar: 'بيان المصرف' },
+  dropped: { en: 'Dropped as already posted', ar: 'يُستبعد لأنه مرحَّل من قبل' },
   file: { en: 'File', ar: 'الملف' },
   iban: { en: 'IBAN', ar: 'الآيبان' },
   matched: { en: 'Matched lines', ar: 'سطور مطابَقة' },

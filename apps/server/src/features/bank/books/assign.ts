@@ -19,6 +19,11 @@ interface Assignment {
   payeeId: string | null;
 }
 
+const AMOUNT_LABELS: Partial<Record<Match['kind'], 'ownMoney' | 'dropped'>> = {
+  own_money: 'ownMoney',
+  repeat: 'dropped',
+};
+
 function findLine(db: Db, id: string): Promise<LineRow> {
   return db
     .selectFrom('bankLines')
@@ -34,6 +39,11 @@ async function destinationOf(
   operatorId: string,
 ): Promise<Omit<Assignment, 'amount'>> {
   if (as === 'own_money') return { match: { kind: as }, payeeId: null };
+  if (as === 'repeat') {
+    if (line.hint !== 'maybe_repeat' || line.unassigned !== line.amount)
+      throw invalid('as', 'bad_value');
+    return { match: { kind: as }, payeeId: null };
+  }
   if (as === 'record') {
     if (!reference) throw invalid('reference', 'required');
     const typed = { bankRef: reference, refKey: bankRefKey(reference) };
@@ -64,7 +74,7 @@ export const assign: Corrector<'assign', Assignment> = {
       facts: [
         fact.partner(await findPartner(trx, line.partnerId)),
         fact.text('description', `${line.day} · ${line.bankRef} · ${line.description}`),
-        fact.amount(match.kind === 'own_money' ? 'ownMoney' : 'amount', line.unassigned),
+        fact.amount(AMOUNT_LABELS[match.kind] ?? 'amount', line.unassigned),
         ...(payeeId ? [fact.person(role, await findUser(trx, payeeId))] : []),
         ...(request.reference ? [fact.text('reference', request.reference)] : []),
       ],

@@ -61,7 +61,7 @@ async function fixPlan(
     .executeTakeFirstOrThrow(notFound);
   const lines = await trx
     .selectFrom('bankLines')
-    .select(['id', 'day', 'amount', 'bankRef', 'refKey', 'description'])
+    .select(['id', 'day', 'amount', 'balance', 'bankRef', 'refKey', 'description'])
     .where('statementId', '=', id)
     .orderBy('id')
     .execute();

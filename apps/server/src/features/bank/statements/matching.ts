@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { DAY_MS } from '@lcs/contracts/rules/calendar';
+import { bankRefKey } from '@lcs/contracts/rules/funding';
 import { chunk, sumBy } from 'es-toolkit';
 import type { Db } from '../../../platform/database/tables';
 import { findCreditedRefs, findOpenRecords, type OpenRecord } from './openRecords';
@@ -8,7 +9,10 @@ import { findRepeats } from './repeats';
 import type { LineRow } from './tables';
 
 export type Plan = Pick<LineRow, 'outcome' | 'hint' | 'match' | 'quoted' | 'payeeId'>;
-export type Plannable = Pick<LineRow, 'day' | 'amount' | 'bankRef' | 'refKey' | 'description'>;
+export type Plannable = Pick<
+  LineRow,
+  'day' | 'amount' | 'balance' | 'bankRef' | 'refKey' | 'description'
+>;
 
 type Verdict = Omit<Plan, 'quoted'>;
 type Line = Plannable & { quotes: Quote[]; quoted: string; verdict?: Verdict };
@@ -83,8 +87,10 @@ class Matcher {
       return isReturn ? matched({ kind: 'bounce', id }, userId) : forStaff('amount_differs');
     }
     const { refKey, amount } = line;
-    const byHand = refKey ? undefined : this.enteredUnder(line, id);
-    if (byHand) return this.take(line, [byHand]);
+    const byHand = this.enteredUnder(line, id);
+    // Under another bank reference, it is either a mistyped entry or a second deposit.
+    const hasOwnReference = refKey !== '' && refKey !== bankRefKey(quote.ref);
+    if (byHand) return hasOwnReference ? forStaff('maybe_by_hand') : this.take(line, [byHand]);
     if (this.usedRefs.has(refKey) || this.usedRefs.has(`${refKey} ${amount}`))
       return forStaff('ref_used');
     if (refKey) this.usedRefs.add(refKey);
@@ -113,7 +119,7 @@ class Matcher {
       .filter((record) => record.isCredit === amount > 0 && !this.taken.has(record));
   }
 
-  /** With no bank reference to go by, a credit by hand is known by its slip, amount and day. */
+  /** A credit by hand that no line backs, and that has this line's slip and amount and about its day. */
   private enteredUnder(line: Line, slipId: string): OpenRecord | undefined {
     return this.open(line, [slipId]).find(
       ({ amount, enteredDay }) =>
@@ -195,6 +201,8 @@ export async function planLines<Read extends Plannable>(
 ): Promise<(Read & Plan)[]> {
   const lines = await withQuotes(db, read);
   const repeats = await findRepeats(db, partnerId, lines);
+  for (const line of lines)
+    if (repeats.get(line) === 'doubtful') line.verdict = forStaff('maybe_repeat');
   await decide(
     db,
     partnerId,
@@ -215,7 +223,9 @@ export async function matchByReference(
   reference: Pick<Plannable, 'bankRef' | 'refKey'>,
   operatorId: string,
 ): Promise<Verdict | undefined> {
-  const lines = await withQuotes(db, [{ ...reference, day, amount: unassigned, description: '' }]);
+  const lines = await withQuotes(db, [
+    { ...reference, day, amount: unassigned, balance: null, description: '' },
+  ]);
   await decide(db, partnerId, lines, [operatorId]);
   return lines[0]?.verdict;
 }

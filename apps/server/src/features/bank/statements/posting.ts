@@ -105,6 +105,8 @@ async function movementFor(
         legs: [[account.ownMoney, amount]],
         entries: [{ kind: amount < 0 ? 'charge' : 'own_money', amount }],
       };
+    case 'repeat':
+      return NOTHING;
     case 'bounce': {
       const cashOut = await findCashOut(context.db, match.id);
       if (cashOut.status !== 'paid') throw new Refusal('conflict');
@@ -131,9 +133,14 @@ export async function postLine(
 ): Promise<void> {
   const open = line.stage === 'planned' ? line.amount : line.unassigned;
   const explained = match ? await movementFor(context, line, match, open) : NOTHING;
-  const rest = open - amountOf(explained);
+  // A repeat moved no money at the bank, so it leaves the books as it leaves suspense.
+  const isRepeat = match?.kind === 'repeat';
+  const rest = isRepeat ? 0 : open - amountOf(explained);
   const unassigned = rest * line.amount > 0 ? rest : 0;
   const excess = line.excess + unassigned - rest;
+  const state: Partial<LineRow> = isRepeat
+    ? { stage: 'read', outcome: 'repeated', hint: null }
+    : { stage: 'posted' };
   const movement = together(explained, toSuspense(line, unassigned - line.unassigned));
   await postMovement(
     context,
@@ -142,7 +149,7 @@ export async function postLine(
     {
       async before(trx) {
         await before?.(trx);
-        await changeLine(trx, line, { ...changes, stage: 'posted', unassigned, excess });
+        await changeLine(trx, line, { ...changes, ...state, unassigned, excess });
       },
     },
   );

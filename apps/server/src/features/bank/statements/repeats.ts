@@ -3,41 +3,67 @@ import { sql } from 'kysely';
 import type { Db } from '../../../platform/database/tables';
 import type { LineRow } from './tables';
 
-export type Seen = Pick<LineRow, 'day' | 'amount' | 'refKey' | 'quoted'>;
+export type Seen = Pick<LineRow, 'day' | 'amount' | 'balance' | 'refKey' | 'quoted'>;
+export type Likeness = 'sure' | 'doubtful';
 
-type Key = (line: Seen) => string | undefined;
+type Key = (line: Seen) => string | false;
 
-const withReference: Key = ({ day, amount, refKey }) => refKey && `${day} ${amount} ${refKey}`;
-const byWhatItQuotes: Key = ({ day, amount, quoted }) => `${day} ${amount} ${quoted}`;
-const whenItHasNoReference: Key = (line) => (line.refKey ? undefined : byWhatItQuotes(line));
+const byReference: Key = ({ amount, refKey }) => refKey !== '' && `${amount} ${refKey}`;
+const byBalance: Key = ({ amount, balance, quoted }) =>
+  balance !== null && `${amount} ${balance} ${quoted}`;
+const byWhatItQuotes: Key = ({ amount, quoted }) => `${amount} ${quoted}`;
 
-/** Lines are one if the bank's references agree, or, where either has none, if ours do. */
-const LIKENESSES: [ofNew: Key, ofEarlier: Key][] = [
-  [withReference, withReference],
-  [byWhatItQuotes, whenItHasNoReference],
-  [whenItHasNoReference, byWhatItQuotes],
-];
+/** The lines that have a twin among the earlier ones, each of which is then used up. */
+function pair(lines: Seen[], earlier: Set<Seen>, keyOf: Key): Seen[] {
+  const alike = groupBy([...earlier], (line) => keyOf(line) || '');
+  return lines.filter((line) => {
+    const key = keyOf(line);
+    const twin = key ? alike[key]?.pop() : undefined;
+    return twin !== undefined && earlier.delete(twin);
+  });
+}
 
-/** The lines that an approved statement already holds. Each earlier line stands for one at most. */
-export async function findRepeats<Line extends Seen>(
+/** One day's lines, oldest first, against those that are posted for it. */
+function compareDay(lines: Seen[], posted: Seen[], hasDayBefore: boolean): Map<Seen, Likeness> {
+  const earlier = new Set(posted);
+  const found = new Map<Seen, Likeness>();
+  function mark(among: Seen[], keyOf: Key, likeness: Likeness): void {
+    const unpaired = among.filter((line) => !found.has(line));
+    for (const line of pair(unpaired, earlier, keyOf)) found.set(line, likeness);
+  }
+
+  // Lines that go on from the last posted balance are new, unless the day has been there before.
+  const closing = posted.at(-1)?.balance;
+  const end = lines.findIndex(
+    ({ amount, balance }) => balance !== null && balance - amount === closing,
+  );
+  const [overlap, onward] = end < 0 ? [lines, []] : [lines.slice(0, end), lines.slice(end)];
+  mark(lines, byReference, 'sure');
+  mark(overlap, byBalance, 'sure');
+  mark(onward, byBalance, 'doubtful');
+  // If no posted line leads up to that balance, the bank may have put the day in another order.
+  const leadsUp = overlap.slice(-1).every((line) => found.has(line));
+  mark(leadsUp ? overlap : lines, byWhatItQuotes, 'doubtful');
+
+  // A file that holds all of a day's posted lines is that day again. One line alone proves too little.
+  const isWholeDay = earlier.size === 0 && (posted.length > 1 || hasDayBefore);
+  if (isWholeDay) for (const line of found.keys()) found.set(line, 'sure');
+  return found;
+}
+
+/** The lines that an approved statement holds, or may hold. Each earlier line stands for one at most. */
+export async function findRepeats(
   db: Db,
   partnerId: string,
-  lines: Line[],
-): Promise<Set<Line>> {
-  const days = [...new Set(lines.map(({ day }) => day))];
-  const { rows } = await sql<Seen>`select day, amount, ref_key, quoted from bank_lines
-    where partner_id = ${partnerId} and day = any(${days}::date[]) and stage <> 'read'`.execute(db);
-  const earlier = new Set(rows);
-  const repeats = new Set<Line>();
-  for (const [ofNew, ofEarlier] of LIKENESSES) {
-    const alike = groupBy([...earlier], (line) => ofEarlier(line) ?? '');
-    for (const line of lines) {
-      const key = !repeats.has(line) && ofNew(line);
-      const twin = key ? alike[key]?.pop() : undefined;
-      if (!twin) continue;
-      earlier.delete(twin);
-      repeats.add(line);
-    }
-  }
-  return repeats;
+  lines: Seen[],
+): Promise<Map<Seen, Likeness>> {
+  const byDay = groupBy(lines, ({ day }) => day);
+  const days = Object.keys(byDay).sort();
+  const { rows } = await sql<Seen>`select day, amount, balance, ref_key, quoted from bank_lines
+    where partner_id = ${partnerId} and day = any(${days}::date[]) and stage <> 'read'
+    order by day, id`.execute(db);
+  const posted = groupBy(rows, ({ day }) => day);
+  return new Map(
+    days.flatMap((day, index) => [...compareDay(byDay[day] ?? [], posted[day] ?? [], index > 0)]),
+  );
 }

@@ -12,7 +12,7 @@ export type Match =
   | { kind: 'topup'; id: string }
   | { kind: 'customer' | 'float'; userId: string }
   | { kind: 'bounce'; id: string }
-  | { kind: 'own_money' }
+  | { kind: 'own_money' | 'repeat' }
   /** Records that were entered by hand and that it confirms, and cash-outs that it pays. */
   | { kind: 'records'; entered: string[]; cashOuts: string[] };
 
