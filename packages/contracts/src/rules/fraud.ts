@@ -43,6 +43,7 @@ export const ALERT_RULE_NAMES: Record<AlertRule, Phrase> = {
 export const RISK_FLAGS = [
   'new_account',
   'name_mismatch',
+  'closing_account',
   'shared_iban',
   'new_senders',
   'recent_reset',
@@ -54,6 +55,10 @@ export type RiskFlag = (typeof RISK_FLAGS)[number];
 export const RISK_FLAG_NAMES: Record<RiskFlag, Phrase> = {
   new_account: { en: 'Large sum from a new account', ar: 'مبلغ كبير من حساب جديد' },
   name_mismatch: { en: 'IBAN in another name', ar: 'الآيبان باسم آخر' },
+  closing_account: {
+    en: 'Closing account, with no name to compare',
+    ar: 'حساب قيد الإغلاق بلا اسم يُقارَن',
+  },
   shared_iban: { en: 'IBAN shared with another user', ar: 'الآيبان مشترك مع مستخدم آخر' },
   new_senders: { en: 'Money from new accounts', ar: 'أموال من حسابات جديدة' },
   recent_reset: { en: 'Recent PIN reset or new number', ar: 'إعادة تعيين رمز أو تغيير رقم مؤخرًا' },

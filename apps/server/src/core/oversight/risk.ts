@@ -81,7 +81,7 @@ export async function risksOf(
   const since = fromNow(clock, -RISK.days * DAY_MS);
   const users = await db
     .selectFrom('users')
-    .select(['id', 'name', 'kycStatus', 'createdAt'])
+    .select(['id', 'name', 'status', 'kycStatus', 'createdAt'])
     .where('id', 'in', userIds)
     .execute();
   const usersById = new Map(users.map((user) => [user.id, user]));
@@ -100,8 +100,8 @@ export async function risksOf(
     const isNew = user.createdAt > fromNow(clock, -NEW_ACCOUNT_HOURS * HOUR_MS);
     const seen: Partial<Record<RiskFlag, boolean>> = {
       new_account: isNew && amount >= RISK.largeAmount,
-      // A closing account has lost its name, so there is nothing to compare.
       name_mismatch: Boolean(accountName && user.name && !isSamePerson(user.name, accountName)),
+      closing_account: user.status === 'closing',
       shared_iban: sharedIbanUsers > 0,
       new_senders:
         fromNew.length >= RISK.newSenders && sumBy(fromNew, (sent) => sent.amount) * 2 >= amount,

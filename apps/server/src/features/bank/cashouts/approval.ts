@@ -5,30 +5,15 @@ import { approveCashOuts } from './lifecycle';
 import { isAmong, risksOfCashOuts, splitStopped } from './records';
 import type { CashOutRow } from './tables';
 
-/** Deleting an account wipes the name that its bank account would be compared with. */
-async function closingOwners({ db }: Context, rows: CashOutRow[]): Promise<Set<string>> {
-  const closing = await db
-    .selectFrom('users')
-    .select('id')
-    .where(isAmong(rows.map(({ userId }) => ({ id: userId }))))
-    .where('status', '=', 'closing')
-    .execute();
-  return new Set(closing.map(({ id }) => id));
-}
-
-/** Those that need no closer look: not flagged, stopped or closing, and not this operator's own. */
+/** Those that need no closer look: not flagged or stopped, and not this operator's own. */
 async function plainOnes(
   context: Context,
   rows: CashOutRow[],
   operatorId: string,
 ): Promise<CashOutRow[]> {
   const [free] = await splitStopped(context, context.db, rows);
-  const closing = await closingOwners(context, rows);
   const risks = await risksOfCashOuts(context, rows);
-  return free.filter(
-    ({ id, userId }) =>
-      userId !== operatorId && !closing.has(userId) && !risks.get(id)?.flags.length,
-  );
+  return free.filter(({ id, userId }) => userId !== operatorId && !risks.get(id)?.flags.length);
 }
 
 export function addBulkApproval(context: Context): void {

@@ -112,6 +112,13 @@ describe('asking', () => {
       await ask(user, { ...rest, accountName: 'سالم' }),
     ];
     expect(await walletOf(user)).toMatchObject({ balance: 0, giftBalance: 0 });
+    for (const params of both) {
+      const { risk } = await world.operator.call(routes.slip, { params });
+      expect(risk.flags).toEqual(['closing_account']);
+      expect(await outcome(staff(routes.approve, params, {}))).toMatchObject({
+        cause: 'reason_for_flagged',
+      });
+    }
 
     const own = personalData.find(({ section }) => section === 'cashouts');
     expect(await own?.holdsMoney?.(db, user.user.id)).toBe(true);
