@@ -27,6 +27,20 @@ test('refuses a share that no daily limit allows', async () => {
     expect(await outcome(call())).toMatchObject({ field: 'sharePrice', cause: 'share_over_limit' });
 });
 
+test('approves a stored proposal only once its share is within a daily limit', async () => {
+  const owner = await world.citizen();
+  const params = await propose(owner);
+  await world.context.db
+    .updateTable('projects')
+    .set({ sharePrice: DAILY_LIMIT.verified + 1 })
+    .where('id', '=', params.id)
+    .execute();
+  const approve = () => world.operator.call(staffProjectRoutes.approve, { params });
+  expect(await outcome(approve())).toMatchObject({ cause: 'share_over_limit' });
+  await owner.call(projectRoutes.edit, { params, body: { sharePrice: DAILY_LIMIT.verified } });
+  expect(await approve()).toMatchObject({ status: 'funding' });
+});
+
 test('staff approve only the terms that they read, and funding ends all editing', async () => {
   const owner = await world.citizen();
   const params = await propose(owner);

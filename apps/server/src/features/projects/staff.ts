@@ -1,5 +1,6 @@
 import { staffProjectRoutes, type ProjectStatus } from '@lcs/contracts/api/projects';
-import { Refusal } from '@lcs/contracts/refusal';
+import { invalid, Refusal } from '@lcs/contracts/refusal';
+import { DAILY_LIMIT } from '@lcs/contracts/rules/money';
 import { moneyRaised } from '@lcs/contracts/rules/shares';
 import type { Context } from '../../context';
 import {
@@ -41,6 +42,8 @@ async function openCase(
   if (project.outcome || project.visibility === 'removed' || !statuses.includes(project.status))
     throw new Refusal('conflict');
   if (action === 'approve' && project.closesAt <= clock.now()) throw new Refusal('closed');
+  if (action === 'approve' && project.sharePrice > DAILY_LIMIT.verified)
+    throw invalid('sharePrice', 'share_over_limit');
   if (action === 'release' && project.visibility === 'hidden')
     throw new Refusal('project_in_review');
   if (action === 'release' && !isOwnerVerified) throw new Refusal('owner_unverified');
