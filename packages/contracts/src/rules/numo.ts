@@ -34,6 +34,9 @@ const MAX_NAME = 25;
 const MAX_CITY = 15;
 const CHECKSUM_LENGTH = 4;
 
+// Node, browsers and Hermes all have it, but the contracts take no platform's types.
+declare const TextEncoder: new () => { encode: (text: string) => Uint8Array };
+
 /** CRC-16/CCITT-FALSE. */
 function checksumOf(text: string): string {
   let crc = 0xffff;
