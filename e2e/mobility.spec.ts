@@ -72,6 +72,7 @@ test('acceptance 10: with location denied, SOS shows the address field and the c
   await expect(page.getByRole('button', { name: 'اتصل بالرقم 1412' })).toBeVisible();
   await page.getByRole('textbox', { name: 'العنوان' }).fill('طرابلس، شارع النصر');
   await press(page, 'أرسل العنوان');
+  await expect(shown(page, 'وصلت التفاصيل إلى غرفة الإسعاف')).toBeVisible();
   await expect(shown(page, 'تم إرسال طلبك')).toBeVisible();
 
   await page.context().setOffline(true);
