@@ -12,11 +12,14 @@ const STILL = { deviceScaleFactor: 1.5, reducedMotion: 'reduce' };
 const PHONE_SCREENS = [
   { name: 'home', path: '/', colorScheme: 'dark', shows: 'أحدث الفيديوهات' },
   { name: 'wallet', path: '/wallet', colorScheme: 'light', shows: 'رصيد الهدايا' },
-  { name: 'feed', path: '/videos', colorScheme: 'dark', shows: 'شاطئ تاجوراء' },
+  { name: 'feed', path: '/videos', colorScheme: 'dark', shows: 'مشاركة' },
   { name: 'market', path: '/market', colorScheme: 'light', shows: 'أريكة' },
 ];
 
 test.use({ standIn: { flags: [] } });
+
+const isPlaying = () =>
+  [...document.querySelectorAll('video')].some((video) => video.currentTime > 1);
 
 async function save(page, name) {
   await page.waitForLoadState('networkidle');
@@ -32,6 +35,7 @@ test('the app', async ({ origin, openApp }) => {
   for (const { name, path, colorScheme, shows } of PHONE_SCREENS) {
     const page = await openApp(salma, path, { ...STILL, colorScheme });
     await shown(page, shows).waitFor();
+    if (name === 'feed') await page.waitForFunction(isPlaying);
     await save(page, name);
     await page.close();
   }
@@ -42,5 +46,6 @@ test('the console', async ({ openConsole }) => {
   await shown(desk, 'أوباري').click();
   await shown(desk, 'دون إذنه').waitFor();
   await desk.getByRole('button', { name: 'إظهار' }).click();
+  await desk.evaluate(() => scrollTo(0, 0));
   await save(desk, 'console');
 });
