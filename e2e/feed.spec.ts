@@ -13,7 +13,7 @@ let clip;
 
 /** Posts videos one after another, and returns them as the feed will: the last one first. */
 async function postVideos(author, captions, file?) {
-  clip ??= await makeClip({ seconds: 4 });
+  clip ??= await makeClip({ seconds: 4, width: 180, height: 320 });
   const videos = [];
   for (const caption of captions.toReversed()) {
     const { id: mediaId } = await author.upload('video', file ?? clip);
