@@ -27,7 +27,9 @@ export function useFreshFigures(
   const [isChanged, setChanged] = useState(false);
   const saved = useRef('');
   const accepted = useRef<string>(undefined);
-  const shown = (): string => `${summary.current?.textContent}${saved.current}`;
+  // React empties `summary` while the desk is hidden between shifts, and a reading may end then.
+  const box = useRef<HTMLElement>(null);
+  const shown = (): string => `${box.current?.textContent}${saved.current}`;
   const compare = (): boolean => {
     const isSame = shown() === (accepted.current ?? shown());
     setChanged(!isSame);
@@ -39,6 +41,7 @@ export function useFreshFigures(
   });
   useEffect(() => void rereadPage().then(() => settle()), []);
   useEffect(() => {
+    box.current = summary.current;
     saved.current = JSON.stringify(savedValues);
     compare();
   });
