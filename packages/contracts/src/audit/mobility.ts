@@ -14,6 +14,11 @@ export const mobilityAudit: AuditNames = {
       en: 'Acknowledged a cancelled ambulance request',
       ar: 'تأكيد العلم بإلغاء طلب إسعاف',
     },
+    'lookup.calls': {
+      en: 'Read the ended ambulance calls',
+      ar: 'الاطلاع على طلبات الإسعاف المنتهية',
+    },
+    'lookup.trip': { en: 'Read a trip', ar: 'الاطلاع على رحلة' },
     'lookup.drivers': { en: 'Read the list of drivers', ar: 'الاطلاع على قائمة السائقين' },
     'line.add': { en: 'Added a public line', ar: 'إضافة خط نقل' },
     'line.change': { en: 'Changed a public line', ar: 'تعديل خط نقل' },

@@ -9,7 +9,7 @@ import type { NoticeKind } from '@lcs/contracts/messages/index';
 import { Refusal } from '@lcs/contracts/refusal';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
-import { audit } from '../../core/identity/public';
+import { audit, auditRead } from '../../core/identity/public';
 import { notify } from '../../core/notices/public';
 import { paginate } from '../../platform/database/queries';
 import type { Db } from '../../platform/database/tables';
@@ -77,7 +77,10 @@ export function addDispatch(context: Context): void {
   http.handle(ambulanceRoutes.board, ({ query }) =>
     paginate(cases(db, true), query, 'r.id', 'asc'),
   );
-  http.handle(ambulanceRoutes.ended, ({ query }) => paginate(cases(db, false), query, 'r.id'));
+  http.handle(ambulanceRoutes.ended, async ({ viewer, query }) => {
+    await auditRead(context, { operatorId: viewer.id, action: 'lookup.calls', targetId: 'calls' });
+    return paginate(cases(db, false), query, 'r.id');
+  });
 
   http.handle(ambulanceRoutes.advance, ({ viewer, params, body: { status } }) =>
     act({ operatorId: viewer.id, action: `ambulance.${status}`, targetId: params.id }, (row) =>

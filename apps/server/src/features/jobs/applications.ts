@@ -87,16 +87,17 @@ export function addApplications(context: Context, posts: Posts<'jobPosts'>): voi
     ({ viewer, params: { id }, body: { status } }) =>
       db.transaction().execute(async (trx) => {
         const received = await receivedBy(trx, viewer.id)
-          .select(personIn('jobPosts.ownerId').as('owner'))
+          .select([personIn('jobPosts.ownerId').as('owner'), 'jobPosts.visibility'])
           .where('applications.id', '=', id)
           .forUpdate('applications')
           .executeTakeFirstOrThrow(notFound);
         if (received.status === status) return received;
         await trx.updateTable('applications').set({ status }).where('id', '=', id).execute();
+        const post = received.visibility === 'live' ? received.jobTitle : '…';
         await notify(context, trx, {
           userId: received.applicantId,
           kind: `application_${status}`,
-          params: { name: received.owner.name, personId: viewer.id, post: received.jobTitle },
+          params: { name: received.owner.name, personId: viewer.id, post },
           link: links.job(received.jobId),
         });
         return { ...received, status };

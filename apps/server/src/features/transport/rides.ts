@@ -11,6 +11,7 @@ import {
   nearestCity,
 } from '@lcs/contracts/rules/geography';
 import type { Context } from '../../context';
+import { auditRead } from '../../core/identity/public';
 import { notify } from '../../core/notices/public';
 import { fromNow } from '../../platform/clock';
 import { asJson, paginate } from '../../platform/database/queries';
@@ -141,8 +142,11 @@ export function addRides(context: Context): void {
 
   http.handle(tripRoutes.one, async ({ viewer, params }) => {
     const trip = await findTrip(db, params.id);
-    if (![trip.riderId, trip.driverId].includes(viewer.id) && !viewer.desks.includes('dispatch'))
-      throw notFound();
+    const parties = [trip.riderId, trip.driverId].filter((id) => id !== null);
+    if (parties.includes(viewer.id)) return trip;
+    if (!viewer.desks.includes('dispatch')) throw notFound();
+    const read = { action: 'lookup.trip', targetId: trip.id, subjectIds: parties };
+    await auditRead(context, { ...read, operatorId: viewer.id });
     return trip;
   });
 

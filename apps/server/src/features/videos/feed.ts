@@ -1,11 +1,14 @@
 import type { FeedQuery, Video } from '@lcs/contracts/api/videos';
 import type { Page } from '@lcs/contracts/fields';
-import { invalid } from '@lcs/contracts/refusal';
+import { invalid, Refusal } from '@lcs/contracts/refusal';
+import { MINUTE_MS } from '@lcs/contracts/rules/calendar';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { notBlocked } from '../../core/identity/public';
+import { secondsUntil } from '../../platform/clock';
 import { matchesSearch } from '../../platform/database/queries';
 import type { WithDates } from '../../platform/http/handler';
+import { countCall } from '../../platform/http/rateWindows';
 import { readForYou } from './forYou/page';
 import { readKept } from './kept';
 import { IS_LISTED, isMutedBy, toVideo, videosSeenBy } from './reading';
@@ -57,9 +60,11 @@ async function readLatest(
   };
 }
 
+/** Each is stored for a day, so that paging never repeats. */
+const MAX_RANKED_PAGES_A_MINUTE = 600;
 const FILTERS = ['q', 'city', 'topic', 'authorId'] as const;
 
-export function readFeed(
+export async function readFeed(
   context: Context,
   viewerId: string,
   query: FeedQuery,
@@ -69,7 +74,10 @@ export function readFeed(
     return readLatest(context, viewerId, query);
   const filter = FILTERS.find((name) => query[name]);
   if (filter) throw invalid(filter, 'bad_value');
-  return from === 'for_you'
-    ? readForYou(context, viewerId, query)
-    : readKept(context, viewerId, from, query);
+  if (from !== 'for_you') return readKept(context, viewerId, from, query);
+  const { db, clock } = context;
+  const { calls, endsAt } = await countCall(db, clock, `for you ${viewerId}`, MINUTE_MS);
+  if (calls > MAX_RANKED_PAGES_A_MINUTE)
+    throw new Refusal('rate_limited', { retryAfterSec: secondsUntil(clock, endsAt) });
+  return readForYou(context, viewerId, query);
 }

@@ -37,8 +37,14 @@ export function openPostgres(url: string, timeoutMs: number, log: Logger): Engin
     new pg.Pool(config)
       .on('error', noteDrop)
       .on('connect', (client) => client.on('error', noteDrop));
-  const pools = mapValues(POOLS, ({ size, patience }) =>
-    openPool({ ...settings, max: size, statement_timeout: patience * timeoutMs }),
+  const pools = mapValues(POOLS, ({ size, patience }, lane) =>
+    openPool({
+      ...settings,
+      max: size,
+      // Opening a connection takes longer than a payment does.
+      min: lane === 'urgent' ? size : 0,
+      statement_timeout: patience * timeoutMs,
+    }),
   );
   const taskPool = openPool({ ...connections.settings, max: TASK_POOL_SIZE });
 

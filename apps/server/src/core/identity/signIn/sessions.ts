@@ -5,14 +5,23 @@ import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { lockWallet } from '../../../ledger/locks';
 import { fromNow, type Clock } from '../../../platform/clock';
+import { gathered } from '../../../platform/database/gathered';
 import type { Db } from '../../../platform/database/tables';
 import type { Viewer } from '../../../platform/http/handler';
 import { newId } from '../../../platform/ids';
 import type { Bus } from '../../../platform/realtime/bus';
+import type { UserRow } from '../users';
 
 const CACHED_SESSIONS = 50_000;
 /** Also how stale a session's "last seen" may be. */
 const CACHE_MS = 5 * MINUTE_MS;
+
+interface FoundSession extends Pick<UserRow, 'id' | 'role' | 'desks' | 'status'> {
+  tokenHash: string;
+  sessionId: string;
+  isLocked: boolean;
+  staffUntil: Date | null;
+}
 
 interface NewSession {
   deviceName?: string;
@@ -36,6 +45,24 @@ export class Sessions {
   });
   /** Rises with every change, so a look-up that a change overtook is not cached. */
   private changes = 0;
+  /** After a restart everyone asks at once. Skipping locked rows keeps two batches from deadlocking. */
+  private readonly load = gathered(
+    (tokenHashes) => sql<FoundSession>`
+      with found as (
+        select s.token_hash, s.id as session_id, s.is_locked, u.id, u.role, u.desks, u.status,
+          (select ends_at from staff_shifts where session_id = s.id) as staff_until
+        from unnest(${tokenHashes}::text[]) as asked (token_hash)
+        cross join lateral (select * from sessions where token_hash = asked.token_hash limit 1) s
+        cross join lateral (select * from users where id = s.user_id limit 1) u
+        where s.last_seen_at > ${idleLimit(this.clock)} and u.status <> 'deleted'
+      ), seen as (
+        update sessions set last_seen_at = ${this.clock.now()} where id = any(array(
+          select id from sessions where id = any(array(select session_id from found))
+          for no key update skip locked))
+      )
+      select * from found`,
+    ({ tokenHash }) => tokenHash,
+  );
 
   constructor(
     private readonly db: Db,
@@ -108,30 +135,7 @@ export class Sessions {
 
   private async lookUp(tokenHash: string): Promise<Viewer | undefined> {
     const changesBefore = this.changes;
-    const row = await this.db
-      .updateTable('sessions')
-      .from('users')
-      .set({ lastSeenAt: this.clock.now() })
-      .whereRef('users.id', '=', 'sessions.userId')
-      .where('tokenHash', '=', tokenHash)
-      .where('lastSeenAt', '>', idleLimit(this.clock))
-      .where('users.status', '!=', 'deleted')
-      .returning([
-        'sessions.id as sessionId',
-        'isLocked',
-        'users.id',
-        'users.role',
-        'users.desks',
-        'users.status',
-      ])
-      .returning((eb) =>
-        eb
-          .selectFrom('staffShifts')
-          .select('endsAt')
-          .whereRef('sessionId', '=', 'sessions.id')
-          .as('staffUntil'),
-      )
-      .executeTakeFirst();
+    const row = await this.load(this.db, tokenHash);
     if (!row) return undefined;
     const isOnShift = row.staffUntil !== null && row.staffUntil > this.clock.now();
     const needsAuthenticator = row.role === 'operator' && this.asksForAuthenticator && !isOnShift;

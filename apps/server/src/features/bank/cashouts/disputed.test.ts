@@ -7,14 +7,14 @@ import { DAY_MS } from '@lcs/contracts/rules/calendar';
 import { dinars } from '@lcs/contracts/rules/money';
 import { afterEach, expect, it } from 'vitest';
 import { approveWaiting, askCashOut, expectBooksToAgree, TestBank } from '../../../testing/bank';
+import { PIN } from '../../../testing/bareWallets';
 import { send } from '../../../testing/payments';
-import { outcome, PIN, sharedWorld, tally } from '../../../testing/world';
+import { codeOf, sharedWorld, tally } from '../../../testing/world';
 
 const world = sharedWorld();
 const SUM = dinars(100);
 const staff = (route, params, body = { reason: 'بعد المراجعة' }) =>
   world.operator.call(route, { params, body });
-const codeOf = async (call) => (await outcome(call)).code;
 
 /** The whole of a transfer is in its recipient's cash-out, with some money of their own. */
 async function scam(method = 'bank') {

@@ -120,3 +120,14 @@ it.each([
   const [a, b] = await Promise.all(make().map((frames) => fingerprintOf(Buffer.concat(frames))));
   expect([isCopy(a, b), isCopy(b, a)]).toEqual([expected, expected]);
 });
+
+it('queues a copy that is down only while its author is banned', async () => {
+  const clip = await filmed(7);
+  const [original, copy] = [await post(clip.bytes), await post(clip.as('-vf hflip'))];
+  await world.operator.call(moderationRoutes.decide, {
+    params: { targetType: 'profile', targetId: copy.author.user.id },
+    body: { decision: 'remove', reason: 'احتيال' },
+  });
+  await decide(original, 'remove');
+  await expect.poll(() => groundsOf(copy)).toEqual(['same_file']);
+});

@@ -37,7 +37,7 @@ function noteCopy(context: Context, videoId: string, originalId: string): Promis
     // Staff are asked once about each pair, so a copy that they let stand stays.
     if (
       isNews &&
-      ['live', 'hidden'].includes(video.status) &&
+      (['live', 'hidden'].includes(video.status) || video.isDownByBan) &&
       (await isCopyOfRemoved(trx, videoId))
     )
       await openCopyCase(context, trx, { targetType: 'video', targetId: videoId }, 'queue');

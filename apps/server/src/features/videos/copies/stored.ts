@@ -35,7 +35,7 @@ export async function fingerprintStoredVideos(
   context: Context,
   signal: AbortSignal,
 ): Promise<void> {
-  const { db, files, scratch } = context;
+  const { db, files, log, scratch } = context;
   const videos = await db
     .selectFrom('fingerprints')
     .innerJoin('videos', 'videos.id', 'videoId')
@@ -47,13 +47,18 @@ export async function fingerprintStoredVideos(
     .execute();
   for (const { videoId, mediaId, renditions } of videos) {
     const key = mediaKey(mediaId, renditions[0]?.name ?? '');
-    const fingerprint = await scratch
-      .use(async (folder) => fingerprintFile(await files.localPath(key, folder), folder, signal))
-      .catch((error: Error) =>
-        error instanceof BadClip || signal.aborted ? undefined : unlessMissing(error),
-      );
-    if (signal.aborted) return;
-    await recordFingerprint(context, videoId, fingerprint ?? NONE);
+    try {
+      const fingerprint = await scratch
+        .use(async (folder) => fingerprintFile(await files.localPath(key, folder), folder, signal))
+        .catch((error: Error) =>
+          error instanceof BadClip || signal.aborted ? undefined : unlessMissing(error),
+        );
+      if (signal.aborted) return;
+      await recordFingerprint(context, videoId, fingerprint ?? NONE);
+    } catch (err) {
+      // One video that crashes ffmpeg must not hold up those behind it.
+      log.error({ err, videoId }, 'A fingerprint failed and will be tried again');
+    }
   }
 }
 
