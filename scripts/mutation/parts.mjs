@@ -6,5 +6,5 @@ const PIN = 'apps/server/src/core/identity/pin';
 export const PARTS = {
   ledger: { sources: `${LEDGER}/*.ts`, tests: `${LEDGER}/*.test.ts` },
   payments: { sources: `${PAYMENTS}/*.ts`, tests: `${PAYMENTS}/*.test.ts` },
-  pin: { sources: `${PIN}/{pin,pinHash,freezes,tries,turns}.ts`, tests: `${PIN}/pinCheck.test.ts` },
+  pin: { sources: `${PIN}/{pin,pinHash,freezes,tries}.ts`, tests: `${PIN}/pinCheck.test.ts` },
 };

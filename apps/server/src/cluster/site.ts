@@ -14,6 +14,9 @@ import { startCarriers } from '../testing/carriers';
 import { createDatabase } from '../testing/cluster';
 import { end, freePorts, startNginx, startSeaweed, type Nginx } from '../testing/programs';
 
+/** The niceness that is nearest to the `CPUWeight=20` of all but the payments' server. */
+const GIVING_WAY = 7;
+
 export interface Answer {
   status: number;
   headers: IncomingHttpHeaders;
@@ -27,10 +30,11 @@ export class Member {
   constructor(
     private readonly args: string[],
     readonly env: NodeJS.ProcessEnv,
+    private readonly niceness = 0,
   ) {}
 
   async start(): Promise<void> {
-    const child = spawn(process.execPath, this.args, {
+    const child = spawn('nice', ['-n', String(this.niceness), process.execPath, ...this.args], {
       env: this.env,
       stdio: ['ignore', 'pipe', 'inherit'],
     });
@@ -90,13 +94,17 @@ export class Site {
     cleanUps.push(reader.close);
     const serverPorts = await freePorts(2);
     this.servers = serverPorts.map(
-      (port) =>
-        new Member([command, 'serve', '--no-worker'], {
-          ...envOf(`server-${port}`),
-          PORT: String(port),
-        }),
+      (port, index) =>
+        new Member(
+          [command, 'serve', '--no-worker'],
+          {
+            ...envOf(`server-${port}`),
+            PORT: String(port),
+          },
+          index === 0 ? 0 : GIVING_WAY,
+        ),
     );
-    this.worker = new Member([command, 'worker'], envOf('worker'));
+    this.worker = new Member([command, 'worker'], envOf('worker'), GIVING_WAY);
     const members = [...this.servers, this.worker];
     cleanUps.push(...members.map((member) => () => member.stop('SIGKILL')));
     await Promise.all(members.map((member) => member.start()));
