@@ -19,7 +19,9 @@ async function openRelay() {
   const relay = createServer((near) => {
     const far = connect(join(inject('clusterFolder'), '.s.PGSQL.5432'));
     pairs.push([near, far]);
-    for (const side of [near, far]) side.on('error', () => undefined);
+    // A pipe passes on an end but not a reset, which would leave the other side silent by accident.
+    near.on('error', () => far.destroy());
+    far.on('error', () => near.destroy());
     if (!isSilent) near.pipe(far).pipe(near);
   }).listen(0, '127.0.0.1');
   await once(relay, 'listening');
@@ -74,7 +76,9 @@ it('answers 503 while the database is silent, pays once it is back, and stops in
   ]);
   relay.resume();
   await expect.poll(pay).toEqual({ code: 'ok' });
-  expect([await health(), await balance()]).toEqual([{ code: 'ok' }, 1000]);
+  // Each pool recovers by itself, once the connections that it opened in the silence time out.
+  await expect.poll(health).toEqual({ code: 'ok' });
+  await expect.poll(balance).toBe(1000);
 
   relay.silence();
   await world.close();
