@@ -1,18 +1,23 @@
+import { randomUUID } from 'node:crypto';
 import { Refusal } from '@lcs/contracts/refusal';
 import { describe, expect, it } from 'vitest';
 import { payment, sharedLedger, transfer } from '../testing/bareLedger';
 import { account } from './accounts';
+import { postBatch } from './batch';
 import { placeHold, releaseHold } from './holds';
-import type { Posting } from './posting';
+import { move, type Posting } from './posting';
 
 const bare = sharedLedger();
 
 const post = (posting: Posting) => bare.ledger.post(posting);
 
-/** Posts at once, so that they share a batch, and names how each ended. */
+/** Posts in exactly one batch, and names how each ended. */
 async function together(...postings: Posting[]) {
-  const outcomes = await Promise.allSettled(postings.map(post));
-  return outcomes.map((one) => (one.status === 'fulfilled' ? 'posted' : one.reason.code));
+  const batch = postings.map((posting) => ({ ...posting, id: randomUUID() }));
+  const outcomes = await bare.db
+    .transaction()
+    .execute((trx) => postBatch(trx, bare.bus, batch, bare.now));
+  return outcomes.map((one) => ('error' in one ? one.error.code : 'posted'));
 }
 
 async function heldOf(userId: string) {
@@ -61,20 +66,22 @@ describe('a hold', () => {
   it('takes arriving money, oldest first, before the rest of the batch can spend it', async () => {
     const [receiver, other] = [await bare.holder(), await bare.holder(700)];
     const reported = [await sent(500, receiver), await sent(500, receiver)];
-    await post(transfer(receiver, other, 1000));
-    for (const { hold } of reported) expect(await hold()).toBe(0);
+    await post(transfer(receiver, other, 900));
+    expect([await reported[0].hold(), await reported[1].hold()]).toEqual([100, 0]);
+    // Money that came some other way is not the holds' to take.
+    await post(transfer(other, receiver, 100));
 
     const arrival = { ...transfer(other, receiver, 700), fillsHoldsOn: account.balance(receiver) };
-    expect(await together(arrival, transfer(receiver, other, 1))).toEqual([
+    expect(await together(arrival, transfer(receiver, other, 101))).toEqual([
       'posted',
       'insufficient_balance',
     ]);
-    expect([await bare.balanceOf(receiver), await heldOf(receiver)]).toEqual([700, 700]);
+    expect([await bare.balanceOf(receiver), await heldOf(receiver)]).toEqual([900, 800]);
     const ids = reported.map(({ id }) => id);
     const holds = bare.db.selectFrom('holds').select('amount').where('transactionId', 'in', ids);
     expect(await holds.orderBy('transactionId').execute()).toEqual([
       { amount: 500 },
-      { amount: 200 },
+      { amount: 300 },
     ]);
   });
 });
@@ -92,6 +99,19 @@ describe('returns in one batch', () => {
       'conflict',
     ]);
     expect([await bare.balanceOf(sender), await heldOf(receiver)]).toEqual([1000, 0]);
+  });
+
+  it("free the wallet's limit when they reach its gifts", async () => {
+    const [sender, receiver] = [await bare.holder(1000), await bare.holder()];
+    const { id } = await post(payment(sender, receiver, 600, { dailyLimit: 600 }));
+    const legs = move(200, account.balance(receiver), account.gifts(sender));
+
+    expect(await together({ type: 'reversal', amount: 200, legs, reversesId: id })).toEqual([
+      'posted',
+    ]);
+    await expect(post(payment(sender, receiver, 201, { dailyLimit: 600 }))).rejects.toMatchObject(
+      new Refusal('limit_exceeded', { remaining: 200 }),
+    );
   });
 
   it('free only their own hold', async () => {
